@@ -1,0 +1,7 @@
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+export const systemClock: Clock = {
+  getCurrentTime: () => new Date(),
+};

@@ -1,0 +1,12 @@
+import { distance } from 'geokdbush';
+
+/** WGS 84 degrees. */
+export interface Coordinate {
+  lat: number;
+  lon: number;
+}
+
+/** Great-circle distance. */
+export function getDistanceMeters(from: Coordinate, to: Coordinate): number {
+  return distance(from.lon, from.lat, to.lon, to.lat) * 1000;
+}

@@ -1,0 +1,19 @@
+import type { Language } from '../../language.js';
+import type { Alert } from './schemas.js';
+
+/** All ids are feed-scoped. */
+export interface LegAlertQuery {
+  lineId: string;
+  tripId: string;
+  /** The boarding and alighting stops. */
+  stopIds: string[];
+  startAt: Date;
+  endAt: Date;
+}
+
+export interface AlertService {
+  /** Current and upcoming alerts, optionally only those that affect one of `lineIds`. */
+  listAlerts(language: Language, lineIds?: string[]): Alert[];
+  /** Alerts whose selectors match the leg and whose periods overlap it. */
+  listLegAlerts(language: Language, leg: LegAlertQuery): Alert[];
+}

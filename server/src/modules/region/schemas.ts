@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+const serviceStateSchema = z.enum(['available', 'unavailable', 'absent']).meta({
+  id: 'ServiceState',
+  description:
+    'absent: the region has no such service. unavailable: its feed is failing.',
+});
+
+export const regionSettingsSchema = z
+  .object({
+    name: z.string(),
+    timeZone: z.string(),
+    currency: z.string(),
+    center: z.object({ lat: z.number(), lon: z.number() }),
+    bounds: z.object({
+      minLat: z.number(),
+      minLon: z.number(),
+      maxLat: z.number(),
+      maxLon: z.number(),
+    }),
+    municipalityCount: z.int(),
+    lastServiceDate: z
+      .string()
+      .nullable()
+      .meta({ description: 'Last date of any timetable, as YYYY-MM-DD.' }),
+    modes: z.object({
+      bus: serviceStateSchema,
+      train: serviceStateSchema,
+      bike: serviceStateSchema,
+      ondemand: serviceStateSchema,
+      carshare: serviceStateSchema,
+      carpool: serviceStateSchema,
+      taxi: serviceStateSchema,
+    }),
+    attributions: z.array(
+      z
+        .object({
+          name: z.string(),
+          licence: z.string().nullable(),
+          url: z.string().nullable(),
+        })
+        .meta({ id: 'Attribution' }),
+    ),
+  })
+  .meta({ id: 'Region' });
+
+export type RegionSettings = z.infer<typeof regionSettingsSchema>;

@@ -1,0 +1,149 @@
+import { z } from 'zod';
+import {
+  createNumberParameter,
+  feedScopedIdSchema,
+  instantParameter,
+  instantSchema,
+  latitudeParameter,
+  longitudeParameter,
+} from '../../http/schemas.js';
+
+export const accessibilitySchema = z
+  .enum(['unknown', 'yes', 'no'])
+  .meta({ id: 'Accessibility' });
+
+export const lineSchema = z
+  .object({
+    id: z.string(),
+    shortName: z.string(),
+    longName: z.string(),
+    mode: z.enum(['bus', 'train', 'ondemand', 'carpool']),
+    color: z.string().meta({ description: '#RRGGBB' }),
+    textColor: z
+      .string()
+      .meta({
+        description: '#RRGGBB, with a contrast of at least 4.5:1 on color.',
+      }),
+  })
+  .meta({ id: 'Line' });
+
+export const stopSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    lat: z.number(),
+    lon: z.number(),
+    locality: z.string().nullable(),
+    wheelchairBoarding: accessibilitySchema,
+    kind: z.enum(['bus', 'train', 'carpool']),
+    lines: z.array(lineSchema),
+  })
+  .meta({
+    id: 'Stop',
+    description: "A group of platforms. A platform's id resolves to its group.",
+  });
+
+const departureTimeShape = {
+  id: z
+    .string()
+    .meta({ description: 'Unique for each trip, service date and visit.' }),
+  headsign: z.string(),
+  scheduledAt: instantSchema,
+  expectedAt: instantSchema.nullable(),
+  realtime: z.boolean(),
+  cancelled: z.boolean(),
+};
+
+export const departureSchema = z
+  .object({
+    ...departureTimeShape,
+    stopId: z.string(),
+    lineId: z.string(),
+    platformCode: z.string().nullable(),
+    headwayMin: z.int().nullable().meta({
+      description:
+        'Set when the line runs on a headway from scheduledAt onwards and has no exact times.',
+    }),
+  })
+  .meta({ id: 'Departure' });
+
+const nearbyStopSchema = z
+  .object({
+    ...stopSchema.shape,
+    distanceMeters: z.int(),
+    departures: z.array(departureSchema),
+  })
+  .meta({ id: 'NearbyStop' });
+
+const timetableDirectionSchema = z
+  .object({
+    headsign: z.string(),
+    departures: z.array(
+      z.object(departureTimeShape).meta({ id: 'TimetableDeparture' }),
+    ),
+    headwayPeriods: z.array(
+      z
+        .object({
+          startAt: instantSchema,
+          endAt: instantSchema,
+          headwayMin: z.int(),
+        })
+        .meta({ id: 'HeadwayPeriod' }),
+    ),
+  })
+  .meta({ id: 'TimetableDirection' });
+
+export const stopTimetableSchema = z
+  .object({
+    stop: stopSchema,
+    date: z.string().meta({ format: 'date' }),
+    lines: z.array(
+      z
+        .object({
+          line: lineSchema,
+          directions: z.array(timetableDirectionSchema),
+        })
+        .meta({ id: 'LineTimetable' }),
+    ),
+  })
+  .meta({ id: 'StopTimetable' });
+
+export const nearbyStopListSchema = z
+  .object({
+    stops: z.array(nearbyStopSchema),
+    isRealtimeUnavailable: z
+      .boolean()
+      .meta({ description: 'A trip-update feed of these stops is failing.' }),
+  })
+  .meta({ id: 'NearbyStopList' });
+
+export const departureListSchema = z
+  .object({ stop: stopSchema, departures: z.array(departureSchema) })
+  .meta({ id: 'DepartureList' });
+
+export const stopPathSchema = z.object({ id: feedScopedIdSchema });
+
+export const nearbyQuerySchema = z.object({
+  lat: latitudeParameter,
+  lon: longitudeParameter,
+  radiusMeters: createNumberParameter(z.int().min(100).max(2000)).default(500),
+});
+
+export const nearbyStopsQuerySchema = nearbyQuerySchema.extend({
+  dateTime: instantParameter.optional(),
+});
+
+export const departuresQuerySchema = z.object({
+  dateTime: instantParameter.optional(),
+  limit: createNumberParameter(z.int().min(1).max(50)).default(5),
+});
+
+export const timetableQuerySchema = z.object({ date: z.iso.date().optional() });
+
+export type Departure = z.infer<typeof departureSchema>;
+export type DepartureList = z.infer<typeof departureListSchema>;
+export type Line = z.infer<typeof lineSchema>;
+export type NearbyQuery = z.infer<typeof nearbyQuerySchema>;
+export type NearbyStopList = z.infer<typeof nearbyStopListSchema>;
+export type Stop = z.infer<typeof stopSchema>;
+export type StopTimetable = z.infer<typeof stopTimetableSchema>;

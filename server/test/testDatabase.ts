@@ -1,0 +1,29 @@
+import { randomBytes } from 'node:crypto';
+import { pino } from 'pino';
+import { afterAll } from 'vitest';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDevelopmentDatabaseUrl,
+  replaceDatabaseName,
+} from '../dev/databaseAdmin.js';
+import { createDatabase, migrateDatabase } from '../src/db/database.js';
+
+/** Creates a migrated temporary database and drops it after the test file. Call it at the top level. */
+export async function createTestDatabase() {
+  const databaseName = `rivelac_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(
+    getDevelopmentDatabaseUrl(),
+    databaseName,
+  );
+  await createDatabaseIfMissing(databaseUrl);
+  const database = createDatabase(databaseUrl, pino({ enabled: false }));
+
+  afterAll(async () => {
+    await database.$client.end();
+    await dropDatabase(databaseUrl);
+  });
+
+  await migrateDatabase(database);
+  return { database, databaseUrl };
+}

@@ -1,0 +1,27 @@
+import { defineConfig } from 'vitest/config';
+
+const FEED_TEST_PATTERN = '**/*.feeds.test.ts';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{src,dev,test}/**/*.test.ts'],
+          exclude: [FEED_TEST_PATTERN],
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+        },
+      },
+      {
+        test: {
+          name: 'feeds',
+          include: [`{src,test}/${FEED_TEST_PATTERN}`],
+          testTimeout: 600_000,
+          hookTimeout: 600_000,
+        },
+      },
+    ],
+  },
+});

@@ -1,0 +1,25 @@
+import account from './account.json';
+import alerts from './alerts.json';
+import bikes from './bikes.json';
+import common from './common.json';
+import favourites from './favourites.json';
+import nearby from './nearby.json';
+import onboarding from './onboarding.json';
+import places from './places.json';
+import planner from './planner.json';
+import stops from './stops.json';
+import tickets from './tickets.json';
+
+export const en = {
+  account,
+  alerts,
+  bikes,
+  common,
+  favourites,
+  nearby,
+  onboarding,
+  places,
+  planner,
+  stops,
+  tickets,
+};

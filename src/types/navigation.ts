@@ -1,0 +1,69 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Endpoint } from './geometry';
+
+export type PlanStackParamList = {
+  /** Each given endpoint replaces that field of the form; the search runs once both are set. */
+  Plan:
+    | { origin?: Endpoint; destination?: Endpoint; favouriteJourneyId?: string }
+    | undefined;
+  PlanResults: undefined;
+};
+
+export type HomeTabParamList = {
+  PlanTab: NavigatorScreenParams<PlanStackParamList> | undefined;
+  Nearby: { stopId?: string } | undefined;
+  Tickets: undefined;
+  Favourites: undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Home: NavigatorScreenParams<HomeTabParamList> | undefined;
+  ItineraryDetail: {
+    itineraryId: string;
+    origin: Endpoint;
+    destination: Endpoint;
+  };
+  StopTimetable: { stopId: string; lineId?: string };
+  /** Without stationId the screen shows the current booking. */
+  BikeBooking: { stationId?: string } | undefined;
+  BuyTickets: { productId?: string; quantity?: number } | undefined;
+  /** Asks for confirmation when the ticket has no active activation, then shows its code. */
+  TicketValidation: { ticketId: string };
+  ExpiredTickets: undefined;
+  PurchaseHistory: undefined;
+  AddFavouritePlace: undefined;
+  Alerts: undefined;
+  AlertDetail: { alertId: string };
+  SignIn: undefined;
+  ContactDetails: undefined;
+  Privacy: undefined;
+  Attributions: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type HomeTabScreenProps<Name extends keyof HomeTabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<HomeTabParamList, Name>,
+    RootScreenProps<keyof RootStackParamList>
+  >;
+
+export type PlanStackScreenProps<Name extends keyof PlanStackParamList> =
+  CompositeScreenProps<
+    NativeStackScreenProps<PlanStackParamList, Name>,
+    HomeTabScreenProps<keyof HomeTabParamList>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
