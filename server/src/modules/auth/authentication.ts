@@ -1,0 +1,73 @@
+import { eq } from 'drizzle-orm';
+import type { Request, RequestHandler } from 'express';
+import type { Clock } from '../../clock.js';
+import type { Database, Transaction } from '../../db/database.js';
+import { users } from '../../db/schema/users.js';
+import { HttpProblem } from '../../http/problem.js';
+import { extendSession, findSession, type Session } from './sessions.js';
+
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+
+declare module 'express-serve-static-core' {
+  interface Request {
+    session?: Session;
+  }
+}
+
+export interface SessionDependencies {
+  database: Database;
+  clock: Clock;
+}
+
+export function createUnauthenticatedProblem(): HttpProblem {
+  return new HttpProblem(
+    401,
+    'unauthenticated',
+    'The Authorization header must hold the bearer token of a current session',
+  );
+}
+
+/** Route middleware that responds with 401 unless the request has a current session. */
+export function requireSession({
+  database,
+  clock,
+}: SessionDependencies): RequestHandler {
+  return async (request, response, next) => {
+    const now = clock.getCurrentTime();
+    const token = request.get('Authorization')?.match(BEARER_PATTERN)?.[1];
+    const session = token && (await findSession(database, token, now));
+    if (!session) {
+      response.set('WWW-Authenticate', 'Bearer');
+      throw createUnauthenticatedProblem();
+    }
+
+    await extendSession(database, session, now);
+    request.session = session;
+    next();
+  };
+}
+
+export function getSession(request: Request): Session {
+  if (!request.session) {
+    throw new Error('getSession needs the requireSession middleware');
+  }
+  return request.session;
+}
+
+/**
+ * Serializes a user's writes until `transaction` ends. Call it before taking any other lock.
+ * Throws 401 if the account was deleted after the request was authenticated.
+ */
+export async function lockUser(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const [user] = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!user) {
+    throw createUnauthenticatedProblem();
+  }
+}
