@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { PLACE_CATEGORIES, PLACE_KINDS } from '../../geocoding/types.js';
+import {
+  createNumberParameter,
+  createTextSchema,
+  latitudeParameter,
+  longitudeParameter,
+} from '../../http/schemas.js';
+
+const MAX_QUERY_LENGTH = 100;
+
+const placeSchema = z
+  .object({
+    id: z.string(),
+    kind: z.enum(PLACE_KINDS).meta({ id: 'PlaceKind' }),
+    category: z.enum(PLACE_CATEGORIES).meta({ id: 'PlaceCategory' }),
+    name: z.string(),
+    locality: z.string().nullable().meta({
+      description: 'The municipality or town. Null for a municipality itself.',
+    }),
+    lat: z.number(),
+    lon: z.number(),
+    stopId: z
+      .string()
+      .nullable()
+      .meta({ description: 'Set when kind is stop.' }),
+  })
+  .meta({ id: 'Place' });
+
+export const placeListSchema = z
+  .object({ places: z.array(placeSchema) })
+  .meta({ id: 'PlaceList' });
+
+export const placeSearchQuerySchema = z
+  .object({
+    query: createTextSchema(1, MAX_QUERY_LENGTH),
+    lat: latitudeParameter.optional(),
+    lon: longitudeParameter.optional(),
+    limit: createNumberParameter(z.int().min(1).max(20)).default(10),
+  })
+  .refine(
+    ({ lat, lon }) => (lat === undefined) === (lon === undefined),
+    'lat and lon must be given together',
+  );
+
+export const reverseQuerySchema = z.object({
+  lat: latitudeParameter,
+  lon: longitudeParameter,
+});
+
+export type Place = z.infer<typeof placeSchema>;
+export type PlaceList = z.infer<typeof placeListSchema>;

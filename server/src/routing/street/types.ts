@@ -1,0 +1,132 @@
+import type { Coordinate } from '../../geometry.js';
+
+export type StreetProfile = 'walk' | 'wheelchair' | 'bike' | 'car';
+
+export const STEP_DIRECTIONS = [
+  'depart',
+  'continue',
+  'slightLeft',
+  'left',
+  'sharpLeft',
+  'slightRight',
+  'right',
+  'sharpRight',
+  'uTurn',
+] as const;
+
+/** Clockwise from north, 45 degrees apart. */
+export const HEADINGS = [
+  'north',
+  'northeast',
+  'east',
+  'southeast',
+  'south',
+  'southwest',
+  'west',
+  'northwest',
+] as const;
+
+export const WAY_KINDS = [
+  'street',
+  'path',
+  'cycleway',
+  'crossing',
+  'steps',
+  'elevator',
+  'platform',
+] as const;
+
+export type StepDirection = (typeof STEP_DIRECTIONS)[number];
+export type Heading = (typeof HEADINGS)[number];
+export type WayKind = (typeof WAY_KINDS)[number];
+
+export interface StreetStep {
+  /** The turn that starts the step; `depart` on the first step only. */
+  direction: StepDirection;
+  /** The compass heading at the start of the step. */
+  heading: Heading;
+  streetName: string | null;
+  wayKind: WayKind;
+  distanceMeters: number;
+}
+
+/** Integers that include the straight link between each end and its edge. */
+export interface StreetCost {
+  durationSeconds: number;
+  distanceMeters: number;
+}
+
+export interface StreetPath extends StreetCost {
+  /** In travel order, from the requested start to the requested end. */
+  coordinates: Coordinate[];
+  steps: StreetStep[];
+}
+
+/** A coordinate snapped to an edge of the main component of `profile`. */
+export interface StreetLocation {
+  profile: StreetProfile;
+  coordinate: Coordinate;
+  edgeIndex: number;
+  /** Distance along the edge from its start node. */
+  offsetMeters: number;
+  /** Straight-line distance between `coordinate` and the edge. */
+  snapDistanceMeters: number;
+}
+
+/** Snapped targets of one profile, reusable by any number of searches. */
+export interface TargetSet {
+  /** By target index; null for a target that is too far from any edge. */
+  locations: (StreetLocation | null)[];
+  targetIndexesByNode: Map<number, number[]>;
+}
+
+export interface ReachedTarget extends StreetCost {
+  targetIndex: number;
+}
+
+export interface TreeQuery {
+  root: StreetLocation;
+  targetSet: TargetSet;
+  /** `forward` travels from the root to the targets, `reverse` from the targets to the root. */
+  direction: 'forward' | 'reverse';
+  maxDurationSeconds: number;
+  /** Keeps only this many of the nearest targets, and stops the search early. */
+  maxTargetCount?: number;
+}
+
+export interface SearchTree {
+  /** In ascending order of duration. */
+  targets: ReachedTarget[];
+  /** Valid until the `StreetSearch` that returned this tree runs again. */
+  getPath(targetIndex: number): StreetPath;
+}
+
+/** Owns one set of search buffers. Create one for each tree that must stay readable at the same time. */
+export interface StreetSearch {
+  findTargets(query: TreeQuery): SearchTree;
+}
+
+export interface StreetRouter {
+  /** Null when no edge of `profile` is within MAX_SNAP_DISTANCE_METERS. */
+  snapCoordinate(
+    coordinate: Coordinate,
+    profile: StreetProfile,
+  ): StreetLocation | null;
+  /** A target's index is its index in `coordinates`. */
+  createTargetSet(
+    coordinates: readonly Coordinate[],
+    profile: StreetProfile,
+  ): TargetSet;
+  createSearch(): StreetSearch;
+  /** The fastest path, or null when it exceeds `maxDurationSeconds`. Invalidates no `SearchTree`. */
+  findPath(
+    from: StreetLocation,
+    to: StreetLocation,
+    maxDurationSeconds?: number,
+  ): StreetPath | null;
+}
+
+export interface Footpath extends StreetCost {
+  fromStopIndex: number;
+  toStopIndex: number;
+}
