@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import {
+  createListParameter,
+  instantParameter,
+  instantSchema,
+  latitudeParameter,
+  longitudeParameter,
+} from '../../http/schemas.js';
+import { legModeSchema, legSchema } from './legSchema.js';
+
+const MAX_CURSOR_LENGTH = 600;
+const MAX_ITINERARY_ID_LENGTH = 4000;
+
+const ticketRequirementSchema = z
+  .object({
+    productId: z.string(),
+    qty: z.int(),
+    totalCents: z.int(),
+    legIndexes: z
+      .array(z.int())
+      .meta({ description: 'The legs that these tickets cover.' }),
+  })
+  .meta({ id: 'TicketRequirement' });
+
+export const itinerarySchema = z
+  .object({
+    id: z.string().meta({
+      description:
+        'URL-safe. It describes the legs, including the coordinates of both ends.',
+    }),
+    departAt: instantSchema,
+    arriveAt: instantSchema,
+    durationMin: z.int(),
+    transfers: z.int().meta({ description: 'Changes of vehicle.' }),
+    walkMin: z.int(),
+    stepFree: z.boolean().meta({
+      description:
+        'Every stop used is known to be accessible, and no leg has a known obstacle.',
+    }),
+    fareEstimateCents: z.int().nullable().meta({
+      description: "Null when any leg's price is unknown.",
+    }),
+    tickets: z.array(ticketRequirementSchema),
+    tags: z
+      .array(z.enum(['best', 'fastest']).meta({ id: 'ItineraryTag' }))
+      .meta({
+        description: 'Relative to one page of results; empty after a refresh.',
+      }),
+    legs: z.array(legSchema),
+  })
+  .meta({ id: 'Itinerary' });
+
+export const tripPlanSchema = z
+  .object({
+    itineraries: z.array(itinerarySchema),
+    earlierCursor: z.string().nullable(),
+    laterCursor: z.string().nullable(),
+    unavailableModes: z.array(legModeSchema).meta({
+      description:
+        'Requested modes that were left out because their feed is failing.',
+    }),
+  })
+  .meta({ id: 'TripPlan' });
+
+const flagParameter = z.stringbool().meta({ type: 'boolean' }).default(false);
+
+export const planQuerySchema = z.object({
+  fromLat: latitudeParameter,
+  fromLon: longitudeParameter,
+  toLat: latitudeParameter,
+  toLon: longitudeParameter,
+  dateTime: instantParameter.optional(),
+  arriveBy: flagParameter,
+  modes: createListParameter(legModeSchema, legModeSchema.options.length)
+    .optional()
+    .meta({
+      description:
+        'Comma-separated leg modes; walking is always allowed. The default is every mode, or with stepFree every mode but bike, carshare and carpool.',
+    }),
+  stepFree: flagParameter,
+  hasOwnBike: flagParameter,
+  cursor: z.string().max(MAX_CURSOR_LENGTH).optional().meta({
+    description:
+      'earlierCursor or laterCursor of a search with the same other parameters.',
+  }),
+});
+
+export const itineraryPathSchema = z.object({
+  id: z.string().max(MAX_ITINERARY_ID_LENGTH),
+});
+
+export type Itinerary = z.infer<typeof itinerarySchema>;
+export type PlanQuery = z.infer<typeof planQuerySchema>;
+export type TicketRequirement = z.infer<typeof ticketRequirementSchema>;
+export type TripPlan = z.infer<typeof tripPlanSchema>;
