@@ -27,3 +27,8 @@ export async function connectClient(databaseUrl: string): Promise<pg.Client> {
     );
   }
 }
+
+export async function checkConnection(databaseUrl: string): Promise<void> {
+  const client = await connectClient(databaseUrl);
+  await client.end();
+}

@@ -1,0 +1,22 @@
+import { pino } from 'pino';
+import { parseDatabaseUrl } from '../config.js';
+import { checkConnection } from '../db/connectivity.js';
+import { createDatabase, type Database } from '../db/database.js';
+import { runCommand } from './runCommand.js';
+
+/** Runs a command's body with a connection pool for DATABASE_URL. */
+export function runDatabaseCommand(
+  command: (database: Database) => Promise<void>,
+): Promise<void> {
+  return runCommand(async () => {
+    const databaseUrl = parseDatabaseUrl(process.env);
+    await checkConnection(databaseUrl);
+
+    const database = createDatabase(databaseUrl, pino());
+    try {
+      await command(database);
+    } finally {
+      await database.$client.end();
+    }
+  });
+}

@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { formatZodError } from '../../formatZodError.js';
+import { getErrorMessage, InputError } from '../../InputError.js';
+import * as schemas from './fileSchemas.js';
+
+export type JsonLoader = (url: string) => Promise<unknown>;
+
+export interface GbfsFiles {
+  system: schemas.SystemInformation;
+  vehicleTypes: schemas.VehicleTypeRow[];
+  pricingPlans: schemas.PricingPlanRow[];
+  stations: schemas.StationInformationRow[];
+  stationStatuses: schemas.StationStatusRow[];
+  vehicles: schemas.VehicleRow[];
+  /** The oldest `last_updated` of the status files. */
+  updatedAtMs: number;
+  /** The shortest `ttl` of the status files. */
+  ttlSeconds: number;
+}
+
+interface ListFile<Row> {
+  rows: Row[];
+  updatedAtMs: number;
+  ttlSeconds: number;
+}
+
+/** An invalid row is dropped, so that one faulty station does not hide the others. */
+function createListFileSchema<Row>(
+  listKey: string,
+  rowSchema: z.ZodType<Row>,
+): z.ZodType<ListFile<Row>> {
+  return schemas.envelopeSchema
+    .extend({ data: z.object({ [listKey]: z.array(z.unknown()) }) })
+    .transform(file => ({
+      rows: file.data[listKey].flatMap(
+        row => rowSchema.safeParse(row).data ?? [],
+      ),
+      updatedAtMs: file.last_updated,
+      ttlSeconds: file.ttl,
+    }));
+}
+
+const FILE_SCHEMAS = {
+  systemInformation: z.object({ data: schemas.systemInformationSchema }),
+  vehicleTypes: createListFileSchema(
+    'vehicle_types',
+    schemas.vehicleTypeSchema,
+  ),
+  pricingPlans: createListFileSchema('plans', schemas.pricingPlanSchema),
+  stationInformation: createListFileSchema(
+    'stations',
+    schemas.stationInformationSchema,
+  ),
+  stationStatus: createListFileSchema('stations', schemas.stationStatusSchema),
+  vehicleStatus: createListFileSchema('vehicles', schemas.vehicleSchema),
+  freeBikeStatus: createListFileSchema('bikes', schemas.vehicleSchema),
+};
+
+async function parseFile<Content>(
+  name: string,
+  content: Promise<unknown>,
+  schema: z.ZodType<Content>,
+): Promise<Content> {
+  try {
+    return schema.parse(await content);
+  } catch (error) {
+    const reason =
+      error instanceof z.ZodError
+        ? formatZodError(error)
+        : getErrorMessage(error);
+    throw new InputError(`${name}.json: ${reason}`);
+  }
+}
+
+/** Reads the files of a GBFS 2.x or 3.0 system, starting from its discovery file. */
+export async function readGbfsFiles(
+  discoveryUrl: string,
+  loadJson: JsonLoader,
+): Promise<GbfsFiles> {
+  const discovery = await parseFile(
+    'gbfs',
+    loadJson(discoveryUrl),
+    schemas.discoverySchema,
+  );
+
+  async function readListedFile<Content>(
+    name: string,
+    schema: z.ZodType<Content>,
+  ): Promise<Content | undefined> {
+    const feed = discovery.data.feeds.find(
+      candidate => candidate.name === name,
+    );
+    return feed && parseFile(name, loadJson(feed.url), schema);
+  }
+
+  const [
+    system,
+    vehicleTypes,
+    pricingPlans,
+    stations,
+    stationStatus,
+    vehicleStatus,
+    freeBikeStatus,
+  ] = await Promise.all([
+    readListedFile('system_information', FILE_SCHEMAS.systemInformation),
+    readListedFile('vehicle_types', FILE_SCHEMAS.vehicleTypes),
+    readListedFile('system_pricing_plans', FILE_SCHEMAS.pricingPlans),
+    readListedFile('station_information', FILE_SCHEMAS.stationInformation),
+    readListedFile('station_status', FILE_SCHEMAS.stationStatus),
+    readListedFile('vehicle_status', FILE_SCHEMAS.vehicleStatus),
+    readListedFile('free_bike_status', FILE_SCHEMAS.freeBikeStatus),
+  ]);
+
+  const vehicles = vehicleStatus ?? freeBikeStatus;
+  const statusFiles = [stationStatus, vehicles].filter(
+    file => file !== undefined,
+  );
+  if (!system || statusFiles.length === 0) {
+    throw new InputError(
+      'gbfs.json: feeds must list system_information and a station or vehicle status file',
+    );
+  }
+
+  return {
+    system: system.data,
+    vehicleTypes: vehicleTypes?.rows ?? [],
+    pricingPlans: pricingPlans?.rows ?? [],
+    stations: stations?.rows ?? [],
+    stationStatuses: stationStatus?.rows ?? [],
+    vehicles: vehicles?.rows ?? [],
+    updatedAtMs: Math.min(...statusFiles.map(file => file.updatedAtMs)),
+    ttlSeconds: Math.min(...statusFiles.map(file => file.ttlSeconds)),
+  };
+}

@@ -1,0 +1,118 @@
+import type { Logger } from 'pino';
+import type { Clock } from '../clock.js';
+import { getErrorMessage } from '../InputError.js';
+
+const RETRY_INTERVAL_MS = 15_000;
+const FAILURE_THRESHOLD = 2;
+
+export interface PollResult<Value> {
+  value: Value;
+  /** When the publisher produced the data. */
+  updatedAtMs: number;
+  /** The data is stale once it is older than this. */
+  maxAgeMs: number;
+  pollIntervalMs: number;
+}
+
+export interface FeedHealth {
+  state: 'pending' | 'ok' | 'stale' | 'failing';
+  ageSeconds: number | null;
+  lastError: string | null;
+}
+
+export interface PollerDependencies {
+  clock: Clock;
+  logger: Logger;
+}
+
+/** Polls one feed in the background. Readers get the last good result and never wait for the network. */
+export class FeedPoller<Value> {
+  private lastResult: PollResult<Value> | null = null;
+  private lastError: string | null = null;
+  private consecutiveFailureCount = 0;
+  private pollQueue = Promise.resolve();
+  private timer: NodeJS.Timeout | undefined;
+  private isStopped = false;
+
+  constructor(
+    private readonly loadFeed: () => Promise<PollResult<Value>>,
+    private readonly dependencies: PollerDependencies,
+  ) {}
+
+  /** Polls after any poll in progress, then schedules the next one. Never rejects. */
+  pollNow(): Promise<void> {
+    this.pollQueue = this.pollQueue.then(() => this.runPoll());
+    return this.pollQueue;
+  }
+
+  stopPolling(): void {
+    this.isStopped = true;
+    clearTimeout(this.timer);
+  }
+
+  /** The last value that was loaded, whatever its age. */
+  getLastValue(): Value | null {
+    return this.lastResult?.value ?? null;
+  }
+
+  /** The last value that was loaded, unless it is stale. */
+  getFreshValue(): Value | null {
+    return this.isStale() ? null : this.getLastValue();
+  }
+
+  getHealth(): FeedHealth {
+    return {
+      state: this.getState(),
+      ageSeconds:
+        this.lastResult &&
+        Math.max(0, Math.round(this.getAgeMs(this.lastResult) / 1000)),
+      lastError: this.lastError,
+    };
+  }
+
+  getState(): FeedHealth['state'] {
+    if (this.consecutiveFailureCount >= FAILURE_THRESHOLD) {
+      return 'failing';
+    }
+    if (!this.lastResult) {
+      return 'pending';
+    }
+    return this.isStale() ? 'stale' : 'ok';
+  }
+
+  private getAgeMs(result: PollResult<Value>): number {
+    return (
+      this.dependencies.clock.getCurrentTime().getTime() - result.updatedAtMs
+    );
+  }
+
+  private isStale(): boolean {
+    return (
+      this.lastResult !== null &&
+      this.getAgeMs(this.lastResult) > this.lastResult.maxAgeMs
+    );
+  }
+
+  private async runPoll(): Promise<void> {
+    clearTimeout(this.timer);
+    let intervalMs = RETRY_INTERVAL_MS;
+
+    try {
+      this.lastResult = await this.loadFeed();
+      this.lastError = null;
+      this.consecutiveFailureCount = 0;
+      intervalMs = this.lastResult.pollIntervalMs;
+    } catch (error) {
+      this.lastError = getErrorMessage(error);
+      this.consecutiveFailureCount += 1;
+      this.dependencies.logger.warn(
+        { reason: this.lastError },
+        'feed poll failed',
+      );
+    }
+
+    if (!this.isStopped) {
+      this.timer = setTimeout(() => this.pollNow(), intervalMs).unref();
+    }
+  }
+}

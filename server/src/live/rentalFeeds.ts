@@ -1,0 +1,98 @@
+import {
+  readRentalSystem,
+  type RentalSystem,
+} from '../feeds/gbfs/readRentalSystem.js';
+import type { VehicleKind } from '../feeds/gbfs/rentalStations.js';
+import type { RentalSnapshot, ServiceState } from '../feeds/gbfs/types.js';
+import { memoizeLastCall } from '../memoizeLastCall.js';
+import type { GbfsFeedConfig, Region } from '../region/regionSchema.js';
+import { downloadFeedJson } from './feedDownload.js';
+import {
+  FeedPoller,
+  type PollerDependencies,
+  type PollResult,
+} from './feedPoller.js';
+
+/** How long past its poll interval GBFS data is still used. */
+const STALE_MARGIN_MS = 10 * 60_000;
+
+export interface RentalFeeds {
+  pollersByFeedId: Map<string, FeedPoller<RentalSystem>>;
+  /** Returns the same object until a feed's data or state changes. */
+  getSnapshot(): RentalSnapshot;
+}
+
+async function loadRentalSystem(
+  feed: GbfsFeedConfig,
+  operatorUrlSchemes: string[],
+): Promise<PollResult<RentalSystem>> {
+  const system = await readRentalSystem(
+    { feedId: feed.id, discoveryUrl: feed.url, operatorUrlSchemes },
+    downloadFeedJson,
+  );
+  const pollIntervalMs = system.pollIntervalSeconds * 1000;
+  return {
+    value: system,
+    updatedAtMs: system.updatedAtMs,
+    maxAgeMs: pollIntervalMs + STALE_MARGIN_MS,
+    pollIntervalMs,
+  };
+}
+
+function getServiceState(
+  pollers: FeedPoller<RentalSystem>[],
+  kind: VehicleKind,
+): ServiceState {
+  const providers = pollers.filter(poller =>
+    poller.getLastValue()?.vehicleKinds.includes(kind),
+  );
+  if (providers.some(poller => poller.getState() === 'ok')) {
+    return 'available';
+  }
+  // A feed that has never answered may offer either kind of vehicle.
+  const hasUnknownFeed = pollers.some(poller => poller.getLastValue() === null);
+  return providers.length > 0 || hasUnknownFeed ? 'unavailable' : 'absent';
+}
+
+export function createRentalFeeds(
+  region: Pick<Region, 'gbfsFeeds' | 'operatorUrlSchemes'>,
+  { clock, logger }: PollerDependencies,
+): RentalFeeds {
+  const pollersByFeedId = new Map(
+    region.gbfsFeeds.map(feed => [
+      feed.id,
+      new FeedPoller(() => loadRentalSystem(feed, region.operatorUrlSchemes), {
+        clock,
+        logger: logger.child({ feedId: feed.id, kind: 'gbfs' }),
+      }),
+    ]),
+  );
+  const pollers = [...pollersByFeedId.values()];
+
+  const buildSnapshot = memoizeLastCall(
+    (
+      bikeState: ServiceState,
+      carState: ServiceState,
+      ...systems: RentalSystem[]
+    ): RentalSnapshot => ({
+      bikeState,
+      carState,
+      bikeStations: systems.flatMap(system => system.bikeStations),
+      carStations: systems.flatMap(system => system.carStations),
+      cars: systems.flatMap(system => system.cars),
+    }),
+  );
+
+  function getSnapshot(): RentalSnapshot {
+    const healthySystems = pollers
+      .filter(poller => poller.getState() === 'ok')
+      .flatMap(poller => poller.getLastValue() ?? []);
+    return buildSnapshot(
+      getServiceState(pollers, 'bike'),
+      getServiceState(pollers, 'car'),
+      ...healthySystems,
+    );
+  }
+
+  return { pollersByFeedId, getSnapshot };
+}
