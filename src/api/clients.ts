@@ -1,0 +1,85 @@
+import axios, {
+  isAxiosError,
+  isCancel,
+  type AxiosInstance,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+import { SECOND_MS } from '../constants/time';
+import { getLanguage } from '../i18n';
+import { useServerTimeStore } from '../store/serverTime';
+import { expireSession, useSessionStore } from '../store/session';
+import { toApiError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Sends no token, so that positions and searches cannot be linked to a user. */
+export const publicClient = createClient();
+
+export const privateClient = createClient();
+privateClient.interceptors.request.use(addAuthorizationHeader, null, {
+  synchronous: true,
+});
+
+export function setApiBaseUrl(baseUrl: string): void {
+  publicClient.defaults.baseURL = baseUrl;
+  privateClient.defaults.baseURL = baseUrl;
+}
+
+function createClient(): AxiosInstance {
+  // React Native sends cookies by default, which a proxy could use to link the two clients.
+  const client = axios.create({
+    timeout: REQUEST_TIMEOUT_MS,
+    withCredentials: false,
+  });
+
+  // Synchronous, so that a request carries the token of the user who started it.
+  client.interceptors.request.use(addLanguageHeader, null, {
+    synchronous: true,
+  });
+  client.interceptors.response.use(recordServerTime, handleRequestError);
+  return client;
+}
+
+function getAuthorization(): string | null {
+  const { token } = useSessionStore.getState();
+  return token === null ? null : `Bearer ${token}`;
+}
+
+function addAuthorizationHeader(
+  config: InternalAxiosRequestConfig,
+): InternalAxiosRequestConfig {
+  config.headers.set('Authorization', getAuthorization());
+  return config;
+}
+
+function addLanguageHeader(
+  config: InternalAxiosRequestConfig,
+): InternalAxiosRequestConfig {
+  config.headers.set('Accept-Language', getLanguage());
+  return config;
+}
+
+function recordServerTime(response: AxiosResponse): AxiosResponse {
+  const lastServerTimeMs = Date.parse(response.headers.date);
+
+  if (!Number.isNaN(lastServerTimeMs)) {
+    useServerTimeStore.setState({ lastServerTimeMs });
+  }
+  return response;
+}
+
+function handleRequestError(error: unknown): never {
+  if (isCancel(error) || !isAxiosError(error)) {
+    throw error;
+  }
+
+  // A late 401 for an earlier token must not end the session that replaced it.
+  const hasCurrentToken =
+    error.config?.headers.Authorization === getAuthorization();
+  if (error.response?.status === 401 && hasCurrentToken) {
+    expireSession();
+  }
+
+  throw toApiError(error);
+}

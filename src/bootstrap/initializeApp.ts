@@ -1,0 +1,71 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { setApiBaseUrl } from '../api/clients';
+import { connectQueryManagers, queryClient } from '../api/queryClient';
+import { persistQueries } from '../api/queryPersistence';
+import { regionQueryOptions } from '../api/region';
+import { i18n, selectLanguage } from '../i18n';
+import { setTimeZone } from '../i18n/moment';
+import type { Services, Unsubscribe } from '../services';
+import { useServerTimeStore } from '../store/serverTime';
+import { clearSession, persistSession } from '../store/session';
+import { useSettingsStore } from '../store/settings';
+
+/**
+ * Restores the stored state and connects it to `services`. Never waits for the
+ * network. Returns a function that disconnects it again.
+ */
+export async function initializeApp(services: Services): Promise<Unsubscribe> {
+  setApiBaseUrl(services.apiBaseUrl);
+  connectQueryManagers(services.connectivity);
+
+  const [stopSessionPersistence, stopQueryPersistence] = await Promise.all([
+    persistSession(services.secureStorage),
+    persistQueries(),
+    useSettingsStore.persist.rehydrate(),
+    useServerTimeStore.persist.rehydrate(),
+  ]);
+
+  // The iOS keychain outlives a reinstall, but a new installation starts as a guest.
+  if (!useSettingsStore.getState().hasCompletedOnboarding) {
+    clearSession();
+  }
+
+  const subscriptions = [
+    stopSessionPersistence,
+    stopQueryPersistence,
+    syncLanguage(services),
+    syncTimeZone(),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
+
+function syncLanguage(services: Services): Unsubscribe {
+  function applyLanguage(): void {
+    const language = selectLanguage([
+      useSettingsStore.getState().language,
+      ...services.getPreferredLanguages(),
+    ]);
+
+    if (language !== i18n.language) {
+      i18n.changeLanguage(language);
+    }
+  }
+
+  applyLanguage();
+  return useSettingsStore.subscribe(applyLanguage);
+}
+
+function syncTimeZone(): Unsubscribe {
+  const regionObserver = new QueryObserver(queryClient, regionQueryOptions);
+
+  function applyTimeZone(): void {
+    const region = regionObserver.getCurrentResult().data;
+
+    if (region) {
+      setTimeZone(region.timeZone);
+    }
+  }
+
+  applyTimeZone();
+  return regionObserver.subscribe(applyTimeZone);
+}

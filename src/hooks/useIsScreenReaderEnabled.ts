@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+import { useServices } from '../services';
+
+export function useIsScreenReaderEnabled(): boolean {
+  const { screenReader } = useServices();
+
+  return useSyncExternalStore(screenReader.subscribe, screenReader.isEnabled);
+}

@@ -1,0 +1,17 @@
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import 'moment/locale/fr';
+
+let regionTimeZone: string | undefined;
+
+/** Formats in the app's language and the region's time zone, whatever the device's. */
+export { moment };
+
+export function setTimeZone(timeZone: string): void {
+  regionTimeZone = timeZone;
+  moment.tz.setDefault(timeZone);
+}
+
+/** The region's IANA time zone; undefined until the region has loaded once. */
+export function getTimeZone(): string | undefined {
+  return regionTimeZone;
+}

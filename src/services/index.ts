@@ -1,0 +1,2 @@
+export type * from './interfaces';
+export { ServicesContext, useServices } from './ServicesContext';

@@ -1,0 +1,83 @@
+import type { Language } from '../../constants/languages';
+import type { Coordinate } from '../../types/geometry';
+
+export type Unsubscribe = () => void;
+
+/** A `blocked` permission can only be granted in the system settings. */
+export type PermissionStatus = 'granted' | 'requestable' | 'blocked';
+
+export type PermissionName = 'location' | 'notifications';
+
+export interface PermissionService {
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  request(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
+
+export interface LocationService {
+  /** Never prompts. Rejects when location is denied, switched off or timed out. */
+  getCurrentPosition(): Promise<Coordinate>;
+}
+
+export interface SpeechOptions {
+  language: Language;
+  /** Multiple of the normal speed, from 0.5 to 2. */
+  rate: number;
+}
+
+export interface SpeechService {
+  /**
+   * Replaces any speech in progress. Resolves once finished or stopped, and
+   * rejects when the device has no speech engine.
+   */
+  speak(sentences: string[], options: SpeechOptions): Promise<void>;
+  stop(): void;
+}
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  /** Deep link opened by a press, such as `rivelac://alerts/42`. */
+  url: string;
+}
+
+export interface NotificationService {
+  display(notification: LocalNotification): Promise<void>;
+  /** The URL of the notification whose press launched the app, if any. */
+  getInitialUrl(): Promise<string | null>;
+  onPress(listener: (url: string) => void): Unsubscribe;
+}
+
+export interface BackgroundTaskService {
+  /** The system runs `task` at most every 15 minutes, possibly with no UI mounted. */
+  register(task: () => Promise<void>): void;
+}
+
+export interface DisplayService {
+  setKeepAwake(isEnabled: boolean): Promise<void>;
+  /** Disabling restores the previous brightness. */
+  setFullBrightness(isEnabled: boolean): Promise<void>;
+}
+
+export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
+
+export interface HapticsService {
+  play(effect: HapticEffect): void;
+}
+
+export interface ConnectivityService {
+  /** Calls `listener` with the current state, then on every change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface ScreenReaderService {
+  isEnabled: () => boolean;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export interface LinkService {
+  /** Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
