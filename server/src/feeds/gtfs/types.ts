@@ -1,0 +1,137 @@
+import type { Coordinate } from '../../geometry.js';
+import type { Line, Stop } from '../../modules/stops/schemas.js';
+import type { CsvRow } from '../csv/readCsv.js';
+
+export type Accessibility = Stop['wheelchairBoarding'];
+export type LineMode = Line['mode'];
+
+export interface GtfsAgency {
+  id: string;
+  name: string;
+  url: string | null;
+  phone: string | null;
+}
+
+/** A station or a platform. Entrances, nodes and boarding areas are not read. */
+export interface GtfsStop extends Coordinate {
+  id: string;
+  name: string;
+  isStation: boolean;
+  station: GtfsStop | null;
+  platformCode: string | null;
+  /** Inherited from `station` when the stop has no value. */
+  wheelchairBoarding: Accessibility;
+}
+
+export interface GtfsRoute {
+  id: string;
+  agency: GtfsAgency;
+  shortName: string;
+  longName: string;
+  routeType: number;
+  mode: LineMode;
+  color: string;
+  textColor: string;
+  url: string | null;
+}
+
+/** Days are service days: see serviceDay.ts. */
+export interface GtfsService {
+  startDay: number;
+  /** Inclusive. */
+  endDay: number;
+  /** Seven flags, from Monday. */
+  weekdays: boolean[];
+  /** Whether the service runs, for each day in calendar_dates.txt. */
+  exceptions: Map<number, boolean>;
+}
+
+export interface GtfsFrequency {
+  startSeconds: number;
+  endSeconds: number;
+  headwaySeconds: number;
+  hasExactTimes: boolean;
+}
+
+export interface GtfsTrip {
+  id: string;
+  lineNumber: number;
+  route: GtfsRoute;
+  service: GtfsService;
+  headsign: string;
+  shortName: string;
+  directionId: number | null;
+  shapeId: string;
+  wheelchairAccessible: Accessibility;
+  safeDurationFactor: number | null;
+  safeDurationOffset: number | null;
+  frequencies: GtfsFrequency[];
+}
+
+/** Times are offsets from the start of the service day. */
+export interface GtfsStopTime {
+  stop: GtfsStop;
+  stopSequence: number;
+  arrivalSeconds: number;
+  departureSeconds: number;
+  headsign: string;
+  pickupType: number;
+  dropOffType: number;
+  /** pickup_booking_rule_id, else drop_off_booking_rule_id, else ''. */
+  bookingRuleId: string;
+}
+
+/** A blank id matches any value. */
+export interface GtfsTransferEnd {
+  stopId: string;
+  routeId: string;
+  tripId: string;
+}
+
+export interface GtfsTransfer {
+  from: GtfsTransferEnd;
+  to: GtfsTransferEnd;
+  type: 'recommended' | 'timed' | 'minimumTime' | 'forbidden' | 'inSeat';
+  minTransferSeconds: number;
+}
+
+/** A trip that has pickup windows, with its windowed rows of stop_times.txt in file order. */
+export interface GtfsFlexTrip {
+  trip: GtfsTrip;
+  rows: CsvRow[];
+}
+
+export interface SkippedRows {
+  fileName: string;
+  reason: string;
+  count: number;
+  firstLineNumbers: number[];
+}
+
+export interface GtfsReport {
+  /** Rows read from each file, by file name, including the skipped ones. */
+  rowCounts: Record<string, number>;
+  skipped: SkippedRows[];
+}
+
+/** Maps are keyed by source id. */
+export interface GtfsFeed {
+  timeZone: string;
+  stops: Map<string, GtfsStop>;
+  routes: Map<string, GtfsRoute>;
+  services: Map<string, GtfsService>;
+  /** Trips that have at least two timetabled stop times. */
+  trips: GtfsTrip[];
+  /** The stop times of one of `trips`, in order, with blank times interpolated. */
+  listStopTimes(trip: GtfsTrip): GtfsStopTime[];
+  flexTrips: GtfsFlexTrip[];
+  shapes: Map<string, Coordinate[]>;
+  transfers: GtfsTransfer[];
+  report: GtfsReport;
+}
+
+export interface GtfsProgress {
+  fileName: string;
+  /** Share of the feed's bytes that has been read, from 0 to 1. */
+  fraction: number;
+}

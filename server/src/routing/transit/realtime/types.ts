@@ -1,0 +1,37 @@
+import type { Schedule, Timetable } from '../timetable/types.js';
+
+export const CallState = { scheduled: 0, predicted: 1, skipped: 2 } as const;
+
+export interface RunUpdate {
+  status: 'running' | 'cancelled' | 'deleted';
+  /** Index of the run's first stop in the overlay's per-call arrays. */
+  callIndex: number;
+}
+
+/** What is known beyond the timetable. Immutable plain data, replaced whole. */
+export interface RealtimeOverlay {
+  /** By service day, then trip index. */
+  updates: Map<number, Map<number, RunUpdate>>;
+  callStates: Uint8Array;
+  arrivalDelays: Int32Array;
+  departureDelays: Int32Array;
+  /** At most 0. */
+  minDelaySeconds: number;
+  /** At least 0. */
+  maxDelaySeconds: number;
+  /** Added trips. Their trip and pattern indexes continue after those of the timetable. */
+  added: Schedule;
+}
+
+export interface TransitData {
+  timetable: Timetable;
+  overlay: RealtimeOverlay;
+}
+
+export interface TripUpdateReport {
+  feedId: string;
+  /** The header is too old, so no update was applied or counted. */
+  isStale: boolean;
+  matchedCount: number;
+  unmatchedCount: number;
+}
