@@ -1,0 +1,11 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has accepted `mail`, and rejects otherwise. */
+  sendMail(mail: Mail): Promise<void>;
+}

@@ -1,0 +1,61 @@
+import { desc, eq, lte } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database.js';
+import { emailCodes } from '../../db/schema/emailCodes.js';
+import type { Mailer } from '../../mail/mailer.js';
+import { acquireAdvisoryLock } from './advisoryLock.js';
+import type { SessionDependencies } from './authentication.js';
+import { computeKeyedHash } from './keyedHash.js';
+import type { CodeLimits } from './throttle.js';
+
+export const CODE_LIFETIME_MINUTES = 10;
+const MAX_ATTEMPT_COUNT = 5;
+
+export interface EmailCodeDependencies extends SessionDependencies {
+  mailer: Mailer;
+  authSecret: string;
+  codeLimits: CodeLimits;
+}
+
+/** What a code proves. It is refused in any other scope. */
+export type CodeScope =
+  | { purpose: 'signIn'; email: string }
+  | { purpose: 'emailChange'; email: string; userId: string };
+
+export type EmailCode = typeof emailCodes.$inferSelect;
+
+export function hashScope(authSecret: string, scope: CodeScope): string {
+  const userId = scope.purpose === 'emailChange' ? scope.userId : '';
+  return computeKeyedHash(authSecret, scope.purpose, scope.email, userId);
+}
+
+export function canAttemptCode(emailCode: EmailCode, now: Date): boolean {
+  return (
+    now < emailCode.expiresAt &&
+    emailCode.failedAttemptCount < MAX_ATTEMPT_COUNT
+  );
+}
+
+/** Locks the scope and its newest code until `transaction` ends, and returns that code. */
+export async function lockLatestCode(
+  transaction: Transaction,
+  scopeHash: string,
+): Promise<EmailCode | undefined> {
+  // A row lock alone would not serialize the requests for a scope's first code.
+  await acquireAdvisoryLock(transaction, scopeHash);
+
+  const [emailCode] = await transaction
+    .select()
+    .from(emailCodes)
+    .where(eq(emailCodes.scopeHash, scopeHash))
+    .orderBy(desc(emailCodes.id))
+    .limit(1)
+    .for('update');
+  return emailCode;
+}
+
+export async function deleteExpiredCodes(
+  database: Database,
+  now: Date,
+): Promise<void> {
+  await database.delete(emailCodes).where(lte(emailCodes.expiresAt, now));
+}
