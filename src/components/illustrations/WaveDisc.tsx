@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { createThemedStyles, radius, useTheme } from '../../theme';
+
+const DISC_SIZE = 148;
+const COMPACT_DISC_SIZE = 96;
+const ICON_SIZE_RATIO = 0.38;
+
+interface WaveDiscProps {
+  icon: LucideIcon;
+  isCompact?: boolean;
+}
+
+/** An icon above two waves, in a disc. */
+export function WaveDisc({
+  icon: Glyph,
+  isCompact,
+}: WaveDiscProps): ReactElement {
+  const styles = useStyles();
+  const { colors, illustrationColors } = useTheme();
+  const size = isCompact ? COMPACT_DISC_SIZE : DISC_SIZE;
+
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+      <Svg viewBox="0 0 148 148" style={StyleSheet.absoluteFill}>
+        <Path
+          d="M0 102c18-10 32 6 52 6s36-17 60-17c14 0 25 5 36 11v46H0z"
+          fill={illustrationColors.discWave}
+        />
+        <Path
+          d="M0 126c24 10 42-9 66-9 22 0 36 13 56 10l26-7v28H0z"
+          fill={illustrationColors.discWave}
+        />
+      </Svg>
+      <View style={styles.icon}>
+        <Glyph
+          size={size * ICON_SIZE_RATIO}
+          color={colors.accent}
+          strokeWidth={1.5}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ illustrationColors }) => ({
+  disc: {
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: illustrationColors.disc,
+  },
+  icon: { height: '84%', alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,106 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  motion,
+  radius,
+  shadows,
+  spacing,
+  useTheme,
+} from '../../theme';
+
+const CLOSED_INDEX = -1;
+const ANIMATION_CONFIG = { duration: motion.entranceDurationMs };
+
+export type SheetBackground = 'cardBackground' | 'screenBackground';
+
+/** False where a sheet's content is rendered as a plain page. */
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps extends Pick<
+  BottomSheetProps,
+  'topInset' | 'handleComponent'
+> {
+  /** Without snap points the sheet fits its content. */
+  snapPoints?: (string | number)[];
+  background?: SheetBackground;
+  /** Lets a downward drag close the sheet. */
+  onClose?: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({
+  snapPoints,
+  background = 'cardBackground',
+  onClose,
+  handleComponent = SheetGrip,
+  topInset,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  // On Android a sheet that is open at mount can stay off-screen, so it opens after layout.
+  const [hasLayout, setHasLayout] = useState(false);
+
+  return (
+    <View style={styles.container} onLayout={() => setHasLayout(true)}>
+      <BottomSheet
+        index={hasLayout ? 0 : CLOSED_INDEX}
+        snapPoints={snapPoints}
+        enableDynamicSizing={!snapPoints}
+        enablePanDownToClose={onClose !== undefined}
+        onChange={index => index === CLOSED_INDEX && onClose?.()}
+        topInset={topInset}
+        animationConfigs={ANIMATION_CONFIG}
+        handleComponent={handleComponent}
+        backgroundComponent={SheetSurface}
+        backgroundStyle={{ backgroundColor: colors[background] }}
+        // By default the whole sheet is one accessibility element, which hides its content.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </BottomSheet>
+    </View>
+  );
+}
+
+export function SheetGrip(): ReactElement {
+  const styles = useStyles();
+
+  return <View style={styles.grip} />;
+}
+
+function SheetSurface({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+
+  return <View style={[style, styles.surface]} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  surface: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    boxShadow: shadows.sheet,
+    pointerEvents: 'none',
+  },
+  grip: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: spacing.sm + spacing.xxs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.controlBorder,
+  },
+}));

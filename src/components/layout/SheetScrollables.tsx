@@ -1,0 +1,66 @@
+import {
+  BottomSheetScrollView,
+  useBottomSheetScrollableCreator,
+} from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { spacing } from '../../theme';
+import { IsInSheetContext } from './Sheet';
+
+interface SheetScrollViewProps {
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The scrolling content of a sheet, or of the page that replaces it. */
+export function SheetScrollView({
+  contentStyle,
+  children,
+}: SheetScrollViewProps): ReactElement {
+  const ScrollContainer = useContext(IsInSheetContext)
+    ? BottomSheetScrollView
+    : ScrollView;
+  const padding = useContentPadding();
+
+  return (
+    <ScrollContainer
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, padding, contentStyle]}
+    >
+      {children}
+    </ScrollContainer>
+  );
+}
+
+/** The virtualised counterpart of `SheetScrollView`. */
+export function SheetList<Item>(listProps: FlashListProps<Item>): ReactElement {
+  const isInSheet = useContext(IsInSheetContext);
+  const renderSheetScrollView = useBottomSheetScrollableCreator();
+  const padding = useContentPadding();
+
+  return (
+    <FlashList
+      contentContainerStyle={padding}
+      renderScrollComponent={isInSheet ? renderSheetScrollView : undefined}
+      {...listProps}
+    />
+  );
+}
+
+function useContentPadding(): ViewStyle {
+  return {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: useBottomInset() + spacing.lg,
+  };
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+});

@@ -1,0 +1,10 @@
+export { Footer } from './Footer';
+export { Header } from './Header';
+export { LightStatusBar } from './LightStatusBar';
+export { MapScreen } from './MapScreen';
+export { MapTopBar } from './MapTopBar';
+export { PullToRefresh } from './PullToRefresh';
+export { Screen } from './Screen';
+export { ScreenScrollView } from './ScreenScrollView';
+export { ScreenTitle } from './ScreenTitle';
+export { SheetList, SheetScrollView } from './SheetScrollables';

@@ -1,0 +1,6 @@
+export {
+  ClusterMarker,
+  IconMarker,
+  PositionMarker,
+  RingMarker,
+} from './markers';

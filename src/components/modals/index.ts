@@ -1,0 +1,3 @@
+export { ConfirmDialog } from './ConfirmDialog';
+export { ModalSheet } from './ModalSheet';
+export { ModalWindow } from './ModalWindow';

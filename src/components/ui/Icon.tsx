@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { sizes, useTheme, type ColorName } from '../../theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  fill?: ColorName;
+  size?: number;
+}
+
+/** A decorative icon in a theme colour. */
+export function Icon({
+  icon: Glyph,
+  color = 'foregroundSecondary',
+  fill,
+  size = sizes.icon,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View aria-hidden>
+      <Glyph
+        size={size}
+        color={colors[color]}
+        fill={fill ? colors[fill] : 'none'}
+      />
+    </View>
+  );
+}

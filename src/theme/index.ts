@@ -1,0 +1,3 @@
+export { createThemedStyles } from './createThemedStyles';
+export * from './tokens';
+export { useTheme } from './useTheme';
