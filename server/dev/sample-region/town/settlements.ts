@@ -1,0 +1,56 @@
+import {
+  DISTRICTS,
+  MUNICIPALITIES,
+  type Municipality,
+} from '../description/municipalities.js';
+import {
+  findNearestIndex,
+  getDistance,
+  getHeading,
+  type Point,
+} from '../geometry/point.js';
+
+interface Settlement {
+  centre: Point;
+  radiusMeters: number;
+}
+
+const MUNICIPALITY_CENTRES = MUNICIPALITIES.map(({ centre }) => centre);
+
+const SETTLEMENTS: Settlement[] = [
+  ...MUNICIPALITIES.map(({ centre, population }) => ({
+    centre,
+    radiusMeters: 180 + 10 * Math.sqrt(population),
+  })),
+  ...DISTRICTS,
+];
+
+/** Between 60 % and 100 % of radiusMeters. The centre sets the phases, so each outline differs. */
+function getEdgeDistance(
+  { centre, radiusMeters }: Settlement,
+  heading: number,
+): number {
+  const lobes =
+    Math.sin(3 * heading + centre[0]) + Math.sin(5 * heading + centre[1]);
+  return radiusMeters * (0.8 + 0.1 * lobes);
+}
+
+/** Distance from `point` to the edge of the built-up area around it; 0 in the countryside. */
+export function getUrbanDepthMeters(point: Point): number {
+  let depthMeters = 0;
+  for (const settlement of SETTLEMENTS) {
+    const distance = getDistance(settlement.centre, point);
+    if (distance < settlement.radiusMeters) {
+      const edgeDistance = getEdgeDistance(
+        settlement,
+        getHeading(settlement.centre, point),
+      );
+      depthMeters = Math.max(depthMeters, edgeDistance - distance);
+    }
+  }
+  return depthMeters;
+}
+
+export function findMunicipality(point: Point): Municipality {
+  return MUNICIPALITIES[findNearestIndex(MUNICIPALITY_CENTRES, point)];
+}
