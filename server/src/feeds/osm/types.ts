@@ -49,7 +49,7 @@ export interface OsmAddress extends Coordinate {
   streetName: string;
 }
 
-interface OsmFeature extends Coordinate {
+export interface OsmFeature extends Coordinate {
   /** `osm:n123`, `osm:w123` or `osm:r123`. */
   id: string;
 }

@@ -73,11 +73,20 @@ export interface StreetLocation {
   snapDistanceMeters: number;
 }
 
+/** One of the two arcs along which a search can reach a target. */
+export interface TargetApproach {
+  targetIndex: number;
+  location: StreetLocation;
+  arc: number;
+}
+
 /** Snapped targets of one profile, reusable by any number of searches. */
 export interface TargetSet {
   /** By target index; null for a target that is too far from any edge. */
   locations: (StreetLocation | null)[];
-  targetIndexesByNode: Map<number, number[]>;
+  snappedCount: number;
+  /** By the start node of the approach's arc. */
+  approachesByNode: Map<number, TargetApproach[]>;
 }
 
 export interface ReachedTarget extends StreetCost {

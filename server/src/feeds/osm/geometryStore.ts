@@ -1,0 +1,93 @@
+import type { Coordinate } from '../../geometry.js';
+import type { Bounds } from '../boundary/types.js';
+import type { OsmElement, OsmRelation, OsmWay, WayNode } from './types.js';
+
+/** Resolves the references of ways and relations to the elements that were added before them. */
+export interface GeometryStore {
+  /** Returns false, and stores nothing, for an element that has no node within the bounds. */
+  addElement(element: OsmElement): boolean;
+  /** The runs of consecutive stored nodes, so that a clipped way never bridges its gap. */
+  listNodeRuns(way: OsmWay): WayNode[][];
+  /** The mean of the distinct nodes of an element that `addElement` accepted. */
+  getCentroid(element: OsmElement): Coordinate;
+}
+
+function isWithinBounds({ lat, lon }: Coordinate, bounds: Bounds): boolean {
+  return (
+    lat >= bounds.minLat &&
+    lat <= bounds.maxLat &&
+    lon >= bounds.minLon &&
+    lon <= bounds.maxLon
+  );
+}
+
+export function createGeometryStore(bounds?: Bounds): GeometryStore {
+  const nodeIndexesById = new Map<number, number>();
+  const lats: number[] = [];
+  const lons: number[] = [];
+  const nodeIdsByWayId = new Map<number, number[]>();
+
+  function listMemberNodeIds({ members }: OsmRelation): number[] {
+    return members.flatMap(({ type, ref }) => {
+      if (type === 'way') {
+        return nodeIdsByWayId.get(ref) ?? [];
+      }
+      return type === 'node' ? [ref] : [];
+    });
+  }
+
+  function hasStoredNode(nodeIds: number[]): boolean {
+    return nodeIds.some(id => nodeIndexesById.has(id));
+  }
+
+  function addElement(element: OsmElement): boolean {
+    if (element.type === 'relation') {
+      return hasStoredNode(listMemberNodeIds(element));
+    }
+    if (element.type === 'way' && hasStoredNode(element.refs)) {
+      nodeIdsByWayId.set(element.id, element.refs);
+      return true;
+    }
+    if (
+      element.type === 'node' &&
+      (!bounds || isWithinBounds(element, bounds))
+    ) {
+      nodeIndexesById.set(element.id, lats.length);
+      lats.push(element.lat);
+      lons.push(element.lon);
+      return true;
+    }
+    return false;
+  }
+
+  function listNodeRuns(way: OsmWay): WayNode[][] {
+    const runs: WayNode[][] = [[]];
+    for (const id of way.refs) {
+      const index = nodeIndexesById.get(id);
+      if (index === undefined) {
+        runs.push([]);
+      } else {
+        runs[runs.length - 1].push({ id, lat: lats[index], lon: lons[index] });
+      }
+    }
+    return runs.filter(run => run.length >= 2);
+  }
+
+  function getCentroid(element: OsmElement): Coordinate {
+    if (element.type === 'node') {
+      return { lat: element.lat, lon: element.lon };
+    }
+
+    const nodeIds =
+      element.type === 'way' ? element.refs : listMemberNodeIds(element);
+    const indexes = [...new Set(nodeIds)]
+      .map(id => nodeIndexesById.get(id))
+      .filter(index => index !== undefined);
+    const computeMean = (values: number[]): number =>
+      indexes.reduce((sum, index) => sum + values[index], 0) / indexes.length;
+
+    return { lat: computeMean(lats), lon: computeMean(lons) };
+  }
+
+  return { addElement, listNodeRuns, getCentroid };
+}

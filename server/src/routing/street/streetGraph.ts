@@ -1,0 +1,116 @@
+import type { Point, Projection } from '../planar.js';
+import { type StreetProfile, WAY_KINDS, type WayKind } from './types.js';
+
+export const NO_NAME = -1;
+
+/**
+ * The streets that all profiles share. A node is a junction, a barrier or a dead end; an edge is
+ * the polyline between two nodes; an arc is an edge in one direction. Edge `e` has the forward arc
+ * `2e` and the backward arc `2e + 1`. Nodes and edges that are close in space have close indexes.
+ */
+export interface StreetGeometry {
+  projection: Projection;
+  nodeXs: Float32Array;
+  nodeYs: Float32Array;
+  /** By arc: the node that it starts at. */
+  arcStartNodes: Int32Array;
+  /** By edge, in meters. */
+  edgeLengths: Float32Array;
+  /** Edge `e` has the points from `edgePointOffsets[e]` up to `edgePointOffsets[e + 1]`. */
+  edgePointOffsets: Int32Array;
+  pointXs: Float32Array;
+  pointYs: Float32Array;
+  /** By edge: an index into WAY_KINDS. */
+  edgeKinds: Uint8Array;
+  /** By edge: an index into `names`, or NO_NAME. */
+  edgeNameIndexes: Int32Array;
+  names: string[];
+  /** By edge: 1 when a path may start or end on it. */
+  edgeSnapFlags: Uint8Array;
+  /** A Flatbush of the edges' bounding boxes. */
+  edgeTreeBytes: Uint8Array;
+}
+
+/** Compressed sparse rows: node `n` has the entries from `offsets[n]` up to `offsets[n + 1]`. */
+export interface Adjacency {
+  offsets: Int32Array;
+  arcs: Int32Array;
+  endNodes: Int32Array;
+  /** In seconds. */
+  durations: Float32Array;
+}
+
+/** The largest strongly connected component of the arcs that one profile may use. */
+export interface ProfileNetwork {
+  /** By arc, in meters per second; 0 when it is closed or outside the component. */
+  arcSpeeds: Float32Array;
+  maxSpeedMps: number;
+  forward: Adjacency;
+  /** Lists an arc when its opposite is open, with the opposite's duration. */
+  reverse: Adjacency;
+}
+
+export interface StreetGraph extends StreetGeometry {
+  networks: Record<StreetProfile, ProfileNetwork>;
+}
+
+export function getForwardArc(edgeIndex: number): number {
+  return edgeIndex * 2;
+}
+
+export function getBackwardArc(edgeIndex: number): number {
+  return edgeIndex * 2 + 1;
+}
+
+export function listEdgeArcs(edgeIndex: number): number[] {
+  return [getForwardArc(edgeIndex), getBackwardArc(edgeIndex)];
+}
+
+function isForwardArc(arc: number): boolean {
+  return arc % 2 === 0;
+}
+
+export function getOppositeArc(arc: number): number {
+  return arc ^ 1;
+}
+
+export function getArcEdge(arc: number): number {
+  return arc >> 1;
+}
+
+export function getArcEndNode(graph: StreetGeometry, arc: number): number {
+  return graph.arcStartNodes[getOppositeArc(arc)];
+}
+
+/** The offset of the arc's start node along its edge, in meters. */
+export function getArcStartOffset(graph: StreetGeometry, arc: number): number {
+  return isForwardArc(arc) ? 0 : graph.edgeLengths[getArcEdge(arc)];
+}
+
+export function getArcEndOffset(graph: StreetGeometry, arc: number): number {
+  return getArcStartOffset(graph, getOppositeArc(arc));
+}
+
+export function getEdgeKind(graph: StreetGeometry, edgeIndex: number): WayKind {
+  return WAY_KINDS[graph.edgeKinds[edgeIndex]];
+}
+
+export function getEdgeName(
+  graph: StreetGeometry,
+  edgeIndex: number,
+): string | null {
+  const nameIndex = graph.edgeNameIndexes[edgeIndex];
+  return nameIndex === NO_NAME ? null : graph.names[nameIndex];
+}
+
+export function listEdgePoints(
+  { edgePointOffsets, pointXs, pointYs }: StreetGeometry,
+  edgeIndex: number,
+): Point[] {
+  const points: Point[] = [];
+  const endIndex = edgePointOffsets[edgeIndex + 1];
+  for (let index = edgePointOffsets[edgeIndex]; index < endIndex; index++) {
+    points.push({ x: pointXs[index], y: pointYs[index] });
+  }
+  return points;
+}
