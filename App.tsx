@@ -1,45 +1,32 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { AppProviders } from './src/bootstrap/AppProviders';
+import { CrashScreen } from './src/bootstrap/CrashScreen';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services';
+import { useTheme } from './src/theme';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface AppProps {
+  services: Services;
+  /** From startApp, which the entry calls because background tasks run without any UI. */
+  initialization: Promise<unknown>;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
+export function App({ services, initialization }: AppProps): ReactElement {
+  const { isDark } = useTheme();
+  const [isInitialized, setIsInitialized] = useState(false);
+
+  useEffect(() => {
+    initialization.then(() => setIsInitialized(true));
+  }, [initialization]);
 
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <AppProviders services={services}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        {isInitialized && <RootNavigator />}
+      </ErrorBoundary>
+    </AppProviders>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

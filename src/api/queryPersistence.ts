@@ -41,7 +41,8 @@ export async function persistQueries(): Promise<Unsubscribe> {
     },
   });
 
-  await restoration;
+  // An unreadable cache is discarded, and the app starts without it.
+  await Promise.allSettled([restoration]);
   return unsubscribe;
 }
 

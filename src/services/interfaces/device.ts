@@ -1,3 +1,4 @@
+import type { View } from 'react-native';
 import type { Language } from '../../constants/languages';
 import type { Coordinate } from '../../types/geometry';
 
@@ -74,6 +75,8 @@ export interface ConnectivityService {
 export interface ScreenReaderService {
   isEnabled: () => boolean;
   subscribe: (listener: () => void) => Unsubscribe;
+  announce(message: string): void;
+  focus(view: View): void;
 }
 
 export interface LinkService {

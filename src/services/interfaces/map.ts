@@ -27,10 +27,12 @@ export interface MapMarker {
   onPress?: () => void;
 }
 
+/** Later polylines are drawn above earlier ones. */
 export interface MapPolyline {
   id: string;
   coordinates: Coordinate[];
   color: string;
+  width: number;
   isDotted?: boolean;
 }
 

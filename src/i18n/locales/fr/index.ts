@@ -8,6 +8,7 @@ import onboarding from './onboarding.json';
 import places from './places.json';
 import planner from './planner.json';
 import stops from './stops.json';
+import system from './system.json';
 import tickets from './tickets.json';
 
 export const fr = {
@@ -21,5 +22,6 @@ export const fr = {
   places,
   planner,
   stops,
+  system,
   tickets,
 };

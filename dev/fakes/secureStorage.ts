@@ -1,0 +1,15 @@
+import type { SecureStorage } from '../../src/services';
+
+export function createFakeSecureStorage(): SecureStorage {
+  const items = new Map<string, string>();
+
+  return {
+    getItem: async key => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value);
+    },
+    async removeItem(key) {
+      items.delete(key);
+    },
+  };
+}

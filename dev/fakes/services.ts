@@ -1,0 +1,98 @@
+import type {
+  LocationService,
+  PermissionService,
+  ScreenReaderService,
+  Services,
+  SpeechService,
+} from '../../src/services';
+import { fakeConnectivity } from './connectivity';
+import { createFakeDatabase } from './database';
+import { setFakePermission, useFakeDeviceStore } from './device';
+import { logDeviceEvent } from './deviceLog';
+import { FakeDateTimePicker, FakeMapView } from './FakeViews';
+import { fakeNotifications } from './notifications';
+import { createFakePushGateway } from './pushGateway';
+import { createFakeSecureStorage } from './secureStorage';
+
+/** Every prompt is accepted. */
+const fakePermissions: PermissionService = {
+  getStatus: async name => useFakeDeviceStore.getState().permissions[name],
+  async request(name) {
+    if ((await fakePermissions.getStatus(name)) === 'requestable') {
+      setFakePermission(name, 'granted');
+    }
+    return fakePermissions.getStatus(name);
+  },
+  openSettings: async () => logDeviceEvent('link', 'app-settings:'),
+};
+
+const fakeLocation: LocationService = {
+  async getCurrentPosition() {
+    const { permissions, position } = useFakeDeviceStore.getState();
+
+    if (permissions.location !== 'granted' || !position) {
+      throw new Error('Location is denied or switched off');
+    }
+    return position;
+  },
+};
+
+const fakeScreenReader: ScreenReaderService = {
+  isEnabled: () => useFakeDeviceStore.getState().isScreenReaderEnabled,
+  subscribe: useFakeDeviceStore.subscribe,
+  announce: message => logDeviceEvent('announcement', message),
+  focus: () => {},
+};
+
+const SENTENCE_DURATION_MS = 3000;
+
+function createFakeSpeech(): SpeechService {
+  let finishSpeech: (() => void) | undefined;
+
+  return {
+    speak(sentences, { rate }) {
+      finishSpeech?.();
+      sentences.forEach(sentence => logDeviceEvent('speech', sentence));
+
+      return new Promise(resolve => {
+        finishSpeech = resolve;
+        setTimeout(resolve, (sentences.length * SENTENCE_DURATION_MS) / rate);
+      });
+    },
+    stop: () => finishSpeech?.(),
+  };
+}
+
+export function createFakeServices(
+  overrides: Partial<Services> = {},
+): Services {
+  return {
+    apiBaseUrl: 'https://api.example.org',
+    MapView: FakeMapView,
+    DateTimePicker: FakeDateTimePicker,
+    backgroundTasks: { register: () => {} },
+    connectivity: fakeConnectivity,
+    database: createFakeDatabase(),
+    display: {
+      setKeepAwake: async () => {},
+      setFullBrightness: async () => {},
+    },
+    haptics: { play: effect => logDeviceEvent('haptic', effect) },
+    links: {
+      openUrl: async url => logDeviceEvent('link', url),
+      shareText: async text => logDeviceEvent('share', text),
+    },
+    location: fakeLocation,
+    notifications: fakeNotifications,
+    paymentGateway: { buy: async () => 'failed' },
+    permissions: fakePermissions,
+    pushGateway: createFakePushGateway(),
+    screenReader: fakeScreenReader,
+    secureStorage: createFakeSecureStorage(),
+    speech: createFakeSpeech(),
+    getPreferredLanguages: () => ['en'],
+    getRandomBytes: byteCount =>
+      crypto.getRandomValues(new Uint8Array(byteCount)),
+    ...overrides,
+  };
+}

@@ -1,0 +1,16 @@
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/lib/module/mock'),
+);
+
+// React Native defines navigator at startup, and Storybook reads it.
+Object.defineProperty(globalThis, 'navigator', {
+  configurable: true,
+  value: { product: 'ReactNative', userAgent: '' },
+});

@@ -1,0 +1,10 @@
+import type { Services } from '../services';
+
+type BackgroundTask = (services: Services) => Promise<void>;
+
+const BACKGROUND_TASKS: BackgroundTask[] = [];
+
+/** A task that fails does not stop the others, and is tried again at the next run. */
+export async function runBackgroundTasks(services: Services): Promise<void> {
+  await Promise.allSettled(BACKGROUND_TASKS.map(task => task(services)));
+}
