@@ -1,3 +1,72 @@
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
+import {
+  BEARER_SECURITY,
+  describeJsonBody,
+  describeJsonResponse,
+  describeProblemResponse,
+} from '../../http/openApiHelpers.js';
+import {
+  activationRequestSchema,
+  ticketKeyListSchema,
+  ticketPathSchema,
+  ticketSchema,
+  walletSchema,
+} from './schemas.js';
 
-export const ticketsPaths: ZodOpenApiPathsObject = {};
+export const ticketsPaths: ZodOpenApiPathsObject = {
+  '/tickets': {
+    get: {
+      operationId: 'getWallet',
+      security: BEARER_SECURITY,
+      responses: {
+        200: describeJsonResponse("The user's tickets", walletSchema),
+        default: describeProblemResponse(),
+      },
+    },
+  },
+  '/tickets/{id}/activate': {
+    post: {
+      operationId: 'activateTicket',
+      description:
+        'Records an activation that a device has made. Idempotent: the first activatedAt of an activationIndex is kept.',
+      security: BEARER_SECURITY,
+      requestParams: { path: ticketPathSchema },
+      requestBody: describeJsonBody(activationRequestSchema),
+      responses: {
+        200: describeJsonResponse('The ticket', ticketSchema),
+        default: describeProblemResponse(
+          'ticket_not_found',
+          'activation_index_out_of_range',
+        ),
+      },
+    },
+  },
+  '/tickets/transfer': {
+    post: {
+      operationId: 'transferTickets',
+      description:
+        "Binds every unused or active ticket to this session's device, and revokes the keys that held them.",
+      security: BEARER_SECURITY,
+      responses: {
+        200: describeJsonResponse("The user's tickets", walletSchema),
+        default: describeProblemResponse(
+          'transfer_limit_reached',
+          'device_not_registered',
+          'device_key_unusable',
+        ),
+      },
+    },
+  },
+  '/ticket-keys': {
+    get: {
+      operationId: 'listTicketKeys',
+      responses: {
+        200: describeJsonResponse(
+          'Everything that an offline verifier needs',
+          ticketKeyListSchema,
+        ),
+        default: describeProblemResponse(),
+      },
+    },
+  },
+};

@@ -1,0 +1,98 @@
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database.js';
+import { orderItems, orders } from '../../db/schema/orders.js';
+import { HttpProblem } from '../../http/problem.js';
+import type { Language } from '../../language.js';
+import type { Order } from './schemas.js';
+
+const PAGE_SIZE = 50;
+
+export type OrderItemRecord = typeof orderItems.$inferSelect;
+export type OrderRecord = typeof orders.$inferSelect & {
+  items: OrderItemRecord[];
+};
+
+/** Newest first. */
+export async function selectOrders(
+  database: Database | Transaction,
+  condition: SQL | undefined,
+  limit = 1,
+): Promise<OrderRecord[]> {
+  const orderRows = await database
+    .select()
+    .from(orders)
+    .where(condition)
+    .orderBy(desc(orders.createdAt), desc(orders.id))
+    .limit(limit);
+  const orderIds = orderRows.map(order => order.id);
+  const itemRows = await database
+    .select()
+    .from(orderItems)
+    .where(inArray(orderItems.orderId, orderIds))
+    .orderBy(orderItems.productId);
+
+  return orderRows.map(order => ({
+    ...order,
+    items: itemRows.filter(item => item.orderId === order.id),
+  }));
+}
+
+export async function getOrder(
+  database: Database | Transaction,
+  userId: string,
+  orderId: string,
+): Promise<OrderRecord> {
+  const [order] = await selectOrders(
+    database,
+    and(eq(orders.userId, userId), eq(orders.id, orderId)),
+  );
+  if (!order) {
+    throw new HttpProblem(
+      404,
+      'order_not_found',
+      `The user has no order with the id ${orderId}`,
+    );
+  }
+  return order;
+}
+
+/** @param cursor The id of the last order of the previous page. */
+export async function listOrders(
+  database: Database,
+  userId: string,
+  cursor: string | undefined,
+): Promise<{ page: OrderRecord[]; nextCursor: string | null }> {
+  const isAfterCursor = cursor
+    ? sql`(${orders.createdAt}, ${orders.id}) < (select created_at, id from ${orders} where id = ${cursor})`
+    : undefined;
+  const records = await selectOrders(
+    database,
+    and(eq(orders.userId, userId), isAfterCursor),
+    PAGE_SIZE + 1,
+  );
+
+  return {
+    page: records.slice(0, PAGE_SIZE),
+    nextCursor: records.length > PAGE_SIZE ? records[PAGE_SIZE - 1].id : null,
+  };
+}
+
+export function serializeOrder(order: OrderRecord, language: Language): Order {
+  return {
+    id: order.id,
+    userId: order.userId,
+    items: order.items.map(item => ({
+      productId: item.productId,
+      productName: item.name[language],
+      productType: item.type,
+      priceCents: item.priceCents,
+      qty: item.qty,
+    })),
+    totalCents: order.totalCents,
+    currency: order.currency,
+    status: order.status,
+    failureReason: order.failureReason,
+    paymentRef: order.paymentRef,
+    createdAt: order.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,135 @@
+import { and, eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database.js';
+import { orderItems, orders } from '../../db/schema/orders.js';
+import { HttpProblem } from '../../http/problem.js';
+import { lockUser } from '../auth/authentication.js';
+import type { Catalogue } from '../products/routes.js';
+import {
+  getOrder,
+  selectOrders,
+  type OrderItemRecord,
+  type OrderRecord,
+} from './orderQueries.js';
+import type { OrderFailureReason, RequestedItem } from './schemas.js';
+
+interface OrderRequest {
+  userId: string;
+  idempotencyKey: string | undefined;
+  items: RequestedItem[];
+}
+
+function priceItem(
+  { productId, qty }: RequestedItem,
+  catalogue: Catalogue,
+): Omit<OrderItemRecord, 'orderId'> {
+  const product = catalogue.products.find(({ id }) => id === productId);
+  if (!product) {
+    throw new HttpProblem(
+      422,
+      'product_not_found',
+      `No product has the id "${productId}"`,
+    );
+  }
+
+  const { id, ...productFields } = product;
+  return { ...productFields, productId, qty };
+}
+
+async function findRepeatedOrder(
+  transaction: Transaction,
+  { userId, idempotencyKey, items }: OrderRequest,
+): Promise<OrderRecord | undefined> {
+  if (!idempotencyKey) {
+    return undefined;
+  }
+
+  const [order] = await selectOrders(
+    transaction,
+    and(eq(orders.userId, userId), eq(orders.idempotencyKey, idempotencyKey)),
+  );
+  if (order && !hasSameQuantities(order.items, items, 'productId')) {
+    throw new HttpProblem(
+      422,
+      'idempotency_key_reused',
+      'Idempotency-Key was already used with other items',
+    );
+  }
+  return order;
+}
+
+/** Whether `items` has exactly the order's products and quantities, with products compared by `idField`. */
+export function hasSameQuantities<
+  IdField extends 'productId' | 'storeProductId',
+>(
+  orderedItems: OrderItemRecord[],
+  items: Pick<OrderItemRecord, IdField | 'qty'>[],
+  idField: IdField,
+): boolean {
+  return (
+    orderedItems.length === items.length &&
+    orderedItems.every(ordered =>
+      items.some(
+        item => item[idField] === ordered[idField] && item.qty === ordered.qty,
+      ),
+    )
+  );
+}
+
+export function createOrder(
+  database: Database,
+  request: OrderRequest,
+  catalogue: Catalogue,
+  now: Date,
+): Promise<OrderRecord> {
+  return database.transaction(async transaction => {
+    await lockUser(transaction, request.userId);
+
+    const repeatedOrder = await findRepeatedOrder(transaction, request);
+    if (repeatedOrder) {
+      return repeatedOrder;
+    }
+
+    const pricedItems = request.items.map(item => priceItem(item, catalogue));
+    const totalCents = pricedItems.reduce(
+      (sum, item) => sum + item.priceCents * item.qty,
+      0,
+    );
+
+    const [order] = await transaction
+      .insert(orders)
+      .values({
+        userId: request.userId,
+        idempotencyKey: request.idempotencyKey,
+        totalCents,
+        currency: catalogue.currency,
+        createdAt: now,
+      })
+      .returning();
+    const items = await transaction
+      .insert(orderItems)
+      .values(pricedItems.map(item => ({ ...item, orderId: order.id })))
+      .returning();
+
+    return { ...order, items };
+  });
+}
+
+export async function cancelOrder(
+  database: Database,
+  userId: string,
+  orderId: string,
+  failureReason: OrderFailureReason,
+): Promise<OrderRecord> {
+  await database
+    .update(orders)
+    .set({ status: 'failed', failureReason })
+    .where(
+      and(
+        eq(orders.id, orderId),
+        eq(orders.userId, userId),
+        eq(orders.status, 'pending'),
+      ),
+    );
+
+  return getOrder(database, userId, orderId);
+}

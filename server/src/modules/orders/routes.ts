@@ -1,0 +1,93 @@
+import { Router } from 'express';
+import { getRequestLanguage } from '../../http/requestLanguage.js';
+import { getSession, requireSession } from '../auth/authentication.js';
+import type { ProductDependencies } from '../products/routes.js';
+import type { TicketDependencies } from '../tickets/ticketService.js';
+import { getOrder, listOrders, serializeOrder } from './orderQueries.js';
+import { cancelOrder, createOrder } from './orderService.js';
+import { InvalidReceiptError } from './receiptVerifier.js';
+import {
+  cancellationRequestSchema,
+  orderHeadersSchema,
+  orderPathSchema,
+  orderRequestSchema,
+  ordersQuerySchema,
+  paymentRequestSchema,
+  type OrderList,
+} from './schemas.js';
+import { settleOrder } from './settlement.js';
+
+export function createOrdersRouter(
+  dependencies: ProductDependencies & TicketDependencies,
+): Router {
+  const { database, clock, getRegion, receiptVerifier } = dependencies;
+  const authenticate = requireSession(dependencies);
+  const router = Router();
+
+  router.post('/orders', authenticate, async (request, response) => {
+    const { userId } = getSession(request);
+    const { items } = orderRequestSchema.parse(request.body);
+    const headers = orderHeadersSchema.parse(request.headers);
+
+    const order = await createOrder(
+      database,
+      { userId, items, idempotencyKey: headers['idempotency-key'] },
+      getRegion(),
+      clock.getCurrentTime(),
+    );
+    response
+      .status(201)
+      .json(serializeOrder(order, getRequestLanguage(request)));
+  });
+
+  router.get('/orders', authenticate, async (request, response) => {
+    const { userId } = getSession(request);
+    const { cursor } = ordersQuerySchema.parse(request.query);
+    const language = getRequestLanguage(request);
+
+    const { page, nextCursor } = await listOrders(database, userId, cursor);
+    response.json({
+      orders: page.map(order => serializeOrder(order, language)),
+      nextCursor,
+    } satisfies OrderList);
+  });
+
+  router.get('/orders/:id', authenticate, async (request, response) => {
+    const { id } = orderPathSchema.parse(request.params);
+
+    const order = await getOrder(database, getSession(request).userId, id);
+    response.json(serializeOrder(order, getRequestLanguage(request)));
+  });
+
+  router.post(
+    '/orders/:id/payment',
+    authenticate,
+    async (request, response) => {
+      const { id } = orderPathSchema.parse(request.params);
+      const { receipt } = paymentRequestSchema.parse(request.body);
+      if (!receiptVerifier) {
+        throw new InvalidReceiptError('no payment provider is configured');
+      }
+
+      const payment = await receiptVerifier.verifyReceipt(receipt);
+      const order = await settleOrder(
+        dependencies,
+        getSession(request),
+        id,
+        payment,
+      );
+      response.json(serializeOrder(order, getRequestLanguage(request)));
+    },
+  );
+
+  router.post('/orders/:id/cancel', authenticate, async (request, response) => {
+    const { userId } = getSession(request);
+    const { id } = orderPathSchema.parse(request.params);
+    const { reason } = cancellationRequestSchema.parse(request.body ?? {});
+
+    const order = await cancelOrder(database, userId, id, reason);
+    response.json(serializeOrder(order, getRequestLanguage(request)));
+  });
+
+  return router;
+}

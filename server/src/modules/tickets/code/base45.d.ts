@@ -1,0 +1,3 @@
+declare module '@digitalbazaar/base45' {
+  export function decode(input: string): Uint8Array;
+}

@@ -1,0 +1,43 @@
+import type { KeyObject } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { orders } from '../../db/schema/orders.js';
+import {
+  revokedDeviceKeys,
+  ticketKeys,
+  tickets,
+} from '../../db/schema/tickets.js';
+import { createTicketSigner, type TicketSigner } from './code/ticketSigner.js';
+import type { TicketKeyList } from './schemas.js';
+
+/** Publishes the public key and returns its signer. Earlier keys stay published, so their tickets stay valid. */
+export async function registerSigningKey(
+  database: Database,
+  privateKey: KeyObject,
+): Promise<TicketSigner> {
+  const ticketSigner = createTicketSigner(privateKey);
+  await database
+    .insert(ticketKeys)
+    .values({ id: ticketSigner.keyId, publicKey: ticketSigner.publicKey })
+    .onConflictDoNothing();
+
+  return ticketSigner;
+}
+
+export async function listTicketKeys(
+  database: Database,
+): Promise<TicketKeyList> {
+  const keys = await database.select().from(ticketKeys);
+  const revokedKeys = await database.select().from(revokedDeviceKeys);
+  const refundedTickets = await database
+    .select({ id: tickets.id })
+    .from(tickets)
+    .innerJoin(orders, eq(orders.id, tickets.orderId))
+    .where(eq(orders.status, 'refunded'));
+
+  return {
+    keys,
+    revokedDeviceKeys: revokedKeys.map(key => key.publicKey),
+    refundedTicketIds: refundedTickets.map(ticket => ticket.id),
+  };
+}

@@ -1,0 +1,53 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database.js';
+import { orderItems, orders } from '../../db/schema/orders.js';
+import { ticketActivations, tickets } from '../../db/schema/tickets.js';
+import type { OrderItemRecord } from '../orders/orderQueries.js';
+
+export type TicketRecord = typeof tickets.$inferSelect & {
+  item: OrderItemRecord;
+  isRefunded: boolean;
+  /** Oldest first. */
+  activations: (typeof ticketActivations.$inferSelect)[];
+};
+
+/** Oldest purchase first. */
+export async function selectTickets(
+  database: Database | Transaction,
+  condition: SQL | undefined,
+): Promise<TicketRecord[]> {
+  const rows = await database
+    .select({
+      ticket: tickets,
+      item: orderItems,
+      orderStatus: orders.status,
+      activation: ticketActivations,
+    })
+    .from(tickets)
+    .innerJoin(orders, eq(orders.id, tickets.orderId))
+    .innerJoin(
+      orderItems,
+      and(
+        eq(orderItems.orderId, tickets.orderId),
+        eq(orderItems.productId, tickets.productId),
+      ),
+    )
+    .leftJoin(ticketActivations, eq(ticketActivations.ticketId, tickets.id))
+    .where(condition)
+    .orderBy(orders.paidAt, tickets.id, ticketActivations.activatedAt);
+
+  const recordsById = new Map<string, TicketRecord>();
+  for (const { ticket, item, orderStatus, activation } of rows) {
+    const record: TicketRecord = recordsById.get(ticket.id) ?? {
+      ...ticket,
+      item,
+      isRefunded: orderStatus === 'refunded',
+      activations: [],
+    };
+    if (activation) {
+      record.activations.push(activation);
+    }
+    recordsById.set(ticket.id, record);
+  }
+  return [...recordsById.values()];
+}

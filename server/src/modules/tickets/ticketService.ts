@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database.js';
+import { ticketActivations, tickets } from '../../db/schema/tickets.js';
+import { HttpProblem } from '../../http/problem.js';
+import type { Language } from '../../language.js';
+import { lockUser, type SessionDependencies } from '../auth/authentication.js';
+import type { Session } from '../auth/sessions.js';
+import type { OrderItemRecord } from '../orders/orderQueries.js';
+import type { TicketSigner } from './code/ticketSigner.js';
+import { findDeviceKey, getUsableDeviceKey } from './deviceKeys.js';
+import type { ActivationRequest, Wallet } from './schemas.js';
+import { selectTickets, type TicketRecord } from './ticketQueries.js';
+import { computeTicketStatus, serializeTicket } from './ticketState.js';
+import { getTransferBlockedUntil } from './transferLimit.js';
+
+const EXPIRED_TICKET_LISTING_MS = 90 * 24 * 60 * 60_000;
+
+export interface TicketDependencies extends SessionDependencies {
+  ticketSigner: TicketSigner;
+}
+
+/** Creates `qty` tickets for each item, bound to the session's device. */
+export async function issueTickets(
+  transaction: Transaction,
+  ticketSigner: TicketSigner,
+  session: Session,
+  items: OrderItemRecord[],
+): Promise<void> {
+  const devicePublicKey = await getUsableDeviceKey(transaction, session);
+
+  const rows = items.flatMap(item =>
+    Array.from({ length: item.qty }, () => randomUUID()).map(ticketId => ({
+      id: ticketId,
+      userId: session.userId,
+      orderId: item.orderId,
+      productId: item.productId,
+      devicePublicKey,
+      signature: ticketSigner.signTicket({
+        ...item,
+        ticketId,
+        devicePublicKey,
+      }),
+    })),
+  );
+  await transaction.insert(tickets).values(rows);
+}
+
+function isListed(ticket: TicketRecord, now: Date): boolean {
+  const listingStart = new Date(now.getTime() - EXPIRED_TICKET_LISTING_MS);
+  return computeTicketStatus(ticket, listingStart).state !== 'expired';
+}
+
+export async function getWallet(
+  { database, clock }: SessionDependencies,
+  session: Session,
+  language: Language,
+): Promise<Wallet> {
+  const now = clock.getCurrentTime();
+  const records = await selectTickets(
+    database,
+    eq(tickets.userId, session.userId),
+  );
+  const deviceKey = await findDeviceKey(database, session);
+  const blockedUntil = await getTransferBlockedUntil(
+    database,
+    session.userId,
+    now,
+  );
+
+  return {
+    tickets: records
+      .filter(ticket => isListed(ticket, now))
+      .map(ticket => serializeTicket(ticket, language, now)),
+    serverTime: now.toISOString(),
+    isDeviceKeyUsable: deviceKey?.isUsable ?? false,
+    transferBlockedUntil: blockedUntil?.toISOString() ?? null,
+  };
+}
+
+async function getTicket(
+  transaction: Transaction,
+  userId: string,
+  ticketId: string,
+): Promise<TicketRecord> {
+  const [ticket] = await selectTickets(
+    transaction,
+    and(eq(tickets.userId, userId), eq(tickets.id, ticketId)),
+  );
+  if (!ticket) {
+    throw new HttpProblem(
+      404,
+      'ticket_not_found',
+      `The user has no ticket with the id ${ticketId}`,
+    );
+  }
+  return ticket;
+}
+
+/**
+ * The device has already shown the code, so a refusal would return the trip to the user.
+ * The activation is therefore recorded even if it overlaps another or the ticket was transferred since.
+ */
+export function recordActivation(
+  database: Database,
+  userId: string,
+  ticketId: string,
+  activation: ActivationRequest,
+): Promise<TicketRecord> {
+  return database.transaction(async transaction => {
+    await lockUser(transaction, userId);
+
+    const { item } = await getTicket(transaction, userId, ticketId);
+    if (activation.activationIndex >= item.trips) {
+      throw new HttpProblem(
+        422,
+        'activation_index_out_of_range',
+        `activationIndex must be less than ${item.trips}, got ${activation.activationIndex}`,
+      );
+    }
+    await transaction
+      .insert(ticketActivations)
+      .values({ ticketId, ...activation })
+      .onConflictDoNothing();
+
+    return getTicket(transaction, userId, ticketId);
+  });
+}
