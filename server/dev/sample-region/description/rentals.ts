@@ -25,54 +25,19 @@ export const BIKE_STATIONS: BikeStation[] = [
   ['Gare d’Albens', [2730, 10740], 6, 10],
 ];
 
-export interface CarStation {
-  name: string;
-  point: Point;
-  roundTripCarCount: number;
-  oneWayCarCount: number;
-}
+/** A station has one car of each of its `carTypes`. */
+type CarStation = [
+  name: string,
+  point: Point,
+  carTypes: ('round-trip' | 'one-way')[],
+];
 
 export const CAR_STATIONS: CarStation[] = [
-  {
-    name: 'Rue du Casino',
-    point: [-50, -238],
-    roundTripCarCount: 1,
-    oneWayCarCount: 1,
-  },
-  {
-    name: 'Rue de Genève',
-    point: [-55, 700],
-    roundTripCarCount: 1,
-    oneWayCarCount: 1,
-  },
-  {
-    name: 'Grand Port',
-    point: [-1700, 1730],
-    roundTripCarCount: 1,
-    oneWayCarCount: 0,
-  },
-  {
-    name: 'Technolac',
-    point: [-3270, -5055],
-    roundTripCarCount: 1,
-    oneWayCarCount: 1,
-  },
-  {
-    name: 'Gare de Grésy',
-    point: [900, 3800],
-    roundTripCarCount: 0,
-    oneWayCarCount: 1,
-  },
-  {
-    name: 'Gare d’Albens',
-    point: [2690, 10780],
-    roundTripCarCount: 1,
-    oneWayCarCount: 0,
-  },
-  {
-    name: 'Gare de Chindrieux',
-    point: [-5000, 12680],
-    roundTripCarCount: 0,
-    oneWayCarCount: 1,
-  },
+  ['Rue du Casino', [-50, -238], ['round-trip', 'one-way']],
+  ['Rue de Genève', [-55, 700], ['round-trip', 'one-way']],
+  ['Grand Port', [-1700, 1730], ['round-trip']],
+  ['Technolac', [-3270, -5055], ['round-trip', 'one-way']],
+  ['Gare de Grésy', [900, 3800], ['one-way']],
+  ['Gare d’Albens', [2690, 10780], ['round-trip']],
+  ['Gare de Chindrieux', [-5000, 12680], ['one-way']],
 ];

@@ -10,7 +10,8 @@ export const RIGHT_ANGLE = Math.PI / 2;
 const METERS_PER_DEGREE_LAT = 111_150;
 const METERS_PER_DEGREE_LON = 77_900;
 
-function roundDegrees(degrees: number): number {
+/** Six decimals are about 10 cm. */
+export function roundDegrees(degrees: number): number {
   return Math.round(degrees * 1e6) / 1e6;
 }
 

@@ -1,0 +1,19 @@
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+
+export type FeedEntity = transit_realtime.IFeedEntity;
+
+export const { Alert, TripDescriptor, TripUpdate } = bindings.transit_realtime;
+
+export function toEpochSeconds(instant: Date): number {
+  return Math.floor(instant.getTime() / 1000);
+}
+
+export function encodeFeedMessage(entities: FeedEntity[], now: Date): Buffer {
+  const header = { gtfsRealtimeVersion: '2.0', timestamp: toEpochSeconds(now) };
+  return Buffer.from(
+    bindings.transit_realtime.FeedMessage.encode({
+      header,
+      entity: entities,
+    }).finish(),
+  );
+}
