@@ -1,0 +1,156 @@
+import { describe, expect, it } from 'vitest';
+import { createTestDatabase } from '../../../../test/testDatabase.js';
+import { createFavouritesClient } from './favouritesClient.js';
+
+const { database } = await createTestDatabase();
+
+/** A user whose favourites are the lines A, B and C. */
+async function createUserWithLines() {
+  const user = await createFavouritesClient(database);
+  const ids: Record<string, string> = {};
+  for (const label of ['A', 'B', 'C']) {
+    const { body } = await user.createFavourite({
+      kind: 'line',
+      refId: `bus:${label}`,
+      label,
+    });
+    ids[label] = body.id;
+  }
+  return { user, ids };
+}
+
+function formatOrder(favourites) {
+  return favourites.map(({ order, label }) => `${order}:${label}`).join(' ');
+}
+
+describe('PATCH /favourites/:id', () => {
+  it.each([{ label: 'Commute' }, { alertOn: true }])(
+    'changes only %j',
+    async update => {
+      const { user, ids } = await createUserWithLines();
+      const [first, second, third] = await user.listFavourites();
+
+      await user
+        .updateFavourite(ids.B, update)
+        .expect(200, { ...second, ...update });
+
+      expect(await user.listFavourites()).toEqual([
+        first,
+        { ...second, ...update },
+        third,
+      ]);
+    },
+  );
+
+  it('rejects an update without a field', async () => {
+    const { user, ids } = await createUserWithLines();
+
+    await user.updateFavourite(ids.A, {}).expect(400);
+  });
+
+  it('rejects alertOn for a place', async () => {
+    const user = await createFavouritesClient(database);
+    const { body: place } = await user.createFavourite({
+      kind: 'place',
+      label: 'Home',
+      lat: 45.7,
+      lon: 5.9,
+    });
+
+    const { body } = await user.updateFavourite(place.id, { alertOn: true });
+
+    expect(body).toMatchObject({ status: 422, code: 'alert_requires_line' });
+  });
+});
+
+describe('DELETE /favourites/:id', () => {
+  it('leaves no gap in the order', async () => {
+    const { user, ids } = await createUserWithLines();
+
+    await user.deleteFavourite(ids.B).expect(204);
+
+    expect(formatOrder(await user.listFavourites())).toBe('0:A 1:C');
+  });
+
+  it('is undone by posting the deleted favourite', async () => {
+    const { user, ids } = await createUserWithLines();
+    await user.updateFavourite(ids.B, { alertOn: true });
+    const expectedFavourites = await user.listFavourites();
+    await user.deleteFavourite(ids.B).expect(204);
+
+    await user.createFavourite(expectedFavourites[1]).expect(201);
+
+    expect(await user.listFavourites()).toEqual(expectedFavourites);
+  });
+
+  it('restores at the end when the list has become shorter than order', async () => {
+    const { user, ids } = await createUserWithLines();
+    const favourites = await user.listFavourites();
+    await user.deleteFavourite(ids.C);
+    await user.deleteFavourite(ids.B);
+
+    await user.createFavourite(favourites[2]).expect(201);
+
+    expect(formatOrder(await user.listFavourites())).toBe('0:A 1:C');
+  });
+});
+
+describe('PUT /favourites/order', () => {
+  it('stores the given order', async () => {
+    const { user, ids } = await createUserWithLines();
+
+    await user.reorderFavourites([ids.C, ids.A, ids.B]).expect(200);
+
+    expect(formatOrder(await user.listFavourites())).toBe('0:C 1:A 2:B');
+  });
+
+  it('keeps the index of an unlisted favourite', async () => {
+    const { user, ids } = await createUserWithLines();
+
+    const { body } = await user.reorderFavourites([ids.C, ids.A]);
+
+    expect(formatOrder(body.favourites)).toBe('0:C 1:B 2:A');
+  });
+
+  it('ignores the id of a deleted favourite', async () => {
+    const { user, ids } = await createUserWithLines();
+    await user.deleteFavourite(ids.B);
+
+    const { body } = await user.reorderFavourites([ids.B, ids.C, ids.A]);
+
+    expect(formatOrder(body.favourites)).toBe('0:C 1:A');
+  });
+
+  it('rejects a repeated id', async () => {
+    const { user, ids } = await createUserWithLines();
+
+    await user.reorderFavourites([ids.A, ids.A.toUpperCase()]).expect(400);
+  });
+});
+
+describe('isolation between users', () => {
+  it("does not list another user's favourites", async () => {
+    await createUserWithLines();
+
+    const otherUser = await createFavouritesClient(database);
+
+    expect(await otherUser.listFavourites()).toEqual([]);
+  });
+
+  it("does not change another user's favourites through their ids", async () => {
+    const { user, ids } = await createUserWithLines();
+    const expectedFavourites = await user.listFavourites();
+    const otherUser = await createFavouritesClient(database);
+
+    await otherUser.updateFavourite(ids.A, { label: 'X' }).expect(404);
+    await otherUser.deleteFavourite(ids.A).expect(404);
+    await otherUser
+      .reorderFavourites([ids.C, ids.A])
+      .expect(200, { favourites: [] });
+    await otherUser
+      .createFavourite({ ...expectedFavourites[0], label: 'X' })
+      .expect(201);
+
+    expect(await user.listFavourites()).toEqual(expectedFavourites);
+  });
+});
