@@ -1,7 +1,6 @@
 import pg from 'pg';
 import { getErrorMessage, InputError } from '../InputError.js';
-
-const CONNECTION_TIMEOUT_MS = 5000;
+import { CONNECTION_TIMEOUT_MS } from './database.js';
 
 function formatAddress(databaseUrl: string): string {
   const { protocol, username, host, pathname } = new URL(databaseUrl);

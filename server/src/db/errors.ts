@@ -14,7 +14,7 @@ const SOCKET_ERROR_CODES = [
 ];
 // node-postgres reports these conditions as plain errors without a code.
 const CONNECTION_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 /** Unwraps drizzle's error, whose message contains the bound parameters and must not be logged. */
 export function getDriverError(error: unknown): unknown {

@@ -7,7 +7,7 @@ const idSchema = z
 /** An http(s) URL, or a path relative to the region file. */
 const sourceSchema = z.string().min(1);
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
-const centsSchema = z.int().min(0);
+const centsSchema = z.int().min(0).max(1_000_000);
 
 const fareSchema = z.union([
   z.strictObject({ productId: idSchema }),
@@ -45,7 +45,7 @@ const productSchema = z.strictObject({
   type: z.enum(['single', 'multi', 'day', 'month']),
   priceCents: centsSchema,
   trips: z.int().min(1).max(255),
-  validityMin: z.int().min(1),
+  validityMin: z.int().min(1).max(1_000_000),
   storeProductId: z.string().min(1),
 });
 

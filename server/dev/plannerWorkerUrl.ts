@@ -1,0 +1,1 @@
+export const DEVELOPMENT_PLANNER_WORKER_URL = new URL('plannerWorker.js', import.meta.url);

@@ -1,0 +1,125 @@
+import type { Express, RequestHandler, Router } from 'express';
+import type { Logger } from 'pino';
+import type { Clock } from './clock.js';
+import type { ServerConfig } from './config.js';
+import type { Database } from './db/database.js';
+import { createHttpApp } from './http/httpApp.js';
+import type { HoldCounts } from './live/holdCounts.js';
+import type { Mailer } from './mail/mailer.js';
+import { createAccountRouter } from './modules/account/routes.js';
+import { createAlertsRouter } from './modules/alerts/routes.js';
+import { createAuthRouter } from './modules/auth/routes.js';
+import { createBookingsRouter } from './modules/bookings/routes.js';
+import { createDevicesRouter } from './modules/devices/routes.js';
+import { createFavouritesRouter } from './modules/favourites/routes.js';
+import { createHealthRouter } from './modules/health/routes.js';
+import { createNotificationsRouter } from './modules/notifications/routes.js';
+import type { ReceiptVerifier } from './modules/orders/receiptVerifier.js';
+import { createOrdersRouter } from './modules/orders/routes.js';
+import { createPlacesRouter } from './modules/places/routes.js';
+import { createPlanRouter } from './modules/plan/routes.js';
+import { createPoisRouter } from './modules/pois/routes.js';
+import { createProductsRouter } from './modules/products/routes.js';
+import { createRegionRouter } from './modules/region/routes.js';
+import { createStopsRouter } from './modules/stops/routes.js';
+import type { TicketSigner } from './modules/tickets/code/ticketSigner.js';
+import { createTicketsRouter } from './modules/tickets/routes.js';
+import type { Region } from './region/regionSchema.js';
+import type { ActiveRegion } from './runtime/activeRegion.js';
+
+export interface AppDependencies extends Pick<
+  ServerConfig,
+  'authSecret' | 'codeLimits' | 'trustedProxyCount'
+> {
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  receiptVerifier: ReceiptVerifier | null;
+  ticketSigner: TicketSigner;
+  activeRegion: ActiveRegion;
+  holdCounts: HoldCounts;
+  measureRequest: RequestHandler;
+  limitRequestRate: RequestHandler;
+}
+
+// Routers call getRuntime on each request, because an import replaces the runtime.
+
+function createTravelRouters({
+  activeRegion,
+  holdCounts,
+}: AppDependencies): Router[] {
+  const { getRuntime } = activeRegion;
+
+  return [
+    createPlanRouter({
+      planner: {
+        planTrip: query => getRuntime().planner.planTrip(query),
+        refreshItinerary: id => getRuntime().planner.refreshItinerary(id),
+      },
+      alerts: {
+        listLegAlerts: (language, leg) =>
+          getRuntime().alerts.listLegAlerts(language, leg),
+      },
+    }),
+    createStopsRouter({ getStopService: () => getRuntime().stops }),
+    createPlacesRouter({ getGeocoder: () => getRuntime().geocoder }),
+    createPoisRouter({
+      getPoiService: () => getRuntime().pois,
+      getUnheldRentals: () => getRuntime().getUnheldRentals(),
+      refreshHoldCounts: holdCounts.refreshCounts,
+    }),
+    createAlertsRouter({ getAlertService: () => getRuntime().alerts }),
+    createRegionRouter(activeRegion),
+  ];
+}
+
+function createUserRouters(dependencies: AppDependencies): Router[] {
+  const { getRuntime } = dependencies.activeRegion;
+
+  return [
+    createAuthRouter(dependencies),
+    createAccountRouter(dependencies),
+    createDevicesRouter(dependencies),
+    createFavouritesRouter({
+      ...dependencies,
+      findLine: id => getRuntime().linesById.get(id),
+      findStop: id => getRuntime().stops.findStop(id),
+    }),
+    createNotificationsRouter({
+      ...dependencies,
+      listAlerts: (language, lineIds) =>
+        getRuntime().alerts.listAlerts(language, lineIds),
+    }),
+    createBookingsRouter({
+      ...dependencies,
+      findBikeStation: id =>
+        getRuntime()
+          .liveFeeds.getRentalSnapshot()
+          .bikeStations.find(station => station.id === id),
+    }),
+  ];
+}
+
+function createTicketingRouters(dependencies: AppDependencies): Router[] {
+  const getRegion = (): Region =>
+    dependencies.activeRegion.getRuntime().dataset.region;
+
+  return [
+    createProductsRouter({ ...dependencies, getRegion }),
+    createOrdersRouter({ ...dependencies, getRegion }),
+    createTicketsRouter(dependencies),
+  ];
+}
+
+export function createApp(dependencies: AppDependencies): Express {
+  return createHttpApp(dependencies.logger, [
+    dependencies.measureRequest,
+    // A load balancer's probes are not rate limited.
+    createHealthRouter(dependencies.activeRegion),
+    dependencies.limitRequestRate,
+    ...createTravelRouters(dependencies),
+    ...createUserRouters(dependencies),
+    ...createTicketingRouters(dependencies),
+  ]).set('trust proxy', dependencies.trustedProxyCount);
+}

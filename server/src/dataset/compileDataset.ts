@@ -1,0 +1,121 @@
+import { readBoundaryFile } from '../feeds/boundary/readBoundaryFile.js';
+import { readOsmFile } from '../feeds/osm/readOsmFile.js';
+import type { OsmData } from '../feeds/osm/types.js';
+import { buildPlaceIndex } from '../geocoding/buildPlaceIndex.js';
+import { createGeocoder } from '../geocoding/geocoder.js';
+import { readSource } from '../region/localSources.js';
+import { readRegionFile } from '../region/readRegionFile.js';
+import { buildStreetGraph } from '../routing/street/buildStreetGraph.js';
+import { createStreetRouter } from '../routing/street/streetRouter.js';
+import {
+  buildTerritoryData,
+  createTerritory,
+  type TerritoryData,
+} from '../routing/territory/territory.js';
+import { compilePoints } from './compilePoints.js';
+import { compileTransit } from './compileTransit.js';
+import type { Dataset } from './dataset.js';
+import {
+  formatPercentage,
+  type ImportProgressListener,
+  type ImportReportSection,
+} from './importReport.js';
+
+export interface CompiledDataset {
+  dataset: Dataset;
+  sections: ImportReportSection[];
+}
+
+function readStreets(
+  osmSource: string,
+  territoryData: TerritoryData,
+  onProgress: ImportProgressListener,
+): Promise<OsmData> {
+  const step = 'Reading OpenStreetMap';
+  onProgress(step);
+  return readSource(osmSource, path =>
+    readOsmFile(path, {
+      bounds: territoryData.serviceAreaBounds,
+      onProgress: fraction => onProgress(step, formatPercentage(fraction)),
+    }),
+  );
+}
+
+function describeMap(
+  territoryData: TerritoryData,
+  osmData: OsmData,
+): ImportReportSection {
+  return {
+    title: 'Map',
+    counts: {
+      municipalities: territoryData.municipalities.length,
+      ways: osmData.ways.length,
+      addresses: osmData.addresses.length,
+      'named places': osmData.landmarks.length,
+    },
+    notes: [],
+    skipped: [],
+  };
+}
+
+/** Reads every source of a region file. Throws an InputError that names the source at fault. */
+export async function compileDataset(
+  regionFilePath: string,
+  onProgress: ImportProgressListener = () => {},
+): Promise<CompiledDataset> {
+  const region = await readRegionFile(regionFilePath);
+  const territoryData = buildTerritoryData(
+    await readSource(region.boundarySource, readBoundaryFile),
+  );
+  const territory = createTerritory(territoryData);
+
+  const osmData = await readStreets(
+    region.osmSource,
+    territoryData,
+    onProgress,
+  );
+  onProgress('Building the street graph');
+  const streetGraph = buildStreetGraph(osmData);
+
+  const { sections: transitSections, ...transit } = await compileTransit(
+    region.transitFeeds,
+    {
+      territory,
+      streetRouter: createStreetRouter(streetGraph),
+      onProgress,
+    },
+  );
+
+  onProgress('Indexing places');
+  const stopGroups = transit.timetable.stopGroups.filter(
+    group => group.isInServiceArea,
+  );
+  const placeIndex = buildPlaceIndex({
+    stops: stopGroups,
+    osmData,
+    territoryData,
+  });
+  const { section: pointSection, ...points } = await compilePoints(region, {
+    osmFeatures: osmData,
+    stopGroups,
+    isInServiceArea: territory.isInServiceArea,
+    findAddress: createGeocoder(placeIndex, territory).findAddress,
+  });
+
+  return {
+    dataset: {
+      region,
+      territoryData,
+      streetGraph,
+      placeIndex,
+      bikeParkings: osmData.bikeParkings,
+      ...transit,
+      ...points,
+    },
+    sections: [
+      describeMap(territoryData, osmData),
+      ...transitSections,
+      pointSection,
+    ],
+  };
+}

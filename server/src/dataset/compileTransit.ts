@@ -1,0 +1,152 @@
+import { readFlexFeed } from '../feeds/gtfs-flex/readFlexFeed.js';
+import type { FlexFeed } from '../feeds/gtfs-flex/types.js';
+import { readGtfsFeed } from '../feeds/gtfs/readGtfsFeed.js';
+import type { GtfsFeed } from '../feeds/gtfs/types.js';
+import { InputError } from '../InputError.js';
+import { readSource } from '../region/localSources.js';
+import type { TransitFeedConfig } from '../region/regionSchema.js';
+import { computeFootpaths } from '../routing/street/footpaths.js';
+import { traceHop } from '../routing/street/traceHop.js';
+import type { StreetRouter } from '../routing/street/types.js';
+import type { Territory } from '../routing/territory/territory.js';
+import { compileTimetable } from '../routing/transit/timetable/compileTimetable.js';
+import type { Timetable } from '../routing/transit/timetable/types.js';
+import { buildTransfers } from '../routing/transit/transfers/buildTransfers.js';
+import type { Dataset } from './dataset.js';
+import {
+  formatPercentage,
+  type ImportProgressListener,
+  type ImportReportSection,
+} from './importReport.js';
+
+const MAX_TRANSFER_DISTANCE_METERS = 500;
+
+interface SourceFeed {
+  id: string;
+  gtfs: GtfsFeed;
+  flex: FlexFeed;
+}
+
+interface TransitContext {
+  territory: Territory;
+  streetRouter: StreetRouter;
+  onProgress: ImportProgressListener;
+}
+
+interface CompiledTransit extends Pick<
+  Dataset,
+  'timetable' | 'transfers' | 'flexFeeds'
+> {
+  sections: ImportReportSection[];
+}
+
+async function readTransitFeed(
+  { id, gtfsSource, mode }: TransitFeedConfig,
+  onProgress: ImportProgressListener,
+): Promise<SourceFeed> {
+  const step = `Reading transit feed "${id}"`;
+  onProgress(step);
+
+  try {
+    return await readSource(gtfsSource, async path => {
+      const gtfs = await readGtfsFeed(path, {
+        mode,
+        onProgress: ({ fileName, fraction }) =>
+          onProgress(step, `${formatPercentage(fraction)} ${fileName}`),
+      });
+      return { id, gtfs, flex: await readFlexFeed(path, id, gtfs) };
+    });
+  } catch (error) {
+    throw error instanceof InputError
+      ? new InputError(`Transit feed "${id}": ${error.message}`)
+      : error;
+  }
+}
+
+function describeFeed(
+  { id, gtfs, flex }: SourceFeed,
+  feedIndex: number,
+  timetable: Timetable,
+): ImportReportSection {
+  const { tripCount, outsideTripCount, lastServiceDate } =
+    timetable.feeds[feedIndex];
+
+  return {
+    title: `Transit feed "${id}"`,
+    counts: {
+      lines: timetable.routes.filter(route => route.feedIndex === feedIndex)
+        .length,
+      stops: timetable.stopGroups.filter(
+        group => group.feedIndex === feedIndex && group.isInServiceArea,
+      ).length,
+      trips: tripCount,
+      'on-demand trips': flex.trips.length,
+    },
+    notes: [
+      ...(lastServiceDate ? [`Last service date: ${lastServiceDate}`] : []),
+      ...(outsideTripCount > 0
+        ? [
+            `Skipped ${outsideTripCount} in trips.txt: no call in the service area`,
+          ]
+        : []),
+    ],
+    skipped: [...gtfs.report.skipped, ...flex.skipped],
+  };
+}
+
+/** Activating a feed without trips would silently remove its lines from the app. */
+function assertFeedHasTrips(
+  { id, flex }: SourceFeed,
+  feedIndex: number,
+  timetable: Timetable,
+): void {
+  if (timetable.feeds[feedIndex].tripCount + flex.trips.length === 0) {
+    throw new InputError(
+      `Transit feed "${id}": no usable trip calls in the service area; check gtfsSource and boundarySource`,
+    );
+  }
+}
+
+export async function compileTransit(
+  configs: TransitFeedConfig[],
+  { territory, streetRouter, onProgress }: TransitContext,
+): Promise<CompiledTransit> {
+  const feeds: SourceFeed[] = [];
+  for (const config of configs) {
+    feeds.push(await readTransitFeed(config, onProgress));
+  }
+
+  onProgress('Compiling the timetable');
+  const timetable = compileTimetable(feeds, {
+    isInServiceArea: territory.isInServiceArea,
+    drawHop: (from, to) => traceHop(streetRouter, from, to),
+  });
+  feeds.forEach((feed, feedIndex) =>
+    assertFeedHasTrips(feed, feedIndex, timetable),
+  );
+
+  onProgress('Computing transfers');
+  const transfers = buildTransfers(timetable, {
+    walk: computeFootpaths(
+      streetRouter,
+      timetable.stops,
+      'walk',
+      MAX_TRANSFER_DISTANCE_METERS,
+    ),
+    stepFree: computeFootpaths(
+      streetRouter,
+      timetable.stops,
+      'wheelchair',
+      MAX_TRANSFER_DISTANCE_METERS,
+    ),
+  });
+
+  return {
+    timetable,
+    transfers,
+    flexFeeds: feeds.map(feed => feed.flex),
+    sections: feeds.map((feed, feedIndex) =>
+      describeFeed(feed, feedIndex, timetable),
+    ),
+  };
+}

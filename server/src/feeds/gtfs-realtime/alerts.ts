@@ -1,0 +1,98 @@
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import type { Alert } from '../../modules/alerts/schemas.js';
+import { readAlertPeriods, type AlertPeriod } from './alertPeriods.js';
+import { readLocalizedText, type LocalizedText } from './alertText.js';
+import { decodeFeedMessage, getOptionalNumber } from './feedMessage.js';
+
+const { Effect, SeverityLevel } = bindings.transit_realtime.Alert;
+
+const EFFECTS: Partial<Record<number, Alert['effect']>> = {
+  [Effect.NO_SERVICE]: 'noService',
+  [Effect.REDUCED_SERVICE]: 'reducedService',
+  [Effect.SIGNIFICANT_DELAYS]: 'delays',
+  [Effect.DETOUR]: 'detour',
+  [Effect.MODIFIED_SERVICE]: 'modifiedService',
+  [Effect.STOP_MOVED]: 'stopMoved',
+  [Effect.ACCESSIBILITY_ISSUE]: 'accessibility',
+};
+
+const SEVERITIES: Partial<Record<number, Alert['severity']>> = {
+  [SeverityLevel.INFO]: 'info',
+  [SeverityLevel.WARNING]: 'warning',
+  [SeverityLevel.SEVERE]: 'severe',
+};
+
+/** Source ids. Every field that is not null must match. */
+export interface AlertSelector {
+  agencyId: string | null;
+  routeId: string | null;
+  routeType: number | null;
+  directionId: number | null;
+  tripId: string | null;
+  stopId: string | null;
+}
+
+export interface FeedAlert {
+  sourceId: string;
+  selectors: AlertSelector[];
+  /** When the alert may be shown. */
+  communicationPeriods: AlertPeriod[];
+  /** When service is affected. */
+  impactPeriods: AlertPeriod[];
+  title: LocalizedText;
+  body: LocalizedText;
+  url: LocalizedText;
+  effect: Alert['effect'];
+  severity: Alert['severity'];
+}
+
+export interface AlertFeed {
+  timestampSeconds: number | null;
+  alerts: FeedAlert[];
+}
+
+function deriveSeverity(effect: Alert['effect']): Alert['severity'] {
+  if (effect === 'noService') {
+    return 'severe';
+  }
+  return effect === 'information' ? 'info' : 'warning';
+}
+
+function readSelector(entity: transit_realtime.IEntitySelector): AlertSelector {
+  const trip = entity.trip ?? {};
+  return {
+    agencyId: entity.agencyId || null,
+    routeId: entity.routeId || trip.routeId || null,
+    routeType: getOptionalNumber(entity, 'routeType'),
+    directionId: getOptionalNumber(entity, 'directionId') ?? getOptionalNumber(trip, 'directionId'),
+    tripId: trip.tripId || null,
+    stopId: entity.stopId || null,
+  };
+}
+
+function readAlert(sourceId: string, alert: transit_realtime.IAlert): FeedAlert {
+  const effect = EFFECTS[alert.effect ?? Effect.UNKNOWN_EFFECT] ?? 'information';
+  const impactRanges = [alert.impactPeriod, alert.communicationPeriod, alert.activePeriod].find(ranges => ranges?.length);
+
+  return {
+    sourceId,
+    selectors: (alert.informedEntity ?? [])
+      .map(readSelector)
+      .filter(selector => Object.values(selector).some(value => value !== null)),
+    communicationPeriods: readAlertPeriods(alert.communicationPeriod),
+    impactPeriods: readAlertPeriods(impactRanges),
+    title: readLocalizedText(alert.headerText),
+    body: readLocalizedText(alert.descriptionText),
+    url: readLocalizedText(alert.url),
+    effect,
+    severity: SEVERITIES[alert.severityLevel ?? SeverityLevel.UNKNOWN_SEVERITY] ?? deriveSeverity(effect),
+  };
+}
+
+export function parseAlerts(bytes: Uint8Array): AlertFeed {
+  const { timestampSeconds, entities } = decodeFeedMessage(bytes);
+  return {
+    timestampSeconds,
+    alerts: entities.flatMap(entity => (entity.alert && !entity.isDeleted ? readAlert(entity.id, entity.alert) : [])),
+  };
+}

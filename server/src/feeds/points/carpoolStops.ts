@@ -1,0 +1,36 @@
+import type { Coordinate } from '../../geometry.js';
+import {
+  readPointFile,
+  type AreaPredicate,
+  type PointFile,
+  type PointFileFormat,
+} from './readPointFile.js';
+
+// A French spreadsheet rewrites false as FAUX.
+const FALSE_PATTERN = /^(false|faux|non|no|0)$/i;
+
+export interface CarpoolStop extends Coordinate {
+  id: string;
+  name: string;
+}
+
+/** The French national schema for carpool locations. */
+const CARPOOL_STOP_FORMAT: PointFileFormat<CarpoolStop> = {
+  columns: { name: 'nom_lieu', lat: 'ylat', lon: 'xlong' },
+  buildPoint(row, base) {
+    if (FALSE_PATTERN.test(row.get('ouvert'))) {
+      return 'ouvert is false';
+    }
+    return {
+      ...base,
+      id: `carpool.csv:${row.get('id_lieu') || `${base.lat}/${base.lon}`}`,
+    };
+  },
+};
+
+export function readCarpoolStops(
+  path: string,
+  isInServiceArea: AreaPredicate,
+): Promise<PointFile<CarpoolStop>> {
+  return readPointFile(path, CARPOOL_STOP_FORMAT, isInServiceArea);
+}

@@ -1,0 +1,31 @@
+import type { Coordinate } from '../../geometry.js';
+import {
+  readPointFile,
+  type AreaPredicate,
+  type PointFile,
+  type PointFileFormat,
+} from './readPointFile.js';
+
+export interface TicketOutlet extends Coordinate {
+  id: string;
+  name: string;
+  address: string | null;
+  openingHours: string | null;
+}
+
+const TICKET_OUTLET_FORMAT: PointFileFormat<TicketOutlet> = {
+  columns: { name: 'name', lat: 'lat', lon: 'lon' },
+  buildPoint: (row, base) => ({
+    ...base,
+    id: `outlets.csv:${row.get('id') || `${base.name}/${base.lat}/${base.lon}`}`,
+    address: row.get('address') || null,
+    openingHours: row.get('opening_hours') || null,
+  }),
+};
+
+export function readTicketOutlets(
+  path: string,
+  isInServiceArea: AreaPredicate,
+): Promise<PointFile<TicketOutlet>> {
+  return readPointFile(path, TICKET_OUTLET_FORMAT, isInServiceArea);
+}

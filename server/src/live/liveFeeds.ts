@@ -1,0 +1,84 @@
+import type { RentalSnapshot } from '../feeds/gbfs/types.js';
+import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
+import type { LiveFeedHealth } from '../modules/health/schemas.js';
+import type { Region } from '../region/regionSchema.js';
+import type { RealtimeOverlay } from '../routing/transit/realtime/types.js';
+import type { Timetable } from '../routing/transit/timetable/types.js';
+import type { FeedPoller, PollerDependencies } from './feedPoller.js';
+import { createRentalFeeds } from './rentalFeeds.js';
+import { createTransitFeeds } from './transitFeeds.js';
+
+export interface LiveFeeds {
+  getOverlay(): RealtimeOverlay;
+  isRealtimeUnavailable(feedId: string): boolean;
+  listResolvedAlerts(): ResolvedAlert[];
+  getRentalSnapshot(): RentalSnapshot;
+  listFeedHealth(): LiveFeedHealth[];
+  /** Polls every feed now; each then keeps polling at its own interval. */
+  pollFeeds(): Promise<void>;
+  stopPolling(): void;
+}
+
+interface PolledFeed extends Pick<LiveFeedHealth, 'id' | 'kind'> {
+  poller: FeedPoller<unknown>;
+}
+
+function listPolledFeeds(
+  kind: PolledFeed['kind'],
+  pollersByFeedId: Map<string, FeedPoller<unknown>>,
+): PolledFeed[] {
+  return [...pollersByFeedId].map(([id, poller]) => ({ id, kind, poller }));
+}
+
+export function createLiveFeeds(
+  region: Region,
+  timetable: Timetable,
+  dependencies: PollerDependencies,
+): LiveFeeds {
+  const transit = createTransitFeeds(
+    region.transitFeeds,
+    timetable,
+    dependencies,
+  );
+  const rentals = createRentalFeeds(region, dependencies);
+  const feeds = [
+    ...listPolledFeeds('tripUpdates', transit.tripUpdatePollersByFeedId),
+    ...listPolledFeeds('alerts', transit.alertPollersByFeedId),
+    ...listPolledFeeds('gbfs', rentals.pollersByFeedId),
+  ];
+
+  function getMatchRate(feedId: string): number | null {
+    const report = transit
+      .getRealtimeState()
+      .reports.find(candidate => candidate.feedId === feedId);
+    const updateCount = report
+      ? report.matchedCount + report.unmatchedCount
+      : 0;
+    return report && updateCount > 0 ? report.matchedCount / updateCount : null;
+  }
+
+  return {
+    getOverlay: () => transit.getRealtimeState().overlay,
+    listResolvedAlerts: transit.listResolvedAlerts,
+    getRentalSnapshot: rentals.getSnapshot,
+
+    isRealtimeUnavailable(feedId) {
+      const poller = transit.tripUpdatePollersByFeedId.get(feedId);
+      return poller !== undefined && poller.getState() !== 'ok';
+    },
+
+    listFeedHealth: () =>
+      feeds.map(({ id, kind, poller }) => ({
+        id,
+        kind,
+        ...poller.getHealth(),
+        matchRate: kind === 'tripUpdates' ? getMatchRate(id) : null,
+      })),
+
+    async pollFeeds() {
+      await Promise.all(feeds.map(({ poller }) => poller.pollNow()));
+    },
+
+    stopPolling: () => feeds.forEach(({ poller }) => poller.stopPolling()),
+  };
+}

@@ -1,0 +1,60 @@
+import type { Dataset } from '../../dataset/dataset.js';
+import type { RentalSnapshot, ServiceState } from '../../feeds/gbfs/types.js';
+import type { Line } from '../stops/schemas.js';
+import type { RegionSettings } from './schemas.js';
+
+const OPENSTREETMAP_ATTRIBUTION = {
+  name: '© OpenStreetMap contributors',
+  licence: 'ODbL',
+  url: 'https://www.openstreetmap.org/copyright',
+};
+
+function getStaticState(isOffered: boolean): ServiceState {
+  return isOffered ? 'available' : 'absent';
+}
+
+function listAttributions({ region }: Dataset): RegionSettings['attributions'] {
+  const attributions = region.attributions.map(
+    ({ name, licence = null, url = null }) => ({ name, licence, url }),
+  );
+  const hasOpenStreetMap = attributions.some(({ name }) =>
+    name.includes('OpenStreetMap'),
+  );
+  return hasOpenStreetMap
+    ? attributions
+    : [...attributions, OPENSTREETMAP_ATTRIBUTION];
+}
+
+export function buildRegionSettings(
+  dataset: Dataset,
+  lines: Line[],
+  rentals: RentalSnapshot,
+): RegionSettings {
+  const { region, territoryData, timetable } = dataset;
+  const getLineModeState = (mode: Line['mode']): ServiceState =>
+    getStaticState(lines.some(line => line.mode === mode));
+
+  return {
+    name: region.name,
+    timeZone: region.timeZone,
+    currency: region.currency,
+    center: territoryData.center,
+    bounds: territoryData.bounds,
+    municipalityCount: territoryData.municipalities.length,
+    lastServiceDate:
+      timetable.feeds
+        .flatMap(feed => feed.lastServiceDate ?? [])
+        .sort()
+        .at(-1) ?? null,
+    modes: {
+      bus: getLineModeState('bus'),
+      train: getLineModeState('train'),
+      bike: rentals.bikeState,
+      ondemand: getLineModeState('ondemand'),
+      carshare: rentals.carState,
+      carpool: getLineModeState('carpool'),
+      taxi: getStaticState(region.taxi !== undefined),
+    },
+    attributions: listAttributions(dataset),
+  };
+}

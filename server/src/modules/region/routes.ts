@@ -1,0 +1,16 @@
+import { Router } from 'express';
+import type { ActiveRegion } from '../../runtime/activeRegion.js';
+import { buildRegionSettings } from './regionSettings.js';
+
+export function createRegionRouter({ getRuntime }: ActiveRegion): Router {
+  return Router().get('/region', (_request, response) => {
+    const { dataset, linesById, liveFeeds } = getRuntime();
+    response.json(
+      buildRegionSettings(
+        dataset,
+        [...linesById.values()],
+        liveFeeds.getRentalSnapshot(),
+      ),
+    );
+  });
+}

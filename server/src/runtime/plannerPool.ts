@@ -1,0 +1,88 @@
+import { serialize } from 'node:v8';
+import { Piscina } from 'piscina';
+import { HttpProblem } from '../http/problem.js';
+import { memoizeLastCall } from '../memoizeLastCall.js';
+import type { AsyncPlanner } from '../modules/plan/routes.js';
+import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
+import type { PlannerTask, SharedValue } from './plannerWorker.js';
+import { copyToSharedMemory } from './sharedMemory.js';
+
+const MAX_PENDING_TASKS_PER_THREAD = 32;
+const RETRY_AFTER_SECONDS = 1;
+/** Lowers the workers' scheduling priority, so that searches do not starve the other routes. */
+const WORKER_NICE_INCREMENT = 10;
+
+export interface PlannerPoolOptions {
+  workerUrl: URL;
+  threadCount: number;
+}
+
+export interface PlannerPool extends AsyncPlanner {
+  getPendingTaskCount(): number;
+  /** Waits for pending tasks, then stops the threads. */
+  close(): Promise<void>;
+}
+
+function createSharedValueWriter(): (value: object) => SharedValue {
+  let version = 0;
+  return memoizeLastCall(value => ({
+    version: ++version,
+    bytes: copyToSharedMemory(new Uint8Array(serialize(value))),
+  }));
+}
+
+export async function startPlannerPool(
+  data: PlannerData,
+  getLiveState: () => LiveState,
+  { workerUrl, threadCount }: PlannerPoolOptions,
+): Promise<PlannerPool> {
+  const pool = new Piscina({
+    filename: workerUrl.href,
+    name: 'confirmStartup',
+    workerData: data,
+    minThreads: threadCount,
+    maxThreads: threadCount,
+    niceIncrement: process.platform === 'linux' ? WORKER_NICE_INCREMENT : 0,
+  });
+  const shareOverlay = createSharedValueWriter();
+  const shareRentals = createSharedValueWriter();
+  const maxPendingTaskCount = threadCount * MAX_PENDING_TASKS_PER_THREAD;
+  let pendingTaskCount = 0;
+
+  async function runTask<Result>(
+    name: keyof AsyncPlanner,
+    input: unknown,
+  ): Promise<Result> {
+    if (pendingTaskCount >= maxPendingTaskCount) {
+      throw new HttpProblem(
+        503,
+        'planner_busy',
+        `${maxPendingTaskCount} searches are already pending`,
+        RETRY_AFTER_SECONDS,
+      );
+    }
+
+    const { nowSeconds, overlay, rentals } = getLiveState();
+    const task: PlannerTask<unknown> = {
+      input,
+      nowSeconds,
+      overlay: shareOverlay(overlay),
+      rentals: shareRentals(rentals),
+    };
+    pendingTaskCount += 1;
+    try {
+      return await pool.run(task, { name });
+    } finally {
+      pendingTaskCount -= 1;
+    }
+  }
+
+  await pool.run(null);
+
+  return {
+    planTrip: query => runTask('planTrip', query),
+    refreshItinerary: id => runTask('refreshItinerary', id),
+    getPendingTaskCount: () => pendingTaskCount,
+    close: () => pool.close(),
+  };
+}

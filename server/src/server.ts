@@ -1,0 +1,108 @@
+import type { Express } from 'express';
+import { createApp, type AppDependencies } from './app.js';
+import type { ServerConfig } from './config.js';
+import { createBestEffortDatabase } from './db/database.js';
+import { createRateLimiter } from './http/rateLimiter.js';
+import { createHoldCounts } from './live/holdCounts.js';
+import { createSmtpMailer } from './mail/smtpMailer.js';
+import { createMetrics } from './metrics.js';
+import { registerSigningKey } from './modules/tickets/ticketKeys.js';
+import { createActiveRegion } from './runtime/activeRegion.js';
+import { deleteExpiredRows } from './runtime/expiredRows.js';
+import { runPeriodically } from './runtime/periodicTask.js';
+
+export interface ServerDependencies extends Pick<
+  AppDependencies,
+  'database' | 'clock' | 'logger' | 'receiptVerifier'
+> {
+  config: ServerConfig;
+  /** The module that planner threads load: plannerWorker, compiled or behind a TypeScript loader. */
+  plannerWorkerUrl: URL;
+}
+
+export interface Server {
+  app: Express;
+  metricsApp: Express;
+  /** Polls every live feed now, without waiting for its interval. */
+  pollFeeds(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Loads the active dataset and starts the background work. The caller listens, and owns `database`. */
+export async function createServer(
+  dependencies: ServerDependencies,
+): Promise<Server> {
+  const { config, database, clock, logger } = dependencies;
+  const ticketSigner = await registerSigningKey(
+    database,
+    config.ticketSigningKey,
+  );
+  const bestEffortDatabase = createBestEffortDatabase(
+    config.databaseUrl,
+    logger,
+  );
+  const holdCounts = createHoldCounts(bestEffortDatabase, clock);
+
+  const plannerPool = {
+    workerUrl: dependencies.plannerWorkerUrl,
+    threadCount: config.plannerThreadCount,
+  };
+  const activeRegion = createActiveRegion(database, {
+    clock,
+    logger,
+    holdCounts,
+    plannerPool,
+  });
+  await activeRegion.loadActiveDataset();
+
+  const { measureRequest, metricsApp } = createMetrics(activeRegion);
+  const app = createApp({
+    ...dependencies,
+    ...config,
+    ticketSigner,
+    activeRegion,
+    holdCounts,
+    measureRequest,
+    mailer: createSmtpMailer({
+      smtpUrl: config.smtpUrl,
+      from: config.mailFrom,
+      logger,
+    }),
+    limitRequestRate: createRateLimiter({
+      ...config,
+      database: bestEffortDatabase,
+    }),
+  });
+
+  const shutdownController = new AbortController();
+  const periodicRuns = [
+    {
+      name: 'loadActiveDataset',
+      intervalMs: 5000,
+      runTask: activeRegion.loadActiveDataset,
+    },
+    {
+      name: 'refreshHoldCounts',
+      intervalMs: 5000,
+      runTask: holdCounts.refreshCounts,
+    },
+    {
+      name: 'deleteExpiredRows',
+      intervalMs: 10 * 60_000,
+      runTask: () => deleteExpiredRows(database, clock.getCurrentTime()),
+    },
+  ].map(task => runPeriodically(task, logger, shutdownController.signal));
+
+  return {
+    app,
+    metricsApp,
+    pollFeeds: () => activeRegion.getRuntime().liveFeeds.pollFeeds(),
+
+    async close() {
+      shutdownController.abort();
+      await Promise.all(periodicRuns);
+      await activeRegion.findRuntime()?.close();
+      await bestEffortDatabase.$client.end();
+    },
+  };
+}
