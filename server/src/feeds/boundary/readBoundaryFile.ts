@@ -3,28 +3,11 @@ import { json } from 'node:stream/consumers';
 import { z } from 'zod';
 import { formatZodError } from '../../formatZodError.js';
 import { getErrorMessage, InputError } from '../../InputError.js';
+import { areaGeometrySchema } from './areaGeometrySchema.js';
 import type { Municipality } from './types.js';
 
 /** Lower case, in order of preference. French open data uses the first three. */
 const NAME_KEYS = ['nom', 'nom_com', 'nom_officiel', 'name'];
-
-const positionSchema = z
-  .array(z.number())
-  .min(2)
-  .refine(
-    ([lon, lat]) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90,
-    'must be a WGS 84 longitude and latitude',
-  );
-
-const ringSchema = z
-  .array(positionSchema)
-  .min(4)
-  .refine(
-    ring => String(ring.at(0)) === String(ring.at(-1)),
-    'must end at its first position',
-  );
-
-const polygonSchema = z.array(ringSchema).min(1);
 
 const featureSchema = z.object({
   properties: z
@@ -36,13 +19,7 @@ const featureSchema = z.object({
         .trim()
         .min(1),
     ),
-  geometry: z.discriminatedUnion('type', [
-    z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
-    z.object({
-      type: z.literal('MultiPolygon'),
-      coordinates: z.array(polygonSchema).min(1),
-    }),
-  ]),
+  geometry: areaGeometrySchema,
 });
 
 const boundarySchema = z.object({
