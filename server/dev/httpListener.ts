@@ -1,7 +1,5 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { Server } from 'node:net';
-import { getErrorMessage, InputError } from '../src/InputError.js';
+import type { RequestListener } from 'node:http';
+import { startListener } from '../src/http/drainableListener.js';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -10,38 +8,15 @@ export interface HttpListener {
   close(): Promise<void>;
 }
 
-/** Returns the bound port. Port 0 selects a free one. */
-export async function bindServer(
-  server: Server,
-  port = 0,
-  host = LOOPBACK_HOST,
-): Promise<number> {
-  await once(server.listen(port, host), 'listening').catch((error: unknown) => {
-    throw new InputError(
-      `Cannot listen on ${host}:${port} (${getErrorMessage(error)}).`,
-    );
-  });
-
-  const address = server.address();
-  if (address === null || typeof address === 'string') {
-    throw new Error(`Expected a TCP address, got ${address}`);
-  }
-  return address.port;
-}
-
+/** Serves `handler`, by default on a free loopback port. */
 export async function startHttpListener(
   handler: RequestListener,
   port = 0,
   host = LOOPBACK_HOST,
 ): Promise<HttpListener> {
-  const server = createServer(handler);
-  const boundPort = await bindServer(server, port, host);
-
+  const listener = await startListener(handler, port, host);
   return {
-    baseUrl: `http://${host}:${boundPort}`,
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    baseUrl: `http://${host}:${listener.port}`,
+    close: listener.drainConnections,
   };
 }

@@ -1,7 +1,8 @@
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Clock } from '../src/clock.js';
-import { bindServer, LOOPBACK_HOST } from './httpListener.js';
+import { bindServer } from '../src/http/bindServer.js';
+import { LOOPBACK_HOST } from './httpListener.js';
 
 interface InboxMessage {
   to: string;
@@ -46,7 +47,7 @@ export async function startMailInbox(
   });
   // A client that drops its connection emits 'error', which would otherwise end the process.
   smtpServer.on('error', error => console.warn(`SMTP inbox: ${error.message}`));
-  const port = await bindServer(smtpServer.server);
+  const port = await bindServer(smtpServer.server, 0, LOOPBACK_HOST);
 
   return {
     smtpUrl: `smtp://${LOOPBACK_HOST}:${port}`,

@@ -106,7 +106,14 @@ export const BUS_LINES: LineDescription[] = [
   {
     id: '9',
     color: 'C92A2A',
-    via: ['Gare', 'Liberté', 'Temple', 'Pugny Mairie', 'Montcel Mairie'],
+    via: [
+      'Gare',
+      'Liberté',
+      'Temple',
+      'Beauregard',
+      'Les Massonnats',
+      'Montcel Mairie',
+    ],
     periods: RURAL,
   },
   {

@@ -48,8 +48,10 @@ export const DISTRICTS: {
   radiusMeters: number;
 }[] = [
   { name: 'Bords du Lac', centre: [-1350, 1150], radiusMeters: 1100 },
+  { name: 'Le Port', centre: [-1520, 1950], radiusMeters: 800 },
   { name: 'Sierroz', centre: [-350, 1850], radiusMeters: 900 },
   { name: 'Les Coteaux', centre: [850, 350], radiusMeters: 800 },
+  { name: 'Les Rives', centre: [-900, -650], radiusMeters: 650 },
   { name: 'Quartier Sud', centre: [150, -1600], radiusMeters: 900 },
-  { name: 'Le Campus', centre: [-3450, -5150], radiusMeters: 650 },
+  { name: 'Le Campus', centre: [-3450, -5150], radiusMeters: 850 },
 ];

@@ -18,7 +18,7 @@ export const ON_DEMAND_ZONES: OnDemandZone[] = [
     name: 'Mont du Chat',
     priorNoticeMin: 30,
     outline: `-5200 -4400, -4150 -4400, -4100 2900, -6900 11600, -7600 15800,
-      -10200 15800, -10200 12000, -7600 6500`,
+     -10200 15800, -10200 12000, -7600 6500`,
   },
   {
     id: 'D3',

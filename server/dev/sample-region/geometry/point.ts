@@ -4,7 +4,7 @@ import type { Coordinate } from '../../../src/geometry.js';
 /** Metres east and north of DEFAULT_POSITION. Headings are radians counterclockwise from east. */
 export type Point = [x: number, y: number];
 
-export const DEFAULT_POSITION: Coordinate = { lat: 45.69, lon: 5.912 };
+const DEFAULT_POSITION: Coordinate = { lat: 45.69, lon: 5.912 };
 export const RIGHT_ANGLE = Math.PI / 2;
 
 const METERS_PER_DEGREE_LAT = 111_150;

@@ -1,3 +1,8 @@
+import {
+  COLLECTOR_TIER,
+  COUNTRY_LANE_TIER,
+  RESIDENTIAL_TIER,
+} from '../description/streetTiers.js';
 import { createSegmentIndex } from '../geometry/segmentIndex.js';
 import { createRandom } from '../random.js';
 import { addBuildings } from './buildings.js';
@@ -7,33 +12,11 @@ import {
   buildShore,
   buildWaterfront,
 } from './landscape.js';
-import { growStreets, type StreetTier } from './localStreets.js';
+import { growStreets } from './localStreets.js';
 import { buildMainRoads } from './mainRoutes.js';
 import type { TaggedNode, TaggedWay } from './mapFeature.js';
 import { buildNamedNodes } from './namedNodes.js';
 import { addParks } from './parks.js';
-
-const COLLECTOR_TIER: StreetTier = {
-  highway: 'unclassified',
-  namePrefixes: ['Avenue', 'Montée'],
-  spacingMeters: 150,
-  maxLengthMeters: 1400,
-  maxTurnRadians: 0.12,
-  branchProbability: 0.2,
-  crossingProbability: 0.85,
-  deadEndProbability: 0.5,
-};
-
-const RESIDENTIAL_TIER: StreetTier = {
-  highway: 'residential',
-  namePrefixes: ['Rue', 'Chemin', 'Allée', 'Passage', 'Ruelle', 'Traverse'],
-  spacingMeters: 48,
-  maxLengthMeters: 700,
-  maxTurnRadians: 0.16,
-  branchProbability: 0.45,
-  crossingProbability: 0.65,
-  deadEndProbability: 0.2,
-};
 
 export interface Town {
   ways: TaggedWay[];
@@ -58,6 +41,7 @@ export function buildTown(): Town {
   const waterfront = buildWaterfront(shore);
   waterfront.forEach(({ nodes }) => barriers.addPolyline(nodes));
   growStreets(context, RESIDENTIAL_TIER);
+  growStreets(context, COUNTRY_LANE_TIER);
   const buildings = addBuildings(context);
 
   const streets = network.streets.map(({ nodes, ...tags }) => ({

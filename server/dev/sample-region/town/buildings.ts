@@ -16,8 +16,9 @@ import { isDrivable, type Street } from './streetNetwork.js';
 const SETBACK_METERS = 9;
 const STREET_CLEARANCE_METERS = 5;
 const MIN_FRONTAGE_METERS = 12;
-/** From this urban depth on, buildings are large and adjoin each other. */
-const TERRACE_DEPTH_METERS = 750;
+/** The share of built plots grows with the urban depth. From 1 on, buildings are large and adjoin. */
+const EDGE_OCCUPANCY = 0.15;
+const OCCUPANCY_PER_METER = 0.001;
 
 const STREET_SIDES = [
   { angle: RIGHT_ANGLE, firstHouseNumber: 1 },
@@ -60,7 +61,8 @@ function drawFootprint(
 ): Point[] | undefined {
   const frontage = getDistance(from, to);
   const entrance = interpolatePoint(from, to, 0.5);
-  const occupancy = getUrbanDepthMeters(entrance) / TERRACE_DEPTH_METERS;
+  const occupancy =
+    EDGE_OCCUPANCY + getUrbanDepthMeters(entrance) * OCCUPANCY_PER_METER;
   if (frontage < MIN_FRONTAGE_METERS || !random.drawBoolean(occupancy)) {
     return undefined;
   }

@@ -1,6 +1,7 @@
 import { STREET_NAME_SUFFIXES } from '../description/streetNames.js';
 import { NODE_SPACING_METERS } from '../geometry/curve.js';
 import {
+  getDistance,
   getHeading,
   getTangentHeading,
   movePoint,
@@ -19,7 +20,6 @@ import {
 } from './streetNetwork.js';
 
 const LOOKAHEAD_METERS = 1.6 * NODE_SPACING_METERS;
-const MIN_NODE_COUNT = 3;
 const MAX_BRANCH_SKEW_RADIANS = 0.2;
 const MIN_PARALLEL_COSINE = 0.75;
 /** Blocks shrink with the urban depth up to this value. */
@@ -32,7 +32,10 @@ export interface StreetTier {
   namePrefixes: string[];
   /** Minimum distance to a parallel street in the town centre. */
   spacingMeters: number;
+  minLengthMeters: number;
   maxLengthMeters: number;
+  /** Negative for streets that extend into the countryside. */
+  minUrbanDepthMeters: number;
   /** Maximum change of heading between two nodes. */
   maxTurnRadians: number;
   branchProbability: number;
@@ -74,7 +77,7 @@ function hasParallelStreet(
   });
 }
 
-/** Extends a curve from `start` until it meets a barrier, a parallel street or the countryside. */
+/** Extends a curve from `start` until it meets a barrier, a parallel street or a limit of `tier`. */
 function traceStreet(
   { network, barriers, random }: TownContext,
   tier: StreetTier,
@@ -82,7 +85,7 @@ function traceStreet(
   startHeading: number,
 ): Point[] {
   const nodes = [start];
-  let connectedNodeCount = 0;
+  let connectedNodeCount = 1;
   let heading = startHeading;
   let turn = 0;
 
@@ -91,9 +94,11 @@ function traceStreet(
     const lookahead = movePoint(current, heading, LOOKAHEAD_METERS);
     const junction = network.segments.findCrossing(current, lookahead)?.point;
     const next = junction ?? movePoint(current, heading, NODE_SPACING_METERS);
+    if (barriers.findCrossing(current, junction ?? lookahead)) {
+      return nodes;
+    }
     if (
-      getUrbanDepthMeters(next) === 0 ||
-      barriers.findCrossing(current, junction ?? lookahead) ||
+      getUrbanDepthMeters(next) < tier.minUrbanDepthMeters ||
       hasParallelStreet(network, tier, next, heading)
     ) {
       break;
@@ -155,7 +160,7 @@ function listBranchStarts(
   });
 }
 
-/** Fills the built-up areas with streets of `tier` that branch off the network and off each other. */
+/** Adds streets of `tier` that branch off the network and off each other. */
 export function growStreets(context: TownContext, tier: StreetTier): void {
   const { network, random } = context;
   const allocateName = createNameAllocator(tier.namePrefixes);
@@ -167,7 +172,7 @@ export function growStreets(context: TownContext, tier: StreetTier): void {
       : [];
     for (const { start, heading } of branchStarts) {
       const nodes = traceStreet(context, tier, start, heading);
-      if (nodes.length >= MIN_NODE_COUNT) {
+      if (getDistance(start, nodes[nodes.length - 1]) >= tier.minLengthMeters) {
         addStreet(network, {
           name: allocateName(start),
           highway: tier.highway,

@@ -20,7 +20,7 @@ const MUNICIPALITY_CENTRES = MUNICIPALITIES.map(({ centre }) => centre);
 const SETTLEMENTS: Settlement[] = [
   ...MUNICIPALITIES.map(({ centre, population }) => ({
     centre,
-    radiusMeters: 180 + 10 * Math.sqrt(population),
+    radiusMeters: 260 + 10 * Math.sqrt(population),
   })),
   ...DISTRICTS,
 ];
@@ -35,12 +35,12 @@ function getEdgeDistance(
   return radiusMeters * (0.8 + 0.1 * lobes);
 }
 
-/** Distance from `point` to the edge of the built-up area around it; 0 in the countryside. */
+/** Distance from `point` to the edge of the built-up area; negative in the countryside. */
 export function getUrbanDepthMeters(point: Point): number {
-  let depthMeters = 0;
+  let depthMeters = -Infinity;
   for (const settlement of SETTLEMENTS) {
     const distance = getDistance(settlement.centre, point);
-    if (distance < settlement.radiusMeters) {
+    if (settlement.radiusMeters - distance > depthMeters) {
       const edgeDistance = getEdgeDistance(
         settlement,
         getHeading(settlement.centre, point),
