@@ -1,4 +1,5 @@
 import type { Coordinate } from '../geometry.js';
+import type { Place } from '../modules/places/schemas.js';
 
 export const PLACE_KINDS = [
   'municipality',
@@ -37,4 +38,23 @@ export interface GeocodingStop extends Coordinate {
   id: string;
   name: string;
   kind: 'bus' | 'train' | 'carpool';
+}
+
+export interface Anchor extends Coordinate {
+  houseNumber: string | null;
+}
+
+/** A place before it is indexed. */
+export interface PlaceRecord extends Place {
+  aliases: string[];
+  anchors: Anchor[];
+}
+
+export type LocalityFinder = (coordinate: Coordinate) => string | null;
+
+export interface PlaceQuery {
+  query: string;
+  /** Favours the places near this coordinate. */
+  near?: Coordinate;
+  limit: number;
 }

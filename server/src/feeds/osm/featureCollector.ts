@@ -51,7 +51,7 @@ export function createFeatureCollector(
   function locateFeature(element: OsmElement): OsmFeature {
     return {
       id: formatFeatureId(element.type, element.id),
-      ...geometry.getCentroid(element),
+      ...geometry.locateElement(element),
     };
   }
 

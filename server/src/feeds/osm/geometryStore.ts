@@ -1,3 +1,4 @@
+import { getCentroid } from '../../centroid.js';
 import type { Coordinate } from '../../geometry.js';
 import type { Bounds } from '../boundary/types.js';
 import type { OsmElement, OsmRelation, OsmWay, WayNode } from './types.js';
@@ -8,8 +9,8 @@ export interface GeometryStore {
   addElement(element: OsmElement): boolean;
   /** The runs of consecutive stored nodes, so that a clipped way never bridges its gap. */
   listNodeRuns(way: OsmWay): WayNode[][];
-  /** The mean of the distinct nodes of an element that `addElement` accepted. */
-  getCentroid(element: OsmElement): Coordinate;
+  /** The centroid of the distinct nodes of an element that `addElement` accepted. */
+  locateElement(element: OsmElement): Coordinate;
 }
 
 function isWithinBounds({ lat, lon }: Coordinate, bounds: Bounds): boolean {
@@ -26,6 +27,13 @@ export function createGeometryStore(bounds?: Bounds): GeometryStore {
   const lats: number[] = [];
   const lons: number[] = [];
   const nodeIdsByWayId = new Map<number, number[]>();
+
+  function findNode(id: number): WayNode | null {
+    const index = nodeIndexesById.get(id);
+    return index === undefined
+      ? null
+      : { id, lat: lats[index], lon: lons[index] };
+  }
 
   function listMemberNodeIds({ members }: OsmRelation): number[] {
     return members.flatMap(({ type, ref }) => {
@@ -63,31 +71,26 @@ export function createGeometryStore(bounds?: Bounds): GeometryStore {
   function listNodeRuns(way: OsmWay): WayNode[][] {
     const runs: WayNode[][] = [[]];
     for (const id of way.refs) {
-      const index = nodeIndexesById.get(id);
-      if (index === undefined) {
-        runs.push([]);
+      const node = findNode(id);
+      if (node) {
+        runs[runs.length - 1].push(node);
       } else {
-        runs[runs.length - 1].push({ id, lat: lats[index], lon: lons[index] });
+        runs.push([]);
       }
     }
     return runs.filter(run => run.length >= 2);
   }
 
-  function getCentroid(element: OsmElement): Coordinate {
+  function locateElement(element: OsmElement): Coordinate {
     if (element.type === 'node') {
       return { lat: element.lat, lon: element.lon };
     }
 
     const nodeIds =
       element.type === 'way' ? element.refs : listMemberNodeIds(element);
-    const indexes = [...new Set(nodeIds)]
-      .map(id => nodeIndexesById.get(id))
-      .filter(index => index !== undefined);
-    const computeMean = (values: number[]): number =>
-      indexes.reduce((sum, index) => sum + values[index], 0) / indexes.length;
-
-    return { lat: computeMean(lats), lon: computeMean(lons) };
+    const nodes = [...new Set(nodeIds)].map(findNode);
+    return getCentroid(nodes.filter(node => node !== null));
   }
 
-  return { addElement, listNodeRuns, getCentroid };
+  return { addElement, listNodeRuns, locateElement };
 }

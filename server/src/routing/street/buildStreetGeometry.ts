@@ -1,6 +1,8 @@
 import Flatbush from 'flatbush';
+import { getCentroid } from '../../centroid.js';
 import type { RoutableWay, WayNode } from '../../feeds/osm/types.js';
 import { Interner } from '../../interner.js';
+import { buildOffsets } from '../../offsets.js';
 import { createProjection, type Point, projectCoordinate } from '../planar.js';
 import { measurePolyline } from './polyline.js';
 import { NO_NAME, type StreetGeometry } from './streetGraph.js';
@@ -34,21 +36,10 @@ function buildEdgeTree(polylines: Point[][]): Uint8Array {
   return new Uint8Array(tree.data);
 }
 
-function buildPointOffsets(polylines: Point[][]): Int32Array {
-  const offsets = new Int32Array(polylines.length + 1);
-  polylines.forEach((points, edgeIndex) => {
-    offsets[edgeIndex + 1] = offsets[edgeIndex] + points.length;
-  });
-  return offsets;
-}
-
 /** @param edges At least one way, each running from one graph node to the next. */
 export function buildStreetGeometry(edges: RoutableWay[]): StreetGeometry {
   const arcStarts = listArcStarts(edges);
-  const projection = createProjection({
-    lat: arcStarts.reduce((sum, { lat }) => sum + lat, 0) / arcStarts.length,
-    lon: arcStarts.reduce((sum, { lon }) => sum + lon, 0) / arcStarts.length,
-  });
+  const projection = createProjection(getCentroid(arcStarts));
   const polylines = edges.map(({ nodes }) =>
     nodes.map(node => projectCoordinate(projection, node)),
   );
@@ -75,7 +66,7 @@ export function buildStreetGeometry(edges: RoutableWay[]): StreetGeometry {
     nodeYs: Float32Array.from(nodePoints, ({ y }) => y),
     arcStartNodes,
     edgeLengths: Float32Array.from(polylines, measurePolyline),
-    edgePointOffsets: buildPointOffsets(polylines),
+    edgePointOffsets: buildOffsets(polylines),
     pointXs: Float32Array.from(points, ({ x }) => x),
     pointYs: Float32Array.from(points, ({ y }) => y),
     edgeKinds: Uint8Array.from(edges, ({ tags }) =>

@@ -1,0 +1,24 @@
+import { type Coordinate, getDistanceMeters } from '../geometry.js';
+
+const MAX_DUPLICATE_DISTANCE_METERS = 200;
+
+export function isSameSite(a: Coordinate, b: Coordinate): boolean {
+  return getDistanceMeters(a, b) <= MAX_DUPLICATE_DISTANCE_METERS;
+}
+
+/** Keeps the first of the items that share a key and a site, such as a shop and its building. */
+export function removeNearDuplicates<Item extends Coordinate>(
+  items: Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const keptItemsByKey = new Map<string, Item[]>();
+
+  for (const item of items) {
+    const key = getKey(item);
+    const keptItems = keptItemsByKey.get(key) ?? [];
+    if (!keptItems.some(keptItem => isSameSite(keptItem, item))) {
+      keptItemsByKey.set(key, [...keptItems, item]);
+    }
+  }
+  return [...keptItemsByKey.values()].flat();
+}

@@ -1,0 +1,67 @@
+import { getAnchorPlace, type PlaceIndex } from './placeIndex.js';
+import { isNumber, type QueryTerm } from './queryTerms.js';
+import type { PlaceMatch } from './rankPlaces.js';
+import { splitWords } from './words.js';
+
+// `12 bis`, `12 b` and `12/14`.
+const SUFFIX_PATTERN = /^(bis|ter|quater|[a-z]|\d{1,4})$/;
+
+const OTHER_SUFFIX_PENALTY = 1;
+const UNKNOWN_NUMBER_PENALTY = 2;
+
+/** One reading of a query as a house number and a street. */
+interface AddressReading {
+  numberWords: string[];
+  streetTerms: QueryTerm[];
+}
+
+/** Any number may be the house number, or belong to the name, as in `3 rue du 8 Mai`. */
+export function listAddressReadings(terms: QueryTerm[]): AddressReading[] {
+  return terms
+    .flatMap(({ text }, index) => {
+      if (!isNumber(text)) {
+        return [];
+      }
+
+      const hasSuffix = SUFFIX_PATTERN.test(terms.at(index + 1)?.text ?? '');
+      return (hasSuffix ? [1, 2] : [1]).map(termCount => ({
+        numberWords: terms
+          .slice(index, index + termCount)
+          .map(term => term.text),
+        streetTerms: terms.toSpliced(index, termCount),
+      }));
+    })
+    .filter(({ streetTerms }) =>
+      streetTerms.some(({ text }) => !isNumber(text)),
+    );
+}
+
+/** The street's addresses with that number, or the street itself when the number is not mapped. */
+export function matchHouseNumber(
+  index: PlaceIndex,
+  streetIndex: number,
+  [number, suffix]: string[],
+): PlaceMatch[] {
+  const matches: PlaceMatch[] = [];
+  const endIndex = index.anchorOffsets[streetIndex + 1];
+
+  for (
+    let anchorIndex = index.anchorOffsets[streetIndex];
+    anchorIndex < endIndex;
+    anchorIndex++
+  ) {
+    const houseNumber = index.anchorHouseNumbers[anchorIndex];
+    const words = houseNumber?.includes(number) ? splitWords(houseNumber) : [];
+    if (words.includes(number)) {
+      const isExact = words[0] === number && words[1] === suffix;
+      matches.push({
+        place: getAnchorPlace(index, anchorIndex),
+        penalty: isExact ? 0 : OTHER_SUFFIX_PENALTY,
+      });
+    }
+  }
+
+  return matches.length > 0
+    ? matches
+    : [{ place: index.places[streetIndex], penalty: UNKNOWN_NUMBER_PENALTY }];
+}

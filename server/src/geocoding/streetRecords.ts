@@ -1,0 +1,102 @@
+import { getCentroid } from '../centroid.js';
+import type { OsmData, RoutableWay } from '../feeds/osm/types.js';
+import { type Coordinate, getDistanceMeters } from '../geometry.js';
+import {
+  createProjection,
+  projectCoordinate,
+  unprojectPoint,
+} from '../routing/planar.js';
+import {
+  getPointAtOffset,
+  measurePolyline,
+} from '../routing/street/polyline.js';
+import {
+  getWayKind,
+  isRoutableWay,
+  isSnappableWay,
+} from '../routing/street/wayRules.js';
+import { removeNearDuplicates } from './deduplicate.js';
+import type { Anchor, LocalityFinder, PlaceRecord } from './types.js';
+import { getNameKey } from './words.js';
+
+const SAMPLE_SPACING_METERS = 40;
+
+type Street = Pick<PlaceRecord, 'id' | 'name' | 'locality' | 'anchors'>;
+
+/** The coordinate nearest to the centroid, which itself may lie in a field or in the lake. */
+export function findCentralCoordinate(coordinates: Coordinate[]): Coordinate {
+  const centroid = getCentroid(coordinates);
+  const { lat, lon } = coordinates.reduce((nearest, coordinate) =>
+    getDistanceMeters(coordinate, centroid) <
+    getDistanceMeters(nearest, centroid)
+      ? coordinate
+      : nearest,
+  );
+  return { lat, lon };
+}
+
+function isSearchableWay({ tags }: RoutableWay): boolean {
+  return (
+    isRoutableWay(tags) &&
+    isSnappableWay(tags) &&
+    getWayKind(tags) !== 'platform'
+  );
+}
+
+function sampleWay({ nodes }: RoutableWay): Anchor[] {
+  const projection = createProjection(nodes[0]);
+  const points = nodes.map(node => projectCoordinate(projection, node));
+  const lengthMeters = measurePolyline(points);
+  const sampleCount = Math.ceil(lengthMeters / SAMPLE_SPACING_METERS);
+
+  return Array.from({ length: sampleCount }, (_, index) => {
+    const point = getPointAtOffset(
+      points,
+      ((index + 0.5) / sampleCount) * lengthMeters,
+    );
+    return { ...unprojectPoint(projection, point), houseNumber: null };
+  });
+}
+
+/** One record for each street name and locality, with the street's addresses as anchors. */
+export function listStreetRecords(
+  { ways, addresses }: Pick<OsmData, 'ways' | 'addresses'>,
+  findLocality: LocalityFinder,
+): PlaceRecord[] {
+  const streetsById = new Map<string, Street>();
+
+  function addAnchors(name: string, anchors: Anchor[]): void {
+    const nameKey = getNameKey(name);
+    for (const anchor of anchors) {
+      const locality = findLocality(anchor);
+      const id = `street:${nameKey}:${locality ?? ''}`;
+      const street = streetsById.get(id) ?? { id, name, locality, anchors: [] };
+      street.anchors.push(anchor);
+      streetsById.set(id, street);
+    }
+  }
+
+  for (const way of ways) {
+    if (way.tags.name && isSearchableWay(way)) {
+      addAnchors(way.tags.name, sampleWay(way));
+    }
+  }
+
+  const distinctAddresses = removeNearDuplicates(
+    addresses,
+    ({ houseNumber, streetName }) =>
+      `${houseNumber} ${streetName}`.toLowerCase(),
+  );
+  for (const { streetName, houseNumber, lat, lon } of distinctAddresses) {
+    addAnchors(streetName, [{ lat, lon, houseNumber }]);
+  }
+
+  return Array.from(streetsById.values(), street => ({
+    ...street,
+    ...findCentralCoordinate(street.anchors),
+    kind: 'street',
+    category: 'street',
+    stopId: null,
+    aliases: [],
+  }));
+}

@@ -1,0 +1,38 @@
+import { Router } from 'express';
+import type { Geocoder } from '../../geocoding/geocoder.js';
+import {
+  type PlaceList,
+  placeSearchQuerySchema,
+  reverseQuerySchema,
+} from './schemas.js';
+
+interface PlacesDependencies {
+  /** The geocoder of the active dataset. */
+  getGeocoder: () => Geocoder;
+}
+
+export function createPlacesRouter({
+  getGeocoder,
+}: PlacesDependencies): Router {
+  const router = Router();
+
+  router.get('/places', (request, response) => {
+    const { query, lat, lon, limit } = placeSearchQuerySchema.parse(
+      request.query,
+    );
+    const near =
+      lat === undefined || lon === undefined ? undefined : { lat, lon };
+
+    const places = getGeocoder().searchPlaces({ query, near, limit });
+    response.json({ places } satisfies PlaceList);
+  });
+
+  router.get('/places/reverse', (request, response) => {
+    const coordinate = reverseQuerySchema.parse(request.query);
+
+    const places = getGeocoder().reverseGeocode(coordinate);
+    response.json({ places } satisfies PlaceList);
+  });
+
+  return router;
+}
