@@ -1,53 +1,39 @@
 import type { Readable } from 'node:stream';
+import { TextDecoder } from 'node:util';
+import { InputError } from '../../InputError.js';
 
-const HEAD_BYTE_COUNT = 64 * 1024;
+const MIN_CHUNK_LENGTH = 64 * 1024;
 
-function detectEncoding(head: Buffer): string {
-  if (head[0] === 0xff && head[1] === 0xfe) {
-    return 'utf-16le';
-  }
-
-  // With stream: true, a character that the end of `head` cuts in two is not an error.
+function decodeChunk(
+  decoder: TextDecoder,
+  chunk: Buffer | string,
+  fileName: string,
+): string {
   try {
-    new TextDecoder('utf-8', { fatal: true }).decode(head, { stream: true });
-    return 'utf-8';
-  } catch {
-    return 'windows-1252';
+    return decoder.decode(Buffer.from(chunk), { stream: true });
+  } catch (error) {
+    throw new InputError(
+      `${fileName}: the text is not valid UTF-8; save the file as UTF-8`,
+      { cause: error },
+    );
   }
 }
 
-/** The chunks of `stream`, the first of which holds HEAD_BYTE_COUNT bytes or the whole input. */
-async function* readChunks(stream: Readable): AsyncGenerator<Buffer> {
-  let head: Buffer | null = Buffer.alloc(0);
+/** Decodes UTF-8 without its BOM, in chunks so long that the first contains the header row. */
+export async function* decodeText(
+  stream: Readable,
+  fileName: string,
+): AsyncGenerator<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  let text = '';
 
   for await (const chunk of stream) {
-    const bytes: Buffer = Buffer.from(chunk);
-    if (head === null) {
-      yield bytes;
-      continue;
-    }
-
-    head = Buffer.concat([head, bytes]);
-    if (head.length >= HEAD_BYTE_COUNT) {
-      yield head;
-      head = null;
+    text += decodeChunk(decoder, chunk, fileName);
+    if (text.length >= MIN_CHUNK_LENGTH) {
+      yield text;
+      text = '';
     }
   }
 
-  if (head !== null) {
-    yield head;
-  }
-}
-
-/**
- * Decodes the encodings that spreadsheets write: UTF-8, UTF-16 with a BOM and Windows-1252.
- * The first chunk is long enough to contain a header row, and has no BOM.
- */
-export async function* decodeText(stream: Readable): AsyncGenerator<string> {
-  let decoder: InstanceType<typeof TextDecoder> | undefined;
-
-  for await (const bytes of readChunks(stream)) {
-    decoder ??= new TextDecoder(detectEncoding(bytes), { fatal: true });
-    yield decoder.decode(bytes, { stream: true });
-  }
+  yield text;
 }

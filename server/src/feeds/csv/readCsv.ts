@@ -99,7 +99,7 @@ export async function readCsv(
   options: CsvOptions,
 ): Promise<void> {
   const { fileName, requiredColumns } = options;
-  const chunks = decodeText(stream);
+  const chunks = decodeText(stream, fileName);
 
   try {
     const { value: head = '' } = await chunks.next();

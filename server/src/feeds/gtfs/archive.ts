@@ -1,11 +1,15 @@
 import { createReadStream } from 'node:fs';
-import { readdir, stat } from 'node:fs/promises';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import type { Readable } from 'node:stream';
 import yauzl from 'yauzl';
 import { getErrorMessage, InputError } from '../../InputError.js';
 
 export const MAX_UNZIPPED_BYTES = 2 * 1024 ** 3;
+
+/** A zip's end-of-central-directory record, whose last field is the length of the comment. */
+const END_RECORD_SIGNATURE = 'PK\x05\x06';
+const END_RECORD_BYTE_COUNT = 22;
 
 export interface ArchiveFile {
   /** Unzipped. */
@@ -16,6 +20,7 @@ export interface ArchiveFile {
 export interface GtfsArchive {
   /** By lower-case base name, such as "stops.txt". */
   files: Map<string, ArchiveFile>;
+  sizeBytes: number;
   close(): void;
 }
 
@@ -24,7 +29,10 @@ interface ArchiveEntry extends ArchiveFile {
 }
 
 /** The feed's files are those beside the least deeply nested agency.txt. */
-function selectFeedFiles(entries: ArchiveEntry[]): Map<string, ArchiveFile> {
+function createArchive(
+  entries: ArchiveEntry[],
+  close: () => void,
+): GtfsArchive {
   const getName = (entry: ArchiveEntry): string =>
     posix.basename(entry.path).toLowerCase();
   const [feedDirectory = '.'] = entries
@@ -32,11 +40,15 @@ function selectFeedFiles(entries: ArchiveEntry[]): Map<string, ArchiveFile> {
     .map(entry => posix.dirname(entry.path))
     .sort((first, second) => first.length - second.length);
 
-  return new Map(
-    entries
-      .filter(entry => posix.dirname(entry.path) === feedDirectory)
-      .map(entry => [getName(entry), entry]),
+  const feedEntries = entries.filter(
+    entry => posix.dirname(entry.path) === feedDirectory,
   );
+
+  return {
+    files: new Map(feedEntries.map(entry => [getName(entry), entry])),
+    sizeBytes: feedEntries.reduce((sum, entry) => sum + entry.sizeBytes, 0),
+    close,
+  };
 }
 
 async function openDirectory(directory: string): Promise<GtfsArchive> {
@@ -52,28 +64,38 @@ async function openDirectory(directory: string): Promise<GtfsArchive> {
     });
   }
 
-  return { files: selectFeedFiles(entries), close: () => undefined };
+  return createArchive(entries, () => undefined);
+}
+
+/** Some publishers' web servers append a page of HTML to the zip, which yauzl would refuse. */
+function trimTrailingBytes(bytes: Buffer): Buffer {
+  const recordOffset = bytes.lastIndexOf(END_RECORD_SIGNATURE);
+  const commentOffset = recordOffset + END_RECORD_BYTE_COUNT;
+  if (recordOffset < 0 || commentOffset > bytes.length) {
+    return bytes;
+  }
+  return bytes.subarray(
+    0,
+    commentOffset + bytes.readUInt16LE(commentOffset - 2),
+  );
 }
 
 async function openZip(zipPath: string): Promise<GtfsArchive> {
-  // yauzl fails a stream that exceeds its entry's uncompressedSize, so sizeBytes is a true bound.
-  const zipFile = await yauzl.openPromise(zipPath, { autoClose: false });
+  const zipFile = await yauzl.fromBufferPromise(
+    trimTrailingBytes(await readFile(zipPath)),
+  );
   const entries: ArchiveEntry[] = [];
 
-  try {
-    for await (const entry of zipFile.eachEntry()) {
-      entries.push({
-        path: entry.fileName,
-        sizeBytes: entry.uncompressedSize,
-        openStream: () => zipFile.openReadStreamPromise(entry),
-      });
-    }
-  } catch (error) {
-    zipFile.close();
-    throw error;
+  // yauzl fails a stream that exceeds its entry's uncompressedSize, so sizeBytes is a true bound.
+  for await (const entry of zipFile.eachEntry()) {
+    entries.push({
+      path: entry.fileName,
+      sizeBytes: entry.uncompressedSize,
+      openStream: () => zipFile.openReadStreamPromise(entry),
+    });
   }
 
-  return { files: selectFeedFiles(entries), close: () => zipFile.close() };
+  return createArchive(entries, () => zipFile.close());
 }
 
 async function openZipOrDirectory(path: string): Promise<GtfsArchive> {
@@ -92,14 +114,10 @@ async function openZipOrDirectory(path: string): Promise<GtfsArchive> {
 export async function openGtfsArchive(path: string): Promise<GtfsArchive> {
   const archive = await openZipOrDirectory(path);
 
-  const totalBytes = [...archive.files.values()].reduce(
-    (sum, file) => sum + file.sizeBytes,
-    0,
-  );
-  if (totalBytes > MAX_UNZIPPED_BYTES) {
+  if (archive.sizeBytes > MAX_UNZIPPED_BYTES) {
     archive.close();
     throw new InputError(
-      `${path}: unzipped size must be at most ${MAX_UNZIPPED_BYTES} bytes, got ${totalBytes}`,
+      `${path}: unzipped size must be at most ${MAX_UNZIPPED_BYTES} bytes, got ${archive.sizeBytes}`,
     );
   }
 

@@ -1,6 +1,7 @@
 // A service day is a calendar date, held as its number of days since 1970-01-01.
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
+import { getOrCreate } from '../../collections.js';
 import type { GtfsService } from './types.js';
 
 export const SECONDS_PER_DAY = 86_400;
@@ -11,7 +12,7 @@ const TIME_PATTERN = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
 /** 1970-01-01 was a Thursday. */
 const WEEKDAY_INDEX_OF_DAY_ZERO = 3;
 
-const dayStartCache = new LRUCache<string, number>({ max: 1000 });
+const dayStartsByTimeZone = new Map<string, LRUCache<number, number>>();
 
 /** Formats as YYYY-MM-DD. */
 export function formatServiceDay(serviceDay: number): string {
@@ -46,15 +47,19 @@ export function getServiceDayStart(
   serviceDay: number,
   timeZone: string,
 ): number {
-  const key = `${serviceDay}${timeZone}`;
-  let startSeconds = dayStartCache.get(key);
+  const dayStarts = getOrCreate(
+    dayStartsByTimeZone,
+    timeZone,
+    () => new LRUCache({ max: 1000 }),
+  );
+  let startSeconds = dayStarts.get(serviceDay);
 
   if (startSeconds === undefined) {
     const noon = DateTime.fromISO(`${formatServiceDay(serviceDay)}T12:00`, {
       zone: timeZone,
     });
     startSeconds = noon.toSeconds() - SECONDS_PER_DAY / 2;
-    dayStartCache.set(key, startSeconds);
+    dayStarts.set(serviceDay, startSeconds);
   }
 
   return startSeconds;

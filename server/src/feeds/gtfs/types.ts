@@ -1,6 +1,7 @@
 import type { Coordinate } from '../../geometry.js';
 import type { Line, Stop } from '../../modules/stops/schemas.js';
 import type { CsvRow } from '../csv/readCsv.js';
+import type { SkippedRows } from '../skippedRows.js';
 
 export type Accessibility = Stop['wheelchairBoarding'];
 export type LineMode = Line['mode'];
@@ -59,7 +60,6 @@ export interface GtfsTrip {
   route: GtfsRoute;
   service: GtfsService;
   headsign: string;
-  shortName: string;
   directionId: number | null;
   shapeId: string;
   wheelchairAccessible: Accessibility;
@@ -99,13 +99,8 @@ export interface GtfsTransfer {
 export interface GtfsFlexTrip {
   trip: GtfsTrip;
   rows: CsvRow[];
-}
-
-export interface SkippedRows {
-  fileName: string;
-  reason: string;
-  count: number;
-  firstLineNumbers: number[];
+  /** Its other rows that have times, in order. */
+  fixedStopTimes: GtfsStopTime[];
 }
 
 export interface GtfsReport {

@@ -33,5 +33,6 @@ export interface TripUpdateReport {
   /** The header is too old, so no update was applied or counted. */
   isStale: boolean;
   matchedCount: number;
+  /** Excludes the trips that the import left out as outside the service area. */
   unmatchedCount: number;
 }

@@ -113,7 +113,7 @@ export interface Schedule {
 export interface TransferNode {
   stopIndex: number;
   routeIndex: number | null;
-  /** Source id. */
+  /** Without the suffix of a trip generated from frequencies.txt. */
   tripId: string | null;
 }
 
@@ -140,4 +140,6 @@ export interface Timetable extends Schedule {
   hopPolylines: string[];
   nodes: TransferNode[];
   transferRules: TransferRule[];
+  /** See outsideTrips.ts. */
+  outsideTripHashes: Uint32Array;
 }

@@ -1,0 +1,101 @@
+// Ids are source ids, and '' when absent. Instants are epoch seconds.
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { parseGtfsTime, parseServiceDay } from '../gtfs/serviceDay.js';
+import { decodeFeedMessage, getOptionalNumber } from './feedMessage.js';
+
+const TripRelationship =
+  bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
+const StopRelationship =
+  bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
+
+export interface StopTimeEvent {
+  timeSeconds: number | null;
+  delaySeconds: number | null;
+}
+
+export interface StopTimeUpdate {
+  stopId: string;
+  stopSequence: number | null;
+  relationship: 'scheduled' | 'skipped' | 'noData';
+  arrival: StopTimeEvent;
+  departure: StopTimeEvent;
+}
+
+export interface TripUpdate {
+  tripId: string;
+  routeId: string;
+  directionId: number | null;
+  /** From the start of the service day. */
+  startSeconds: number | null;
+  serviceDay: number | null;
+  relationship: 'scheduled' | 'added' | 'cancelled' | 'deleted' | 'unsupported';
+  /** Applies up to the first of stopTimeUpdates. */
+  delaySeconds: number | null;
+  stopTimeUpdates: StopTimeUpdate[];
+}
+
+export interface TripUpdateFeed {
+  timestampSeconds: number | null;
+  tripUpdates: TripUpdate[];
+}
+
+const TRIP_RELATIONSHIPS = new Map<unknown, TripUpdate['relationship']>([
+  [TripRelationship.SCHEDULED, 'scheduled'],
+  [TripRelationship.ADDED, 'added'],
+  [TripRelationship.NEW, 'added'],
+  [TripRelationship.CANCELED, 'cancelled'],
+  [TripRelationship.DELETED, 'deleted'],
+]);
+
+const STOP_RELATIONSHIPS = new Map<unknown, StopTimeUpdate['relationship']>([
+  [StopRelationship.SCHEDULED, 'scheduled'],
+  [StopRelationship.SKIPPED, 'skipped'],
+]);
+
+function parseEvent(
+  event: transit_realtime.TripUpdate.IStopTimeEvent,
+): StopTimeEvent {
+  return {
+    // Some producers write a time of 0 for "unknown".
+    timeSeconds: getOptionalNumber(event, 'time') || null,
+    delaySeconds: getOptionalNumber(event, 'delay'),
+  };
+}
+
+function parseStopTimeUpdate(
+  update: transit_realtime.TripUpdate.IStopTimeUpdate,
+): StopTimeUpdate {
+  return {
+    stopId: update.stopId ?? '',
+    stopSequence: getOptionalNumber(update, 'stopSequence'),
+    relationship:
+      STOP_RELATIONSHIPS.get(update.scheduleRelationship) ?? 'noData',
+    arrival: parseEvent(update.arrival ?? {}),
+    departure: parseEvent(update.departure ?? {}),
+  };
+}
+
+function parseTripUpdate(update: transit_realtime.ITripUpdate): TripUpdate {
+  const { trip } = update;
+
+  return {
+    tripId: trip.tripId ?? '',
+    routeId: trip.routeId ?? '',
+    directionId: getOptionalNumber(trip, 'directionId'),
+    startSeconds: parseGtfsTime(trip.startTime ?? ''),
+    serviceDay: parseServiceDay(trip.startDate ?? ''),
+    relationship:
+      TRIP_RELATIONSHIPS.get(trip.scheduleRelationship) ?? 'unsupported',
+    delaySeconds: getOptionalNumber(update, 'delay'),
+    stopTimeUpdates: (update.stopTimeUpdate ?? []).map(parseStopTimeUpdate),
+  };
+}
+
+export function parseTripUpdates(bytes: Uint8Array): TripUpdateFeed {
+  const { timestampSeconds, entities } = decodeFeedMessage(bytes);
+  const tripUpdates = entities
+    .flatMap(entity => entity.tripUpdate ?? [])
+    .map(parseTripUpdate);
+
+  return { timestampSeconds, tripUpdates };
+}

@@ -1,0 +1,27 @@
+import type { LineMode } from './types.js';
+
+/** Basic and extended route types. The first range that contains a type applies. */
+const ROUTE_TYPE_RANGES: [first: number, last: number, mode: LineMode][] = [
+  [0, 2, 'train'], // Tram, metro, rail
+  [3, 3, 'bus'],
+  [5, 5, 'train'], // Cable tram
+  [7, 7, 'train'], // Funicular
+  [11, 11, 'bus'], // Trolleybus
+  [12, 12, 'train'], // Monorail
+  [100, 199, 'train'],
+  [200, 299, 'bus'], // Coach
+  [400, 499, 'train'], // Urban railway
+  [715, 715, 'ondemand'],
+  [700, 899, 'bus'],
+  [900, 999, 'train'], // Tram
+  [1400, 1400, 'train'], // Funicular
+  [1550, 1560, 'carpool'],
+];
+
+/** Null for the types that the planner has no mode for, such as ferries. */
+export function getRouteMode(routeType: number): LineMode | null {
+  const range = ROUTE_TYPE_RANGES.find(
+    ([first, last]) => routeType >= first && routeType <= last,
+  );
+  return range?.[2] ?? null;
+}

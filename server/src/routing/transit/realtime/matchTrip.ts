@@ -1,0 +1,98 @@
+import { groupBy } from '../../../collections.js';
+import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
+import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
+import { toFrequencyTripId, toScopedId } from '../timetable/ids.js';
+import { hasTripHash } from '../timetable/outsideTrips.js';
+import { Run } from '../timetable/run.js';
+import type { TransitData } from './types.js';
+
+/** 0 while the run is scheduled to be under way. */
+function getSecondsFromRun(run: Run, instantSeconds: number): number {
+  const lastArrivalSeconds = run.getScheduledArrival(
+    run.pattern.stops.length - 1,
+  );
+  return Math.max(
+    0,
+    run.getScheduledDeparture(0) - instantSeconds,
+    instantSeconds - lastArrivalSeconds,
+  );
+}
+
+function findFirstPredictedTime({
+  stopTimeUpdates,
+}: TripUpdate): number | null {
+  for (const { arrival, departure } of stopTimeUpdates) {
+    const timeSeconds = departure.timeSeconds ?? arrival.timeSeconds;
+    if (timeSeconds !== null) {
+      return timeSeconds;
+    }
+  }
+  return null;
+}
+
+/** Returns a function that finds the scheduled run that an update of the feed `feedId` is about. */
+export function createTripMatcher(
+  data: TransitData,
+  feedId: string,
+  nowSeconds: number,
+): (update: TripUpdate) => Run | null {
+  const { patterns, routes, trips, tripIndexById, outsideTripHashes } =
+    data.timetable;
+  const patternsByLineId = groupBy(
+    patterns,
+    pattern => routes[pattern.routeIndex].line.id,
+  );
+
+  function listTripIndexes({
+    tripId,
+    routeId,
+    directionId,
+    startSeconds,
+  }: TripUpdate): number[] {
+    const id = toScopedId(feedId, tripId);
+    const tripIndex =
+      tripIndexById.get(id) ??
+      tripIndexById.get(toFrequencyTripId(id, startSeconds ?? -1));
+    if (tripIndex !== undefined) {
+      return [tripIndex];
+    }
+    if (hasTripHash(outsideTripHashes, id)) {
+      return [];
+    }
+
+    return (patternsByLineId.get(toScopedId(feedId, routeId)) ?? [])
+      .filter(
+        pattern => directionId === null || pattern.directionId === directionId,
+      )
+      .flatMap(pattern =>
+        pattern.tripIndexes.filter(
+          index => trips[index].startSeconds === startSeconds,
+        ),
+      );
+  }
+
+  return update => {
+    const today = Math.floor(nowSeconds / SECONDS_PER_DAY);
+    const serviceDays =
+      update.serviceDay === null
+        ? [today - 2, today - 1, today, today + 1]
+        : [update.serviceDay];
+    const referenceSeconds = findFirstPredictedTime(update) ?? nowSeconds;
+
+    const [nearestRun = null, nextRun] = listTripIndexes(update)
+      .flatMap(tripIndex =>
+        serviceDays.map(serviceDay => new Run(data, tripIndex, serviceDay)),
+      )
+      .filter(run => run.isInService() && run.trip.headway === null)
+      .sort(
+        (first, second) =>
+          getSecondsFromRun(first, referenceSeconds) -
+          getSecondsFromRun(second, referenceSeconds),
+      );
+
+    // Two trips of one day can share a route, direction and start time.
+    const isAmbiguous =
+      nextRun !== undefined && nextRun.serviceDay === nearestRun?.serviceDay;
+    return isAmbiguous ? null : nearestRun;
+  };
+}

@@ -1,0 +1,72 @@
+import type { SearchPass } from './searchPass.js';
+import { CAN_ENTER, CAN_EXIT, type SearchRoute } from './searchRoute.js';
+import { toPatternPosition } from './timeAxis.js';
+
+export function isRouteAllowed(
+  { query }: SearchPass,
+  route: SearchRoute,
+): boolean {
+  if (query.isStepFree && route.wheelchairAccessible === 'no') {
+    return false;
+  }
+  // A route with on-demand calls has its mode decided at each boarding.
+  return route.hasOnDemandCalls || query.modes.includes(route.mode);
+}
+
+function isBoardingAllowed(
+  { query, network }: SearchPass,
+  route: SearchRoute,
+  runIndex: number,
+  searchPosition: number,
+): boolean {
+  const run = route.runs[runIndex];
+  const position = toPatternPosition(
+    network.axis,
+    route.stopCount,
+    searchPosition,
+  );
+  const { isOnDemand, bookingRuleId } = run.pattern.stops[position];
+  if (!query.modes.includes(isOnDemand ? 'ondemand' : route.mode)) {
+    return false;
+  }
+  if (!isOnDemand || !query.isBookable) {
+    return true;
+  }
+
+  return query.isBookable({
+    feedIndex: network.data.timetable.routes[run.pattern.routeIndex].feedIndex,
+    bookingRuleId,
+    serviceDay: run.serviceDay,
+    departureSeconds: run.getScheduledDeparture(position),
+  });
+}
+
+export function canEnter(
+  pass: SearchPass,
+  route: SearchRoute,
+  runIndex: number,
+  position: number,
+): boolean {
+  return (
+    (route.callFlags[position] & (CAN_ENTER | pass.blockingFlags)) ===
+      CAN_ENTER &&
+    (!route.hasOnDemandCalls ||
+      pass.query.isArriveBy ||
+      isBoardingAllowed(pass, route, runIndex, position))
+  );
+}
+
+export function canExit(
+  pass: SearchPass,
+  route: SearchRoute,
+  runIndex: number,
+  position: number,
+): boolean {
+  return (
+    (route.callFlags[position] & (CAN_EXIT | pass.blockingFlags)) ===
+      CAN_EXIT &&
+    (!route.hasOnDemandCalls ||
+      !pass.query.isArriveBy ||
+      isBoardingAllowed(pass, route, runIndex, position))
+  );
+}

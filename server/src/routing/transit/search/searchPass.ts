@@ -1,0 +1,127 @@
+import type { Accessibility } from '../../../feeds/gtfs/types.js';
+import type { TransferTable } from '../transfers/types.js';
+import type { SearchNetwork } from './searchNetwork.js';
+import { IS_INACCESSIBLE } from './searchRoute.js';
+import { NEVER, toSearchTime } from './timeAxis.js';
+import type { StopAccess, TransitQuery } from './types.js';
+
+const UNKNOWN_ACCESSIBILITY_PENALTY_SECONDS = 600;
+
+/** An access or egress on the search's time axis. */
+export interface Endpoint {
+  /** Index into the query's accesses or egresses. */
+  entryIndex: number;
+  node: number;
+  durationSeconds: number;
+  penalty: number;
+  earliestStart: number;
+  latestStart: number;
+}
+
+export interface SearchContext {
+  query: TransitQuery;
+  network: SearchNetwork;
+  transfers: TransferTable;
+  /** By transfer edge, the least time between the two vehicles, slack included. */
+  transferSeconds: Int32Array;
+  nodesByStop: Map<number, number[]>;
+}
+
+/**
+ * One run of range RAPTOR. Its labels are compared by score: time plus the penalties so far.
+ * Unweighted, every penalty is 0 and the result is the exact Pareto set. Weighted, it is a
+ * heuristic that finds the journeys that are a little slower but cost much less.
+ */
+export interface SearchPass extends SearchContext {
+  isWeighted: boolean;
+  sources: Endpoint[];
+  targets: Endpoint[];
+  /** The call flags that rule a call out. */
+  blockingFlags: number;
+}
+
+export function getAccessibilityPenalty(
+  query: TransitQuery,
+  accessibility: Accessibility,
+): number {
+  return query.isStepFree && accessibility === 'unknown'
+    ? UNKNOWN_ACCESSIBILITY_PENALTY_SECONDS
+    : 0;
+}
+
+export function getNodePenalty(
+  { query, network }: SearchContext,
+  node: number,
+): number {
+  const { stops, nodes } = network.data.timetable;
+  return getAccessibilityPenalty(
+    query,
+    stops[nodes[node].stopIndex].wheelchairBoarding,
+  );
+}
+
+/** The part of an access's cost that is not its duration. */
+export function getAccessPenalty({
+  costSeconds,
+  durationSeconds,
+}: StopAccess): number {
+  return Math.max(0, Math.round(costSeconds - durationSeconds));
+}
+
+function listEndpoints(
+  { network, nodesByStop }: SearchContext,
+  entries: StopAccess[],
+  isWeighted: boolean,
+): Endpoint[] {
+  const { axis } = network;
+  const endpoints: Endpoint[] = [];
+
+  entries.forEach((entry, entryIndex) => {
+    const { stopIndex, durationSeconds, window } = entry;
+    const penalty = isWeighted ? getAccessPenalty(entry) : 0;
+    // A backward search meets a leg at its end.
+    const offsetSeconds = axis.isBackward ? durationSeconds : 0;
+    const firstBound = window
+      ? toSearchTime(axis, window.earliestStartSeconds + offsetSeconds)
+      : -NEVER;
+    const secondBound = window
+      ? toSearchTime(axis, window.latestStartSeconds + offsetSeconds)
+      : NEVER;
+    const earliestStart = Math.min(firstBound, secondBound);
+    const latestStart = Math.max(firstBound, secondBound);
+
+    for (const node of nodesByStop.get(stopIndex) ?? []) {
+      endpoints.push({
+        entryIndex,
+        node,
+        durationSeconds,
+        penalty,
+        earliestStart,
+        latestStart,
+      });
+    }
+  });
+
+  return endpoints;
+}
+
+export function createSearchPass(
+  context: SearchContext,
+  isWeighted: boolean,
+): SearchPass {
+  const { query, network, transfers, transferSeconds, nodesByStop } = context;
+  const accesses = listEndpoints(context, query.accesses, isWeighted);
+  const egresses = listEndpoints(context, query.egresses, isWeighted);
+
+  return {
+    query,
+    network,
+    transfers,
+    transferSeconds,
+    nodesByStop,
+    isWeighted,
+    sources: query.isArriveBy ? egresses : accesses,
+    targets: query.isArriveBy ? accesses : egresses,
+    blockingFlags: query.isStepFree ? IS_INACCESSIBLE : 0,
+  };
+}

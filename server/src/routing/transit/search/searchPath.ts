@@ -1,0 +1,69 @@
+import type { Endpoint, SearchPass } from './searchPass.js';
+import type { SearchRoute } from './searchRoute.js';
+import { NO_BOARDING, type SearchState } from './searchState.js';
+
+export interface PathRide {
+  route: SearchRoute;
+  runIndex: number;
+  shiftSeconds: number;
+  entryPosition: number;
+  exitPosition: number;
+  /** The rider stays aboard from the previous ride. */
+  isInSeat: boolean;
+}
+
+/** A journey in the order of the search's time axis. */
+export interface SearchPath {
+  source: Endpoint;
+  rides: PathRide[];
+  target: Endpoint;
+}
+
+export function getEntryTime(
+  { route, runIndex, shiftSeconds }: PathRide,
+  position: number,
+): number {
+  return route.entryTimes[runIndex * route.stopCount + position] + shiftSeconds;
+}
+
+export function getExitTime(
+  { route, runIndex, shiftSeconds }: PathRide,
+  position: number,
+): number {
+  return route.exitTimes[runIndex * route.stopCount + position] + shiftSeconds;
+}
+
+/** Copies the path to the current arrival at `target` out of the reusable buffers. */
+export function tracePath(
+  pass: SearchPass,
+  { arrivals, boardings }: SearchState,
+  target: Endpoint,
+): SearchPath {
+  const rides: PathRide[] = [];
+  let boardingIndex = arrivals.boardingIndexes[target.node];
+  let exit = arrivals.exits[target.node];
+
+  while (boardingIndex !== NO_BOARDING) {
+    const {
+      route,
+      runIndex,
+      shiftSeconds,
+      entryPosition,
+      isInSeat,
+      previousIndex,
+      previousExit,
+    } = boardings[boardingIndex];
+    rides.unshift({
+      route,
+      runIndex,
+      shiftSeconds,
+      entryPosition,
+      exitPosition: exit,
+      isInSeat,
+    });
+    boardingIndex = previousIndex;
+    exit = previousExit;
+  }
+
+  return { source: pass.sources[exit], rides, target };
+}

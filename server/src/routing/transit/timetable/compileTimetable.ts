@@ -1,0 +1,176 @@
+import { getOrCreate } from '../../../collections.js';
+import { formatServiceDay } from '../../../feeds/gtfs/serviceDay.js';
+import type {
+  GtfsRoute,
+  GtfsService,
+  GtfsStop,
+} from '../../../feeds/gtfs/types.js';
+import type { Coordinate } from '../../../geometry.js';
+import { Interner } from '../../../interner.js';
+import {
+  FeedCompiler,
+  type SourceFeed,
+  type TimetableDraft,
+} from './feedCompiler.js';
+import { HopBuilder, type HopDrawer } from './hopBuilder.js';
+import { toScopedId } from './ids.js';
+import { findLastServiceDay } from './lastServiceDay.js';
+import { createLine } from './lines.js';
+import { hashTripIds } from './outsideTrips.js';
+import { ScheduleBuilder } from './scheduleBuilder.js';
+import { buildStopGroups, indexStopGroups } from './stopGroups.js';
+import { assignTransferNodes, resolveTransferRules } from './transferRules.js';
+import type {
+  Timetable,
+  TimetableFeed,
+  TransitRoute,
+  TransitStop,
+} from './types.js';
+
+type AreaPredicate = (coordinate: Coordinate) => boolean;
+
+export interface TimetableOptions {
+  /** A trip is kept, whole, if one of its stops is in the service area. */
+  isInServiceArea: AreaPredicate;
+  /** Draws a road vehicle's hop that has no shape. Called once for each stop pair in the area. */
+  drawHop?: HopDrawer;
+}
+
+interface CompiledFeed {
+  summary: TimetableFeed;
+  stops: TransitStop[];
+  routes: TransitRoute[];
+  outsideTripIds: string[];
+}
+
+function createStop(
+  feedId: string,
+  { id, name, lat, lon, station, platformCode, wheelchairBoarding }: GtfsStop,
+): TransitStop {
+  const stationId = station && toScopedId(feedId, station.id);
+  return {
+    id: toScopedId(feedId, id),
+    name,
+    lat,
+    lon,
+    stationId,
+    platformCode,
+    wheelchairBoarding,
+    groupIndex: -1,
+  };
+}
+
+function createRoute(
+  feedId: string,
+  feedIndex: number,
+  route: GtfsRoute,
+): TransitRoute {
+  const { agency, routeType, url } = route;
+  return { line: createLine(feedId, route), feedIndex, agency, routeType, url };
+}
+
+function compileFeed(
+  feed: SourceFeed,
+  feedIndex: number,
+  draft: TimetableDraft,
+  isInServiceArea: AreaPredicate,
+): CompiledFeed {
+  const { id, gtfs } = feed;
+  const firstStopIndex = draft.stops.values.length;
+  const firstRouteIndex = draft.routes.values.length;
+  const compiler = new FeedCompiler(feed, draft);
+  const services = new Set<GtfsService>();
+  const outsideTripIds: string[] = [];
+
+  for (const trip of gtfs.trips) {
+    const stopTimes = gtfs.listStopTimes(trip);
+    if (stopTimes.some(stopTime => isInServiceArea(stopTime.stop))) {
+      compiler.addTrip(trip, stopTimes);
+      services.add(trip.service);
+    } else {
+      outsideTripIds.push(toScopedId(id, trip.id));
+    }
+  }
+
+  const lastServiceDay = findLastServiceDay(services);
+  return {
+    summary: {
+      id,
+      timeZone: gtfs.timeZone,
+      lastServiceDate:
+        lastServiceDay === null ? null : formatServiceDay(lastServiceDay),
+      tripCount: gtfs.trips.length - outsideTripIds.length,
+      outsideTripCount: outsideTripIds.length,
+    },
+    stops: draft.stops.values
+      .slice(firstStopIndex)
+      .map(stop => createStop(id, stop)),
+    routes: draft.routes.values
+      .slice(firstRouteIndex)
+      .map(route => createRoute(id, feedIndex, route)),
+    outsideTripIds,
+  };
+}
+
+export function compileTimetable(
+  feeds: SourceFeed[],
+  options: TimetableOptions,
+): Timetable {
+  const areaResults = new Map<Coordinate, boolean>();
+  const isInServiceArea: AreaPredicate = stop =>
+    getOrCreate(areaResults, stop, () => options.isInServiceArea(stop));
+  const drawHop: HopDrawer = (from, to) =>
+    options.drawHop && isInServiceArea(from) && isInServiceArea(to)
+      ? options.drawHop(from, to)
+      : null;
+
+  const draft: TimetableDraft = {
+    schedule: new ScheduleBuilder(),
+    hops: new HopBuilder(drawHop),
+    stops: new Interner(),
+    routes: new Interner(),
+    patternIndexByNamedTripId: new Map(),
+  };
+  const compiledFeeds = feeds.map((feed, feedIndex) =>
+    compileFeed(feed, feedIndex, draft, isInServiceArea),
+  );
+
+  const stops = compiledFeeds.flatMap(feed => feed.stops);
+  const routes = compiledFeeds.flatMap(feed => feed.routes);
+  const network = {
+    ...draft.schedule.build(),
+    stops,
+    stopIndexById: new Map(
+      stops.map((stop, stopIndex) => [stop.id, stopIndex]),
+    ),
+    routes,
+    routeIndexById: new Map(
+      routes.map((route, routeIndex) => [route.line.id, routeIndex]),
+    ),
+  };
+  const stopGroups = buildStopGroups({
+    ...network,
+    sourceStops: draft.stops.values,
+    isInServiceArea,
+  });
+  const transferRules = feeds.flatMap(feed =>
+    resolveTransferRules(feed, network, draft.patternIndexByNamedTripId),
+  );
+
+  return {
+    ...network,
+    feeds: compiledFeeds.map(feed => feed.summary),
+    stopGroups,
+    stopGroupIndexById: indexStopGroups(stops, stopGroups),
+    hopPolylines: draft.hops.polylines.values,
+    nodes: assignTransferNodes(
+      network,
+      transferRules,
+      draft.patternIndexByNamedTripId,
+    ),
+    transferRules,
+    outsideTripHashes: hashTripIds(
+      compiledFeeds.flatMap(feed => feed.outsideTripIds),
+    ),
+  };
+}
