@@ -80,7 +80,7 @@ export async function readMapFeatures(
 
     const labelClass = name && findLabelClass(tags);
     if (labelClass) {
-      const { lat, lon } = store.getCentroid(element);
+      const { lat, lon } = store.locateElement(element);
       addFeature(
         { type: 'Point', coordinates: [lon, lat] },
         { kind: 'label', class: labelClass, name },

@@ -24,6 +24,7 @@ const MAX_BRANCH_SKEW_RADIANS = 0.2;
 const MIN_PARALLEL_COSINE = 0.75;
 /** Blocks shrink with the urban depth up to this value. */
 const TOWN_CENTRE_DEPTH_METERS = 1200;
+const EDGE_SPACING_INCREASE = 0.6;
 
 /** One level of the street hierarchy. */
 export interface StreetTier {
@@ -61,7 +62,8 @@ function hasParallelStreet(
     getUrbanDepthMeters(point) / TOWN_CENTRE_DEPTH_METERS,
     1,
   );
-  const spacingMeters = tier.spacingMeters * (1.6 - 0.6 * centrality);
+  const spacingMeters =
+    tier.spacingMeters * (1 + EDGE_SPACING_INCREASE * (1 - centrality));
 
   return [RIGHT_ANGLE, -RIGHT_ANGLE].some(side => {
     const crossing = network.segments.findCrossing(
