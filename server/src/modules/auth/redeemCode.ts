@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
 import { emailCodes } from '../../db/schema/emailCodes.js';
 import { HttpProblem } from '../../http/problem.js';
@@ -47,7 +47,7 @@ async function recordAttempt(
     .set(
       isCorrect
         ? { isRedeemed: true, idempotencyKeyHash }
-        : { failedAttemptCount: emailCode.failedAttemptCount + 1 },
+        : { failedAttemptCount: sql`${emailCodes.failedAttemptCount} + 1` },
     )
     .where(eq(emailCodes.id, emailCode.id));
   return isCorrect;

@@ -77,7 +77,7 @@ describe('POST /auth/verify', () => {
     const api = createAccountApi(database);
     const code = await api.receiveCode();
 
-    const statusCounts = await sendConcurrentRequests(20, () =>
+    const statusCounts = await sendConcurrentRequests(database, 20, () =>
       api.verifyCode(code),
     );
 
@@ -95,7 +95,7 @@ describe('attempt limit', () => {
       const api = createAccountApi(database);
       const code = await api.receiveCode();
 
-      await sendConcurrentRequests(attemptCount, () =>
+      await sendConcurrentRequests(database, attemptCount, () =>
         api.verifyCode(getIncorrectCode(code)),
       );
 
@@ -108,7 +108,7 @@ describe('attempt limit', () => {
     const api = createAccountApi(database);
     const code = await api.receiveCode();
 
-    const statusCounts = await sendConcurrentRequests(20, () =>
+    const statusCounts = await sendConcurrentRequests(database, 20, () =>
       api.verifyCode(getIncorrectCode(code)),
     );
 

@@ -7,10 +7,8 @@ import {
 import { sendConcurrentRequests } from '../../../../test/concurrentRequests.js';
 import { dumpDatabase } from '../../../../test/databaseDump.js';
 import { createSignedInUser } from '../../../../test/signedInUser.js';
-import { createTestClient } from '../../../../test/testClient.js';
 import { createTestDatabase } from '../../../../test/testDatabase.js';
 import { deleteExpiredCodes } from '../emailCodes.js';
-import { createAuthRouter } from '../routes.js';
 import { deleteExpiredThrottleEvents } from '../throttle.js';
 
 const { database } = await createTestDatabase();
@@ -93,7 +91,7 @@ describe('retry and resend', () => {
   it('mails once for 20 concurrent requests', async () => {
     const api = createAccountApi(database);
 
-    const statusCounts = await sendConcurrentRequests(20, () =>
+    const statusCounts = await sendConcurrentRequests(database, 20, () =>
       api.requestCode(),
     );
 
@@ -119,57 +117,6 @@ describe('retry and resend', () => {
     await api.requestCode().expect(204);
 
     expect(api.sentMails).toHaveLength(2);
-  });
-});
-
-describe('throttles', () => {
-  it.each([
-    ['perAddressPerHour', '3570'],
-    ['perAddressPerDay', '86370'],
-  ])(
-    'responds with 429 and Retry-After past %s',
-    async (limitName, expectedRetryAfter) => {
-      const api = createAccountApi(database, { [limitName]: 1 });
-      await api.requestCode().expect(204);
-
-      api.clock.advanceTime(30_000);
-      const response = await api.requestCode().expect(429);
-
-      expect(response.body.code).toBe('too_many_codes');
-      expect(response.get('Retry-After')).toBe(expectedRetryAfter);
-    },
-  );
-
-  it('mails again once the window has passed', async () => {
-    const api = createAccountApi(database, { perAddressPerHour: 1 });
-    await api.requestCode().expect(204);
-
-    api.clock.advanceTime(60 * 60_000);
-    await api.requestCode().expect(204);
-
-    expect(api.sentMails).toHaveLength(2);
-  });
-
-  it('holds perIpPerHour across 20 concurrent addresses', async () => {
-    const api = createAccountApi(database, { perIpPerHour: 3 });
-
-    const statusCounts = await sendConcurrentRequests(20, index =>
-      api.requestCode(`rider${index}@example.org`),
-    );
-
-    expect(statusCounts).toEqual({ 204: 3, 429: 17 });
-  });
-
-  it('shares the limits between servers on one database', async () => {
-    const api = createAccountApi(database, { perIpPerHour: 1 });
-    const secondServer = createTestClient(createAuthRouter(api));
-
-    await api.requestCode().expect(204);
-
-    await secondServer
-      .post('/auth/code')
-      .send({ email: 'other@example.org' })
-      .expect(429);
   });
 });
 

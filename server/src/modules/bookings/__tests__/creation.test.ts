@@ -109,7 +109,7 @@ describe('POST /bookings', () => {
   it('gives one hold to 20 concurrent bookings by one user', async () => {
     const { user } = await createBookingsApi(database);
 
-    const statusCounts = await sendConcurrentRequests(20, () =>
+    const statusCounts = await sendConcurrentRequests(database, 20, () =>
       user.bookBike(),
     );
 
@@ -122,7 +122,7 @@ describe('POST /bookings', () => {
     });
     const users = await Promise.all(Array.from({ length: 20 }, createUser));
 
-    const statusCounts = await sendConcurrentRequests(20, index =>
+    const statusCounts = await sendConcurrentRequests(database, 20, index =>
       users[index].bookBike(),
     );
 

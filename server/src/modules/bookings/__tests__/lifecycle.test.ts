@@ -77,7 +77,7 @@ describe('concurrent start and cancel', () => {
     const { body: booking } = await user.bookBike();
     const actions = ['start', 'cancel'];
 
-    const statusCounts = await sendConcurrentRequests(2, index =>
+    const statusCounts = await sendConcurrentRequests(database, 2, index =>
       user.endHold(booking.id, actions[index]),
     );
 

@@ -101,7 +101,7 @@ describe('POST /favourites', () => {
     async creation => {
       const user = await createFavouritesClient(database);
 
-      const statusCounts = await sendConcurrentRequests(5, () =>
+      const statusCounts = await sendConcurrentRequests(database, 5, () =>
         user.createFavourite(creation),
       );
 
@@ -165,7 +165,7 @@ describe('POST /favourites', () => {
       await user.createFavourite({ ...stop, refId: `bus:${index}` });
     }
 
-    const statusCounts = await sendConcurrentRequests(20, index =>
+    const statusCounts = await sendConcurrentRequests(database, 20, index =>
       user.createFavourite({ ...line, refId: `bus:${index}` }),
     );
 
