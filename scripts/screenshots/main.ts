@@ -1,0 +1,66 @@
+import { chromium, type Browser } from '@playwright/test';
+import { parseArgs } from 'node:util';
+import { getChromiumLaunchOptions } from '../chromium';
+import { onConsoleProblem } from '../consoleProblems';
+import { runScript } from '../runScript';
+import { fetchStoryIds, startStorybook } from './storybookServer';
+import { createStoryPage, loadStorybook, showStory } from './storyPage';
+import { getVariant } from './variants';
+
+const OUTPUT_DIRECTORY = '.output/screenshots';
+
+async function captureVariant(
+  browser: Browser,
+  storybookUrl: string,
+  variantName: string,
+  storyIds: string[],
+): Promise<void> {
+  const variant = getVariant(variantName);
+  const page = await createStoryPage(browser, variant);
+
+  const problems = new Set<string>();
+  onConsoleProblem(page, text => problems.add(text));
+  await loadStorybook(
+    page,
+    `${storybookUrl}/iframe.html?id=${storyIds[0]}&globals=${variant.globals}`,
+  );
+
+  for (const storyId of storyIds) {
+    const path = `${OUTPUT_DIRECTORY}/${variantName}/${storyId}.png`;
+    await showStory(page, storyId);
+    await page.screenshot({ path });
+
+    console.log(path);
+    problems.forEach(text => console.warn(`  ${text}`));
+    problems.clear();
+  }
+  await page.close();
+}
+
+runScript(async () => {
+  const { values } = parseArgs({
+    options: {
+      filter: { type: 'string', default: '' },
+      variants: { type: 'string', default: 'light,dark,french' },
+      url: { type: 'string' },
+    },
+  });
+
+  const storybookUrl = values.url ?? (await startStorybook());
+  const filter = new RegExp(values.filter, 'i');
+  const storyIds = (await fetchStoryIds(storybookUrl)).filter(id =>
+    filter.test(id),
+  );
+  if (storyIds.length === 0) {
+    throw new Error(`No story id matches --filter "${values.filter}"`);
+  }
+
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  try {
+    for (const variantName of values.variants.split(',')) {
+      await captureVariant(browser, storybookUrl, variantName, storyIds);
+    }
+  } finally {
+    await browser.close();
+  }
+});

@@ -1,0 +1,61 @@
+import type { Browser, Page } from '@playwright/test';
+import type { Channel } from 'storybook/internal/channels';
+import type { Variant } from './variants';
+
+const TIMEOUT_MS = 120_000;
+/** Covers delayed skeletons and a sheet's opening. */
+const SETTLING_TIME_MS = 800;
+
+declare const __STORYBOOK_ADDONS_CHANNEL__: Channel;
+
+export async function createStoryPage(
+  browser: Browser,
+  { viewport, colorScheme }: Variant,
+): Promise<Page> {
+  const page = await browser.newPage({
+    viewport,
+    colorScheme,
+    deviceScaleFactor: 2,
+  });
+  page.setDefaultTimeout(TIMEOUT_MS);
+
+  // Unconnected sockets keep a saved file from reloading the page.
+  await page.routeWebSocket(/./, () => {});
+  return page;
+}
+
+export async function loadStorybook(
+  page: Page,
+  storyUrl: string,
+): Promise<void> {
+  await page.goto(storyUrl);
+  await page
+    .locator('body.sb-show-main, body.sb-show-errordisplay')
+    .waitFor({ state: 'attached' });
+}
+
+/** Switches story without a page load, as Storybook's own test runner does. */
+export async function showStory(page: Page, storyId: string): Promise<void> {
+  await page.evaluate(
+    id =>
+      new Promise(resolve => {
+        for (const eventName of [
+          'storyFinished',
+          'storyUnchanged',
+          'storyMissing',
+        ]) {
+          __STORYBOOK_ADDONS_CHANNEL__.once(eventName, resolve);
+        }
+        __STORYBOOK_ADDONS_CHANNEL__.emit('setCurrentStory', {
+          storyId: id,
+          viewMode: 'story',
+        });
+      }),
+    storyId,
+  );
+
+  await page.waitForTimeout(SETTLING_TIME_MS);
+  await page.waitForFunction(
+    () => !document.querySelector('.maplibregl-map[aria-busy="true"]'),
+  );
+}
