@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { instantSchema } from '../../http/schemas.js';
+import {
+  HEADINGS,
+  STEP_DIRECTIONS,
+  WAY_KINDS,
+} from '../../routing/street/types.js';
 import { alertSchema } from '../alerts/schemas.js';
 import { operatorSchema, poiTypeSchema } from '../pois/schemas.js';
 import { accessibilitySchema, lineSchema } from '../stops/schemas.js';
@@ -35,26 +40,10 @@ const legEndpointSchema = z
 
 const stepSchema = z
   .object({
-    direction: z.enum([
-      'depart',
-      'continue',
-      'slightLeft',
-      'left',
-      'sharpLeft',
-      'slightRight',
-      'right',
-      'sharpRight',
-      'uTurn',
-    ]),
+    direction: z.enum(STEP_DIRECTIONS),
+    heading: z.enum(HEADINGS),
     streetName: z.string().nullable(),
-    wayKind: z.enum([
-      'street',
-      'path',
-      'steps',
-      'crossing',
-      'platform',
-      'elevator',
-    ]),
+    wayKind: z.enum(WAY_KINDS),
     distanceMeters: z.int(),
   })
   .meta({ id: 'Step' });

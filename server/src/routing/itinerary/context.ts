@@ -1,0 +1,91 @@
+import type { LineMode } from '../../feeds/gtfs/types.js';
+import { getDistanceMeters } from '../../geometry.js';
+import type { LegMode } from '../../modules/plan/legSchema.js';
+import type { PlanQuery } from '../../modules/plan/schemas.js';
+import type { StreetPath } from '../street/types.js';
+import type { TripRun } from '../transit/timetable/tripRun.js';
+import type { Network } from './network.js';
+import type { Cursor } from './search/cursor.js';
+import type { LiveState } from './types.js';
+import { createCoordinateWaypoint, type Waypoint } from './waypoints.js';
+
+const STEP_FREE_MODES: LegMode[] = ['bus', 'train', 'ondemand', 'taxi'];
+const ALL_MODES: LegMode[] = [
+  ...STEP_FREE_MODES,
+  'bike',
+  'carshare',
+  'carpool',
+];
+
+/** The state of one search or refresh. */
+export interface RequestContext {
+  network: Network;
+  live: LiveState;
+  isStepFree: boolean;
+  walkProfile: 'walk' | 'wheelchair';
+  /** Itineraries of one request share many legs, whose paths are computed once. */
+  pathsByKey: Map<string, StreetPath>;
+}
+
+export interface SearchContext extends RequestContext {
+  origin: Waypoint;
+  destination: Waypoint;
+  /** Great-circle distance from origin to destination. */
+  distanceMeters: number;
+  /** Allowed modes other than walking. */
+  modes: LegMode[];
+  /** The allowed modes that the timetable has. */
+  lineModes: LineMode[];
+  isArriveBy: boolean;
+  hasOwnBike: boolean;
+  cursor: Cursor;
+  /** Journeys of one search share many runs, which are read once. */
+  runsByKey: Map<string, TripRun>;
+}
+
+export function createRequestContext(
+  network: Network,
+  live: LiveState,
+  isStepFree: boolean,
+): RequestContext {
+  const walkProfile = isStepFree ? 'wheelchair' : 'walk';
+  return { network, live, isStepFree, walkProfile, pathsByKey: new Map() };
+}
+
+export function createSearchContext(
+  network: Network,
+  live: LiveState,
+  query: PlanQuery,
+  cursor: Cursor,
+): SearchContext {
+  const origin = createCoordinateWaypoint({
+    lat: query.fromLat,
+    lon: query.fromLon,
+  });
+  const destination = createCoordinateWaypoint({
+    lat: query.toLat,
+    lon: query.toLon,
+  });
+  const modes = query.modes ?? (query.stepFree ? STEP_FREE_MODES : ALL_MODES);
+
+  return {
+    ...createRequestContext(network, live, query.stepFree),
+    origin,
+    destination,
+    distanceMeters: getDistanceMeters(origin, destination),
+    modes: modes.filter(mode => mode !== 'walk'),
+    lineModes: network.timetableModes.filter(mode => modes.includes(mode)),
+    isArriveBy: query.arriveBy,
+    hasOwnBike: query.hasOwnBike,
+    cursor,
+    runsByKey: new Map(),
+  };
+}
+
+/** Whether this rider can board and alight at `stop`. */
+export function isStopUsable(
+  context: RequestContext,
+  stop: Pick<Waypoint, 'wheelchairBoarding'>,
+): boolean {
+  return !context.isStepFree || stop.wheelchairBoarding !== 'no';
+}

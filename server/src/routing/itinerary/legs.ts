@@ -1,0 +1,140 @@
+// The planner's own form of a leg. It has no geometry or directions: response/ adds those to the
+// itineraries that are kept. Instants are epoch seconds.
+import { sumBy } from '../../aggregates.js';
+import type { RentalStation, SharedCar } from '../../feeds/gbfs/types.js';
+import type { FlexRide } from '../../feeds/gtfs-flex/flexRides.js';
+import type { Accessibility } from '../../feeds/gtfs/types.js';
+import type { LegMode } from '../../modules/plan/legSchema.js';
+import type { StreetCost } from '../street/types.js';
+import type { TripCall, TripRun } from '../transit/timetable/tripRun.js';
+import type { Waypoint } from './waypoints.js';
+
+export interface LegSpan extends StreetCost {
+  from: Waypoint;
+  to: Waypoint;
+}
+
+/** A `link` is a walk without a street path: inside a station, or given by transfers.txt. */
+export interface PlainLeg extends LegSpan {
+  kind: 'walk' | 'link' | 'ownBike' | 'taxi';
+}
+
+/** A station is null when a refresh no longer finds it in the feed. */
+export interface SharedBikeLeg extends LegSpan {
+  kind: 'sharedBike';
+  pickupStation: RentalStation | null;
+  returnStation: RentalStation | null;
+}
+
+/** `car` is null when a refresh no longer finds it in the feed. */
+export interface CarshareLeg extends LegSpan {
+  kind: 'carshare';
+  car: SharedCar | null;
+}
+
+export interface FlexLeg extends LegSpan {
+  kind: 'flex';
+  ride: FlexRide;
+  serviceDay: number;
+}
+
+export interface TransitLeg extends LegSpan {
+  kind: 'transit';
+  run: TripRun;
+  boardPosition: number;
+  alightPosition: number;
+  staysAboard: boolean;
+}
+
+export type RouteLeg =
+  PlainLeg | SharedBikeLeg | CarshareLeg | FlexLeg | TransitLeg;
+
+export type TimedLeg<Leg extends RouteLeg = RouteLeg> = Leg & {
+  startSeconds: number;
+};
+
+const MODES_BY_KIND = {
+  walk: 'walk',
+  link: 'walk',
+  ownBike: 'bike',
+  sharedBike: 'bike',
+  carshare: 'carshare',
+  taxi: 'taxi',
+  flex: 'ondemand',
+} as const;
+
+export function getLegMode(leg: RouteLeg): LegMode {
+  if (leg.kind !== 'transit') {
+    return MODES_BY_KIND[leg.kind];
+  }
+
+  return getBoardingCall(leg).isOnDemand ? 'ondemand' : leg.run.route.line.mode;
+}
+
+export function isWalk(leg: RouteLeg): boolean {
+  return getLegMode(leg) === 'walk';
+}
+
+/** Whether the rider gets on a vehicle at the start of `leg`. */
+export function isBoarding(leg: RouteLeg): boolean {
+  return leg.kind === 'transit' ? !leg.staysAboard : !isWalk(leg);
+}
+
+export function getBoardingCall(leg: TransitLeg): TripCall {
+  return leg.run.calls[leg.boardPosition];
+}
+
+export function getAlightingCall(leg: TransitLeg): TripCall {
+  return leg.run.calls[leg.alightPosition];
+}
+
+export function listIntermediateCalls(leg: TransitLeg): TripCall[] {
+  return leg.run.calls.slice(leg.boardPosition + 1, leg.alightPosition);
+}
+
+export function getVehicleAccessibility(
+  leg: TransitLeg | FlexLeg,
+): Accessibility {
+  return (leg.kind === 'transit' ? leg.run.pattern : leg.ride.trip)
+    .wheelchairAccessible;
+}
+
+export function isOnLine<Leg extends RouteLeg>(
+  leg: Leg,
+): leg is Leg & (TransitLeg | FlexLeg) {
+  return leg.kind === 'transit' || leg.kind === 'flex';
+}
+
+export function getEndSeconds(leg: TimedLeg): number {
+  return leg.startSeconds + leg.durationSeconds;
+}
+
+export function sumDurations(legs: RouteLeg[]): number {
+  return sumBy(legs, leg => leg.durationSeconds);
+}
+
+export function sumDistances(legs: RouteLeg[]): number {
+  return sumBy(legs, leg => leg.distanceMeters);
+}
+
+/** When the rider sets out. A first leg on a headway starts only after its wait. */
+export function getDepartureSeconds([firstLeg]: TimedLeg[]): number {
+  const waitSeconds =
+    firstLeg.kind === 'transit' ? firstLeg.run.headwaySeconds : null;
+  return firstLeg.startSeconds - (waitSeconds ?? 0);
+}
+
+export function getArrivalSeconds(legs: TimedLeg[]): number {
+  return getEndSeconds(legs[legs.length - 1]);
+}
+
+/** Runs `legs` back to back from `startSeconds`. */
+export function scheduleLegs(
+  legs: RouteLeg[],
+  startSeconds: number,
+): TimedLeg[] {
+  return legs.map((leg, legIndex) => ({
+    startSeconds: startSeconds + sumDurations(legs.slice(0, legIndex)),
+    ...leg,
+  }));
+}

@@ -1,0 +1,50 @@
+import { deduplicateBy, sortBy } from '../../../aggregates.js';
+import type { Network } from '../network.js';
+import { findReachableStops } from '../streets.js';
+import { createPoiWaypoint, type Waypoint } from '../waypoints.js';
+import {
+  ANY_TIME,
+  ANYWHERE,
+  type ModeProvider,
+  type VehicleService,
+} from './types.js';
+
+const MAX_PARKING_WALK_SECONDS = 4 * 60;
+
+/** The nearest rack or box of each stop that has one. */
+function listStopParkings(network: Network): Waypoint[] {
+  const walks = network.bikeParkings.flatMap(parking =>
+    findReachableStops(network, {
+      root: createPoiWaypoint(parking, parking.type),
+      side: 'access',
+      profile: 'walk',
+      maxDurationSeconds: MAX_PARKING_WALK_SECONDS,
+    }),
+  );
+  const shortestWalks = deduplicateBy(
+    sortBy(walks, walk => walk.span.durationSeconds),
+    walk => walk.targetIndex,
+  );
+
+  return [...new Set(shortestWalks.map(walk => walk.span.from))];
+}
+
+export function createOwnBikeProvider(network: Network): ModeProvider {
+  const doorToDoor: VehicleService = {
+    profile: 'bike',
+    pickupArea: ANYWHERE,
+    dropOffArea: ANYWHERE,
+    uses: ['direct'],
+    listLegOptions: span => [
+      { leg: { kind: 'ownBike', ...span }, window: ANY_TIME },
+    ],
+  };
+  const parkAndRide: VehicleService = {
+    ...doorToDoor,
+    dropOffArea: { kind: 'stations', stations: listStopParkings(network) },
+    uses: ['access'],
+  };
+
+  return ({ modes, hasOwnBike }) =>
+    hasOwnBike && modes.includes('bike') ? [doorToDoor, parkAndRide] : [];
+}

@@ -1,0 +1,91 @@
+import { sumBy } from '../../../aggregates.js';
+import type { StartWindow } from '../../../feeds/gtfs-flex/flexRides.js';
+import type { LegMode } from '../../../modules/plan/legSchema.js';
+import type { SearchContext } from '../context.js';
+import { listLegFares } from '../fares.js';
+import {
+  getArrivalSeconds,
+  getDepartureSeconds,
+  getLegMode,
+  isWalk,
+  type TimedLeg,
+} from '../legs.js';
+import { getPageOffset } from '../search/cursor.js';
+import { getEffortCost, getPriceCost } from './cost.js';
+
+/** An itinerary that competes for the page. */
+export interface Candidate {
+  legs: TimedLeg[];
+  /** Equal for itineraries that take the same vehicles and differ only in where they board and alight. */
+  key: string;
+  /** Distinct, sorted and without walking. */
+  modes: LegMode[];
+  departureSeconds: number;
+  arrivalSeconds: number;
+  /** The distance from the start of the page: see Cursor. */
+  offsetSeconds: number;
+  costSeconds: number;
+  /** When an itinerary without a timetabled leg could start instead; null for the others. */
+  window: StartWindow | null;
+}
+
+function getVehicleKey(leg: TimedLeg): string {
+  return leg.kind === 'transit'
+    ? `${leg.run.tripId}@${leg.run.serviceDay}`
+    : leg.kind;
+}
+
+export function createCandidate(
+  context: SearchContext,
+  legs: TimedLeg[],
+  window: StartWindow | null,
+): Candidate {
+  const vehicleLegs = legs.filter(leg => !isWalk(leg));
+  const departureSeconds = getDepartureSeconds(legs);
+  const arrivalSeconds = getArrivalSeconds(legs);
+  const effortCost = sumBy(legs, leg => getEffortCost(context, leg));
+  const priceCost = sumBy(listLegFares(context.network, legs), fare =>
+    getPriceCost(fare.cents),
+  );
+
+  return {
+    legs,
+    key: vehicleLegs.map(getVehicleKey).join(),
+    modes: [...new Set(vehicleLegs.map(getLegMode))].sort(),
+    departureSeconds,
+    arrivalSeconds,
+    offsetSeconds: getPageOffset(
+      context.cursor,
+      context.isArriveBy ? arrivalSeconds : departureSeconds,
+    ),
+    costSeconds: arrivalSeconds - departureSeconds + effortCost + priceCost,
+    window,
+  };
+}
+
+export function getDurationSeconds(candidate: Candidate): number {
+  return candidate.arrivalSeconds - candidate.departureSeconds;
+}
+
+/** The cost with the wait from the requested time. Lower is better. */
+export function getScore(candidate: Candidate): number {
+  return candidate.costSeconds + candidate.offsetSeconds;
+}
+
+export function isDirect(candidate: Candidate): boolean {
+  return candidate.window !== null;
+}
+
+export function isWalkOnly(candidate: Candidate): boolean {
+  return candidate.modes.length === 0;
+}
+
+export function clampToWindow(
+  startSeconds: number,
+  window: StartWindow,
+): number {
+  return Math.min(
+    Math.max(startSeconds, window.earliestStartSeconds),
+    window.latestStartSeconds,
+  );
+}

@@ -1,0 +1,60 @@
+// Generalised cost, in seconds: an itinerary's duration plus the effort and the price of its legs.
+import type { LegMode } from '../../../modules/plan/legSchema.js';
+import type { RequestContext } from '../context.js';
+import {
+  getLegMode,
+  getVehicleAccessibility,
+  isBoarding,
+  isOnLine,
+  type RouteLeg,
+} from '../legs.js';
+
+export const TRANSFER_SLACK_SECONDS = 120;
+
+const BOARDING_COST_SECONDS = 600;
+const UNKNOWN_ACCESSIBILITY_COST_SECONDS = 600;
+/** An hour is worth 12 units of the currency. */
+const COST_SECONDS_PER_CENT = 3;
+/** What one second counts for; 1 for other modes. */
+const DURATION_WEIGHTS: Partial<Record<LegMode, number>> = {
+  walk: 2,
+  bike: 1.75,
+};
+
+/** Whether any rider can use `mode`, with no booking, subscription or vehicle. */
+export function isRegularMode(mode: LegMode): boolean {
+  return mode === 'bus' || mode === 'train';
+}
+
+function countUnknownAccessibility(leg: RouteLeg): number {
+  if (!isOnLine(leg)) {
+    return 0;
+  }
+
+  const values = [
+    leg.from.wheelchairBoarding,
+    leg.to.wheelchairBoarding,
+    getVehicleAccessibility(leg),
+  ];
+  return values.filter(value => value === 'unknown').length;
+}
+
+/** The cost of `leg` beyond its duration and price. */
+export function getEffortCost(
+  { isStepFree }: RequestContext,
+  leg: RouteLeg,
+): number {
+  const weight = DURATION_WEIGHTS[getLegMode(leg)] ?? 1;
+
+  return (
+    Math.round((weight - 1) * leg.durationSeconds) +
+    (isBoarding(leg) ? BOARDING_COST_SECONDS : 0) +
+    (isStepFree
+      ? countUnknownAccessibility(leg) * UNKNOWN_ACCESSIBILITY_COST_SECONDS
+      : 0)
+  );
+}
+
+export function getPriceCost(priceCents: number | null): number {
+  return (priceCents ?? 0) * COST_SECONDS_PER_CENT;
+}

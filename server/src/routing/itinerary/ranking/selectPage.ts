@@ -1,0 +1,89 @@
+import { deduplicateBy, sortBy } from '../../../aggregates.js';
+import type { Itinerary } from '../../../modules/plan/schemas.js';
+import type { SearchContext } from '../context.js';
+import {
+  type Candidate,
+  getDurationSeconds,
+  getScore,
+  isDirect,
+} from './candidate.js';
+import { isRegularMode } from './cost.js';
+
+const MAX_ITINERARY_COUNT = 6;
+/** How many of the next departures take precedence over variety. */
+const NEXT_DEPARTURE_COUNT = 2;
+
+export interface Page {
+  /** The best first. */
+  candidates: Candidate[];
+  /** The offset of the first departure that did not fit; null when all did. */
+  nextOffsetSeconds: number | null;
+}
+
+function getCombination(candidate: Candidate): string {
+  return candidate.modes.join();
+}
+
+/**
+ * The itineraries that successive pages list in full, in time order: those by bus and train, or
+ * else those of the best combination of modes.
+ */
+function listPagedCandidates(candidatesByScore: Candidate[]): Candidate[] {
+  const timetabled = candidatesByScore.filter(
+    candidate => !isDirect(candidate),
+  );
+  const regular = timetabled.filter(({ modes }) => modes.every(isRegularMode));
+  const paged =
+    regular.length > 0
+      ? regular
+      : timetabled.filter(
+          candidate =>
+            getCombination(candidate) === getCombination(timetabled[0]),
+        );
+
+  return sortBy(paged, candidate => candidate.offsetSeconds);
+}
+
+export function selectPage(
+  { cursor }: SearchContext,
+  candidates: Candidate[],
+): Page {
+  const candidatesByScore = sortBy(candidates, getScore);
+  const paged = listPagedCandidates(candidatesByScore);
+  const pagedBySpeed = sortBy(paged, ({ arrivalSeconds, departureSeconds }) =>
+    cursor.direction === 'later' ? arrivalSeconds : -departureSeconds,
+  );
+
+  const candidatesByPriority = new Set([
+    ...candidatesByScore.slice(0, 1),
+    ...pagedBySpeed.slice(0, 1),
+    ...paged.slice(0, NEXT_DEPARTURE_COUNT),
+    ...deduplicateBy(candidatesByScore, getCombination),
+    ...paged,
+  ]);
+  const selected = [...candidatesByPriority].slice(0, MAX_ITINERARY_COUNT);
+
+  return {
+    candidates: sortBy(selected, getScore),
+    nextOffsetSeconds:
+      paged.find(candidate => !selected.includes(candidate))?.offsetSeconds ??
+      null,
+  };
+}
+
+export function listTags(
+  { candidates }: Page,
+  candidate: Candidate,
+): Itinerary['tags'] {
+  const tags: Itinerary['tags'] = [];
+  if (candidate === candidates[0]) {
+    tags.push('best');
+  }
+  if (
+    candidates.length > 1 &&
+    candidate === sortBy(candidates, getDurationSeconds)[0]
+  ) {
+    tags.push('fastest');
+  }
+  return tags;
+}

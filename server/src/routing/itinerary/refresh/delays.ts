@@ -1,0 +1,34 @@
+import { getAlightingCall, getBoardingCall, type RouteLeg } from '../legs.js';
+
+/** A timetabled departure or a booked pickup does not wait for the legs before it. */
+function hasFixedStart(leg: RouteLeg): boolean {
+  return (
+    leg.kind === 'flex' ||
+    (leg.kind === 'transit' && leg.run.headwaySeconds === null)
+  );
+}
+
+/**
+ * How far realtime data moves the start of `legs[legIndex]`. A leg without a fixed start follows
+ * the arrival of the last leg that has one or, before the first such leg, its departure.
+ */
+export function getStartDelaySeconds(
+  legs: RouteLeg[],
+  legIndex: number,
+): number {
+  const previousFixedLeg = legs.slice(0, legIndex).findLast(hasFixedStart);
+  const followsArrival =
+    previousFixedLeg !== undefined && !hasFixedStart(legs[legIndex]);
+  const referenceLeg = followsArrival
+    ? previousFixedLeg
+    : legs.slice(legIndex).find(hasFixedStart);
+  if (referenceLeg?.kind !== 'transit') {
+    return 0;
+  }
+
+  const boarding = getBoardingCall(referenceLeg);
+  const alighting = getAlightingCall(referenceLeg);
+  return followsArrival
+    ? alighting.arrivalSeconds - alighting.scheduledArrivalSeconds
+    : boarding.departureSeconds - boarding.scheduledDepartureSeconds;
+}

@@ -1,0 +1,134 @@
+import { listFlexRides } from '../../../feeds/gtfs-flex/flexRides.js';
+import { isServiceActive } from '../../../feeds/gtfs/serviceDay.js';
+import { findTripRun } from '../../transit/timetable/tripRun.js';
+import { createRequestContext, type RequestContext } from '../context.js';
+import type { TimedLeg } from '../legs.js';
+import { createCarshareLeg } from '../modes/carshare.js';
+import { createSharedBikeLeg } from '../modes/sharedBike.js';
+import type { Network } from '../network.js';
+import { describeItinerary } from '../response/describeItinerary.js';
+import { MAX_FEEDER_WALK_SECONDS } from '../search/feeders.js';
+import { findStreetPath, getStreetProfile } from '../streets.js';
+import { createTransitLeg } from '../transitLeg.js';
+import type { LiveState, RefreshResult } from '../types.js';
+import { getStartDelaySeconds } from './delays.js';
+import { decodeItineraryId } from './itineraryId.js';
+import type {
+  FlexRecord,
+  LegRecord,
+  TransitRecord,
+} from './itineraryRecord.js';
+
+/** Null when the trip no longer runs between those stops at that scheduled time. */
+function restoreTransitLeg(
+  { network, live }: RequestContext,
+  record: TransitRecord,
+): TimedLeg | null {
+  const run = findTripRun(
+    { timetable: network.timetable, overlay: live.overlay },
+    record.tripId,
+    record.serviceDay,
+  );
+  const boarding = run?.calls.at(record.boardPosition);
+  const alighting = run?.calls.at(record.alightPosition);
+  if (
+    !run ||
+    boarding?.stop.id !== record.fromStopId ||
+    alighting?.stop.id !== record.toStopId
+  ) {
+    return null;
+  }
+
+  const isRescheduled =
+    run.headwaySeconds === null &&
+    boarding.scheduledDepartureSeconds !== record.startSeconds;
+  return isRescheduled
+    ? null
+    : createTransitLeg(network, { ...record, run }, record.startSeconds);
+}
+
+function restoreFlexLeg(
+  { network }: RequestContext,
+  record: FlexRecord,
+): TimedLeg | null {
+  const { span, serviceDay, startSeconds } = record;
+  const ride = network.flexFeeds
+    .flatMap(feed => feed.trips)
+    .filter(
+      trip =>
+        trip.id === record.tripId && isServiceActive(trip.service, serviceDay),
+    )
+    .flatMap(listFlexRides)
+    .find(
+      ({ pickup, dropOff }) =>
+        pickup.stopSequence === record.pickupSequence &&
+        dropOff.stopSequence === record.dropOffSequence,
+    );
+
+  return ride
+    ? { startSeconds, kind: 'flex', ...span, ride, serviceDay }
+    : null;
+}
+
+/** The leg at its time without delays; null when the dataset no longer has it. */
+function restoreLeg(
+  context: RequestContext,
+  record: LegRecord,
+): TimedLeg | null {
+  const { startSeconds } = record;
+  const { bikeStations, cars } = context.live.rentals;
+
+  switch (record.kind) {
+    case 'transit':
+      return restoreTransitLeg(context, record);
+    case 'flex':
+      return restoreFlexLeg(context, record);
+    case 'sharedBike':
+      return {
+        startSeconds,
+        ...createSharedBikeLeg(bikeStations, record.span),
+      };
+    case 'carshare':
+      return { startSeconds, ...createCarshareLeg(cars, record.span) };
+    default:
+      return { startSeconds, kind: record.kind, ...record.span };
+  }
+}
+
+function hasStreetPaths(context: RequestContext, legs: TimedLeg[]): boolean {
+  return legs.every(leg => {
+    const profile = getStreetProfile(context, leg.kind);
+    const maxDurationSeconds =
+      leg.kind === 'walk' && legs.length > 1
+        ? MAX_FEEDER_WALK_SECONDS
+        : Infinity;
+    return (
+      !profile ||
+      findStreetPath(context, leg, profile, maxDurationSeconds) !== null
+    );
+  });
+}
+
+/** Applies the live state to the legs that `id` describes. No leg is added, removed or replaced. */
+export function refreshItinerary(
+  network: Network,
+  live: LiveState,
+  id: string,
+): RefreshResult {
+  const record = decodeItineraryId(id);
+  if (!record) {
+    return { failure: 'invalid_itinerary_id' };
+  }
+
+  const context = createRequestContext(network, live, record.isStepFree);
+  const legs = record.legs.map(leg => restoreLeg(context, leg));
+  if (!legs.every(leg => leg !== null) || !hasStreetPaths(context, legs)) {
+    return { failure: 'itinerary_not_found' };
+  }
+
+  const delayedLegs = legs.map((leg, legIndex) => ({
+    ...leg,
+    startSeconds: leg.startSeconds + getStartDelaySeconds(legs, legIndex),
+  }));
+  return describeItinerary(context, delayedLegs);
+}

@@ -1,0 +1,102 @@
+import { formatServiceDay } from '../../../feeds/gtfs/serviceDay.js';
+import type { Leg } from '../../../modules/plan/legSchema.js';
+import {
+  type FlexLeg,
+  getAlightingCall,
+  getBoardingCall,
+  getEndSeconds,
+  getVehicleAccessibility,
+  listIntermediateCalls,
+  type TimedLeg,
+  type TransitLeg,
+} from '../legs.js';
+import { formatInstant, roundToMinutes } from './format.js';
+
+type TripFields = Pick<Leg, 'lineId' | 'line' | 'delayMin' | 'trip'>;
+
+function describeTimetabledTrip(
+  leg: TimedLeg<TransitLeg>,
+  nextLeg: TimedLeg | undefined,
+): TripFields {
+  const { run, staysAboard } = leg;
+  const boarding = getBoardingCall(leg);
+  const alighting = getAlightingCall(leg);
+  const isAlighting = nextLeg?.kind !== 'transit' || !nextLeg.staysAboard;
+  const delaySeconds =
+    boarding.departureSeconds - boarding.scheduledDepartureSeconds;
+  // The calls of a headway-based trip are those of its first vehicle. For other trips this is 0.
+  const shiftSeconds = leg.startSeconds - boarding.departureSeconds;
+
+  return {
+    lineId: run.route.line.id,
+    line: run.route.line,
+    delayMin: boarding.hasRealtime ? Math.round(delaySeconds / 60) : null,
+    trip: {
+      id: run.tripId,
+      serviceDate: formatServiceDay(run.serviceDay),
+      headsign: boarding.headsign,
+      scheduledStartAt: formatInstant(
+        boarding.scheduledDepartureSeconds + shiftSeconds,
+      ),
+      scheduledEndAt: formatInstant(
+        alighting.scheduledArrivalSeconds + shiftSeconds,
+      ),
+      realtime: boarding.hasRealtime || alighting.hasRealtime,
+      cancelled:
+        run.isCancelled ||
+        (boarding.isSkipped && !staysAboard) ||
+        (alighting.isSkipped && isAlighting),
+      staysAboard,
+      headwayMin:
+        run.headwaySeconds === null ? null : roundToMinutes(run.headwaySeconds),
+      wheelchairAccessible: getVehicleAccessibility(leg),
+      intermediateStops: listIntermediateCalls(leg).map(
+        ({ stop, arrivalSeconds, isSkipped }) => ({
+          stopId: stop.id,
+          name: stop.name,
+          lat: stop.lat,
+          lon: stop.lon,
+          arriveAt: formatInstant(arrivalSeconds + shiftSeconds),
+          cancelled: isSkipped,
+        }),
+      ),
+    },
+  };
+}
+
+function describeFlexTrip(leg: TimedLeg<FlexLeg>): TripFields {
+  const { id, line } = leg.ride.trip;
+
+  return {
+    lineId: line.id,
+    line,
+    delayMin: null,
+    trip: {
+      id,
+      serviceDate: formatServiceDay(leg.serviceDay),
+      headsign: '',
+      scheduledStartAt: formatInstant(leg.startSeconds),
+      scheduledEndAt: formatInstant(getEndSeconds(leg)),
+      realtime: false,
+      cancelled: false,
+      staysAboard: false,
+      headwayMin: null,
+      wheelchairAccessible: getVehicleAccessibility(leg),
+      intermediateStops: [],
+    },
+  };
+}
+
+export function describeTrip(
+  leg: TimedLeg,
+  nextLeg: TimedLeg | undefined,
+): TripFields {
+  switch (leg.kind) {
+    case 'transit':
+      return describeTimetabledTrip(leg, nextLeg);
+    case 'flex':
+      return describeFlexTrip(leg);
+    default:
+      return { lineId: null, line: null, delayMin: null, trip: null };
+  }
+}

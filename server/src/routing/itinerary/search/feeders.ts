@@ -1,0 +1,71 @@
+import { sumBy } from '../../../aggregates.js';
+import type { StopAccess } from '../../transit/search/types.js';
+import { isStopUsable, type SearchContext } from '../context.js';
+import { type RouteLeg, sumDurations } from '../legs.js';
+import { getEffortCost } from '../ranking/cost.js';
+import {
+  findReachableStops,
+  type Reach,
+  type ReachQuery,
+  type Side,
+} from '../streets.js';
+import { getTripEnd, listWalkLegs } from './streetRoutes.js';
+
+const USUAL_WALK_SECONDS = 15 * 60;
+export const MAX_FEEDER_WALK_SECONDS = 45 * 60;
+/** With fewer platforms than this within the usual walk, the walk is extended. */
+const MIN_STOP_COUNT = 8;
+const EXTENDED_STOP_COUNT = 24;
+
+/** The legs between one end of the trip and a stop, as the transit search takes them. */
+export interface Feeder extends StopAccess {
+  legs: RouteLeg[];
+}
+
+/** The stops within reach at which this search may board or alight. */
+export function findUsableStops(
+  context: SearchContext,
+  query: ReachQuery,
+): Reach[] {
+  const { network, lineModes } = context;
+
+  return findReachableStops(network, query).filter(
+    ({ target, targetIndex }) =>
+      isStopUsable(context, target) &&
+      lineModes.some(mode => network.stopModes[targetIndex].has(mode)),
+  );
+}
+
+function findWalkableStops(context: SearchContext, side: Side): Reach[] {
+  const query = {
+    root: getTripEnd(context, side),
+    side,
+    profile: context.walkProfile,
+  };
+  const nearStops = findUsableStops(context, {
+    ...query,
+    maxDurationSeconds: USUAL_WALK_SECONDS,
+  });
+  if (nearStops.length >= MIN_STOP_COUNT) {
+    return nearStops;
+  }
+
+  const stops = findUsableStops(context, {
+    ...query,
+    maxDurationSeconds: MAX_FEEDER_WALK_SECONDS,
+  });
+  return stops.slice(0, EXTENDED_STOP_COUNT);
+}
+
+export function listWalkFeeders(context: SearchContext, side: Side): Feeder[] {
+  return findWalkableStops(context, side).map(({ targetIndex, span }) => {
+    const legs = listWalkLegs(span);
+    return {
+      stopIndex: targetIndex,
+      durationSeconds: sumDurations(legs),
+      costSeconds:
+        sumDurations(legs) + sumBy(legs, leg => getEffortCost(context, leg)),
+      legs,
+    };
+  });
+}

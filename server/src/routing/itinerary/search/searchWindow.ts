@@ -1,0 +1,108 @@
+import type { SearchContext } from '../context.js';
+import { type Candidate, isWalkOnly } from '../ranking/candidate.js';
+import { removeDominated } from '../ranking/dominance.js';
+import { removePointless } from '../ranking/filters.js';
+import { getDigest } from './cursor.js';
+import {
+  searchSlice,
+  type SliceResult,
+  type TransitSearch,
+} from './transitSearches.js';
+
+const SECONDS_PER_HOUR = 3600;
+const WINDOW_HOURS = [1, 2, 4, 6, 9, 12, 16, 20, 24];
+/** The window grows to this length in order to offer several departures, and further only to find one. */
+const CHOICE_WINDOW_SECONDS = 4 * SECONDS_PER_HOUR;
+const CHOICE_COUNT = 3;
+
+export interface WindowResult {
+  /** Filtered, and without the itineraries of previous pages. */
+  candidates: Candidate[];
+  windowSeconds: number;
+  /** Whether a page past the window may have itineraries. */
+  hasServiceBeyond: boolean;
+}
+
+function isTaxiFree(candidate: Candidate): boolean {
+  return !candidate.modes.includes('taxi');
+}
+
+function hasEnoughCandidates({
+  candidates,
+  windowSeconds,
+}: WindowResult): boolean {
+  const minCount = windowSeconds < CHOICE_WINDOW_SECONDS ? CHOICE_COUNT : 1;
+  return candidates.filter(isTaxiFree).length >= minCount;
+}
+
+/** The transit search looks past a slice in one direction only: later, or earlier for arrive-by. */
+function isBeyondKnown({ isArriveBy, cursor }: SearchContext): boolean {
+  return isArriveBy === (cursor.direction === 'earlier');
+}
+
+function isWideningUseful(
+  context: SearchContext,
+  result: WindowResult,
+  slice: SliceResult,
+  directCandidates: Candidate[],
+): boolean {
+  const isWalkable = directCandidates.some(isWalkOnly);
+  const needsTaxiAllDay =
+    isBeyondKnown(context) &&
+    result.candidates.length > 0 &&
+    !slice.candidatesBeyond.some(isTaxiFree);
+
+  return (
+    result.hasServiceBeyond &&
+    !hasEnoughCandidates(result) &&
+    !needsTaxiAllDay &&
+    // Lines are running, and later departures would lose to the walk as these did.
+    !(
+      isWalkable &&
+      slice.candidates.some(isTaxiFree) &&
+      result.candidates.length === 0
+    )
+  );
+}
+
+/** Searches the timetable over one hour, then over further slices until it finds service. */
+export function searchWindow(
+  context: SearchContext,
+  searches: TransitSearch[],
+  directCandidates: Candidate[],
+): WindowResult {
+  const found: Candidate[] = [];
+  let result: WindowResult = {
+    candidates: [],
+    windowSeconds: 0,
+    hasServiceBeyond: false,
+  };
+
+  for (const hourCount of WINDOW_HOURS) {
+    const windowSeconds = hourCount * SECONDS_PER_HOUR;
+    const slice = searchSlice(context, searches, {
+      startOffsetSeconds: result.windowSeconds,
+      endOffsetSeconds: windowSeconds,
+    });
+    found.push(...removePointless(context, slice.candidates));
+
+    const rivals = [
+      ...directCandidates,
+      ...removePointless(context, slice.candidatesBeyond),
+    ];
+    result = {
+      candidates: removeDominated(found, rivals).filter(
+        ({ key }) => !context.cursor.shownDigests.includes(getDigest(key)),
+      ),
+      windowSeconds,
+      hasServiceBeyond: isBeyondKnown(context)
+        ? slice.candidatesBeyond.length > 0
+        : searches.length > 0,
+    };
+    if (!isWideningUseful(context, result, slice, directCandidates)) {
+      break;
+    }
+  }
+
+  return result;
+}

@@ -1,0 +1,157 @@
+import type { StartWindow } from '../../../feeds/gtfs-flex/flexRides.js';
+import { getDistanceMeters } from '../../../geometry.js';
+import { PROFILE_SPEEDS_MPS } from '../../street/speeds.js';
+import { isStopUsable, type SearchContext } from '../context.js';
+import { type LegSpan, type RouteLeg, sumDurations } from '../legs.js';
+import {
+  ANY_TIME,
+  type VehicleArea,
+  type VehicleService,
+} from '../modes/types.js';
+import { isRideTooShort } from '../ranking/streetFilters.js';
+import {
+  findReachableWaypoints,
+  findStreetSpan,
+  type Side,
+} from '../streets.js';
+import type { Waypoint } from '../waypoints.js';
+
+const MAX_STATION_WALK_SECONDS = 12 * 60;
+const MAX_STATION_COUNT = 2;
+const MAX_DIRECT_RIDE_SECONDS = 2 * 3600;
+
+/** Consecutive legs without a timetable, and when the first of them may start. */
+export interface StreetRoute {
+  legs: RouteLeg[];
+  window: StartWindow;
+}
+
+/** Where a vehicle is taken near the origin or left near the destination. */
+export interface Terminal {
+  waypoint: Waypoint;
+  /** The walk between `waypoint` and that end of the trip; empty when there is none. */
+  walkLegs: RouteLeg[];
+}
+
+/** One walk leg, or none when both ends of `span` are at the same position. */
+export function listWalkLegs(span: LegSpan): RouteLeg[] {
+  return span.distanceMeters > 0 ? [{ kind: 'walk', ...span }] : [];
+}
+
+export function getTripEnd(
+  { origin, destination }: SearchContext,
+  side: Side,
+): Waypoint {
+  return side === 'access' ? origin : destination;
+}
+
+export function shiftWindow(
+  window: StartWindow,
+  shiftSeconds: number,
+): StartWindow {
+  return {
+    earliestStartSeconds: window.earliestStartSeconds + shiftSeconds,
+    latestStartSeconds: window.latestStartSeconds + shiftSeconds,
+  };
+}
+
+export function listTerminals(
+  context: SearchContext,
+  area: VehicleArea,
+  side: Side,
+): Terminal[] {
+  const root = getTripEnd(context, side);
+  if (area.kind === 'zone') {
+    return area.contains(root) ? [{ waypoint: root, walkLegs: [] }] : [];
+  }
+
+  const profile = context.walkProfile;
+  const maxDistanceMeters =
+    MAX_STATION_WALK_SECONDS * PROFILE_SPEEDS_MPS[profile];
+  const nearbyStations = area.stations.filter(
+    station =>
+      isStopUsable(context, station) &&
+      getDistanceMeters(root, station) <= maxDistanceMeters,
+  );
+
+  return findReachableWaypoints(
+    context.network,
+    {
+      root,
+      side,
+      profile,
+      maxDurationSeconds: MAX_STATION_WALK_SECONDS,
+      maxTargetCount: MAX_STATION_COUNT,
+    },
+    nearbyStations,
+  ).map(({ target, span }) => ({
+    waypoint: target,
+    walkLegs: listWalkLegs(span),
+  }));
+}
+
+/** The routes that ride `service` over `span`, between two walks that may be empty. */
+export function listVehicleRoutes(
+  service: VehicleService,
+  legsBefore: RouteLeg[],
+  span: LegSpan,
+  legsAfter: RouteLeg[],
+): StreetRoute[] {
+  if (isRideTooShort(span, [...legsBefore, ...legsAfter])) {
+    return [];
+  }
+
+  return service.listLegOptions(span).map(({ leg, window }) => ({
+    legs: [...legsBefore, leg, ...legsAfter],
+    window: shiftWindow(window, -sumDurations(legsBefore)),
+  }));
+}
+
+export function listDirectRoutes(
+  context: SearchContext,
+  service: VehicleService,
+): StreetRoute[] {
+  if (!service.uses.includes('direct')) {
+    return [];
+  }
+
+  const pickups = listTerminals(context, service.pickupArea, 'access');
+  const dropOffs = listTerminals(context, service.dropOffArea, 'egress');
+
+  return pickups.flatMap(pickup =>
+    dropOffs.flatMap(dropOff => {
+      const ends = { from: pickup.waypoint, to: dropOff.waypoint };
+      const span = findStreetSpan(
+        context,
+        ends,
+        service.profile,
+        MAX_DIRECT_RIDE_SECONDS,
+      );
+      return span
+        ? listVehicleRoutes(service, pickup.walkLegs, span, dropOff.walkLegs)
+        : [];
+    }),
+  );
+}
+
+/** Null when walking the whole way takes longer than `maxDurationSeconds`. */
+export function findDirectWalk(
+  context: SearchContext,
+  maxDurationSeconds: number,
+): StreetRoute | null {
+  const { origin, destination, distanceMeters, walkProfile } = context;
+  if (distanceMeters / PROFILE_SPEEDS_MPS[walkProfile] > maxDurationSeconds) {
+    return null;
+  }
+
+  // The search is unbounded so that its path answers every later call of this request.
+  const span = findStreetSpan(
+    context,
+    { from: origin, to: destination },
+    walkProfile,
+    Infinity,
+  );
+  return span && span.durationSeconds <= maxDurationSeconds
+    ? { legs: [{ kind: 'walk', ...span }], window: ANY_TIME }
+    : null;
+}

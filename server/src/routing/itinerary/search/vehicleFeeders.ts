@@ -1,0 +1,169 @@
+import { deduplicateBy, sortBy, sumBy } from '../../../aggregates.js';
+import { getDistanceMeters } from '../../../geometry.js';
+import { isStopUsable, type SearchContext } from '../context.js';
+import { getLegPriceCents } from '../fares.js';
+import { type LegSpan, type RouteLeg, sumDurations } from '../legs.js';
+import type { VehicleService } from '../modes/types.js';
+import { getEffortCost, getPriceCost } from '../ranking/cost.js';
+import {
+  findReachableWaypoints,
+  type ReachQuery,
+  type Side,
+} from '../streets.js';
+import type { Waypoint } from '../waypoints.js';
+import { type Feeder, findUsableStops } from './feeders.js';
+import {
+  listTerminals,
+  listVehicleRoutes,
+  listWalkLegs,
+  shiftWindow,
+  type StreetRoute,
+} from './streetRoutes.js';
+
+const MAX_RIDE_SECONDS = 30 * 60;
+const MAX_HANDOVER_WALK_SECONDS = 5 * 60;
+/** Spare time between the vehicle and the transit ride. */
+const HANDOVER_SLACK_SECONDS = 3 * 60;
+/** The share of the trip's distance that a private or rented vehicle may cover. */
+const MAX_DISTANCE_SHARE = 0.6;
+/** Train stops and other stops are counted apart, so that many bus stops never hide a station. */
+const MAX_STOP_COUNT = 24;
+
+/** A ride between a terminal and a stop, or a station near that stop. */
+interface Handover {
+  stopIndex: number;
+  rideSpan: LegSpan;
+  walkLegs: RouteLeg[];
+}
+
+function listHandovers(
+  context: SearchContext,
+  service: VehicleService,
+  root: Waypoint,
+  side: Side,
+): Handover[] {
+  const area = side === 'access' ? service.dropOffArea : service.pickupArea;
+  const rideQuery: ReachQuery = {
+    root,
+    side,
+    profile: service.profile,
+    maxDurationSeconds: MAX_RIDE_SECONDS,
+  };
+  const maxDistanceMeters = service.isPublicTransport
+    ? Infinity
+    : MAX_DISTANCE_SHARE * context.distanceMeters;
+  const isInRange = (waypoint: Waypoint): boolean =>
+    getDistanceMeters(root, waypoint) <= maxDistanceMeters;
+
+  if (area.kind === 'zone') {
+    return findUsableStops(context, rideQuery)
+      .filter(({ target }) => isInRange(target) && area.contains(target))
+      .map(({ targetIndex, span }) => ({
+        stopIndex: targetIndex,
+        rideSpan: span,
+        walkLegs: [],
+      }));
+  }
+
+  const stations = area.stations.filter(
+    station => isInRange(station) && isStopUsable(context, station),
+  );
+  return findReachableWaypoints(context.network, rideQuery, stations).flatMap(
+    ride =>
+      findUsableStops(context, {
+        root: ride.target,
+        side,
+        profile: context.walkProfile,
+        maxDurationSeconds: MAX_HANDOVER_WALK_SECONDS,
+      }).map(walk => ({
+        stopIndex: walk.targetIndex,
+        rideSpan: ride.span,
+        walkLegs: listWalkLegs(walk.span),
+      })),
+  );
+}
+
+function createFeeder(
+  context: SearchContext,
+  { legs, window }: StreetRoute,
+  stopIndex: number,
+  side: Side,
+): Feeder {
+  const durationSeconds = sumDurations(legs) + HANDOVER_SLACK_SECONDS;
+  const extraCost = sumBy(
+    legs,
+    leg =>
+      getEffortCost(context, leg) +
+      getPriceCost(getLegPriceCents(context.network, leg)),
+  );
+
+  return {
+    stopIndex,
+    durationSeconds,
+    costSeconds: durationSeconds + extraCost,
+    legs,
+    // An egress starts with the slack, and an access ends with it.
+    window:
+      side === 'egress' ? shiftWindow(window, -HANDOVER_SLACK_SECONDS) : window,
+  };
+}
+
+function listServiceFeeders(
+  context: SearchContext,
+  service: VehicleService,
+  side: Side,
+): Feeder[] {
+  const terminalArea =
+    side === 'access' ? service.pickupArea : service.dropOffArea;
+
+  return listTerminals(context, terminalArea, side).flatMap(terminal =>
+    listHandovers(context, service, terminal.waypoint, side).flatMap(
+      ({ stopIndex, rideSpan, walkLegs }) => {
+        const routes =
+          side === 'access'
+            ? listVehicleRoutes(service, terminal.walkLegs, rideSpan, walkLegs)
+            : listVehicleRoutes(service, walkLegs, rideSpan, terminal.walkLegs);
+        return routes.map(route =>
+          createFeeder(context, route, stopIndex, side),
+        );
+      },
+    ),
+  );
+}
+
+function keepCheapestStops(
+  { network }: SearchContext,
+  feeders: Feeder[],
+): Feeder[] {
+  const cheapestFeeders = deduplicateBy(
+    sortBy(feeders, feeder => feeder.costSeconds),
+    feeder => `${feeder.stopIndex},${feeder.window?.latestStartSeconds}`,
+  );
+  const stopIndexes = [
+    ...new Set(cheapestFeeders.map(feeder => feeder.stopIndex)),
+  ];
+  const isTrainStop = (stopIndex: number): boolean =>
+    network.stopModes[stopIndex].has('train');
+  const keptStopIndexes = new Set([
+    ...stopIndexes.filter(isTrainStop).slice(0, MAX_STOP_COUNT),
+    ...stopIndexes
+      .filter(stopIndex => !isTrainStop(stopIndex))
+      .slice(0, MAX_STOP_COUNT),
+  ]);
+
+  return cheapestFeeders.filter(feeder =>
+    keptStopIndexes.has(feeder.stopIndex),
+  );
+}
+
+export function listVehicleFeeders(
+  context: SearchContext,
+  services: VehicleService[],
+  side: Side,
+): Feeder[] {
+  const feeders = services
+    .filter(service => service.uses.includes(side))
+    .flatMap(service => listServiceFeeders(context, service, side));
+
+  return keepCheapestStops(context, feeders);
+}

@@ -1,0 +1,45 @@
+import { type Coordinate, getDistanceMeters } from '../../geometry.js';
+import type { TimedLeg, TransitLeg } from './legs.js';
+import type { Network } from './network.js';
+
+type RideReference = Pick<
+  TransitLeg,
+  'run' | 'boardPosition' | 'alightPosition' | 'staysAboard'
+>;
+
+export function measureLengthMeters(coordinates: Coordinate[]): number {
+  let lengthMeters = 0;
+  for (let index = 1; index < coordinates.length; index++) {
+    lengthMeters += getDistanceMeters(
+      coordinates[index - 1],
+      coordinates[index],
+    );
+  }
+  return Math.round(lengthMeters);
+}
+
+/** `distanceMeters` is measured in straight lines from stop to stop. */
+export function createTransitLeg(
+  network: Network,
+  { run, boardPosition, alightPosition, staysAboard }: RideReference,
+  startSeconds: number,
+): TimedLeg<TransitLeg> {
+  const boarding = run.calls[boardPosition];
+  const alighting = run.calls[alightPosition];
+  const stops = run.calls
+    .slice(boardPosition, alightPosition + 1)
+    .map(call => call.stop);
+
+  return {
+    startSeconds,
+    kind: 'transit',
+    from: network.stopWaypoints[boarding.stopIndex],
+    to: network.stopWaypoints[alighting.stopIndex],
+    durationSeconds: alighting.arrivalSeconds - boarding.departureSeconds,
+    distanceMeters: measureLengthMeters(stops),
+    run,
+    boardPosition,
+    alightPosition,
+    staysAboard,
+  };
+}
