@@ -34,7 +34,7 @@ export function LakeScene({ style, children }: LakeSceneProps): ReactElement {
         >
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0.1" stopColor={colors.skyTop} />
+              <Stop offset="0.25" stopColor={colors.skyTop} />
               <Stop offset="0.85" stopColor={colors.skyBottom} />
             </LinearGradient>
           </Defs>

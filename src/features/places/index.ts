@@ -1,0 +1,2 @@
+export { clearRecentPlaces } from './store/recentPlaces';
+export { PlaceSearchModal } from './screens/PlaceSearchModal';

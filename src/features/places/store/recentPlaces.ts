@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Schemas } from '../../../api/types';
+import { isSameCoordinate } from '../../../utils/endpoints';
+
+const MAX_PLACE_COUNT = 8;
+
+interface RecentPlaces {
+  /** Most recent first. */
+  places: Schemas['Place'][];
+}
+
+export const useRecentPlacesStore = create<RecentPlaces>()(
+  persist((): RecentPlaces => ({ places: [] }), {
+    name: 'recentPlaces',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function addRecentPlace(place: Schemas['Place']): void {
+  useRecentPlacesStore.setState(({ places }) => ({
+    places: [
+      place,
+      ...places.filter(other => !isSameCoordinate(other, place)),
+    ].slice(0, MAX_PLACE_COUNT),
+  }));
+}
+
+export function clearRecentPlaces(): void {
+  useRecentPlacesStore.setState({ places: [] });
+}
