@@ -1,11 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useServices } from '../../services';
+import { useAccessibilityFocus } from '../../hooks/useAccessibilityFocus';
 import { Text, type TextProps } from '../ui/Text';
 
-/** A focus request made during the screen's transition is ignored. */
-const FOCUS_DELAY_MS = 400;
 /** Titles are already large, and one word must fit the width of a small phone. */
 const MAX_FONT_SCALE = 1.6;
 
@@ -26,20 +23,7 @@ export function ScreenTitle({
   style,
   ...textProps
 }: ScreenTitleProps): ReactElement {
-  const { screenReader } = useServices();
-  const viewRef = useRef<View>(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      const timeoutId = setTimeout(() => {
-        if (viewRef.current) {
-          screenReader.focus(viewRef.current);
-        }
-      }, FOCUS_DELAY_MS);
-
-      return () => clearTimeout(timeoutId);
-    }, [screenReader]),
-  );
+  const viewRef = useAccessibilityFocus();
 
   return (
     <View

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MODE_APPEARANCES } from '../../../components/transit';
+import { Text } from '../../../components/ui';
+import { sizes, spacing, tones, useTheme } from '../../../theme';
+import {
+  formatDuration,
+  MINUTES_PER_HOUR,
+} from '../../../utils/quantityFormat';
+import type { Leg } from '../types';
+import { listSegmentLegs } from '../utils/legs';
+
+/**
+ * Each segment fits its label, and the remaining width is shared in proportion
+ * to duration. The bar wraps instead of clipping a label.
+ */
+export function SegmentBar({ legs }: { legs: Leg[] }): ReactElement {
+  return (
+    <View aria-hidden style={styles.bar}>
+      {listSegmentLegs(legs).map((leg, segmentIndex) => (
+        <Segment key={segmentIndex} leg={leg} />
+      ))}
+    </View>
+  );
+}
+
+function Segment({ leg }: { leg: Leg }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { icon: Glyph, tone } = MODE_APPEARANCES[leg.mode];
+  const line = leg.mode === 'bus' || leg.mode === 'train' ? leg.line : null;
+  const color = line?.textColor ?? colors[tones[tone].foreground];
+  const backgroundColor = line?.color ?? colors[tones[tone].background];
+  const isWalk = leg.mode === 'walk';
+
+  function getLabel(): string {
+    if (isWalk && leg.durationMin < MINUTES_PER_HOUR) {
+      return String(leg.durationMin);
+    }
+    if (isWalk || leg.mode === 'bike') {
+      return formatDuration(leg.durationMin);
+    }
+    return line?.shortName ?? t(`modes.${leg.mode}`);
+  }
+
+  return (
+    <View
+      style={[
+        styles.segment,
+        isWalk && styles.walkSegment,
+        { flexGrow: Math.max(1, leg.durationMin), backgroundColor },
+      ]}
+    >
+      <Glyph color={color} size={isWalk ? sizes.inlineIcon : sizes.smallIcon} />
+      <Text
+        variant={isWalk ? 'caption' : 'label'}
+        weight="bold"
+        numberOfLines={1}
+        style={[styles.label, { color }]}
+      >
+        {getLabel()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  segment: {
+    minHeight: 28,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 7,
+    borderRadius: spacing.sm,
+  },
+  walkSegment: { gap: spacing.xxs, paddingHorizontal: 5 },
+  label: { flexShrink: 1 },
+});

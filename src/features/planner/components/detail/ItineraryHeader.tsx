@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../../components/ui';
+import { MINUTE_MS } from '../../../../constants/time';
+import { useAccessibilityFocus } from '../../../../hooks/useAccessibilityFocus';
+import { useCurrency } from '../../../../hooks/useCurrency';
+import { useCurrentTime } from '../../../../hooks/useCurrentTime';
+import { createThemedStyles, spacing } from '../../../../theme';
+import {
+  formatDay,
+  formatLongDate,
+  getDayOffset,
+} from '../../../../utils/dateFormat';
+import type { Itinerary } from '../../types';
+import { describeItineraryFare } from '../../utils/fares';
+import {
+  describeTimes,
+  describeTransfersAndWalk,
+  formatTimeRange,
+} from '../../utils/itineraryText';
+import { joinParts, SPOKEN } from '../../utils/translate';
+import { ItineraryFacts } from '../ItineraryFacts';
+import { TripDuration } from '../TripDuration';
+
+export function ItineraryHeader({
+  itinerary,
+}: {
+  itinerary: Itinerary;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const headerRef = useAccessibilityFocus();
+  const now = useCurrentTime(MINUTE_MS);
+  const fare = describeItineraryFare(itinerary, useCurrency());
+  const day =
+    getDayOffset(itinerary.departAt, now) === 0
+      ? null
+      : formatDay(itinerary.departAt, now, formatLongDate);
+  const label = joinParts(
+    [
+      day,
+      describeTimes(itinerary),
+      describeTransfersAndWalk(itinerary, SPOKEN),
+      itinerary.stepFree && t('stepFree'),
+      fare,
+    ],
+    '. ',
+  );
+
+  return (
+    <View
+      ref={headerRef}
+      accessible
+      role="heading"
+      accessibilityLabel={label}
+      style={styles.header}
+    >
+      {day && (
+        <Text variant="label" color="accent">
+          {day}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <Text variant="sheetTitle" isTabular>
+          {formatTimeRange(itinerary)}
+        </Text>
+        <TripDuration
+          variant="screenTitle"
+          durationMin={itinerary.durationMin}
+        />
+      </View>
+      <View style={styles.row}>
+        <ItineraryFacts itinerary={itinerary} />
+        <Text
+          variant="secondary"
+          weight="semibold"
+          color="foregroundSecondary"
+          isTabular
+        >
+          {fare}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,172 @@
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  DelayBadge,
+  LineBadge,
+  MODE_APPEARANCES,
+} from '../../../../components/transit';
+import {
+  Badge,
+  Banner,
+  Icon,
+  IconText,
+  LabelledGroup,
+  Text,
+} from '../../../../components/ui';
+import {
+  createThemedStyles,
+  radius,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../../../theme';
+import type { Leg } from '../../types';
+import { listLegNotes } from '../../utils/legNotes';
+import { getLegColor, isStepFreeRide, isTimetabledLeg } from '../../utils/legs';
+import {
+  describeHeadsign,
+  describeRealtimeStatus,
+  describeVehicle,
+  getLegName,
+} from '../../utils/legText';
+import { joinParts, SPOKEN, VISIBLE } from '../../utils/translate';
+import { BookingPanel } from './BookingPanel';
+import { LegAction } from './LegAction';
+import { LegDisclosure } from './LegDisclosure';
+import { TimelineRow } from './TimelineRow';
+
+const ALERT_VARIANTS = {
+  info: 'info',
+  warning: 'warning',
+  severe: 'error',
+} as const;
+
+export interface VehicleLegProps {
+  leg: Leg;
+  isStepFreeRequested: boolean;
+  onOpenAlert: (alertId: string) => void;
+  onBookBike: (stationId: string) => void;
+}
+
+export function VehicleLeg({
+  leg,
+  isStepFreeRequested,
+  onOpenAlert,
+  onBookBike,
+}: VehicleLegProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const theme = useTheme();
+  const spokenNotes = listLegNotes(leg, isStepFreeRequested, SPOKEN).map(
+    note => note.text,
+  );
+
+  return (
+    <TimelineRow
+      time={leg.startAt}
+      scheduledTime={leg.trip?.scheduledStartAt}
+      name={leg.fromName}
+      badge={<RealtimeStatus leg={leg} />}
+      spokenStatus={describeRealtimeStatus(leg)}
+      ringColor={getLegColor(leg, theme)}
+      rail="solid"
+    >
+      <View style={styles.body}>
+        <LabelledGroup
+          accessibilityLabel={joinParts(
+            [
+              describeVehicle(leg),
+              isStepFreeRide(leg) && t('stepFree'),
+              ...spokenNotes,
+            ],
+            '. ',
+          )}
+          style={styles.description}
+        >
+          <VehicleSign leg={leg} />
+          {listLegNotes(leg, isStepFreeRequested, VISIBLE).map(note => (
+            <IconText key={note.text} color="foregroundSecondary" {...note} />
+          ))}
+        </LabelledGroup>
+        {leg.alerts.map(alert => (
+          <Banner
+            key={alert.id}
+            variant={ALERT_VARIANTS[alert.severity]}
+            message={alert.title}
+            onPress={() => onOpenAlert(alert.id)}
+          />
+        ))}
+        {leg.booking ? (
+          <BookingPanel booking={leg.booking} />
+        ) : (
+          <LegAction leg={leg} onBookBike={onBookBike} />
+        )}
+      </View>
+      <LegDisclosure leg={leg} />
+    </TimelineRow>
+  );
+}
+
+/** What to look for: a line and its headsign, or a mode and its operator. */
+function VehicleSign({ leg }: { leg: Leg }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = leg.line
+    ? (describeHeadsign(leg) ?? t(`modes.${leg.mode}`))
+    : joinParts([getLegName(leg), leg.operator?.name], VISIBLE.separator);
+
+  return (
+    <View style={styles.sign}>
+      <Icon icon={MODE_APPEARANCES[leg.mode].icon} size={18} />
+      {leg.line && <LineBadge line={leg.line} />}
+      <Text
+        variant="label"
+        weight="medium"
+        isStruckThrough={leg.trip?.cancelled}
+        style={styles.signTitle}
+      >
+        {title}
+      </Text>
+      {isStepFreeRide(leg) && (
+        <Icon icon={Accessibility} size={sizes.smallIcon} />
+      )}
+    </View>
+  );
+}
+
+function RealtimeStatus({ leg }: { leg: Leg }): ReactElement | null {
+  const { t } = useTranslation();
+
+  if (leg.trip?.cancelled) {
+    return <Badge tone="error" label={t('realtime.cancelled')} />;
+  }
+  if (!isTimetabledLeg(leg)) {
+    return null;
+  }
+  if (leg.delayMin === null) {
+    return (
+      <Text variant="caption" color="foregroundMuted">
+        {t('realtime.scheduled')}
+      </Text>
+    );
+  }
+  return <DelayBadge delayMin={leg.delayMin} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  body: { gap: spacing.sm, marginTop: spacing.sm },
+  description: { gap: spacing.sm },
+  sign: {
+    minHeight: sizes.iconTile,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.screenBackground,
+  },
+  signTitle: { flex: 1 },
+}));

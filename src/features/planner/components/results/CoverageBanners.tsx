@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRegion } from '../../../../api/region';
+import type { Schemas } from '../../../../api/types';
+import { Banner } from '../../../../components/ui';
+import { moment } from '../../../../i18n/moment';
+import { getDayOffset, type Instant } from '../../../../utils/dateFormat';
+
+interface CoverageBannersProps {
+  unavailableModes: Schemas['LegMode'][];
+  searchTime: Instant;
+}
+
+/** Explains what a search could not include: failing feeds, and dates after the timetable's end. */
+export function CoverageBanners({
+  unavailableModes,
+  searchTime,
+}: CoverageBannersProps): ReactElement {
+  const { t } = useTranslation(['planner', 'common']);
+  const lastServiceDate = useRegion().data?.lastServiceDate;
+  const modes = unavailableModes
+    .map(mode => t(`common:modes.${mode}`))
+    .join(', ');
+
+  return (
+    <>
+      {unavailableModes.length > 0 && (
+        <Banner
+          variant="warning"
+          message={t('results.unavailableModes', { modes })}
+        />
+      )}
+      {lastServiceDate && getDayOffset(searchTime, lastServiceDate) > 0 && (
+        <Banner
+          variant="info"
+          message={t('results.afterTimetable', {
+            date: moment(lastServiceDate).format('D MMMM YYYY'),
+          })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import Phone from 'lucide-react-native/icons/phone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DelayBadge, RealtimeMark } from '../../../../components/transit';
+import { Badge, Text } from '../../../../components/ui';
+import { spacing } from '../../../../theme';
+import type { Itinerary } from '../../types';
+import {
+  describeBoarding,
+  describeBookingDeadline,
+  describeWhenToLeave,
+  findBoardingLeg,
+  getMinutesUntilDeparture,
+} from '../../utils/departureText';
+import { findBooking, hasDisruption } from '../../utils/itineraryText';
+import { isTimetabledLeg } from '../../utils/legs';
+import { VISIBLE } from '../../utils/translate';
+
+interface DepartureSummaryProps {
+  itinerary: Itinerary;
+  now: Date;
+}
+
+/** When to leave and where to board, with the marks that qualify it. */
+export function DepartureSummary({
+  itinerary,
+  now,
+}: DepartureSummaryProps): ReactElement {
+  const { t } = useTranslation(['planner', 'common']);
+  const leg = findBoardingLeg(itinerary);
+  const booking = findBooking(itinerary);
+  const whenToLeave = describeWhenToLeave(itinerary, now, VISIBLE);
+  const hasRealtime = leg.delayMin !== null;
+  const hasCountdown = getMinutesUntilDeparture(itinerary, now) !== null;
+
+  return (
+    <View style={styles.summary}>
+      {hasRealtime && <RealtimeMark />}
+      {whenToLeave && (
+        <Text
+          variant="label"
+          weight="bold"
+          color={hasRealtime && hasCountdown ? 'success' : 'foreground'}
+        >
+          {whenToLeave}
+          <Text variant="label" weight="regular">
+            {' ·'}
+          </Text>
+        </Text>
+      )}
+      <Text variant="label" weight="regular">
+        {describeBoarding(leg, VISIBLE)}
+      </Text>
+      {isTimetabledLeg(leg) && !hasRealtime && (
+        <Text variant="secondary" color="foregroundMuted">
+          {t('common:realtime.scheduled')}
+        </Text>
+      )}
+      {leg.delayMin ? (
+        <DelayBadge delayMin={leg.delayMin} hasIcon={false} />
+      ) : null}
+      {booking && (
+        <Badge
+          tone="warning"
+          icon={Phone}
+          label={describeBookingDeadline(booking, now, VISIBLE)}
+        />
+      )}
+      {hasDisruption(itinerary) && (
+        <Badge
+          tone="warning"
+          icon={TriangleAlert}
+          label={t('summary.disruption')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: spacing.xxs,
+  },
+});

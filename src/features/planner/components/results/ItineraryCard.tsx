@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Card, Text } from '../../../../components/ui';
+import { SECOND_MS } from '../../../../constants/time';
+import { useCurrency } from '../../../../hooks/useCurrency';
+import { useCurrentTime } from '../../../../hooks/useCurrentTime';
+import { spacing } from '../../../../theme';
+import type { Itinerary } from '../../types';
+import { describeItineraryFare } from '../../utils/fares';
+import {
+  buildItineraryLabel,
+  formatTimeRange,
+} from '../../utils/itineraryText';
+import { ItineraryFacts } from '../ItineraryFacts';
+import { SegmentBar } from '../SegmentBar';
+import { TripDuration } from '../TripDuration';
+import { DepartureSummary } from './DepartureSummary';
+
+const TICK_INTERVAL_MS = 15 * SECOND_MS;
+
+interface ItineraryCardProps {
+  itinerary: Itinerary;
+  onPress: (itinerary: Itinerary) => void;
+}
+
+export function ItineraryCard({
+  itinerary,
+  onPress,
+}: ItineraryCardProps): ReactElement {
+  const { t } = useTranslation('planner');
+  // The card itself ticks, because its accessibility label includes the countdown.
+  const now = useCurrentTime(TICK_INTERVAL_MS);
+  const currency = useCurrency();
+  const [tag] = itinerary.tags;
+
+  return (
+    <Card
+      accessibilityLabel={buildItineraryLabel(itinerary, now, currency)}
+      onPress={() => onPress(itinerary)}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <View style={styles.times}>
+          <Text variant="section" isTabular>
+            {formatTimeRange(itinerary)}
+          </Text>
+          {tag && (
+            <Badge
+              label={t(`tags.${tag}`)}
+              tone={tag === 'best' ? 'accent' : 'neutral'}
+            />
+          )}
+        </View>
+        <TripDuration
+          variant="sheetTitle"
+          durationMin={itinerary.durationMin}
+        />
+      </View>
+      <SegmentBar legs={itinerary.legs} />
+      <View style={styles.details}>
+        <DepartureSummary itinerary={itinerary} now={now} />
+        <View style={styles.row}>
+          <ItineraryFacts itinerary={itinerary} />
+          <Text
+            variant="secondary"
+            weight="bold"
+            color={
+              itinerary.fareEstimateCents === null
+                ? 'foregroundMuted'
+                : 'foreground'
+            }
+            isTabular
+          >
+            {describeItineraryFare(itinerary, currency)}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  times: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  details: { gap: spacing.xxs },
+});

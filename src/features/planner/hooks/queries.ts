@@ -1,0 +1,79 @@
+import {
+  hashKey,
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  fetchItinerary,
+  fetchTripPlan,
+  type PlanParameters,
+} from '../../../api/plan';
+import { queryClient } from '../../../api/queryClient';
+import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
+import type { Schemas } from '../../../api/types';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import type { Itinerary, TripSearch } from '../types';
+
+const PLAN_KEY = 'plan';
+const ITINERARY_KEY = 'itinerary';
+const PLAN_REFRESH_INTERVAL_MS = MINUTE_MS;
+const ITINERARY_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+
+// As defaults, these also apply to an itinerary that `cacheItinerary` adds without a fetch.
+queryClient.setQueryDefaults([ITINERARY_KEY], PERSISTED_QUERY_OPTIONS);
+
+/** Idle while `parameters` is null. A new position for the same search keeps the previous results meanwhile. */
+export function useTripPlan(
+  search: TripSearch,
+  parameters: PlanParameters | null,
+): UseQueryResult<Schemas['TripPlan']> {
+  const pageKey = hashKey([search, parameters?.cursor]);
+
+  return useQuery({
+    ...usePollingOptions(PLAN_REFRESH_INTERVAL_MS),
+    queryKey: [PLAN_KEY, pageKey, parameters],
+    queryFn: parameters
+      ? ({ signal }) => fetchTripPlan(parameters, signal)
+      : skipToken,
+    placeholderData: (previousPlan, previousQuery) =>
+      previousQuery?.queryKey[1] === pageKey ? previousPlan : undefined,
+  });
+}
+
+export function useLiveItinerary(
+  itineraryId: string,
+): UseQueryResult<Itinerary> {
+  return useQuery({
+    ...usePollingOptions(ITINERARY_REFRESH_INTERVAL_MS),
+    queryKey: [ITINERARY_KEY, itineraryId],
+    queryFn: () => fetchItinerary(itineraryId),
+  });
+}
+
+export function useCachedItinerary(itineraryId: string): Itinerary | undefined {
+  return useQuery({
+    queryKey: [ITINERARY_KEY, itineraryId],
+    queryFn: () => fetchItinerary(itineraryId),
+    enabled: false,
+  }).data;
+}
+
+/** Lets the detail of a result open at once, and offline. */
+export function cacheItinerary(itinerary: Itinerary, updatedAt: number): void {
+  const queryKey = [ITINERARY_KEY, itinerary.id];
+  const cachedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+
+  if (updatedAt >= cachedAt) {
+    queryClient.setQueryData(queryKey, itinerary, { updatedAt });
+  }
+}
+
+export function removeCachedPlans(): void {
+  queryClient.removeQueries({ queryKey: [PLAN_KEY] });
+}
+
+export function removeCachedItineraries(): void {
+  queryClient.removeQueries({ queryKey: [ITINERARY_KEY] });
+}

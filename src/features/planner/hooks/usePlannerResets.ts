@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { useSessionStore } from '../../../store/session';
+import { useSettingsStore } from '../../../store/settings';
+import { clearRecentPlaces } from '../../places';
+import { resetPlanForm } from '../store/planForm';
+import { useRememberedOptionsStore } from '../store/rememberedOptions';
+import { clearSearchHistory } from '../store/searchHistory';
+import { removeCachedItineraries, removeCachedPlans } from './queries';
+
+/** Erases searches when their user signs out, and applies a changed `stepFreeDefault` to the toggle. */
+export function usePlannerResets(): void {
+  useEffect(
+    () =>
+      useSessionStore.subscribe((session, previousSession) => {
+        if (
+          previousSession.userId !== null &&
+          session.userId !== previousSession.userId
+        ) {
+          clearPlannerData();
+        }
+      }),
+    [],
+  );
+
+  useEffect(
+    () =>
+      useSettingsStore.subscribe((settings, previousSettings) => {
+        if (settings.stepFreeDefault !== previousSettings.stepFreeDefault) {
+          useRememberedOptionsStore.setState({ stepFree: null });
+        }
+      }),
+    [],
+  );
+}
+
+function clearPlannerData(): void {
+  resetPlanForm();
+  clearSearchHistory();
+  clearRecentPlaces();
+  removeCachedPlans();
+  removeCachedItineraries();
+  useRememberedOptionsStore.setState(
+    useRememberedOptionsStore.getInitialState(),
+  );
+}

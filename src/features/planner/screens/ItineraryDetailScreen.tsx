@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useRunSignedIn } from '../../../hooks/useRunSignedIn';
+import { useServices } from '../../../services';
+import type { RootScreenProps } from '../../../types/navigation';
+import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
+import { removeCachedPlans, useLiveItinerary } from '../hooks/queries';
+import { useTripOptions } from '../hooks/useTripOptions';
+import { updatePlanForm } from '../store/planForm';
+import { buildShareText } from '../utils/itineraryText';
+import { getReplanningTime } from '../utils/tripTime';
+import { ItineraryDetailView } from './ItineraryDetailScreen.view';
+
+export function ItineraryDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ItineraryDetail'>): ReactElement {
+  const { itineraryId, ...journey } = route.params;
+  const { links } = useServices();
+  const runSignedIn = useRunSignedIn();
+  const options = useTripOptions();
+  const {
+    data: itinerary,
+    dataUpdatedAt,
+    error,
+    refetch,
+  } = useLiveItinerary(itineraryId);
+
+  function planAgain(): void {
+    removeCachedPlans();
+    updatePlanForm({
+      ...journey,
+      time: getReplanningTime(itinerary?.departAt, new Date()),
+    });
+    navigation.popTo('Home', {
+      screen: 'PlanTab',
+      params: { screen: 'PlanResults', initial: false },
+    });
+  }
+
+  if (!itinerary) {
+    return (
+      <ItineraryPlaceholder
+        error={error}
+        onBack={navigation.goBack}
+        onRetry={refetch}
+        onPlanAgain={planAgain}
+      />
+    );
+  }
+
+  return (
+    <ItineraryDetailView
+      itinerary={itinerary}
+      journey={journey}
+      isStepFreeRequested={options.stepFree}
+      updatedAt={dataUpdatedAt}
+      refreshError={error}
+      onBack={navigation.goBack}
+      onShare={() => links.shareText(buildShareText(itinerary, journey))}
+      onPlanAgain={planAgain}
+      onOpenAlert={alertId => navigation.navigate('AlertDetail', { alertId })}
+      onBookBike={stationId =>
+        runSignedIn(() => navigation.navigate('BikeBooking', { stationId }))
+      }
+    />
+  );
+}

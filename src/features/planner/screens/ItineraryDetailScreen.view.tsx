@@ -1,0 +1,113 @@
+import Info from 'lucide-react-native/icons/info';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  MapScreen,
+  MapTopBar,
+  SheetScrollView,
+} from '../../../components/layout';
+import {
+  Banner,
+  DataAgeCaption,
+  IconButton,
+  IconText,
+} from '../../../components/ui';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useTheme } from '../../../theme';
+import { ItineraryHeader } from '../components/detail/ItineraryHeader';
+import { buildItineraryMap } from '../components/detail/itineraryMap';
+import { Timeline, type TimelineProps } from '../components/detail/Timeline';
+import { StaleDataBanner } from '../components/StaleDataBanner';
+import { describeUncoveredLegs } from '../utils/fares';
+import {
+  findItineraryWarning,
+  isOutdatedItineraryError,
+} from '../utils/warnings';
+import { styles } from './ItineraryDetailScreen.styles';
+
+const SHEET_HEIGHT_RATIO = 0.58;
+
+interface ItineraryDetailViewProps extends TimelineProps {
+  updatedAt: number;
+  refreshError: unknown;
+  favouriteButton?: ReactNode;
+  /** Buys or shows the itinerary's tickets. Rendered only when it needs some. */
+  ticketButton?: ReactNode;
+  onBack: () => void;
+  onShare: () => void;
+  onPlanAgain: () => void;
+}
+
+export function ItineraryDetailView({
+  updatedAt,
+  refreshError,
+  favouriteButton,
+  ticketButton,
+  onBack,
+  onShare,
+  onPlanAgain,
+  ...timelineProps
+}: ItineraryDetailViewProps): ReactElement {
+  const { t } = useTranslation('planner');
+  const theme = useTheme();
+  const isLargeText = useIsLargeText();
+  const { itinerary } = timelineProps;
+  const map = useMemo(
+    () => buildItineraryMap(itinerary.legs, theme),
+    [itinerary.legs, theme],
+  );
+  const warning = findItineraryWarning(itinerary, refreshError);
+  const uncoveredLegs = describeUncoveredLegs(itinerary);
+
+  useAnnouncement(warning?.message);
+
+  // Large text would leave no room under a pinned header, so it scrolls instead.
+  const header = <ItineraryHeader itinerary={itinerary} />;
+
+  return (
+    <MapScreen
+      map={map}
+      sheetHeightRatio={SHEET_HEIGHT_RATIO}
+      topBar={
+        <MapTopBar onBack={onBack}>
+          {favouriteButton}
+          <IconButton
+            icon={Share}
+            variant="floating"
+            accessibilityLabel={t('detail.share')}
+            onPress={onShare}
+          />
+        </MapTopBar>
+      }
+      footer={
+        itinerary.tickets.length > 0 &&
+        ticketButton && (
+          <>
+            {uncoveredLegs && <IconText icon={Info} text={uncoveredLegs} />}
+            {ticketButton}
+          </>
+        )
+      }
+    >
+      {!isLargeText && header}
+      <SheetScrollView contentStyle={styles.content}>
+        {isLargeText && <View style={styles.scrollingHeader}>{header}</View>}
+        {warning && (
+          <Banner
+            variant={warning.severity}
+            message={warning.message}
+            action={{ label: t('warnings.planAgain'), onPress: onPlanAgain }}
+          />
+        )}
+        {!isOutdatedItineraryError(refreshError) && (
+          <StaleDataBanner refreshError={refreshError} updatedAt={updatedAt} />
+        )}
+        <Timeline {...timelineProps} />
+        <DataAgeCaption updatedAt={updatedAt} />
+      </SheetScrollView>
+    </MapScreen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import type { PlanStackScreenProps } from '../../../types/navigation';
+import { EndpointSearchModal } from '../components/form/EndpointSearchModal';
+import {
+  OptionSheet,
+  type OptionSheetName,
+} from '../components/form/OptionSheet';
+import { cacheItinerary } from '../hooks/queries';
+import { updateTripOptions, useTripOptions } from '../hooks/useTripOptions';
+import { useTripResults } from '../hooks/useTripResults';
+import {
+  swapEndpoints,
+  updatePlanForm,
+  usePlanFormStore,
+} from '../store/planForm';
+import { addOpenedTrip, addRecentSearch } from '../store/searchHistory';
+import type { EndpointField, Itinerary, Journey } from '../types';
+import { PlanResultsView } from './PlanResultsScreen.view';
+
+export function PlanResultsScreen({
+  navigation,
+}: PlanStackScreenProps<'PlanResults'>): ReactElement | null {
+  const { origin, destination } = usePlanFormStore();
+  const isComplete = origin !== null && destination !== null;
+
+  // Signing out on another tab empties the form while this screen stays mounted.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isComplete) {
+        navigation.popTo('Plan');
+      }
+    }, [isComplete, navigation]),
+  );
+
+  return isComplete ? (
+    <JourneyResults origin={origin} destination={destination} />
+  ) : null;
+}
+
+function JourneyResults({ origin, destination }: Journey): ReactElement {
+  const navigation = useNavigation();
+  const position = useCurrentPosition();
+  const time = usePlanFormStore(form => form.time);
+  const search = { origin, destination, time, options: useTripOptions() };
+  const { state, refresh, showPage } = useTripResults(search);
+  const [editedField, setEditedField] = useState<EndpointField | null>(null);
+  const [sheetName, setSheetName] = useState<OptionSheetName | null>(null);
+  const isSuccess = state.status === 'success';
+
+  useEffect(() => {
+    if (isSuccess) {
+      addRecentSearch({ origin, destination });
+    }
+  }, [isSuccess, origin, destination]);
+
+  function openItinerary(itinerary: Itinerary): void {
+    const trip = { itineraryId: itinerary.id, origin, destination };
+
+    if (isSuccess) {
+      cacheItinerary(itinerary, state.updatedAt);
+    }
+    addOpenedTrip(trip);
+    navigation.navigate('ItineraryDetail', trip);
+  }
+
+  return (
+    <>
+      <PlanResultsView
+        search={search}
+        state={state}
+        onBack={navigation.goBack}
+        onSwap={swapEndpoints}
+        onChangeStepFree={stepFree => updateTripOptions({ stepFree })}
+        onOpenSheet={setSheetName}
+        onEditEndpoint={setEditedField}
+        onRequestLocation={position.request}
+        onShowPage={showPage}
+        onRefresh={refresh}
+        onOpenItinerary={openItinerary}
+      />
+      {sheetName && (
+        <OptionSheet name={sheetName} onClose={() => setSheetName(null)} />
+      )}
+      {editedField && (
+        <EndpointSearchModal
+          field={editedField}
+          onSelect={endpoint => {
+            updatePlanForm({ [editedField]: endpoint });
+            setEditedField(null);
+          }}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+    </>
+  );
+}

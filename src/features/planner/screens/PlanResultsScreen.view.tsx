@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ScreenScrollView } from '../../../components/layout';
+import { OptionChips } from '../components/form/OptionChips';
+import { CoverageBanners } from '../components/results/CoverageBanners';
+import {
+  ResultsContent,
+  type ResultsContentProps,
+} from '../components/results/ResultsContent';
+import { ResultsHeader } from '../components/results/ResultsHeader';
+import { ResultsPager } from '../components/results/ResultsPager';
+import { StaleDataBanner } from '../components/StaleDataBanner';
+import type { TripSearch } from '../types';
+import { useStyles } from './PlanResultsScreen.styles';
+
+interface PlanResultsViewProps extends Omit<
+  ResultsContentProps,
+  'isStepFreeRequested'
+> {
+  search: TripSearch;
+  onBack: () => void;
+  onSwap: () => void;
+  onChangeStepFree: (stepFree: boolean) => void;
+  onShowPage: (cursor: string) => void;
+}
+
+export function PlanResultsView({
+  search,
+  onBack,
+  onSwap,
+  onChangeStepFree,
+  onShowPage,
+  ...contentProps
+}: PlanResultsViewProps): ReactElement {
+  const styles = useStyles();
+  const { state, onOpenSheet, onRefresh } = contentProps;
+  const { time, options } = search;
+  const { earlierCursor = null, laterCursor = null } =
+    state.status === 'success' ? state.plan : {};
+  const hasPager =
+    state.status === 'searching' ||
+    earlierCursor !== null ||
+    laterCursor !== null;
+
+  return (
+    <View style={styles.screen}>
+      <ResultsHeader journey={search} onBack={onBack} onSwap={onSwap}>
+        <OptionChips
+          time={time}
+          options={options}
+          onOpenSheet={onOpenSheet}
+          onChangeStepFree={onChangeStepFree}
+        />
+      </ResultsHeader>
+      <ScreenScrollView onRefresh={onRefresh}>
+        {hasPager && (
+          <ResultsPager
+            earlierCursor={earlierCursor}
+            laterCursor={laterCursor}
+            onShowPage={onShowPage}
+          />
+        )}
+        {state.status === 'success' && (
+          <>
+            <StaleDataBanner
+              refreshError={state.refreshError}
+              updatedAt={state.updatedAt}
+            />
+            <CoverageBanners
+              unavailableModes={state.plan.unavailableModes}
+              searchTime={time.kind === 'now' ? state.updatedAt : time.dateTime}
+            />
+          </>
+        )}
+        <ResultsContent
+          {...contentProps}
+          isStepFreeRequested={options.stepFree}
+        />
+      </ScreenScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/ui';
+import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import type { PlanStackScreenProps } from '../../../types/navigation';
+import { EndpointSearchModal } from '../components/form/EndpointSearchModal';
+import {
+  OptionSheet,
+  type OptionSheetName,
+} from '../components/form/OptionSheet';
+import { OpenedTripCard } from '../components/home/OpenedTripCard';
+import {
+  getUsableEndpoint,
+  usePlanSubmission,
+} from '../hooks/usePlanSubmission';
+import { updateTripOptions, useTripOptions } from '../hooks/useTripOptions';
+import {
+  swapEndpoints,
+  updatePlanForm,
+  usePlanFormStore,
+} from '../store/planForm';
+import {
+  clearSearchHistory,
+  useSearchHistoryStore,
+} from '../store/searchHistory';
+import { PlanView } from './PlanScreen.view';
+
+export function PlanScreen({
+  navigation,
+  route,
+}: PlanStackScreenProps<'Plan'>): ReactElement {
+  const { t } = useTranslation(['planner', 'common']);
+  const form = usePlanFormStore();
+  const options = useTripOptions();
+  const history = useSearchHistoryStore();
+  const position = useCurrentPosition();
+  const hasLocation = position.status !== 'unavailable';
+  const { editedField, setEditedField, submitForm } =
+    usePlanSubmission(hasLocation);
+  const [sheetName, setSheetName] = useState<OptionSheetName | null>(null);
+
+  useFocusEffect(
+    useCallback(() => updatePlanForm({ journeyOptions: null }), []),
+  );
+
+  useEffect(() => {
+    const { origin, destination } = route.params ?? {};
+
+    if (origin || destination) {
+      navigation.replaceParams({});
+      submitForm({
+        ...(origin && { origin }),
+        ...(destination && { destination }),
+        time: { kind: 'now' },
+      });
+    }
+  }, [route.params, navigation, submitForm]);
+
+  function clearHistoryWithUndo(): void {
+    clearSearchHistory();
+    showToast({
+      message: t('recent.cleared'),
+      action: {
+        label: t('common:actions.undo'),
+        onPress: () => useSearchHistoryStore.setState(history),
+      },
+    });
+  }
+
+  return (
+    <>
+      <PlanView
+        origin={getUsableEndpoint(form.origin, hasLocation)}
+        destination={getUsableEndpoint(form.destination, hasLocation)}
+        time={form.time}
+        options={options}
+        hasLocation={hasLocation}
+        recentSearches={history.searches}
+        onEditEndpoint={setEditedField}
+        onSwap={swapEndpoints}
+        onOpenSheet={setSheetName}
+        onChangeStepFree={stepFree => updateTripOptions({ stepFree })}
+        onSubmit={submitForm}
+        onRequestLocation={position.request}
+        onClearRecentSearches={clearHistoryWithUndo}
+        onOpenNearby={() => navigation.navigate('Nearby')}
+        onOpenTickets={() => navigation.navigate('Tickets')}
+      >
+        {history.openedTrips.map(trip => (
+          <OpenedTripCard
+            key={trip.itineraryId}
+            trip={trip}
+            onPress={() => navigation.navigate('ItineraryDetail', trip)}
+          />
+        ))}
+      </PlanView>
+      {sheetName && (
+        <OptionSheet name={sheetName} onClose={() => setSheetName(null)} />
+      )}
+      {editedField && (
+        <EndpointSearchModal
+          field={editedField}
+          onSelect={endpoint => submitForm({ [editedField]: endpoint })}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import { i18n } from '../../../i18n';
+import { formatClockTime, formatLongDate } from '../../../utils/dateFormat';
+import { getEndpointName } from '../../../utils/endpoints';
+import type { Itinerary, Journey, Leg } from '../types';
+import {
+  describeBoarding,
+  describeBookingDeadline,
+  describeWhenToLeave,
+  findBoardingLeg,
+} from './departureText';
+import { describeItineraryFare } from './fares';
+import { isVehicleLeg, listNamedLegs } from './legs';
+import {
+  describeLegLength,
+  describeRealtimeStatus,
+  describeVehicle,
+  getLegName,
+} from './legText';
+import { joinParts, SPOKEN, t, VISIBLE, type TextFormat } from './translate';
+
+/** "08:16 – 08:43" */
+export function formatTimeRange({ departAt, arriveAt }: Itinerary): string {
+  return `${formatClockTime(departAt)} – ${formatClockTime(arriveAt)}`;
+}
+
+/** "Leave at 08:16, arrive at 08:43, 27 minutes" */
+export function describeTimes({
+  departAt,
+  arriveAt,
+  durationMin,
+}: Itinerary): string {
+  return t('summary.times', {
+    departure: formatClockTime(departAt),
+    arrival: formatClockTime(arriveAt),
+    duration: SPOKEN.formatDuration(durationMin),
+  });
+}
+
+/** "1 change · 7 min walk" */
+export function describeTransfersAndWalk(
+  { transfers, walkMin }: Itinerary,
+  format: TextFormat,
+): string {
+  return joinParts(
+    [
+      transfers === 0
+        ? t('summary.direct')
+        : t('summary.transfers', { count: transfers }),
+      walkMin > 0 &&
+        t('summary.walk', { duration: format.formatDuration(walkMin) }),
+    ],
+    format.separator,
+  );
+}
+
+export function hasDisruption({ legs }: Itinerary): boolean {
+  return legs.some(leg => leg.alerts.some(alert => alert.severity !== 'info'));
+}
+
+export function findBooking({ legs }: Itinerary): Leg['booking'] {
+  return legs.find(leg => leg.booking !== null)?.booking ?? null;
+}
+
+/** Everything on a result card, as sentences for a screen reader. */
+export function buildItineraryLabel(
+  itinerary: Itinerary,
+  now: Date,
+  currency: string | undefined,
+): string {
+  const boardingLeg = findBoardingLeg(itinerary);
+  const booking = findBooking(itinerary);
+
+  return joinParts(
+    [
+      ...itinerary.tags.map(tag => t(`tags.${tag}`)),
+      describeTimes(itinerary),
+      itinerary.legs.filter(isVehicleLeg).map(getLegName).join(', '),
+      describeWhenToLeave(itinerary, now, SPOKEN),
+      joinParts(
+        [
+          describeBoarding(boardingLeg, SPOKEN),
+          describeRealtimeStatus(boardingLeg),
+        ],
+        ', ',
+      ),
+      booking && describeBookingDeadline(booking, now, SPOKEN),
+      hasDisruption(itinerary) && t('summary.disruption'),
+      describeTransfersAndWalk(itinerary, SPOKEN),
+      itinerary.stepFree && i18n.t('stepFree'),
+      describeItineraryFare(itinerary, currency),
+    ],
+    '. ',
+  );
+}
+
+export function buildShareText(itinerary: Itinerary, journey: Journey): string {
+  const destination = getEndpointName(journey.destination);
+
+  return [
+    t('detail.shareTitle', {
+      origin: getEndpointName(journey.origin),
+      destination,
+      date: formatLongDate(itinerary.departAt),
+    }),
+    `${formatTimeRange(itinerary)} (${VISIBLE.formatDuration(itinerary.durationMin)})`,
+    '',
+    ...listNamedLegs(itinerary, journey).map(formatSharedLeg),
+    `${formatClockTime(itinerary.arriveAt)} ${t('leg.arrive', { name: destination })}`,
+  ].join('\n');
+}
+
+function formatSharedLeg(leg: Leg): string {
+  return joinParts(
+    [
+      `${formatClockTime(leg.startAt)} ${leg.fromName}`,
+      isVehicleLeg(leg) && describeVehicle(leg),
+      describeLegLength(leg, VISIBLE),
+      leg.trip?.cancelled && t('realtime.cancelled'),
+    ],
+    VISIBLE.separator,
+  );
+}

@@ -1,0 +1,110 @@
+import type { Schemas } from '../../../api/types';
+import { i18n } from '../../../i18n';
+import { moment } from '../../../i18n/moment';
+import type { Leg } from '../types';
+import { isOwnBikeLeg, isTimetabledLeg } from './legs';
+import { joinParts, SPOKEN, t, type TextFormat } from './translate';
+
+/** "Bus 1", "Train TER", "Carpool" or "Your bike". */
+export function getLegName(leg: Leg): string {
+  if (isOwnBikeLeg(leg)) {
+    return t('leg.ownBike');
+  }
+  return joinParts([i18n.t(`modes.${leg.mode}`), leg.line?.shortName], ' ');
+}
+
+/** "to Plage du Bourget" */
+export function describeHeadsign({ trip }: Leg): string | null {
+  return trip?.headsign ? t('leg.headsign', { headsign: trip.headsign }) : null;
+}
+
+/** "Bus 1 to Plage du Bourget" */
+export function describeVehicle(leg: Leg): string {
+  return joinParts([getLegName(leg), describeHeadsign(leg)], ' ');
+}
+
+/** "11 stops · 20 min" or "Walk 4 min · 280 m". */
+export function describeLegLength(leg: Leg, format: TextFormat): string {
+  const duration = format.formatDuration(leg.durationMin);
+
+  if (
+    leg.trip &&
+    (leg.mode !== 'ondemand' || leg.trip.intermediateStops.length > 0)
+  ) {
+    return (
+      t('leg.stops', { count: leg.trip.intermediateStops.length + 1 }) +
+      format.separator +
+      duration
+    );
+  }
+  return (
+    t(`leg.${getActivity(leg)}`, { duration }) +
+    format.separator +
+    format.formatDistance(leg.distanceMeters)
+  );
+}
+
+/** "Change · 5 min" or "Stay on board", between two vehicle legs. */
+export function describeTransfer(
+  previousLeg: Leg,
+  leg: Leg,
+  format: TextFormat,
+): string {
+  if (leg.trip?.staysAboard) {
+    return t('leg.staysAboard');
+  }
+
+  const waitMin = moment(leg.startAt).diff(
+    moment(previousLeg.endAt).startOf('minute'),
+    'minutes',
+  );
+  return joinParts(
+    [t('leg.transfer'), waitMin > 0 && format.formatDuration(waitMin)],
+    format.separator,
+  );
+}
+
+/** "delayed by 2 minutes", "on time", "scheduled" or "cancelled"; null without published times. */
+export function describeRealtimeStatus(leg: Leg): string | null {
+  if (leg.trip?.cancelled) {
+    return t('realtime.cancelled');
+  }
+  if (!isTimetabledLeg(leg)) {
+    return null;
+  }
+  if (leg.delayMin === null) {
+    return i18n.t('realtime.scheduled');
+  }
+  if (leg.delayMin === 0) {
+    return t('realtime.onTime');
+  }
+  return t(leg.delayMin > 0 ? 'realtime.delayed' : 'realtime.early', {
+    duration: SPOKEN.formatDuration(Math.abs(leg.delayMin)),
+  });
+}
+
+/** "Turn left: Rue de Genève" or "Continue: Montée des Thermes (steps)". */
+export function describeStep({
+  direction,
+  streetName,
+  wayKind,
+}: Schemas['Step']): string {
+  const kindName = t(`steps.wayKinds.${wayKind}`);
+  const changesLevel = wayKind === 'steps' || wayKind === 'elevator';
+  const way =
+    streetName && changesLevel
+      ? `${streetName} (${kindName})`
+      : (streetName ?? kindName);
+
+  return t('steps.instruction', {
+    direction: t(`steps.directions.${direction}`),
+    way,
+  });
+}
+
+function getActivity({ mode }: Leg): 'walk' | 'drive' | 'ride' {
+  if (mode === 'walk') {
+    return 'walk';
+  }
+  return mode === 'carshare' ? 'drive' : 'ride';
+}

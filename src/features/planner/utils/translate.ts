@@ -1,0 +1,35 @@
+import { i18n } from '../../../i18n';
+import { formatLongDate, formatShortDate } from '../../../utils/dateFormat';
+import {
+  formatDistance,
+  formatDuration,
+  formatSpokenDistance,
+  formatSpokenDuration,
+} from '../../../utils/quantityFormat';
+
+/** Translates a planner key into the current language, outside a component. */
+export const t = i18n.getFixedT(null, 'planner');
+
+export const VISIBLE = {
+  formatDuration,
+  formatDistance,
+  formatDate: formatShortDate,
+  separator: ' · ',
+};
+
+/** Lets one builder produce both a visible text and its screen-reader label. */
+export type TextFormat = typeof VISIBLE;
+
+export const SPOKEN: TextFormat = {
+  formatDuration: formatSpokenDuration,
+  formatDistance: formatSpokenDistance,
+  formatDate: formatLongDate,
+  separator: ', ',
+};
+
+export function joinParts(
+  parts: (string | false | null | undefined)[],
+  separator: string,
+): string {
+  return parts.filter(Boolean).join(separator);
+}

@@ -1,0 +1,89 @@
+import type { Schemas } from '../../../api/types';
+import { i18n } from '../../../i18n';
+import type { TripOptions, VehicleMode } from '../types';
+import { t } from './translate';
+
+const VEHICLE_MODES: VehicleMode[] = [
+  'bus',
+  'train',
+  'bike',
+  'ondemand',
+  'carpool',
+  'carshare',
+  'taxi',
+];
+const MODES_OFF_WITH_STEP_FREE: VehicleMode[] = ['bike', 'carshare', 'carpool'];
+
+/** The modes that exist in `region`; every mode until it has loaded. */
+export function listOfferedModes(
+  region: Schemas['Region'] | undefined,
+): VehicleMode[] {
+  return VEHICLE_MODES.filter(mode => region?.modes[mode] !== 'absent');
+}
+
+export function isModeEnabled(
+  mode: VehicleMode,
+  { modeChoices, stepFree, hasOwnBike }: TripOptions,
+): boolean {
+  if (mode === 'bike' && hasOwnBike) {
+    return true;
+  }
+  return (
+    modeChoices[mode] ?? !(stepFree && MODES_OFF_WITH_STEP_FREE.includes(mode))
+  );
+}
+
+export function setModeEnabled(
+  options: TripOptions,
+  mode: VehicleMode,
+  isEnabled: boolean,
+): TripOptions {
+  return {
+    ...options,
+    modeChoices: { ...options.modeChoices, [mode]: isEnabled },
+    hasOwnBike: options.hasOwnBike && (mode !== 'bike' || isEnabled),
+  };
+}
+
+/** The modes to send to the planner, or null when its default applies. */
+export function listRequestedModes(
+  options: TripOptions,
+): Schemas['LegMode'][] | null {
+  if (Object.keys(options.modeChoices).length === 0 && !options.hasOwnBike) {
+    return null;
+  }
+  return [
+    'walk',
+    ...VEHICLE_MODES.filter(mode => isModeEnabled(mode, options)),
+  ];
+}
+
+export function hasExcludedMode(
+  options: TripOptions,
+  offeredModes: VehicleMode[],
+): boolean {
+  return offeredModes.some(
+    mode =>
+      options.modeChoices[mode] === false && !isModeEnabled(mode, options),
+  );
+}
+
+export function describeModes(
+  options: TripOptions,
+  offeredModes: VehicleMode[],
+): string {
+  if (!hasExcludedMode(options, offeredModes)) {
+    return t('modes.all');
+  }
+
+  const enabledModes = offeredModes.filter(mode =>
+    isModeEnabled(mode, options),
+  );
+
+  if (enabledModes.length === 0) {
+    return t('modes.walkOnly');
+  }
+  return enabledModes.length === 1
+    ? i18n.t(`modes.${enabledModes[0]}`)
+    : t('modes.count', { count: enabledModes.length });
+}

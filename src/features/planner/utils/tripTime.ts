@@ -1,0 +1,67 @@
+import { HOUR_MS, MINUTE_MS } from '../../../constants/time';
+import { moment } from '../../../i18n/moment';
+import {
+  formatDayAndTime,
+  getDayOffset,
+  type Instant,
+} from '../../../utils/dateFormat';
+import type { TripTime } from '../types';
+import { t, type TextFormat } from './translate';
+
+export const TIME_STEP_MIN = 15;
+const TIME_STEP_MS = TIME_STEP_MIN * MINUTE_MS;
+
+/** The first quarter of an hour after `date`. */
+export function getNextTimeStep(date: Date): Date {
+  return new Date(
+    (Math.floor(date.getTime() / TIME_STEP_MS) + 1) * TIME_STEP_MS,
+  );
+}
+
+/** The last quarter of an hour before `date`. */
+export function getPreviousTimeStep(date: Date): Date {
+  return new Date(
+    (Math.ceil(date.getTime() / TIME_STEP_MS) - 1) * TIME_STEP_MS,
+  );
+}
+
+/** The clock time of `date`, `dayOffset` days after `now`. */
+export function moveToDay(date: Date, dayOffset: number, now: Date): Date {
+  return moment(date)
+    .add(dayOffset - getDayOffset(date, now), 'days')
+    .toDate();
+}
+
+/** `formatDayAndTime` for the middle of a sentence: "08:16" or "tomorrow, 08:16". */
+export function formatInlineTime(
+  instant: Instant,
+  now: Instant,
+  format: TextFormat,
+): string {
+  const text = formatDayAndTime(instant, now, format.formatDate);
+  const isRelativeDay = Math.abs(getDayOffset(instant, now)) <= 1;
+
+  return isRelativeDay ? text.toLowerCase() : text;
+}
+
+export function describeTripTime(
+  time: TripTime,
+  now: Date,
+  format: TextFormat,
+): string {
+  return time.kind === 'now'
+    ? t('time.now')
+    : t(`time.${time.kind}`, {
+        time: formatInlineTime(time.dateTime, now, format),
+      });
+}
+
+/** A trip more than an hour away is planned again for its own departure time, any other for now. */
+export function getReplanningTime(
+  departAt: string | undefined,
+  now: Date,
+): TripTime {
+  return departAt && Date.parse(departAt) > now.getTime() + HOUR_MS
+    ? { kind: 'departAt', dateTime: departAt }
+    : { kind: 'now' };
+}
