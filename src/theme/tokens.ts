@@ -4,6 +4,7 @@ import { Platform, type TextStyle } from 'react-native';
 const fixedColors = {
   brand: '#1344FF',
   onFill: '#FFFFFF',
+  onFillMuted: '#FFFFFF47',
   successFill: '#15803D',
   errorFill: '#C81E1E',
   trainFill: '#4A3FB5',

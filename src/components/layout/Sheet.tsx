@@ -4,6 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
@@ -18,7 +19,6 @@ import {
   useTheme,
 } from '../../theme';
 
-const CLOSED_INDEX = -1;
 const ANIMATION_CONFIG = { duration: motion.entranceDurationMs };
 
 export type SheetBackground = 'cardBackground' | 'screenBackground';
@@ -45,33 +45,35 @@ export function Sheet({
   handleComponent = SheetGrip,
   topInset,
   children,
-}: SheetProps): ReactElement {
-  const styles = useStyles();
+}: SheetProps): ReactElement | null {
   const { colors } = useTheme();
-  // On Android a sheet that is open at mount can stay off-screen, so it opens after layout.
   const [hasLayout, setHasLayout] = useState(false);
 
+  // On Android a sheet mounted with its screen can stay off-screen. Effects run after layout.
+  useEffect(() => setHasLayout(true), []);
+
+  if (!hasLayout) {
+    return null;
+  }
+
   return (
-    <View style={styles.container} onLayout={() => setHasLayout(true)}>
-      <BottomSheet
-        index={hasLayout ? 0 : CLOSED_INDEX}
-        snapPoints={snapPoints}
-        enableDynamicSizing={!snapPoints}
-        enablePanDownToClose={onClose !== undefined}
-        onChange={index => index === CLOSED_INDEX && onClose?.()}
-        topInset={topInset}
-        animationConfigs={ANIMATION_CONFIG}
-        handleComponent={handleComponent}
-        backgroundComponent={SheetSurface}
-        backgroundStyle={{ backgroundColor: colors[background] }}
-        // By default the whole sheet is one accessibility element, which hides its content.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
-        <IsInSheetContext value>{children}</IsInSheetContext>
-      </BottomSheet>
-    </View>
+    <BottomSheet
+      snapPoints={snapPoints}
+      enableDynamicSizing={!snapPoints}
+      enablePanDownToClose={onClose !== undefined}
+      onClose={onClose}
+      topInset={topInset}
+      animationConfigs={ANIMATION_CONFIG}
+      handleComponent={handleComponent}
+      backgroundComponent={SheetSurface}
+      backgroundStyle={{ backgroundColor: colors[background] }}
+      // By default the whole sheet is one accessibility element, which hides its content.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </BottomSheet>
   );
 }
 
@@ -88,7 +90,6 @@ function SheetSurface({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   surface: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useRunSignedIn } from '../../../hooks/useRunSignedIn';
 import { useServices } from '../../../services';
 import type { RootScreenProps } from '../../../types/navigation';
+import { useHeldTicket } from '../../tickets';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
 import { removeCachedPlans, useLiveItinerary } from '../hooks/queries';
 import { useTripOptions } from '../hooks/useTripOptions';
 import { updatePlanForm } from '../store/planForm';
+import { getLastCoveredBoardingTime } from '../utils/fares';
 import { buildShareText } from '../utils/itineraryText';
 import { getReplanningTime } from '../utils/tripTime';
 import { ItineraryDetailView } from './ItineraryDetailScreen.view';
@@ -24,6 +26,9 @@ export function ItineraryDetailScreen({
     error,
     refetch,
   } = useLiveItinerary(itineraryId);
+  const heldTicket = useHeldTicket(
+    itinerary && getLastCoveredBoardingTime(itinerary),
+  );
 
   function planAgain(): void {
     removeCachedPlans();
@@ -56,6 +61,13 @@ export function ItineraryDetailScreen({
       updatedAt={dataUpdatedAt}
       refreshError={error}
       onBack={navigation.goBack}
+      heldTicket={heldTicket}
+      onBuyTickets={({ productId, qty }) =>
+        navigation.navigate('BuyTickets', { productId, quantity: qty })
+      }
+      onOpenTicket={ticketId =>
+        navigation.navigate('TicketValidation', { ticketId })
+      }
       onShare={() => links.shareText(buildShareText(itinerary, journey))}
       onPlanAgain={planAgain}
       onOpenAlert={alertId => navigation.navigate('AlertDetail', { alertId })}

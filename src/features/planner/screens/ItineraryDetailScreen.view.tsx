@@ -1,4 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,20 +7,18 @@ import {
   MapTopBar,
   SheetScrollView,
 } from '../../../components/layout';
-import {
-  Banner,
-  DataAgeCaption,
-  IconButton,
-  IconText,
-} from '../../../components/ui';
+import { Banner, DataAgeCaption, IconButton } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../theme';
 import { ItineraryHeader } from '../components/detail/ItineraryHeader';
 import { buildItineraryMap } from '../components/detail/itineraryMap';
+import {
+  TicketActions,
+  type TicketActionsProps,
+} from '../components/detail/TicketActions';
 import { Timeline, type TimelineProps } from '../components/detail/Timeline';
 import { StaleDataBanner } from '../components/StaleDataBanner';
-import { describeUncoveredLegs } from '../utils/fares';
 import {
   findItineraryWarning,
   isOutdatedItineraryError,
@@ -30,12 +27,10 @@ import { styles } from './ItineraryDetailScreen.styles';
 
 const SHEET_HEIGHT_RATIO = 0.58;
 
-interface ItineraryDetailViewProps extends TimelineProps {
+interface ItineraryDetailViewProps extends TimelineProps, TicketActionsProps {
   updatedAt: number;
   refreshError: unknown;
   favouriteButton?: ReactNode;
-  /** Buys or shows the itinerary's tickets. Rendered only when it needs some. */
-  ticketButton?: ReactNode;
   onBack: () => void;
   onShare: () => void;
   onPlanAgain: () => void;
@@ -45,7 +40,9 @@ export function ItineraryDetailView({
   updatedAt,
   refreshError,
   favouriteButton,
-  ticketButton,
+  heldTicket,
+  onBuyTickets,
+  onOpenTicket,
   onBack,
   onShare,
   onPlanAgain,
@@ -60,7 +57,6 @@ export function ItineraryDetailView({
     [itinerary.legs, theme],
   );
   const warning = findItineraryWarning(itinerary, refreshError);
-  const uncoveredLegs = describeUncoveredLegs(itinerary);
 
   useAnnouncement(warning?.message);
 
@@ -83,12 +79,13 @@ export function ItineraryDetailView({
         </MapTopBar>
       }
       footer={
-        itinerary.tickets.length > 0 &&
-        ticketButton && (
-          <>
-            {uncoveredLegs && <IconText icon={Info} text={uncoveredLegs} />}
-            {ticketButton}
-          </>
+        itinerary.tickets.length > 0 && (
+          <TicketActions
+            itinerary={itinerary}
+            heldTicket={heldTicket}
+            onBuyTickets={onBuyTickets}
+            onOpenTicket={onOpenTicket}
+          />
         )
       }
     >

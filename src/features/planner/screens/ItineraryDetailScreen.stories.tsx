@@ -1,0 +1,140 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import { action } from 'storybook/actions';
+import {
+  buildBusItinerary,
+  buildTransferItinerary,
+  journeyFixture,
+} from '../../../../dev/fixtures/itineraries';
+import {
+  carpoolItineraryFixture,
+  carshareItineraryFixture,
+  onDemandItineraryFixture,
+  ownBikeItineraryFixture,
+  sharedBikeItineraryFixture,
+  taxiItineraryFixture,
+  trainItineraryFixture,
+  walkItineraryFixture,
+} from '../../../../dev/fixtures/multimodalItineraries';
+import { toFixtureInstant } from '../../../../dev/fixtures/legs';
+import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
+import { ApiError } from '../../../api/errors';
+import { MINUTE_MS } from '../../../constants/time';
+import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
+import { ItineraryDetailView } from './ItineraryDetailScreen.view';
+
+const outdatedError = new ApiError('problem', { code: 'itinerary_not_found' });
+const placeholderHandlers = {
+  onBack: action('onBack'),
+  onRetry: action('onRetry'),
+  onPlanAgain: action('onPlanAgain'),
+};
+
+const meta = {
+  title: 'Planner/Detail',
+  component: ItineraryDetailView,
+  args: {
+    itinerary: buildBusItinerary(),
+    journey: journeyFixture,
+    isStepFreeRequested: false,
+    updatedAt: FIXTURE_NOW.getTime(),
+    refreshError: null,
+    heldTicket: null,
+    onBack: action('onBack'),
+    onShare: action('onShare'),
+    onPlanAgain: action('onPlanAgain'),
+    onOpenAlert: action('onOpenAlert'),
+    onBookBike: action('onBookBike'),
+    onBuyTickets: action('onBuyTickets'),
+    onOpenTicket: action('onOpenTicket'),
+  },
+} satisfies Meta<typeof ItineraryDetailView>;
+
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const Bus: Story = {};
+
+export const Train: Story = {
+  args: { itinerary: trainItineraryFixture, isStepFreeRequested: true },
+};
+
+export const Walk: Story = { args: { itinerary: walkItineraryFixture } };
+
+export const SharedBike: Story = {
+  args: { itinerary: sharedBikeItineraryFixture },
+};
+
+export const OwnBike: Story = { args: { itinerary: ownBikeItineraryFixture } };
+
+export const OnDemand: Story = {
+  args: { itinerary: onDemandItineraryFixture },
+};
+
+export const Carpool: Story = { args: { itinerary: carpoolItineraryFixture } };
+
+export const Carshare: Story = {
+  args: { itinerary: carshareItineraryFixture },
+};
+
+export const Taxi: Story = { args: { itinerary: taxiItineraryFixture } };
+
+export const UnusedTicket: Story = {
+  args: {
+    itinerary: buildTransferItinerary(),
+    heldTicket: {
+      ticketId: 'ticket',
+      productName: 'Single ticket',
+      isActive: false,
+    },
+  },
+};
+
+export const ActiveTicket: Story = {
+  args: {
+    heldTicket: { ticketId: 'ticket', productName: 'Day pass', isActive: true },
+  },
+};
+
+export const TightConnection: Story = {
+  args: {
+    itinerary: buildTransferItinerary({
+      startAt: toFixtureInstant('08:36'),
+      delayMin: -3,
+      connection: { state: 'tight', waitMin: 1 },
+    }),
+  },
+};
+
+export const MissedConnection: Story = {
+  args: {
+    itinerary: buildTransferItinerary({
+      startAt: toFixtureInstant('08:34'),
+      delayMin: -5,
+      connection: { state: 'missed', waitMin: -1 },
+    }),
+  },
+};
+
+export const Cancelled: Story = {
+  args: { itinerary: buildBusItinerary({ trip: { cancelled: true } }) },
+};
+
+export const Offline: Story = {
+  args: {
+    updatedAt: FIXTURE_NOW.getTime() - 6 * MINUTE_MS,
+    refreshError: new ApiError('offline'),
+  },
+};
+
+export const Outdated: Story = { args: { refreshError: outdatedError } };
+
+export const Loading: Story = {
+  render: () => <ItineraryPlaceholder error={null} {...placeholderHandlers} />,
+};
+
+export const NotFound: Story = {
+  render: () => (
+    <ItineraryPlaceholder error={outdatedError} {...placeholderHandlers} />
+  ),
+};

@@ -1,0 +1,133 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import { action } from 'storybook/actions';
+import {
+  buildBusItinerary,
+  buildTransferItinerary,
+  buildTripPlan,
+  journeyFixture,
+} from '../../../../dev/fixtures/itineraries';
+import {
+  carpoolItineraryFixture,
+  carshareItineraryFixture,
+  onDemandItineraryFixture,
+  ownBikeItineraryFixture,
+  sharedBikeItineraryFixture,
+  taxiItineraryFixture,
+  walkItineraryFixture,
+} from '../../../../dev/fixtures/multimodalItineraries';
+import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
+import { ApiError } from '../../../api/errors';
+import { MINUTE_MS } from '../../../constants/time';
+import { PlanResultsView } from './PlanResultsScreen.view';
+
+const itineraries = [
+  buildBusItinerary(),
+  sharedBikeItineraryFixture,
+  buildTransferItinerary(),
+  carpoolItineraryFixture,
+];
+const successState = {
+  status: 'success',
+  plan: buildTripPlan(itineraries),
+  updatedAt: FIXTURE_NOW.getTime(),
+  refreshError: null,
+} as const;
+
+const meta = {
+  title: 'Planner/Results',
+  component: PlanResultsView,
+  args: {
+    search: {
+      ...journeyFixture,
+      time: { kind: 'now' },
+      options: { modeChoices: {}, stepFree: false, hasOwnBike: false },
+    },
+    state: successState,
+    onBack: action('onBack'),
+    onSwap: action('onSwap'),
+    onChangeStepFree: action('onChangeStepFree'),
+    onShowPage: action('onShowPage'),
+    onOpenItinerary: action('onOpenItinerary'),
+    onEditEndpoint: action('onEditEndpoint'),
+    onOpenSheet: action('onOpenSheet'),
+    onRequestLocation: action('onRequestLocation'),
+    onRefresh: async () => action('onRefresh')(),
+  },
+} satisfies Meta<typeof PlanResultsView>;
+
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const Itineraries: Story = {};
+
+export const OtherModes: Story = {
+  args: {
+    state: {
+      ...successState,
+      plan: buildTripPlan([
+        onDemandItineraryFixture,
+        taxiItineraryFixture,
+        { ...carshareItineraryFixture, fareEstimateCents: null },
+        walkItineraryFixture,
+        ownBikeItineraryFixture,
+      ]),
+    },
+  },
+};
+
+export const FeedUnavailable: Story = {
+  args: {
+    state: {
+      ...successState,
+      plan: buildTripPlan(itineraries, { unavailableModes: ['carshare'] }),
+    },
+  },
+};
+
+export const OfflineWithResults: Story = {
+  args: {
+    state: {
+      ...successState,
+      updatedAt: FIXTURE_NOW.getTime() - 6 * MINUTE_MS,
+      refreshError: new ApiError('offline'),
+    },
+  },
+};
+
+export const Searching: Story = { args: { state: { status: 'searching' } } };
+
+export const NoTrip: Story = {
+  args: {
+    state: {
+      ...successState,
+      plan: buildTripPlan([], { earlierCursor: null, laterCursor: null }),
+    },
+  },
+};
+
+export const SamePlace: Story = { args: { state: { status: 'samePlace' } } };
+
+export const OutsideServiceArea: Story = {
+  args: { state: { status: 'outsideServiceArea' } },
+};
+
+export const LocationDenied: Story = {
+  args: { state: { status: 'locationUnavailable', field: 'origin' } },
+};
+
+export const Offline: Story = {
+  args: { state: { status: 'error', error: new ApiError('offline') } },
+};
+
+export const ServerBusy: Story = {
+  args: {
+    state: { status: 'error', error: new ApiError('server', { status: 503 }) },
+  },
+};
+
+export const ServerError: Story = {
+  args: {
+    state: { status: 'error', error: new ApiError('server', { status: 500 }) },
+  },
+};
