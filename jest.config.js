@@ -1,11 +1,11 @@
 // Name prefixes of the packages that ship only JSX, Flow or ES modules.
 const UNCOMPILED_PACKAGES = [
+  '@digitalbazaar',
   '@gorhom',
   '@noble',
   '@notifee',
   '@react-native',
   '@react-navigation',
-  '@scure',
   '@shopify/flash-list',
   '@storybook',
   'expo',

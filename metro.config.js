@@ -1,11 +1,20 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const config = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function matchDirectory(name) {
+  const directory = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${directory.replace(/\W/g, '\\$&')}`);
+}
+
+config.resolver.blockList.push(
+  matchDirectory('server'),
+  matchDirectory('.output'),
+);
+
+// Required on use, so that a release bundles without dev/.
+config.server.enhanceMiddleware = middleware =>
+  require('./dev/preview/serveVendorFiles')(middleware);
+
+module.exports = config;

@@ -5,6 +5,8 @@ import type {
   Services,
   SpeechService,
 } from '../../src/services';
+import { createPaymentGateway } from '../../src/services/paymentGateway';
+import { createFakeBillingClient } from './billing';
 import { fakeConnectivity } from './connectivity';
 import { createFakeDatabase } from './database';
 import { setFakePermission, useFakeDeviceStore } from './device';
@@ -81,10 +83,12 @@ export function createFakeServices(
     links: {
       openUrl: async url => logDeviceEvent('link', url),
       shareText: async text => logDeviceEvent('share', text),
+      getInitialUrl: async () => null,
+      onUrl: () => () => {},
     },
     location: fakeLocation,
     notifications: fakeNotifications,
-    paymentGateway: { buy: async () => 'failed' },
+    paymentGateway: createPaymentGateway(createFakeBillingClient()),
     permissions: fakePermissions,
     pushGateway: createFakePushGateway(),
     screenReader: fakeScreenReader,

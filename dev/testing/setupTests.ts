@@ -8,6 +8,7 @@ import { i18n } from '../../src/i18n';
 import { useServerTimeStore } from '../../src/store/serverTime';
 import { useSessionStore } from '../../src/store/session';
 import { useSettingsStore } from '../../src/store/settings';
+import { useFakeBillingStore } from '../fakes/billing';
 import { installAirplaneMode } from '../fakes/connectivity';
 import { useFakeDeviceStore } from '../fakes/device';
 import { useDeviceLogStore } from '../fakes/deviceLog';
@@ -28,6 +29,7 @@ beforeEach(async () => {
   resetStore(useSessionStore);
   resetStore(useSettingsStore);
   resetStore(useServerTimeStore);
+  resetStore(useFakeBillingStore);
   resetStore(useFakeDeviceStore);
   resetStore(useDeviceLogStore);
   resetStore(useFakeNotificationStore);

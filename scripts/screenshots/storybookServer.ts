@@ -1,8 +1,7 @@
 import { spawn } from 'node:child_process';
-import { setTimeout as delay } from 'node:timers/promises';
+import { waitForServer } from '../waitForServer';
 
 const PORT = 6007;
-const POLL_INTERVAL_MS = 1000;
 
 /** Starts a Storybook that stops when this process exits, and returns its URL. */
 export async function startStorybook(): Promise<string> {
@@ -34,11 +33,8 @@ export async function startStorybook(): Promise<string> {
     }
   });
 
-  while (!(await isResponding(`${url}/index.json`))) {
-    if (child.exitCode !== null) {
-      throw new Error(`Storybook exited with code ${child.exitCode}`);
-    }
-    await delay(POLL_INTERVAL_MS);
+  if (!(await waitForServer(child, `${url}/index.json`))) {
+    throw new Error(`Storybook exited with code ${child.exitCode}`);
   }
   return url;
 }
@@ -52,11 +48,4 @@ export async function fetchStoryIds(storybookUrl: string): Promise<string[]> {
     );
   }
   return Object.keys((await response.json()).entries);
-}
-
-function isResponding(url: string): Promise<boolean> {
-  return fetch(url).then(
-    () => true,
-    () => false,
-  );
 }

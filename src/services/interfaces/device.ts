@@ -83,4 +83,7 @@ export interface LinkService {
   /** Rejects when no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** The deep link that launched the app, if any. */
+  getInitialUrl(): Promise<string | null>;
+  onUrl(listener: (url: string) => void): Unsubscribe;
 }

@@ -1,0 +1,48 @@
+import type { SecureStorage, Services, SqlDatabase } from '../../src/services';
+import { createPaymentGateway } from '../../src/services/paymentGateway';
+import { createFakeServices } from '../fakes';
+import { createFakeDatabase } from '../fakes/database';
+import { createDevBillingClient } from '../fakes/devBilling';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserMapView } from './map/BrowserMapView';
+import { apiBaseUrl, controlApiUrl } from './serverUrls';
+
+const DATABASE_STORAGE_KEY = 'preview.database';
+
+const secureStorage: SecureStorage = {
+  getItem: async key => localStorage.getItem(`preview.keychain.${key}`),
+  setItem: async (key, value) =>
+    localStorage.setItem(`preview.keychain.${key}`, value),
+  removeItem: async key => localStorage.removeItem(`preview.keychain.${key}`),
+};
+
+/** The database file is kept in localStorage, one character per byte. */
+function createStoredDatabase(): SqlDatabase {
+  const storedText = localStorage.getItem(DATABASE_STORAGE_KEY) ?? '';
+
+  return createFakeDatabase({
+    locateFile: fileName => `/vendor/sql.js/${fileName}`,
+    initialFile: Uint8Array.from(storedText, character =>
+      character.charCodeAt(0),
+    ),
+    onCommit(file) {
+      const text = Array.from(file, byte => String.fromCharCode(byte)).join('');
+      localStorage.setItem(DATABASE_STORAGE_KEY, text);
+    },
+  });
+}
+
+export function createPreviewServices(): Services {
+  return createFakeServices({
+    apiBaseUrl,
+    MapView: props => (
+      <BrowserMapView {...props} baseMapUrl={`${controlApiUrl}/map`} />
+    ),
+    DateTimePicker: BrowserDateTimePicker,
+    database: createStoredDatabase(),
+    paymentGateway: createPaymentGateway(createDevBillingClient(controlApiUrl)),
+    secureStorage,
+    getPreferredLanguages: () =>
+      navigator.languages.map(tag => tag.split('-')[0]),
+  });
+}

@@ -1,0 +1,54 @@
+import { test as baseTest, expect, type FrameLocator } from '@playwright/test';
+import axios from 'axios';
+import { onConsoleProblem } from '../../scripts/consoleProblems';
+import { API_PORT, CONTROL_PORT, CONTROL_URL } from './addresses';
+import { Device } from './Device';
+import { createUser, type TestUser } from './users';
+
+interface Fixtures {
+  /** A new device with both permissions granted, on which the app is not yet running. */
+  device: Device;
+  app: FrameLocator;
+  user: TestUser;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  async page({ page }, provide) {
+    const consoleProblems: string[] = [];
+    onConsoleProblem(page, text => consoleProblems.push(text));
+
+    // Unconnected sockets keep a saved file from reloading the page.
+    await page.routeWebSocket(/./, () => {});
+    await provide(page);
+
+    expect(consoleProblems).toEqual([]);
+  },
+
+  async device({ page }, provide) {
+    const device = new Device(page);
+    await page.goto(
+      `/?stopped&apiPort=${API_PORT}&controlPort=${CONTROL_PORT}`,
+    );
+    await device.setPermission('location', 'granted');
+    await device.setPermission('notifications', 'granted');
+
+    await provide(device);
+    await restoreFeeds();
+  },
+
+  app: ({ device }, provide) => provide(device.app),
+
+  user: async ({}, provide) => provide(await createUser()),
+});
+
+export { expect };
+
+async function restoreFeeds() {
+  const { data } = await axios.get<{
+    feeds: { id: string; isAvailable: boolean }[];
+  }>(`${CONTROL_URL}/feeds`);
+
+  for (const feed of data.feeds.filter(({ isAvailable }) => !isAvailable)) {
+    await axios.put(`${CONTROL_URL}/feeds/${feed.id}`, { isAvailable: true });
+  }
+}

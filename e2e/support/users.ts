@@ -1,0 +1,44 @@
+import axios, { type AxiosInstance } from 'axios';
+import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { API_URL, CONTROL_URL } from './addresses';
+
+export const SIGN_IN_CODE = /\b\d{6}\b/;
+
+export interface TestUser {
+  id: string;
+  email: string;
+  token: string;
+  /** Sends the user's token, for assertions on the server's state. */
+  api: AxiosInstance;
+}
+
+export function createEmailAddress() {
+  return `rider_${randomUUID().slice(0, 8)}@example.org`;
+}
+
+/** Signs a new user in through the API, with the code from the development inbox. */
+export async function createUser(): Promise<TestUser> {
+  const email = createEmailAddress();
+
+  await axios.post(`${API_URL}/auth/code`, { email });
+  await expect.poll(() => fetchSignInCode(email)).toBeDefined();
+  const { data } = await axios.post(`${API_URL}/auth/verify`, {
+    email,
+    code: await fetchSignInCode(email),
+  });
+
+  const api = axios.create({
+    baseURL: API_URL,
+    headers: { Authorization: `Bearer ${data.token}` },
+  });
+  return { id: data.user.id, email, token: data.token, api };
+}
+
+async function fetchSignInCode(email: string) {
+  const { data } = await axios.get<{ messages: { text: string }[] }>(
+    `${CONTROL_URL}/mail`,
+    { params: { to: email } },
+  );
+  return data.messages[0]?.text.match(SIGN_IN_CODE)?.[0];
+}
