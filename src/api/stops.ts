@@ -1,0 +1,34 @@
+import { publicClient } from './clients';
+import type { QueryParameters, Schemas } from './types';
+
+export async function fetchNearbyStops(
+  params: QueryParameters<'listNearbyStops'>,
+): Promise<Schemas['NearbyStopList']> {
+  const response = await publicClient.get<Schemas['NearbyStopList']>(
+    '/stops/nearby',
+    { params },
+  );
+  return response.data;
+}
+
+export async function fetchDepartures(
+  stopId: string,
+  limit: number,
+): Promise<Schemas['DepartureList']> {
+  const response = await publicClient.get<Schemas['DepartureList']>(
+    `/stops/${encodeURIComponent(stopId)}/departures`,
+    { params: { limit } },
+  );
+  return response.data;
+}
+
+export async function fetchStopTimetable(
+  stopId: string,
+  serviceDate: string,
+): Promise<Schemas['StopTimetable']> {
+  const response = await publicClient.get<Schemas['StopTimetable']>(
+    `/stops/${encodeURIComponent(stopId)}/timetable`,
+    { params: { date: serviceDate } },
+  );
+  return response.data;
+}

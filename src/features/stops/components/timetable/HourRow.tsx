@@ -1,0 +1,114 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../../components/ui';
+import { moment } from '../../../../i18n/moment';
+import { createThemedStyles, spacing, type ColorName } from '../../../../theme';
+import type { TimetableEntry } from '../../utils/timetable';
+
+const CELL_HEIGHT = 32;
+
+/** One hour of the grid. `entries` is not empty. */
+export function HourRow({
+  entries,
+}: {
+  entries: TimetableEntry[];
+}): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.hour}>
+        <Text
+          variant="rowTitle"
+          weight="bold"
+          color={getHourColor(entries)}
+          isTabular
+        >
+          {moment(entries[0].scheduledAtMs).format('HH')}
+        </Text>
+      </View>
+      <View style={styles.cells}>
+        {entries.map(entry => (
+          <MinuteCell key={entry.id} entry={entry} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function MinuteCell({ entry }: { entry: TimetableEntry }): ReactElement {
+  const styles = useStyles();
+  const { scheduledAtMs, delayMin, footnote, isNext, isPast, isCancelled } =
+    entry;
+  const isBoardable = !isPast && !isCancelled;
+  const color = getMinuteColor(entry);
+
+  return (
+    <View style={[styles.cell, isNext && styles.nextCell]}>
+      <Text
+        variant="rowTitle"
+        weight={isBoardable ? 'semibold' : 'regular'}
+        color={color}
+        isTabular
+        isStruckThrough={isCancelled}
+      >
+        {moment(scheduledAtMs).format('mm')}
+      </Text>
+      {footnote && (
+        <Text variant="caption" color={color}>
+          {footnote.mark}
+        </Text>
+      )}
+      {isBoardable && delayMin !== 0 && (
+        <Text
+          variant="caption"
+          weight="bold"
+          color={isNext ? color : 'warning'}
+        >
+          {delayMin > 0 ? `+${delayMin}` : `−${-delayMin}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function getHourColor(entries: TimetableEntry[]): ColorName {
+  if (entries.some(({ isNext }) => isNext)) {
+    return 'accent';
+  }
+  return entries.every(({ isPast }) => isPast)
+    ? 'foregroundMuted'
+    : 'foreground';
+}
+
+function getMinuteColor({
+  isNext,
+  isPast,
+  isCancelled,
+}: TimetableEntry): ColorName {
+  if (isNext) {
+    return 'onFill';
+  }
+  if (isPast) {
+    return 'foregroundMuted';
+  }
+  return isCancelled ? 'error' : 'foreground';
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  hour: { minWidth: 38, height: CELL_HEIGHT, justifyContent: 'center' },
+  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  cell: {
+    // Six cells, a departure every ten minutes, fill one line.
+    minWidth: '16.6%',
+    minHeight: CELL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingHorizontal: spacing.xxs,
+    borderRadius: 10,
+  },
+  nextCell: { backgroundColor: colors.accentFill },
+}));

@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Divider, LabelledGroup } from '../../../../components/ui';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
+import { useIsScreenReaderEnabled } from '../../../../hooks/useIsScreenReaderEnabled';
+import { createThemedStyles, radius, spacing } from '../../../../theme';
+import { useDepartureClock } from '../../hooks/useDepartureClock';
+import {
+  groupEntriesByHour,
+  listTimetableEntries,
+  type DirectionTimetable,
+  type TimetableEntry,
+} from '../../utils/timetable';
+import { buildEntriesLabel } from '../../utils/timetableLabels';
+import { EntryRow } from './EntryRow';
+import { GridLegend } from './GridLegend';
+import { HeadwayPeriods } from './HeadwayPeriods';
+import { HourRow } from './HourRow';
+
+/** A row an hour, or a row a departure at large text and with a screen reader. Opens at the next departure. */
+export function TimetableList({
+  timetable,
+}: {
+  timetable: DirectionTimetable;
+}): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isGrid = !useIsScreenReaderEnabled() && !isLargeText;
+
+  const entries = listTimetableEntries(timetable, useDepartureClock());
+  const rows = isGrid
+    ? groupEntriesByHour(entries)
+    : entries.map(entry => [entry]);
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        keyExtractor={([firstEntry]) => firstEntry.id}
+        initialScrollIndex={getInitialRowIndex(rows)}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<HeadwayPeriods timetable={timetable} />}
+        renderItem={({ item: row, index }) => (
+          <View
+            style={[
+              styles.row,
+              index === 0 && styles.firstRow,
+              index === rows.length - 1 && styles.lastRow,
+            ]}
+          >
+            {index > 0 && <Divider />}
+            <LabelledGroup
+              accessibilityLabel={buildEntriesLabel(row)}
+              style={styles.rowContent}
+            >
+              {isGrid ? <HourRow entries={row} /> : <EntryRow entry={row[0]} />}
+            </LabelledGroup>
+          </View>
+        )}
+      />
+      {isGrid && <GridLegend timetable={timetable} />}
+    </>
+  );
+}
+
+/** The row before that of the next departure, unless both are visible without scrolling. */
+function getInitialRowIndex(rows: TimetableEntry[][]): number | undefined {
+  const nextRowIndex = rows.findIndex(row => row.some(({ isNext }) => isNext));
+
+  return nextRowIndex > 2 ? nextRowIndex - 1 : undefined;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.cardBackground,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  rowContent: { paddingVertical: 10 },
+}));

@@ -1,0 +1,114 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import { action } from 'storybook/actions';
+import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
+import {
+  buildTimetableDirection,
+  headwayTimetableFixture,
+  timetableFixture,
+} from '../../../../dev/fixtures/timetable';
+import { ApiError } from '../../../api/errors';
+import { MINUTE_MS } from '../../../constants/time';
+import { resolveSelection } from '../utils/timetable';
+import { StopTimetableScreenView } from './StopTimetableScreen.view';
+
+const [{ line, directions }] = timetableFixture.lines;
+const [headwayLine] = headwayTimetableFixture.lines;
+const timetable = {
+  serviceDate: '2027-01-11',
+  line,
+  direction: directions[0],
+  updatedAtMs: FIXTURE_NOW.getTime(),
+};
+
+const meta: Meta<typeof StopTimetableScreenView> = {
+  title: 'Stops/Timetable',
+  component: StopTimetableScreenView,
+  args: {
+    stop: timetableFixture.stop,
+    serviceDate: '2027-01-11',
+    lastServiceDate: '2027-07-04',
+    selection: resolveSelection(timetableFixture, undefined, undefined),
+    timetable,
+    isLoading: false,
+    error: null,
+    isSpeaking: false,
+    onSelectDate: action('onSelectDate'),
+    onSelectLine: action('onSelectLine'),
+    onSelectDirection: action('onSelectDirection'),
+    onToggleSpeech: action('onToggleSpeech'),
+    onRetry: action('onRetry'),
+    onBack: action('onBack'),
+  },
+};
+
+export default meta;
+
+type Story = StoryObj<typeof meta>;
+
+export const Today: Story = {};
+
+export const Disrupted: Story = {
+  args: {
+    timetable: {
+      ...timetable,
+      direction: buildTimetableDirection('Plage du Bourget', {
+        '08:18': { expectedTime: '08:20' },
+        '08:33': { cancelled: true },
+        '08:48': { expectedTime: '08:53' },
+        '09:23': { headsign: 'Technolac' },
+        '12:38': { headsign: 'Technolac' },
+      }),
+    },
+  },
+};
+
+export const OtherDate: Story = {
+  args: {
+    serviceDate: '2027-01-23',
+    timetable: { ...timetable, serviceDate: '2027-01-23' },
+  },
+};
+
+export const ReadingAloud: Story = { args: { isSpeaking: true } };
+
+export const HeadwayLine: Story = {
+  args: {
+    stop: headwayTimetableFixture.stop,
+    selection: resolveSelection(headwayTimetableFixture, undefined, undefined),
+    timetable: {
+      ...timetable,
+      line: headwayLine.line,
+      direction: headwayLine.directions[0],
+    },
+  },
+};
+
+export const NoService: Story = {
+  args: {
+    selection: resolveSelection(timetableFixture, 'bus:12', undefined),
+    timetable: undefined,
+  },
+};
+
+export const Loading: Story = {
+  args: {
+    stop: undefined,
+    selection: undefined,
+    timetable: undefined,
+    isLoading: true,
+  },
+};
+
+export const Offline: Story = {
+  args: {
+    error: new ApiError('offline'),
+    timetable: {
+      ...timetable,
+      updatedAtMs: FIXTURE_NOW.getTime() - 40 * MINUTE_MS,
+    },
+  },
+};
+
+export const ServerError: Story = {
+  args: { ...Loading.args, isLoading: false, error: new ApiError('server') },
+};

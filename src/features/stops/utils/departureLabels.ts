@@ -1,0 +1,140 @@
+import type { Schemas } from '../../../api/types';
+import { i18n } from '../../../i18n';
+import {
+  formatClockTime,
+  formatDay,
+  formatLongDate,
+  getDayOffset,
+} from '../../../utils/dateFormat';
+import { formatSpokenDuration } from '../../../utils/quantityFormat';
+import { joinPhrases } from '../../../utils/textJoin';
+import {
+  getCountdownMin,
+  isScheduledOnly,
+  listUpcomingDepartures,
+  NEXT_DEPARTURE_COUNT,
+  type DepartureBoard,
+  type UpcomingDeparture,
+} from './departureRules';
+
+/** "Line 2 to Grand Port, in 3 minutes" */
+export function buildDepartureSentence(departure: UpcomingDeparture): string {
+  return i18n.t('stops:spoken.departure', {
+    line: departure.line.shortName,
+    headsign: departure.headsign,
+    time: formatSpokenTime(departure),
+  });
+}
+
+/** The spoken sentence, followed by what the row conveys with marks and colours. */
+export function buildDepartureLabel(departure: UpcomingDeparture): string {
+  const { isRealtime, isCancelled, delayMin, platformCode } = departure;
+  const isLive = isRealtime && !isCancelled;
+
+  return joinPhrases([
+    buildDepartureSentence(departure),
+    isLive && i18n.t('stops:spoken.realtime'),
+    isLive && formatSpokenDelay(delayMin),
+    isScheduledOnly(departure) && i18n.t('realtime.scheduled'),
+    platformCode && i18n.t('stops:departure.platform', { platformCode }),
+  ]);
+}
+
+/** One sentence for each of the next departures, then one if any time is not realtime. */
+export function buildDepartureSpeech(
+  board: DepartureBoard,
+  now: Date,
+  departureCount = NEXT_DEPARTURE_COUNT,
+): string[] {
+  const departures = listUpcomingDepartures(board, now).slice(
+    0,
+    departureCount,
+  );
+  if (departures.length === 0) {
+    return [describeEmptyBoard(board)];
+  }
+
+  const sentences = departures.map(buildDepartureSentence);
+  if (departures.every(isScheduledOnly)) {
+    return [...sentences, i18n.t('stops:spoken.allScheduled')];
+  }
+  if (departures.some(isScheduledOnly)) {
+    return [...sentences, i18n.t('stops:spoken.someScheduled')];
+  }
+  return sentences;
+}
+
+/** Why `board` has no upcoming departure. */
+export function describeEmptyBoard({
+  stop,
+  departures,
+}: DepartureBoard): string {
+  if (stop.kind === 'carpool' && stop.lines.length === 0) {
+    return i18n.t('stops:empty.meetingPoint');
+  }
+  return i18n.t(
+    departures.length === 0 ? 'stops:empty.noService' : 'stops:empty.outdated',
+  );
+}
+
+/** "now", "in 3 minutes", "at 14:05", "tomorrow at 06:05", "cancelled" or a headway. */
+export function formatSpokenTime(departure: UpcomingDeparture): string {
+  const { isCancelled, headwayMin, line, departAtMs, now } = departure;
+
+  if (isCancelled) {
+    return i18n.t('stops:spoken.cancelled');
+  }
+  if (headwayMin !== null) {
+    return joinPhrases([
+      formatHeadway(line, formatSpokenDuration(headwayMin)),
+      departAtMs > now.getTime() &&
+        i18n.t('stops:spoken.serviceStart', {
+          time: formatSpokenClockTime(departure),
+        }),
+    ]);
+  }
+
+  const countdownMin = getCountdownMin(departure);
+  if (countdownMin === null) {
+    return formatSpokenClockTime(departure);
+  }
+  return countdownMin === 0
+    ? i18n.t('stops:spoken.now')
+    : i18n.t('stops:spoken.countdown', {
+        duration: formatSpokenDuration(countdownMin),
+      });
+}
+
+/** "delayed by 2 minutes" or "1 minute early"; null when on time. */
+export function formatSpokenDelay(delayMin: number): string | null {
+  if (delayMin === 0) {
+    return null;
+  }
+  return i18n.t(
+    delayMin > 0 ? 'stops:spoken.delayed' : 'stops:departure.early',
+    {
+      duration: formatSpokenDuration(Math.abs(delayMin)),
+    },
+  );
+}
+
+/** The headway of a carpool line is a usual wait, not an interval between vehicles. */
+export function formatHeadway(line: Schemas['Line'], duration: string): string {
+  return i18n.t(
+    line.mode === 'carpool'
+      ? 'stops:headway.usualWait'
+      : 'stops:headway.interval',
+    { duration },
+  );
+}
+
+function formatSpokenClockTime({ departAtMs, now }: UpcomingDeparture): string {
+  const time = formatClockTime(departAtMs);
+
+  return getDayOffset(departAtMs, now) === 0
+    ? i18n.t('stops:spoken.clockTime', { time })
+    : i18n.t('stops:spoken.dayAndClockTime', {
+        day: formatDay(departAtMs, now, formatLongDate).toLowerCase(),
+        time,
+      });
+}
