@@ -1,8 +1,9 @@
+import { syncWallet } from '../features/tickets';
 import type { Services } from '../services';
 
 type BackgroundTask = (services: Services) => Promise<void>;
 
-const BACKGROUND_TASKS: BackgroundTask[] = [];
+const BACKGROUND_TASKS: BackgroundTask[] = [syncWallet];
 
 /** A task that fails does not stop the others, and is tried again at the next run. */
 export async function runBackgroundTasks(services: Services): Promise<void> {

@@ -35,17 +35,13 @@ export const ticketSchema = z
       .nullable()
       .meta({ description: 'End of the latest activation.' }),
     activations: z.array(ticketActivationSchema),
-    devicePublicKey: z
-      .string()
-      .meta({
-        description: 'The key of the only device that can show this ticket.',
-      }),
-    signature: z
-      .string()
-      .meta({
-        description:
-          'The signed credential in base64url. Every QR code starts with its bytes.',
-      }),
+    devicePublicKey: z.string().meta({
+      description: 'The key of the only device that can show this ticket.',
+    }),
+    signature: z.string().meta({
+      description:
+        'The signed credential in base64url. Every QR code starts with its bytes.',
+    }),
   })
   .meta({ id: 'Ticket' });
 
@@ -55,7 +51,6 @@ export const walletSchema = z
       description:
         'On all devices, oldest first. A ticket is left out 90 days after it expired.',
     }),
-    serverTime: instantSchema,
     isDeviceKeyUsable: z.boolean().meta({
       description:
         "False when the session's key is missing, revoked or another user's. The client must register a new one.",

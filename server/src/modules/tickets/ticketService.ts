@@ -72,7 +72,6 @@ export async function getWallet(
     tickets: records
       .filter(ticket => isListed(ticket, now))
       .map(ticket => serializeTicket(ticket, language, now)),
-    serverTime: now.toISOString(),
     isDeviceKeyUsable: deviceKey?.isUsable ?? false,
     transferBlockedUntil: blockedUntil?.toISOString() ?? null,
   };

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { sendConcurrentRequests } from '../../../../test/concurrentRequests.js';
 import { createSignedInUser } from '../../../../test/signedInUser.js';
 import { createTestClient } from '../../../../test/testClient.js';
 import { createTestDatabase } from '../../../../test/testDatabase.js';
@@ -75,15 +76,11 @@ describe('POST /orders', () => {
     const api = await createTicketingApi(database);
     const items = [{ productId: 'single', qty: 1 }];
 
-    await Promise.all(
-      Array.from({ length: 5 }, () =>
-        api
-          .post('/orders', { items })
-          .set('Idempotency-Key', 'key-1')
-          .expect(201),
-      ),
+    const statusCounts = await sendConcurrentRequests(database, 5, () =>
+      api.post('/orders', { items }).set('Idempotency-Key', 'key-1'),
     );
 
+    expect(statusCounts).toEqual({ 201: 5 });
     expect((await api.get('/orders')).body.orders).toHaveLength(1);
   });
 

@@ -3,6 +3,7 @@ import {
   createFakeReceipt,
   fakeReceiptVerifier,
 } from '../../../../dev/billing/fakeReceipts.js';
+import { sendConcurrentRequests } from '../../../../test/concurrentRequests.js';
 import {
   createSignedInUser,
   createTestSession,
@@ -35,12 +36,11 @@ describe('POST /orders/:id/payment', () => {
     const api = await createTicketingApi(database);
     const { order, receipt } = await api.createOrder('single', 2);
 
-    await Promise.all(
-      Array.from({ length: 20 }, () =>
-        api.submitReceipt(order.id, receipt).expect(200),
-      ),
+    const statusCounts = await sendConcurrentRequests(database, 20, () =>
+      api.submitReceipt(order.id, receipt),
     );
 
+    expect(statusCounts).toEqual({ 200: 20 });
     expect(await api.listTickets()).toHaveLength(2);
   });
 

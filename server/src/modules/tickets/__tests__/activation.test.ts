@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { sendConcurrentRequests } from '../../../../test/concurrentRequests.js';
 import {
   createSignedInUser,
   createTestSession,
@@ -54,12 +55,11 @@ describe('POST /tickets/:id/activate', () => {
     const api = await createTicketingApi(database);
     const ticket = await api.buyTicket('multi');
 
-    await Promise.all(
-      Array.from({ length: 10 }, () =>
-        api.activateTicket(ticket.id, 0).expect(200),
-      ),
+    const statusCounts = await sendConcurrentRequests(database, 10, () =>
+      api.activateTicket(ticket.id, 0),
     );
 
+    expect(statusCounts).toEqual({ 200: 10 });
     expect(await api.listTickets()).toMatchObject([{ tripsLeft: 9 }]);
   });
 

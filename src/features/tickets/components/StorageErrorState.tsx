@@ -1,0 +1,22 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StateMessage } from '../../../components/ui';
+
+/** The wallet's database or the keychain could not be read. */
+export function StorageErrorState({
+  onRetry,
+}: {
+  onRetry: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['tickets', 'common']);
+
+  return (
+    <StateMessage
+      icon={CircleAlert}
+      title={t('storageError.title')}
+      message={t('storageError.message')}
+      action={{ label: t('common:actions.retry'), onPress: onRetry }}
+    />
+  );
+}

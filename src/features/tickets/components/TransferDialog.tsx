@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getProblemCode } from '../../../api/errors';
+import { ConfirmDialog } from '../../../components/modals';
+import { categorizeError, showToast } from '../../../components/ui';
+import { useTicketTransfer } from '../hooks/useTicketTransfer';
+import { AnnouncedBanner } from './AnnouncedBanner';
+
+export function TransferDialog({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['tickets', 'common']);
+  const { mutate: startTransfer, isPending, error } = useTicketTransfer();
+
+  function handleSuccess(): void {
+    onClose();
+    showToast({ message: t('transfer.done') });
+  }
+
+  const errorMessage =
+    getProblemCode(error) === 'transfer_limit_reached'
+      ? t('transfer.limitReached')
+      : t(`common:errors.${categorizeError(error)}.title`);
+
+  return (
+    <ConfirmDialog
+      title={t('transfer.title')}
+      message={t('transfer.message')}
+      confirmLabel={t('transfer.confirm')}
+      isLoading={isPending}
+      onConfirm={() => startTransfer(undefined, { onSuccess: handleSuccess })}
+      onCancel={onClose}
+    >
+      {error && <AnnouncedBanner variant="error" message={errorMessage} />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+import { SECOND_MS } from '../../../constants/time';
+import { useServices } from '../../../services';
+import { useSessionStore } from '../../../store/session';
+import { isTicketUsable, listActiveActivations } from '../utils/ticketState';
+import { findHeldTicket, type HeldTicket } from '../utils/walletSummary';
+import { getTicketTimeMs } from '../wallet/ticketTime';
+import type { Wallet, WalletTicket } from '../wallet/types';
+import { readWallet } from '../wallet/walletStore';
+import { ticketQueryKeys } from './queryKeys';
+
+/** The wallet stored on this device. It never waits for the network, and has no data for a guest. */
+export function useWallet(): UseQueryResult<Wallet> {
+  const { database } = useServices();
+  const userId = useSessionStore(session => session.userId);
+
+  return useQuery({
+    queryKey: ticketQueryKeys.wallet(userId),
+    queryFn: userId === null ? skipToken : () => readWallet(database, userId),
+    staleTime: Infinity,
+  });
+}
+
+/** The tickets and the time to evaluate them at. Re-renders when one expires, not on every tick. */
+export function useWalletTickets(): { tickets: WalletTicket[]; nowMs: number } {
+  const tickets = useWallet().data?.tickets ?? [];
+  const hasActivations = tickets.some(ticket => ticket.activations.length > 0);
+
+  // An interval, unlike a timeout until expiresAt, also notices a change of the device's clock.
+  const subscribeToClock = useCallback(
+    (onTick: () => void) => {
+      const intervalId = hasActivations
+        ? setInterval(onTick, SECOND_MS)
+        : undefined;
+      return () => clearInterval(intervalId);
+    },
+    [hasActivations],
+  );
+  useSyncExternalStore(
+    subscribeToClock,
+    () => listActiveActivations(tickets, getTicketTimeMs()).length,
+  );
+
+  return { tickets, nowMs: getTicketTimeMs() };
+}
+
+/** The ticket to offer instead of a purchase, for an itinerary whose last covered leg starts at `lastBoardingAt`. */
+export function useHeldTicket(
+  lastBoardingAt: string | undefined,
+): HeldTicket | null {
+  const { tickets, nowMs } = useWalletTickets();
+
+  return lastBoardingAt
+    ? findHeldTicket(tickets, Date.parse(lastBoardingAt), nowMs)
+    : null;
+}
+
+/** The number of unused and active tickets, on any device. */
+export function useUsableTicketCount(): number {
+  const { tickets, nowMs } = useWalletTickets();
+
+  return tickets.filter(ticket => isTicketUsable(ticket, nowMs)).length;
+}

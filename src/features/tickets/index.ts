@@ -1,0 +1,11 @@
+export { ActiveTicketBanner } from './components/ActiveTicketBanner';
+export { useHeldTicket, useUsableTicketCount } from './hooks/useWallet';
+export { useAutomaticWalletSync } from './hooks/useWalletSync';
+export { BuyTicketsScreen } from './screens/BuyTicketsScreen';
+export { ExpiredTicketsScreen } from './screens/ExpiredTicketsScreen';
+export { PurchaseHistoryScreen } from './screens/PurchaseHistoryScreen';
+export { TicketsScreen } from './screens/TicketsScreen';
+export { TicketValidationScreen } from './screens/TicketValidationScreen';
+export type { HeldTicket } from './utils/walletSummary';
+export { clearWallet, syncWallet } from './wallet/syncWallet';
+export type { WalletTicket } from './wallet/types';

@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { useRunSignedIn } from '../../../hooks/useRunSignedIn';
+import { useServices } from '../../../services';
+import type { RootScreenProps } from '../../../types/navigation';
+import { useProducts } from '../hooks/useProducts';
+import { usePurchase } from '../hooks/usePurchase';
+import { BuyTicketsScreenView, MAX_QUANTITY } from './BuyTicketsScreen.view';
+
+interface Selection {
+  productId: string | undefined;
+  quantity: number;
+}
+
+export function BuyTicketsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'BuyTickets'>): ReactElement {
+  const { paymentGateway } = useServices();
+  const runSignedIn = useRunSignedIn();
+  const productsQuery = useProducts();
+  const purchase = usePurchase();
+  const [selection, setSelection] = useState<Selection>({
+    productId: route.params?.productId,
+    quantity: Math.min(route.params?.quantity ?? 1, MAX_QUANTITY),
+  });
+
+  const products = productsQuery.data?.products;
+  const selectedProduct =
+    products?.find(({ id }) => id === selection.productId) ?? products?.[0];
+
+  // The selection must keep describing the order while it is being paid.
+  function updateSelection(changes: Partial<Selection>): void {
+    if (purchase.state.status !== 'paying') {
+      setSelection({ ...selection, ...changes });
+      purchase.resetState();
+    }
+  }
+
+  function returnToForm(): void {
+    purchase.resetState();
+    productsQuery.refetch();
+  }
+
+  return (
+    <BuyTicketsScreenView
+      isPaymentSupported={paymentGateway.isSupported}
+      productList={productsQuery.data}
+      productsError={productsQuery.error}
+      selectedProduct={selectedProduct}
+      quantity={selection.quantity}
+      purchase={purchase.state}
+      onChangeQuantity={quantity => updateSelection({ quantity })}
+      onClose={navigation.goBack}
+      onFindOutlet={() => navigation.popTo('Home', { screen: 'Nearby' })}
+      onPay={productId =>
+        runSignedIn(() => purchase.buyProduct(productId, selection.quantity))
+      }
+      onSelectProduct={productId => updateSelection({ productId })}
+      onTryAgain={returnToForm}
+    />
+  );
+}

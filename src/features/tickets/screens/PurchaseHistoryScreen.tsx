@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { useIsSignedIn } from '../../../store/session';
+import type { RootScreenProps } from '../../../types/navigation';
+import { OrderSheet } from '../components/OrderSheet';
+import { useOrders } from '../hooks/useOrders';
+import { PurchaseHistoryScreenView } from './PurchaseHistoryScreen.view';
+
+export function PurchaseHistoryScreen({
+  navigation,
+}: RootScreenProps<'PurchaseHistory'>): ReactElement {
+  const isSignedIn = useIsSignedIn();
+  const {
+    data: orders,
+    error,
+    hasNextPage,
+    isFetching,
+    fetchNextPage,
+    refetch,
+  } = useOrders();
+  const [openOrderId, setOpenOrderId] = useState<string | null>(null);
+  const openOrder = orders?.find(order => order.id === openOrderId);
+
+  function loadNextPage(): void {
+    if (hasNextPage && !isFetching) {
+      fetchNextPage();
+    }
+  }
+
+  return (
+    <>
+      <PurchaseHistoryScreenView
+        isSignedIn={isSignedIn}
+        orders={orders}
+        error={error}
+        onBack={navigation.goBack}
+        onBuy={() => navigation.navigate('BuyTickets')}
+        onEndReached={loadNextPage}
+        onOpenOrder={setOpenOrderId}
+        onRefresh={() => refetch()}
+        onSignIn={() => navigation.navigate('SignIn')}
+      />
+      {openOrder && (
+        <OrderSheet order={openOrder} onClose={() => setOpenOrderId(null)} />
+      )}
+    </>
+  );
+}

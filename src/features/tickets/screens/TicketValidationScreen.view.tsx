@@ -1,0 +1,143 @@
+import Check from 'lucide-react-native/icons/check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import TicketCheck from 'lucide-react-native/icons/ticket-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/layout';
+import {
+  Banner,
+  Button,
+  Skeleton,
+  SkeletonBlock,
+  StateMessage,
+} from '../../../components/ui';
+import { radius } from '../../../theme';
+import { AnnouncedBanner } from '../components/AnnouncedBanner';
+import { StorageErrorState } from '../components/StorageErrorState';
+import { TicketSummaryCard } from '../components/TicketSummaryCard';
+import type { ValidationState } from '../utils/ticketState';
+import type { DeviceKey } from '../wallet/types';
+import { ActiveTicketView } from './ActiveTicket.view';
+
+export type ValidationScreenState =
+  | { status: 'loading' | 'storageError' | 'notOnThisDevice' }
+  | (ValidationState & { deviceKey: DeviceKey });
+
+interface TicketValidationScreenViewProps {
+  state: ValidationScreenState;
+  isActivating: boolean;
+  hasSyncFailed: boolean;
+  onActivate: () => void;
+  onBuy: (productId: string) => void;
+  onClose: () => void;
+  onOpenTicket: (ticketId: string) => void;
+  onRetry: () => void;
+}
+
+export function TicketValidationScreenView({
+  state,
+  isActivating,
+  hasSyncFailed,
+  onActivate,
+  onBuy,
+  onClose,
+  onOpenTicket,
+  onRetry,
+}: TicketValidationScreenViewProps): ReactElement {
+  const { t } = useTranslation(['tickets', 'common']);
+  const screenProps = { title: t('validation.title'), onClose };
+
+  switch (state.status) {
+    case 'ready':
+      return (
+        <Screen
+          {...screenProps}
+          footer={
+            <Button
+              icon={Check}
+              label={t('validation.confirm')}
+              isLoading={isActivating}
+              onPress={onActivate}
+            />
+          }
+        >
+          <TicketSummaryCard ticket={state.ticket} />
+          <Banner
+            variant="info"
+            message={t('validation.hint')}
+            detail={t('validation.hintDetail')}
+          />
+        </Screen>
+      );
+    case 'active':
+      return (
+        <ActiveTicketView
+          activation={state.activation}
+          deviceKey={state.deviceKey}
+          isSyncDelayed={hasSyncFailed && !state.activation.isSynced}
+          onClose={onClose}
+        />
+      );
+    case 'expired': {
+      const { ticket, activatedAtMs } = state.activation;
+      return (
+        <Screen
+          title={t('validation.expiredTitle')}
+          onClose={onClose}
+          footer={
+            <Button
+              label={t('validation.buyAgain')}
+              onPress={() => onBuy(ticket.productId)}
+            />
+          }
+        >
+          <AnnouncedBanner variant="error" message={t('validation.expired')} />
+          <TicketSummaryCard ticket={ticket} activatedAtMs={activatedAtMs} />
+        </Screen>
+      );
+    }
+    case 'blocked': {
+      const { ticket } = state.activation;
+      return (
+        <Screen {...screenProps}>
+          <StateMessage
+            icon={TicketCheck}
+            title={t('validation.blockedTitle')}
+            message={t('validation.blockedMessage', {
+              name: ticket.productName,
+            })}
+            action={{
+              label: t('validation.showActive'),
+              onPress: () => onOpenTicket(ticket.id),
+            }}
+          />
+        </Screen>
+      );
+    }
+    case 'notOnThisDevice':
+      return (
+        <Screen {...screenProps}>
+          <StateMessage
+            icon={Smartphone}
+            title={t('validation.missingTitle')}
+            message={t('validation.missingMessage')}
+            action={{ label: t('common:actions.back'), onPress: onClose }}
+          />
+        </Screen>
+      );
+    case 'storageError':
+      return (
+        <Screen {...screenProps}>
+          <StorageErrorState onRetry={onRetry} />
+        </Screen>
+      );
+    case 'loading':
+      return (
+        <Screen {...screenProps}>
+          <Skeleton>
+            <SkeletonBlock height={360} borderRadius={radius.hero} />
+          </Skeleton>
+        </Screen>
+      );
+  }
+}

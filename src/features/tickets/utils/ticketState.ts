@@ -1,0 +1,94 @@
+import { MINUTE_MS } from '../../../constants/time';
+import type { StoredActivation, WalletTicket } from '../wallet/types';
+
+export interface ActivationDetails extends StoredActivation {
+  ticket: WalletTicket;
+  expiresAtMs: number;
+}
+
+export type ValidationState =
+  | { status: 'notOnThisDevice' }
+  | { status: 'ready'; ticket: WalletTicket }
+  /** For `blocked`, `activation` is the active one of another ticket of the same product. */
+  | { status: 'active' | 'blocked' | 'expired'; activation: ActivationDetails };
+
+export function getTripsLeft(ticket: WalletTicket): number {
+  return ticket.trips - ticket.activations.length;
+}
+
+export function getActivationKey(activation: StoredActivation): string {
+  return `${activation.ticketId}:${activation.activationIndex}`;
+}
+
+/** Newest first. */
+export function listActivations(tickets: WalletTicket[]): ActivationDetails[] {
+  return tickets
+    .flatMap(ticket =>
+      ticket.activations.map(activation => ({
+        ...activation,
+        ticket,
+        expiresAtMs: activation.activatedAtMs + ticket.validityMin * MINUTE_MS,
+      })),
+    )
+    .sort((a, b) => b.activatedAtMs - a.activatedAtMs);
+}
+
+/** Newest first. Expiry is never stored, so a clock that was ahead by accident ends no ticket. */
+export function listActiveActivations(
+  tickets: WalletTicket[],
+  nowMs: number,
+): ActivationDetails[] {
+  return listActivations(tickets).filter(
+    ({ expiresAtMs }) => nowMs < expiresAtMs,
+  );
+}
+
+/** True for an unused or an active ticket. */
+export function isTicketUsable(ticket: WalletTicket, nowMs: number): boolean {
+  return (
+    getTripsLeft(ticket) > 0 ||
+    listActiveActivations([ticket], nowMs).length > 0
+  );
+}
+
+/** The lowest unused index. Another device may have used any of them. */
+export function getNextActivationIndex(ticket: WalletTicket): number {
+  const usedIndexes = new Set(
+    ticket.activations.map(({ activationIndex }) => activationIndex),
+  );
+
+  let nextIndex = 0;
+  while (usedIndexes.has(nextIndex)) {
+    nextIndex++;
+  }
+  return nextIndex;
+}
+
+export function getValidationState(
+  tickets: WalletTicket[],
+  ticketId: string,
+  nowMs: number,
+): ValidationState {
+  const deviceTickets = tickets.filter(({ isOnThisDevice }) => isOnThisDevice);
+  const ticket = deviceTickets.find(({ id }) => id === ticketId);
+  if (!ticket) {
+    return { status: 'notOnThisDevice' };
+  }
+
+  const [ownActivation] = listActiveActivations([ticket], nowMs);
+  if (ownActivation) {
+    return { status: 'active', activation: ownActivation };
+  }
+  if (getTripsLeft(ticket) === 0) {
+    return { status: 'expired', activation: listActivations([ticket])[0] };
+  }
+
+  const productTickets = deviceTickets.filter(
+    ({ productId }) => productId === ticket.productId,
+  );
+  const [blockingActivation] = listActiveActivations(productTickets, nowMs);
+
+  return blockingActivation
+    ? { status: 'blocked', activation: blockingActivation }
+    : { status: 'ready', ticket };
+}

@@ -1,0 +1,102 @@
+import type { WalletTicket } from '../wallet/types';
+import {
+  getTripsLeft,
+  getValidationState,
+  isTicketUsable,
+  listActivations,
+  listActiveActivations,
+  type ActivationDetails,
+} from './ticketState';
+
+/** `count` interchangeable tickets, of which `ticket` is the oldest. */
+export interface TicketGroup {
+  ticket: WalletTicket;
+  count: number;
+}
+
+export interface WalletSummary {
+  active: ActivationDetails[];
+  unused: TicketGroup[];
+  onOtherDevices: TicketGroup[];
+  expired: ActivationDetails[];
+}
+
+export interface HeldTicket {
+  ticketId: string;
+  productName: string;
+  isActive: boolean;
+}
+
+function groupTickets(tickets: WalletTicket[]): TicketGroup[] {
+  const groups = new Map<string, TicketGroup>();
+
+  for (const ticket of tickets) {
+    const key = [
+      ticket.productId,
+      ticket.validityMin,
+      ticket.trips,
+      getTripsLeft(ticket),
+    ].join();
+    const group = groups.get(key) ?? { ticket, count: 0 };
+    groups.set(key, { ...group, count: group.count + 1 });
+  }
+
+  // A started multi-trip ticket comes first, then the shortest validity.
+  return [...groups.values()].sort(
+    (a, b) =>
+      b.ticket.activations.length - a.ticket.activations.length ||
+      a.ticket.validityMin - b.ticket.validityMin,
+  );
+}
+
+/** A multi-trip ticket is in both `active` and `unused` while one of its trips is active. */
+export function summarizeWallet(
+  tickets: WalletTicket[],
+  nowMs: number,
+): WalletSummary {
+  const deviceTickets = tickets.filter(ticket => ticket.isOnThisDevice);
+  const otherTickets = tickets.filter(ticket => !ticket.isOnThisDevice);
+
+  return {
+    active: listActiveActivations(deviceTickets, nowMs),
+    unused: groupTickets(
+      deviceTickets.filter(ticket => getTripsLeft(ticket) > 0),
+    ),
+    onOtherDevices: groupTickets(
+      otherTickets.filter(ticket => isTicketUsable(ticket, nowMs)),
+    ),
+    expired: listActivations(tickets).filter(
+      ({ expiresAtMs }) => expiresAtMs <= nowMs,
+    ),
+  };
+}
+
+/**
+ * An activation that lasts beyond `lastBoardingAtMs`. Otherwise the ticket with the shortest
+ * validity that can be activated, so that no pass is spent while a single trip would do.
+ */
+export function findHeldTicket(
+  tickets: WalletTicket[],
+  lastBoardingAtMs: number,
+  nowMs: number,
+): HeldTicket | null {
+  const { active, unused } = summarizeWallet(tickets, nowMs);
+  const activeTicket = active.find(
+    ({ expiresAtMs }) => lastBoardingAtMs < expiresAtMs,
+  )?.ticket;
+  const [readyTicket] = unused
+    .map(group => group.ticket)
+    .filter(
+      ({ id }) => getValidationState(tickets, id, nowMs).status === 'ready',
+    )
+    .sort((a, b) => a.validityMin - b.validityMin);
+
+  const ticket = activeTicket ?? readyTicket;
+  return ticket
+    ? {
+        ticketId: ticket.id,
+        productName: ticket.productName,
+        isActive: ticket === activeTicket,
+      }
+    : null;
+}

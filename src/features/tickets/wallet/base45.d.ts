@@ -1,0 +1,3 @@
+declare module '@digitalbazaar/base45' {
+  export function encode(input: Uint8Array): string;
+}

@@ -1,0 +1,86 @@
+import { queryClient } from '../../../api/queryClient';
+import { fetchWallet, registerDeviceKey } from '../../../api/tickets';
+import type { Schemas } from '../../../api/types';
+import type { Services } from '../../../services';
+import { useSessionStore } from '../../../store/session';
+import { ticketQueryKeys } from '../hooks/queryKeys';
+import {
+  deleteDeviceKey,
+  getOrCreateDeviceKey,
+  replaceDeviceKey,
+} from './deviceKey';
+import { flushOutbox } from './outbox';
+import type { DeviceKey } from './types';
+import { deleteWallet, storeServerWallet } from './walletStore';
+
+let previousSync: Promise<unknown> = Promise.resolve();
+
+/** Requests carry the current token, so a sync must stop when another user signs in. */
+function assertCurrentUser(userId: string): void {
+  if (useSessionStore.getState().userId !== userId) {
+    throw new Error("The session's userId changed during the wallet sync");
+  }
+}
+
+async function syncWithKey(
+  services: Services,
+  userId: string,
+  deviceKey: DeviceKey,
+): Promise<Schemas['Wallet']> {
+  assertCurrentUser(userId);
+  await registerDeviceKey(deviceKey.publicKey);
+  await flushOutbox(services.database, userId);
+  await services.paymentGateway.submitUnfinishedTransactions();
+
+  const serverWallet = await fetchWallet();
+  assertCurrentUser(userId);
+  await storeServerWallet(services.database, userId, serverWallet);
+
+  return serverWallet;
+}
+
+async function syncCurrentUser(services: Services): Promise<void> {
+  const { token, userId } = useSessionStore.getState();
+  if (token === null || userId === null) {
+    return;
+  }
+
+  try {
+    const deviceKey = await getOrCreateDeviceKey(services, userId);
+    const { isDeviceKeyUsable } = await syncWithKey(
+      services,
+      userId,
+      deviceKey,
+    );
+
+    if (!isDeviceKeyUsable) {
+      const newKey = await replaceDeviceKey(services, userId);
+      await syncWithKey(services, userId, newKey);
+    }
+  } finally {
+    queryClient.invalidateQueries({ queryKey: ticketQueryKeys.orders });
+    await queryClient.invalidateQueries({
+      queryKey: ticketQueryKeys.wallet(userId),
+    });
+  }
+}
+
+/**
+ * Sends the unsynced activations and receipts, then downloads the tickets. Does nothing for a guest.
+ * Syncs run one at a time, so that an older response never replaces a newer one.
+ */
+export function syncWallet(services: Services): Promise<void> {
+  const sync = previousSync.then(() => syncCurrentUser(services));
+  previousSync = Promise.allSettled([sync]);
+  return sync;
+}
+
+/** Erases a deleted account's tickets, activations and key. A sign-out must keep them. */
+export async function clearWallet(
+  services: Services,
+  userId: string,
+): Promise<void> {
+  await deleteWallet(services.database, userId);
+  await deleteDeviceKey(services.secureStorage, userId);
+  queryClient.removeQueries({ queryKey: ticketQueryKeys.wallet(userId) });
+}

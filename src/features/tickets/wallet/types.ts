@@ -1,0 +1,44 @@
+import type { Schemas } from '../../../api/types';
+
+export interface TicketActivation {
+  ticketId: string;
+  activationIndex: number;
+  activatedAtMs: number;
+}
+
+export interface StoredActivation extends TicketActivation {
+  /** False while the activation is in the outbox. */
+  isSynced: boolean;
+}
+
+export type TicketFields = Pick<
+  Schemas['Ticket'],
+  | 'id'
+  | 'productId'
+  | 'productName'
+  | 'productType'
+  | 'trips'
+  | 'validityMin'
+  | 'signature'
+>;
+
+export interface WalletTicket extends TicketFields {
+  /** False when the ticket is bound to another device's key. */
+  isOnThisDevice: boolean;
+  activations: StoredActivation[];
+}
+
+export interface Wallet {
+  /** Oldest first. */
+  tickets: WalletTicket[];
+  /** Null until the first sync on this device. */
+  syncedAtMs: number | null;
+  transferBlockedUntil: string | null;
+}
+
+export interface DeviceKey {
+  /** 32 bytes in base64url. */
+  publicKey: string;
+  /** 32 bytes in base64url. */
+  secretKey: string;
+}
