@@ -1,0 +1,88 @@
+import Bike from 'lucide-react-native/icons/bike';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../../api/types';
+import { Icon, ScalePressable, Text } from '../../../components/ui';
+import { SECOND_MS } from '../../../constants/time';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { formatClockTime } from '../../../utils/dateFormat';
+import { joinDetails, joinPhrases } from '../../../utils/textJoin';
+import { formatCountdown, getRemainingHoldMs } from '../utils/bookingRules';
+
+interface HeldBookingCardViewProps {
+  booking: Schemas['BikeBooking'];
+  onPress: () => void;
+}
+
+export function HeldBookingCardView({
+  booking,
+  onPress,
+}: HeldBookingCardViewProps): ReactElement {
+  const { t } = useTranslation('bikes');
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const details = [
+    booking.station.name,
+    t('held.until', { time: formatClockTime(booking.holdUntil) }),
+  ];
+
+  return (
+    <ScalePressable
+      accessibilityLabel={joinPhrases([t('held.title'), ...details])}
+      onPress={() => onPress()}
+      style={styles.card}
+    >
+      <View style={styles.icon}>
+        <Icon icon={Bike} color="onFill" size={26} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="rowTitle" color="onFill">
+          {t('held.title')}
+        </Text>
+        <Text variant="secondary" color="onFill">
+          {joinDetails(details)}
+        </Text>
+        {isLargeText && <HoldCountdown booking={booking} />}
+      </View>
+      {!isLargeText && <HoldCountdown booking={booking} />}
+      <Icon icon={ChevronRight} color="onFill" size={18} />
+    </ScalePressable>
+  );
+}
+
+function HoldCountdown({
+  booking,
+}: {
+  booking: Schemas['BikeBooking'];
+}): ReactElement {
+  const now = useCurrentTime(SECOND_MS);
+
+  return (
+    <Text variant="section" color="onFill" isTabular>
+      {formatCountdown(getRemainingHoldMs(booking, now))}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+    backgroundColor: colors.bikeFill,
+  },
+  icon: {
+    width: sizes.iconTile,
+    alignItems: 'center',
+    marginRight: spacing.sm,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+}));

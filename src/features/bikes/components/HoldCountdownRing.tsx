@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import type { Schemas } from '../../../api/types';
+import { LabelledGroup, Text } from '../../../components/ui';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { spacing, useTheme } from '../../../theme';
+import { formatSpokenDuration } from '../../../utils/quantityFormat';
+import {
+  formatCountdown,
+  getRemainingHoldMs,
+  HOLD_DURATION_MS,
+} from '../utils/bookingRules';
+
+const DIAMETER = 164;
+const LARGE_TEXT_DIAMETER = 280;
+const STROKE_WIDTH = 10;
+const WARNING_THRESHOLD_MS = 2 * MINUTE_MS;
+
+export function HoldCountdownRing({
+  booking,
+}: {
+  booking: Schemas['BikeBooking'];
+}): ReactElement {
+  const { t } = useTranslation('bikes');
+  const { colors } = useTheme();
+  const remainingMs = getRemainingHoldMs(booking, useCurrentTime(SECOND_MS));
+  const remainingMin = Math.floor(remainingMs / MINUTE_MS);
+
+  const diameter = useIsLargeText() ? LARGE_TEXT_DIAMETER : DIAMETER;
+  const center = diameter / 2;
+  const circle = {
+    cx: center,
+    cy: center,
+    r: center - STROKE_WIDTH / 2,
+    strokeWidth: STROKE_WIDTH,
+    fill: 'none',
+  };
+  const circumference = 2 * Math.PI * circle.r;
+
+  return (
+    <LabelledGroup
+      accessibilityLabel={
+        remainingMin > 0
+          ? t('held.spokenCountdown', {
+              duration: formatSpokenDuration(remainingMin),
+            })
+          : t('held.spokenLastMinute')
+      }
+      style={[styles.ring, { width: diameter, height: diameter }]}
+    >
+      <View aria-hidden style={styles.drawing}>
+        <Svg width={diameter} height={diameter}>
+          <Circle {...circle} stroke={colors.divider} />
+          <Circle
+            {...circle}
+            stroke={
+              remainingMs < WARNING_THRESHOLD_MS
+                ? colors.warning
+                : colors.success
+            }
+            strokeLinecap="round"
+            strokeDasharray={[
+              (circumference * remainingMs) / HOLD_DURATION_MS,
+              circumference,
+            ]}
+          />
+        </Svg>
+      </View>
+      <Text variant="display" isTabular>
+        {formatCountdown(remainingMs)}
+      </Text>
+      <Text variant="secondary" color="foregroundMuted" align="center">
+        {t('held.countdownCaption')}
+      </Text>
+    </LabelledGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: spacing.md,
+  },
+  // An SVG circle starts at 3 o'clock.
+  drawing: {
+    position: 'absolute',
+    inset: 0,
+    transform: [{ rotate: '-90deg' }],
+  },
+});

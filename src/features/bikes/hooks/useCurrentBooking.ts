@@ -1,0 +1,59 @@
+import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+import { fetchCurrentBooking } from '../../../api/bookings';
+import { USER_QUERY_KEY } from '../../../api/queryClient';
+import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
+import type { Schemas } from '../../../api/types';
+import { SECOND_MS } from '../../../constants/time';
+import { useIsSignedIn, useSessionStore } from '../../../store/session';
+import { getBookingState } from '../utils/bookingRules';
+
+type BikeBooking = Schemas['BikeBooking'];
+
+export interface CurrentBooking {
+  /** Its state turns to `expired` on time, without a request. */
+  booking: BikeBooking | null;
+  isLoading: boolean;
+  error: Error | null;
+  refetch: () => void;
+}
+
+export function getBookingQueryKey(userId: string | null): QueryKey {
+  return [USER_QUERY_KEY, 'booking', userId];
+}
+
+export function useCurrentBooking(): CurrentBooking {
+  const userId = useSessionStore(session => session.userId);
+  const { data, isLoading, error, refetch } = useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: getBookingQueryKey(userId),
+    queryFn: fetchCurrentBooking,
+    enabled: useIsSignedIn(),
+  });
+  const state = useBookingState(data);
+
+  return {
+    booking: data && state ? { ...data, state } : null,
+    isLoading,
+    error,
+    refetch,
+  };
+}
+
+/** Reads the clock every second during a hold, and re-renders only when the state changes. */
+function useBookingState(
+  booking: BikeBooking | null | undefined,
+): BikeBooking['state'] | null {
+  const isHeld = booking?.state === 'held';
+  const subscribeToClock = useCallback(
+    (onTick: () => void) => {
+      const intervalId = isHeld ? setInterval(onTick, SECOND_MS) : undefined;
+      return () => clearInterval(intervalId);
+    },
+    [isHeld],
+  );
+
+  return useSyncExternalStore(subscribeToClock, () =>
+    booking ? getBookingState(booking, new Date()) : null,
+  );
+}

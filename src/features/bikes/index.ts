@@ -1,0 +1,2 @@
+export { HeldBookingCard } from './components/HeldBookingCard';
+export { BikeBookingScreen } from './screens/BikeBookingScreen';

@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { Schemas } from '../../../api/types';
+import {
+  MapScreen,
+  MapTopBar,
+  Screen,
+  SheetScrollView,
+} from '../../../components/layout';
+import { useTheme } from '../../../theme';
+import { BookingFallback } from '../components/BookingFallback';
+import { BookingForm } from '../components/BookingForm';
+import { BookingFormActions } from '../components/BookingFormActions';
+import { BookingStatus } from '../components/BookingStatus';
+import { BookingStatusActions } from '../components/BookingStatusActions';
+import { buildStationMap } from '../components/stationMap';
+import type { BookingStep } from '../hooks/useBookingStep';
+
+const SHORT_WINDOW_HEIGHT = 740;
+
+interface BikeBookingScreenViewProps {
+  step: BookingStep;
+  walk: Schemas['Leg'] | undefined;
+  startDelayMin: number;
+  isSignedIn: boolean;
+  isPending: boolean;
+  actionError: Error | null;
+  onSelectStartDelay: (startDelayMin: number) => void;
+  onConfirm: (stationId: string) => void;
+  onShowBooking: () => void;
+  onStart: (bookingId: string) => void;
+  onCancel: (bookingId: string) => void;
+  onBookAgain: (stationId: string) => void;
+  onOpenOperator: (operator: Schemas['Operator']) => void;
+  onFindStation: () => void;
+  onBack: () => void;
+}
+
+export function BikeBookingScreenView(
+  props: BikeBookingScreenViewProps,
+): ReactElement {
+  const { t } = useTranslation('bikes');
+  const theme = useTheme();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const {
+    step,
+    walk,
+    startDelayMin,
+    onSelectStartDelay,
+    onFindStation,
+    onBack,
+  } = props;
+
+  if (!step.station) {
+    return (
+      <Screen title={t('title')} onBack={onBack}>
+        <BookingFallback step={step} onFindStation={onFindStation} />
+      </Screen>
+    );
+  }
+
+  return (
+    <MapScreen
+      map={buildStationMap(step.station, walk, theme)}
+      topBar={<MapTopBar onBack={onBack} />}
+      sheetHeightRatio={isShortWindow ? 0.64 : 0.54}
+      footer={<Actions {...props} />}
+    >
+      <SheetScrollView>
+        {step.name === 'form' ? (
+          <BookingForm
+            station={step.station}
+            walkMin={walk?.durationMin}
+            startDelayMin={startDelayMin}
+            onSelectStartDelay={onSelectStartDelay}
+          />
+        ) : (
+          <BookingStatus booking={step.booking} walkMin={walk?.durationMin} />
+        )}
+      </SheetScrollView>
+    </MapScreen>
+  );
+}
+
+function Actions({
+  step,
+  onConfirm,
+  onStart,
+  onCancel,
+  ...sharedProps
+}: BikeBookingScreenViewProps): ReactElement | null {
+  switch (step.name) {
+    case 'form':
+      return (
+        <BookingFormActions
+          {...sharedProps}
+          hasBike={Boolean(step.station.bikesAvailable)}
+          hasOtherHold={step.hasOtherHold}
+          onConfirm={() => onConfirm(step.station.id)}
+        />
+      );
+    case 'booking':
+      return (
+        <BookingStatusActions
+          {...sharedProps}
+          booking={step.booking}
+          onStart={() => onStart(step.booking.id)}
+          onCancel={() => onCancel(step.booking.id)}
+        />
+      );
+    default:
+      return null;
+  }
+}
