@@ -1,6 +1,6 @@
 import type { Point } from '../geometry/point.js';
 
-export interface Municipality {
+interface Municipality {
   name: string;
   centre: Point;
   population: number;
@@ -41,17 +41,55 @@ export const MUNICIPALITIES: Municipality[] = [
   { name: 'Ontex', centre: [-6777, 7114], population: 92 },
 ];
 
-/** Built-up areas away from a municipality's centre. */
-export const DISTRICTS: {
+/** A built-up area away from its municipality's centre. */
+interface District {
   name: string;
+  municipalityName: string;
   centre: Point;
   radiusMeters: number;
-}[] = [
-  { name: 'Bords du Lac', centre: [-1350, 1150], radiusMeters: 1100 },
-  { name: 'Le Port', centre: [-1520, 1950], radiusMeters: 800 },
-  { name: 'Sierroz', centre: [-350, 1850], radiusMeters: 900 },
-  { name: 'Les Coteaux', centre: [850, 350], radiusMeters: 800 },
-  { name: 'Les Rives', centre: [-900, -650], radiusMeters: 650 },
-  { name: 'Quartier Sud', centre: [150, -1600], radiusMeters: 900 },
-  { name: 'Le Campus', centre: [-3450, -5150], radiusMeters: 850 },
+}
+
+export const DISTRICTS: District[] = [
+  {
+    name: 'Bords du Lac',
+    municipalityName: 'Aix-les-Bains',
+    centre: [-1350, 1150],
+    radiusMeters: 1100,
+  },
+  {
+    name: 'Le Port',
+    municipalityName: 'Aix-les-Bains',
+    centre: [-1520, 1950],
+    radiusMeters: 800,
+  },
+  {
+    name: 'Sierroz',
+    municipalityName: 'Aix-les-Bains',
+    centre: [-350, 1850],
+    radiusMeters: 900,
+  },
+  {
+    name: 'Les Coteaux',
+    municipalityName: 'Aix-les-Bains',
+    centre: [850, 350],
+    radiusMeters: 800,
+  },
+  {
+    name: 'Les Rives',
+    municipalityName: 'Aix-les-Bains',
+    centre: [-900, -650],
+    radiusMeters: 650,
+  },
+  {
+    name: 'Quartier Sud',
+    municipalityName: 'Aix-les-Bains',
+    centre: [150, -1600],
+    radiusMeters: 900,
+  },
+  {
+    name: 'Le Campus',
+    municipalityName: 'Le Bourget-du-Lac',
+    centre: [-3450, -5150],
+    radiusMeters: 850,
+  },
 ];

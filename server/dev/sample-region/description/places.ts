@@ -4,12 +4,12 @@ type Landmark = [name: string, osmKey: string, osmValue: string, point: Point];
 
 export const LANDMARKS: Landmark[] = [
   ['Centre hospitalier', 'amenity', 'hospital', [680, 170]],
-  ['Thermes nationaux', 'amenity', 'public_bath', [170, 150]],
+  ['Thermes nationaux', 'tourism', 'attraction', [170, 150]],
   ['Casino du Lac', 'amenity', 'casino', [20, -200]],
   ['Mairie d’Aix-les-Bains', 'amenity', 'townhall', [-140, 160]],
   ['Halles du marché', 'amenity', 'marketplace', [-40, 390]],
   ['Musée des Beaux-Arts', 'tourism', 'museum', [370, 480]],
-  ['Office de tourisme', 'tourism', 'information', [60, 20]],
+  ['Office de tourisme', 'information', 'office', [60, 20]],
   ['Théâtre de Verdure', 'amenity', 'theatre', [250, -150]],
   ['Cinéma Les Toiles', 'amenity', 'cinema', [40, -560]],
   ['Médiathèque municipale', 'amenity', 'library', [20, 1220]],

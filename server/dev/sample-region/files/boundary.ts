@@ -1,8 +1,8 @@
 import { Delaunay } from 'd3-delaunay';
-import type { FeatureCollection } from 'geojson';
+import type { FeatureCollection, Position } from 'geojson';
 import { MUNICIPALITIES } from '../description/municipalities.js';
 import { getDistance, toPosition, type Point } from '../geometry/point.js';
-import { findMunicipality } from '../town/settlements.js';
+import { MUNICIPALITY_SITES, SITE_CENTRES } from '../town/settlements.js';
 
 const EXTENT_METERS = 40_000;
 const GRID_SPACING_METERS = 2000;
@@ -16,19 +16,16 @@ function listOutsideSites(): Point[] {
       sites.push([x, y]);
     }
   }
-  return sites.filter(
-    site =>
-      getDistance(site, findMunicipality(site).centre) >
-      MIN_OUTSIDE_DISTANCE_METERS,
+  return sites.filter(site =>
+    SITE_CENTRES.every(
+      centre => getDistance(site, centre) > MIN_OUTSIDE_DISTANCE_METERS,
+    ),
   );
 }
 
-/** Each municipality is the Voronoi cell of its centre. */
+/** Each municipality consists of the Voronoi cells of its sites. */
 export function buildBoundary(): FeatureCollection {
-  const sites = [
-    ...MUNICIPALITIES.map(({ centre }) => centre),
-    ...listOutsideSites(),
-  ];
+  const sites = [...SITE_CENTRES, ...listOutsideSites()];
   const voronoi = Delaunay.from(sites).voronoi([
     -EXTENT_METERS,
     -EXTENT_METERS,
@@ -36,16 +33,21 @@ export function buildBoundary(): FeatureCollection {
     EXTENT_METERS,
   ]);
 
+  const listCells = (name: string): Position[][][] =>
+    MUNICIPALITY_SITES.flatMap(({ municipalityName }, index) =>
+      municipalityName === name ? index : [],
+    ).map(index => [
+      voronoi.cellPolygon(index).map(([x, y]) => toPosition([x, y])),
+    ]);
+
   return {
     type: 'FeatureCollection',
-    features: MUNICIPALITIES.map(({ name, population }, index) => ({
+    features: MUNICIPALITIES.map(({ name, population }) => ({
       type: 'Feature',
       properties: { name, population },
       geometry: {
-        type: 'Polygon',
-        coordinates: [
-          voronoi.cellPolygon(index).map(([x, y]) => toPosition([x, y])),
-        ],
+        type: 'MultiPolygon',
+        coordinates: listCells(name),
       },
     })),
   };

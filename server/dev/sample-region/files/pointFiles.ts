@@ -1,7 +1,7 @@
 import { CARPOOL_PARKS, TICKET_OUTLETS } from '../description/places.js';
 import { toCoordinate } from '../geometry/point.js';
 import { createSlug } from '../slug.js';
-import { findMunicipality } from '../town/settlements.js';
+import { findMunicipalityName } from '../town/settlements.js';
 import { formatCsv } from './fileSet.js';
 
 export function formatOutletsCsv(): string {
@@ -23,7 +23,7 @@ export function formatCarpoolStopsCsv(): string {
       return {
         id_lieu: createSlug(name),
         nom_lieu: name,
-        com_lieu: findMunicipality(point).name,
+        com_lieu: findMunicipalityName(point),
         type: 'Aire de covoiturage',
         ouvert: 'true',
         Xlong: lon,

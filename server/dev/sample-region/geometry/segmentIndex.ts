@@ -1,3 +1,4 @@
+import { getOrCreate } from '../../../src/collections.js';
 import { getDistance, interpolatePoint, type Point } from './point.js';
 
 /** Points closer than this are the same point. */
@@ -84,9 +85,7 @@ export function createSegmentIndex(): SegmentIndex {
 
   function addSegment(segment: Segment): void {
     for (const key of listCellKeys(segment.from, segment.to)) {
-      const segments = segmentsByCell.get(key) ?? [];
-      segments.push(segment);
-      segmentsByCell.set(key, segments);
+      getOrCreate(segmentsByCell, key, () => []).push(segment);
     }
   }
 

@@ -17,10 +17,27 @@ import { buildMainRoads } from './mainRoutes.js';
 import type { TaggedNode, TaggedWay } from './mapFeature.js';
 import { buildNamedNodes } from './namedNodes.js';
 import { addParks } from './parks.js';
+import { getUrbanDepthMeters } from './settlements.js';
+import { isDrivable, type Street } from './streetNetwork.js';
+
+const MIN_URBAN_NODE_SHARE = 0.8;
+const SPEED_LIMITS_KMH = { urban: '30', rural: '60' };
 
 export interface Town {
   ways: TaggedWay[];
   nodes: TaggedNode[];
+}
+
+function getSpeedLimit({ nodes }: Street): string {
+  const urbanNodes = nodes.filter(node => getUrbanDepthMeters(node) > 0);
+  const isUrban = urbanNodes.length / nodes.length >= MIN_URBAN_NODE_SHARE;
+  return SPEED_LIMITS_KMH[isUrban ? 'urban' : 'rural'];
+}
+
+function toTaggedWay(street: Street): TaggedWay {
+  const { nodes, name, highway } = street;
+  const maxspeed = isDrivable(street) ? getSpeedLimit(street) : undefined;
+  return { nodes, tags: { name, highway, maxspeed } };
 }
 
 /** Everything on the region's map. Each step fills the space that the previous steps left. */
@@ -44,10 +61,7 @@ export function buildTown(): Town {
   growStreets(context, COUNTRY_LANE_TIER);
   const buildings = addBuildings(context);
 
-  const streets = network.streets.map(({ nodes, ...tags }) => ({
-    nodes,
-    tags,
-  }));
+  const streets = network.streets.map(toTaggedWay);
   return {
     ways: [...streets, ...obstacles, ...waterfront, ...parks, ...buildings],
     nodes: buildNamedNodes(stopSites),

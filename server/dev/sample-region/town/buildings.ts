@@ -10,7 +10,7 @@ import {
 import type { SegmentIndex } from '../geometry/segmentIndex.js';
 import type { TownContext } from './localStreets.js';
 import type { TaggedWay } from './mapFeature.js';
-import { findMunicipality, getUrbanDepthMeters } from './settlements.js';
+import { findMunicipalityName, getUrbanDepthMeters } from './settlements.js';
 import { isDrivable, type Street } from './streetNetwork.js';
 
 const SETBACK_METERS = 9;
@@ -110,7 +110,7 @@ function addStreetBuildings(
           building: 'yes',
           'addr:housenumber': String(firstHouseNumber + 2 * buildings.length),
           'addr:street': name,
-          'addr:city': findMunicipality(to).name,
+          'addr:city': findMunicipalityName(to),
         },
       });
     });

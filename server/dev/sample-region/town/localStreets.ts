@@ -10,7 +10,7 @@ import {
 } from '../geometry/point.js';
 import type { SegmentIndex } from '../geometry/segmentIndex.js';
 import type { Random } from '../random.js';
-import { findMunicipality, getUrbanDepthMeters } from './settlements.js';
+import { findMunicipalityName, getUrbanDepthMeters } from './settlements.js';
 import {
   addStreet,
   isDrivable,
@@ -136,7 +136,7 @@ function createNameAllocator(
   const usedCountByMunicipality = new Map<string, number>();
 
   return point => {
-    const { name } = findMunicipality(point);
+    const name = findMunicipalityName(point);
     const usedCount = usedCountByMunicipality.get(name) ?? 0;
     usedCountByMunicipality.set(name, usedCount + 1);
     return names.at(usedCount);

@@ -1,8 +1,4 @@
-import {
-  DISTRICTS,
-  MUNICIPALITIES,
-  type Municipality,
-} from '../description/municipalities.js';
+import { DISTRICTS, MUNICIPALITIES } from '../description/municipalities.js';
 import {
   findNearestIndex,
   getDistance,
@@ -15,7 +11,16 @@ interface Settlement {
   radiusMeters: number;
 }
 
-const MUNICIPALITY_CENTRES = MUNICIPALITIES.map(({ centre }) => centre);
+/** Every point belongs to the municipality of its nearest site. */
+export const MUNICIPALITY_SITES = [
+  ...MUNICIPALITIES.map(({ name, centre }) => ({
+    municipalityName: name,
+    centre,
+  })),
+  ...DISTRICTS,
+];
+
+export const SITE_CENTRES = MUNICIPALITY_SITES.map(({ centre }) => centre);
 
 const SETTLEMENTS: Settlement[] = [
   ...MUNICIPALITIES.map(({ centre, population }) => ({
@@ -51,6 +56,7 @@ export function getUrbanDepthMeters(point: Point): number {
   return depthMeters;
 }
 
-export function findMunicipality(point: Point): Municipality {
-  return MUNICIPALITIES[findNearestIndex(MUNICIPALITY_CENTRES, point)];
+export function findMunicipalityName(point: Point): string {
+  return MUNICIPALITY_SITES[findNearestIndex(SITE_CENTRES, point)]
+    .municipalityName;
 }

@@ -1,4 +1,5 @@
 import FlatQueue from 'flatqueue';
+import { getOrCreate } from '../../../src/collections.js';
 import { getDistance, type Point } from '../geometry/point.js';
 
 export type Adjacency = Map<Point, Point[]>;
@@ -8,8 +9,8 @@ export function buildAdjacency(polylines: Point[][]): Adjacency {
   for (const polyline of polylines) {
     polyline.slice(1).forEach((to, index) => {
       const from = polyline[index];
-      adjacency.set(from, [...(adjacency.get(from) ?? []), to]);
-      adjacency.set(to, [...(adjacency.get(to) ?? []), from]);
+      getOrCreate(adjacency, from, () => []).push(to);
+      getOrCreate(adjacency, to, () => []).push(from);
     });
   }
   return adjacency;
