@@ -1,4 +1,5 @@
 import type { OsmStreets, OsmTags, WayNode } from '../src/feeds/osm/types.js';
+import { type Coordinate, getDistanceMeters } from '../src/geometry.js';
 import { createProjection, unprojectPoint } from '../src/routing/planar.js';
 import { buildStreetGraph } from '../src/routing/street/buildStreetGraph.js';
 import { createStreetRouter } from '../src/routing/street/streetRouter.js';
@@ -93,5 +94,15 @@ export function parseStreetMap(
     return router.findPath(snapLabel(from, profile), snapLabel(to, profile));
   }
 
-  return { router, getCoordinate, snapLabel, findPath };
+  /** The label at each coordinate, or `?` where the drawing has none. */
+  function formatLabels(coordinates: Coordinate[]) {
+    const labels = drawing.match(/\w/g) ?? [];
+    const findLabel = (coordinate: Coordinate) =>
+      labels.find(
+        label => getDistanceMeters(getCoordinate(label), coordinate) < 1,
+      );
+    return coordinates.map(coordinate => findLabel(coordinate) ?? '?').join('');
+  }
+
+  return { router, getCoordinate, snapLabel, findPath, formatLabels };
 }

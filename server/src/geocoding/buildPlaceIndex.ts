@@ -13,9 +13,9 @@ const CATEGORY_KEYWORDS: Partial<Record<PlaceCategory, string>> = {
   carpoolStop: 'arrêt covoiturage carpool stop',
 };
 
-function buildNameEntries(
+function buildNameIndex(
   records: PlaceRecord[],
-): Pick<PlaceIndex, 'words' | 'nameEntries'> {
+): Pick<PlaceIndex, 'words' | 'nameEntries' | 'entryIndexesByWord'> {
   const words = new Interner<string>();
   const internWords = (text: string): number[] =>
     splitWords(text).map(word => words.intern(word));
@@ -29,7 +29,14 @@ function buildNameEntries(
         localityWords: internWords(locality ?? ''),
       })),
   );
-  return { words: words.values, nameEntries };
+
+  const entryIndexesByWord = words.values.map((): number[] => []);
+  nameEntries.forEach(({ nameWords, categoryWords }, entryIndex) => {
+    for (const wordIndex of [...nameWords, ...categoryWords]) {
+      entryIndexesByWord[wordIndex].push(entryIndex);
+    }
+  });
+  return { words: words.values, nameEntries, entryIndexesByWord };
 }
 
 function buildAnchorTree(anchors: Anchor[]): Uint8Array {
@@ -57,7 +64,7 @@ export function buildPlaceIndex(sources: PlaceSources): PlaceIndex {
         stopId,
       }),
     ),
-    ...buildNameEntries(records),
+    ...buildNameIndex(records),
     anchorOffsets: buildOffsets(records.map(record => record.anchors)),
     anchorPlaceIndexes: Int32Array.from(
       records.flatMap((record, placeIndex) =>

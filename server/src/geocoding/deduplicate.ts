@@ -1,3 +1,4 @@
+import { getOrCreate } from '../collections.js';
 import { type Coordinate, getDistanceMeters } from '../geometry.js';
 
 const MAX_DUPLICATE_DISTANCE_METERS = 200;
@@ -14,10 +15,9 @@ export function removeNearDuplicates<Item extends Coordinate>(
   const keptItemsByKey = new Map<string, Item[]>();
 
   for (const item of items) {
-    const key = getKey(item);
-    const keptItems = keptItemsByKey.get(key) ?? [];
+    const keptItems = getOrCreate(keptItemsByKey, getKey(item), () => []);
     if (!keptItems.some(keptItem => isSameSite(keptItem, item))) {
-      keptItemsByKey.set(key, [...keptItems, item]);
+      keptItems.push(item);
     }
   }
   return [...keptItemsByKey.values()].flat();

@@ -1,3 +1,4 @@
+import type { NameMatch } from './matchNames.js';
 import { getAnchorPlace, type PlaceIndex } from './placeIndex.js';
 import { isNumber, type QueryTerm } from './queryTerms.js';
 import type { PlaceMatch } from './rankPlaces.js';
@@ -6,6 +7,7 @@ import { splitWords } from './words.js';
 // `12 bis`, `12 b` and `12/14`.
 const SUFFIX_PATTERN = /^(bis|ter|quater|[a-z]|\d{1,4})$/;
 
+const MAX_NUMBER_COUNT = 3;
 const OTHER_SUFFIX_PENALTY = 1;
 const UNKNOWN_NUMBER_PENALTY = 2;
 
@@ -17,17 +19,17 @@ interface AddressReading {
 
 /** Any number may be the house number, or belong to the name, as in `3 rue du 8 Mai`. */
 export function listAddressReadings(terms: QueryTerm[]): AddressReading[] {
-  return terms
-    .flatMap(({ text }, index) => {
-      if (!isNumber(text)) {
-        return [];
-      }
+  const numberIndexes = [...terms.keys()]
+    .filter(index => isNumber(terms[index].text))
+    .slice(0, MAX_NUMBER_COUNT);
 
+  return numberIndexes
+    .flatMap(index => {
       const hasSuffix = SUFFIX_PATTERN.test(terms.at(index + 1)?.text ?? '');
       return (hasSuffix ? [1, 2] : [1]).map(termCount => ({
         numberWords: terms
           .slice(index, index + termCount)
-          .map(term => term.text),
+          .map(({ text }) => text),
         streetTerms: terms.toSpliced(index, termCount),
       }));
     })
@@ -39,7 +41,7 @@ export function listAddressReadings(terms: QueryTerm[]): AddressReading[] {
 /** The street's addresses with that number, or the street itself when the number is not mapped. */
 export function matchHouseNumber(
   index: PlaceIndex,
-  streetIndex: number,
+  { placeIndex: streetIndex, penalty }: NameMatch,
   [number, suffix]: string[],
 ): PlaceMatch[] {
   const matches: PlaceMatch[] = [];
@@ -56,12 +58,17 @@ export function matchHouseNumber(
       const isExact = words[0] === number && words[1] === suffix;
       matches.push({
         place: getAnchorPlace(index, anchorIndex),
-        penalty: isExact ? 0 : OTHER_SUFFIX_PENALTY,
+        penalty: isExact ? penalty : penalty + OTHER_SUFFIX_PENALTY,
       });
     }
   }
 
   return matches.length > 0
     ? matches
-    : [{ place: index.places[streetIndex], penalty: UNKNOWN_NUMBER_PENALTY }];
+    : [
+        {
+          place: index.places[streetIndex],
+          penalty: penalty + UNKNOWN_NUMBER_PENALTY,
+        },
+      ];
 }

@@ -11,13 +11,15 @@ export interface NameEntry {
 
 /**
  * An anchor is a coordinate that belongs to a place: a stop or landmark itself, a sample along a
- * street, or an address of a street. Addresses are stored only as anchors, so a search scans
- * names and never house numbers.
+ * street, or an address of a street. Addresses are stored only as anchors, so a search finds the
+ * street first and then reads its house numbers.
  */
 export interface PlaceIndex {
   places: Place[];
   words: string[];
   nameEntries: NameEntry[];
+  /** By word index: the entries that have it as a name or category word. */
+  entryIndexesByWord: number[][];
   /** Place `p` has the anchors from `anchorOffsets[p]` up to `anchorOffsets[p + 1]`. */
   anchorOffsets: Int32Array;
   anchorPlaceIndexes: Int32Array;

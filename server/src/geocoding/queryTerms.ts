@@ -11,12 +11,20 @@ const MIN_TYPO_PREFIX_LENGTH = 5;
 const MIN_INNER_PREFIX_LENGTH = 3;
 const POSTCODE_PATTERN = /^\d{5}$/;
 
-const PREFIX_PENALTY = 0.75;
+const PREFIX_PENALTY = 1.25;
 const INNER_PREFIX_PENALTY = 4;
-const SKIPPED_WORD_PENALTY = 1;
+const SKIPPED_WORD_PENALTY = 1.5;
 const WRONG_STREET_TYPE_PENALTY = 5;
 /** Greater than any sum of the other penalties, so exact matches always rank first. */
 export const TYPO_PENALTY = 1000;
+
+/** The letters that an edit consumes on each side: substitution, extra letter, missing letter. */
+const SINGLE_LETTER_EDITS = [
+  { textLength: 1, wordLength: 1 },
+  { textLength: 1, wordLength: 0 },
+  { textLength: 0, wordLength: 1 },
+];
+const TRANSPOSITION = { textLength: 2, wordLength: 2 };
 
 /** A word of the query, matched against every word of the index. */
 export interface QueryTerm {
@@ -46,23 +54,17 @@ function isOneEditApart(
   isPrefix: boolean,
 ): boolean {
   const index = findFirstDifference(text, word);
-  const isRestEqual = (textOffset: number, wordOffset: number): boolean => {
-    const textRest = text.slice(index + textOffset);
-    const wordStart = index + wordOffset;
-    return (
-      (isPrefix || word.length - wordStart === textRest.length) &&
-      word.startsWith(textRest, wordStart)
-    );
-  };
   const isTransposed =
     text[index] === word[index + 1] && text[index + 1] === word[index];
+  const edits = isTransposed
+    ? [...SINGLE_LETTER_EDITS, TRANSPOSITION]
+    : SINGLE_LETTER_EDITS;
 
-  return (
-    isRestEqual(1, 1) ||
-    isRestEqual(1, 0) ||
-    isRestEqual(0, 1) ||
-    (isTransposed && isRestEqual(2, 2))
-  );
+  return edits.some(({ textLength, wordLength }) => {
+    const textRest = text.slice(index + textLength);
+    const wordRest = word.slice(index + wordLength);
+    return isPrefix ? wordRest.startsWith(textRest) : wordRest === textRest;
+  });
 }
 
 /** One edit leaves one of the first two letters among the first two, which rules most words out. */

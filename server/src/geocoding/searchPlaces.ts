@@ -1,13 +1,14 @@
 import { type Coordinate, getDistanceMeters } from '../geometry.js';
 import type { Place } from '../modules/places/schemas.js';
 import { listAddressReadings, matchHouseNumber } from './houseNumbers.js';
+import { matchNames, type NameMatch } from './matchNames.js';
 import type { PlaceIndex } from './placeIndex.js';
-import { type QueryTerm, TYPO_PENALTY } from './queryTerms.js';
+import type { QueryTerm } from './queryTerms.js';
 import { type PlaceMatch, rankPlaces } from './rankPlaces.js';
-import { scoreName } from './scoreName.js';
 import type { PlaceCategory, PlaceQuery } from './types.js';
 
-const MAX_TYPO_COUNT = 2;
+// House numbers are looked up in only this many of the matching streets.
+const MAX_STREET_COUNT = 40;
 const DISTANCE_SCALE_METERS = 2000;
 const DISTANCE_PENALTY_FACTOR = 0.5;
 const MAX_DISTANCE_PENALTY = 1.5;
@@ -15,7 +16,7 @@ const MAX_DISTANCE_PENALTY = 1.5;
 /** Orders equally good matches by how likely they are to be a rider's destination. */
 const CATEGORY_PENALTIES: Record<PlaceCategory, number> = {
   town: 0,
-  trainStation: 0.7,
+  trainStation: 0.5,
   neighbourhood: 2,
   busStop: 2,
   carpoolStop: 2.5,
@@ -35,47 +36,6 @@ const CATEGORY_PENALTIES: Record<PlaceCategory, number> = {
   other: 4,
 };
 
-interface NameMatch {
-  placeIndex: number;
-  penalty: number;
-}
-
-function matchNames(
-  { nameEntries, words }: PlaceIndex,
-  terms: QueryTerm[],
-): NameMatch[] {
-  const matches: NameMatch[] = [];
-  for (const entry of nameEntries) {
-    const penalty = scoreName(words, entry, terms);
-    if (Math.floor(penalty / TYPO_PENALTY) <= MAX_TYPO_COUNT) {
-      matches.push({ placeIndex: entry.placeIndex, penalty });
-    }
-  }
-  return matches;
-}
-
-function matchPlaces(index: PlaceIndex, terms: QueryTerm[]): PlaceMatch[] {
-  return matchNames(index, terms).map(({ placeIndex, penalty }) => ({
-    place: index.places[placeIndex],
-    penalty,
-  }));
-}
-
-function matchAddresses(index: PlaceIndex, terms: QueryTerm[]): PlaceMatch[] {
-  return listAddressReadings(terms).flatMap(({ numberWords, streetTerms }) =>
-    matchNames(index, streetTerms)
-      .filter(({ placeIndex }) => index.places[placeIndex].kind === 'street')
-      .flatMap(street =>
-        matchHouseNumber(index, street.placeIndex, numberWords).map(
-          ({ place, penalty }) => ({
-            place,
-            penalty: street.penalty + penalty,
-          }),
-        ),
-      ),
-  );
-}
-
 function getDistancePenalty(
   place: Place,
   near: Coordinate | undefined,
@@ -90,24 +50,47 @@ function getDistancePenalty(
   );
 }
 
+/** The name matches, best first, with the penalties for their category and distance added. */
+function rankNames(
+  index: PlaceIndex,
+  terms: QueryTerm[],
+  near: Coordinate | undefined,
+): NameMatch[] {
+  const matches = matchNames(index, terms);
+  for (const match of matches) {
+    const place = index.places[match.placeIndex];
+    match.penalty +=
+      CATEGORY_PENALTIES[place.category] + getDistancePenalty(place, near);
+  }
+  return matches.sort((a, b) => a.penalty - b.penalty);
+}
+
+function matchAddresses(
+  index: PlaceIndex,
+  terms: QueryTerm[],
+  near: Coordinate | undefined,
+): PlaceMatch[] {
+  return listAddressReadings(terms).flatMap(({ numberWords, streetTerms }) =>
+    rankNames(index, streetTerms, near)
+      .filter(({ placeIndex }) => index.places[placeIndex].kind === 'street')
+      .slice(0, MAX_STREET_COUNT)
+      .flatMap(street => matchHouseNumber(index, street, numberWords)),
+  );
+}
+
 export function searchPlaces(
   index: PlaceIndex,
   terms: QueryTerm[],
   { near, limit }: Omit<PlaceQuery, 'query'>,
 ): Place[] {
-  const matches = [
-    ...matchPlaces(index, terms),
-    ...matchAddresses(index, terms),
-  ];
-
+  const placeMatches = rankNames(index, terms, near).map(
+    ({ placeIndex, penalty }) => ({
+      place: index.places[placeIndex],
+      penalty,
+    }),
+  );
   return rankPlaces(
-    matches.map(({ place, penalty }) => ({
-      place,
-      penalty:
-        penalty +
-        CATEGORY_PENALTIES[place.category] +
-        getDistancePenalty(place, near),
-    })),
+    [...placeMatches, ...matchAddresses(index, terms, near)],
     limit,
   );
 }

@@ -1,4 +1,5 @@
 import { getCentroid } from '../centroid.js';
+import { getOrCreate } from '../collections.js';
 import type { OsmData, RoutableWay } from '../feeds/osm/types.js';
 import { type Coordinate, getDistanceMeters } from '../geometry.js';
 import {
@@ -70,9 +71,13 @@ export function listStreetRecords(
     for (const anchor of anchors) {
       const locality = findLocality(anchor);
       const id = `street:${nameKey}:${locality ?? ''}`;
-      const street = streetsById.get(id) ?? { id, name, locality, anchors: [] };
+      const street = getOrCreate(streetsById, id, () => ({
+        id,
+        name,
+        locality,
+        anchors: [],
+      }));
       street.anchors.push(anchor);
-      streetsById.set(id, street);
     }
   }
 

@@ -3,10 +3,6 @@ import { OSMTransform } from 'osm-pbf-parser-node';
 import { getErrorMessage } from '../../InputError.js';
 import type { OsmElement } from './types.js';
 
-// A file starts with a 4-byte length, then a protobuf string field holding this block type.
-const SIGNATURE = 'OSMHeader';
-const SIGNATURE_OFFSET = 6;
-
 /** The parser also emits the file header, which is the only item without a `type`. */
 function isElement(item: object): item is OsmElement {
   return 'type' in item;
@@ -40,9 +36,6 @@ export async function* readPbfElements(
   let byteCount = 0;
 
   for await (const chunk of createReadStream(filePath)) {
-    if (byteCount === 0 && chunk.indexOf(SIGNATURE) !== SIGNATURE_OFFSET) {
-      throw new Error('expected an .osm.pbf or Overpass .osm.json file');
-    }
     yield* parseChunk(parser, chunk);
 
     byteCount += chunk.length;

@@ -4,9 +4,13 @@ import {
   projectCoordinate,
   unprojectPoint,
 } from '../planar.js';
+import { isSamePosition } from './arrivals.js';
 import { slicePolyline } from './polyline.js';
-import { type Arrival, isSamePosition } from './search.js';
-import { listTreeArcs, type SearchLabels } from './searchLabels.js';
+import {
+  type Arrival,
+  listTreeArcs,
+  type SearchLabels,
+} from './searchState.js';
 import { getSectionLength, type Section } from './sections.js';
 import { buildSteps } from './steps.js';
 import {

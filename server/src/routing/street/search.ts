@@ -1,71 +1,25 @@
-import { getDistanceMeters } from '../../geometry.js';
 import { getVectorLength, type Point } from '../planar.js';
 import {
+  getLinkSeconds,
+  getPartialEdgeSeconds,
+  queueNodeTargets,
+  queueRootEdgeTargets,
+} from './arrivals.js';
+import {
+  type Arrival,
   NO_NODE,
   resetSearchLabels,
+  type Search,
   type SearchLabels,
-} from './searchLabels.js';
-import { getLinkSpeedMps } from './speeds.js';
+} from './searchState.js';
 import {
-  type Adjacency,
   getArcEdge,
   getArcEndNode,
   getArcEndOffset,
-  getArcStartOffset,
-  getBackwardArc,
-  getForwardArc,
   listEdgeArcs,
-  type ProfileNetwork,
   type StreetGraph,
 } from './streetGraph.js';
-import type { StreetLocation, TargetApproach, TreeQuery } from './types.js';
-
-// Closer than this, two positions are the same: no edge is travelled and no one-way rule applies.
-const SAME_POSITION_METERS = 0.5;
-
-/** One way of reaching a target. Its cost is not rounded. */
-export interface Arrival {
-  approach: TargetApproach;
-  /** The last node before the target, or NO_NODE when the path stays on the root's edge. */
-  lastNode: number;
-  seconds: number;
-  meters: number;
-}
-
-interface Search {
-  graph: StreetGraph;
-  labels: SearchLabels;
-  query: TreeQuery;
-  goal: Point | null;
-  network: ProfileNetwork;
-  adjacency: Adjacency;
-  /** Arrival `i` is queued with the id `nodeCount + i`. */
-  arrivals: Arrival[];
-}
-
-export function isSamePosition(a: StreetLocation, b: StreetLocation): boolean {
-  return getDistanceMeters(a.coordinate, b.coordinate) < SAME_POSITION_METERS;
-}
-
-function getLinkSeconds({
-  snapDistanceMeters,
-  profile,
-}: StreetLocation): number {
-  return snapDistanceMeters / getLinkSpeedMps(profile);
-}
-
-/** The cost of extending the search along part of an edge; Infinity against a one-way edge. */
-function getPartialEdgeSeconds(
-  { network, query }: Search,
-  edgeIndex: number,
-  offsetDelta: number,
-): number {
-  const isForward =
-    query.direction === 'forward' ? offsetDelta > 0 : offsetDelta < 0;
-  const arc = isForward ? getForwardArc(edgeIndex) : getBackwardArc(edgeIndex);
-  const meters = Math.abs(offsetDelta);
-  return meters < SAME_POSITION_METERS ? 0 : meters / network.arcSpeeds[arc];
-}
+import type { TreeQuery } from './types.js';
 
 /** The A* heuristic: a lower bound of the seconds from `node` to the goal. */
 function estimateSeconds(
@@ -102,51 +56,6 @@ function relaxNode(
   labels.parentNodes[node] = parentNode;
   labels.parentArcs[node] = parentArc;
   labels.queue.push(node, seconds + estimateSeconds(search, node));
-}
-
-function queueArrival(search: Search, arrival: Arrival): void {
-  if (Number.isFinite(arrival.seconds)) {
-    const id = search.graph.nodeXs.length + search.arrivals.length;
-    search.arrivals.push(arrival);
-    search.labels.queue.push(id, arrival.seconds);
-  }
-}
-
-/** Completes `partial`, which ends on the target's edge at `offsetMeters`, and queues it. */
-function approachTarget(
-  search: Search,
-  partial: Arrival,
-  offsetMeters: number,
-): void {
-  const { location } = partial.approach;
-  const offsetDelta = location.offsetMeters - offsetMeters;
-  const edgeSeconds = getPartialEdgeSeconds(
-    search,
-    location.edgeIndex,
-    offsetDelta,
-  );
-
-  partial.seconds += edgeSeconds + getLinkSeconds(location);
-  partial.meters += Math.abs(offsetDelta) + location.snapDistanceMeters;
-  queueArrival(search, partial);
-}
-
-function queueRootEdgeTargets(search: Search): void {
-  const { root, targetSet } = search.query;
-  const rootArc = getForwardArc(root.edgeIndex);
-  const startNode = search.graph.arcStartNodes[rootArc];
-  const approaches = targetSet.approachesByNode.get(startNode) ?? [];
-
-  for (const approach of approaches.filter(({ arc }) => arc === rootArc)) {
-    const arrival = { approach, lastNode: NO_NODE, seconds: 0, meters: 0 };
-    if (isSamePosition(root, approach.location)) {
-      queueArrival(search, arrival);
-    } else {
-      arrival.seconds = getLinkSeconds(root);
-      arrival.meters = root.snapDistanceMeters;
-      approachTarget(search, arrival, root.offsetMeters);
-    }
-  }
 }
 
 function queueRootEdgeNodes(search: Search): void {
@@ -186,13 +95,7 @@ function settleNode(search: Search, node: number): void {
     }
   }
 
-  const approaches = search.query.targetSet.approachesByNode.get(node);
-  if (approaches) {
-    for (const approach of approaches) {
-      const partial = { approach, lastNode: node, seconds, meters };
-      approachTarget(search, partial, getArcStartOffset(graph, approach.arc));
-    }
-  }
+  queueNodeTargets(search, node);
 }
 
 /**

@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import { getOrCreate } from '../../collections.js';
 import type { Coordinate } from '../../geometry.js';
 import { projectCoordinate } from '../planar.js';
 import { findNearestPosition } from './polyline.js';
@@ -34,9 +35,11 @@ export function buildTargetSet(
     }
     for (const arc of listEdgeArcs(location.edgeIndex)) {
       const node = graph.arcStartNodes[arc];
-      const approaches = approachesByNode.get(node) ?? [];
-      approaches.push({ targetIndex, location, arc });
-      approachesByNode.set(node, approaches);
+      getOrCreate(approachesByNode, node, () => []).push({
+        targetIndex,
+        location,
+        arc,
+      });
     }
   });
 

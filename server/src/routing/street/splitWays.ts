@@ -16,6 +16,21 @@ function findJunctionIds(ways: RoutableWay[]): Set<number> {
   return junctionIds;
 }
 
+function getEdgeKey({ nodes }: RoutableWay): string {
+  return nodes
+    .map(({ id }) => id)
+    .sort((a, b) => a - b)
+    .join();
+}
+
+/** Steps are sometimes drawn on top of a footway, which would otherwise bypass them. */
+function removeEdgesUnderSteps(edges: RoutableWay[]): RoutableWay[] {
+  const stepsEdges = edges.filter(({ tags }) => tags.highway === 'steps');
+  const stepsKeys = new Set(stepsEdges.map(getEdgeKey));
+  const otherEdges = edges.filter(edge => !stepsKeys.has(getEdgeKey(edge)));
+  return [...stepsEdges, ...otherEdges];
+}
+
 /** In k-d tree order, a search reads memory that is close together. */
 function sortSpatially(edges: RoutableWay[]): RoutableWay[] {
   const tree = new KDBush(edges.length);
@@ -45,5 +60,5 @@ export function splitWays({
       }
     }
   }
-  return sortSpatially(edges);
+  return sortSpatially(removeEdgesUnderSteps(edges));
 }

@@ -1,7 +1,7 @@
 import { projectCoordinate } from '../planar.js';
 import { buildPath, getArrivalCost } from './buildPath.js';
 import { runSearch } from './search.js';
-import { createSearchLabels } from './searchLabels.js';
+import { createSearchLabels } from './searchState.js';
 import { buildTargetSet, createSnapper } from './snapping.js';
 import type { StreetGraph } from './streetGraph.js';
 import type {

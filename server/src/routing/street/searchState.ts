@@ -1,4 +1,7 @@
 import FlatQueue from 'flatqueue';
+import type { Point } from '../planar.js';
+import type { Adjacency, ProfileNetwork, StreetGraph } from './streetGraph.js';
+import type { TargetApproach, TreeQuery } from './types.js';
 
 export const NO_NODE = -1;
 
@@ -20,6 +23,27 @@ export interface SearchLabels {
   parentNodes: Int32Array;
   parentArcs: Int32Array;
   queue: FlatQueue<number>;
+}
+
+/** One way of reaching a target. Its cost is not rounded. */
+export interface Arrival {
+  approach: TargetApproach;
+  /** The last node before the target, or NO_NODE when the path stays on the root's edge. */
+  lastNode: number;
+  seconds: number;
+  meters: number;
+}
+
+export interface Search {
+  graph: StreetGraph;
+  labels: SearchLabels;
+  query: TreeQuery;
+  /** Set for A*. */
+  goal: Point | null;
+  network: ProfileNetwork;
+  adjacency: Adjacency;
+  /** Arrival `i` is queued with the id `nodeCount + i`. */
+  arrivals: Arrival[];
 }
 
 export function createSearchLabels(nodeCount: number): SearchLabels {

@@ -1,0 +1,104 @@
+import { buildPlaceIndex } from '../src/geocoding/buildPlaceIndex.js';
+import { createGeocoder } from '../src/geocoding/geocoder.js';
+import {
+  buildTerritoryData,
+  createTerritory,
+} from '../src/routing/territory/territory.js';
+import { getGridCoordinate } from './streetFixtures.js';
+
+/** A square of 5 km. */
+function buildMunicipality(name, westMeters) {
+  const min = getGridCoordinate(westMeters, 0);
+  const max = getGridCoordinate(westMeters + 5000, 5000);
+  const ring = [
+    [min.lon, min.lat],
+    [max.lon, min.lat],
+    [max.lon, max.lat],
+    [min.lon, max.lat],
+    [min.lon, min.lat],
+  ];
+  return { name, geometry: { type: 'MultiPolygon', coordinates: [[ring]] } };
+}
+
+/** Runs 400 m to the east. */
+function buildWay(name, eastMeters, northMeters) {
+  const nodes = [eastMeters, eastMeters + 400].map((x, id) => ({
+    id,
+    ...getGridCoordinate(x, northMeters),
+  }));
+  return { tags: { highway: 'residential', name }, nodes };
+}
+
+function buildAddress(houseNumber, streetName, eastMeters, northMeters) {
+  return {
+    houseNumber,
+    streetName,
+    ...getGridCoordinate(eastMeters, northMeters),
+  };
+}
+
+function buildLandmark(name, category, eastMeters, northMeters, aliases = []) {
+  const id = `osm:n${eastMeters}${northMeters}`;
+  return {
+    id,
+    name,
+    category,
+    aliases,
+    ...getGridCoordinate(eastMeters, northMeters),
+  };
+}
+
+function buildStop(id, name, kind, eastMeters, northMeters) {
+  return { id, name, kind, ...getGridCoordinate(eastMeters, northMeters) };
+}
+
+/** Aix-les-Bains spans 0 to 5 km east of the grid origin, and Brison-Saint-Innocent 5 to 10 km. */
+export function createFixtureGeocoder() {
+  const territoryData = buildTerritoryData([
+    buildMunicipality('Aix-les-Bains', 0),
+    buildMunicipality('Brison-Saint-Innocent', 5000),
+  ]);
+  const stops = [
+    buildStop('rail:1', 'Aix-les-Bains', 'train', 2000, 2000),
+    buildStop('bus:1', 'St-Simond', 'bus', 3000, 3000),
+  ];
+  const ways = [
+    buildWay('Avenue du Lac', 1000, 1000),
+    buildWay('Avenue du Lac', 1400, 1000),
+    buildWay('Rue de l’Église', 1000, 1500),
+    buildWay("Rue de l'Église", 9000, 1500),
+    buildWay('Rue du 8 Mai', 1000, 2500),
+    buildWay('Boulevard des Sœurs', 1000, 3500),
+    buildWay('Chemin Sainte-Anne', 1000, 4000),
+    buildWay('Route de la Mare', 2000, 4000),
+    buildWay('Place des Thermes', 3000, 4000),
+    buildWay('Łęczycka', 4000, 4000),
+    buildWay('Rue du Stade', 11_000, 1000),
+  ];
+  const addresses = [
+    buildAddress('12', 'Avenue du Lac', 1100, 1020),
+    buildAddress('12', 'avenue du lac', 1105, 1020),
+    buildAddress('12 bis', 'Avenue du Lac', 1130, 1020),
+    buildAddress('120', 'Avenue du Lac', 1700, 1020),
+    buildAddress('3', 'Rue du 8 Mai', 1100, 2520),
+  ];
+  const landmarks = [
+    buildLandmark('Aix-les-Bains', 'town', 2500, 2200),
+    buildLandmark('Gare d’Aix-les-Bains', 'trainStation', 2010, 2000),
+    buildLandmark('Aix Optique', 'shop', 3500, 500),
+    buildLandmark('Aix Optique', 'other', 3510, 500),
+    buildLandmark('Centre hospitalier', 'health', 4500, 500, ['Urgences']),
+    buildLandmark('Café Smørrebrød', 'food', 4500, 1500),
+    buildLandmark('Cusy', 'town', 12_000, 1000),
+  ];
+
+  const placeIndex = buildPlaceIndex({
+    stops,
+    osmData: { ways, addresses, landmarks },
+    territoryData,
+  });
+  return createGeocoder(
+    structuredClone(placeIndex),
+    createTerritory(territoryData),
+  );
+}
