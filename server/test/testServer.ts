@@ -1,5 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import supertest from 'supertest';
@@ -20,6 +18,7 @@ import { compileDataset } from '../src/dataset/compileDataset.js';
 import { activateDataset } from '../src/dataset/datasetStorage.js';
 import { createServer } from '../src/server.js';
 import { createFakeClock } from './fakeClock.js';
+import { createTemporaryDirectory } from './temporaryDirectory.js';
 import { createTestDatabase } from './testDatabase.js';
 
 interface DeploymentOptions {
@@ -35,15 +34,11 @@ export async function createTestDeployment(
   options: DeploymentOptions = {},
 ) {
   const { database, databaseUrl } = await createTestDatabase();
-  const outputDirectory = await mkdtemp(join(tmpdir(), 'rivelac-test-'));
+  const outputDirectory = createTemporaryDirectory(afterAll);
   const simulator = await startFeedSimulator(clock);
   const inbox = await startMailInbox(clock, () => {});
   afterAll(async () => {
-    await Promise.all([
-      simulator.close(),
-      inbox.close(),
-      rm(outputDirectory, { recursive: true }),
-    ]);
+    await Promise.all([simulator.close(), inbox.close()]);
   });
 
   const regionFilePath =

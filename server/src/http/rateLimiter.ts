@@ -7,8 +7,8 @@ import {
 } from 'rate-limiter-flexible';
 import type { Database } from '../db/database.js';
 import { rateLimits } from '../db/schema/rateLimits.js';
-import { getClientNetwork } from '../modules/auth/clientNetwork.js';
-import { computeKeyedHash } from '../modules/auth/keyedHash.js';
+import { getClientNetwork } from './clientNetwork.js';
+import { computeKeyedHash } from '../keyedHash.js';
 import { HttpProblem } from './problem.js';
 
 interface RateLimiterOptions {

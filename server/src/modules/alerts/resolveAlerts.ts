@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type {
   AlertSelector,
   FeedAlert,
@@ -6,6 +7,7 @@ import type {
   Pattern,
   Timetable,
 } from '../../routing/transit/timetable/types.js';
+import { feedScopedIdSchema } from '../../http/schemas.js';
 import type { Line } from '../stops/schemas.js';
 
 /** A selector applied to the timetable. A null set places no restriction. */
@@ -93,6 +95,14 @@ function resolveSelector(
   return { patternIndexes, tripIds, stopIndexes };
 }
 
+/** An id that the API would refuse in a request, such as a very long one, is hashed. */
+function buildAlertId(feedId: string, sourceId: string): string {
+  const id = `${feedId}:${sourceId}`;
+  return feedScopedIdSchema.safeParse(id).success
+    ? id
+    : `${feedId}:${hash('sha256', sourceId)}`;
+}
+
 function resolveAlert(
   timetable: Timetable,
   feedId: string,
@@ -110,7 +120,7 @@ function resolveAlert(
 
   return {
     ...alert,
-    id: `${feedId}:${alert.sourceId}`,
+    id: buildAlertId(feedId, alert.sourceId),
     scopes,
     lines: [...new Set(routeIndexes)].map(
       routeIndex => timetable.routes[routeIndex].line,

@@ -2,9 +2,9 @@ import { desc, eq, lte } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { emailCodes } from '../../db/schema/emailCodes.js';
 import type { Mailer } from '../../mail/mailer.js';
-import { acquireAdvisoryLock } from './advisoryLock.js';
+import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
 import type { SessionDependencies } from './authentication.js';
-import { computeKeyedHash } from './keyedHash.js';
+import { computeKeyedHash } from '../../keyedHash.js';
 import type { CodeLimits } from './throttle.js';
 
 export const CODE_LIFETIME_MINUTES = 10;

@@ -4,7 +4,7 @@ import type { Database } from '../../db/database.js';
 import { emailCodes } from '../../db/schema/emailCodes.js';
 import { HttpProblem } from '../../http/problem.js';
 import type { Language } from '../../language.js';
-import { getClientNetwork } from './clientNetwork.js';
+import { getClientNetwork } from '../../http/clientNetwork.js';
 import { buildCodeMail } from './codeMail.js';
 import {
   canAttemptCode,
@@ -15,7 +15,7 @@ import {
   type EmailCode,
   type EmailCodeDependencies,
 } from './emailCodes.js';
-import { computeKeyedHash } from './keyedHash.js';
+import { computeKeyedHash } from '../../keyedHash.js';
 import {
   buildThrottleRules,
   deleteThrottleEvents,

@@ -2,8 +2,8 @@ import { and, desc, eq, gt, inArray, lte } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { throttleEvents } from '../../db/schema/emailCodes.js';
 import { HttpProblem } from '../../http/problem.js';
-import { acquireAdvisoryLock } from './advisoryLock.js';
-import { computeKeyedHash } from './keyedHash.js';
+import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
+import { computeKeyedHash } from '../../keyedHash.js';
 
 const HOUR_MS = 60 * 60_000;
 const DAY_MS = 24 * HOUR_MS;

@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../../db/database.js';
 import { bikeBookings } from '../../db/schema/bikeBookings.js';
 import type { RentalStation } from '../../feeds/gbfs/types.js';
 import { HttpProblem } from '../../http/problem.js';
-import { acquireAdvisoryLock } from '../auth/advisoryLock.js';
+import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
 import { lockUser, type SessionDependencies } from '../auth/authentication.js';
 import {
   computeHoldPeriod,

@@ -1,6 +1,7 @@
 import type {
   RentalSnapshot,
   RentalStation,
+  ServiceState,
   SharedCar,
 } from '../../feeds/gbfs/types.js';
 import type { Coordinate } from '../../geometry.js';
@@ -78,14 +79,15 @@ function buildCarPoi(car: SharedCar, address: string | null): Poi {
   };
 }
 
-function isUnavailable(
+/** Null for a type that comes from the dataset and not from GBFS. */
+export function getRentalState(
   type: PoiType,
-  { bikeState, carState }: RentalSnapshot,
-): boolean {
-  return (
-    (type === 'bikeStation' && bikeState === 'unavailable') ||
-    (type === 'sharedCar' && carState === 'unavailable')
-  );
+  rentals: RentalSnapshot,
+): ServiceState | null {
+  if (type === 'bikeStation') {
+    return rentals.bikeState;
+  }
+  return type === 'sharedCar' ? rentals.carState : null;
 }
 
 export function createPoiService({
@@ -115,7 +117,9 @@ export function createPoiService({
         .sort((left, right) => left.distanceMeters - right.distanceMeters);
       return {
         pois,
-        unavailableTypes: types.filter(type => isUnavailable(type, rentals)),
+        unavailableTypes: types.filter(
+          type => getRentalState(type, rentals) === 'unavailable',
+        ),
       };
     },
 

@@ -1,6 +1,8 @@
 import type { Dataset } from '../../dataset/dataset.js';
 import type { RentalSnapshot, ServiceState } from '../../feeds/gbfs/types.js';
-import type { Line } from '../stops/schemas.js';
+import { getRentalState } from '../pois/poiService.js';
+import { POI_TYPES, type PoiType } from '../pois/schemas.js';
+import type { Line, Stop } from '../stops/schemas.js';
 import type { RegionSettings } from './schemas.js';
 
 const OPENSTREETMAP_ATTRIBUTION = {
@@ -23,6 +25,30 @@ function listAttributions({ region }: Dataset): RegionSettings['attributions'] {
   return hasOpenStreetMap
     ? attributions
     : [...attributions, OPENSTREETMAP_ATTRIBUTION];
+}
+
+function listStopKinds({ timetable, carpoolStops }: Dataset): Stop['kind'][] {
+  const kinds = new Set(
+    timetable.stopGroups
+      .filter(group => group.isInServiceArea)
+      .map(group => group.kind),
+  );
+  if (carpoolStops.length > 0) {
+    kinds.add('carpool');
+  }
+  return [...kinds];
+}
+
+function listPoiTypes(
+  { staticPois }: Dataset,
+  rentals: RentalSnapshot,
+): PoiType[] {
+  return POI_TYPES.filter(type => {
+    const rentalState = getRentalState(type, rentals);
+    return rentalState
+      ? rentalState !== 'absent'
+      : staticPois.some(poi => poi.type === type);
+  });
 }
 
 export function buildRegionSettings(
@@ -55,6 +81,8 @@ export function buildRegionSettings(
       carpool: getLineModeState('carpool'),
       taxi: getStaticState(region.taxi !== undefined),
     },
+    stopKinds: listStopKinds(dataset),
+    poiTypes: listPoiTypes(dataset, rentals),
     attributions: listAttributions(dataset),
   };
 }

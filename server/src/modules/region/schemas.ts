@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { poiTypeSchema } from '../pois/schemas.js';
+import { stopSchema } from '../stops/schemas.js';
 
 const serviceStateSchema = z.enum(['available', 'unavailable', 'absent']).meta({
   id: 'ServiceState',
@@ -32,6 +34,8 @@ export const regionSettingsSchema = z
       carpool: serviceStateSchema,
       taxi: serviceStateSchema,
     }),
+    stopKinds: z.array(stopSchema.shape.kind),
+    poiTypes: z.array(poiTypeSchema),
     attributions: z.array(
       z
         .object({

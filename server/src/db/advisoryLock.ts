@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Transaction } from '../../db/database.js';
+import type { Transaction } from './database.js';
 
 /** Serializes, across processes, the transactions that pass the same `key`. */
 export async function acquireAdvisoryLock(

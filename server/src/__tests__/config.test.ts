@@ -1,0 +1,43 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { parseServerConfig } from '../config.js';
+
+const ENVIRONMENT = {
+  DATABASE_URL: 'postgres://rivelac@localhost/rivelac',
+  SMTP_URL: 'smtp://localhost:25',
+  MAIL_FROM: 'no-reply@example.org',
+  AUTH_SECRET: 'x'.repeat(32),
+  TICKET_SIGNING_KEY: generateKeyPairSync('ed25519').privateKey.export({
+    type: 'pkcs8',
+    format: 'pem',
+  }),
+};
+
+it.each(Object.keys(ENVIRONMENT))('has no default for %s', name => {
+  expect(() => parseServerConfig({ ...ENVIRONMENT, [name]: '' })).toThrow(
+    `${name}: must be`,
+  );
+});
+
+it('trusts no proxy, exposes no metrics and accepts no receipt by default', () => {
+  expect(parseServerConfig(ENVIRONMENT)).toMatchObject({
+    port: 4000,
+    trustedProxyCount: 0,
+    metrics: null,
+    appStore: null,
+  });
+});
+
+it('rejects a short AUTH_SECRET without printing it', () => {
+  expect(() =>
+    parseServerConfig({ ...ENVIRONMENT, AUTH_SECRET: 'secret' }),
+  ).toThrow(
+    /^Invalid environment: AUTH_SECRET: Too small: expected string to have >=32 characters$/,
+  );
+});
+
+it('requires the App Store settings together', () => {
+  expect(() =>
+    parseServerConfig({ ...ENVIRONMENT, APP_STORE_BUNDLE_ID: 'app.rivelac' }),
+  ).toThrow('APP_STORE_ENVIRONMENT: must be set');
+});

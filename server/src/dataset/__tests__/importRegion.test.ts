@@ -1,0 +1,109 @@
+import { cp, readFile, truncate, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import express from 'express';
+import { afterAll, describe, expect, it } from 'vitest';
+import { generateSampleRegion } from '../../../dev/sample-region/generateSampleRegion.js';
+import { createFakeClock } from '../../../test/fakeClock.js';
+import { startHttpServer } from '../../../test/httpServer.js';
+import { createTemporaryDirectory } from '../../../test/temporaryDirectory.js';
+import { createTestDatabase } from '../../../test/testDatabase.js';
+import { datasets } from '../../db/schema/datasets.js';
+import { loadNewDataset } from '../datasetStorage.js';
+import { importRegion } from '../importRegion.js';
+import { formatImportReport } from '../importReport.js';
+
+const clock = createFakeClock();
+const { database } = await createTestDatabase();
+const sampleDirectory = createTemporaryDirectory(afterAll);
+const sampleFilePath = await generateSampleRegion({
+  outputDirectory: sampleDirectory,
+  today: clock.getCurrentTime(),
+  feedBaseUrl: 'http://127.0.0.1',
+});
+const sampleRegion = JSON.parse(await readFile(sampleFilePath, 'utf8'));
+const firstReport = await importRegion({
+  database,
+  clock,
+  regionFilePath: sampleFilePath,
+});
+
+/** Imports a copy of the sample region with `overrides` in its region file, after `editFiles`. */
+async function importCopy(
+  overrides: object,
+  editFiles?: (directory: string) => Promise<void>,
+) {
+  const directory = createTemporaryDirectory();
+  const regionFilePath = join(directory, 'region.json');
+  await cp(sampleDirectory, directory, { recursive: true });
+  await writeFile(
+    regionFilePath,
+    JSON.stringify({ ...sampleRegion, ...overrides }),
+  );
+  await editFiles?.(directory);
+  return importRegion({ database, clock, regionFilePath });
+}
+
+it("reports each feed's last service date", () => {
+  expect(formatImportReport(firstReport)).toMatch(
+    /Transit feed "bus": lines 12;.*\n +Last service date: 2027-05-11/,
+  );
+});
+
+it('downloads a source that is a URL', async () => {
+  const baseUrl = await startHttpServer(
+    express().use(express.static(sampleDirectory)),
+  );
+
+  const report = await importCopy({
+    osmSource: `${baseUrl}/${sampleRegion.osmSource}`,
+  });
+
+  expect(report.sections).toEqual(firstReport.sections);
+});
+
+it('keeps only the active dataset and its predecessor', async () => {
+  const previous = await importCopy({});
+  const latest = await importCopy({});
+
+  expect(
+    await database.select().from(datasets).orderBy(datasets.id),
+  ).toMatchObject([
+    { id: previous.datasetId, isActive: false },
+    { id: latest.datasetId, isActive: true },
+  ]);
+});
+
+describe('invalid input', () => {
+  it.each([
+    [{ timeZone: 'Paris' }, 'region.json: timeZone: must be an IANA time zone'],
+    [{ taxis: {} }, 'region.json: Unrecognized key: "taxis"'],
+    [{ products: [] }, 'no product has the id "single"'],
+    [{ boundarySource: 'absent.geojson' }, 'absent.geojson'],
+    [
+      { transitFeeds: [{ id: 'bus', gtfsSource: 'absent.zip' }] },
+      /Transit feed "bus": .*absent\.zip/,
+    ],
+  ])('names the cause of %j', async (overrides, expectedMessage) => {
+    await expect(importCopy(overrides)).rejects.toThrow(expectedMessage);
+  });
+
+  it('names a URL that answers 404, without its query string', async () => {
+    const baseUrl = await startHttpServer(express());
+
+    await expect(
+      importCopy({ boundarySource: `${baseUrl}/boundary?key=secret` }),
+    ).rejects.toThrow(`${baseUrl}/boundary: HTTP status 404`);
+  });
+
+  it('leaves the active dataset in place', async () => {
+    const { id: activeId } = await loadNewDataset(database);
+
+    await expect(
+      importCopy({}, directory =>
+        truncate(join(directory, sampleRegion.osmSource), 1000),
+      ),
+    ).rejects.toThrow(sampleRegion.osmSource);
+
+    expect((await loadNewDataset(database)).id).toBe(activeId);
+  });
+});

@@ -1,0 +1,116 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+import { createTemporaryDirectory } from '../../../../test/temporaryDirectory.js';
+import { readCarpoolStops } from '../carpoolStops.js';
+import { readTicketOutlets } from '../ticketOutlets.js';
+
+async function readContent(readPoints, content) {
+  const directory = createTemporaryDirectory();
+  await writeFile(join(directory, 'points.csv'), content);
+  return readPoints(
+    join(directory, 'points.csv'),
+    ({ lat }) => lat > 45 && lat < 46,
+  );
+}
+
+describe('ticket outlets', () => {
+  const expectedOutlet = {
+    id: 'outlets.csv:1',
+    name: 'Café du Port',
+    lat: 45.69,
+    lon: 5.912,
+    address: null,
+    openingHours: 'Mo-Fr 08:00-18:00',
+  };
+
+  it.each([
+    [
+      'a clean file',
+      'id,name,lat,lon,opening_hours\n1,Café du Port,45.69,5.912,Mo-Fr 08:00-18:00\n',
+    ],
+    [
+      'semicolons and decimal commas',
+      'id;name;lat;lon;opening_hours\r\n1;Café du Port;45,69;5,912;Mo-Fr 08:00-18:00\r\n',
+    ],
+    [
+      'a BOM',
+      '\ufeffid,name,lat,lon,opening_hours\n1,Café du Port,45.69,5.912,Mo-Fr 08:00-18:00',
+    ],
+    [
+      'other letter case',
+      'ID,Name,LAT,Lon,Opening_Hours\n1,Café du Port,45.69,5.912,Mo-Fr 08:00-18:00',
+    ],
+    [
+      'empty rows',
+      'id,name,lat,lon,opening_hours\n\n1,Café du Port,45.69,5.912,Mo-Fr 08:00-18:00\n,,,,\n',
+    ],
+    [
+      'a title row',
+      'Points de vente;;;;\nid;name;lat;lon;opening_hours\n1;Café du Port;45,69;5,912;Mo-Fr 08:00-18:00',
+    ],
+  ])('reads %s', async (_name, content) => {
+    expect(await readContent(readTicketOutlets, content)).toEqual({
+      points: [expectedOutlet],
+      skipped: [],
+    });
+  });
+
+  it('reports the line of a row without a coordinate', async () => {
+    const { skipped } = await readContent(
+      readTicketOutlets,
+      'name,lat,lon\nGare,45.69,5.9\nPort,,5.9',
+    );
+
+    expect(skipped).toEqual([
+      {
+        fileName: 'points.csv',
+        reason: 'lat or lon is not a number',
+        count: 1,
+        firstLineNumbers: [3],
+      },
+    ]);
+  });
+
+  it('names a missing column', async () => {
+    await expect(
+      readContent(readTicketOutlets, 'name,lat\nGare,45.69'),
+    ).rejects.toThrow('points.csv: missing required column lon');
+  });
+});
+
+describe('carpool stops', () => {
+  const HEADER = 'id_lieu,nom_lieu,ouvert,Xlong,Ylat\n';
+
+  it('reads the national schema by header', async () => {
+    const { points } = await readContent(
+      readCarpoolStops,
+      `${HEADER}73-C-1,Pont Rouge,true,5.9,45.7`,
+    );
+
+    expect(points).toEqual([
+      { id: 'carpool.csv:73-C-1', name: 'Pont Rouge', lat: 45.7, lon: 5.9 },
+    ]);
+  });
+
+  it.each(['false', 'FAUX', '0'])(
+    'drops a row whose ouvert is %s',
+    async isOpen => {
+      const { points } = await readContent(
+        readCarpoolStops,
+        `${HEADER}73-C-1,Pont Rouge,${isOpen},5.9,45.7`,
+      );
+
+      expect(points).toEqual([]);
+    },
+  );
+
+  it('drops a row outside the service area', async () => {
+    const { points } = await readContent(
+      readCarpoolStops,
+      `${HEADER}29-C-1,Brest,true,-4.5,48.4`,
+    );
+
+    expect(points).toEqual([]);
+  });
+});

@@ -1,0 +1,59 @@
+import bindings from 'gtfs-realtime-bindings';
+import { createFakeClock } from '../../../../test/fakeClock.js';
+import {
+  parseTimetable,
+  TEST_FEED_ID,
+} from '../../../../test/textTimetable.js';
+import { parseAlerts } from '../../../feeds/gtfs-realtime/alerts.js';
+import { createAlertService } from '../alertService.js';
+import { resolveAlerts } from '../resolveAlerts.js';
+
+const { FeedMessage } = bindings.transit_realtime;
+
+const timetable = parseTimetable(
+  `
+  L1  A 08:00  B 08:10  C 08:20
+  L1  C 09:00  B 09:10  A 09:20
+  L2  B 08:15  D 08:25
+  TER E 08:00  F 08:30
+  `,
+  {
+    routes: { TER: { mode: 'train', routeType: 2 } },
+    trips: {
+      'L1-2': { directionId: 1 },
+      'TER-1': { id: 'OCESN6175F1187_F:TER' },
+    },
+  },
+);
+
+export function buildText(text: string) {
+  return { translation: [{ text }] };
+}
+
+/** The service for a feed with one alert on line L1, at 07:00 on the timetable's day. */
+export function createServiceWithAlert(overrides) {
+  const alert = {
+    informedEntity: [{ routeId: 'L1' }],
+    headerText: buildText('Roadworks'),
+    ...overrides,
+  };
+  const message = FeedMessage.fromObject({
+    header: { gtfsRealtimeVersion: '2.0' },
+    entity: [{ id: 'a1', alert }],
+  });
+  const alerts = resolveAlerts(
+    timetable,
+    TEST_FEED_ID,
+    parseAlerts(FeedMessage.encode(message).finish()).alerts,
+  );
+
+  return createAlertService({
+    timetable,
+    clock: createFakeClock('2027-03-01T07:00:00Z'),
+    listResolvedAlerts: () => alerts,
+  });
+}
+
+export function findAlert(overrides, language: 'en' | 'fr' = 'en') {
+  return createServiceWithAlert(overrides).listAlerts(language)[0];
+}
