@@ -43,6 +43,7 @@ export type RootStackParamList = {
   AlertDetail: { alertId: string };
   SignIn: undefined;
   ContactDetails: undefined;
+  ChangeEmail: undefined;
   Privacy: undefined;
   Attributions: undefined;
 };

@@ -1,0 +1,12 @@
+import { usePlannerResets } from '../features/planner';
+import { useAutomaticWalletSync } from '../features/tickets';
+import { useDeepLinks } from './useDeepLinks';
+
+/** Runs the effects that outlive any screen. As a component, it re-renders without the navigator. */
+export function FeatureEffects(): null {
+  useDeepLinks();
+  usePlannerResets();
+  useAutomaticWalletSync();
+
+  return null;
+}

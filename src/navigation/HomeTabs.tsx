@@ -1,0 +1,24 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { TicketsScreen } from '../features/tickets';
+import type { HomeTabParamList } from '../types/navigation';
+import { PlanStack } from './PlanStack';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<HomeTabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function HomeTabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tab.Screen name="PlanTab" component={PlanStack} />
+      <Tab.Screen name="Tickets" component={TicketsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { PlanResultsScreen, PlanScreen } from '../features/planner';
+import type { PlanStackParamList } from '../types/navigation';
+
+const Stack = createNativeStackNavigator<PlanStackParamList>();
+
+export function PlanStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="PlanResults" component={PlanResultsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,71 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+import { BikeBookingScreen } from '../features/bikes';
+import { OnboardingScreen } from '../features/onboarding';
+import { ItineraryDetailScreen } from '../features/planner';
+import { StopTimetableScreen } from '../features/stops';
+import {
+  BuyTicketsScreen,
+  ExpiredTicketsScreen,
+  PurchaseHistoryScreen,
+  TicketValidationScreen,
+} from '../features/tickets';
+import { useSettingsStore } from '../store/settings';
+import type { RootStackParamList } from '../types/navigation';
+import { FeatureEffects } from './FeatureEffects';
+import { HomeTabs } from './HomeTabs';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const hasCompletedOnboarding = useSettingsStore(
+    settings => settings.hasCompletedOnboarding,
+  );
+  const [isReady, setIsReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      onReady={() => setIsReady(true)}
+      documentTitle={{ enabled: false }}
+    >
+      {isReady && hasCompletedOnboarding && <FeatureEffects />}
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasCompletedOnboarding ? (
+          <>
+            <Stack.Screen name="Home" component={HomeTabs} />
+            <Stack.Screen
+              name="ItineraryDetail"
+              component={ItineraryDetailScreen}
+            />
+            <Stack.Screen
+              name="StopTimetable"
+              component={StopTimetableScreen}
+            />
+            <Stack.Screen name="BikeBooking" component={BikeBookingScreen} />
+            <Stack.Screen
+              name="ExpiredTickets"
+              component={ExpiredTicketsScreen}
+            />
+            <Stack.Screen
+              name="PurchaseHistory"
+              component={PurchaseHistoryScreen}
+            />
+            {/* Cards and not native modals, which would cover the toasts on iOS. */}
+            <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+              <Stack.Screen name="BuyTickets" component={BuyTicketsScreen} />
+              <Stack.Screen
+                name="TicketValidation"
+                component={TicketValidationScreen}
+              />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
