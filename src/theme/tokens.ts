@@ -11,6 +11,7 @@ const fixedColors = {
   bikeFill: '#047857',
   carFill: '#C2410C',
   carpoolFill: '#6D28D9',
+  taxiFill: '#0E7490',
   neutralFill: '#4B5563',
   destinationFill: '#1A1A1A',
   starFill: '#F5B400',
@@ -39,6 +40,8 @@ const lightColors = {
   errorMuted: '#FEECEC',
   carpool: '#6D28D9',
   carpoolMuted: '#EFEAFE',
+  taxi: '#0B6A83',
+  taxiMuted: '#DFF4F8',
   inverseBackground: '#1A1A1A',
   inverseForeground: '#FFFFFF',
   inverseAccent: '#8FA9FF',
@@ -66,6 +69,8 @@ const darkColors: Record<ColorName, string> = {
   errorMuted: '#3B1A1A',
   carpool: '#C0A8FF',
   carpoolMuted: '#2A2147',
+  taxi: '#6FD3EB',
+  taxiMuted: '#10303A',
   inverseBackground: '#E5E7EB',
   inverseForeground: '#1A1A1A',
   inverseAccent: '#1344FF',
@@ -128,6 +133,7 @@ export const tones = {
   warning: { foreground: 'warning', background: 'warningMuted' },
   error: { foreground: 'error', background: 'errorMuted' },
   carpool: { foreground: 'carpool', background: 'carpoolMuted' },
+  taxi: { foreground: 'taxi', background: 'taxiMuted' },
   inverse: { foreground: 'inverseForeground', background: 'inverseBackground' },
 } satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 

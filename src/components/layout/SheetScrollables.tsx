@@ -32,7 +32,12 @@ export function SheetScrollView({
   return (
     <ScrollContainer
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, padding, contentStyle]}
+      // BottomSheetScrollView reads only the first two entries of a style array.
+      contentContainerStyle={StyleSheet.flatten([
+        styles.content,
+        padding,
+        contentStyle,
+      ])}
     >
       {children}
     </ScrollContainer>

@@ -26,5 +26,5 @@ export const MODE_APPEARANCES: Record<Schemas['LegMode'], ModeAppearance> = {
   ondemand: { icon: Van, tone: 'accent', fill: 'brand' },
   carshare: { icon: CarFront, tone: 'warning', fill: 'carFill' },
   carpool: { icon: Users, tone: 'carpool', fill: 'carpoolFill' },
-  taxi: { icon: CarTaxiFront, tone: 'inverse', fill: 'neutralFill' },
+  taxi: { icon: CarTaxiFront, tone: 'taxi', fill: 'taxiFill' },
 };

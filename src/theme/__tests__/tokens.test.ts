@@ -20,6 +20,7 @@ const FILLS: ColorName[] = [
   'bikeFill',
   'carFill',
   'carpoolFill',
+  'taxiFill',
   'neutralFill',
   'destinationFill',
 ];

@@ -21,6 +21,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { ListCard, ListRow } from '../../../components/ui';
+import { joinDetails, joinPhrases } from '../../../utils/textJoin';
 
 const CATEGORY_ICONS: Record<Schemas['PlaceCategory'], LucideIcon> = {
   town: BuildingComplex,
@@ -60,10 +61,7 @@ export function PlaceList({
   return (
     <ListCard>
       {places.map(place => {
-        const details = [
-          t(`categories.${place.category}`),
-          place.locality,
-        ].filter(Boolean);
+        const details = [t(`categories.${place.category}`), place.locality];
 
         return (
           <ListRow
@@ -71,8 +69,8 @@ export function PlaceList({
             icon={CATEGORY_ICONS[place.category]}
             tone={place.kind === 'stop' ? 'accent' : 'neutral'}
             title={place.name}
-            subtitle={details.join(' · ')}
-            accessibilityLabel={[place.name, ...details].join(', ')}
+            subtitle={joinDetails(details)}
+            accessibilityLabel={joinPhrases([place.name, ...details])}
             accessory={renderAccessory?.(place)}
             onPress={() => onSelectPlace(place)}
           />

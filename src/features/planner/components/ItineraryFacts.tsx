@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconText, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import type { Itinerary } from '../types';
-import { describeTransfersAndWalk } from '../utils/itineraryText';
+import { describeItineraryFacts } from '../utils/itineraryText';
 import { VISIBLE } from '../utils/translate';
 
 /** "Direct · 7 min walk", then the step-free mark. */
@@ -19,7 +19,7 @@ export function ItineraryFacts({
   return (
     <View style={styles.facts}>
       <Text variant="secondary" color="foregroundMuted">
-        {describeTransfersAndWalk(itinerary, VISIBLE)}
+        {describeItineraryFacts(itinerary, VISIBLE)}
       </Text>
       {itinerary.stepFree && (
         <IconText icon={Accessibility} text={t('stepFree')} />

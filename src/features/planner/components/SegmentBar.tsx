@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { MODE_APPEARANCES } from '../../../components/transit';
 import { Text } from '../../../components/ui';
 import { sizes, spacing, tones, useTheme } from '../../../theme';
-import {
-  formatDuration,
-  MINUTES_PER_HOUR,
-} from '../../../utils/quantityFormat';
+import { formatDuration } from '../../../utils/quantityFormat';
 import type { Leg } from '../types';
 import { listSegmentLegs } from '../utils/legs';
+
+/** A shorter walk shows its minutes without a unit, to keep its segment narrow. */
+const LONG_WALK_DURATION_MIN = 20;
 
 /**
  * Each segment fits its label, and the remaining width is shared in proportion
@@ -35,7 +35,7 @@ function Segment({ leg }: { leg: Leg }): ReactElement {
   const isWalk = leg.mode === 'walk';
 
   function getLabel(): string {
-    if (isWalk && leg.durationMin < MINUTES_PER_HOUR) {
+    if (isWalk && leg.durationMin < LONG_WALK_DURATION_MIN) {
       return String(leg.durationMin);
     }
     if (isWalk || leg.mode === 'bike') {

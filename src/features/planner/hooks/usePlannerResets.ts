@@ -33,7 +33,7 @@ export function usePlannerResets(): void {
   );
 }
 
-function clearPlannerData(): void {
+export function clearPlannerData(): void {
   resetPlanForm();
   clearSearchHistory();
   clearRecentPlaces();

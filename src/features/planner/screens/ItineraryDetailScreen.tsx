@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useRunSignedIn } from '../../../hooks/useRunSignedIn';
 import { useServices } from '../../../services';
 import type { RootScreenProps } from '../../../types/navigation';
 import { useHeldTicket } from '../../tickets';
@@ -18,7 +17,6 @@ export function ItineraryDetailScreen({
 }: RootScreenProps<'ItineraryDetail'>): ReactElement {
   const { itineraryId, ...journey } = route.params;
   const { links } = useServices();
-  const runSignedIn = useRunSignedIn();
   const options = useTripOptions();
   const {
     data: itinerary,
@@ -72,7 +70,7 @@ export function ItineraryDetailScreen({
       onPlanAgain={planAgain}
       onOpenAlert={alertId => navigation.navigate('AlertDetail', { alertId })}
       onBookBike={stationId =>
-        runSignedIn(() => navigation.navigate('BikeBooking', { stationId }))
+        navigation.navigate('BikeBooking', { stationId })
       }
     />
   );

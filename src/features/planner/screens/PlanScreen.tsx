@@ -9,7 +9,7 @@ import {
   OptionSheet,
   type OptionSheetName,
 } from '../components/form/OptionSheet';
-import { OpenedTripCard } from '../components/home/OpenedTripCard';
+import { PlanActivity } from '../components/home/PlanActivity';
 import {
   getUsableEndpoint,
   usePlanSubmission,
@@ -87,13 +87,7 @@ export function PlanScreen({
         onOpenNearby={() => navigation.navigate('Nearby')}
         onOpenTickets={() => navigation.navigate('Tickets')}
       >
-        {history.openedTrips.map(trip => (
-          <OpenedTripCard
-            key={trip.itineraryId}
-            trip={trip}
-            onPress={() => navigation.navigate('ItineraryDetail', trip)}
-          />
-        ))}
+        <PlanActivity />
       </PlanView>
       {sheetName && (
         <OptionSheet name={sheetName} onClose={() => setSheetName(null)} />

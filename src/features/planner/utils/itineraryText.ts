@@ -1,6 +1,11 @@
 import { i18n } from '../../../i18n';
 import { formatClockTime, formatLongDate } from '../../../utils/dateFormat';
 import { getEndpointName } from '../../../utils/endpoints';
+import {
+  joinDetails,
+  joinPhrases,
+  joinSentences,
+} from '../../../utils/textJoin';
 import type { Itinerary, Journey, Leg } from '../types';
 import {
   describeBoarding,
@@ -16,7 +21,7 @@ import {
   describeVehicle,
   getLegName,
 } from './legText';
-import { joinParts, SPOKEN, t, VISIBLE, type TextFormat } from './translate';
+import { SPOKEN, t, VISIBLE, type TextFormat } from './translate';
 
 /** "08:16 – 08:43" */
 export function formatTimeRange({ departAt, arriveAt }: Itinerary): string {
@@ -36,21 +41,21 @@ export function describeTimes({
   });
 }
 
-/** "1 change · 7 min walk" */
-export function describeTransfersAndWalk(
-  { transfers, walkMin }: Itinerary,
+/** "1 change · 7 min walk · 5 bikes" */
+export function describeItineraryFacts(
+  { transfers, walkMin, legs }: Itinerary,
   format: TextFormat,
 ): string {
-  return joinParts(
-    [
-      transfers === 0
-        ? t('summary.direct')
-        : t('summary.transfers', { count: transfers }),
-      walkMin > 0 &&
-        t('summary.walk', { duration: format.formatDuration(walkMin) }),
-    ],
-    format.separator,
-  );
+  const bikeCount = legs.find(leg => leg.rental)?.rental?.bikesAvailable ?? 0;
+
+  return format.join([
+    transfers === 0
+      ? t('summary.direct')
+      : t('summary.transfers', { count: transfers }),
+    walkMin > 0 &&
+      t('summary.walk', { duration: format.formatDuration(walkMin) }),
+    bikeCount > 0 && t('summary.bikes', { count: bikeCount }),
+  ]);
 }
 
 export function hasDisruption({ legs }: Itinerary): boolean {
@@ -70,27 +75,21 @@ export function buildItineraryLabel(
   const boardingLeg = findBoardingLeg(itinerary);
   const booking = findBooking(itinerary);
 
-  return joinParts(
-    [
-      ...itinerary.tags.map(tag => t(`tags.${tag}`)),
-      describeTimes(itinerary),
-      itinerary.legs.filter(isVehicleLeg).map(getLegName).join(', '),
-      describeWhenToLeave(itinerary, now, SPOKEN),
-      joinParts(
-        [
-          describeBoarding(boardingLeg, SPOKEN),
-          describeRealtimeStatus(boardingLeg),
-        ],
-        ', ',
-      ),
-      booking && describeBookingDeadline(booking, now, SPOKEN),
-      hasDisruption(itinerary) && t('summary.disruption'),
-      describeTransfersAndWalk(itinerary, SPOKEN),
-      itinerary.stepFree && i18n.t('stepFree'),
-      describeItineraryFare(itinerary, currency),
-    ],
-    '. ',
-  );
+  return joinSentences([
+    ...itinerary.tags.map(tag => t(`tags.${tag}`)),
+    describeTimes(itinerary),
+    itinerary.legs.filter(isVehicleLeg).map(getLegName).join(', '),
+    describeWhenToLeave(itinerary, now, SPOKEN),
+    joinPhrases([
+      describeBoarding(boardingLeg, SPOKEN),
+      describeRealtimeStatus(boardingLeg),
+    ]),
+    booking && describeBookingDeadline(booking, now, SPOKEN),
+    hasDisruption(itinerary) && t('summary.disruption'),
+    describeItineraryFacts(itinerary, SPOKEN),
+    itinerary.stepFree && i18n.t('stepFree'),
+    describeItineraryFare(itinerary, currency),
+  ]);
 }
 
 export function buildShareText(itinerary: Itinerary, journey: Journey): string {
@@ -110,13 +109,10 @@ export function buildShareText(itinerary: Itinerary, journey: Journey): string {
 }
 
 function formatSharedLeg(leg: Leg): string {
-  return joinParts(
-    [
-      `${formatClockTime(leg.startAt)} ${leg.fromName}`,
-      isVehicleLeg(leg) && describeVehicle(leg),
-      describeLegLength(leg, VISIBLE),
-      leg.trip?.cancelled && t('realtime.cancelled'),
-    ],
-    VISIBLE.separator,
-  );
+  return joinDetails([
+    `${formatClockTime(leg.startAt)} ${leg.fromName}`,
+    isVehicleLeg(leg) && describeVehicle(leg),
+    describeLegLength(leg, VISIBLE),
+    leg.trip?.cancelled && t('realtime.cancelled'),
+  ]);
 }

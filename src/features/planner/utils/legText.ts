@@ -3,14 +3,16 @@ import { i18n } from '../../../i18n';
 import { moment } from '../../../i18n/moment';
 import type { Leg } from '../types';
 import { isOwnBikeLeg, isTimetabledLeg } from './legs';
-import { joinParts, SPOKEN, t, type TextFormat } from './translate';
+import { SPOKEN, t, type TextFormat } from './translate';
 
 /** "Bus 1", "Train TER", "Carpool" or "Your bike". */
 export function getLegName(leg: Leg): string {
   if (isOwnBikeLeg(leg)) {
     return t('leg.ownBike');
   }
-  return joinParts([i18n.t(`modes.${leg.mode}`), leg.line?.shortName], ' ');
+  return [i18n.t(`modes.${leg.mode}`), leg.line?.shortName]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** "to Plage du Bourget" */
@@ -20,7 +22,7 @@ export function describeHeadsign({ trip }: Leg): string | null {
 
 /** "Bus 1 to Plage du Bourget" */
 export function describeVehicle(leg: Leg): string {
-  return joinParts([getLegName(leg), describeHeadsign(leg)], ' ');
+  return [getLegName(leg), describeHeadsign(leg)].filter(Boolean).join(' ');
 }
 
 /** "11 stops · 20 min" or "Walk 4 min · 280 m". */
@@ -31,17 +33,15 @@ export function describeLegLength(leg: Leg, format: TextFormat): string {
     leg.trip &&
     (leg.mode !== 'ondemand' || leg.trip.intermediateStops.length > 0)
   ) {
-    return (
-      t('leg.stops', { count: leg.trip.intermediateStops.length + 1 }) +
-      format.separator +
-      duration
-    );
+    return format.join([
+      t('leg.stops', { count: leg.trip.intermediateStops.length + 1 }),
+      duration,
+    ]);
   }
-  return (
-    t(`leg.${getActivity(leg)}`, { duration }) +
-    format.separator +
-    format.formatDistance(leg.distanceMeters)
-  );
+  return format.join([
+    t(`leg.${getActivity(leg)}`, { duration }),
+    format.formatDistance(leg.distanceMeters),
+  ]);
 }
 
 /** "Change · 5 min" or "Stay on board", between two vehicle legs. */
@@ -58,10 +58,10 @@ export function describeTransfer(
     moment(previousLeg.endAt).startOf('minute'),
     'minutes',
   );
-  return joinParts(
-    [t('leg.transfer'), waitMin > 0 && format.formatDuration(waitMin)],
-    format.separator,
-  );
+  return format.join([
+    t('leg.transfer'),
+    waitMin > 0 && format.formatDuration(waitMin),
+  ]);
 }
 
 /** "delayed by 2 minutes", "on time", "scheduled" or "cancelled"; null without published times. */

@@ -6,6 +6,7 @@ import {
   formatSpokenDistance,
   formatSpokenDuration,
 } from '../../../utils/quantityFormat';
+import { joinDetails, joinPhrases } from '../../../utils/textJoin';
 
 /** Translates a planner key into the current language, outside a component. */
 export const t = i18n.getFixedT(null, 'planner');
@@ -14,7 +15,7 @@ export const VISIBLE = {
   formatDuration,
   formatDistance,
   formatDate: formatShortDate,
-  separator: ' · ',
+  join: joinDetails,
 };
 
 /** Lets one builder produce both a visible text and its screen-reader label. */
@@ -24,12 +25,5 @@ export const SPOKEN: TextFormat = {
   formatDuration: formatSpokenDuration,
   formatDistance: formatSpokenDistance,
   formatDate: formatLongDate,
-  separator: ', ',
+  join: joinPhrases,
 };
-
-export function joinParts(
-  parts: (string | false | null | undefined)[],
-  separator: string,
-): string {
-  return parts.filter(Boolean).join(separator);
-}

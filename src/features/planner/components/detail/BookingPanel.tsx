@@ -15,7 +15,7 @@ import {
   describeBookingDeadline,
   isBookingClosed,
 } from '../../utils/departureText';
-import { joinParts, VISIBLE } from '../../utils/translate';
+import { VISIBLE } from '../../utils/translate';
 import { formatInlineTime } from '../../utils/tripTime';
 
 /** The booking deadline of an on-demand ride, and the ways to book it. */
@@ -38,7 +38,7 @@ export function BookingPanel({
         variant={isBookingClosed(booking, now) ? 'error' : 'warning'}
         icon={CalendarClock}
         message={describeBookingDeadline(booking, now, VISIBLE)}
-        detail={joinParts([opening, message], '\n')}
+        detail={[opening, message].filter(Boolean).join('\n')}
       />
       <View style={styles.actions}>
         {phone ? (

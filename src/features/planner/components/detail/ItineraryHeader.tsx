@@ -12,14 +12,15 @@ import {
   formatLongDate,
   getDayOffset,
 } from '../../../../utils/dateFormat';
+import { joinSentences } from '../../../../utils/textJoin';
 import type { Itinerary } from '../../types';
 import { describeItineraryFare } from '../../utils/fares';
 import {
   describeTimes,
-  describeTransfersAndWalk,
+  describeItineraryFacts,
   formatTimeRange,
 } from '../../utils/itineraryText';
-import { joinParts, SPOKEN } from '../../utils/translate';
+import { SPOKEN } from '../../utils/translate';
 import { ItineraryFacts } from '../ItineraryFacts';
 import { TripDuration } from '../TripDuration';
 
@@ -37,16 +38,13 @@ export function ItineraryHeader({
     getDayOffset(itinerary.departAt, now) === 0
       ? null
       : formatDay(itinerary.departAt, now, formatLongDate);
-  const label = joinParts(
-    [
-      day,
-      describeTimes(itinerary),
-      describeTransfersAndWalk(itinerary, SPOKEN),
-      itinerary.stepFree && t('stepFree'),
-      fare,
-    ],
-    '. ',
-  );
+  const label = joinSentences([
+    day,
+    describeTimes(itinerary),
+    describeItineraryFacts(itinerary, SPOKEN),
+    itinerary.stepFree && t('stepFree'),
+    fare,
+  ]);
 
   return (
     <View

@@ -12,11 +12,12 @@ import {
 } from '../../../../components/ui';
 import { useCurrency } from '../../../../hooks/useCurrency';
 import { sizes, spacing } from '../../../../theme';
+import { joinPhrases } from '../../../../utils/textJoin';
 import type { Leg } from '../../types';
 import { describeLegFare } from '../../utils/fares';
 import { isOwnBikeLeg, isVehicleLeg } from '../../utils/legs';
 import { describeLegLength } from '../../utils/legText';
-import { joinParts, SPOKEN, VISIBLE } from '../../utils/translate';
+import { SPOKEN, VISIBLE } from '../../utils/translate';
 import { IntermediateStopRow, StepRow } from './LegDetailRows';
 
 /** A leg's length and price. It expands to the stops or the directions, when there are any. */
@@ -29,10 +30,10 @@ export function LegDisclosure({ leg }: { leg: Leg }): ReactElement {
     isVehicleLeg(leg) && !isOwnBikeLeg(leg)
       ? describeLegFare(leg, currency)
       : null;
-  const accessibilityLabel = joinParts(
-    [describeLegLength(leg, SPOKEN), fare],
-    ', ',
-  );
+  const accessibilityLabel = joinPhrases([
+    describeLegLength(leg, SPOKEN),
+    fare,
+  ]);
 
   const summary = (
     <>

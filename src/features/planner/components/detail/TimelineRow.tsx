@@ -10,7 +10,7 @@ import {
   useTheme,
 } from '../../../../theme';
 import { formatClockTime } from '../../../../utils/dateFormat';
-import { joinParts } from '../../utils/translate';
+import { joinPhrases } from '../../../../utils/textJoin';
 
 const RING_SIZE = 16;
 const RING_OFFSET = 3;
@@ -84,7 +84,7 @@ export function TimelineRow({
       </View>
       <View style={styles.content}>
         <LabelledGroup
-          accessibilityLabel={joinParts([clockTime, name, spokenStatus], ', ')}
+          accessibilityLabel={joinPhrases([clockTime, name, spokenStatus])}
           style={styles.heading}
         >
           {isLargeText && times}

@@ -22,6 +22,7 @@ import {
   spacing,
   useTheme,
 } from '../../../../theme';
+import { joinDetails, joinSentences } from '../../../../utils/textJoin';
 import type { Leg } from '../../types';
 import { listLegNotes } from '../../utils/legNotes';
 import { getLegColor, isStepFreeRide, isTimetabledLeg } from '../../utils/legs';
@@ -31,7 +32,7 @@ import {
   describeVehicle,
   getLegName,
 } from '../../utils/legText';
-import { joinParts, SPOKEN, VISIBLE } from '../../utils/translate';
+import { SPOKEN, VISIBLE } from '../../utils/translate';
 import { BookingPanel } from './BookingPanel';
 import { LegAction } from './LegAction';
 import { LegDisclosure } from './LegDisclosure';
@@ -75,14 +76,11 @@ export function VehicleLeg({
     >
       <View style={styles.body}>
         <LabelledGroup
-          accessibilityLabel={joinParts(
-            [
-              describeVehicle(leg),
-              isStepFreeRide(leg) && t('stepFree'),
-              ...spokenNotes,
-            ],
-            '. ',
-          )}
+          accessibilityLabel={joinSentences([
+            describeVehicle(leg),
+            isStepFreeRide(leg) && t('stepFree'),
+            ...spokenNotes,
+          ])}
           style={styles.description}
         >
           <VehicleSign leg={leg} />
@@ -115,7 +113,7 @@ function VehicleSign({ leg }: { leg: Leg }): ReactElement {
   const styles = useStyles();
   const title = leg.line
     ? (describeHeadsign(leg) ?? t(`modes.${leg.mode}`))
-    : joinParts([getLegName(leg), leg.operator?.name], VISIBLE.separator);
+    : joinDetails([getLegName(leg), leg.operator?.name]);
 
   return (
     <View style={styles.sign}>

@@ -1,4 +1,3 @@
-import { decode } from '@googlemaps/polyline-codec';
 import Flag from 'lucide-react-native/icons/flag';
 import {
   IconMarker,
@@ -8,6 +7,7 @@ import {
 import type { MapMarker, MapPolyline } from '../../../../services';
 import type { Theme } from '../../../../theme';
 import type { Coordinate } from '../../../../types/geometry';
+import { decodePolyline } from '../../../../utils/geometry';
 import type { Leg } from '../../types';
 import { getLegColor, isVehicleLeg } from '../../utils/legs';
 
@@ -48,7 +48,7 @@ function buildPolylines(
   legIndex: number,
   theme: Theme,
 ): MapPolyline[] {
-  const coordinates = decode(leg.geometry).map(([lat, lon]) => ({ lat, lon }));
+  const coordinates = decodePolyline(leg.geometry);
   const polyline = {
     id: `leg-${legIndex}`,
     coordinates,

@@ -7,8 +7,8 @@ import { MODE_APPEARANCES } from '../../../../components/transit';
 import { Icon, ScalePressable, Text } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { createThemedStyles, radius, sizes, spacing } from '../../../../theme';
+import { joinPhrases } from '../../../../utils/textJoin';
 import type { VehicleMode } from '../../types';
-import { joinParts } from '../../utils/translate';
 
 interface ModeTileProps {
   mode: VehicleMode;
@@ -33,7 +33,7 @@ export function ModeTile({
     <ScalePressable
       role="checkbox"
       aria-checked={isChecked}
-      accessibilityLabel={joinParts([name, note], ', ')}
+      accessibilityLabel={joinPhrases([name, note])}
       onPress={() => onChange(!isChecked)}
       style={[
         styles.tile,

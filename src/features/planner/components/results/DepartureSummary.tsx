@@ -54,7 +54,7 @@ export function DepartureSummary({
         {describeBoarding(leg, VISIBLE)}
       </Text>
       {isTimetabledLeg(leg) && !hasRealtime && (
-        <Text variant="secondary" color="foregroundMuted">
+        <Text variant="label" weight="regular" color="foregroundMuted">
           {t('common:realtime.scheduled')}
         </Text>
       )}

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { DEFAULT_POSITION, updateFakeDevice } from '../../../../dev/fakes';
+import { renderWithProviders } from '../../../../dev/testing';
+import { Text } from '../../ui';
+import { MapScreen } from '../MapScreen';
+import { SheetScrollView } from '../SheetScrollables';
+
+const mapScreen = (
+  <MapScreen map={{ coordinates: [DEFAULT_POSITION] }}>
+    <SheetScrollView>
+      <Text>Thermes</Text>
+    </SheetScrollView>
+  </MapScreen>
+);
+
+it('shows the content over a map', () => {
+  renderWithProviders(mapScreen);
+
+  expect(screen.getByTestId('map')).toBeOnTheScreen();
+  expect(screen.getByText('Thermes')).toBeOnTheScreen();
+});
+
+it('is a page without a map when a screen reader is on', () => {
+  updateFakeDevice({ isScreenReaderEnabled: true });
+
+  renderWithProviders(mapScreen);
+
+  expect(screen.queryByTestId('map')).toBeNull();
+  expect(screen.getByText('Thermes')).toBeOnTheScreen();
+});
+
+it('is a page without a sheet when the device has no map', () => {
+  renderWithProviders(mapScreen, { services: { MapView: null } });
+
+  expect(
+    screen.queryByRole('button', { name: 'Expand or collapse the panel' }),
+  ).toBeNull();
+  expect(screen.getByText('Thermes')).toBeOnTheScreen();
+});

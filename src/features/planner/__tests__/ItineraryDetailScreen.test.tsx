@@ -1,0 +1,157 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+import { listDeviceEvents, updateFakeDevice } from '../../../../dev/fakes';
+import {
+  buildBusItinerary,
+  buildTransferItinerary,
+  buildTripPlan,
+} from '../../../../dev/fixtures/itineraries';
+import {
+  carpoolItineraryFixture,
+  carshareItineraryFixture,
+  onDemandItineraryFixture,
+  taxiItineraryFixture,
+} from '../../../../dev/fixtures/multimodalItineraries';
+import { advanceTime, publicApiMock } from '../../../../dev/testing';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import {
+  listRequests,
+  openItinerary,
+  pressControl,
+  resetPlanner,
+} from './plannerDriver';
+
+const REFRESH_INTERVAL_MS = 30_000;
+
+beforeEach(resetPlanner);
+
+it('opens from the result without another request', async () => {
+  await renderApp();
+
+  await openItinerary();
+
+  expect(
+    screen.getByLabelText('08:20, Thermes, delayed by 2 minutes'),
+  ).toBeOnTheScreen();
+  expect(listRequests('/itineraries')).toHaveLength(0);
+});
+
+it('shows a new delay after 30 seconds', async () => {
+  publicApiMock
+    .onGet(/^\/itineraries/)
+    .reply(200, buildBusItinerary({ delayMin: 7 }));
+  await renderApp();
+  await openItinerary();
+
+  await advanceTime(REFRESH_INTERVAL_MS);
+
+  expect(await screen.findByText('+7 min')).toBeOnTheScreen();
+});
+
+it('does not refresh in the background', async () => {
+  await renderApp();
+  await openItinerary();
+
+  act(() => focusManager.setFocused(false));
+  await advanceTime(2 * REFRESH_INTERVAL_MS);
+
+  expect(listRequests('/itineraries')).toHaveLength(0);
+});
+
+it('does not refresh once closed', async () => {
+  await renderApp();
+  await openItinerary();
+
+  await pressControl('Back');
+  await advanceTime(2 * REFRESH_INTERVAL_MS);
+
+  expect(listRequests('/itineraries')).toHaveLength(0);
+});
+
+it('announces a cancellation and plans again on request', async () => {
+  await renderApp();
+  await openItinerary();
+  publicApiMock
+    .onGet(/^\/itineraries/)
+    .reply(200, buildBusItinerary({ trip: { cancelled: true } }));
+  publicApiMock
+    .onGet('/plan')
+    .reply(200, buildTripPlan([buildTransferItinerary()]));
+
+  await advanceTime(REFRESH_INTERVAL_MS);
+  await pressControl('Plan again');
+
+  expect(listDeviceEvents('announcement')).toContain('Bus 1 is cancelled');
+  expect(await screen.findByText('08:24 – 08:58')).toBeOnTheScreen();
+});
+
+it('stays readable after a restart in airplane mode', async () => {
+  const { restart } = await renderApp();
+  await openItinerary();
+
+  act(() => updateFakeDevice({ isAirplaneMode: true }));
+  await restart();
+  await pressControl(/^Your trip to Technolac/);
+
+  expect(screen.getByText('to Plage du Bourget')).toBeOnTheScreen();
+  expect(
+    screen.getByText('No connection · updated just now'),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  [/^4 stops/, 'Marlioz, 08:26'],
+  [/^Walk 4 minutes/, 'Start: Rue de Genève, 240 metres'],
+])('expands %s to "%s"', async (legLabel, expectedLabel) => {
+  await renderApp();
+  await openItinerary();
+
+  await pressControl(legLabel);
+
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+it('shares the trip as text', async () => {
+  await renderApp();
+  await openItinerary();
+
+  await pressControl('Share this trip');
+
+  expect(listDeviceEvents('share')).toEqual([
+    expect.stringContaining('08:20 Thermes · Bus 1'),
+  ]);
+});
+
+it.each([
+  ['Call to book', 'tel:0465710000', onDemandItineraryFixture],
+  ['Call Taxis du Lac', 'tel:0465710000', taxiItineraryFixture],
+  [
+    'Open Autos du Lac',
+    'https://operator.example.org',
+    carshareItineraryFixture,
+  ],
+  [
+    'Open Covoit du Lac',
+    'https://operator.example.org',
+    carpoolItineraryFixture,
+  ],
+])('"%s" opens %s', async (buttonLabel, expectedUrl, itinerary) => {
+  publicApiMock.onGet('/plan').reply(200, buildTripPlan([itinerary]));
+  await renderApp();
+  await openItinerary();
+
+  await pressControl(buttonLabel);
+
+  expect(listDeviceEvents('link')).toEqual([expectedUrl]);
+});
+
+it('opens Buy for a user who holds no ticket', async () => {
+  await renderApp();
+  await openItinerary();
+
+  await pressControl('Buy ticket · €1.50');
+
+  expect(
+    screen.getByRole('heading', { name: 'Buy tickets' }),
+  ).toBeOnTheScreen();
+});

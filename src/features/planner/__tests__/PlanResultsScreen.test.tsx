@@ -1,0 +1,115 @@
+import { act, screen } from '@testing-library/react-native';
+import { listDeviceEvents, updateFakeDevice } from '../../../../dev/fakes';
+import {
+  buildBusItinerary,
+  buildTripPlan,
+} from '../../../../dev/fixtures/itineraries';
+import { advanceTime, publicApiMock } from '../../../../dev/testing';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { MINUTE_MS } from '../../../constants/time';
+import {
+  getLastPlanParameters,
+  listRequests,
+  pressControl,
+  resetPlanner,
+  searchTrips,
+} from './plannerDriver';
+
+beforeEach(resetPlanner);
+
+it('announces the number of trips', async () => {
+  await renderApp();
+
+  await searchTrips();
+
+  expect(listDeviceEvents('announcement')).toContain('1 trip found');
+});
+
+it('counts down to the time to leave', async () => {
+  await renderApp();
+  await searchTrips();
+
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByText(/Leave in 3 min/)).toBeOnTheScreen();
+});
+
+it("sends no token with a signed-in user's search", async () => {
+  await renderApp({ isSignedIn: true });
+
+  await searchTrips();
+
+  expect(listRequests('/plan')[0].headers?.Authorization).toBeUndefined();
+});
+
+it('requests the later page with its cursor', async () => {
+  await renderApp();
+  await searchTrips();
+
+  await pressControl('Later');
+
+  expect(getLastPlanParameters()).toMatchObject({
+    cursor: 'later',
+    toLat: 45.6425,
+  });
+});
+
+it('returns to the first page when the search changes', async () => {
+  await renderApp();
+  await searchTrips();
+  await pressControl('Later');
+
+  await pressControl('Swap start and destination');
+
+  expect(getLastPlanParameters().fromLat).toBe(45.6425);
+  expect(getLastPlanParameters().cursor).toBeUndefined();
+});
+
+it('names a mode whose feed is down beside the other results', async () => {
+  publicApiMock
+    .onGet('/plan')
+    .reply(
+      200,
+      buildTripPlan([buildBusItinerary()], { unavailableModes: ['bike'] }),
+    );
+  await renderApp();
+
+  await searchTrips();
+
+  expect(screen.getByText('Unavailable right now: Bike')).toBeOnTheScreen();
+  expect(screen.getByText('08:16 – 08:43')).toBeOnTheScreen();
+});
+
+it.each([
+  ['No trip found', 200, buildTripPlan([])],
+  ['Outside the service area', 422, { code: 'outside_service_area' }],
+  ['The service is busy', 429, { code: 'rate_limited' }],
+  ['Something went wrong', 500, {}],
+])('shows "%s" for a %i response', async (expectedTitle, status, body) => {
+  publicApiMock.onGet('/plan').reply(status, body);
+  await renderApp();
+
+  await searchTrips();
+
+  expect(
+    await screen.findByRole(
+      'heading',
+      { name: expectedTitle },
+      { timeout: 3000 },
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('shows "No connection" offline, then the results on reconnection', async () => {
+  await renderApp();
+  await searchTrips();
+
+  act(() => updateFakeDevice({ isAirplaneMode: true }));
+  await pressControl('Step-free', 'switch');
+  expect(
+    await screen.findByRole('heading', { name: 'No connection' }),
+  ).toBeOnTheScreen();
+
+  act(() => updateFakeDevice({ isAirplaneMode: false }));
+  expect(await screen.findByText('08:16 – 08:43')).toBeOnTheScreen();
+});

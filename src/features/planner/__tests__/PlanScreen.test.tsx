@@ -1,0 +1,136 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setFakePermission } from '../../../../dev/fakes';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { clearSession, expireSession } from '../../../store/session';
+import { updateSettings } from '../../../store/settings';
+import {
+  getLastPlanParameters,
+  openItinerary,
+  pressControl,
+  resetPlanner,
+  searchTrips,
+  selectPlace,
+} from './plannerDriver';
+
+const RECENT_SEARCH_LABEL = 'Technolac, Le Bourget-du-Lac';
+
+beforeEach(resetPlanner);
+
+it('plans from the current position as soon as a destination is chosen', async () => {
+  await renderApp();
+
+  await searchTrips();
+
+  expect(getLastPlanParameters()).toEqual({
+    fromLat: 45.69,
+    fromLon: 5.912,
+    toLat: 45.6425,
+    toLon: 5.8702,
+    arriveBy: false,
+    stepFree: false,
+    hasOwnBike: false,
+  });
+});
+
+it('asks for a typed origin when location is denied', async () => {
+  setFakePermission('location', 'blocked');
+  await renderApp();
+
+  await searchTrips();
+  expect(
+    screen.getByRole('heading', { name: 'Starting point' }),
+  ).toBeOnTheScreen();
+
+  await selectPlace('Grand Port');
+  expect(getLastPlanParameters()).toMatchObject({
+    fromLat: 45.7052,
+    toLat: 45.6425,
+  });
+});
+
+it('plans to arrive by a time on a picked date', async () => {
+  await renderApp();
+
+  await pressControl('Time: Now');
+  await pressControl('Arrive by', 'tab');
+  await pressControl(/^Choose a date/);
+  fireEvent(
+    screen.getByTestId('dateTimePicker'),
+    'confirm',
+    new Date('2027-02-03T09:00:00Z'),
+  );
+  await pressControl('Done');
+  await searchTrips();
+
+  expect(getLastPlanParameters()).toMatchObject({
+    arriveBy: true,
+    dateTime: '2027-02-03T09:00:00.000Z',
+  });
+});
+
+it('leaves out a mode that is unchecked in the filter', async () => {
+  await renderApp();
+
+  await pressControl('Modes: All modes');
+  await pressControl('Taxi', 'checkbox');
+  await pressControl('Done');
+  await searchTrips();
+
+  expect(getLastPlanParameters().modes).toBe(
+    'walk,bus,train,bike,ondemand,carpool,carshare',
+  );
+});
+
+it('starts step-free from the setting', async () => {
+  updateSettings({ stepFreeDefault: true });
+  await renderApp();
+
+  await searchTrips();
+
+  expect(getLastPlanParameters().stepFree).toBe(true);
+});
+
+it('applies a changed step-free setting over an earlier toggle', async () => {
+  await renderApp();
+  await pressControl('Step-free', 'switch');
+  await pressControl('Step-free', 'switch');
+
+  act(() => updateSettings({ stepFreeDefault: true }));
+
+  expect(screen.getByRole('switch', { name: 'Step-free' })).toBeChecked();
+});
+
+it('repeats a recent search', async () => {
+  await renderApp();
+  await searchTrips();
+  await pressControl('Back');
+
+  await pressControl(RECENT_SEARCH_LABEL);
+
+  expect(await screen.findByText('08:16 – 08:43')).toBeOnTheScreen();
+});
+
+it('erases searches, opened trips and recent places at sign-out', async () => {
+  await renderApp({ isSignedIn: true });
+  await openItinerary();
+  await pressControl('Back');
+
+  await act(async () => clearSession());
+  await pressControl(/^To,/);
+
+  expect(
+    screen.queryByText(/Technolac/, { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
+it('keeps recent searches when the session only expires', async () => {
+  await renderApp({ isSignedIn: true });
+  await searchTrips();
+  await pressControl('Back');
+
+  await act(async () => expireSession());
+
+  expect(
+    screen.getByRole('button', { name: RECENT_SEARCH_LABEL }),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { HeldBookingCard } from '../../../bikes';
+import { ActiveTicketBanner } from '../../../tickets';
+import { useSearchHistoryStore } from '../../store/searchHistory';
+import { OpenedTripCard } from './OpenedTripCard';
+
+/** What the user has under way. Each card renders nothing when it does not apply. */
+export function PlanActivity(): ReactElement {
+  const navigation = useNavigation();
+  const openedTrips = useSearchHistoryStore(history => history.openedTrips);
+
+  return (
+    <>
+      <ActiveTicketBanner
+        onPress={ticketId =>
+          navigation.navigate('TicketValidation', { ticketId })
+        }
+      />
+      <HeldBookingCard />
+      {openedTrips.map((trip, tripIndex) => (
+        <OpenedTripCard
+          key={tripIndex}
+          trip={trip}
+          onPress={() => navigation.navigate('ItineraryDetail', trip)}
+        />
+      ))}
+    </>
+  );
+}
