@@ -7,6 +7,7 @@ import {
   getArrivalSeconds,
   getDepartureSeconds,
   getLegMode,
+  isBoarding,
   isWalk,
   type TimedLeg,
 } from '../legs.js';
@@ -25,6 +26,7 @@ export interface Candidate {
   /** The distance from the start of the page: see Cursor. */
   offsetSeconds: number;
   costSeconds: number;
+  boardingCount: number;
   /** When an itinerary without a timetabled leg could start instead; null for the others. */
   window: StartWindow | null;
 }
@@ -59,6 +61,7 @@ export function createCandidate(
       context.isArriveBy ? arrivalSeconds : departureSeconds,
     ),
     costSeconds: arrivalSeconds - departureSeconds + effortCost + priceCost,
+    boardingCount: legs.filter(isBoarding).length,
     window,
   };
 }
@@ -78,6 +81,10 @@ export function isDirect(candidate: Candidate): boolean {
 
 export function isWalkOnly(candidate: Candidate): boolean {
   return candidate.modes.length === 0;
+}
+
+export function isTaxiFree(candidate: Candidate): boolean {
+  return !candidate.modes.includes('taxi');
 }
 
 export function clampToWindow(

@@ -11,7 +11,17 @@ import {
 
 export const TRANSFER_SLACK_SECONDS = 120;
 
-const BOARDING_COST_SECONDS = 600;
+/** Higher for a mode that needs a booking or a subscription, or whose driver may not come. */
+const BOARDING_COST_SECONDS: Record<LegMode, number> = {
+  walk: 0,
+  bus: 600,
+  train: 600,
+  bike: 600,
+  taxi: 1200,
+  carshare: 1200,
+  carpool: 1500,
+  ondemand: 1500,
+};
 const UNKNOWN_ACCESSIBILITY_COST_SECONDS = 600;
 /** An hour is worth 12 units of the currency. */
 const COST_SECONDS_PER_CENT = 3;
@@ -44,11 +54,12 @@ export function getEffortCost(
   { isStepFree }: RequestContext,
   leg: RouteLeg,
 ): number {
-  const weight = DURATION_WEIGHTS[getLegMode(leg)] ?? 1;
+  const mode = getLegMode(leg);
+  const weight = DURATION_WEIGHTS[mode] ?? 1;
 
   return (
     Math.round((weight - 1) * leg.durationSeconds) +
-    (isBoarding(leg) ? BOARDING_COST_SECONDS : 0) +
+    (isBoarding(leg) ? BOARDING_COST_SECONDS[mode] : 0) +
     (isStepFree
       ? countUnknownAccessibility(leg) * UNKNOWN_ACCESSIBILITY_COST_SECONDS
       : 0)

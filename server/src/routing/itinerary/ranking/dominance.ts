@@ -1,14 +1,18 @@
 import { deduplicateBy, sortBy } from '../../../aggregates.js';
+import type { LegMode } from '../../../modules/plan/legSchema.js';
 import {
   type Candidate,
   clampToWindow,
   getDurationSeconds,
   getScore,
+  isDirect,
+  isTaxiFree,
 } from './candidate.js';
 import { isRegularMode } from './cost.js';
 
 /** A costlier itinerary is kept only if it gains one second for this many seconds of extra cost. */
 const MAX_COST_PER_GAINED_SECOND = 4;
+const MAX_SIMPLER_COST_RATIO = 1.4;
 
 /** How much later `candidate` leaves than `rival`, plus how much earlier it arrives. */
 function getGainSeconds(candidate: Candidate, rival: Candidate): number {
@@ -23,38 +27,44 @@ function getGainSeconds(candidate: Candidate, rival: Candidate): number {
   );
 }
 
-/** A rival that needs a bike, a booking or a car cannot replace an itinerary that does not. */
+/** Whether a rider who can make `candidate` can also use `mode`. A taxi is the last resort. */
+function isModeAcceptable(candidate: Candidate, mode: LegMode): boolean {
+  const isPublicMode = mode === 'ondemand' || mode === 'carpool';
+  return (
+    isRegularMode(mode) ||
+    candidate.modes.includes(mode) ||
+    (isPublicMode && !isTaxiFree(candidate))
+  );
+}
+
+/** Some riders accept a much longer trip to avoid a transfer. */
+function isSimplerThan(candidate: Candidate, rival: Candidate): boolean {
+  return (
+    candidate.boardingCount < rival.boardingCount &&
+    (isDirect(candidate) ||
+      candidate.costSeconds <= MAX_SIMPLER_COST_RATIO * rival.costSeconds)
+  );
+}
+
 function isDominatedBy(candidate: Candidate, rival: Candidate): boolean {
   const extraCost = candidate.costSeconds - rival.costSeconds;
 
   return (
-    extraCost >=
-      getGainSeconds(candidate, rival) * MAX_COST_PER_GAINED_SECOND &&
-    rival.modes.every(
-      mode => isRegularMode(mode) || candidate.modes.includes(mode),
-    )
+    extraCost > getGainSeconds(candidate, rival) * MAX_COST_PER_GAINED_SECOND &&
+    rival.key !== candidate.key &&
+    !isSimplerThan(candidate, rival) &&
+    rival.modes.every(mode => isModeAcceptable(candidate, mode))
   );
 }
 
 /** Keeps the best way to use each set of vehicles, unless a cheaper candidate or rival is about as quick. */
 export function removeDominated(
   candidates: Candidate[],
-  rivals: Candidate[],
+  otherRivals: Candidate[],
 ): Candidate[] {
-  const distinctCandidates = deduplicateBy(
-    sortBy(candidates, getScore),
-    ({ key }) => key,
+  const rivals = [...candidates, ...otherRivals];
+
+  return deduplicateBy(sortBy(candidates, getScore), ({ key }) => key).filter(
+    candidate => !rivals.some(rival => isDominatedBy(candidate, rival)),
   );
-  const kept: Candidate[] = [];
-
-  for (const candidate of sortBy(
-    distinctCandidates,
-    ({ costSeconds }) => costSeconds,
-  )) {
-    if (![...kept, ...rivals].some(rival => isDominatedBy(candidate, rival))) {
-      kept.push(candidate);
-    }
-  }
-
-  return kept;
 }

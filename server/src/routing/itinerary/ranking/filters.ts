@@ -25,6 +25,7 @@ import {
 
 const MAX_WAIT_SECONDS = 2 * 3600;
 const SAME_STOP_METERS = 60;
+const MIN_TAXI_FEEDER_METERS = 1500;
 
 /** True for an itinerary that must not be offered. */
 type Filter = (candidate: Candidate, context: SearchContext) => boolean;
@@ -71,6 +72,15 @@ function hasMinorTransitShare(candidate: Candidate): boolean {
   return (
     !isDirect(candidate) &&
     sumDistances(feederLegs) > sumDistances(candidate.legs.filter(isOnLine))
+  );
+}
+
+function hasShortTaxiFeeder(candidate: Candidate): boolean {
+  return (
+    !isDirect(candidate) &&
+    candidate.legs.some(
+      leg => leg.kind === 'taxi' && leg.distanceMeters < MIN_TAXI_FEEDER_METERS,
+    )
   );
 }
 
@@ -159,6 +169,7 @@ const FILTERS: Filter[] = [
   hasLongWait,
   hasUnavailableBike,
   hasMinorTransitShare,
+  hasShortTaxiFeeder,
   hasCircularRide,
   isReturningToFirstStop,
   isRidingPastLastStop,

@@ -6,6 +6,7 @@ import {
   getDurationSeconds,
   getScore,
   isDirect,
+  isTaxiFree,
 } from './candidate.js';
 import { isRegularMode } from './cost.js';
 
@@ -20,8 +21,27 @@ export interface Page {
   nextOffsetSeconds: number | null;
 }
 
+/** What makes itineraries differ to a rider. Beside another mode, bus and train count as one. */
 function getCombination(candidate: Candidate): string {
-  return candidate.modes.join();
+  const { modes } = candidate;
+  if (modes.every(isRegularMode) || isDirect(candidate)) {
+    return modes.join();
+  }
+  if (!isTaxiFree(candidate)) {
+    return 'taxi,transit';
+  }
+
+  const otherModes = modes.filter(mode => !isRegularMode(mode));
+  return modes.some(isRegularMode)
+    ? `${otherModes.join()},transit`
+    : otherModes.join();
+}
+
+function listBestCombination(candidatesByScore: Candidate[]): Candidate[] {
+  return candidatesByScore.filter(
+    candidate =>
+      getCombination(candidate) === getCombination(candidatesByScore[0]),
+  );
 }
 
 /**
@@ -33,13 +53,7 @@ function listPagedCandidates(candidatesByScore: Candidate[]): Candidate[] {
     candidate => !isDirect(candidate),
   );
   const regular = timetabled.filter(({ modes }) => modes.every(isRegularMode));
-  const paged =
-    regular.length > 0
-      ? regular
-      : timetabled.filter(
-          candidate =>
-            getCombination(candidate) === getCombination(timetabled[0]),
-        );
+  const paged = regular.length > 0 ? regular : listBestCombination(timetabled);
 
   return sortBy(paged, candidate => candidate.offsetSeconds);
 }
@@ -60,6 +74,7 @@ export function selectPage(
     ...paged.slice(0, NEXT_DEPARTURE_COUNT),
     ...deduplicateBy(candidatesByScore, getCombination),
     ...paged,
+    ...listBestCombination(candidatesByScore),
   ]);
   const selected = [...candidatesByPriority].slice(0, MAX_ITINERARY_COUNT);
 

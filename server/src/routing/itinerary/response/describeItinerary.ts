@@ -14,7 +14,7 @@ import {
 } from '../legs.js';
 import { encodeItineraryId } from '../refresh/itineraryId.js';
 import { describeLeg } from './describeLeg.js';
-import { formatInstant } from './format.js';
+import { countClockMinutes, formatInstant } from './format.js';
 import { isItineraryStepFree } from './stepFree.js';
 
 function sumCents(fares: LegFare[]): number {
@@ -61,9 +61,7 @@ export function describeItinerary(
     id: encodeItineraryId(timedLegs, context.isStepFree),
     departAt: formatInstant(departureSeconds),
     arriveAt: formatInstant(arrivalSeconds),
-    // The difference of the two clock times that the rider sees.
-    durationMin:
-      Math.floor(arrivalSeconds / 60) - Math.floor(departureSeconds / 60),
+    durationMin: countClockMinutes(departureSeconds, arrivalSeconds),
     transfers: Math.max(0, timedLegs.filter(isBoarding).length - 1),
     walkMin: sumBy(legs, leg => (leg.mode === 'walk' ? leg.durationMin : 0)),
     stepFree: isItineraryStepFree(context, timedLegs),

@@ -1,9 +1,9 @@
-import polylineCodec from '@googlemaps/polyline-codec';
 import type {
   Connection,
   Leg,
   LegFare,
 } from '../../../modules/plan/legSchema.js';
+import { encodePolyline } from '../../../polyline.js';
 import type { StreetPath } from '../../street/types.js';
 import { getRideGeometry } from '../../transit/timetable/rideGeometry.js';
 import type { RequestContext } from '../context.js';
@@ -26,7 +26,7 @@ import {
   describeRental,
 } from './describeService.js';
 import { describeTrip } from './describeTrip.js';
-import { formatInstant, roundToMinutes } from './format.js';
+import { countClockMinutes, formatInstant } from './format.js';
 
 function getLegPath(
   context: RequestContext,
@@ -110,11 +110,12 @@ export function describeLeg(
     to,
     startAt: formatInstant(leg.startSeconds),
     endAt: formatInstant(getEndSeconds(leg)),
-    durationMin: roundToMinutes(leg.durationSeconds),
-    distanceMeters,
-    geometry: polylineCodec.encode(
-      coordinates.map(({ lat, lon }) => [lat, lon]),
+    durationMin: Math.max(
+      1,
+      countClockMinutes(leg.startSeconds, getEndSeconds(leg)),
     ),
+    distanceMeters,
+    geometry: encodePolyline(coordinates),
     steps,
     connection: describeConnection(leg, legs.slice(0, legIndex)),
     rental: describeRental(context, leg, getDepartureSeconds(legs)),

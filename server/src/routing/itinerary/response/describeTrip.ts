@@ -1,5 +1,6 @@
 import { formatServiceDay } from '../../../feeds/gtfs/serviceDay.js';
 import type { Leg } from '../../../modules/plan/legSchema.js';
+import { toHeadwayMinutes } from '../../transit/departures/stopCalls.js';
 import {
   type FlexLeg,
   getAlightingCall,
@@ -10,7 +11,7 @@ import {
   type TimedLeg,
   type TransitLeg,
 } from '../legs.js';
-import { formatInstant, roundToMinutes } from './format.js';
+import { formatInstant } from './format.js';
 
 type TripFields = Pick<Leg, 'lineId' | 'line' | 'delayMin' | 'trip'>;
 
@@ -48,7 +49,9 @@ function describeTimetabledTrip(
         (alighting.isSkipped && isAlighting),
       staysAboard,
       headwayMin:
-        run.headwaySeconds === null ? null : roundToMinutes(run.headwaySeconds),
+        run.headwaySeconds === null
+          ? null
+          : toHeadwayMinutes(run.headwaySeconds),
       wheelchairAccessible: getVehicleAccessibility(leg),
       intermediateStops: listIntermediateCalls(leg).map(
         ({ stop, arrivalSeconds, isSkipped }) => ({

@@ -2,9 +2,10 @@ export function formatInstant(epochSeconds: number): string {
   return new Date(epochSeconds * 1000).toISOString();
 }
 
-/** Rounds to minutes; any positive duration is at least one. */
-export function roundToMinutes(durationSeconds: number): number {
-  return durationSeconds > 0
-    ? Math.max(1, Math.round(durationSeconds / 60))
-    : 0;
+/** The difference of the two clock times that a rider sees. */
+export function countClockMinutes(
+  startSeconds: number,
+  endSeconds: number,
+): number {
+  return Math.floor(endSeconds / 60) - Math.floor(startSeconds / 60);
 }

@@ -37,11 +37,7 @@ function listTransferLegs(
   ride: Ride,
 ): TimedLeg[] {
   const { transfer } = ride;
-  if (
-    !transfer ||
-    transfer.kind === 'inSeat' ||
-    previousRide.toStopIndex === ride.fromStopIndex
-  ) {
+  if (!transfer || transfer.distanceMeters === 0) {
     return [];
   }
 

@@ -25,7 +25,7 @@ import { listTransitSearches } from './transitSearches.js';
 
 const USUAL_DIRECT_WALK_SECONDS = 45 * 60;
 /** Applies when no line runs within PROMPT_SERVICE_SECONDS. */
-const LONG_DIRECT_WALK_SECONDS = 3 * 3600;
+const LONG_DIRECT_WALK_SECONDS = 2 * 3600;
 const PROMPT_SERVICE_SECONDS = 3600;
 
 /** Starts `route` as near to the requested time as its window allows. */

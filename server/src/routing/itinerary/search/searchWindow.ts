@@ -1,5 +1,9 @@
 import type { SearchContext } from '../context.js';
-import { type Candidate, isWalkOnly } from '../ranking/candidate.js';
+import {
+  type Candidate,
+  isTaxiFree,
+  isWalkOnly,
+} from '../ranking/candidate.js';
 import { removeDominated } from '../ranking/dominance.js';
 import { removePointless } from '../ranking/filters.js';
 import { getDigest } from './cursor.js';
@@ -21,10 +25,6 @@ export interface WindowResult {
   windowSeconds: number;
   /** Whether a page past the window may have itineraries. */
   hasServiceBeyond: boolean;
-}
-
-function isTaxiFree(candidate: Candidate): boolean {
-  return !candidate.modes.includes('taxi');
 }
 
 function hasEnoughCandidates({

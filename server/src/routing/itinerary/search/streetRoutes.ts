@@ -33,9 +33,18 @@ export interface Terminal {
   walkLegs: RouteLeg[];
 }
 
+/** Rounded up to whole minutes, so that the times shown add up and leave the rider a margin. */
+function createWalkLeg(span: LegSpan): RouteLeg {
+  return {
+    kind: 'walk',
+    ...span,
+    durationSeconds: Math.ceil(span.durationSeconds / 60) * 60,
+  };
+}
+
 /** One walk leg, or none when both ends of `span` are at the same position. */
 export function listWalkLegs(span: LegSpan): RouteLeg[] {
-  return span.distanceMeters > 0 ? [{ kind: 'walk', ...span }] : [];
+  return span.distanceMeters > 0 ? [createWalkLeg(span)] : [];
 }
 
 export function getTripEnd(
@@ -152,6 +161,6 @@ export function findDirectWalk(
     Infinity,
   );
   return span && span.durationSeconds <= maxDurationSeconds
-    ? { legs: [{ kind: 'walk', ...span }], window: ANY_TIME }
+    ? { legs: [createWalkLeg(span)], window: ANY_TIME }
     : null;
 }

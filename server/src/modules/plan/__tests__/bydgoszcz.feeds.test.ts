@@ -1,0 +1,105 @@
+import { readFile } from 'node:fs/promises';
+import { describe, expect, it } from 'vitest';
+import { getFeedDataPath } from '../../../../dev/feedData.js';
+import { createTestClient } from '../../../../test/testClient.js';
+import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
+import { compileDataset } from '../../../dataset/compileDataset.js';
+import { createPlanRouter } from '../routes.js';
+
+const { dataset } = await compileDataset(
+  getFeedDataPath('bydgoszcz/region.json'),
+);
+const references = JSON.parse(
+  await readFile(getFeedDataPath('bydgoszcz/plan-queries.json'), 'utf8'),
+);
+const planner = createValidatedPlanner(dataset, {
+  nowSeconds: Date.parse('2020-05-13T00:00:00Z') / 1000,
+});
+const client = createTestClient(
+  createPlanRouter({ planner, alerts: { listLegAlerts: () => [] } }),
+);
+
+async function requestPlan(
+  { peerTravelSeconds, peerWalkMeters, ...query },
+  options = {},
+) {
+  const { body } = await client
+    .get('/plan')
+    .query({ ...query, ...options })
+    .expect(200);
+  return body;
+}
+
+async function planAllQueries(options = {}) {
+  const results = [];
+  for (const reference of references) {
+    results.push({ ...reference, ...(await requestPlan(reference, options)) });
+  }
+  return results;
+}
+
+function getShare(results, isCounted) {
+  return results.filter(isCounted).length / results.length;
+}
+
+function getTravelTimeRatio({ itineraries, dateTime, peerTravelSeconds }) {
+  const earliestArrivalMs = Math.min(
+    ...itineraries.map(({ arriveAt }) => Date.parse(arriveAt)),
+  );
+  return (earliestArrivalMs - Date.parse(dateTime)) / 1000 / peerTravelSeconds;
+}
+
+describe("GET /plan on Bydgoszcz's 300 queries", () => {
+  it.each([false, true])(
+    'answers at least 97 percent with arriveBy=%s',
+    async arriveBy => {
+      const results = await planAllQueries({ arriveBy });
+
+      expect(
+        getShare(results, ({ itineraries }) => itineraries.length > 0),
+      ).toBeGreaterThanOrEqual(0.97);
+    },
+  );
+
+  it("takes at most 1.05 times Valhalla's time to the earliest arrival, at the median", async () => {
+    const ratios = (await planAllQueries())
+      .map(getTravelTimeRatio)
+      .sort((first, second) => first - second);
+
+    expect(ratios[ratios.length / 2]).toBeLessThanOrEqual(1.05);
+  });
+
+  // Only an upper bound is checked: some of the reference walks ride a river ferry, and are far longer.
+  it('walks no more than 15 percent farther than Valhalla', async () => {
+    const results = await planAllQueries({ modes: 'walk' });
+
+    const ratios = results.map(
+      ({ itineraries, peerWalkMeters }) =>
+        itineraries[0].legs[0].distanceMeters / peerWalkMeters,
+    );
+    expect(Math.max(...ratios)).toBeLessThanOrEqual(1.15);
+  });
+
+  it('repeats no itinerary on the earlier and later pages', async () => {
+    for (const {
+      itineraries,
+      earlierCursor,
+      laterCursor,
+      unavailableModes,
+      ...reference
+    } of await planAllQueries()) {
+      const cursors = [earlierCursor, laterCursor].filter(
+        cursor => cursor !== null,
+      );
+      const pages = await Promise.all(
+        cursors.map(cursor => requestPlan(reference, { cursor })),
+      );
+
+      const ids = [
+        ...itineraries,
+        ...pages.flatMap(page => page.itineraries),
+      ].map(({ id }) => id);
+      expect(new Set(ids).size).toBe(ids.length);
+    }
+  });
+});

@@ -1,0 +1,132 @@
+import { text } from 'node:stream/consumers';
+import Papa from 'papaparse';
+import { describe, expect, it } from 'vitest';
+import { getFeedDataPath } from '../../../../dev/feedData.js';
+import { createRandom } from '../../../../dev/sample-region/random.js';
+import { drawTripQuery } from '../../../../test/randomQueries.js';
+import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
+import { compileDataset } from '../../../dataset/compileDataset.js';
+import { openGtfsArchive } from '../../../feeds/gtfs/archive.js';
+import { readOsmElements } from '../../../feeds/osm/readOsmElements.js';
+import { decodePolyline, encodePolyline } from '../../../polyline.js';
+
+const NOT_ACCESSIBLE = '2';
+
+async function readRawRows(fileName) {
+  const archive = await openGtfsArchive(getFeedDataPath('helsinki/gtfs.zip'));
+  const content = await text(await archive.files.get(fileName).openStream());
+  archive.close();
+  return Papa.parse(content, { header: true, skipEmptyLines: true }).data;
+}
+
+async function readInaccessibleIds(fileName, idColumn, accessibilityColumn) {
+  const rows = await readRawRows(fileName);
+  return new Set(
+    rows
+      .filter(row => row[accessibilityColumn] === NOT_ACCESSIBLE)
+      .map(row => `city:${row[idColumn]}`),
+  );
+}
+
+/** Each pair of consecutive points as an encoded polyline, which has the precision of Leg.geometry. */
+function listSegments(coordinates) {
+  return coordinates
+    .slice(1)
+    .map((end, startIndex) => encodePolyline([coordinates[startIndex], end]));
+}
+
+async function readStepSegments() {
+  const nodesById = new Map();
+  const segments = [];
+
+  for await (const elements of readOsmElements(
+    getFeedDataPath('helsinki/streets.osm.pbf'),
+  )) {
+    for (const element of elements) {
+      if (element.type === 'node') {
+        nodesById.set(element.id, element);
+      } else if (element.type === 'way' && element.tags?.highway === 'steps') {
+        const nodes = element.refs.map(id => nodesById.get(id)).filter(Boolean);
+        segments.push(
+          ...listSegments(nodes),
+          ...listSegments(nodes.toReversed()),
+        );
+      }
+    }
+  }
+  return new Set(segments);
+}
+
+const { dataset } = await compileDataset(
+  getFeedDataPath('helsinki/region.json'),
+);
+const { planTrip } = createValidatedPlanner(dataset, {
+  nowSeconds: Date.parse('2022-03-09T00:00:00Z') / 1000,
+});
+const { minLat, maxLat, minLon, maxLon } = dataset.territoryData.bounds;
+const innerCityStops = dataset.timetable.stops.filter(
+  ({ lat, lon }) =>
+    lat > minLat && lat < maxLat && lon > minLon && lon < maxLon,
+);
+
+function planLegs(stepFree) {
+  const random = createRandom();
+  const queries = Array.from({ length: 500 }, () =>
+    drawTripQuery(
+      random,
+      innerCityStops,
+      '2022-03-09T05:00:00Z',
+      '2022-03-09T20:00:00Z',
+    ),
+  );
+  return queries
+    .flatMap(query => planTrip({ ...query, stepFree }).itineraries)
+    .flatMap(({ legs }) => legs);
+}
+
+const stepFreeLegs = planLegs(true);
+const ordinaryLegs = planLegs(false);
+
+// The ordinary searches show that the queries meet each obstacle, and that the check detects it.
+describe('500 seeded step-free searches in Helsinki', () => {
+  it('ride transit', () => {
+    expect(stepFreeLegs.filter(leg => leg.trip).length).toBeGreaterThan(500);
+  });
+
+  it('never board or alight at a stop with wheelchair_boarding=2', async () => {
+    const stopIds = await readInaccessibleIds(
+      'stops.txt',
+      'stop_id',
+      'wheelchair_boarding',
+    );
+    const usesSuchStop = leg =>
+      leg.trip && (stopIds.has(leg.from.stopId) || stopIds.has(leg.to.stopId));
+
+    expect(ordinaryLegs.some(usesSuchStop)).toBe(true);
+    expect(stepFreeLegs.find(usesSuchStop)).toBeUndefined();
+  });
+
+  it('never use a trip with wheelchair_accessible=2', async () => {
+    const tripIds = await readInaccessibleIds(
+      'trips.txt',
+      'trip_id',
+      'wheelchair_accessible',
+    );
+    const usesSuchTrip = leg => tripIds.has(leg.trip?.id);
+
+    expect(ordinaryLegs.some(usesSuchTrip)).toBe(true);
+    expect(stepFreeLegs.find(usesSuchTrip)).toBeUndefined();
+  });
+
+  it('never follow a way tagged highway=steps', async () => {
+    const stepSegments = await readStepSegments();
+    const takesSteps = leg =>
+      leg.mode === 'walk' &&
+      listSegments(decodePolyline(leg.geometry)).some(segment =>
+        stepSegments.has(segment),
+      );
+
+    expect(ordinaryLegs.some(takesSteps)).toBe(true);
+    expect(stepFreeLegs.find(takesSteps)).toBeUndefined();
+  });
+});

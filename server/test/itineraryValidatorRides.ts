@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import {
+  getServiceDayStart,
+  isServiceActive,
+  parseServiceDay,
+} from '../src/feeds/gtfs/serviceDay.js';
+
+export function parseSeconds(instant: string | Date) {
+  return Math.floor(new Date(instant).getTime() / 1000);
+}
+
+function assertBookable(leg, rule, { nowSeconds }) {
+  const pickupSeconds = parseSeconds(leg.startAt);
+
+  assert.equal(
+    leg.mode,
+    'ondemand',
+    'a ride that must be booked is not labelled on-demand',
+  );
+  assert.ok(
+    pickupSeconds - (rule?.minNoticeSeconds ?? 0) >= nowSeconds,
+    'the notice period is not respected',
+  );
+  assert.ok(
+    parseSeconds(leg.booking.deadlineAt ?? leg.startAt) >= nowSeconds,
+    'the booking deadline has passed',
+  );
+}
+
+function isAtLocation(end, location) {
+  return location.kind === 'zone'
+    ? booleanPointInPolygon([end.lon, end.lat], location.geometry)
+    : location.stops.some(stop => stop.id === end.stopId);
+}
+
+function assertValidFlexRide(leg, trip, context) {
+  const serviceDay = parseServiceDay(leg.trip.serviceDate);
+  assert.ok(
+    isServiceActive(trip.service, serviceDay),
+    'the trip does not run that day',
+  );
+
+  function isServedBy(row, end, instant) {
+    const offsetSeconds =
+      parseSeconds(instant) - getServiceDayStart(serviceDay, trip.timeZone);
+    return (
+      isAtLocation(end, row.location) &&
+      offsetSeconds >= row.windowStartSeconds &&
+      offsetSeconds <= row.windowEndSeconds
+    );
+  }
+
+  const pickup = trip.stopTimes.find(
+    row => row.canPickUp && isServedBy(row, leg.from, leg.startAt),
+  );
+  const dropOff = trip.stopTimes.findLast(
+    row => row.canDropOff && isServedBy(row, leg.to, leg.endAt),
+  );
+  assert.ok(
+    pickup?.stopSequence < dropOff?.stopSequence,
+    'the ride is outside its locations or windows',
+  );
+  assertBookable(leg, pickup.pickupRule, context);
+}
+
+function listScheduledCalls(timetable, trip, serviceDay) {
+  const pattern = timetable.patterns[trip.patternIndex];
+  const { timeZone } =
+    timetable.feeds[timetable.routes[pattern.routeIndex].feedIndex];
+  const startSeconds =
+    getServiceDayStart(serviceDay, timeZone) + trip.startSeconds;
+
+  return pattern.stops.map((call, position) => ({
+    ...call,
+    stopId: timetable.stops[call.stopIndex].id,
+    arrivalSeconds:
+      startSeconds + timetable.arrivalOffsets[trip.timingIndex + position],
+    departureSeconds:
+      startSeconds + timetable.departureOffsets[trip.timingIndex + position],
+  }));
+}
+
+function assertValidTimetabledRide(leg, context) {
+  const { timetable } = context.dataset;
+  const trip = timetable.trips[timetable.tripIndexById.get(leg.trip.id)];
+  const serviceDay = parseServiceDay(leg.trip.serviceDate);
+  assert.ok(
+    isServiceActive(timetable.services[trip.serviceIndex], serviceDay),
+    'the trip does not run that day',
+  );
+
+  const calls = listScheduledCalls(timetable, trip, serviceDay);
+  const getShiftSeconds = call =>
+    parseSeconds(leg.trip.scheduledStartAt) - call.departureSeconds;
+  const minShiftSeconds = trip.headway?.seconds ?? 0;
+  const maxShiftSeconds = minShiftSeconds + (trip.headway?.periodSeconds ?? 0);
+  const boardPosition = calls.findIndex(
+    call =>
+      call.stopId === leg.from.stopId &&
+      getShiftSeconds(call) >= minShiftSeconds &&
+      getShiftSeconds(call) <= maxShiftSeconds,
+  );
+  const boarding = calls[boardPosition];
+  const alighting =
+    calls[boardPosition + leg.trip.intermediateStops.length + 1];
+
+  assert.ok(
+    boarding?.canBoard,
+    'the trip cannot be boarded at that stop and time',
+  );
+  assert.ok(
+    alighting?.canAlight && alighting.stopId === leg.to.stopId,
+    'the trip cannot be left at that stop',
+  );
+  assert.equal(
+    parseSeconds(leg.trip.scheduledEndAt),
+    alighting.arrivalSeconds + getShiftSeconds(boarding),
+    'the arrival differs from the timetable',
+  );
+  if (boarding.isOnDemand) {
+    const rules = context.dataset.flexFeeds.find(feed =>
+      leg.trip.id.startsWith(`${feed.id}:`),
+    )?.bookingRules;
+    assertBookable(leg, rules?.get(boarding.bookingRuleId), context);
+  }
+}
+
+export function assertValidRide(leg, context) {
+  const { trip } = leg;
+  assert.equal(trip.cancelled, false, 'a cancelled trip is used');
+  if (!trip.realtime) {
+    assert.deepEqual(
+      [leg.startAt, leg.endAt],
+      [trip.scheduledStartAt, trip.scheduledEndAt],
+      'a scheduled ride is shifted',
+    );
+  }
+
+  const isTimetabled = trip.headsign !== '';
+  if (isTimetabled) {
+    assertValidTimetabledRide(leg, context);
+  } else {
+    const flexTrips = context.dataset.flexFeeds.flatMap(feed => feed.trips);
+    assertValidFlexRide(
+      leg,
+      flexTrips.find(({ id }) => id === trip.id),
+      context,
+    );
+  }
+}
