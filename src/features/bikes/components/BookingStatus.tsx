@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { WaveDisc } from '../../../components/illustrations/WaveDisc';
 import { Text } from '../../../components/ui';
+import { spacing } from '../../../theme';
 import { formatClockTime } from '../../../utils/dateFormat';
 import { BookingHeading } from './BookingHeading';
 import { HoldCountdownRing } from './HoldCountdownRing';

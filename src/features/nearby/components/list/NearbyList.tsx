@@ -1,0 +1,133 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SheetList, SheetScrollView } from '../../../../components/layout';
+import {
+  Banner,
+  DataAgeCaption,
+  ErrorState,
+  LinkButton,
+  ListSkeleton,
+} from '../../../../components/ui';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
+import { spacing } from '../../../../theme';
+import { HeldBookingCard } from '../../../bikes';
+import type { NearbyResults } from '../../hooks/useNearbyResults';
+import { collapseRacks, type NearbyItem } from '../../utils/nearbyItems';
+import { EmptyResults, type EmptyResultsProps } from './EmptyResults';
+import { ItemCard } from './ItemCard';
+import { ListNotices } from './ListNotices';
+
+interface ItemListProps {
+  results: NearbyResults;
+  onSelectItem: (item: NearbyItem) => void;
+}
+
+export function NearbyList({
+  results,
+  onSelectItem,
+  ...emptyProps
+}: ItemListProps & EmptyResultsProps): ReactElement {
+  if (results.items.length > 0 && !results.isLoading) {
+    // A new key starts the list of another place at its top.
+    return (
+      <ItemList
+        key={emptyProps.search.searchedPlace?.name}
+        results={results}
+        onSelectItem={onSelectItem}
+      />
+    );
+  }
+
+  return (
+    <SheetScrollView>
+      <HeldBookingCard />
+      <ListPlaceholder results={results} {...emptyProps} />
+    </SheetScrollView>
+  );
+}
+
+function ListPlaceholder({
+  results,
+  ...emptyProps
+}: EmptyResultsProps & { results: NearbyResults }): ReactElement {
+  const { t } = useTranslation('nearby');
+
+  if (results.isLoading) {
+    return (
+      <>
+        {!emptyProps.search.area && (
+          <Banner
+            variant="info"
+            icon={LocateFixed}
+            message={t('location.locating')}
+          />
+        )}
+        <ListSkeleton rowCount={4} />
+      </>
+    );
+  }
+  if (results.error) {
+    return (
+      <ErrorState isCompact error={results.error} onRetry={results.refetch} />
+    );
+  }
+  return (
+    <>
+      <ListNotices results={results} />
+      <EmptyResults {...emptyProps} />
+    </>
+  );
+}
+
+function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
+  const { t } = useTranslation('nearby');
+  const [areRacksExpanded, setAreRacksExpanded] = useState(false);
+  const listedItems = areRacksExpanded
+    ? results.items
+    : collapseRacks(results.items);
+  const hiddenRackCount = results.items.length - listedItems.length;
+  const lastListedRack = listedItems
+    .filter(({ type }) => type === 'rack')
+    .at(-1);
+
+  useAnnouncement(t('resultCount', { count: results.items.length }));
+
+  return (
+    <SheetList
+      data={listedItems}
+      keyExtractor={({ key }) => key}
+      getItemType={({ board }) => (board ? 'stop' : 'poi')}
+      // A nearer item or a notice must push the list down, not appear above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <HeldBookingCard />
+          <ListNotices results={results} />
+          {/* Adds a gap only when something is rendered above. */}
+          <View />
+        </View>
+      }
+      ListFooterComponent={<DataAgeCaption updatedAt={results.updatedAtMs} />}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <ItemCard item={item} onPress={() => onSelectItem(item)} />
+          {hiddenRackCount > 0 && item === lastListedRack && (
+            <LinkButton
+              label={t('moreRacks', { count: hiddenRackCount })}
+              trailingIcon={ChevronDown}
+              onPress={() => setAreRacksExpanded(true)}
+            />
+          )}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  item: { paddingBottom: spacing.sm },
+});

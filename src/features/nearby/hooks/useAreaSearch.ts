@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/ui';
+import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import type { NamedCoordinate } from '../../../types/geometry';
+import { DEFAULT_RADIUS_METERS, type SearchArea } from '../utils/searchArea';
+
+export interface AreaSearch {
+  /** Null while there is neither a position nor a searched place. */
+  area: SearchArea | null;
+  radiusMeters: number;
+  /** The centre of `area` when it is not the device's position. */
+  searchedPlace: NamedCoordinate | null;
+  isLocating: boolean;
+  isPermissionBlocked: boolean;
+  /** Changes whenever the camera should return to `area`. */
+  viewportRevision: number;
+  setRadiusMeters: (radiusMeters: number) => void;
+  setSearchedPlace: (place: NamedCoordinate | null) => void;
+  centerOnPosition: () => void;
+}
+
+export function useAreaSearch(): AreaSearch {
+  const { t } = useTranslation('nearby');
+  const navigation = useNavigation();
+  const { status, coordinate, isPermissionBlocked, refresh, request } =
+    useCurrentPosition();
+  const [searchedPlace, setSearchedPlace] = useState<NamedCoordinate | null>(
+    null,
+  );
+  const [radiusMeters, setRadiusMeters] = useState(DEFAULT_RADIUS_METERS);
+  const [viewportRevision, setViewportRevision] = useState(0);
+
+  const center = searchedPlace ?? coordinate;
+  const area = useMemo(
+    () => center && { center, radiusMeters },
+    [center, radiusMeters],
+  );
+
+  // The tab stays mounted while the rider moves.
+  useEffect(
+    () =>
+      status === 'available'
+        ? navigation.addListener('focus', refresh)
+        : undefined,
+    [navigation, refresh, status],
+  );
+
+  async function centerOnPosition(): Promise<void> {
+    if (await request()) {
+      setSearchedPlace(null);
+      setViewportRevision(revision => revision + 1);
+    } else if (!isPermissionBlocked) {
+      showToast({ message: t('location.failed'), isError: true });
+    }
+  }
+
+  return {
+    area,
+    radiusMeters,
+    searchedPlace,
+    isLocating: status === 'locating',
+    isPermissionBlocked,
+    viewportRevision,
+    setRadiusMeters,
+    setSearchedPlace,
+    centerOnPosition,
+  };
+}

@@ -1,0 +1,121 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api/types';
+import { MapScreen, SheetScrollView } from '../../../components/layout';
+import { IconButton } from '../../../components/ui';
+import type { NamedCoordinate } from '../../../types/geometry';
+import { ListHeader } from '../components/list/ListHeader';
+import { NearbyList } from '../components/list/NearbyList';
+import { LocationPrompt } from '../components/LocationPrompt';
+import { PoiSheet } from '../components/sheets/PoiSheet';
+import { StopSheet } from '../components/sheets/StopSheet';
+import { TypeFilterBar } from '../components/TypeFilterBar';
+import type { AreaSearch } from '../hooks/useAreaSearch';
+import { useNearbyMap } from '../hooks/useNearbyMap';
+import type { NearbyResults } from '../hooks/useNearbyResults';
+import type { Selection } from '../hooks/useSelection';
+import type { TypeFilter } from '../hooks/useTypeFilter';
+import type { NearbyItem } from '../utils/nearbyItems';
+import type { NearbyType } from '../utils/nearbyTypes';
+
+const SHEET_HEIGHT_RATIOS = { list: 0.52, stop: 0.72, poi: 0.56 };
+
+interface NearbyScreenViewProps {
+  search: AreaSearch;
+  filter: TypeFilter;
+  results: NearbyResults;
+  selection: Selection | null;
+  /** Null closes the sheet. */
+  onSelectItem: (item: NearbyItem | null) => void;
+  onToggleType: (type: NearbyType) => void;
+  onShowAllTypes: () => void;
+  onSearch: () => void;
+  onOpenTimetable: (stopId: string) => void;
+  onBook: (stationId: string) => void;
+  onOpenOperator: (operator: Schemas['Operator']) => void;
+  onGo: (destination: NamedCoordinate) => void;
+}
+
+export function NearbyScreenView({
+  search,
+  filter,
+  results,
+  selection,
+  onSelectItem,
+  onToggleType,
+  onShowAllTypes,
+  onSearch,
+  ...sheetCallbacks
+}: NearbyScreenViewProps): ReactElement {
+  const { t } = useTranslation('nearby');
+  const selectedPoint =
+    selection?.kind === 'stop' ? selection.board?.stop : selection?.poi;
+  const map = useNearbyMap({
+    search,
+    items: results.items,
+    selectedPoint,
+    onSelectItem,
+  });
+
+  if (selection) {
+    const sheetProps = {
+      ...sheetCallbacks,
+      area: search.area,
+      onClose: () => onSelectItem(null),
+    };
+
+    return (
+      <MapScreen
+        map={map}
+        sheetHeightRatio={SHEET_HEIGHT_RATIOS[selection.kind]}
+        onHardwareBack={sheetProps.onClose}
+      >
+        <SheetScrollView key={selectedPoint?.id}>
+          {selection.kind === 'stop' ? (
+            <StopSheet {...sheetProps} selection={selection} />
+          ) : (
+            <PoiSheet {...sheetProps} selection={selection} results={results} />
+          )}
+        </SheetScrollView>
+      </MapScreen>
+    );
+  }
+
+  if (!search.area && !search.isLocating) {
+    return (
+      <LocationPrompt
+        isPermissionBlocked={search.isPermissionBlocked}
+        onSearch={onSearch}
+        onLocate={search.centerOnPosition}
+      />
+    );
+  }
+
+  return (
+    <MapScreen
+      map={map}
+      sheetHeightRatio={SHEET_HEIGHT_RATIOS.list}
+      background="screenBackground"
+      topBar={<TypeFilterBar filter={filter} onToggle={onToggleType} />}
+      mapAction={
+        <IconButton
+          icon={LocateFixed}
+          variant="floating"
+          accessibilityLabel={t('location.recenter')}
+          onPress={search.centerOnPosition}
+        />
+      }
+    >
+      <ListHeader search={search} items={results.items} onSearch={onSearch} />
+      <NearbyList
+        search={search}
+        filter={filter}
+        results={results}
+        onSelectItem={onSelectItem}
+        onShowAllTypes={onShowAllTypes}
+        onSearch={onSearch}
+      />
+    </MapScreen>
+  );
+}
