@@ -89,6 +89,7 @@ export function createFixtureGeocoder() {
     buildLandmark('Aix Optique', 'other', 3510, 500),
     buildLandmark('Centre hospitalier', 'health', 4500, 500, ['Urgences']),
     buildLandmark('Café Smørrebrød', 'food', 4500, 1500),
+    buildLandmark('Le Cosy Bar', 'food', 4500, 2500),
     buildLandmark('Cusy', 'town', 12_000, 1000),
   ];
 

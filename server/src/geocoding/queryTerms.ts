@@ -1,3 +1,4 @@
+import { groupBy } from '../collections.js';
 import {
   ABBREVIATIONS,
   splitWords,
@@ -67,16 +68,6 @@ function isOneEditApart(
   });
 }
 
-/** One edit leaves one of the first two letters among the first two, which rules most words out. */
-function hasSimilarStart(text: string, word: string): boolean {
-  return (
-    text[0] === word[0] ||
-    text[0] === word[1] ||
-    text[1] === word[0] ||
-    text[1] === word[1]
-  );
-}
-
 /** Returns a function that gives the penalty of matching `text` to a word. */
 function createWordMatcher(
   text: string,
@@ -90,9 +81,6 @@ function createWordMatcher(
   const isTypoPrefixAllowed = isLast && letterCount >= MIN_TYPO_PREFIX_LENGTH;
 
   return word => {
-    if (!hasSimilarStart(text, word)) {
-      return Infinity;
-    }
     if (word.startsWith(text)) {
       return word.length === text.length ? 0 : prefixPenalty;
     }
@@ -123,13 +111,28 @@ export function createQueryParser(
   const indexesByWord = new Map(
     words.map((word, wordIndex) => [word, wordIndex]),
   );
+  const indexesByFirstLetter = groupBy(words.keys(), index => words[index][0]);
+  const indexesBySecondLetter = groupBy(words.keys(), index => words[index][1]);
+
+  /** One edit leaves one of the first two letters among the first two, which rules most words out. */
+  function listSimilarWordIndexes(text: string): number[] {
+    const prefixIndexes = indexesByFirstLetter.get(text[0]) ?? [];
+    if (text.length < MIN_TYPO_LENGTH) {
+      return prefixIndexes;
+    }
+    return prefixIndexes.concat(
+      indexesByFirstLetter.get(text[1]) ?? [],
+      indexesBySecondLetter.get(text[0]) ?? [],
+      indexesBySecondLetter.get(text[1]) ?? [],
+    );
+  }
 
   function parseTerm(text: string, isLast: boolean): QueryTerm {
     const matchWord = createWordMatcher(text, isLast);
-    const wordPenalties = new Float32Array(words.length);
-    words.forEach((word, wordIndex) => {
-      wordPenalties[wordIndex] = matchWord(word);
-    });
+    const wordPenalties = new Float32Array(words.length).fill(Infinity);
+    for (const wordIndex of listSimilarWordIndexes(text)) {
+      wordPenalties[wordIndex] = matchWord(words[wordIndex]);
+    }
 
     function lowerPenalty(word: string, penalty: number): void {
       const wordIndex = indexesByWord.get(word);

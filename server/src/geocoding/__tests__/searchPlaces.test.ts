@@ -99,9 +99,8 @@ describe('ranking', () => {
     ]);
   });
 
-  it('puts an exact match before a match with a typo', () => {
-    expect(searchNames('mare')[0]).toBe('Route de la Mare');
-    expect(searchNames('gare')).toEqual(['Aix-les-Bains', 'Route de la Mare']);
+  it('puts an exactly matching bar before a town that needs a typo', () => {
+    expect(searchNames('cosy')).toEqual(['Le Cosy Bar', 'Cusy']);
   });
 
   it('lists a street once for each municipality, the nearest first', () => {

@@ -62,7 +62,6 @@ function parseHeightMeters(height: string): number {
 /** True when the tags of a way or node state an obstacle. Missing data is no obstacle. */
 export function hasWheelchairObstacle(tags: OsmTags): boolean {
   return (
-    tags.highway === 'steps' ||
     tags.wheelchair === 'no' ||
     tags.kerb === 'raised' ||
     parseHeightMeters(tags['kerb:height'] ?? '') > MAX_KERB_HEIGHT_METERS ||

@@ -62,13 +62,13 @@ export function buildStreetGeometry(edges: RoutableWay[]): StreetGeometry {
 
   return {
     projection,
-    nodeXs: Float32Array.from(nodePoints, ({ x }) => x),
-    nodeYs: Float32Array.from(nodePoints, ({ y }) => y),
+    nodeXs: new Float32Array(nodePoints.map(({ x }) => x)),
+    nodeYs: new Float32Array(nodePoints.map(({ y }) => y)),
     arcStartNodes,
-    edgeLengths: Float32Array.from(polylines, measurePolyline),
+    edgeLengths: new Float32Array(polylines.map(measurePolyline)),
     edgePointOffsets: buildOffsets(polylines),
-    pointXs: Float32Array.from(points, ({ x }) => x),
-    pointYs: Float32Array.from(points, ({ y }) => y),
+    pointXs: new Float32Array(points.map(({ x }) => x)),
+    pointYs: new Float32Array(points.map(({ y }) => y)),
     edgeKinds: Uint8Array.from(edges, ({ tags }) =>
       WAY_KINDS.indexOf(getWayKind(tags)),
     ),

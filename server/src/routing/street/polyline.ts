@@ -6,7 +6,7 @@ import {
   type Point,
 } from '../planar.js';
 
-export interface PolylinePosition {
+interface PolylinePosition {
   /** Distance along the polyline from its first point. */
   offsetMeters: number;
   /** Distance between the polyline and the located point. */

@@ -45,6 +45,7 @@ export interface StreetStep {
   direction: StepDirection;
   /** The compass heading at the start of the step. */
   heading: Heading;
+  /** For a crossing, the street that it crosses. */
   streetName: string | null;
   wayKind: WayKind;
   distanceMeters: number;
@@ -116,7 +117,7 @@ export interface StreetSearch {
 }
 
 export interface StreetRouter {
-  /** Null when no edge of `profile` is within MAX_SNAP_DISTANCE_METERS. */
+  /** Null when no edge of `profile` is within 500 m. */
   snapCoordinate(
     coordinate: Coordinate,
     profile: StreetProfile,

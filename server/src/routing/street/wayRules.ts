@@ -10,7 +10,7 @@ import {
 import type { StreetProfile, WayKind } from './types.js';
 
 /** Meters per second along and against the order of the way's nodes; 0 is closed. */
-export interface WaySpeeds {
+interface WaySpeeds {
   forward: number;
   backward: number;
 }

@@ -66,14 +66,12 @@ describe('Bydgoszcz', () => {
         profile,
       );
 
-      const { targets } = router
-        .createSearch()
-        .findTargets({
-          root,
-          targetSet,
-          direction: 'reverse',
-          maxDurationSeconds: Infinity,
-        });
+      const { targets } = router.createSearch().findTargets({
+        root,
+        targetSet,
+        direction: 'reverse',
+        maxDurationSeconds: Infinity,
+      });
 
       expect(targets).toHaveLength(targetSet.snappedCount);
       for (const { targetIndex, durationSeconds } of targets) {
@@ -100,12 +98,18 @@ describe('Helsinki', () => {
       .map((key, index) => [keys[index], key].sort().join(' '));
   }
 
+  // Many addresses are a door at the top of its own steps, which no route to it can avoid, so the
+  // link between each address and the street is left out.
   function countPathsWithSteps(profile) {
-    return queries.filter(query =>
-      listSegmentKeys(findPath(router, query, profile).coordinates).some(key =>
+    return queries.filter(query => {
+      const coordinates = findPath(router, query, profile).coordinates.slice(
+        1,
+        -1,
+      );
+      return listSegmentKeys(coordinates).some(key =>
         stepsSegmentKeys.has(key),
-      ),
-    ).length;
+      );
+    }).length;
   }
 
   beforeAll(async () => {
@@ -130,7 +134,7 @@ describe('Helsinki', () => {
     expect(countPathsWithSteps('walk')).toBeGreaterThan(100);
   });
 
-  it('never takes steps with a wheelchair', () => {
+  it('takes no steps between the snapped ends of a wheelchair path', () => {
     expect(countPathsWithSteps('wheelchair')).toBe(0);
   });
 });
