@@ -1,11 +1,14 @@
+// Inlined into index.js by Babel; the environment overrides .env.
+process.env.API_BASE_URL = 'https://api.example.org';
+
 // Name prefixes of the packages that ship only JSX, Flow or ES modules.
 const UNCOMPILED_PACKAGES = [
-  '@digitalbazaar',
   '@gorhom',
   '@noble',
   '@notifee',
   '@react-native',
   '@react-navigation',
+  '@scure',
   '@shopify/flash-list',
   '@storybook',
   'expo',
@@ -20,7 +23,10 @@ const UNCOMPILED_PACKAGES = [
 const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__', '<rootDir>/dev', '<rootDir>/src'],
-  setupFiles: ['<rootDir>/dev/testing/setupLibraries.ts'],
+  setupFiles: [
+    '<rootDir>/dev/testing/setupLibraries.ts',
+    '<rootDir>/dev/testing/setupNativeLibraries.ts',
+  ],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.ts'],
   clearMocks: true,
   transform: { '\\.mjs$': 'babel-jest' },

@@ -8,29 +8,29 @@ interface FakeDatabaseOptions extends Pick<SqlJsConfig, 'locateFile'> {
 }
 
 /** A real SQLite database, in memory. */
-export function createFakeDatabase({
+export function createFakeDatabase(options?: FakeDatabaseOptions): SqlDatabase {
+  return createSqlDatabase(() => openSqlJsConnection(options));
+}
+
+export async function openSqlJsConnection({
   initialFile,
   onCommit,
   ...sqlJsConfig
-}: FakeDatabaseOptions = {}): SqlDatabase {
-  async function openConnection(): Promise<SqlConnection> {
-    const sqlJs = await initSqlJs(sqlJsConfig);
-    const database = new sqlJs.Database(initialFile);
+}: FakeDatabaseOptions = {}): Promise<SqlConnection> {
+  const sqlJs = await initSqlJs(sqlJsConfig);
+  const database = new sqlJs.Database(initialFile);
 
-    return {
-      async executeScript(sql) {
-        database.exec(sql);
+  return {
+    async executeScript(sql) {
+      database.exec(sql);
 
-        if (sql === 'COMMIT') {
-          onCommit?.(database.export());
-        }
-      },
-      execute: async (sql, parameters = []) =>
-        readRows(database, sql, parameters),
-    };
-  }
-
-  return createSqlDatabase(openConnection);
+      if (sql === 'COMMIT') {
+        onCommit?.(database.export());
+      }
+    },
+    execute: async (sql, parameters = []) =>
+      readRows(database, sql, parameters),
+  };
 }
 
 function readRows<Row>(
