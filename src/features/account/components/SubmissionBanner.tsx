@@ -1,0 +1,60 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isConnectionError } from '../../../api/errors';
+import { Banner } from '../../../components/ui';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { joinSentences } from '../../../utils/textJoin';
+import type { SubmissionStatus } from '../hooks/useSubmission';
+import {
+  describeRequestError,
+  isInvalidCodeError,
+  type ErrorText,
+} from '../utils/requestErrors';
+
+interface SubmissionBannerProps {
+  status: SubmissionStatus;
+  /** Replaces the usual text for a request that got no response. */
+  connectionErrorText?: ErrorText;
+}
+
+/** Reports a slow or failed request. A refused code is reported by its field instead. */
+export function SubmissionBanner({
+  status: { isRetrying, error },
+  connectionErrorText,
+}: SubmissionBannerProps): ReactElement | null {
+  const { t } = useTranslation('account');
+
+  if (isRetrying) {
+    return (
+      <AnnouncedBanner
+        variant="info"
+        icon={Hourglass}
+        message={t('retrying')}
+      />
+    );
+  }
+  if (!error || isInvalidCodeError(error)) {
+    return null;
+  }
+
+  const isUnreachable = isConnectionError(error);
+  const { title, message } =
+    isUnreachable && connectionErrorText
+      ? connectionErrorText
+      : describeRequestError(error);
+
+  return (
+    <AnnouncedBanner
+      variant={isUnreachable ? 'offline' : 'error'}
+      message={title}
+      detail={message}
+    />
+  );
+}
+
+function AnnouncedBanner(props: ComponentProps<typeof Banner>): ReactElement {
+  useAnnouncement(joinSentences([props.message, props.detail]));
+
+  return <Banner {...props} />;
+}

@@ -1,0 +1,74 @@
+import { hex } from '@scure/base';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../services';
+import { CODE_LENGTH, normalizeCode } from '../utils/fieldRules';
+import { isInvalidCodeError } from '../utils/requestErrors';
+import { useSubmission, type SubmissionStatus } from './useSubmission';
+
+const IDEMPOTENCY_KEY_BYTE_COUNT = 16;
+
+export interface CodeForm {
+  control: Control<{ code: string }>;
+  status: SubmissionStatus;
+  /** Submits the code as soon as it is complete. */
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+export function useCodeForm(
+  verifyCode: (code: string, idempotencyKey: string) => Promise<void>,
+): CodeForm & { isVerified: boolean; reset: () => void } {
+  const { t } = useTranslation('account');
+  const services = useServices();
+  const [idempotencyKey] = useState(() =>
+    hex.encode(services.getRandomBytes(IDEMPOTENCY_KEY_BYTE_COUNT)),
+  );
+  const form = useForm({
+    defaultValues: { code: '' },
+    reValidateMode: 'onSubmit',
+  });
+
+  const submission = useSubmission(
+    (code: string) => verifyCode(code, idempotencyKey),
+    {
+      onError(error) {
+        if (isInvalidCodeError(error)) {
+          form.setValue('code', '');
+          form.setError('code', { message: t('code.invalid') });
+        }
+      },
+    },
+  );
+  const onSubmit = form.handleSubmit(({ code }) => {
+    submission.submit(code);
+  });
+
+  function onChangeText(text: string): void {
+    const code = normalizeCode(text);
+    if (submission.status.isPending || code === form.getValues('code')) {
+      return;
+    }
+
+    form.setValue('code', code);
+    form.clearErrors();
+    if (code.length === CODE_LENGTH) {
+      onSubmit();
+    }
+  }
+
+  function reset(): void {
+    form.reset();
+    submission.clearError();
+  }
+
+  return {
+    control: form.control,
+    status: submission.status,
+    isVerified: submission.isSuccess,
+    onChangeText,
+    onSubmit,
+    reset,
+  };
+}

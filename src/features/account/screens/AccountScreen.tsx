@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePermission } from '../../../hooks/usePermission';
+import { useSpeech } from '../../../hooks/useSpeech';
+import { useSessionStore } from '../../../store/session';
+import { updateSettings, useSettingsStore } from '../../../store/settings';
+import type { HomeTabScreenProps } from '../../../types/navigation';
+import { useUser } from '../hooks/useUser';
+import { DeletionModal, LanguageModal, SignOutModal } from './AccountModals';
+import {
+  AccountScreenView,
+  type AccountModalName,
+  type SessionStatus,
+} from './AccountScreen.view';
+
+export function AccountScreen({
+  navigation,
+}: HomeTabScreenProps<'Account'>): ReactElement {
+  const { t } = useTranslation('account');
+  const sessionStatus = useSessionStatus();
+  const { data: user } = useUser();
+  const settings = useSettingsStore();
+  const notificationPermission = usePermission('notifications');
+  const { isSpeaking, speak, stop } = useSpeech();
+  const [openModal, setOpenModal] = useState<AccountModalName | null>(null);
+
+  function closeModal(): void {
+    setOpenModal(null);
+  }
+
+  return (
+    <>
+      <AccountScreenView
+        sessionStatus={sessionStatus}
+        user={user}
+        settings={settings}
+        notificationPermission={notificationPermission.status}
+        isSpeaking={isSpeaking}
+        onChangeSettings={updateSettings}
+        onNavigate={routeName => navigation.navigate(routeName)}
+        onOpenModal={setOpenModal}
+        onRequestNotifications={notificationPermission.request}
+        onToggleSample={isSpeaking ? stop : () => speak([t('speech.sample')])}
+      />
+      {openModal === 'language' && <LanguageModal onClose={closeModal} />}
+      {openModal === 'signOut' && <SignOutModal onClose={closeModal} />}
+      {openModal === 'deletion' && <DeletionModal onClose={closeModal} />}
+    </>
+  );
+}
+
+function useSessionStatus(): SessionStatus {
+  return useSessionStore(({ token, userId }) => {
+    if (token !== null) {
+      return 'signedIn';
+    }
+    return userId === null ? 'guest' : 'expired';
+  });
+}
