@@ -11,7 +11,7 @@ import Svg, {
 import { useTheme } from '../../theme';
 
 const LANDSCAPE_WIDTH = 390;
-const LANDSCAPE_HEIGHT = 164;
+export const LANDSCAPE_HEIGHT = 164;
 
 interface LakeSceneProps {
   style?: StyleProp<ViewStyle>;

@@ -17,6 +17,7 @@ import { Sheet, SheetGrip, type SheetBackground } from './Sheet';
 
 const TOP_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const MAP_MARGIN = spacing.xxl;
+const MIN_VISIBLE_MAP_HEIGHT = 80;
 
 interface MapScreenProps {
   map: Omit<MapViewProps, 'viewport'> & Omit<MapViewport, 'padding'>;
@@ -75,11 +76,21 @@ function MapWithSheet({
   const insets = useSafeAreaInsets();
   const { MapView } = useServices();
   const windowHeight = useWindowDimensions().height;
-  const [containerHeight, setContainerHeight] = useState(windowHeight);
+  const [containerHeight, setContainerHeight] = useState(0);
 
-  const sheetHeight = Math.round(containerHeight * sheetHeightRatio);
-  const snapPoints = useMemo(() => [sheetHeight, '100%'], [sheetHeight]);
   const topInset = insets.top + (topBar ? TOP_BAR_HEIGHT : spacing.sm);
+  // Until it is measured the area is underestimated: a map rejects padding that exceeds its size.
+  const areaHeight = containerHeight || windowHeight / 2;
+  const sheetHeight = Math.round(
+    Math.min(
+      areaHeight * sheetHeightRatio,
+      areaHeight - topInset - MIN_VISIBLE_MAP_HEIGHT,
+    ),
+  );
+  const snapPoints = useMemo(
+    () => [Math.max(sheetHeight, sizes.touchTarget), '100%'],
+    [sheetHeight],
+  );
 
   const { coordinates, revision, ...mapProps } = map;
   const padding = {

@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    columnGap: spacing.sm,
   },
   message: { flexGrow: 1, flexBasis: '60%' },
   content: {

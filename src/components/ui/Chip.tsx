@@ -49,6 +49,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   touchTarget: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
+    paddingVertical: 3,
     justifyContent: 'center',
   },
   pill: {
@@ -62,7 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.divider,
-    borderRadius: radius.pill,
+    borderRadius: radius.sheet,
     backgroundColor: colors.cardBackground,
   },
   selectedPill: {

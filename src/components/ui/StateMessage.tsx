@@ -59,8 +59,7 @@ const styles = StyleSheet.create({
   state: {
     alignItems: 'center',
     gap: 20,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.lg,
+    padding: spacing.xl,
   },
   centered: { flexGrow: 1, justifyContent: 'center' },
   texts: { alignSelf: 'stretch', gap: spacing.sm },

@@ -1,7 +1,5 @@
+import { LANDSCAPE_HEIGHT } from '../../../components/illustrations/LakeScene';
 import { createThemedStyles, radius, spacing } from '../../../theme';
-
-/** Keeps the name and the tagline above the mountains. */
-const LANDSCAPE_CLEARANCE = 150;
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.cardBackground },
@@ -11,13 +9,13 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xl,
-    paddingBottom: LANDSCAPE_CLEARANCE,
+    paddingBottom: LANDSCAPE_HEIGHT,
+    marginBottom: -radius.sheet,
   },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   panel: {
     flexGrow: 1,
     minHeight: 220,
-    marginTop: -radius.sheet,
     paddingTop: spacing.xl,
     paddingHorizontal: spacing.xl,
     borderTopLeftRadius: radius.sheet,

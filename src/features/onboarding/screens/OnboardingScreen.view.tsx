@@ -15,6 +15,7 @@ import {
   LabelledGroup,
   Text,
 } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { PermissionName } from '../../../services';
 import { spacing } from '../../../theme';
 import { useStyles } from './OnboardingScreen.styles';
@@ -35,9 +36,10 @@ export function OnboardingView({
   onAllow,
   onSkip,
 }: OnboardingViewProps): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation('onboarding');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const progressLabel = t('progress', {
     position: STEPS.indexOf(permissionName) + 1,
     count: STEPS.length,
@@ -45,21 +47,8 @@ export function OnboardingView({
 
   return (
     <View style={styles.screen}>
-      <LightStatusBar />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <LakeScene
-          style={[styles.scene, { paddingTop: insets.top + spacing.lg }]}
-        >
-          <View style={styles.brand}>
-            <Icon icon={WavesHorizontal} color="onFill" size={32} />
-            <Text variant="display" color="onFill" allowFontScaling={false}>
-              {t('common:appName')}
-            </Text>
-          </View>
-          <Text color="onFill" weight="medium">
-            {t('tagline')}
-          </Text>
-        </LakeScene>
+        {isLargeText ? <View style={{ height: insets.top }} /> : <BrandScene />}
         <View style={styles.panel}>
           <Entrance key={permissionName} style={styles.explanation}>
             <IconTile icon={STEP_ICONS[permissionName]} tone="accent" />
@@ -100,5 +89,27 @@ export function OnboardingView({
         />
       </View>
     </View>
+  );
+}
+
+/** Omitted with large text, which needs its space for the explanation. */
+function BrandScene(): ReactElement {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <LakeScene style={[styles.scene, { paddingTop: insets.top + spacing.lg }]}>
+      <LightStatusBar />
+      <View style={styles.brand}>
+        <Icon icon={WavesHorizontal} color="onFill" size={32} />
+        <Text variant="display" color="onFill">
+          {t('common:appName')}
+        </Text>
+      </View>
+      <Text color="onFill" weight="medium">
+        {t('tagline')}
+      </Text>
+    </LakeScene>
   );
 }

@@ -1,3 +1,4 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ import {
 } from '../utils/warnings';
 import { styles } from './ItineraryDetailScreen.styles';
 
-const SHEET_HEIGHT_RATIO = 0.58;
+const SHEET_HEIGHT_RATIO = 0.6;
 
 interface ItineraryDetailViewProps extends TimelineProps, TicketActionsProps {
   updatedAt: number;
@@ -57,8 +58,28 @@ export function ItineraryDetailView({
     [itinerary.legs, theme],
   );
   const warning = findItineraryWarning(itinerary, refreshError);
+  const planAgainAction = {
+    label: t('warnings.planAgain'),
+    onPress: onPlanAgain,
+  };
 
   useAnnouncement(warning?.message);
+
+  function renderFooter(): ReactNode {
+    if (warning?.severity === 'error') {
+      return <Button icon={RotateCw} {...planAgainAction} />;
+    }
+    return (
+      itinerary.tickets.length > 0 && (
+        <TicketActions
+          itinerary={itinerary}
+          heldTicket={heldTicket}
+          onBuyTickets={onBuyTickets}
+          onOpenTicket={onOpenTicket}
+        />
+      )
+    );
+  }
 
   // Large text would leave no room under a pinned header, so it scrolls instead.
   const header = <ItineraryHeader itinerary={itinerary} />;
@@ -78,16 +99,7 @@ export function ItineraryDetailView({
           />
         </MapTopBar>
       }
-      footer={
-        itinerary.tickets.length > 0 && (
-          <TicketActions
-            itinerary={itinerary}
-            heldTicket={heldTicket}
-            onBuyTickets={onBuyTickets}
-            onOpenTicket={onOpenTicket}
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       {!isLargeText && header}
       <SheetScrollView contentStyle={styles.content}>
@@ -96,7 +108,9 @@ export function ItineraryDetailView({
           <Banner
             variant={warning.severity}
             message={warning.message}
-            action={{ label: t('warnings.planAgain'), onPress: onPlanAgain }}
+            action={
+              warning.severity === 'warning' ? planAgainAction : undefined
+            }
           />
         )}
         {!isOutdatedItineraryError(refreshError) && (

@@ -1,6 +1,7 @@
+import { LANDSCAPE_HEIGHT } from '../../../components/illustrations/LakeScene';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 
-const SCENE_HEIGHT = 176;
+const SCENE_HEIGHT = LANDSCAPE_HEIGHT + spacing.md;
 const FORM_OVERLAP = 42;
 const MAX_OVERSCROLL = 1000;
 
@@ -22,6 +23,8 @@ export const useStyles = createThemedStyles(
       paddingBottom: FORM_OVERLAP,
       paddingHorizontal: spacing.lg + spacing.xs,
     },
+    // An enlarged title no longer fits beside the peak, so it goes above it.
+    tallScene: { paddingBottom: LANDSCAPE_HEIGHT },
     content: {
       gap: spacing.sm,
       marginTop: -FORM_OVERLAP,

@@ -2,7 +2,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LakeScene } from '../../../components/illustrations/LakeScene';
 import { LightStatusBar, ScreenTitle } from '../../../components/layout';
@@ -55,6 +55,7 @@ export function PlanView({
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.screen}>
@@ -62,7 +63,7 @@ export function PlanView({
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView>
         <View style={styles.overscrollBackground} />
-        <LakeScene style={styles.scene}>
+        <LakeScene style={[styles.scene, fontScale > 1 && styles.tallScene]}>
           <ScreenTitle title={t('title')} color="onFill" />
         </LakeScene>
         <View style={styles.content}>
