@@ -1,7 +1,11 @@
-/** Makes Expo's CLI serve the preview's files and stay off the network. */
-export const METRO_ENVIRONMENT = {
+export const EXPO_OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
-  EXPO_PUBLIC_FOLDER: 'dev/preview/public',
+  // Otherwise `expo start` downloads a standalone debugger.
   EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+export const METRO_ENVIRONMENT = {
+  ...EXPO_OFFLINE_ENVIRONMENT,
+  EXPO_PUBLIC_FOLDER: 'dev/preview/public',
 };

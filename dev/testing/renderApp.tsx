@@ -17,12 +17,12 @@ import { advanceTime } from './time';
 /** Covers the query persister's throttle. */
 const PERSISTENCE_DELAY_MS = 2000;
 
-interface RenderAppOptions extends RenderOptions {
+export interface RenderAppOptions extends RenderOptions {
   hasCompletedOnboarding?: boolean;
   isSignedIn?: boolean;
 }
 
-interface RenderedApp {
+export interface RenderedApp {
   services: Services;
   /** Stops the app and starts it again from what it has stored. */
   restart(): Promise<void>;

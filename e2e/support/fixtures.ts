@@ -16,6 +16,8 @@ export const test = baseTest.extend<Fixtures>({
   async page({ page }, provide) {
     const consoleProblems: string[] = [];
     onConsoleProblem(page, text => consoleProblems.push(text));
+    // Ends the test at an uncaught exception, without waiting for a timeout.
+    page.on('pageerror', () => page.close());
 
     // Unconnected sockets keep a saved file from reloading the page.
     await page.routeWebSocket(/./, () => {});

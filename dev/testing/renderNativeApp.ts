@@ -1,0 +1,20 @@
+import { createNativeServices } from '../../src/services/native';
+import { createFakeBillingClient } from '../fakes/billing';
+import {
+  renderApp,
+  type RenderAppOptions,
+  type RenderedApp,
+} from './renderApp';
+
+/** Starts the whole app on the native adapters, over the mocks of setupNativeLibraries. */
+export function renderNativeApp(
+  options?: Omit<RenderAppOptions, 'services'>,
+): Promise<RenderedApp> {
+  const services = createNativeServices({
+    apiBaseUrl: 'https://api.example.org',
+    hasAndroidMapsKey: true,
+    billingClient: createFakeBillingClient(),
+  });
+
+  return renderApp({ ...options, services });
+}

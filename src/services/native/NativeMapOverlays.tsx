@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
+import { Circle, Marker, Polyline, type LatLng } from 'react-native-maps';
+import { useTheme } from '../../theme';
+import type { Coordinate } from '../../types/geometry';
+import type { MapViewProps } from '../interfaces';
+
+// Alpha bytes appended to a #RRGGBB colour.
+const CIRCLE_FILL_ALPHA = '12';
+const CIRCLE_STROKE_ALPHA = '80';
+
+export function toLatLng({ lat, lon }: Coordinate): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+export function NativeMapOverlays({
+  circle,
+  polylines,
+  markers,
+}: Pick<MapViewProps, 'circle' | 'polylines' | 'markers'>): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <>
+      {circle && (
+        <Circle
+          center={toLatLng(circle.center)}
+          radius={circle.radiusMeters}
+          fillColor={colors.accentFill + CIRCLE_FILL_ALPHA}
+          strokeColor={colors.accentFill + CIRCLE_STROKE_ALPHA}
+        />
+      )}
+      {polylines?.map(({ id, coordinates, color, width, isDotted }, index) => (
+        <Polyline
+          key={id}
+          coordinates={coordinates.map(toLatLng)}
+          lineCap="round"
+          lineDashPattern={isDotted ? getDotPattern(width) : undefined}
+          strokeColor={color}
+          strokeWidth={width}
+          zIndex={index}
+        />
+      ))}
+      {markers?.map(({ id, coordinate, content, onPress }, index) => (
+        <Marker
+          key={id}
+          stopPropagation
+          anchor={{ x: 0.5, y: 0.5 }}
+          coordinate={toLatLng(coordinate)}
+          onPress={() => onPress?.()}
+          zIndex={index}
+        >
+          <View collapsable={false}>{content}</View>
+        </Marker>
+      ))}
+    </>
+  );
+}
+
+/** A dash and a gap. iOS measures the gap in points between dot centres, Android in pixels between dot edges. */
+function getDotPattern(lineWidth: number): number[] {
+  const gap =
+    Platform.OS === 'ios'
+      ? 2 * lineWidth
+      : PixelRatio.getPixelSizeForLayoutSize(lineWidth);
+  return [0.1, gap];
+}

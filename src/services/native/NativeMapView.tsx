@@ -1,0 +1,98 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, Platform } from 'react-native';
+import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from '../../theme';
+import type { MapViewProps } from '../interfaces';
+import { useViewportFit } from '../mapViewport';
+import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from './googleMapStyles';
+import { NativeMapOverlays, toLatLng } from './NativeMapOverlays';
+
+const TILE_SIZE = 256;
+const INITIAL_SPAN_DEGREES = 0.02;
+
+/** Apple Maps on iOS and Google Maps on Android. */
+export function NativeMapView({
+  viewport,
+  onZoomChange,
+  onPress,
+  ...overlays
+}: MapViewProps): ReactElement {
+  const { isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const mapRef = useRef<MapView>(null);
+  const hasFittedRef = useRef(false);
+  const [isMapReady, setIsMapReady] = useState(false);
+  const [width, setWidth] = useState(0);
+
+  // Google Maps throws when asked to fit before it has a size.
+  useViewportFit(
+    viewport,
+    isMapReady && width > 0,
+    ({ southWest, northEast }) => {
+      mapRef.current?.fitToCoordinates([southWest, northEast].map(toLatLng), {
+        animated: hasFittedRef.current && !isMotionReduced,
+      });
+      hasFittedRef.current = true;
+    },
+  );
+
+  function reportZoom({ longitudeDelta }: Region): void {
+    const visibleWidth = width - viewport.padding.left - viewport.padding.right;
+    const zoom = Math.log2((360 * visibleWidth) / (TILE_SIZE * longitudeDelta));
+
+    if (Number.isFinite(zoom)) {
+      onZoomChange?.(zoom);
+    }
+  }
+
+  function handlePress({ nativeEvent }: MapPressEvent): void {
+    if (nativeEvent.action !== 'marker-press') {
+      onPress?.();
+    }
+  }
+
+  return (
+    <View
+      aria-hidden
+      style={StyleSheet.absoluteFill}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      <MapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        initialRegion={getInitialRegion(viewport)}
+        // Applies to every fit, and keeps the provider's logo clear of the sheet.
+        mapPadding={viewport.padding}
+        mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+        customMapStyle={isDark ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
+        moveOnMarkerPress={false}
+        pitchEnabled={false}
+        rotateEnabled={false}
+        showsIndoors={false}
+        showsPointsOfInterests={false}
+        toolbarEnabled={false}
+        onMapReady={() => setIsMapReady(true)}
+        onPress={handlePress}
+        onRegionChangeComplete={reportZoom}
+      >
+        <NativeMapOverlays {...overlays} />
+      </MapView>
+    </View>
+  );
+}
+
+/** Shown until the first fit, in place of the whole world. */
+function getInitialRegion({
+  coordinates,
+}: MapViewProps['viewport']): Region | undefined {
+  const center = coordinates.at(0);
+
+  return (
+    center && {
+      ...toLatLng(center),
+      latitudeDelta: INITIAL_SPAN_DEGREES,
+      longitudeDelta: INITIAL_SPAN_DEGREES,
+    }
+  );
+}

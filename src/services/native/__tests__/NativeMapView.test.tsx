@@ -1,0 +1,83 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import MapView from 'react-native-maps';
+import type { MapViewProps } from '../../interfaces';
+import { NativeMapView } from '../NativeMapView';
+
+const mockFit = jest
+  .spyOn(MapView.prototype, 'fitToCoordinates')
+  .mockImplementation();
+
+function buildViewport(revision = 0) {
+  return {
+    coordinates: [
+      { lat: 45.7, lon: 5.9 },
+      { lat: 45.6, lon: 6 },
+    ],
+    padding: { top: 0, right: 32, bottom: 0, left: 32 },
+    revision,
+  };
+}
+
+function fireMapEvent(eventName: string, event?: object) {
+  fireEvent(screen.UNSAFE_getByType(MapView), eventName, event);
+}
+
+function renderReadyMap(props: Partial<MapViewProps> = {}) {
+  render(<NativeMapView viewport={buildViewport()} {...props} />);
+  fireMapEvent('layout', { nativeEvent: { layout: { width: 320 } } });
+  fireMapEvent('mapReady');
+}
+
+it('does not fit a map that has no size yet', () => {
+  render(<NativeMapView viewport={buildViewport()} />);
+
+  fireMapEvent('mapReady');
+
+  expect(mockFit).not.toHaveBeenCalled();
+});
+
+it('fits the coordinates without animation once ready', () => {
+  renderReadyMap();
+
+  expect(mockFit).toHaveBeenCalledWith(
+    [
+      { latitude: 45.6, longitude: 5.9 },
+      { latitude: 45.7, longitude: 6 },
+    ],
+    { animated: false },
+  );
+});
+
+it('leaves the camera alone for an equal viewport', () => {
+  renderReadyMap();
+
+  screen.rerender(<NativeMapView viewport={buildViewport()} />);
+
+  expect(mockFit).toHaveBeenCalledTimes(1);
+});
+
+it('fits again when the revision changes', () => {
+  renderReadyMap();
+
+  screen.rerender(<NativeMapView viewport={buildViewport(1)} />);
+
+  expect(mockFit).toHaveBeenCalledTimes(2);
+});
+
+it('reports zoom 10 when 256 points show 1/1024 of the world', () => {
+  const onZoomChange = jest.fn();
+  renderReadyMap({ onZoomChange });
+
+  fireMapEvent('regionChangeComplete', { longitudeDelta: 360 / 1024 });
+
+  expect(onZoomChange).toHaveBeenCalledWith(10);
+});
+
+it('does not report a marker press as a map press', () => {
+  const onPress = jest.fn();
+  renderReadyMap({ onPress });
+
+  fireMapEvent('press', { nativeEvent: { action: 'marker-press' } });
+
+  expect(onPress).not.toHaveBeenCalled();
+});

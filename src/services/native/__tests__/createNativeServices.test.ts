@@ -1,0 +1,20 @@
+import { describeOnPlatform } from '../../../../dev/testing/platform';
+import { createNativeServices } from '..';
+
+const optionsWithoutKey = {
+  apiBaseUrl: 'https://api.example.org',
+  hasAndroidMapsKey: false,
+  billingClient: null,
+};
+
+describeOnPlatform('ios', () => {
+  it('has a map without a key', () => {
+    expect(createNativeServices(optionsWithoutKey).MapView).not.toBeNull();
+  });
+});
+
+describeOnPlatform('android', () => {
+  it('has no map without a key', () => {
+    expect(createNativeServices(optionsWithoutKey).MapView).toBeNull();
+  });
+});

@@ -1,0 +1,80 @@
+import { DeviceEventEmitter } from 'react-native';
+import Tts from 'react-native-tts';
+import { describeOnPlatform } from '../../../../dev/testing/platform';
+import { createSpeech } from '../speech';
+
+const OPTIONS = { language: 'en', rate: 1 } as const;
+
+it('speaks the sentences in order and resolves after the last', async () => {
+  const speaking = createSpeech().speak(['First', 'Second'], OPTIONS);
+  await jest.advanceTimersByTimeAsync(2000);
+  await speaking;
+
+  expect(jest.mocked(Tts.speak).mock.calls).toEqual([['First'], ['Second']]);
+});
+
+it('drops the remaining sentences when stopped', async () => {
+  const speech = createSpeech();
+  const speaking = speech.speak(['First', 'Second'], OPTIONS);
+  await jest.advanceTimersByTimeAsync(500);
+
+  speech.stop();
+  await speaking;
+
+  expect(Tts.stop).toHaveBeenLastCalledWith(false);
+  expect(jest.mocked(Tts.speak).mock.calls).toEqual([['First']]);
+});
+
+it('replaces the speech in progress', async () => {
+  const speech = createSpeech();
+  speech.speak(['First', 'Second'], OPTIONS);
+  await jest.advanceTimersByTimeAsync(500);
+
+  speech.speak(['Other'], OPTIONS);
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(jest.mocked(Tts.speak).mock.calls).toEqual([['First'], ['Other']]);
+});
+
+it('selects a French voice for French', async () => {
+  await createSpeech().speak([], { language: 'fr', rate: 1 });
+
+  expect(Tts.setDefaultLanguage).toHaveBeenCalledWith('fr-FR');
+});
+
+it('rejects when the device has no speech engine', async () => {
+  jest.mocked(Tts.getInitStatus).mockRejectedValueOnce(new Error('no_engine'));
+
+  await expect(createSpeech().speak(['First'], OPTIONS)).rejects.toThrow(
+    'no_engine',
+  );
+});
+
+describeOnPlatform('ios', () => {
+  it.each([
+    [0.5, 0.25],
+    [1, 0.5],
+    [2, 0.75],
+  ])('converts rate %d to %d', async (rate, expectedRate) => {
+    await createSpeech().speak([], { language: 'en', rate });
+
+    expect(Tts.setDefaultRate).toHaveBeenCalledWith(expectedRate, true);
+  });
+});
+
+describeOnPlatform('android', () => {
+  it('passes the rate unconverted', async () => {
+    await createSpeech().speak([], { language: 'en', rate: 1.5 });
+
+    expect(Tts.setDefaultRate).toHaveBeenCalledWith(1.5, true);
+  });
+
+  it('rejects when the engine fails during a sentence', async () => {
+    const speaking = createSpeech().speak(['First'], OPTIONS);
+    await jest.advanceTimersByTimeAsync(500);
+
+    DeviceEventEmitter.emit('tts-error');
+
+    await expect(speaking).rejects.toThrow('The speech engine failed');
+  });
+});

@@ -1,0 +1,42 @@
+import { notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo, Linking, Share } from 'react-native';
+import { haptics } from '../haptics';
+import { links } from '../links';
+import { createScreenReader } from '../screenReader';
+
+it("plays the system's success haptic", () => {
+  haptics.play('success');
+
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+});
+
+it('shares text through the system sheet', async () => {
+  const mockShare = jest
+    .spyOn(Share, 'share')
+    .mockResolvedValue({ action: 'sharedAction' });
+
+  await links.shareText('Line 1 at 08:20');
+
+  expect(mockShare).toHaveBeenCalledWith({ message: 'Line 1 at 08:20' });
+});
+
+it('reports an incoming link', () => {
+  const listener = jest.fn();
+  links.onUrl(listener);
+
+  const [, emitUrl] = jest.mocked(Linking.addEventListener).mock.calls[0];
+  emitUrl({ url: 'rivelac://tickets' });
+
+  expect(listener).toHaveBeenCalledWith('rivelac://tickets');
+});
+
+it('detects a screen reader that is on at launch', async () => {
+  jest
+    .mocked(AccessibilityInfo.isScreenReaderEnabled)
+    .mockResolvedValueOnce(true);
+
+  const screenReader = createScreenReader();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(screenReader.isEnabled()).toBe(true);
+});

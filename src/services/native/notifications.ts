@@ -1,0 +1,92 @@
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { i18n } from '../../i18n';
+import { lightTheme } from '../../theme';
+import type { LocalNotification, NotificationService } from '../interfaces';
+
+export function createNotifications(): NotificationService {
+  const pressListeners = new Set<(url: string) => void>();
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    const url = getUrl(detail.notification);
+
+    if (type === EventType.PRESS && url !== null) {
+      pressListeners.forEach(listener => listener(url));
+    }
+  }
+
+  // A press that resumes the app arrives as a background event on Android.
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+
+  return {
+    display: Platform.OS === 'ios' ? displayOnIos : displayOnAndroid,
+    getInitialUrl: async () =>
+      getUrl((await notifee.getInitialNotification())?.notification),
+    onPress(listener) {
+      pressListeners.add(listener);
+      return () => pressListeners.delete(listener);
+    },
+  };
+}
+
+function getUrl(notification: Notification | undefined): string | null {
+  const url = notification?.data?.url;
+  return typeof url === 'string' ? url : null;
+}
+
+async function displayOnIos({
+  url,
+  ...content
+}: LocalNotification): Promise<void> {
+  await notifee.displayNotification({
+    ...content,
+    data: { url },
+    ios: { sound: 'default' },
+  });
+}
+
+async function displayOnAndroid({
+  id,
+  title,
+  body,
+  url,
+}: LocalNotification): Promise<void> {
+  // Creating the channel again only renames it, which follows a change of language.
+  const channelId = await notifee.createChannel({
+    id: 'alerts',
+    name: i18n.t('system:notificationChannel'),
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+
+  await notifee.displayNotification({
+    id,
+    title: escapeHtml(title),
+    body: escapeHtml(body),
+    data: { url },
+    android: {
+      channelId,
+      color: lightTheme.colors.brand,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+      ...(body !== '' && {
+        style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
+      }),
+    },
+  });
+}
+
+/** Notifee parses Android titles and bodies as HTML. */
+function escapeHtml(text: string): string {
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('\n', '<br>');
+}

@@ -1,0 +1,24 @@
+import { AccessibilityInfo } from 'react-native';
+import { createStore } from 'zustand';
+import type { ScreenReaderService } from '../interfaces';
+
+export function createScreenReader(): ScreenReaderService {
+  const isEnabledStore = createStore(() => false);
+
+  function setIsEnabled(isEnabled: boolean): void {
+    isEnabledStore.setState(isEnabled);
+  }
+
+  AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+  AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+
+  return {
+    isEnabled: isEnabledStore.getState,
+    subscribe: isEnabledStore.subscribe,
+    announce: message =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      }),
+    focus: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  };
+}

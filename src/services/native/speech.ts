@@ -1,0 +1,74 @@
+import { Platform } from 'react-native';
+import Tts from 'react-native-tts';
+import { LOCALES } from '../../constants/languages';
+import type { SpeechOptions, SpeechService } from '../interfaces';
+
+interface PendingUtterance {
+  resolve: () => void;
+  reject: (error: Error) => void;
+}
+
+/** Speaks one sentence at a time, because Android limits an utterance to 4000 characters. */
+export function createSpeech(): SpeechService {
+  let pendingUtterance: PendingUtterance | undefined;
+  let currentSpeechId = 0;
+
+  Tts.addListener('tts-finish', () => pendingUtterance?.resolve());
+  // The iOS module has no such event, and reports a subscription to it as an error.
+  if (Platform.OS === 'android') {
+    Tts.addListener('tts-error', () =>
+      pendingUtterance?.reject(new Error('The speech engine failed')),
+    );
+  }
+
+  function speakSentence(sentence: string): Promise<void> {
+    return new Promise((resolve, reject) => {
+      pendingUtterance = { resolve, reject };
+      // Tts.speak returns a promise, although its type declares the utterance id.
+      Promise.resolve(Tts.speak(sentence)).catch(reject);
+    });
+  }
+
+  function stop(): void {
+    currentSpeechId += 1;
+    pendingUtterance?.resolve();
+    // Tts.stop rejects until the engine is ready, when there is nothing to stop.
+    Promise.allSettled([Tts.stop(false)]);
+  }
+
+  async function speak(
+    sentences: string[],
+    options: SpeechOptions,
+  ): Promise<void> {
+    stop();
+    const speechId = currentSpeechId;
+    await configureEngine(options);
+
+    for (const sentence of sentences) {
+      if (speechId !== currentSpeechId) {
+        return;
+      }
+      await speakSentence(sentence);
+    }
+  }
+
+  return { speak, stop };
+}
+
+async function configureEngine({
+  language,
+  rate,
+}: SpeechOptions): Promise<void> {
+  await Tts.getInitStatus();
+  await Tts.setIgnoreSilentSwitch('ignore');
+  await Tts.setDefaultLanguage(LOCALES[language]);
+  await Tts.setDefaultRate(
+    Platform.OS === 'ios' ? toIosRate(rate) : rate,
+    true,
+  );
+}
+
+/** AVSpeechUtterance takes a rate strictly between 0 and 1, where 0.5 is normal. */
+function toIosRate(rate: number): number {
+  return rate <= 1 ? rate / 2 : (rate + 1) / 4;
+}
