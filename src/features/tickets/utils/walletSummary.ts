@@ -1,7 +1,6 @@
 import type { WalletTicket } from '../wallet/types';
 import {
   getTripsLeft,
-  getValidationState,
   isTicketUsable,
   listActivations,
   listActiveActivations,
@@ -72,8 +71,8 @@ export function summarizeWallet(
 }
 
 /**
- * An activation that lasts beyond `lastBoardingAtMs`. Otherwise the ticket with the shortest
- * validity that can be activated, so that no pass is spent while a single trip would do.
+ * An activation that lasts beyond `lastBoardingAtMs`. Otherwise the unused ticket with the
+ * shortest validity, so that no pass is spent while a single trip would do.
  */
 export function findHeldTicket(
   tickets: WalletTicket[],
@@ -84,14 +83,11 @@ export function findHeldTicket(
   const activeTicket = active.find(
     ({ expiresAtMs }) => lastBoardingAtMs < expiresAtMs,
   )?.ticket;
-  const [readyTicket] = unused
+  const [unusedTicket] = unused
     .map(group => group.ticket)
-    .filter(
-      ({ id }) => getValidationState(tickets, id, nowMs).status === 'ready',
-    )
     .sort((a, b) => a.validityMin - b.validityMin);
 
-  const ticket = activeTicket ?? readyTicket;
+  const ticket = activeTicket ?? unusedTicket;
   return ticket
     ? {
         ticketId: ticket.id,

@@ -1,0 +1,102 @@
+import { productFixtures } from '../../../../../dev/fixtures/tickets';
+import {
+  buildWalletTicket,
+  walletTicketFixtures,
+} from '../../../../../dev/fixtures/walletTickets';
+import type { WalletTicket } from '../../wallet/types';
+import { findHeldTicket, summarizeWallet } from '../walletSummary';
+
+const {
+  activeSingle,
+  unusedSingle,
+  secondUnusedSingle,
+  unusedDayPass,
+  startedMulti,
+} = walletTicketFixtures;
+
+function parseTime(clockTime: string) {
+  return Date.parse(`2027-01-11T${clockTime}+01:00`);
+}
+
+function listSections(ticket: WalletTicket, clockTime: string) {
+  return Object.entries(summarizeWallet([ticket], parseTime(clockTime)))
+    .filter(([, entries]) => entries.length > 0)
+    .map(([sectionName]) => sectionName);
+}
+
+describe('summarizeWallet', () => {
+  it.each([
+    ['09:03:59', ['active']],
+    ['09:04:00', ['expired']],
+  ])(
+    'lists a single ticket of 08:04 at %s under %j',
+    (clockTime, expectedSections) => {
+      expect(listSections(activeSingle, clockTime)).toEqual(expectedSections);
+    },
+  );
+
+  it('lists a 10-trip ticket as active and unused during a trip', () => {
+    const ticket = buildWalletTicket({
+      product: productFixtures.multi,
+      activationTimes: ['2027-01-11T08:04:00+01:00'],
+    });
+
+    expect(listSections(ticket, '08:12')).toEqual(['active', 'unused']);
+  });
+
+  it("offers another device's active ticket for transfer only", () => {
+    expect(
+      listSections({ ...activeSingle, isOnThisDevice: false }, '08:12'),
+    ).toEqual(['onOtherDevices']);
+  });
+
+  it('groups only the tickets that are interchangeable', () => {
+    const newMulti = buildWalletTicket({
+      id: 'new-multi',
+      product: productFixtures.multi,
+    });
+
+    const { unused } = summarizeWallet(
+      [unusedSingle, newMulti, secondUnusedSingle, startedMulti],
+      parseTime('08:12'),
+    );
+
+    expect(unused.map(({ ticket, count }) => [ticket.id, count])).toEqual([
+      ['ticket-multi', 1],
+      ['ticket-single', 2],
+      ['new-multi', 1],
+    ]);
+  });
+});
+
+describe('findHeldTicket', () => {
+  const nowMs = parseTime('08:12');
+
+  it('offers an active ticket that lasts until the last boarding', () => {
+    expect(
+      findHeldTicket([startedMulti, activeSingle], parseTime('09:00'), nowMs),
+    ).toEqual({
+      ticketId: 'active-single',
+      productName: 'Single ticket',
+      isActive: true,
+    });
+  });
+
+  it('does not offer an active ticket that expires before the last boarding', () => {
+    expect(
+      findHeldTicket([activeSingle], parseTime('09:10'), nowMs),
+    ).toBeNull();
+  });
+
+  it('offers a single trip before a pass', () => {
+    expect(
+      findHeldTicket([unusedDayPass, unusedSingle], parseTime('09:00'), nowMs),
+    ).toMatchObject({ ticketId: 'ticket-single', isActive: false });
+  });
+
+  it('offers an unused ticket, not a purchase, for a boarding after the active one expires', () => {
+    expect(
+      findHeldTicket([activeSingle, unusedSingle], parseTime('17:00'), nowMs),
+    ).toMatchObject({ ticketId: 'ticket-single' });
+  });
+});

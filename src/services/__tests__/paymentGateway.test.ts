@@ -1,0 +1,141 @@
+import {
+  createFakeBillingClient,
+  setFakePaymentOutcome,
+} from '../../../dev/fakes/billing';
+import { buildOrder, productListFixture } from '../../../dev/fixtures/tickets';
+import { privateApiMock, publicApiMock } from '../../../dev/testing';
+import { createPaymentGateway } from '../paymentGateway';
+
+const pendingOrder = buildOrder({ id: 'o1', status: 'pending' });
+
+function listPostedBodies(url: string) {
+  return privateApiMock.history.post
+    .filter(request => request.url === url)
+    .map(request => JSON.parse(request.data));
+}
+
+/** The mocked server reports the order as paid once it has accepted a receipt. */
+function createGateway() {
+  const server = { status: 'pending', paymentHttpStatus: 200 };
+  publicApiMock.onGet('/products').reply(200, productListFixture);
+  privateApiMock.onPost('/orders').reply(201, pendingOrder);
+  privateApiMock.onPost('/orders/o1/cancel').reply(200);
+  privateApiMock
+    .onGet('/orders/o1')
+    .reply(() => [200, { ...pendingOrder, status: server.status }]);
+  privateApiMock.onPost('/orders/o1/payment').reply(() => {
+    server.status = server.paymentHttpStatus === 200 ? 'paid' : 'pending';
+    return [server.paymentHttpStatus];
+  });
+
+  const billingClient = createFakeBillingClient();
+  const mockPurchase = jest.spyOn(billingClient, 'purchase');
+  return {
+    gateway: createPaymentGateway(billingClient),
+    billingClient,
+    mockPurchase,
+    server,
+  };
+}
+
+describe('buy', () => {
+  it('submits the receipt and finishes the transaction', async () => {
+    const { gateway, billingClient } = createGateway();
+
+    expect(await gateway.buy('single', 2)).toBe('paid');
+
+    expect(listPostedBodies('/orders/o1/payment')).toEqual([
+      { receipt: 'receipt-o1' },
+    ]);
+    expect(await billingClient.listUnfinishedTransactions()).toEqual([]);
+  });
+
+  it.each([
+    ['refuse', 'failed', 'refused'],
+    ['cancel', 'cancelled', 'cancelled'],
+  ] as const)(
+    'reports the outcome "%s" as %s',
+    async (outcome, expectedOutcome, expectedReason) => {
+      const { gateway } = createGateway();
+      setFakePaymentOutcome(outcome);
+
+      expect(await gateway.buy('single', 2)).toBe(expectedOutcome);
+
+      expect(listPostedBodies('/orders/o1/cancel')).toEqual([
+        { reason: expectedReason },
+      ]);
+    },
+  );
+
+  it('polls until a late payment is settled', async () => {
+    const { gateway } = createGateway();
+    const mockOnPending = jest.fn();
+    setFakePaymentOutcome('settleLate');
+
+    const outcome = gateway.buy('single', 2, mockOnPending);
+    await jest.advanceTimersByTimeAsync(12_000);
+
+    expect(mockOnPending).toHaveBeenCalledTimes(1);
+    expect(await outcome).toBe('paid');
+  });
+
+  it('stops polling after 2 minutes, and keeps the receipt', async () => {
+    const { gateway, billingClient, server } = createGateway();
+    const mockOnRejected = jest.fn();
+    server.paymentHttpStatus = 503;
+
+    gateway.buy('single', 2).catch(mockOnRejected);
+    await jest.advanceTimersByTimeAsync(119_000);
+    expect(mockOnRejected).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(mockOnRejected.mock.calls[0][0].reason).toBe('stillPending');
+    expect(await billingClient.listUnfinishedTransactions()).toHaveLength(1);
+  });
+
+  it('takes no payment when the server cannot verify receipts', async () => {
+    const { gateway, mockPurchase } = createGateway();
+    publicApiMock
+      .onGet('/products')
+      .reply(200, { ...productListFixture, isPaymentAvailable: false });
+
+    await expect(gateway.buy('single', 2)).rejects.toMatchObject({
+      reason: 'unavailable',
+    });
+
+    expect(mockPurchase).not.toHaveBeenCalled();
+  });
+
+  it('repeats the Idempotency-Key only after a lost response', async () => {
+    const { gateway } = createGateway();
+    privateApiMock.onPost('/orders').timeout();
+    await expect(gateway.buy('single', 2)).rejects.toMatchObject({
+      kind: 'timeout',
+    });
+    privateApiMock.onPost('/orders').reply(201, pendingOrder);
+
+    await gateway.buy('single', 2);
+    await gateway.buy('single', 2);
+
+    const [lostKey, retriedKey, nextKey] = privateApiMock.history.post
+      .filter(request => request.url === '/orders')
+      .map(request => request.headers?.['Idempotency-Key']);
+    expect(retriedKey).toBe(lostKey);
+    expect(nextKey).not.toBe(lostKey);
+  });
+});
+
+describe('submitUnfinishedTransactions', () => {
+  it('continues after a transaction that the server refuses', async () => {
+    const { gateway, billingClient } = createGateway();
+    const [product] = productListFixture.products;
+    await billingClient.purchase({ orderId: 'other-user', product, qty: 1 });
+    await billingClient.purchase({ orderId: 'o1', product, qty: 2 });
+
+    await gateway.submitUnfinishedTransactions();
+
+    expect(await billingClient.listUnfinishedTransactions()).toMatchObject([
+      { orderId: 'other-user' },
+    ]);
+  });
+});
