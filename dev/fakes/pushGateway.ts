@@ -1,28 +1,26 @@
-import type { PushedAlert, PushGateway } from '../../src/services';
+import type { Schemas } from '../../src/api/types';
+import type { AlertHandler, PushGateway } from '../../src/services';
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Delivers `alert` unless its id was delivered before. */
-  injectAlert(alert: PushedAlert): Promise<void>;
+  injectAlert(alert: Schemas['Alert']): Promise<void>;
 }
 
 export function createFakePushGateway(): FakePushGateway {
-  const handlers = new Set<(alert: PushedAlert) => Promise<void>>();
   const deliveredAlertIds = new Set<string>();
+  let alertHandler: AlertHandler | null = null;
 
   return {
     register: async () => {},
     poll: async () => {},
     onAlert(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
+      alertHandler = handler;
     },
     async injectAlert(alert) {
-      if (deliveredAlertIds.has(alert.id)) {
-        return;
+      if (alertHandler && !deliveredAlertIds.has(alert.id)) {
+        deliveredAlertIds.add(alert.id);
+        await alertHandler(alert);
       }
-
-      deliveredAlertIds.add(alert.id);
-      await Promise.all([...handlers].map(handler => handler(alert)));
     },
   };
 }

@@ -1,9 +1,10 @@
+import { syncAlertNotifications } from '../features/alerts';
 import { syncWallet } from '../features/tickets';
 import type { Services } from '../services';
 
 type BackgroundTask = (services: Services) => Promise<void>;
 
-const BACKGROUND_TASKS: BackgroundTask[] = [syncWallet];
+const BACKGROUND_TASKS: BackgroundTask[] = [syncWallet, syncAlertNotifications];
 
 /** A task that fails does not stop the others, and is tried again at the next run. */
 export async function runBackgroundTasks(services: Services): Promise<void> {

@@ -1,16 +1,15 @@
-import type { Unsubscribe } from './device';
+import type { Schemas } from '../../api/types';
 
-export interface PushedAlert {
-  id: string;
-  title: string;
-  body: string;
-}
+export type AlertHandler = (alert: Schemas['Alert']) => Promise<void>;
 
 export interface PushGateway {
-  /** Registers this installation's `token` for the signed-in user. */
+  /** Registers this installation's `token` for the current session. Idempotent. */
   register(token: string): Promise<void>;
-  /** `handler` receives each alert id once per installation. */
-  onAlert(handler: (alert: PushedAlert) => Promise<void>): Unsubscribe;
-  /** Passes the pending alerts to the handlers. */
+  /**
+   * Replaces the handler. It receives each alert id once per installation,
+   * and again only if it rejects.
+   */
+  onAlert(handler: AlertHandler): void;
+  /** Passes the pending alerts to the handler. */
   poll(): Promise<void>;
 }

@@ -1,0 +1,8 @@
+import { publicClient } from './clients';
+import type { Schemas } from './types';
+
+/** Every current and upcoming alert. A `lineIds` filter would reveal the user's lines. */
+export async function fetchAlerts(): Promise<Schemas['Alert'][]> {
+  const response = await publicClient.get<Schemas['AlertList']>('/alerts');
+  return response.data.alerts;
+}

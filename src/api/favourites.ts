@@ -1,0 +1,42 @@
+import { privateClient } from './clients';
+import { getProblemCode } from './errors';
+import type { Schemas } from './types';
+
+export async function fetchFavourites(): Promise<Schemas['Favourite'][]> {
+  const response =
+    await privateClient.get<Schemas['FavouriteList']>('/favourites');
+  return response.data.favourites;
+}
+
+/** Returns the existing favourite, with its own id, if the target is already saved. */
+export async function createFavourite(
+  creation: Schemas['FavouriteCreation'],
+): Promise<Schemas['Favourite']> {
+  const response = await privateClient.post<Schemas['Favourite']>(
+    '/favourites',
+    creation,
+  );
+  return response.data;
+}
+
+export async function updateFavourite(
+  favouriteId: string,
+  update: Schemas['FavouriteUpdate'],
+): Promise<void> {
+  await privateClient.patch(`/favourites/${favouriteId}`, update);
+}
+
+/** Also resolves when the favourite is already deleted. */
+export async function deleteFavourite(favouriteId: string): Promise<void> {
+  try {
+    await privateClient.delete(`/favourites/${favouriteId}`);
+  } catch (error) {
+    if (getProblemCode(error) !== 'favourite_not_found') {
+      throw error;
+    }
+  }
+}
+
+export async function reorderFavourites(ids: string[]): Promise<void> {
+  await privateClient.put('/favourites/order', { ids });
+}

@@ -1,0 +1,27 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { fetchAlerts } from '../../../api/alerts';
+import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
+import type { Schemas } from '../../../api/types';
+import { MINUTE_MS } from '../../../constants/time';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { useLanguage } from '../../../i18n';
+
+export const ALERTS_QUERY_KEY = 'alerts';
+
+interface AlertsQueryOptions {
+  enabled?: boolean;
+  refetchOnMount?: 'always';
+}
+
+/** The current and upcoming alerts of the whole network, most severe first. */
+export function useAlertsQuery(
+  options?: AlertsQueryOptions,
+): UseQueryResult<Schemas['Alert'][]> {
+  return useQuery({
+    queryKey: [ALERTS_QUERY_KEY, useLanguage()],
+    queryFn: fetchAlerts,
+    ...PERSISTED_QUERY_OPTIONS,
+    ...usePollingOptions(MINUTE_MS),
+    ...options,
+  });
+}

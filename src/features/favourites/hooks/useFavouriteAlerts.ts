@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import type { Schemas } from '../../../api/types';
+import { filterAlertsByLines, useAlertsQuery } from '../../alerts';
+import { useFavouritesQuery } from './queries';
+
+type Alert = Schemas['Alert'];
+
+interface FavouriteAlerts {
+  /** Undefined until the favourites have loaded. */
+  lineCount: number | undefined;
+  /** Undefined until the favourites and the alerts have loaded. */
+  alerts: Alert[] | undefined;
+  error: Error | null;
+  updatedAtMs: number;
+  /** Refetches the favourites and the alerts. */
+  refetch: () => Promise<unknown>;
+}
+
+/** The alerts on the user's favourite lines, whether or not their `alertOn` is set. */
+export function useFavouriteAlerts(): FavouriteAlerts {
+  const favouritesQuery = useFavouritesQuery();
+  const { favourites } = favouritesQuery;
+  const lineIds = useMemo(
+    () =>
+      favourites
+        ?.filter(favourite => favourite.kind === 'line')
+        .map(({ refId }) => refId),
+    [favourites],
+  );
+  const { data, error, dataUpdatedAt, refetch } = useAlertsQuery({
+    enabled: Boolean(lineIds?.length),
+  });
+
+  const alerts = useMemo(
+    () =>
+      lineIds &&
+      data &&
+      filterAlertsByLines(data, lineIds).map(alert =>
+        prioritizeLines(alert, lineIds),
+      ),
+    [data, lineIds],
+  );
+
+  return {
+    lineCount: lineIds?.length,
+    alerts,
+    error: favourites ? error : favouritesQuery.error,
+    updatedAtMs: dataUpdatedAt,
+    refetch: () => Promise.all([favouritesQuery.refetch(), refetch()]),
+  };
+}
+
+/** Moves the lines in `lineIds` first, because a card shows only the first lines of an alert. */
+function prioritizeLines(alert: Alert, lineIds: string[]): Alert {
+  return {
+    ...alert,
+    lines: [
+      ...alert.lines.filter(({ id }) => lineIds.includes(id)),
+      ...alert.lines.filter(({ id }) => !lineIds.includes(id)),
+    ],
+  };
+}

@@ -1,0 +1,13 @@
+export { FavouriteAlertBanner } from './components/FavouriteAlertBanner';
+export { FavouriteStar } from './components/FavouriteStar';
+export { useFavourites } from './hooks/queries';
+export { useFavouriteToggle } from './hooks/useFavouriteToggle';
+export type { FavouriteDraft } from './types';
+export {
+  buildJourneyDraft,
+  buildLineDraft,
+  buildPlaceDraft,
+  buildStopDraft,
+} from './utils/drafts';
+export { buildStarLabel, describeFavourite } from './utils/favouriteText';
+export { getPlaceIcon } from './utils/placeIcons';

@@ -1,0 +1,18 @@
+import type { Schemas } from '../../api/types';
+
+export type Favourite = Schemas['Favourite'];
+
+type AssignedField = 'id' | 'userId' | 'alertOn' | 'order' | 'isAvailable';
+
+/** What a star saves: a favourite without the fields that saving assigns. */
+export type FavouriteDraft =
+  | Omit<Schemas['PlaceFavourite'], AssignedField>
+  | Omit<Schemas['StopFavourite'], AssignedField>
+  | Omit<Schemas['LineFavourite'], AssignedField>
+  | Omit<Schemas['JourneyFavourite'], AssignedField>;
+
+export type FavouriteChange =
+  | { type: 'create'; favourite: Favourite }
+  | { type: 'update'; id: string; update: Schemas['FavouriteUpdate'] }
+  | { type: 'delete'; id: string }
+  | { type: 'reorder'; ids: string[] };
