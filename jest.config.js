@@ -3,6 +3,7 @@ process.env.API_BASE_URL = 'https://api.example.org';
 
 // Name prefixes of the packages that ship only JSX, Flow or ES modules.
 const UNCOMPILED_PACKAGES = [
+  '@digitalbazaar',
   '@gorhom',
   '@noble',
   '@notifee',

@@ -47,7 +47,7 @@ export async function persistQueries(): Promise<Unsubscribe> {
 }
 
 /** Keeps the most recently updated queries that fit in MAX_CHARACTER_COUNT. */
-export function serializeQueries(client: PersistedClient): string {
+function serializeQueries(client: PersistedClient): string {
   const newestFirst = client.clientState.queries
     .map(removeError)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
