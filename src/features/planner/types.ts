@@ -26,3 +26,14 @@ export interface TripSearch extends Journey {
   time: TripTime;
   options: TripOptions;
 }
+
+export type ResultsState =
+  | { status: 'searching' | 'samePlace' | 'outsideServiceArea' }
+  | { status: 'locationUnavailable'; field: EndpointField }
+  | { status: 'error'; error: Error }
+  | {
+      status: 'success';
+      plan: Schemas['TripPlan'];
+      updatedAt: number;
+      refreshError: Error | null;
+    };

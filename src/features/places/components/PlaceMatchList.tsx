@@ -8,12 +8,14 @@ import { PlaceList, type PlaceListProps } from './PlaceList';
 
 interface PlaceMatchListProps extends Omit<PlaceListProps, 'places'> {
   matches: Exclude<PlaceMatches, { status: 'idle' }>;
+  hasFavouriteMatch: boolean;
 }
 
 export function PlaceMatchList({
   matches,
+  hasFavouriteMatch,
   ...listProps
-}: PlaceMatchListProps): ReactElement {
+}: PlaceMatchListProps): ReactElement | null {
   const { t } = useTranslation('places');
   const count = matches.status === 'success' ? matches.places.length : 0;
 
@@ -28,7 +30,7 @@ export function PlaceMatchList({
     );
   }
   if (count === 0) {
-    return (
+    return hasFavouriteMatch ? null : (
       <StateMessage
         isCompact
         icon={SearchX}

@@ -1,7 +1,15 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
+import {
+  homeFavouriteFixture,
+  workFavouriteFixture,
+} from '../../../../dev/fixtures/favourites';
 import { placeFixtures } from '../../../../dev/fixtures/places';
 import { ApiError } from '../../../api/errors';
+import { StarButton } from '../../../components/ui';
+import { PlaceIconChips } from '../components/PlaceIconChips';
+import { SavedPlaceList } from '../components/SavedPlaceList';
+import { listSavedPlaces } from '../utils/savedPlaces';
 import { PlaceSearchView } from './PlaceSearch.view';
 
 const meta = {
@@ -13,6 +21,13 @@ const meta = {
     matches: { status: 'idle' },
     recentPlaces: [],
     currentPosition: { isAvailable: true, onSelect: action('onSelect') },
+    renderAccessory: place => (
+      <StarButton
+        isStarred={place.kind === 'stop'}
+        accessibilityLabel={place.name}
+        onPress={action('onToggleFavourite')}
+      />
+    ),
     onChangeText: action('onChangeText'),
     onSelectPlace: action('onSelectPlace'),
     onClearRecentPlaces: action('onClearRecentPlaces'),
@@ -27,7 +42,18 @@ type Story = StoryObj<typeof meta>;
 export const FirstUse: Story = {};
 
 export const Suggestions: Story = {
-  args: { recentPlaces: placeFixtures.slice(0, 3) },
+  args: {
+    recentPlaces: placeFixtures.slice(0, 3),
+    favouritePlaces: (
+      <SavedPlaceList
+        places={listSavedPlaces(
+          [homeFavouriteFixture, workFavouriteFixture],
+          '',
+        )}
+        onSelect={action('onSelect')}
+      />
+    ),
+  },
 };
 
 export const LocationDenied: Story = {
@@ -73,5 +99,17 @@ export const ServerError: Story = {
       error: new ApiError('server'),
       retry: action('retry'),
     },
+  },
+};
+
+export const AddFavourite: Story = {
+  args: {
+    title: 'Add a place',
+    currentPosition: undefined,
+    renderAccessory: undefined,
+    recentPlaces: placeFixtures.slice(0, 2),
+    children: (
+      <PlaceIconChips selectedIcon="home" onSelect={action('onSelect')} />
+    ),
   },
 };

@@ -23,11 +23,13 @@ export interface PlaceSearchViewProps extends Omit<PlaceListProps, 'places'> {
   recentPlaces: Schemas['Place'][];
   /** Offers the current position while the field is empty. */
   currentPosition?: { isAvailable: boolean; onSelect: () => void };
-  /** Listed above the recent places while the field is empty. */
+  /** Listed above the recent places or the matches. */
   favouritePlaces?: ReactNode;
   onChangeText: (text: string) => void;
   onClearRecentPlaces: () => void;
   onClose: () => void;
+  /** Rendered above everything else. */
+  children?: ReactNode;
 }
 
 export function PlaceSearchView({
@@ -40,6 +42,7 @@ export function PlaceSearchView({
   onChangeText,
   onClearRecentPlaces,
   onClose,
+  children,
   ...listProps
 }: PlaceSearchViewProps): ReactElement {
   const { t } = useTranslation(['places', 'common']);
@@ -90,10 +93,16 @@ export function PlaceSearchView({
       onClose={onClose}
       headerContent={<SearchField text={text} onChangeText={onChangeText} />}
     >
+      {children}
+      {matches.status !== 'idle' && favouritePlaces}
       {matches.status === 'idle' ? (
         suggestions
       ) : (
-        <PlaceMatchList matches={matches} {...listProps} />
+        <PlaceMatchList
+          matches={matches}
+          hasFavouriteMatch={Boolean(favouritePlaces)}
+          {...listProps}
+        />
       )}
     </Screen>
   );

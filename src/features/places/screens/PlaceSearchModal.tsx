@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api/types';
 import { ModalWindow } from '../../../components/modals';
-import { showToast, ToastHost } from '../../../components/ui';
+import { showToast, StarButton, ToastHost } from '../../../components/ui';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import type { Endpoint } from '../../../types/geometry';
 import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
+import {
+  buildPlaceDraft,
+  buildStarLabel,
+  useFavourites,
+  useFavouriteToggle,
+} from '../../favourites';
+import { SavedPlaceList } from '../components/SavedPlaceList';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
+import { listSavedPlaces } from '../utils/savedPlaces';
 import { PlaceSearchView } from './PlaceSearch.view';
 
 interface PlaceSearchModalProps {
@@ -25,6 +34,9 @@ export function PlaceSearchModal({
 }: PlaceSearchModalProps): ReactElement {
   const { t } = useTranslation('places');
   const search = usePlaceSearch(place => onSelect(toEndpoint(place)));
+  const savedPlaces = listSavedPlaces(useFavourites(), search.text);
+  // Called outside the window, whose content unmounts while a guest signs in.
+  const { isFavourite, toggleFavourite } = useFavouriteToggle();
   const position = useCurrentPosition();
   const isAvailable = position.status !== 'unavailable';
 
@@ -36,12 +48,34 @@ export function PlaceSearchModal({
     }
   });
 
+  function renderStar(place: Schemas['Place']): ReactElement {
+    const draft = buildPlaceDraft(place);
+    const isStarred = isFavourite(draft);
+
+    return (
+      <StarButton
+        isStarred={isStarred}
+        accessibilityLabel={buildStarLabel(draft, isStarred)}
+        onPress={() => toggleFavourite(draft)}
+      />
+    );
+  }
+
   return (
     <ModalWindow accessibilityLabel={title} onClose={onClose}>
       <PlaceSearchView
         key={title}
         {...search}
         title={title}
+        favouritePlaces={
+          savedPlaces.length > 0 && (
+            <SavedPlaceList
+              places={savedPlaces}
+              onSelect={place => onSelect(toEndpoint(place))}
+            />
+          )
+        }
+        renderAccessory={renderStar}
         currentPosition={
           hasCurrentPosition
             ? { isAvailable, onSelect: positionSelection.run }

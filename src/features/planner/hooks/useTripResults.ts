@@ -2,23 +2,14 @@ import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getProblemCode } from '../../../api/errors';
 import type { PlanParameters } from '../../../api/plan';
-import type { Schemas } from '../../../api/types';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
-import { isSameEndpoint } from '../../../utils/endpoints';
-import type { EndpointField, TripSearch } from '../types';
+import { getDistanceMeters } from '../../../utils/geometry';
+import type { ResultsState, TripSearch } from '../types';
 import { buildPlanParameters } from '../utils/planParameters';
 import { useTripPlan } from './queries';
 
-export type ResultsState =
-  | { status: 'searching' | 'samePlace' | 'outsideServiceArea' }
-  | { status: 'locationUnavailable'; field: EndpointField }
-  | { status: 'error'; error: unknown }
-  | {
-      status: 'success';
-      plan: Schemas['TripPlan'];
-      updatedAt: number;
-      refreshError: unknown;
-    };
+/** Endpoints closer than this are the same place, given the accuracy of a position. */
+const SAME_PLACE_DISTANCE_METERS = 25;
 
 interface TripResults {
   state: ResultsState;
@@ -41,9 +32,11 @@ export function useTripResults(search: TripSearch): TripResults {
     setPage(null);
   }
 
-  const isSamePlace = isSameEndpoint(search.origin, search.destination);
   const parameters =
     page?.parameters ?? buildPlanParameters(search, position.coordinate);
+  const isSamePlace =
+    parameters !== null &&
+    getDirectDistanceMeters(parameters) < SAME_PLACE_DISTANCE_METERS;
   const query = useTripPlan(search, isSamePlace ? null : parameters);
 
   function getState(): ResultsState {
@@ -80,4 +73,16 @@ export function useTripResults(search: TripSearch): TripResults {
         parameters && { searchKey, parameters: { ...parameters, cursor } },
       ),
   };
+}
+
+function getDirectDistanceMeters({
+  fromLat,
+  fromLon,
+  toLat,
+  toLon,
+}: PlanParameters): number {
+  return getDistanceMeters(
+    { lat: fromLat, lon: fromLon },
+    { lat: toLat, lon: toLon },
+  );
 }

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
+import { buildAlert } from '../../../../dev/fixtures/alerts';
 import {
   buildBusItinerary,
   buildTransferItinerary,
@@ -18,6 +19,7 @@ import {
 import { toFixtureInstant } from '../../../../dev/fixtures/legs';
 import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import { ApiError } from '../../../api/errors';
+import { StarButton } from '../../../components/ui';
 import { MINUTE_MS } from '../../../constants/time';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
 import { ItineraryDetailView } from './ItineraryDetailScreen.view';
@@ -39,6 +41,14 @@ const meta = {
     updatedAt: FIXTURE_NOW.getTime(),
     refreshError: null,
     heldTicket: null,
+    favouriteButton: (
+      <StarButton
+        variant="floating"
+        isStarred={false}
+        accessibilityLabel="Add to favourites"
+        onPress={action('onToggleFavourite')}
+      />
+    ),
     onBack: action('onBack'),
     onShare: action('onShare'),
     onPlanAgain: action('onPlanAgain'),
@@ -112,6 +122,14 @@ export const MissedConnection: Story = {
       startAt: toFixtureInstant('08:34'),
       delayMin: -5,
       connection: { state: 'missed', waitMin: -1 },
+    }),
+  },
+};
+
+export const Disrupted: Story = {
+  args: {
+    itinerary: buildBusItinerary({
+      alerts: [buildAlert({ title: 'Line 1 diverted until Friday' })],
     }),
   },
 };

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../../services';
 import type { RootScreenProps } from '../../../types/navigation';
+import { buildJourneyDraft, FavouriteStar } from '../../favourites';
 import { useHeldTicket } from '../../tickets';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
 import { removeCachedPlans, useLiveItinerary } from '../hooks/queries';
 import { useTripOptions } from '../hooks/useTripOptions';
 import { updatePlanForm } from '../store/planForm';
 import { getLastCoveredBoardingTime } from '../utils/fares';
+import { toJourneyQuery } from '../utils/favouriteJourneys';
 import { buildShareText } from '../utils/itineraryText';
 import { getReplanningTime } from '../utils/tripTime';
 import { ItineraryDetailView } from './ItineraryDetailScreen.view';
@@ -59,6 +61,12 @@ export function ItineraryDetailScreen({
       updatedAt={dataUpdatedAt}
       refreshError={error}
       onBack={navigation.goBack}
+      favouriteButton={
+        <FavouriteStar
+          variant="floating"
+          draft={buildJourneyDraft(toJourneyQuery(journey, options))}
+        />
+      }
       heldTicket={heldTicket}
       onBuyTickets={({ productId, qty }) =>
         navigation.navigate('BuyTickets', { productId, quantity: qty })

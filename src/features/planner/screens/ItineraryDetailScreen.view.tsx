@@ -12,6 +12,7 @@ import { Banner, DataAgeCaption, IconButton } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../theme';
+import { StaleDataBanner } from '../../stops';
 import { ItineraryHeader } from '../components/detail/ItineraryHeader';
 import { buildItineraryMap } from '../components/detail/itineraryMap';
 import {
@@ -19,7 +20,6 @@ import {
   type TicketActionsProps,
 } from '../components/detail/TicketActions';
 import { Timeline, type TimelineProps } from '../components/detail/Timeline';
-import { StaleDataBanner } from '../components/StaleDataBanner';
 import {
   findItineraryWarning,
   isOutdatedItineraryError,
@@ -30,7 +30,7 @@ const SHEET_HEIGHT_RATIO = 0.6;
 
 interface ItineraryDetailViewProps extends TimelineProps, TicketActionsProps {
   updatedAt: number;
-  refreshError: unknown;
+  refreshError: Error | null;
   favouriteButton?: ReactNode;
   onBack: () => void;
   onShare: () => void;
@@ -114,7 +114,7 @@ export function ItineraryDetailView({
           />
         )}
         {!isOutdatedItineraryError(refreshError) && (
-          <StaleDataBanner refreshError={refreshError} updatedAt={updatedAt} />
+          <StaleDataBanner error={refreshError} updatedAtMs={updatedAt} />
         )}
         <Timeline {...timelineProps} />
         <DataAgeCaption updatedAt={updatedAt} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ScreenScrollView } from '../../../components/layout';
+import { StaleDataBanner } from '../../stops';
 import { OptionChips } from '../components/form/OptionChips';
 import { CoverageBanners } from '../components/results/CoverageBanners';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../components/results/ResultsContent';
 import { ResultsHeader } from '../components/results/ResultsHeader';
 import { ResultsPager } from '../components/results/ResultsPager';
-import { StaleDataBanner } from '../components/StaleDataBanner';
 import type { TripSearch } from '../types';
 import { useStyles } from './PlanResultsScreen.styles';
 
@@ -63,8 +63,8 @@ export function PlanResultsView({
         {state.status === 'success' && (
           <>
             <StaleDataBanner
-              refreshError={state.refreshError}
-              updatedAt={state.updatedAt}
+              error={state.refreshError}
+              updatedAtMs={state.updatedAt}
             />
             <CoverageBanners
               unavailableModes={state.plan.unavailableModes}

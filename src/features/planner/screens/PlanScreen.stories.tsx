@@ -1,11 +1,22 @@
 import type { Meta, StoryObj } from '@storybook/react';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import House from 'lucide-react-native/icons/house';
+import Route from 'lucide-react-native/icons/route';
 import { action } from 'storybook/actions';
-import { journeyFixture } from '../../../../dev/fixtures/itineraries';
+import {
+  buildBusItinerary,
+  buildTransferItinerary,
+  buildTripPlan,
+  journeyFixture,
+} from '../../../../dev/fixtures/itineraries';
 import { placeFixtures } from '../../../../dev/fixtures/places';
 import { regionFixture } from '../../../../dev/fixtures/region';
+import { ListCard, SectionHeader } from '../../../components/ui';
 import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
 import { ModeSheet } from '../components/form/ModeSheet';
 import { TimeSheet } from '../components/form/TimeSheet';
+import { JourneyRow } from '../components/home/JourneyRow';
+import type { Itinerary, ResultsState } from '../types';
 import { PlanView } from './PlanScreen.view';
 
 const options = { modeChoices: {}, stepFree: false, hasOwnBike: false };
@@ -20,6 +31,15 @@ const recentSearches = [
     destination: toEndpoint(placeFixtures[1]),
   },
 ];
+
+function buildResults(itinerary: Itinerary): ResultsState {
+  return {
+    status: 'success',
+    plan: buildTripPlan([itinerary]),
+    updatedAt: 0,
+    refreshError: null,
+  };
+}
 
 const meta = {
   title: 'Planner/Plan',
@@ -51,6 +71,40 @@ export const FirstRun: Story = {};
 
 export const WithHistory: Story = {
   args: { recentSearches, options: { ...options, stepFree: true } },
+};
+
+export const WithJourneys: Story = {
+  args: {
+    recentSearches,
+    children: (
+      <>
+        <SectionHeader
+          title="Your journeys"
+          action={{ label: 'See all', onPress: action('onSeeAll') }}
+        />
+        <ListCard>
+          <JourneyRow
+            title="Work"
+            icon={Briefcase}
+            state={buildResults(buildBusItinerary())}
+            onPress={action('onPress')}
+          />
+          <JourneyRow
+            title="Home"
+            icon={House}
+            state={buildResults(buildTransferItinerary())}
+            onPress={action('onPress')}
+          />
+          <JourneyRow
+            title="Grand Port"
+            icon={Route}
+            state={{ status: 'searching' }}
+            onPress={action('onPress')}
+          />
+        </ListCard>
+      </>
+    ),
+  },
 };
 
 export const Filled: Story = {

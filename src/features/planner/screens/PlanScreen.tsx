@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
@@ -9,7 +9,9 @@ import {
   OptionSheet,
   type OptionSheetName,
 } from '../components/form/OptionSheet';
+import { FavouriteJourneys } from '../components/home/FavouriteJourneys';
 import { PlanActivity } from '../components/home/PlanActivity';
+import { usePlanRouteParams } from '../hooks/usePlanRouteParams';
 import {
   getUsableEndpoint,
   usePlanSubmission,
@@ -24,6 +26,7 @@ import {
   clearSearchHistory,
   useSearchHistoryStore,
 } from '../store/searchHistory';
+import { toPlanForm } from '../utils/favouriteJourneys';
 import { PlanView } from './PlanScreen.view';
 
 export function PlanScreen({
@@ -44,18 +47,7 @@ export function PlanScreen({
     useCallback(() => updatePlanForm({ journeyOptions: null }), []),
   );
 
-  useEffect(() => {
-    const { origin, destination } = route.params ?? {};
-
-    if (origin || destination) {
-      navigation.replaceParams({});
-      submitForm({
-        ...(origin && { origin }),
-        ...(destination && { destination }),
-        time: { kind: 'now' },
-      });
-    }
-  }, [route.params, navigation, submitForm]);
+  usePlanRouteParams({ navigation, route }, submitForm);
 
   function clearHistoryWithUndo(): void {
     clearSearchHistory();
@@ -88,6 +80,10 @@ export function PlanScreen({
         onOpenTickets={() => navigation.navigate('Tickets')}
       >
         <PlanActivity />
+        <FavouriteJourneys
+          onSelect={({ journeyQuery }) => submitForm(toPlanForm(journeyQuery))}
+          onSeeAll={() => navigation.navigate('Favourites')}
+        />
       </PlanView>
       {sheetName && (
         <OptionSheet name={sheetName} onClose={() => setSheetName(null)} />

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../../api/types';
-import { MINUTE_MS } from '../../../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import {
   formatClockTime,
   formatDay,
@@ -11,6 +11,8 @@ import { isOwnBikeLeg, isTimetabledLeg, isVehicleLeg } from './legs';
 import { getLegName } from './legText';
 import { t, type TextFormat } from './translate';
 import { formatInlineTime } from './tripTime';
+
+export const COUNTDOWN_INTERVAL_MS = 15 * SECOND_MS;
 
 /** The leg that sets the departure time: the first with a trip, else the first vehicle, else the walk. */
 export function findBoardingLeg({ legs }: Itinerary): Leg {
@@ -104,7 +106,7 @@ export function describeBookingDeadline(
   );
 }
 
-function hasDeparted(itinerary: Itinerary, now: Date): boolean {
+export function hasDeparted(itinerary: Itinerary, now: Date): boolean {
   const leg = findBoardingLeg(itinerary);
 
   return isTimetabledLeg(leg) && Date.parse(leg.startAt) < now.getTime();

@@ -3,7 +3,7 @@ import { i18n } from '../../../i18n';
 import type { TripOptions, VehicleMode } from '../types';
 import { t } from './translate';
 
-const VEHICLE_MODES: VehicleMode[] = [
+export const VEHICLE_MODES: VehicleMode[] = [
   'bus',
   'train',
   'bike',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { HeldBookingCard } from '../../../bikes';
+import { FavouriteAlertBanner } from '../../../favourites';
 import { ActiveTicketBanner } from '../../../tickets';
 import { useSearchHistoryStore } from '../../store/searchHistory';
 import { OpenedTripCard } from './OpenedTripCard';
@@ -18,6 +19,7 @@ export function PlanActivity(): ReactElement {
         }
       />
       <HeldBookingCard />
+      <FavouriteAlertBanner />
       {openedTrips.map((trip, tripIndex) => (
         <OpenedTripCard
           key={tripIndex}

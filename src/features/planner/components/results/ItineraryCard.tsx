@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Text } from '../../../../components/ui';
-import { SECOND_MS } from '../../../../constants/time';
 import { useCurrency } from '../../../../hooks/useCurrency';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { spacing } from '../../../../theme';
 import type { Itinerary } from '../../types';
+import { COUNTDOWN_INTERVAL_MS } from '../../utils/departureText';
 import { describeItineraryFare } from '../../utils/fares';
 import {
   buildItineraryLabel,
@@ -16,8 +16,6 @@ import { ItineraryFacts } from '../ItineraryFacts';
 import { SegmentBar } from '../SegmentBar';
 import { TripDuration } from '../TripDuration';
 import { DepartureSummary } from './DepartureSummary';
-
-const TICK_INTERVAL_MS = 15 * SECOND_MS;
 
 interface ItineraryCardProps {
   itinerary: Itinerary;
@@ -30,7 +28,7 @@ export function ItineraryCard({
 }: ItineraryCardProps): ReactElement {
   const { t } = useTranslation('planner');
   // The card itself ticks, because its accessibility label includes the countdown.
-  const now = useCurrentTime(TICK_INTERVAL_MS);
+  const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const currency = useCurrency();
   const [tag] = itinerary.tags;
 
