@@ -1,12 +1,13 @@
+import { CAN_ENTER, CAN_EXIT } from './callTable.js';
 import type { SearchPass } from './searchPass.js';
-import { CAN_ENTER, CAN_EXIT, type SearchRoute } from './searchRoute.js';
+import type { SearchRoute } from './searchRoute.js';
 import { toPatternPosition } from './timeAxis.js';
 
 export function isRouteAllowed(
   { query }: SearchPass,
   route: SearchRoute,
 ): boolean {
-  if (query.isStepFree && route.wheelchairAccessible === 'no') {
+  if (query.isStepFree && route.pattern.wheelchairAccessible === 'no') {
     return false;
   }
   // A route with on-demand calls has its mode decided at each boarding.
@@ -25,7 +26,7 @@ function isBoardingAllowed(
     route.stopCount,
     searchPosition,
   );
-  const { isOnDemand, bookingRuleId } = run.pattern.stops[position];
+  const { isOnDemand, bookingRuleId } = route.pattern.stops[position];
   if (!query.modes.includes(isOnDemand ? 'ondemand' : route.mode)) {
     return false;
   }
@@ -34,11 +35,20 @@ function isBoardingAllowed(
   }
 
   return query.isBookable({
-    feedIndex: network.data.timetable.routes[run.pattern.routeIndex].feedIndex,
+    feedIndex:
+      network.data.timetable.routes[route.pattern.routeIndex].feedIndex,
     bookingRuleId,
     serviceDay: run.serviceDay,
     departureSeconds: run.getScheduledDeparture(position),
   });
+}
+
+/** The part of canEnter that does not depend on the run. */
+export function isEntryCall(pass: SearchPass, call: number): boolean {
+  return (
+    (pass.network.calls.flags[call] & (CAN_ENTER | pass.blockingFlags)) ===
+    CAN_ENTER
+  );
 }
 
 export function canEnter(
@@ -48,8 +58,7 @@ export function canEnter(
   position: number,
 ): boolean {
   return (
-    (route.callFlags[position] & (CAN_ENTER | pass.blockingFlags)) ===
-      CAN_ENTER &&
+    isEntryCall(pass, route.firstCall + position) &&
     (!route.hasOnDemandCalls ||
       pass.query.isArriveBy ||
       isBoardingAllowed(pass, route, runIndex, position))
@@ -62,9 +71,9 @@ export function canExit(
   runIndex: number,
   position: number,
 ): boolean {
+  const flags = pass.network.calls.flags[route.firstCall + position];
   return (
-    (route.callFlags[position] & (CAN_EXIT | pass.blockingFlags)) ===
-      CAN_EXIT &&
+    (flags & (CAN_EXIT | pass.blockingFlags)) === CAN_EXIT &&
     (!route.hasOnDemandCalls ||
       !pass.query.isArriveBy ||
       isBoardingAllowed(pass, route, runIndex, position))

@@ -1,7 +1,7 @@
 import { TRANSFER_KINDS } from '../transfers/types.js';
 import { canEnter, canExit } from './callRules.js';
 import { getNodePenalty, type SearchPass } from './searchPass.js';
-import { getEntryTime, getExitTime, type PathRide } from './searchPath.js';
+import type { PathRide } from './searchPath.js';
 import type { Transfer } from './types.js';
 
 const WALK_WEIGHT = 2;
@@ -21,15 +21,37 @@ interface TransferOption {
   cost: number;
 }
 
+/** Of two visits to a node, the later one is kept. */
+function indexEntryPositions(
+  pass: SearchPass,
+  { route, runIndex, exitPosition }: PathRide,
+): Map<number, number> {
+  const positionByNode = new Map<number, number>();
+  for (let position = 0; position < exitPosition; position++) {
+    if (canEnter(pass, route, runIndex, position)) {
+      positionByNode.set(
+        pass.network.calls.nodes[route.firstCall + position],
+        position,
+      );
+    }
+  }
+  return positionByNode;
+}
+
 function listOptionsAtExit(
   pass: SearchPass,
   previous: PathRide,
   next: PathRide,
   exitPosition: number,
+  entryPositionByNode: Map<number, number>,
 ): TransferOption[] {
-  const { edgeOffsets, targetNodes, walkSeconds } = pass.transfers;
-  const exitNode = previous.route.nodes[exitPosition];
-  const entryNodes = next.route.nodes.subarray(0, next.exitPosition);
+  const { edgeOffsets, targetNodes, walkSeconds, totalSeconds } =
+    pass.transfers;
+  const { calls } = pass.network;
+  const exitNode = calls.nodes[previous.route.firstCall + exitPosition];
+  const exitTime =
+    calls.getExitTime(previous.route, previous.runIndex, exitPosition) +
+    previous.shiftSeconds;
   const options: TransferOption[] = [];
 
   for (
@@ -37,18 +59,15 @@ function listOptionsAtExit(
     edge < edgeOffsets[exitNode + 1];
     edge++
   ) {
-    const entryPosition = entryNodes.lastIndexOf(targetNodes[edge]);
-    if (
-      entryPosition < 0 ||
-      !canEnter(pass, next.route, next.runIndex, entryPosition)
-    ) {
+    const entryPosition = entryPositionByNode.get(targetNodes[edge]);
+    if (entryPosition === undefined) {
       continue;
     }
 
-    const spareSeconds =
-      getEntryTime(next, entryPosition) -
-      getExitTime(previous, exitPosition) -
-      pass.transferSeconds[edge];
+    const entryTime =
+      calls.getEntryTime(next.route, next.runIndex, entryPosition) +
+      next.shiftSeconds;
+    const spareSeconds = entryTime - exitTime - totalSeconds[edge];
     if (spareSeconds >= 0) {
       const penalty =
         getNodePenalty(pass, exitNode) +
@@ -77,6 +96,7 @@ export function chooseTransfer(
     return IN_SEAT_TRANSFER;
   }
 
+  const entryPositionByNode = indexEntryPositions(pass, next);
   const options: TransferOption[] = [];
   for (
     let position = previous.entryPosition + 1;
@@ -84,7 +104,15 @@ export function chooseTransfer(
     position++
   ) {
     if (canExit(pass, previous.route, previous.runIndex, position)) {
-      options.push(...listOptionsAtExit(pass, previous, next, position));
+      options.push(
+        ...listOptionsAtExit(
+          pass,
+          previous,
+          next,
+          position,
+          entryPositionByNode,
+        ),
+      );
     }
   }
 

@@ -1,6 +1,5 @@
 // Range RAPTOR: Delling, Pajor and Werneck, "Round-Based Public Transit Routing", 2012.
 import { groupBy } from '../../../collections.js';
-import { PatternQueue } from './patternQueue.js';
 import { RouteScanner } from './routeScanner.js';
 import type { Endpoint, SearchPass } from './searchPass.js';
 import { type SearchPath, tracePath } from './searchPath.js';
@@ -12,34 +11,28 @@ import {
 } from './startEvents.js';
 import { NEVER, toSearchTime } from './timeAxis.js';
 
+const RIDE_PENALTY_SECONDS = 600;
+
 export interface PassResult {
   paths: SearchPath[];
   pathsBeyondWindow: SearchPath[];
 }
 
 export class RangeRaptor {
-  private readonly queue: PatternQueue;
   private readonly scanner: RouteScanner;
-  /** The least that a target adds to an arrival's score. */
-  private readonly minTargetCost: number;
 
   constructor(
     private readonly pass: SearchPass,
     private readonly state: SearchState,
   ) {
-    this.queue = new PatternQueue(pass.network);
     this.scanner = new RouteScanner(pass, state);
-    this.minTargetCost = pass.targets.reduce(
-      (min, target) => Math.min(min, target.durationSeconds + target.penalty),
-      NEVER,
-    );
   }
 
   findPaths(): PassResult {
     const { query, network } = this.pass;
     const windowStart = toSearchTime(network.axis, query.timeSeconds);
     const windowEnd = windowStart + query.windowSeconds;
-    this.state.reset();
+    this.state.reset(query.maxRideCount);
 
     // These come first so that they rule out the journeys in the window that arrive no sooner.
     const pathsBeyondWindow = this.searchFrom(
@@ -61,7 +54,6 @@ export class RangeRaptor {
     const { pass, state } = this;
     const paths: SearchPath[] = [];
     state.boardingCount = 0;
-    state.ready.clearRound();
     this.labelSources(events);
 
     for (
@@ -69,8 +61,7 @@ export class RangeRaptor {
       round <= pass.query.maxRideCount && state.ready.count > 0;
       round++
     ) {
-      this.scanRoutes(round);
-      state.ready.clearRound();
+      this.scanner.scanRoutes(round);
 
       const target = this.relaxTargets(round);
       if (target) {
@@ -78,7 +69,6 @@ export class RangeRaptor {
       }
 
       this.relaxTransfers(round);
-      state.arrivals.clearRound();
     }
 
     return paths;
@@ -86,33 +76,14 @@ export class RangeRaptor {
 
   private labelSources(events: StartEvent[]): void {
     const { ready } = this.state;
+    ready.startRound(0);
 
     for (const { sourceIndex, startTime } of events) {
       const { node, durationSeconds, penalty } = this.pass.sources[sourceIndex];
       const time = startTime + durationSeconds;
-      if (ready.isImprovement(0, node, time + penalty)) {
-        ready.setLabel(0, node, time, time + penalty, NO_BOARDING, sourceIndex);
+      if (time + penalty < ready.best.getScore(node)) {
+        ready.setLabel(node, time, time + penalty, NO_BOARDING, sourceIndex);
       }
-    }
-  }
-
-  private getMaxScore(round: number): number {
-    return this.state.targetScores[round] - this.minTargetCost;
-  }
-
-  private scanRoutes(round: number): void {
-    const { queue, scanner } = this;
-    const maxScore = this.getMaxScore(round);
-    queue.collectPatterns(this.state.ready);
-
-    for (let index = 0; index < queue.count; index++) {
-      const patternIndex = queue.patternIndexes[index];
-      scanner.scanPattern(
-        patternIndex,
-        queue.firstPositions[patternIndex],
-        round,
-        maxScore,
-      );
     }
   }
 
@@ -146,44 +117,70 @@ export class RangeRaptor {
       }
     }
 
-    for (
-      let laterRound = round;
-      laterRound < targetScores.length;
-      laterRound++
-    ) {
-      targetScores[laterRound] = Math.min(targetScores[laterRound], bestScore);
+    if (bestTarget) {
+      this.lowerTargetScores(round, bestScore);
     }
     return bestTarget;
   }
 
+  /** A weighted pass trades rides against score; the exact one keeps both as criteria. */
+  private lowerTargetScores(round: number, score: number): void {
+    const { targetScores } = this.state;
+    const { isWeighted } = this.pass;
+
+    for (
+      let rideCount = isWeighted ? 1 : round;
+      rideCount < targetScores.length;
+      rideCount++
+    ) {
+      const ridePenalty = isWeighted
+        ? (rideCount - round) * RIDE_PENALTY_SECONDS
+        : 0;
+      targetScores[rideCount] = Math.min(
+        targetScores[rideCount],
+        score - ridePenalty,
+      );
+    }
+  }
+
   private relaxTransfers(round: number): void {
-    const { arrivals, ready } = this.state;
-    const { transferSeconds, isWeighted } = this.pass;
-    const { edgeOffsets, targetNodes, walkSeconds } = this.pass.transfers;
-    const maxScore = this.getMaxScore(round);
+    const { arrivals, ready, targetScores, timeBounds, rideBounds } =
+      this.state;
+    const { transfers, isWeighted } = this.pass;
+    const { edgeOffsets, targetNodes, walkSeconds, totalSeconds } = transfers;
+    ready.startRound(round);
 
     for (let index = 0; index < arrivals.count; index++) {
-      const node = arrivals.nodes[index];
-      const arrivalScore = arrivals.scores[node];
+      const fromNode = arrivals.nodes[index];
+      const arrivalScore = arrivals.scores[fromNode];
+      const endEdge = edgeOffsets[fromNode + 1];
+      if (
+        arrivalScore + timeBounds.minSeconds[fromNode] >=
+        targetScores[round + 1]
+      ) {
+        continue;
+      }
 
-      for (let edge = edgeOffsets[node]; edge < edgeOffsets[node + 1]; edge++) {
+      for (let edge = edgeOffsets[fromNode]; edge < endEdge; edge++) {
+        const node = targetNodes[edge];
         // A weighted pass counts walking twice.
         const score =
           arrivalScore +
-          transferSeconds[edge] +
+          totalSeconds[edge] +
           (isWeighted ? walkSeconds[edge] : 0);
+
         if (
-          score < maxScore &&
-          ready.isImprovement(round, targetNodes[edge], score)
+          score < ready.best.getScore(node) &&
+          score + timeBounds.minSeconds[node] <
+            targetScores[round + rideBounds.ready.rideCounts[node]]
         ) {
-          const time = arrivals.times[node] + transferSeconds[edge];
+          const time = arrivals.times[fromNode] + totalSeconds[edge];
           ready.setLabel(
-            round,
-            targetNodes[edge],
+            node,
             time,
             score,
-            arrivals.boardingIndexes[node],
-            arrivals.exits[node],
+            arrivals.boardingIndexes[fromNode],
+            arrivals.exits[fromNode],
           );
         }
       }

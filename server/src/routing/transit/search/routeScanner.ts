@@ -1,21 +1,22 @@
-import { canEnter, canExit, isRouteAllowed } from './callRules.js';
+import { canEnter, canExit, isEntryCall, isRouteAllowed } from './callRules.js';
 import {
   getAccessibilityPenalty,
   getNodePenalty,
   type SearchPass,
 } from './searchPass.js';
-import { findFirstRun, type SearchRoute } from './searchRoute.js';
-import { NO_BOARDING, type SearchState } from './searchState.js';
+import type { SearchRoute } from './searchRoute.js';
+import type { Boarding, SearchState } from './searchState.js';
 import { NEVER } from './timeAxis.js';
 
 /** A continuation that leaves later than this is another day's vehicle. */
 const MAX_LAYOVER_SECONDS = 2 * 3600;
 
-/** RAPTOR's route scan: turns the ready labels of one round into the arrivals of the next. */
+/**
+ * Turns the ready labels of one round into the arrivals of the next. Unlike textbook RAPTOR,
+ * it follows a run only as far as no rider with as few rides has been on a better one.
+ */
 export class RouteScanner {
   private readonly hasAccessibilityPenalties: boolean;
-  private round = 0;
-  private maxScore = NEVER;
 
   constructor(
     private readonly pass: SearchPass,
@@ -24,191 +25,192 @@ export class RouteScanner {
     this.hasAccessibilityPenalties = pass.isWeighted && pass.query.isStepFree;
   }
 
-  /** Arrivals whose score is `maxScore` or more cannot improve on the target's. */
-  scanPattern(
-    patternIndex: number,
-    firstPosition: number,
-    round: number,
-    maxScore: number,
-  ): void {
-    this.round = round;
-    this.maxScore = maxScore;
+  scanRoutes(round: number): void {
+    const {
+      ready,
+      arrivals,
+      bestRunScores,
+      targetScores,
+      timeBounds,
+      rideBounds,
+    } = this.state;
+    const { nodeOffsets, nodeCalls } = this.pass.network.calls;
+    arrivals.startRound(round);
+    bestRunScores.selectRound(round);
 
-    for (const route of this.pass.network.getRoutes(patternIndex)) {
-      if (isRouteAllowed(this.pass, route)) {
-        this.scanRoute(route, firstPosition, NO_BOARDING);
-      }
-    }
-  }
+    for (let index = 0; index < ready.count; index++) {
+      const node = ready.nodes[index];
+      const score = ready.scores[node];
+      const minFinalScore = score + timeBounds.minSeconds[node];
+      const endIndex = nodeOffsets[node + 1];
 
-  private scanRoute(
-    route: SearchRoute,
-    firstPosition: number,
-    initialBoardingIndex: number,
-  ): void {
-    const { nodes, entryTimes, exitTimes, stopCount } = route;
-    const { ready, arrivals, boardings } = this.state;
-    const { round, maxScore } = this;
-    let boardingIndex = initialBoardingIndex;
-    let boarding =
-      boardingIndex === NO_BOARDING ? null : boardings[boardingIndex];
-
-    for (let position = firstPosition; position < stopCount; position++) {
-      const node = nodes[position];
-      let scoreToBeat = maxScore;
-
-      if (boarding) {
-        const timeIndex = boarding.runIndex * stopCount + position;
-        const scoreOffset = boarding.shiftSeconds + boarding.penalty;
-        const exitScore = exitTimes[timeIndex] + scoreOffset;
-        if (
-          exitScore < maxScore &&
-          arrivals.isImprovement(round, node, exitScore)
-        ) {
-          this.tryExit(boardingIndex, position);
-        }
-        scoreToBeat = Math.min(maxScore, entryTimes[timeIndex] + scoreOffset);
-      }
-
-      if (
-        ready.scores[node] < scoreToBeat &&
-        this.tryEnter(route, position, boarding?.runIndex ?? 0, scoreToBeat)
+      for (
+        let callIndex = nodeOffsets[node];
+        callIndex < endIndex;
+        callIndex++
       ) {
-        boardingIndex = this.state.boardingCount - 1;
-        boarding = boardings[boardingIndex];
+        const call = nodeCalls[callIndex];
+        if (
+          isEntryCall(this.pass, call) &&
+          score <= bestRunScores.getScore(call + 1) &&
+          minFinalScore <
+            targetScores[round - 1 + rideBounds.callRideCounts[call + 1]]
+        ) {
+          this.enterRoute(node, call, round);
+        }
       }
     }
-
-    if (boarding) {
-      this.scanContinuations(boardingIndex);
-    }
   }
 
-  private tryExit(boardingIndex: number, position: number): void {
-    const { arrivals, boardings } = this.state;
-    const { route, runIndex, shiftSeconds, penalty } = boardings[boardingIndex];
-    const node = route.nodes[position];
-    const time =
-      route.exitTimes[runIndex * route.stopCount + position] + shiftSeconds;
-    const score =
-      time +
-      penalty +
-      (this.hasAccessibilityPenalties ? getNodePenalty(this.pass, node) : 0);
-
-    if (
-      arrivals.isImprovement(this.round, node, score) &&
-      canExit(this.pass, route, runIndex, position)
-    ) {
-      arrivals.setLabel(this.round, node, time, score, boardingIndex, position);
-    }
-  }
-
-  /** Allocates a boarding if the label at `position` catches a run with a score below `scoreToBeat`. */
-  private tryEnter(
+  /**
+   * Orders the riders on their way to one call. Where only time counts, a rider must catch an
+   * earlier run to do better, so a run is scored by the one before it: scanRoutes then rejects
+   * most labels without looking up their run.
+   */
+  private getRunScore(
     route: SearchRoute,
+    runIndex: number,
     position: number,
-    currentRunIndex: number,
-    scoreToBeat: number,
-  ): boolean {
+    scoreOffset: number,
+  ): number {
+    const { calls } = this.pass.network;
+    if (this.pass.isWeighted || route.headwaySeconds > 0) {
+      return calls.getExitTime(route, runIndex, position) + scoreOffset;
+    }
+    return runIndex > 0
+      ? calls.getExitTime(route, runIndex - 1, position)
+      : -NEVER;
+  }
+
+  private enterRoute(node: number, call: number, round: number): void {
     const { pass, state } = this;
     const { ready } = state;
-    const { entryTimes, stopCount, runs } = route;
-    const node = route.nodes[position];
+    const { calls } = pass.network;
+    const route = calls.routes[call];
+    const position = call - route.firstCall;
     const readyTime = ready.times[node];
 
-    // Most labels catch the run that the rider is already on, which needs no search.
-    const currentIndex = currentRunIndex * stopCount + position;
-    const catchesCurrentRun =
-      entryTimes[currentIndex] >= readyTime &&
-      (currentRunIndex === 0 ||
-        entryTimes[currentIndex - stopCount] < readyTime);
-    let runIndex = catchesCurrentRun
-      ? currentRunIndex
-      : findFirstRun(route, position, readyTime);
+    let runIndex = calls.findFirstRun(route, position, readyTime);
+    while (
+      route.hasOnDemandCalls &&
+      runIndex < route.runCount &&
+      !canEnter(pass, route, runIndex, position)
+    ) {
+      runIndex += 1;
+    }
+    if (runIndex === route.runCount || !isRouteAllowed(pass, route)) {
+      return;
+    }
+
+    const shiftSeconds = Math.max(
+      0,
+      readyTime - calls.getEntryTime(route, runIndex, position),
+    );
     const penalty =
       ready.scores[node] - readyTime + this.getEntryPenalty(route, node);
+    const boarding = state.allocateBoarding(
+      route,
+      runIndex,
+      shiftSeconds,
+      position,
+      penalty,
+    );
+    boarding.previousIndex = ready.boardingIndexes[node];
+    boarding.previousExit = ready.exits[node];
+    this.followRun(boarding, round);
+  }
 
-    for (; runIndex < runs.length; runIndex++) {
-      const runTime = entryTimes[runIndex * stopCount + position];
-      const entryTime = Math.max(runTime, readyTime);
-      if (entryTime + penalty >= scoreToBeat) {
-        return false;
+  private followRun(boarding: Boarding, round: number): void {
+    const { route, runIndex, shiftSeconds, entryPosition, penalty } = boarding;
+    const { arrivals, bestRunScores, targetScores, timeBounds, rideBounds } =
+      this.state;
+    const { calls } = this.pass.network;
+
+    for (
+      let position = entryPosition + 1;
+      position < route.stopCount;
+      position++
+    ) {
+      const call = route.firstCall + position;
+      const runScore = this.getRunScore(
+        route,
+        runIndex,
+        position,
+        shiftSeconds + penalty,
+      );
+      if (runScore >= bestRunScores.getScore(call)) {
+        return;
+      }
+      bestRunScores.setScore(call, runScore);
+
+      const node = calls.nodes[call];
+      const time = calls.getExitTime(route, runIndex, position) + shiftSeconds;
+      if (
+        time + penalty + timeBounds.minSeconds[node] >=
+        targetScores[round - 1 + rideBounds.callRideCounts[call]]
+      ) {
+        return;
       }
 
-      if (canEnter(pass, route, runIndex, position)) {
-        const boarding = state.boardings[state.allocateBoarding(route)];
-        boarding.runIndex = runIndex;
-        boarding.shiftSeconds = entryTime - runTime;
-        boarding.entryPosition = position;
-        boarding.previousIndex = ready.boardingIndexes[node];
-        boarding.previousExit = ready.exits[node];
-        boarding.isInSeat = false;
-        boarding.penalty = penalty;
-        return true;
+      const score =
+        time +
+        penalty +
+        (this.hasAccessibilityPenalties ? getNodePenalty(this.pass, node) : 0);
+      if (
+        score < arrivals.best.getScore(node) &&
+        canExit(this.pass, route, runIndex, position)
+      ) {
+        arrivals.setLabel(node, time, score, boarding.index, position);
       }
     }
-    return false;
+
+    for (const nextRoute of route.nextRoutes) {
+      this.stayAboard(boarding, nextRoute, round);
+    }
+  }
+
+  /** Staying aboard is no transfer, so the vehicle's next trip is followed in the same round. */
+  private stayAboard(
+    previous: Boarding,
+    nextRoute: SearchRoute,
+    round: number,
+  ): void {
+    const { calls } = this.pass.network;
+    const lastPosition = previous.route.stopCount - 1;
+    const endTime =
+      calls.getExitTime(previous.route, previous.runIndex, lastPosition) +
+      previous.shiftSeconds;
+    const runIndex = calls.findFirstRun(nextRoute, 0, endTime);
+    if (
+      runIndex === nextRoute.runCount ||
+      !isRouteAllowed(this.pass, nextRoute)
+    ) {
+      return;
+    }
+
+    const layoverSeconds = calls.getEntryTime(nextRoute, runIndex, 0) - endTime;
+    if (layoverSeconds <= MAX_LAYOVER_SECONDS) {
+      const boarding = this.state.allocateBoarding(
+        nextRoute,
+        runIndex,
+        Math.max(0, -layoverSeconds),
+        0,
+        previous.penalty,
+      );
+      boarding.previousIndex = previous.index;
+      boarding.previousExit = lastPosition;
+      boarding.isInSeat = true;
+      this.followRun(boarding, round);
+    }
   }
 
   private getEntryPenalty(route: SearchRoute, node: number): number {
     return this.hasAccessibilityPenalties
       ? getNodePenalty(this.pass, node) +
-          getAccessibilityPenalty(this.pass.query, route.wheelchairAccessible)
+          getAccessibilityPenalty(
+            this.pass.query,
+            route.pattern.wheelchairAccessible,
+          )
       : 0;
-  }
-
-  /** Staying aboard is no transfer, so the vehicle's next trips are scanned in the same round. */
-  private scanContinuations(boardingIndex: number): void {
-    const { network } = this.pass;
-
-    for (const patternIndex of network.continuations[
-      this.state.boardings[boardingIndex].route.patternIndex
-    ]) {
-      for (const nextRoute of network.getRoutes(patternIndex)) {
-        if (
-          isRouteAllowed(this.pass, nextRoute) &&
-          this.tryStayAboard(boardingIndex, nextRoute)
-        ) {
-          this.scanRoute(nextRoute, 1, this.state.boardingCount - 1);
-        }
-      }
-    }
-  }
-
-  private tryStayAboard(
-    previousIndex: number,
-    nextRoute: SearchRoute,
-  ): boolean {
-    const { state } = this;
-    const { route, runIndex, shiftSeconds, penalty } =
-      state.boardings[previousIndex];
-    const startTime =
-      route.entryTimes[runIndex * route.stopCount] + shiftSeconds;
-    const endTime =
-      route.exitTimes[(runIndex + 1) * route.stopCount - 1] + shiftSeconds;
-    const nextRunIndex = findFirstRun(nextRoute, 0, endTime);
-    // Trips that take no time could continue as one another without end.
-    if (nextRunIndex === nextRoute.runs.length || endTime === startTime) {
-      return false;
-    }
-
-    const layoverSeconds =
-      nextRoute.entryTimes[nextRunIndex * nextRoute.stopCount] - endTime;
-    if (
-      layoverSeconds > MAX_LAYOVER_SECONDS ||
-      endTime + penalty >= this.maxScore
-    ) {
-      return false;
-    }
-
-    const boarding = state.boardings[state.allocateBoarding(nextRoute)];
-    boarding.runIndex = nextRunIndex;
-    boarding.shiftSeconds = Math.max(0, -layoverSeconds);
-    boarding.entryPosition = 0;
-    boarding.previousIndex = previousIndex;
-    boarding.previousExit = route.stopCount - 1;
-    boarding.isInSeat = true;
-    boarding.penalty = penalty;
-    return true;
   }
 }

@@ -1,7 +1,7 @@
 import type { Accessibility } from '../../../feeds/gtfs/types.js';
 import type { TransferTable } from '../transfers/types.js';
 import type { SearchNetwork } from './searchNetwork.js';
-import { IS_INACCESSIBLE } from './searchRoute.js';
+import { IS_INACCESSIBLE } from './callTable.js';
 import { NEVER, toSearchTime } from './timeAxis.js';
 import type { StopAccess, TransitQuery } from './types.js';
 
@@ -18,12 +18,16 @@ export interface Endpoint {
   latestStart: number;
 }
 
+export interface TransferGraph extends TransferTable {
+  /** By edge, the least time between the two vehicles, slack included. */
+  totalSeconds: Int32Array;
+}
+
 export interface SearchContext {
   query: TransitQuery;
   network: SearchNetwork;
-  transfers: TransferTable;
-  /** By transfer edge, the least time between the two vehicles, slack included. */
-  transferSeconds: Int32Array;
+  transfers: TransferGraph;
+  reverseTransfers: TransferGraph;
   nodesByStop: Map<number, number[]>;
 }
 
@@ -74,11 +78,16 @@ function listEndpoints(
   isWeighted: boolean,
 ): Endpoint[] {
   const { axis } = network;
+  // Penalties are relative to the cheapest entry, which keeps the time bounds tight.
+  const minPenalty = entries.reduce(
+    (min, entry) => Math.min(min, getAccessPenalty(entry)),
+    NEVER,
+  );
   const endpoints: Endpoint[] = [];
 
   entries.forEach((entry, entryIndex) => {
     const { stopIndex, durationSeconds, window } = entry;
-    const penalty = isWeighted ? getAccessPenalty(entry) : 0;
+    const penalty = isWeighted ? getAccessPenalty(entry) - minPenalty : 0;
     // A backward search meets a leg at its end.
     const offsetSeconds = axis.isBackward ? durationSeconds : 0;
     const firstBound = window
@@ -109,7 +118,7 @@ export function createSearchPass(
   context: SearchContext,
   isWeighted: boolean,
 ): SearchPass {
-  const { query, network, transfers, transferSeconds, nodesByStop } = context;
+  const { query, network, transfers, reverseTransfers, nodesByStop } = context;
   const accesses = listEndpoints(context, query.accesses, isWeighted);
   const egresses = listEndpoints(context, query.egresses, isWeighted);
 
@@ -117,7 +126,7 @@ export function createSearchPass(
     query,
     network,
     transfers,
-    transferSeconds,
+    reverseTransfers,
     nodesByStop,
     isWeighted,
     sources: query.isArriveBy ? egresses : accesses,

@@ -19,20 +19,6 @@ export interface SearchPath {
   target: Endpoint;
 }
 
-export function getEntryTime(
-  { route, runIndex, shiftSeconds }: PathRide,
-  position: number,
-): number {
-  return route.entryTimes[runIndex * route.stopCount + position] + shiftSeconds;
-}
-
-export function getExitTime(
-  { route, runIndex, shiftSeconds }: PathRide,
-  position: number,
-): number {
-  return route.exitTimes[runIndex * route.stopCount + position] + shiftSeconds;
-}
-
 /** Copies the path to the current arrival at `target` out of the reusable buffers. */
 export function tracePath(
   pass: SearchPass,

@@ -1,53 +1,116 @@
-import type { Accessibility, LineMode } from '../../../feeds/gtfs/types.js';
+import type { LineMode } from '../../../feeds/gtfs/types.js';
 import type { Run } from '../timetable/run.js';
-
-/** Bits of SearchRoute.callFlags. In a backward search, entering is alighting. */
-export const CAN_ENTER = 1;
-export const CAN_EXIT = 2;
-export const IS_INACCESSIBLE = 4;
+import type { Pattern, Timetable } from '../timetable/types.js';
+import type { TimeAxis } from './timeAxis.js';
 
 /**
- * A route in RAPTOR's sense: runs of one pattern that serve the same stops and never overtake
- * one another. Positions and times are those of the search's time axis.
+ * A route in RAPTOR's sense: runs of one pattern that serve the same stops and never catch up
+ * with one another. Its positions and runs are in the order of the search's time axis.
  */
 export interface SearchRoute {
-  patternIndex: number;
+  pattern: Pattern;
   mode: LineMode;
-  wheelchairAccessible: Accessibility;
   hasOnDemandCalls: boolean;
   stopCount: number;
-  /** By position. */
-  nodes: Int32Array;
-  callFlags: Uint8Array;
-  /** In order of time. */
+  runCount: number;
   runs: Run[];
-  /** By runIndex * stopCount + position. */
-  entryTimes: Int32Array;
-  exitTimes: Int32Array;
-  /**
-   * A headway period is one run that the rider can shift later by up to this much. The wait of
-   * a full headway is part of its times. 0 for runs with exact times.
-   */
+  /** The wait before boarding, which is part of the runs' times. 0 for runs with exact times. */
+  headwaySeconds: number;
+  /** A headway period is one run that the rider can shift later by up to this much. */
   maxShiftSeconds: number;
+  /** Where the route starts in the CallTable's arrays by call, and in its arrays of times. */
+  firstCall: number;
+  firstTimeIndex: number;
+  /** The routes that the vehicle serves just before and after this one, with riders aboard. */
+  previousRoutes: SearchRoute[];
+  nextRoutes: SearchRoute[];
 }
 
-/** The first run that can be entered at `position` from `time` on; runs.length if there is none. */
-export function findFirstRun(
-  { entryTimes, stopCount, runs, maxShiftSeconds }: SearchRoute,
-  position: number,
-  time: number,
-): number {
-  let low = 0;
-  let high = runs.length;
-
-  // Inlined because findLowerBound would allocate a closure in the innermost loop.
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (entryTimes[middle * stopCount + position] + maxShiftSeconds >= time) {
-      high = middle;
-    } else {
-      low = middle + 1;
+function canFollow(previous: Run, next: Run): boolean {
+  for (let position = 0; position < next.pattern.stops.length; position++) {
+    if (
+      next.isSkipped(position) !== previous.isSkipped(position) ||
+      next.getArrival(position) <= previous.getArrival(position) ||
+      next.getDeparture(position) <= previous.getDeparture(position)
+    ) {
+      return false;
     }
   }
-  return low;
+  return previous.trip.headway === null && next.trip.headway === null;
+}
+
+function partitionRuns(runs: Run[]): Run[][] {
+  const sortedRuns = runs
+    .filter(run => run.status === 'running')
+    .sort((first, second) => first.getDeparture(0) - second.getDeparture(0));
+  const groups: Run[][] = [];
+
+  for (const run of sortedRuns) {
+    const group = groups.find(members =>
+      canFollow(members[members.length - 1], run),
+    );
+    if (group) {
+      group.push(run);
+    } else {
+      groups.push([run]);
+    }
+  }
+
+  return groups;
+}
+
+function linkContinuations(
+  routesByPattern: SearchRoute[][],
+  { isBackward }: TimeAxis,
+): void {
+  for (const route of routesByPattern.flat()) {
+    for (const laterRoute of route.pattern.continuationPatternIndexes.flatMap(
+      index => routesByPattern[index],
+    )) {
+      const [previous, next] = isBackward
+        ? [laterRoute, route]
+        : [route, laterRoute];
+      previous.nextRoutes.push(next);
+      next.previousRoutes.push(previous);
+    }
+  }
+}
+
+export function buildSearchRoutes(
+  timetable: Timetable,
+  runsByPattern: Run[][],
+  axis: TimeAxis,
+): SearchRoute[] {
+  let callCount = 0;
+  let timeCount = 0;
+
+  function createRoute(runs: Run[]): SearchRoute {
+    const { pattern, trip } = runs[0];
+    const route: SearchRoute = {
+      pattern,
+      mode: timetable.routes[pattern.routeIndex].line.mode,
+      hasOnDemandCalls: pattern.stops.some(stop => stop.isOnDemand),
+      stopCount: pattern.stops.length,
+      runCount: runs.length,
+      runs: axis.isBackward ? runs.toReversed() : runs,
+      headwaySeconds: trip.headway?.seconds ?? 0,
+      maxShiftSeconds: trip.headway
+        ? Math.max(0, trip.headway.periodSeconds - trip.headway.seconds)
+        : 0,
+      firstCall: callCount,
+      firstTimeIndex: timeCount,
+      previousRoutes: [],
+      nextRoutes: [],
+    };
+
+    callCount += route.stopCount;
+    timeCount += route.stopCount * runs.length;
+    return route;
+  }
+
+  const routesByPattern = runsByPattern.map(runs =>
+    partitionRuns(runs).map(createRoute),
+  );
+  linkContinuations(routesByPattern, axis);
+  return routesByPattern.flat();
 }

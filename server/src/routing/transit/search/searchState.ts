@@ -1,16 +1,23 @@
+import { BestScores, MAX_RIDE_COUNT } from './bestScores.js';
+import { RideBounds } from './rideBounds.js';
+import { RoundLabels } from './roundLabels.js';
+import type { SearchNetwork } from './searchNetwork.js';
+import type { SearchPass } from './searchPass.js';
 import type { SearchRoute } from './searchRoute.js';
 import { NEVER } from './timeAxis.js';
+import { TimeBounds } from './timeBounds.js';
 
-export const MAX_RIDE_COUNT = 8;
 export const NO_BOARDING = -1;
 
 /** An entry into a run. Following previousIndex gives the path back to a source. */
 export interface Boarding {
+  /** Its own index in SearchState.boardings. */
+  index: number;
   route: SearchRoute;
   runIndex: number;
   shiftSeconds: number;
   entryPosition: number;
-  /** Index into SearchState.boardings, or NO_BOARDING on the first ride. */
+  /** NO_BOARDING on the first ride. */
   previousIndex: number;
   /** Where the previous run was left or, on the first ride, the index of the source. */
   previousExit: number;
@@ -19,76 +26,7 @@ export interface Boarding {
   penalty: number;
 }
 
-/** The best label of each node that the current round has improved. */
-export class RoundLabels {
-  /** The first `count` entries are the labelled nodes. */
-  readonly nodes: Int32Array;
-  count = 0;
-  /** By node; NEVER for a node without a label. */
-  readonly scores: Int32Array;
-  readonly times: Int32Array;
-  /** What the next boarding takes as its previousIndex and previousExit. */
-  readonly boardingIndexes: Int32Array;
-  readonly exits: Int32Array;
-  /**
-   * By round * nodeCount + node, the best score with at most that many rides. Range RAPTOR
-   * keeps these from one departure to the next, earlier one.
-   */
-  readonly bestScores: Int32Array;
-
-  constructor(private readonly nodeCount: number) {
-    this.nodes = new Int32Array(nodeCount);
-    this.scores = new Int32Array(nodeCount).fill(NEVER);
-    this.times = new Int32Array(nodeCount);
-    this.boardingIndexes = new Int32Array(nodeCount);
-    this.exits = new Int32Array(nodeCount);
-    this.bestScores = new Int32Array(nodeCount * (MAX_RIDE_COUNT + 1));
-  }
-
-  isImprovement(round: number, node: number, score: number): boolean {
-    return score < this.bestScores[round * this.nodeCount + node];
-  }
-
-  setLabel(
-    round: number,
-    node: number,
-    time: number,
-    score: number,
-    boardingIndex: number,
-    exit: number,
-  ): void {
-    const { bestScores, nodeCount } = this;
-    for (
-      let index = round * nodeCount + node;
-      index < bestScores.length && score < bestScores[index];
-      index += nodeCount
-    ) {
-      bestScores[index] = score;
-    }
-
-    if (this.scores[node] === NEVER) {
-      this.nodes[this.count++] = node;
-    }
-    this.scores[node] = score;
-    this.times[node] = time;
-    this.boardingIndexes[node] = boardingIndex;
-    this.exits[node] = exit;
-  }
-
-  clearRound(): void {
-    for (let index = 0; index < this.count; index++) {
-      this.scores[this.nodes[index]] = NEVER;
-    }
-    this.count = 0;
-  }
-
-  reset(): void {
-    this.clearRound();
-    this.bestScores.fill(NEVER);
-  }
-}
-
-/** The buffers that all searches of one router reuse. */
+/** The buffers that all searches on one network reuse. */
 export class SearchState {
   /** When the rider is ready to board at a node. */
   readonly ready: RoundLabels;
@@ -97,39 +35,81 @@ export class SearchState {
    * vehicle is kept even where a walk gets there sooner.
    */
   readonly arrivals: RoundLabels;
-  /** By round, the best score at the target with at most that many rides. */
-  readonly targetScores = new Int32Array(MAX_RIDE_COUNT + 1);
+  /**
+   * By ride count, the best score at the destination with at most that many rides. It is -NEVER,
+   * which nothing beats, for every count above the query's limit that a bound can give.
+   */
+  readonly targetScores = new Int32Array(2 * (MAX_RIDE_COUNT + 1));
   /** A pool: only the first boardingCount entries are in use. */
   readonly boardings: Boarding[] = [];
   boardingCount = 0;
+  /** By call, the best run that a rider has been aboard on the way to it. */
+  readonly bestRunScores: BestScores;
+  readonly timeBounds: TimeBounds;
+  readonly rideBounds: RideBounds;
 
-  constructor(nodeCount: number) {
+  constructor(readonly network: SearchNetwork) {
+    const nodeCount = network.data.timetable.nodes.length;
+    const callCount = network.calls.nodes.length;
+
     this.ready = new RoundLabels(nodeCount);
     this.arrivals = new RoundLabels(nodeCount);
+    this.bestRunScores = new BestScores(callCount);
+    this.timeBounds = new TimeBounds(nodeCount);
+    this.rideBounds = new RideBounds(nodeCount, callCount);
   }
 
-  /** Returns the index of a pooled boarding, whose other fields the caller must set. */
-  allocateBoarding(route: SearchRoute): number {
-    if (this.boardingCount === this.boardings.length) {
+  /** The bounds hold for every pass of the same query. */
+  computeBounds(pass: SearchPass): void {
+    // Without a window there is one search only, which does not repay computing them.
+    if (pass.query.windowSeconds === 0) {
+      this.timeBounds.minSeconds.fill(0);
+      this.rideBounds.ready.rideCounts.fill(1);
+      this.rideBounds.callRideCounts.fill(1);
+      return;
+    }
+
+    this.timeBounds.compute(pass);
+    this.rideBounds.compute(pass);
+  }
+
+  /** Takes a boarding from the pool. The caller links it to the previous one. */
+  allocateBoarding(
+    route: SearchRoute,
+    runIndex: number,
+    shiftSeconds: number,
+    entryPosition: number,
+    penalty: number,
+  ): Boarding {
+    const index = this.boardingCount++;
+    if (index === this.boardings.length) {
       this.boardings.push({
+        index,
         route,
-        runIndex: 0,
-        shiftSeconds: 0,
-        entryPosition: 0,
+        runIndex,
+        shiftSeconds,
+        entryPosition,
         previousIndex: NO_BOARDING,
         previousExit: 0,
         isInSeat: false,
-        penalty: 0,
+        penalty,
       });
     }
 
-    this.boardings[this.boardingCount].route = route;
-    return this.boardingCount++;
+    const boarding = this.boardings[index];
+    boarding.route = route;
+    boarding.runIndex = runIndex;
+    boarding.shiftSeconds = shiftSeconds;
+    boarding.entryPosition = entryPosition;
+    boarding.isInSeat = false;
+    boarding.penalty = penalty;
+    return boarding;
   }
 
-  reset(): void {
-    this.ready.reset();
-    this.arrivals.reset();
-    this.targetScores.fill(NEVER);
+  reset(maxRideCount: number): void {
+    this.ready.best.reset();
+    this.arrivals.best.reset();
+    this.bestRunScores.reset();
+    this.targetScores.fill(NEVER).fill(-NEVER, maxRideCount + 1);
   }
 }

@@ -1,6 +1,6 @@
-import { isRouteAllowed } from './callRules.js';
+import { isEntryCall, isRouteAllowed } from './callRules.js';
+import type { CallTable } from './callTable.js';
 import type { Endpoint, SearchPass } from './searchPass.js';
-import { CAN_ENTER, findFirstRun, type SearchRoute } from './searchRoute.js';
 
 /** A moment at which leaving by one source just catches a run. */
 export interface StartEvent {
@@ -8,32 +8,32 @@ export interface StartEvent {
   startTime: number;
 }
 
-/** Reports the entry times at `position` in [fromTime, toTime]; once a headway for a period. */
+/** Reports the entry times at `call` in [fromTime, toTime]; once a headway for a period. */
 function visitEntryTimes(
-  route: SearchRoute,
-  position: number,
+  calls: CallTable,
+  call: number,
   fromTime: number,
   toTime: number,
   onEntryTime: (time: number) => void,
 ): void {
-  const { entryTimes, stopCount, runs, maxShiftSeconds } = route;
-  const stepSeconds = runs[0].trip.headway?.seconds ?? 1;
+  const route = calls.routes[call];
+  const position = call - route.firstCall;
 
   for (
-    let runIndex = findFirstRun(route, position, fromTime);
-    runIndex < runs.length;
+    let runIndex = calls.findFirstRun(route, position, fromTime);
+    runIndex < route.runCount;
     runIndex++
   ) {
-    const runTime = entryTimes[runIndex * stopCount + position];
+    const runTime = calls.getEntryTime(route, runIndex, position);
     if (runTime > toTime) {
       return;
     }
 
-    const lastTime = Math.min(runTime + maxShiftSeconds, toTime);
+    const lastTime = Math.min(runTime + route.maxShiftSeconds, toTime);
     for (
       let time = Math.max(runTime, fromTime);
       time <= lastTime;
-      time += stepSeconds
+      time += route.headwaySeconds || 1
     ) {
       onEntryTime(time);
     }
@@ -47,31 +47,23 @@ function visitStartTimes(
   lastStart: number,
   onStartTime: (time: number) => void,
 ): void {
-  const { network } = pass;
+  const { calls } = pass.network;
   const { node, durationSeconds } = source;
   const onEntryTime = (time: number): void =>
     onStartTime(time - durationSeconds);
 
-  for (
-    let call = network.callOffsets[node];
-    call < network.callOffsets[node + 1];
-    call++
-  ) {
-    const position = network.callPositions[call];
-
-    for (const route of network.getRoutes(network.callPatterns[call])) {
-      if (
-        isRouteAllowed(pass, route) &&
-        route.callFlags[position] & CAN_ENTER
-      ) {
-        visitEntryTimes(
-          route,
-          position,
-          firstStart + durationSeconds,
-          lastStart + durationSeconds,
-          onEntryTime,
-        );
-      }
+  for (const call of calls.nodeCalls.subarray(
+    calls.nodeOffsets[node],
+    calls.nodeOffsets[node + 1],
+  )) {
+    if (isEntryCall(pass, call) && isRouteAllowed(pass, calls.routes[call])) {
+      visitEntryTimes(
+        calls,
+        call,
+        firstStart + durationSeconds,
+        lastStart + durationSeconds,
+        onEntryTime,
+      );
     }
   }
 }

@@ -3,15 +3,18 @@ import { groupBy } from '../../../collections.js';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { Timetable } from '../timetable/types.js';
 import type { Transfers, TransferTable } from '../transfers/types.js';
+import { MAX_RIDE_COUNT } from './bestScores.js';
 import { buildJourney } from './buildJourney.js';
 import { RangeRaptor } from './rangeRaptor.js';
-import { SearchNetwork } from './searchNetwork.js';
+import { buildSearchNetwork } from './searchNetwork.js';
 import {
   createSearchPass,
   getAccessPenalty,
   type SearchContext,
+  type SearchPass,
+  type TransferGraph,
 } from './searchPass.js';
-import { MAX_RIDE_COUNT, SearchState } from './searchState.js';
+import { SearchState } from './searchState.js';
 import { selectJourneys } from './selectJourneys.js';
 import { createTimeAxis } from './timeAxis.js';
 import type { TransitQuery, TransitResult, TransitRouter } from './types.js';
@@ -45,24 +48,17 @@ function hasPenalties({
   );
 }
 
-function computeTransferSeconds(
-  { walkSeconds, minSeconds, timedFlags }: TransferTable,
-  slackSeconds: number,
-): Int32Array {
-  return walkSeconds.map((seconds, edge) =>
+function addSlack(table: TransferTable, slackSeconds: number): TransferGraph {
+  const totalSeconds = table.walkSeconds.map((seconds, edge) =>
     Math.max(
-      minSeconds[edge],
-      timedFlags[edge] ? seconds : seconds + slackSeconds,
+      table.minSeconds[edge],
+      table.timedFlags[edge] ? seconds : seconds + slackSeconds,
     ),
   );
+  return { totalSeconds, ...table };
 }
 
-function runPass(
-  context: SearchContext,
-  state: SearchState,
-  isWeighted: boolean,
-): TransitResult {
-  const pass = createSearchPass(context, isWeighted);
+function runPass(pass: SearchPass, state: SearchState): TransitResult {
   const { paths, pathsBeyondWindow } = new RangeRaptor(pass, state).findPaths();
 
   return {
@@ -78,61 +74,69 @@ export function createTransitRouter(
   timetable: Timetable,
   transferVariants: Transfers,
 ): TransitRouter {
-  const state = new SearchState(timetable.nodes.length);
   const nodesByStop = groupBy(
     timetable.nodes.keys(),
     node => timetable.nodes[node].stopIndex,
   );
-  const networks = new LRUCache<string, SearchNetwork>({
+  const states = new LRUCache<string, SearchState>({
     max: MAX_NETWORK_COUNT,
   });
-  const transferTimes = new LRUCache<string, Int32Array>({
+  const transferGraphs = new LRUCache<string, TransferGraph>({
     max: TRANSFER_TABLE_COUNT,
   });
 
-  function getNetwork({
+  function getState({
     timeSeconds,
     isArriveBy,
     overlay,
-  }: TransitQuery): SearchNetwork {
+  }: TransitQuery): SearchState {
     const axis = createTimeAxis(timeSeconds, isArriveBy);
     const key = `${axis.originSeconds} ${axis.isBackward}`;
 
-    let network = networks.get(key);
-    if (network?.data.overlay !== overlay) {
-      network = new SearchNetwork({ timetable, overlay }, axis);
-      networks.set(key, network);
+    let state = states.get(key);
+    if (state?.network.data.overlay !== overlay) {
+      state = new SearchState(buildSearchNetwork({ timetable, overlay }, axis));
+      states.set(key, state);
     }
-    return network;
+    return state;
   }
 
-  function createContext(query: TransitQuery): SearchContext {
-    const variant = query.isStepFree ? 'stepFree' : 'walk';
-    const direction = query.isArriveBy ? 'backward' : 'forward';
-    const transfers = transferVariants[variant][direction];
+  function getTransferGraph(
+    { isStepFree, transferSlackSeconds }: TransitQuery,
+    isBackward: boolean,
+  ): TransferGraph {
+    const tables = isStepFree
+      ? transferVariants.stepFree
+      : transferVariants.walk;
+    const key = `${isStepFree} ${isBackward} ${transferSlackSeconds}`;
 
-    const key = `${variant} ${direction} ${query.transferSlackSeconds}`;
-    const transferSeconds =
-      transferTimes.get(key) ??
-      computeTransferSeconds(transfers, query.transferSlackSeconds);
-    transferTimes.set(key, transferSeconds);
-
-    return {
-      query,
-      network: getNetwork(query),
-      transfers,
-      transferSeconds,
-      nodesByStop,
-    };
+    const graph =
+      transferGraphs.get(key) ??
+      addSlack(
+        isBackward ? tables.backward : tables.forward,
+        transferSlackSeconds,
+      );
+    transferGraphs.set(key, graph);
+    return graph;
   }
 
   function findJourneys(query: TransitQuery): TransitResult {
     assertValidQuery(query);
-    const context = createContext(query);
+    const state = getState(query);
+    const context: SearchContext = {
+      query,
+      network: state.network,
+      transfers: getTransferGraph(query, query.isArriveBy),
+      reverseTransfers: getTransferGraph(query, !query.isArriveBy),
+      nodesByStop,
+    };
 
-    const results = [runPass(context, state, false)];
+    const exactPass = createSearchPass(context, false);
+    state.computeBounds(exactPass);
+
+    const results = [runPass(exactPass, state)];
     if (hasPenalties(query)) {
-      results.push(runPass(context, state, true));
+      results.push(runPass(createSearchPass(context, true), state));
     }
 
     return {

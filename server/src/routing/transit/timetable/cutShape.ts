@@ -10,6 +10,20 @@ function toPoint({ lat, lon }: Coordinate): Point {
   return [lon, lat];
 }
 
+/** Whether two vectors, each given by its start and end, are more than 90 degrees apart. */
+function areOpposed(
+  firstStart: Point,
+  firstEnd: Point,
+  secondStart: Point,
+  secondEnd: Point,
+): boolean {
+  const lonProduct =
+    (firstEnd[0] - firstStart[0]) * (secondEnd[0] - secondStart[0]);
+  const latProduct =
+    (firstEnd[1] - firstStart[1]) * (secondEnd[1] - secondStart[1]);
+  return lonProduct + latProduct < 0;
+}
+
 /**
  * Assigns each stop a segment of the shape, in order, minimising the sum of their distances.
  * The nearest segment alone is the wrong one wherever a line uses a street twice.
@@ -23,12 +37,35 @@ function matchSegments(
   // totals[s] is the least sum for the stops so far, with the last one on segment s or earlier.
   const totals = new Float64Array(segmentCount);
 
-  const choicesByStop = stops.map(stop => {
+  /** Two stops can share a segment only if it passes them in their order. */
+  function getLastSegmentOfPreviousStop(
+    stopIndex: number,
+    segment: number,
+  ): number {
+    const isReversed =
+      stopIndex > 0 &&
+      areOpposed(
+        stops[stopIndex - 1],
+        stops[stopIndex],
+        shape[segment],
+        shape[segment + 1],
+      );
+    return isReversed ? Math.max(0, segment - 1) : segment;
+  }
+
+  const choicesByStop = stops.map((stop, stopIndex) => {
+    const previousTotals = totals.slice();
     const choices = new Int32Array(segmentCount);
+
     for (let segment = 0; segment < segmentCount; segment++) {
+      const distance = ruler.pointToSegmentDistance(
+        stop,
+        shape[segment],
+        shape[segment + 1],
+      );
       const total =
-        totals[segment] +
-        ruler.pointToSegmentDistance(stop, shape[segment], shape[segment + 1]);
+        previousTotals[getLastSegmentOfPreviousStop(stopIndex, segment)] +
+        distance;
       const isBest = segment === 0 || total < totals[segment - 1];
       totals[segment] = isBest ? total : totals[segment - 1];
       choices[segment] = isBest ? segment : choices[segment - 1];
@@ -37,8 +74,10 @@ function matchSegments(
   });
 
   const segments: number[] = [];
-  for (const choices of choicesByStop.reverse()) {
-    segments.unshift(choices[segments[0] ?? segmentCount - 1]);
+  let lastSegment = segmentCount - 1;
+  for (let stopIndex = stops.length - 1; stopIndex >= 0; stopIndex--) {
+    segments.unshift(choicesByStop[stopIndex][lastSegment]);
+    lastSegment = getLastSegmentOfPreviousStop(stopIndex, segments[0]);
   }
   return segments;
 }

@@ -1,6 +1,7 @@
 import { groupBy } from '../../../collections.js';
 import { getDistanceMeters } from '../../../geometry.js';
 import { PROFILE_SPEEDS_MPS } from '../../street/speeds.js';
+import { indexByNode } from '../indexByNode.js';
 import type {
   Timetable,
   TransferNode,
@@ -121,17 +122,8 @@ function listEdges(
   return edges;
 }
 
-function packEdges(nodeCount: number, unsortedEdges: Edge[]): TransferTable {
-  const edges = unsortedEdges.toSorted(
-    (first, second) => first.fromNode - second.fromNode,
-  );
-  const edgeOffsets = new Int32Array(nodeCount + 1);
-  for (const { fromNode } of edges) {
-    edgeOffsets[fromNode + 1] += 1;
-  }
-  for (let node = 0; node < nodeCount; node++) {
-    edgeOffsets[node + 1] += edgeOffsets[node];
-  }
+function packEdges(nodeCount: number, edges: Edge[]): TransferTable {
+  const edgeOffsets = indexByNode(edges, nodeCount, edge => edge.fromNode);
 
   return {
     edgeOffsets,

@@ -1,0 +1,82 @@
+import { Readable } from 'node:stream';
+import { describe, expect, it } from 'vitest';
+import { readCsv } from '../readCsv.js';
+
+async function readRows(...chunks) {
+  const rows = [];
+  await readCsv(Readable.from(chunks), {
+    fileName: 'points.csv',
+    requiredColumns: ['name', 'lat'],
+    onRow: row => rows.push(row),
+  });
+  return rows;
+}
+
+describe('readCsv', () => {
+  it.each([
+    ['a quoted comma', 'name,lat\n"Gare, quai",45.5\n'],
+    ['a BOM and CRLF', '\uFEFFlat,name\r\n45.5,"Gare, quai"\r\n'],
+    ['CR line endings', 'name,lat\r"Gare, quai",45.5\r'],
+    ['semicolons and a decimal comma', 'name;lat\nGare, quai;45,5'],
+    ['tabs', 'name\tlat\nGare, quai\t45.5'],
+    ['a padded upper-case header', ' NAME , Lat \n"Gare, quai", 45.5'],
+    ['empty rows', '\nname;lat\n\n;\nGare, quai;45.5\n ; \n'],
+    ['a title row', 'Points de vente;\nname;lat\nGare, quai;45.5'],
+    ['an unknown column', 'note,name,lat\nx,"Gare, quai",45.5'],
+  ])('reads a file with %s', async (_, text) => {
+    const rows = await readRows(text);
+
+    expect(rows.map(row => [row.get('name'), row.getNumber('lat')])).toEqual([
+      ['Gare, quai', 45.5],
+    ]);
+  });
+
+  it('reads rows and characters that span chunks', async () => {
+    const bytes = Buffer.from(
+      `lat,name\r\n${'45.5,"Grésy, été"\r\n'.repeat(30_000)}`,
+    );
+    const chunks = Array.from(
+      { length: Math.ceil(bytes.length / 1009) },
+      (_, index) => bytes.subarray(index * 1009, (index + 1) * 1009),
+    );
+
+    const rows = await readRows(...chunks);
+
+    expect(rows.filter(row => row.get('name') === 'Grésy, été')).toHaveLength(
+      30_000,
+    );
+  });
+
+  it('numbers rows by their line in the file', async () => {
+    const rows = await readRows('Title\nname,lat\nA,1\n\nB,2');
+
+    expect(rows.map(row => row.lineNumber)).toEqual([3, 5]);
+  });
+
+  it.each(['', 'north', 'Infinity'])(
+    'gives no number for "%s"',
+    async value => {
+      const [row] = await readRows(`name,lat\nA,${value}`);
+
+      expect(row.getNumber('lat')).toBeNull();
+    },
+  );
+
+  it('names a missing column', async () => {
+    await expect(readRows('name,latitude\nA,1')).rejects.toThrow(
+      'points.csv: missing required column lat',
+    );
+  });
+
+  it('names the line of an unclosed quote', async () => {
+    await expect(readRows('name,lat\nA,1\n"B,2\nC,3')).rejects.toThrow(
+      'points.csv line 3: unbalanced double quote',
+    );
+  });
+
+  it('refuses text that is not UTF-8', async () => {
+    await expect(
+      readRows(Buffer.from('name,lat\nGrésy,1', 'latin1')),
+    ).rejects.toThrow('points.csv: the text is not valid UTF-8');
+  });
+});

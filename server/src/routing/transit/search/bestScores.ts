@@ -1,0 +1,51 @@
+import { NEVER } from './timeAxis.js';
+
+export const MAX_RIDE_COUNT = 8;
+
+/**
+ * For each key and round, the best score with at most that many rides. Range RAPTOR keeps
+ * these from one departure to the next, earlier one.
+ */
+export class BestScores {
+  /** One row of keyCount scores for each round. A row is initialised when it is first used. */
+  private readonly scores: Int32Array;
+  private rowOffset = 0;
+  private usedLength = 0;
+
+  constructor(private readonly keyCount: number) {
+    this.scores = new Int32Array(keyCount * (MAX_RIDE_COUNT + 1));
+  }
+
+  reset(): void {
+    this.scores.fill(NEVER, 0, this.keyCount);
+    this.usedLength = this.keyCount;
+  }
+
+  /** `round` is at most one more than any since the last reset. */
+  selectRound(round: number): void {
+    this.rowOffset = round * this.keyCount;
+    if (this.rowOffset === this.usedLength) {
+      this.scores.copyWithin(
+        this.rowOffset,
+        this.rowOffset - this.keyCount,
+        this.rowOffset,
+      );
+      this.usedLength += this.keyCount;
+    }
+  }
+
+  getScore(key: number): number {
+    return this.scores[this.rowOffset + key];
+  }
+
+  setScore(key: number, score: number): void {
+    const { scores, keyCount, usedLength } = this;
+    for (
+      let index = this.rowOffset + key;
+      index < usedLength && score < scores[index];
+      index += keyCount
+    ) {
+      scores[index] = score;
+    }
+  }
+}

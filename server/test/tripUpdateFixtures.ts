@@ -1,0 +1,59 @@
+import bindings from 'gtfs-realtime-bindings';
+import { parseTripUpdates } from '../src/feeds/gtfs-realtime/tripUpdates.js';
+import { buildRealtimeOverlay } from '../src/routing/transit/realtime/buildOverlay.js';
+import { parseClockTime, TEST_FEED_ID } from './textTimetable.js';
+
+const { FeedMessage } = bindings.transit_realtime;
+
+/** Encodes TripUpdate messages, given in their JSON form, as a feed. */
+export function encodeTripUpdates(tripUpdates, header = {}) {
+  const message = FeedMessage.fromObject({
+    header: { gtfsRealtimeVersion: '2.0', ...header },
+    entity: tripUpdates.map((tripUpdate, index) => ({
+      id: String(index),
+      tripUpdate,
+    })),
+  });
+  return FeedMessage.encode(message).finish();
+}
+
+/** Applies TripUpdate messages to a text timetable, by way of their encoded form. */
+export function applyTripUpdates(
+  timetable,
+  tripUpdates,
+  { now = '08:00', ageSeconds = 0 } = {},
+) {
+  const nowSeconds = parseClockTime(now);
+  const feed = parseTripUpdates(
+    encodeTripUpdates(tripUpdates, { timestamp: nowSeconds - ageSeconds }),
+  );
+  const { overlay, reports } = buildRealtimeOverlay(
+    timetable,
+    new Map([[TEST_FEED_ID, feed]]),
+    nowSeconds,
+  );
+
+  return { timetable, overlay, report: reports[0] };
+}
+
+export function buildDelayUpdate(tripId, delay) {
+  return {
+    trip: { tripId },
+    stopTimeUpdate: [{ stopSequence: 1, departure: { delay } }],
+  };
+}
+
+/** `timeByStopId` lists the calls in order, such as `{ A: '08:05', B: '08:15' }`. */
+export function buildAddedTripUpdate(
+  routeId,
+  timeByStopId,
+  scheduleRelationship = 'NEW',
+) {
+  return {
+    trip: { tripId: 'extra', routeId, scheduleRelationship },
+    stopTimeUpdate: Object.entries(timeByStopId).map(([stopId, time]) => ({
+      stopId,
+      departure: { time: parseClockTime(time) },
+    })),
+  };
+}
