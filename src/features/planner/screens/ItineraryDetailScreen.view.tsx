@@ -8,7 +8,12 @@ import {
   MapTopBar,
   SheetScrollView,
 } from '../../../components/layout';
-import { Banner, DataAgeCaption, IconButton } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  DataAgeCaption,
+  IconButton,
+} from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../theme';

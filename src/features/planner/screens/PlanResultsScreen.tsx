@@ -34,6 +34,14 @@ export function PlanResultsScreen({
     }, [isComplete, navigation]),
   );
 
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () =>
+        updatePlanForm({ journeyOptions: null }),
+      ),
+    [navigation],
+  );
+
   return isComplete ? (
     <JourneyResults origin={origin} destination={destination} />
   ) : null;

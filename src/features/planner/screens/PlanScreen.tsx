@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
@@ -42,10 +41,6 @@ export function PlanScreen({
   const { editedField, setEditedField, submitForm } =
     usePlanSubmission(hasLocation);
   const [sheetName, setSheetName] = useState<OptionSheetName | null>(null);
-
-  useFocusEffect(
-    useCallback(() => updatePlanForm({ journeyOptions: null }), []),
-  );
 
   usePlanRouteParams({ navigation, route }, submitForm);
 
