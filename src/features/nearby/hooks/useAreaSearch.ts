@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import type { NamedCoordinate } from '../../../types/geometry';
 import { DEFAULT_RADIUS_METERS, type SearchArea } from '../utils/searchArea';
 
@@ -46,6 +47,8 @@ export function useAreaSearch(): AreaSearch {
         : undefined,
     [navigation, refresh, status],
   );
+
+  useSignOutEffect(() => setSearchedPlace(null));
 
   async function centerOnPosition(): Promise<void> {
     if (await request()) {

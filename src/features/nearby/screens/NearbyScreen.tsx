@@ -55,8 +55,8 @@ export function NearbyScreen({
         onToggleType={toggleType}
         onShowAllTypes={showAllTypes}
         onSearch={() => setIsSearchOpen(true)}
-        onOpenTimetable={stopId =>
-          navigation.navigate('StopTimetable', { stopId })
+        onOpenTimetable={(stopId, lineId) =>
+          navigation.navigate('StopTimetable', { stopId, lineId })
         }
         onBook={stationId => navigation.navigate('BikeBooking', { stationId })}
         onOpenOperator={openOperator}

@@ -19,7 +19,15 @@ import type { TypeFilter } from '../hooks/useTypeFilter';
 import type { NearbyItem } from '../utils/nearbyItems';
 import type { NearbyType } from '../utils/nearbyTypes';
 
-const SHEET_HEIGHT_RATIOS = { list: 0.52, stop: 0.72, poi: 0.56 };
+const SHEET_HEIGHT_RATIOS = {
+  list: 0.52,
+  stop: 0.72,
+  sharedCar: 0.56,
+  outlet: 0.56,
+  bikeStation: 0.44,
+  rack: 0.4,
+  box: 0.4,
+};
 
 interface NearbyScreenViewProps {
   search: AreaSearch;
@@ -31,7 +39,7 @@ interface NearbyScreenViewProps {
   onToggleType: (type: NearbyType) => void;
   onShowAllTypes: () => void;
   onSearch: () => void;
-  onOpenTimetable: (stopId: string) => void;
+  onOpenTimetable: (stopId: string, lineId?: string) => void;
   onBook: (stationId: string) => void;
   onOpenOperator: (operator: Schemas['Operator']) => void;
   onGo: (destination: NamedCoordinate) => void;
@@ -68,7 +76,11 @@ export function NearbyScreenView({
     return (
       <MapScreen
         map={map}
-        sheetHeightRatio={SHEET_HEIGHT_RATIOS[selection.kind]}
+        sheetHeightRatio={
+          SHEET_HEIGHT_RATIOS[
+            selection.kind === 'stop' ? 'stop' : selection.poi.type
+          ]
+        }
         onHardwareBack={sheetProps.onClose}
       >
         <SheetScrollView key={selectedPoint?.id}>

@@ -17,7 +17,7 @@ import { DepartureTime } from './DepartureTime';
 interface DepartureRowProps {
   departure: UpcomingDeparture;
   /** A control at the end of the row, which takes its own accessibility focus. */
-  accessory?: ReactNode;
+  accessory: ReactNode;
 }
 
 export function DepartureRow({
@@ -46,7 +46,7 @@ export function DepartureRow({
           <DepartureDetails departure={departure} />
         </DepartureLayout>
       </LabelledGroup>
-      {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+      <View style={styles.accessory}>{accessory}</View>
     </View>
   );
 }

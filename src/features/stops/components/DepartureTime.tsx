@@ -9,6 +9,7 @@ import {
   formatDay,
   getDayOffset,
 } from '../../../utils/dateFormat';
+import { formatDuration } from '../../../utils/quantityFormat';
 import { joinDetails } from '../../../utils/textJoin';
 import {
   getCountdownMin,
@@ -17,22 +18,37 @@ import {
 
 interface DepartureTimeProps {
   departure: UpcomingDeparture;
+  /** Minutes to a later departure, shown small after this one. */
+  followingMin?: number | null;
 }
 
 /** A countdown, a clock time, a headway or "Cancelled". */
-export function DepartureTime({ departure }: DepartureTimeProps): ReactElement {
+export function DepartureTime({
+  departure,
+  followingMin,
+}: DepartureTimeProps): ReactElement {
   const { t } = useTranslation();
 
   if (departure.isCancelled) {
-    return <Badge tone="error" label={t('realtime.cancelled')} />;
+    return (
+      <View style={styles.value}>
+        <Badge tone="error" label={t('realtime.cancelled')} />
+        {followingMin ? (
+          <FollowingTime text={formatDuration(followingMin)} />
+        ) : null}
+      </View>
+    );
   }
   if (departure.headwayMin !== null) {
     return <Headway departure={departure} headwayMin={departure.headwayMin} />;
   }
-  return <ExactTime departure={departure} />;
+  return <ExactTime departure={departure} followingMin={followingMin} />;
 }
 
-function ExactTime({ departure }: DepartureTimeProps): ReactElement {
+function ExactTime({
+  departure,
+  followingMin,
+}: DepartureTimeProps): ReactElement {
   const { t } = useTranslation(['stops', 'common']);
   const { isRealtime, departAtMs } = departure;
   const countdownMin = getCountdownMin(departure);
@@ -58,6 +74,13 @@ function ExactTime({ departure }: DepartureTimeProps): ReactElement {
             color={color}
           />
         )}
+        {followingMin ? (
+          <FollowingTime
+            text={
+              countdownMin ? String(followingMin) : formatDuration(followingMin)
+            }
+          />
+        ) : null}
       </View>
       <Caption
         text={joinDetails([
@@ -96,6 +119,20 @@ function Headway({
   );
 }
 
+function FollowingTime({ text }: { text: string }): ReactElement {
+  return (
+    <Text
+      variant="secondary"
+      color="foregroundMuted"
+      align="right"
+      isTabular
+      style={styles.following}
+    >
+      {text}
+    </Text>
+  );
+}
+
 function Caption({ text }: { text: string }): ReactElement | null {
   return text ? (
     <Text
@@ -118,5 +155,6 @@ function formatOtherDay({ departAtMs, now }: UpcomingDeparture): string | null {
 const styles = StyleSheet.create({
   time: { maxWidth: '100%', alignItems: 'flex-end' },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  following: { minWidth: spacing.lg, marginLeft: spacing.xs },
   caption: { marginTop: -spacing.xxs },
 });

@@ -1,7 +1,16 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
-import { Banner, Divider } from '../../../components/ui';
+import { LineBadge } from '../../../components/transit';
+import {
+  Banner,
+  DataAgeCaption,
+  Divider,
+  ListCard,
+  ListRow,
+  SectionHeader,
+} from '../../../components/ui';
 import { useDepartureClock } from '../hooks/useDepartureClock';
 import { describeEmptyBoard } from '../utils/departureLabels';
 import {
@@ -9,38 +18,75 @@ import {
   NEXT_DEPARTURE_COUNT,
   type DepartureBoard,
 } from '../utils/departureRules';
+import { listOtherLines } from '../utils/departureSummary';
 import { DepartureRow } from './DepartureRow';
 
-interface NextDeparturesProps {
-  board: DepartureBoard;
-  renderLineAccessory?: (line: Schemas['Line']) => ReactNode;
+interface LineControls {
+  renderLineAccessory: (line: Schemas['Line']) => ReactNode;
+  onOpenTimetable: (lineId: string) => void;
 }
 
+/** The next departures, then the stop's other lines, so that every line has its accessory at any hour. */
 export function NextDepartures({
   board,
-  renderLineAccessory,
-}: NextDeparturesProps): ReactElement {
+  ...controls
+}: LineControls & { board: DepartureBoard }): ReactElement {
   const now = useDepartureClock();
   const departures = listUpcomingDepartures(board, now).slice(
     0,
     NEXT_DEPARTURE_COUNT,
   );
-
-  if (departures.length === 0) {
-    return <Banner variant="info" message={describeEmptyBoard(board)} />;
-  }
+  const otherLines = listOtherLines(board.stop, departures);
 
   return (
-    <View>
-      {departures.map((departure, index) => (
-        <Fragment key={departure.id}>
-          {index > 0 && <Divider />}
-          <DepartureRow
-            departure={departure}
-            accessory={renderLineAccessory?.(departure.line)}
+    <>
+      <View>
+        {departures.length === 0 && (
+          <Banner variant="info" message={describeEmptyBoard(board)} />
+        )}
+        {departures.map((departure, index) => (
+          <Fragment key={departure.id}>
+            {index > 0 && <Divider />}
+            <DepartureRow
+              departure={departure}
+              accessory={controls.renderLineAccessory(departure.line)}
+            />
+          </Fragment>
+        ))}
+      </View>
+      <DataAgeCaption updatedAt={board.updatedAtMs} />
+      {otherLines.length > 0 && <OtherLines lines={otherLines} {...controls} />}
+    </>
+  );
+}
+
+function OtherLines({
+  lines,
+  renderLineAccessory,
+  onOpenTimetable,
+}: LineControls & { lines: Schemas['Line'][] }): ReactElement {
+  const { t } = useTranslation('stops');
+
+  return (
+    <>
+      <SectionHeader title={t('otherLinesTitle')} />
+      <ListCard>
+        {lines.map(line => (
+          <ListRow
+            key={line.id}
+            leading={<LineBadge line={line} size="large" />}
+            title={
+              line.longName || t('timetable.line', { line: line.shortName })
+            }
+            subtitle={t('timetable.open')}
+            accessibilityLabel={t('timetable.spoken.open', {
+              line: line.shortName,
+            })}
+            accessory={renderLineAccessory(line)}
+            onPress={() => onOpenTimetable(line.id)}
           />
-        </Fragment>
-      ))}
-    </View>
+        ))}
+      </ListCard>
+    </>
   );
 }

@@ -65,7 +65,20 @@ export const Disrupted: Story = {
 export const OtherDate: Story = {
   args: {
     serviceDate: '2027-01-23',
-    timetable: { ...timetable, serviceDate: '2027-01-23' },
+    timetable: {
+      ...timetable,
+      serviceDate: '2027-01-23',
+      direction: {
+        ...directions[0],
+        departures: directions[0].departures.map(departure => ({
+          ...departure,
+          scheduledAt: departure.scheduledAt.replace(
+            '2027-01-11',
+            '2027-01-23',
+          ),
+        })),
+      },
+    },
   },
 };
 

@@ -16,6 +16,16 @@ export interface DepartureSummary {
   otherLines: Schemas['Line'][];
 }
 
+/** The lines of `stop` that have none of `departures`. */
+export function listOtherLines(
+  stop: Schemas['Stop'],
+  departures: UpcomingDeparture[],
+): Schemas['Line'][] {
+  return stop.lines.filter(({ id }) =>
+    departures.every(({ line }) => line.id !== id),
+  );
+}
+
 /** What a stop's card shows of `departures`, which are sorted by time. */
 export function summarizeDepartures(
   stop: Schemas['Stop'],
@@ -38,8 +48,9 @@ export function summarizeDepartures(
     0,
     MAX_DESTINATION_COUNT,
   );
-  const otherLines = stop.lines.filter(line =>
-    destinations.every(({ next }) => next.line.id !== line.id),
+  const otherLines = listOtherLines(
+    stop,
+    destinations.map(({ next }) => next),
   );
 
   return { destinations, otherLines };

@@ -39,6 +39,11 @@ export function SheetAction(
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
   action: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
 });

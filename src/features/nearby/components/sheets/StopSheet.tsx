@@ -2,17 +2,25 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getProblemCode } from '../../../../api/errors';
 import type { Schemas } from '../../../../api/types';
 import {
-  DataAgeCaption,
   ErrorState,
   ListSkeleton,
+  StarButton,
   StateMessage,
 } from '../../../../components/ui';
 import { useSpeech } from '../../../../hooks/useSpeech';
+import { StopAlertBanner } from '../../../alerts';
+import {
+  buildLineDraft,
+  buildStarLabel,
+  buildStopDraft,
+  FavouriteStar,
+  useFavouriteToggle,
+} from '../../../favourites';
 import {
   buildDepartureSpeech,
   NextDepartures,
@@ -32,7 +40,7 @@ import { SheetHeader } from './SheetHeader';
 interface StopSheetProps {
   selection: StopSelection;
   area: SearchArea | null;
-  onOpenTimetable: (stopId: string) => void;
+  onOpenTimetable: (stopId: string, lineId?: string) => void;
   onGo: (destination: Schemas['Stop']) => void;
   onClose: () => void;
 }
@@ -64,7 +72,13 @@ export function StopSheet({
 
   return (
     <>
-      <SheetHeader title={stop.name} onClose={onClose}>
+      <SheetHeader
+        title={stop.name}
+        action={
+          <FavouriteStar draft={buildStopDraft(stop)} variant="neutral" />
+        }
+        onClose={onClose}
+      >
         <StopSubtitle
           stop={stop}
           text={
@@ -88,10 +102,35 @@ export function StopSheet({
         )}
       </SheetActions>
       <StaleDataBanner error={error} updatedAtMs={updatedAtMs} />
-      <NextDepartures board={board} />
-      {!error && <DataAgeCaption updatedAt={updatedAtMs} />}
+      <StopAlertBanner stop={stop} />
+      <StarredDepartures
+        board={board}
+        onOpenTimetable={lineId => onOpenTimetable(stop.id, lineId)}
+      />
     </>
   );
+}
+
+/** One toggle serves every row, because a row can leave the board while a guest signs in. */
+function StarredDepartures(
+  props: Omit<ComponentProps<typeof NextDepartures>, 'renderLineAccessory'>,
+): ReactElement {
+  const { isFavourite, toggleFavourite } = useFavouriteToggle();
+
+  function renderLineStar(line: Schemas['Line']): ReactElement {
+    const draft = buildLineDraft(line);
+    const isStarred = isFavourite(draft);
+
+    return (
+      <StarButton
+        isStarred={isStarred}
+        accessibilityLabel={buildStarLabel(draft, isStarred)}
+        onPress={() => toggleFavourite(draft)}
+      />
+    );
+  }
+
+  return <NextDepartures {...props} renderLineAccessory={renderLineStar} />;
 }
 
 function SpeechAction({ board }: { board: DepartureBoard }): ReactElement {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Text } from '../../../../components/ui';
-import { spacing } from '../../../../theme';
+import { createThemedStyles, spacing } from '../../../../theme';
 import { joinDetails } from '../../../../utils/textJoin';
 import { listFootnotes, type DirectionTimetable } from '../../utils/timetable';
 
@@ -13,6 +12,7 @@ export function GridLegend({
   timetable: DirectionTimetable;
 }): ReactElement | null {
   const { t } = useTranslation('stops');
+  const styles = useStyles();
   const footnotes = listFootnotes(timetable.direction);
 
   return footnotes.length > 0 ? (
@@ -31,6 +31,11 @@ export function GridLegend({
   ) : null;
 }
 
-const styles = StyleSheet.create({
-  legend: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  legend: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

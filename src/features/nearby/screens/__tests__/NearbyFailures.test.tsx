@@ -1,0 +1,124 @@
+import { act, screen } from '@testing-library/react-native';
+import { updateFakeDevice } from '../../../../../dev/fakes';
+import { poiFixtures } from '../../../../../dev/fixtures/pois';
+import { busStopFixture } from '../../../../../dev/fixtures/stops';
+import { advanceTime, publicApiMock } from '../../../../../dev/testing';
+import {
+  mockNearbyApi,
+  openNearby,
+} from '../../../../../dev/testing/nearbyDriver';
+import { pressControl } from '../../../../../dev/testing/pressControl';
+import type { Coordinate } from '../../../../types/geometry';
+
+const RETRY_DELAY_MS = 1500;
+const DRIFTED_POSITION = { lat: 45.6902, lon: 5.9118 };
+
+/** Loads Nearby at 08:12, then starts the app again at 08:18 in airplane mode. */
+async function restartOffline(position: Coordinate) {
+  const { restart } = await openNearby();
+  await advanceTime(2000);
+
+  act(() => updateFakeDevice({ isAirplaneMode: true, position }));
+  jest.setSystemTime(new Date('2027-01-11T08:18:10+01:00'));
+  await restart();
+  await pressControl('Nearby', 'tab');
+}
+
+beforeEach(mockNearbyApi);
+
+describe('after a cold start offline', () => {
+  it('states the age of the last results, although the position has drifted', async () => {
+    await restartOffline(DRIFTED_POSITION);
+
+    expect(
+      await screen.findByText('No connection · updated 6 min ago'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens a stop on the remaining departures of the list, as scheduled times', async () => {
+    await restartOffline(DRIFTED_POSITION);
+
+    await pressControl(/^Thermes,/);
+
+    expect(
+      screen
+        .getAllByLabelText(/^Line \d+ to/)
+        .map(({ props }) => props.accessibilityLabel),
+    ).toEqual([
+      'Line 3 to Grésy Cascade, cancelled',
+      'Line 2 to Grand Port, in 11 minutes, scheduled',
+      'Line 1 to Plage du Bourget, in 16 minutes, scheduled',
+      'Line 12 to Chanaz Mairie, at 09:25, scheduled',
+    ]);
+  });
+
+  it('does not show the results of another town', async () => {
+    await restartOffline({ lat: 45.786, lon: 5.948 });
+
+    expect(
+      await screen.findByRole('heading', { name: 'No connection' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('marks the layer of a failed feed and shows the others', async () => {
+  publicApiMock
+    .onGet('/pois')
+    .reply(200, {
+      pois: [poiFixtures.sharedCar],
+      unavailableTypes: ['bikeStation'],
+    });
+
+  await openNearby();
+
+  expect(screen.getByText('Bike stations unavailable')).toBeOnTheScreen();
+  expect(screen.getByText('Shared car')).toBeOnTheScreen();
+});
+
+it('shows the points of interest when the request for stops fails', async () => {
+  publicApiMock.onGet('/stops/nearby').reply(500);
+
+  await openNearby();
+  await advanceTime(RETRY_DELAY_MS);
+
+  expect(
+    screen.getByLabelText('Partly unavailable, Stops, Carpool'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Hôtel de Ville')).toBeOnTheScreen();
+});
+
+it('says when realtime is unavailable', async () => {
+  publicApiMock
+    .onGet('/stops/nearby')
+    .reply(200, { stops: [busStopFixture], isRealtimeUnavailable: true });
+
+  await openNearby();
+
+  expect(
+    screen.getByText('Live times are unavailable right now'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the results when a refresh fails', async () => {
+  await openNearby();
+  publicApiMock.onGet('/stops/nearby').reply(500);
+
+  await advanceTime(30_000 + RETRY_DELAY_MS);
+
+  expect(
+    screen.getByText('Could not refresh · last update: 08:12'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Thermes')).toBeOnTheScreen();
+});
+
+it('recovers from a server error on Try again', async () => {
+  publicApiMock.onGet('/stops/nearby').reply(500);
+  publicApiMock.onGet('/pois').reply(500);
+  await openNearby();
+  await advanceTime(RETRY_DELAY_MS);
+  mockNearbyApi();
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Thermes')).toBeOnTheScreen();
+});
