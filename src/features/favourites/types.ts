@@ -16,3 +16,6 @@ export type FavouriteChange =
   | { type: 'update'; id: string; update: Schemas['FavouriteUpdate'] }
   | { type: 'delete'; id: string }
   | { type: 'reorder'; ids: string[] };
+
+/** Why a line with `alertOn` cannot notify: the account setting, or the status of the permission. */
+export type NotificationProblem = 'disabled' | 'requestable' | 'blocked';

@@ -56,24 +56,24 @@ export function formatAlertPeriod(
     : i18n.t(`alerts:${style}.range`, { start, end });
 }
 
-/** "Line 2", "Lines 1, 2" or "Lines 1, 2, 3 and 9 more". */
-export function buildLinesLabel(
-  lines: Schemas['Line'][],
-  maxCount = lines.length,
-): string {
+/** "Line 2", "Lines 1, 2" or "Lines 1, 2, 3 and 9 others". */
+export function buildLinesLabel(lines: Schemas['Line'][]): string {
   const names = joinPhrases(
-    lines.slice(0, maxCount).map(line => line.shortName),
+    lines.slice(0, MAX_CARD_LINE_COUNT).map(line => line.shortName),
   );
 
-  return lines.length > maxCount
-    ? i18n.t('alerts:truncatedLines', { names, count: lines.length - maxCount })
+  return lines.length > MAX_CARD_LINE_COUNT
+    ? i18n.t('alerts:truncatedLines', {
+        names,
+        count: lines.length - MAX_CARD_LINE_COUNT,
+      })
     : i18n.t('alerts:lines', { names, count: lines.length });
 }
 
 export function buildAlertLabel(alert: Alert, now: Date): string {
   return joinSentences([
     joinPhrases([
-      buildLinesLabel(alert.lines, MAX_CARD_LINE_COUNT),
+      buildLinesLabel(alert.lines),
       i18n.t(`alerts:effects.${alert.effect}`),
     ]),
     alert.title,

@@ -6,6 +6,8 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorKind } from '../../../api/errors';
 import {
   createFavourite,
   deleteFavourite,
@@ -76,13 +78,21 @@ export function useFavourites(): Favourite[] {
 
 /** Returns a function that shows a change at once and sends it after the earlier ones. */
 export function useSubmitChange(): (change: FavouriteChange) => void {
+  const { t } = useTranslation();
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
     scope: { id: 'favourites' },
     mutationFn: sendChange,
     onSuccess: (change, { userId }) => cacheChange({ userId, change }),
-    onError: error =>
-      showToast({ message: describeChangeError(error), isError: true }),
+    onError: (error, request) =>
+      showToast({
+        message: describeChangeError(error),
+        isError: true,
+        action:
+          getErrorKind(error) === 'problem'
+            ? undefined
+            : { label: t('actions.retry'), onPress: () => mutate(request) },
+      }),
     onSettled: (_change, _error, { userId }) => {
       // Also after a failure, because a request that timed out may have been applied.
       if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 1) {

@@ -1,0 +1,116 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api/types';
+import { Screen } from '../../../components/layout';
+import { LineBadge } from '../../../components/transit';
+import {
+  Banner,
+  Button,
+  ErrorState,
+  ListCard,
+  ListRow,
+  ListSkeleton,
+  SectionHeader,
+  StateMessage,
+} from '../../../components/ui';
+import { MINUTE_MS } from '../../../constants/time';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { joinPhrases } from '../../../utils/textJoin';
+import { AlertArticle } from '../components/AlertArticle';
+import { getAlertPhase } from '../utils/alertRules';
+import { buildLinesLabel } from '../utils/alertText';
+
+interface AlertContentProps {
+  alert: Schemas['Alert'] | undefined;
+  /** The server no longer lists the alert. */
+  isWithdrawn: boolean;
+  error: Error | null;
+  onRefresh: () => Promise<unknown>;
+  onOpenAlerts: () => void;
+  onOpenUrl: (url: string) => void;
+}
+
+interface AlertDetailViewProps extends AlertContentProps {
+  onBack: () => void;
+}
+
+export function AlertDetailView({
+  onBack,
+  ...contentProps
+}: AlertDetailViewProps): ReactElement {
+  const { t } = useTranslation('alerts');
+
+  return (
+    <Screen
+      title={t('detail.title')}
+      onBack={onBack}
+      onRefresh={contentProps.onRefresh}
+    >
+      <AlertContent {...contentProps} />
+    </Screen>
+  );
+}
+
+function AlertContent({
+  alert,
+  isWithdrawn,
+  error,
+  onRefresh,
+  onOpenAlerts,
+  onOpenUrl,
+}: AlertContentProps): ReactElement {
+  const { t } = useTranslation('alerts');
+  const now = useCurrentTime(MINUTE_MS);
+
+  if (!alert && isWithdrawn) {
+    return (
+      <StateMessage
+        icon={CircleCheck}
+        title={t('detail.ended')}
+        message={t('detail.endedMessage')}
+        action={{ label: t('detail.seeAlerts'), onPress: onOpenAlerts }}
+      />
+    );
+  }
+  if (!alert) {
+    return error ? (
+      <ErrorState error={error} onRetry={onRefresh} />
+    ) : (
+      <ListSkeleton rowCount={2} />
+    );
+  }
+
+  const { url, lines } = alert;
+  const hasEnded = isWithdrawn || getAlertPhase(alert, now) === 'ended';
+
+  return (
+    <>
+      {hasEnded && <Banner variant="success" message={t('detail.ended')} />}
+      <AlertArticle alert={alert} now={now} hasEnded={hasEnded} />
+      {url !== null && (
+        <Button
+          variant="tinted"
+          icon={ExternalLink}
+          label={t('detail.link')}
+          onPress={() => onOpenUrl(url)}
+        />
+      )}
+      <SectionHeader title={t('detail.lines', { count: lines.length })} />
+      <ListCard>
+        {lines.map(line => (
+          <ListRow
+            key={line.id}
+            leading={<LineBadge line={line} size="large" />}
+            title={line.longName || buildLinesLabel([line])}
+            accessibilityLabel={joinPhrases([
+              buildLinesLabel([line]),
+              line.longName,
+            ])}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
