@@ -82,7 +82,7 @@ export function BookingForm({
         ))}
       </View>
       <ProjectedHoldTimes startDelayMin={startDelayMin} />
-      {walkMin !== undefined && walkMin >= HOLD_DURATION_MIN ? (
+      {walkMin !== undefined && walkMin > HOLD_DURATION_MIN ? (
         <Banner
           variant="warning"
           message={t('form.longWalk', { holdMin: HOLD_DURATION_MIN })}

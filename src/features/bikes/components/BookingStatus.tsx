@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   outcome: {
     alignItems: 'center',
     gap: spacing.lg,
-    paddingTop: spacing.md,
+    paddingTop: spacing.xl,
     paddingHorizontal: spacing.lg,
   },
 });

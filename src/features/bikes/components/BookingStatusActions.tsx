@@ -3,10 +3,10 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import { ConfirmDialog } from '../../../components/modals';
 import { Button } from '../../../components/ui';
 import { getOperatorUrl } from '../../../utils/operatorUrl';
 import { describeBookingError } from '../utils/bookingErrors';
+import { CancelBookingDialog } from './CancelBookingDialog';
 import { NoticeBanner } from './NoticeBanner';
 
 interface HoldActionsProps {
@@ -71,13 +71,12 @@ function HoldActions({
 }: HoldActionsProps): ReactElement {
   const { t } = useTranslation('bikes');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const errorBanner = actionError && (
-    <NoticeBanner notice={describeBookingError(actionError)} />
-  );
 
   return (
     <>
-      {!isDialogOpen && errorBanner}
+      {actionError && !isDialogOpen && (
+        <NoticeBanner notice={describeBookingError(actionError)} />
+      )}
       <Button
         icon={Bike}
         label={t('held.start')}
@@ -92,18 +91,12 @@ function HoldActions({
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <ConfirmDialog
-          title={t('cancelDialog.title')}
-          message={t('cancelDialog.message')}
-          confirmLabel={t('cancelDialog.confirm')}
-          cancelLabel={t('cancelDialog.dismiss')}
-          isDestructive
-          isLoading={isPending}
+        <CancelBookingDialog
+          isPending={isPending}
+          error={actionError}
           onConfirm={onCancel}
-          onCancel={() => setIsDialogOpen(false)}
-        >
-          {errorBanner}
-        </ConfirmDialog>
+          onDismiss={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   );

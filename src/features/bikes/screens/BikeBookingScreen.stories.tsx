@@ -6,6 +6,7 @@ import { buildLeg, toFixtureInstant } from '../../../../dev/fixtures/legs';
 import { poiFixtures } from '../../../../dev/fixtures/pois';
 import { ApiError } from '../../../api/errors';
 import type { Schemas } from '../../../api/types';
+import { CancelBookingDialog } from '../components/CancelBookingDialog';
 import type { BookingStep } from '../hooks/useBookingStep';
 import { BikeBookingScreenView } from './BikeBookingScreen.view';
 
@@ -102,6 +103,21 @@ export const HoldEnding: Story = {
 
 export const StartOffline: Story = {
   args: { ...Held.args, actionError: new ApiError('offline') },
+};
+
+export const AskingToCancel: Story = {
+  ...Held,
+  render: props => (
+    <>
+      <BikeBookingScreenView {...props} />
+      <CancelBookingDialog
+        isPending={false}
+        error={null}
+        onConfirm={action('onConfirm')}
+        onDismiss={action('onDismiss')}
+      />
+    </>
+  ),
 };
 
 export const Started: Story = {

@@ -17,7 +17,10 @@ import { BookingStatusActions } from '../components/BookingStatusActions';
 import { buildStationMap } from '../components/stationMap';
 import type { BookingStep } from '../hooks/useBookingStep';
 
-const SHORT_WINDOW_HEIGHT = 740;
+/** In points, so that the sheet fits its content on any phone. */
+const SHEET_HEIGHT = 380;
+const FOOTER_HEIGHT = 150;
+const MAX_SHEET_HEIGHT_RATIO = 0.68;
 
 interface BikeBookingScreenViewProps {
   step: BookingStep;
@@ -42,7 +45,7 @@ export function BikeBookingScreenView(
 ): ReactElement {
   const { t } = useTranslation('bikes');
   const theme = useTheme();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const heightAboveFooter = useWindowDimensions().height - FOOTER_HEIGHT;
   const {
     step,
     walk,
@@ -64,7 +67,10 @@ export function BikeBookingScreenView(
     <MapScreen
       map={buildStationMap(step.station, walk, theme)}
       topBar={<MapTopBar onBack={onBack} />}
-      sheetHeightRatio={isShortWindow ? 0.64 : 0.54}
+      sheetHeightRatio={Math.min(
+        SHEET_HEIGHT / heightAboveFooter,
+        MAX_SHEET_HEIGHT_RATIO,
+      )}
       footer={<Actions {...props} />}
     >
       <SheetScrollView>

@@ -34,14 +34,13 @@ export function buildSelectedMarker(point: NearbyPoint): MapMarker {
 }
 
 export function buildClusterMarker(
-  { coordinate, items }: Cluster,
+  { id, coordinate, items }: Cluster,
   onPress: () => void,
 ): MapMarker {
-  const [{ key, point }] = items;
-  const { icon, fill } = getAppearance(point);
+  const { icon, fill } = getAppearance(items[0].point);
 
   return {
-    id: `${key} ${items.length}`,
+    id,
     coordinate,
     content:
       items.length > 1 ? (

@@ -4,6 +4,7 @@ import {
   useQueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 import { evictOldestQueries } from '../../../api/queryEviction';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
@@ -24,6 +25,7 @@ export interface AreaQuery<Data> {
   isPending: boolean;
   /** True once a request for this area has succeeded or failed. */
   isFetched: boolean;
+  /** Why the last finished request failed. */
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
@@ -66,6 +68,12 @@ export function useAreaQuery<Data>(
     queryFn: roundedArea ? () => fetchSnapshot(roundedArea) : skipToken,
   });
 
+  // A query without data clears its error on every poll, which would hide the age of a cached snapshot.
+  const [lastError, setLastError] = useState(error);
+  if (!isPending && error !== lastError) {
+    setLastError(error);
+  }
+
   const cachedSnapshots = queryClient
     .getQueriesData<AreaSnapshot<Data>>({ queryKey: keyPrefix })
     .map(([, snapshot]) => snapshot);
@@ -77,7 +85,7 @@ export function useAreaQuery<Data>(
     snapshot: area ? findLatestSnapshot(snapshots, area.center) : undefined,
     isPending,
     isFetched,
-    error,
+    error: lastError,
     refetch,
   };
 }

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ComponentProps } from 'react';
 import { useRegion } from '../../../api/region';
 import type { MapScreen } from '../../../components/layout';
-import type { MapMarker } from '../../../services';
 import type { Coordinate } from '../../../types/geometry';
 import { offsetCoordinate } from '../../../utils/geometry';
 import {
@@ -10,7 +9,11 @@ import {
   buildSelectedMarker,
   toCoordinate,
 } from '../components/mapMarkers';
-import { createClusterIndex, listClusters } from '../utils/clustering';
+import {
+  createClusterIndex,
+  listClusters,
+  type Cluster,
+} from '../utils/clustering';
 import type { NearbyItem, NearbyPoint } from '../utils/nearbyItems';
 import {
   getWalkableDistanceMeters,
@@ -28,13 +31,6 @@ interface NearbyMapOptions {
   onSelectItem: (item: NearbyItem | null) => void;
 }
 
-/** The members of a pressed cluster, which the camera shows until `areaKey` changes. */
-interface ClusterFocus {
-  areaKey: string;
-  coordinates: Coordinate[];
-  pressCount: number;
-}
-
 export function useNearbyMap({
   search,
   items,
@@ -44,25 +40,24 @@ export function useNearbyMap({
   const { area, searchedPlace, viewportRevision } = search;
   const regionCenter = useRegion().data?.center;
   const [zoom, setZoom] = useState(INITIAL_ZOOM);
-  const [focus, setFocus] = useState<ClusterFocus>({
-    areaKey: '',
-    coordinates: [],
-    pressCount: 0,
-  });
-  const areaKey = JSON.stringify([area, viewportRevision]);
-
+  const clusters = useClusters(items, zoom);
   const centerMarkers = area
     ? [buildCenterMarker(area.center, searchedPlace !== null)]
     : [];
-  const itemMarkers = useItemMarkers(items, zoom, pressedItems =>
-    pressedItems.length === 1
-      ? onSelectItem(pressedItems[0])
-      : setFocus({
-          areaKey,
-          coordinates: pressedItems.map(({ point }) => toCoordinate(point)),
-          pressCount: focus.pressCount + 1,
-        }),
-  );
+
+  // The camera shows a pressed cluster until the area changes or is centred again.
+  const areaKey = JSON.stringify([area, viewportRevision]);
+  const [focus, setFocus] = useState<{ areaKey: string; cluster: Cluster }>();
+  const focusedCluster = focus?.areaKey === areaKey ? focus.cluster : undefined;
+
+  function pressCluster(cluster: Cluster): void {
+    // Items at one spot never separate, so a second press opens the first of them.
+    if (cluster.items.length === 1 || cluster.id === focusedCluster?.id) {
+      onSelectItem(cluster.items[0]);
+    } else {
+      setFocus({ areaKey, cluster });
+    }
+  }
 
   if (selectedPoint) {
     const isWalkable = getWalkableDistanceMeters(area, selectedPoint) !== null;
@@ -82,20 +77,22 @@ export function useNearbyMap({
   }
   return {
     coordinates:
-      focus.areaKey === areaKey ? focus.coordinates : listCorners(area),
-    revision: viewportRevision + focus.pressCount,
+      focusedCluster?.items.map(({ point }) => toCoordinate(point)) ??
+      listCorners(area),
+    revision: viewportRevision,
     circle: area,
-    markers: [...centerMarkers, ...itemMarkers],
-    onZoomChange: newZoom => setZoom(Math.floor(newZoom)),
+    markers: [
+      ...centerMarkers,
+      ...clusters.map(cluster =>
+        buildClusterMarker(cluster, () => pressCluster(cluster)),
+      ),
+    ],
+    onZoomChange: newZoom => setZoom(Math.round(newZoom)),
   };
 }
 
 /** Racks are clustered apart and drawn underneath, so that they never absorb a stop. */
-function useItemMarkers(
-  items: NearbyItem[],
-  zoom: number,
-  onPress: (items: NearbyItem[]) => void,
-): MapMarker[] {
+function useClusters(items: NearbyItem[], zoom: number): Cluster[] {
   const indexes = useMemo(
     () =>
       [
@@ -104,13 +101,10 @@ function useItemMarkers(
       ].map(createClusterIndex),
     [items],
   );
-  const clusters = useMemo(
+
+  return useMemo(
     () => indexes.flatMap(index => listClusters(index, zoom)),
     [indexes, zoom],
-  );
-
-  return clusters.map(cluster =>
-    buildClusterMarker(cluster, () => onPress(cluster.items)),
   );
 }
 

@@ -7,6 +7,7 @@ import {
   type DepartureBoard,
 } from '../../stops';
 import type { NearbyItem } from '../utils/nearbyItems';
+import { isWithinArea, type SearchArea } from '../utils/searchArea';
 
 export interface StopSelection {
   kind: 'stop';
@@ -34,6 +35,7 @@ interface SelectionState {
 /** The selected stop is the `stopId` route parameter, so that other screens and links can set it. */
 export function useSelection(
   { route, navigation }: HomeTabScreenProps<'Nearby'>,
+  area: SearchArea | null,
   items: NearbyItem[],
 ): SelectionState {
   const stopId = route.params?.stopId;
@@ -52,10 +54,10 @@ export function useSelection(
     const board = chooseBoard(stopId, fetchedBoard, items);
     return { selection: { kind: 'stop', board, error, refetch }, selectItem };
   }
-  return {
-    selection: selectedPoi && buildPoiSelection(selectedPoi, items),
-    selectItem,
-  };
+  if (selectedPoi && area && isWithinArea(area, selectedPoi)) {
+    return { selection: buildPoiSelection(selectedPoi, items), selectItem };
+  }
+  return { selection: null, selectItem };
 }
 
 /** The list has fewer departures, so its board is used only when the stop's own is missing or has missed a poll. */

@@ -25,6 +25,7 @@ export function NearbyScreen({
   const results = useNearbyResults(search.area, filter.selectedTypes);
   const { selection, selectItem } = useSelection(
     { route, navigation },
+    search.area,
     results.items,
   );
 

@@ -7,6 +7,7 @@ const CLUSTER_OPTIONS = { extent: 256, radius: 28, maxZoom: 16 };
 
 /** One item, or several that would overlap on the map. */
 export interface Cluster {
+  id: string;
   coordinate: Coordinate;
   items: NearbyItem[];
 }
@@ -40,6 +41,10 @@ export function listClusters(index: ClusterIndex, zoom: number): Cluster[] {
               .map(leaf => leaf.properties.item)
           : [properties.item];
 
-      return { coordinate: { lat, lon }, items };
+      return {
+        id: `${items[0].key} ${items.length}`,
+        coordinate: { lat, lon },
+        items,
+      };
     });
 }

@@ -32,16 +32,20 @@ export function roundArea({ center, radiusMeters }: SearchArea): SearchArea {
   };
 }
 
+export function isWithinArea(
+  { center, radiusMeters }: SearchArea,
+  coordinate: Coordinate,
+): boolean {
+  return getDistanceMeters(center, coordinate) <= radiusMeters;
+}
+
 /** The most recent of the snapshots whose area contains `coordinate`. */
 export function findLatestSnapshot<Data>(
   snapshots: AreaSnapshot<Data>[],
   coordinate: Coordinate,
 ): AreaSnapshot<Data> | undefined {
   return snapshots
-    .filter(
-      ({ area }) =>
-        getDistanceMeters(area.center, coordinate) <= area.radiusMeters,
-    )
+    .filter(({ area }) => isWithinArea(area, coordinate))
     .sort(
       (a, b) =>
         b.updatedAtMs - a.updatedAtMs ||

@@ -82,12 +82,10 @@ describe('form', () => {
 
   it('books for a guest once they have signed in', async () => {
     publicApiMock.onPost('/auth/code').reply(204);
-    publicApiMock
-      .onPost('/auth/verify')
-      .reply(200, {
-        token: TEST_SESSION.token,
-        user: { id: TEST_SESSION.userId },
-      });
+    publicApiMock.onPost('/auth/verify').reply(200, {
+      token: TEST_SESSION.token,
+      user: { id: TEST_SESSION.userId },
+    });
     await openForm({ isSignedIn: false });
 
     await pressControl('Sign in and book');

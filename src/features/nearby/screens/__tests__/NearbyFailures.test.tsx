@@ -52,6 +52,20 @@ describe('after a cold start offline', () => {
     ]);
   });
 
+  it('keeps stating the age while a poll gets no answer', async () => {
+    await restartOffline(DRIFTED_POSITION);
+    await screen.findByText('Thermes');
+    publicApiMock.reset();
+    publicApiMock.onGet().reply(() => new Promise(() => {}));
+
+    act(() => updateFakeDevice({ isAirplaneMode: false }));
+    await advanceTime(1000);
+
+    expect(
+      screen.getByText('No connection · updated 6 min ago'),
+    ).toBeOnTheScreen();
+  });
+
   it('does not show the results of another town', async () => {
     await restartOffline({ lat: 45.786, lon: 5.948 });
 
@@ -62,12 +76,10 @@ describe('after a cold start offline', () => {
 });
 
 it('marks the layer of a failed feed and shows the others', async () => {
-  publicApiMock
-    .onGet('/pois')
-    .reply(200, {
-      pois: [poiFixtures.sharedCar],
-      unavailableTypes: ['bikeStation'],
-    });
+  publicApiMock.onGet('/pois').reply(200, {
+    pois: [poiFixtures.sharedCar],
+    unavailableTypes: ['bikeStation'],
+  });
 
   await openNearby();
 

@@ -89,6 +89,16 @@ describe('stop', () => {
     ]);
   });
 
+  it('leads to the timetable of a line that has none of the next departures', async () => {
+    await openSheet('Thermes');
+
+    await pressControl('Timetable of line 12');
+
+    expect(
+      await screen.findByRole('radio', { name: /^Line 12,/ }),
+    ).toBeChecked();
+  });
+
   it('opens from a link without a position', async () => {
     setFakePermission('location', 'blocked');
 
