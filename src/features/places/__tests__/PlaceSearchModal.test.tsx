@@ -4,6 +4,7 @@ import {
   setFakePermission,
   updateFakeDevice,
 } from '../../../../dev/fakes';
+import { homeFavouriteFixture } from '../../../../dev/fixtures/favourites';
 import { buildPlace } from '../../../../dev/fixtures/places';
 import {
   advanceTime,
@@ -11,6 +12,7 @@ import {
   renderWithProviders,
   signInTestUser,
 } from '../../../../dev/testing';
+import { mockFavouritesApi } from '../../../../dev/testing/favouritesApiMock';
 import { PlaceSearchModal } from '../screens/PlaceSearchModal';
 import { addRecentPlace, clearRecentPlaces } from '../store/recentPlaces';
 
@@ -115,6 +117,16 @@ it('restores cleared recent places on undo', async () => {
 
   await pressButton('Undo');
   expect(screen.getByText('Technolac')).toBeOnTheScreen();
+});
+
+it('finds a renamed favourite, ignoring case and accents', async () => {
+  mockFavouritesApi([{ ...homeFavouriteFixture, label: 'École' }]);
+  signInTestUser();
+  await renderSearch();
+
+  await typeText('eco');
+
+  expect(screen.getByRole('button', { name: /^École/ })).toBeOnTheScreen();
 });
 
 it('names a query that has no match', async () => {

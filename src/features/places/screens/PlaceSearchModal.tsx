@@ -15,7 +15,7 @@ import {
 } from '../../favourites';
 import { SavedPlaceList } from '../components/SavedPlaceList';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
-import { listSavedPlaces } from '../utils/savedPlaces';
+import { listSavedPlaces, type SavedPlace } from '../utils/savedPlaces';
 import { PlaceSearchView } from './PlaceSearch.view';
 
 interface PlaceSearchModalProps {
@@ -34,7 +34,12 @@ export function PlaceSearchModal({
 }: PlaceSearchModalProps): ReactElement {
   const { t } = useTranslation('places');
   const search = usePlaceSearch(place => onSelect(toEndpoint(place)));
-  const savedPlaces = listSavedPlaces(useFavourites(), search.text);
+  const hasServerMatches = ['loading', 'success'].includes(
+    search.matches.status,
+  );
+  const savedPlaces = listSavedPlaces(useFavourites(), search.text).filter(
+    place => place.isRenamed || !hasServerMatches,
+  );
   // Called outside the window, whose content unmounts while a guest signs in.
   const { isFavourite, toggleFavourite } = useFavouriteToggle();
   const position = useCurrentPosition();
@@ -47,6 +52,11 @@ export function PlaceSearchModal({
       showToast({ message: t('position.failed'), isError: true });
     }
   });
+
+  function selectSavedPlace(place: SavedPlace): void {
+    search.onChangeText('');
+    onSelect(toEndpoint(place));
+  }
 
   function renderStar(place: Schemas['Place']): ReactElement {
     const draft = buildPlaceDraft(place);
@@ -69,10 +79,7 @@ export function PlaceSearchModal({
         title={title}
         favouritePlaces={
           savedPlaces.length > 0 && (
-            <SavedPlaceList
-              places={savedPlaces}
-              onSelect={place => onSelect(toEndpoint(place))}
-            />
+            <SavedPlaceList places={savedPlaces} onSelect={selectSavedPlace} />
           )
         }
         renderAccessory={renderStar}

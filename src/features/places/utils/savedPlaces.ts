@@ -7,6 +7,8 @@ import { describeFavourite, getPlaceIcon } from '../../favourites';
 export interface SavedPlace extends NamedCoordinate {
   id: string;
   icon: LucideIcon;
+  /** True for a label such as "Home", which the server's search cannot match. */
+  isRenamed: boolean;
 }
 
 /** The favourite places and stops whose label contains `text`, ignoring case and accents. */
@@ -34,11 +36,18 @@ function toSavedPlace(favourite: Schemas['Favourite']): SavedPlace | null {
       lat: favourite.lat,
       lon: favourite.lon,
       icon: getPlaceIcon(favourite.icon),
+      isRenamed: favourite.label !== favourite.name,
     };
   }
   if (favourite.kind === 'stop' && favourite.stop) {
-    const { lat, lon, kind } = favourite.stop;
-    return { ...names, lat, lon, icon: MODE_APPEARANCES[kind].icon };
+    const { lat, lon, kind, name } = favourite.stop;
+    return {
+      ...names,
+      lat,
+      lon,
+      icon: MODE_APPEARANCES[kind].icon,
+      isRenamed: favourite.label !== name,
+    };
   }
   return null;
 }

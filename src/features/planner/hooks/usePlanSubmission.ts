@@ -15,7 +15,7 @@ interface PlanSubmission {
   /** The field whose place search is open. */
   editedField: EndpointField | null;
   setEditedField: (field: EndpointField | null) => void;
-  /** Applies `changes`, then asks for a missing endpoint or opens the results. */
+  /** Applies `changes`. Once there is a destination, asks for a missing endpoint or opens the results. */
   submitForm: (changes?: Partial<PlanForm>) => void;
 }
 
@@ -41,7 +41,7 @@ export function usePlanSubmission(hasLocation: boolean): PlanSubmission {
         field => !getUsableEndpoint(form[field], hasLocation),
       );
 
-      setEditedField(missingField ?? null);
+      setEditedField(form.destination && missingField ? missingField : null);
       if (!missingField) {
         navigation.navigate('PlanResults');
       }
