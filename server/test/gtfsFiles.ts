@@ -1,11 +1,10 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { onTestFinished } from 'vitest';
 import yazl from 'yazl';
 import { readGtfsFeed } from '../src/feeds/gtfs/readGtfsFeed.js';
+import { createTemporaryDirectory } from './temporaryDirectory.js';
 
 /** Trip T1 of bus line L1 calls at A, B and C, daily in 2027. */
 const MINIMAL_FEED = {
@@ -43,14 +42,8 @@ function listFiles(overrides) {
     ]);
 }
 
-async function createTemporaryDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), 'rivelac-gtfs-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  return directory;
-}
-
 export async function writeGtfsDirectory(overrides = {}) {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   for (const [name, text] of listFiles(overrides)) {
     await writeFile(join(directory, name), text);
   }
@@ -58,7 +51,7 @@ export async function writeGtfsDirectory(overrides = {}) {
 }
 
 export async function writeGtfsZip(pathPrefix = '') {
-  const zipPath = join(await createTemporaryDirectory(), 'gtfs.zip');
+  const zipPath = join(createTemporaryDirectory(), 'gtfs.zip');
   const zip = new yazl.ZipFile();
   for (const [name, text] of listFiles({})) {
     zip.addBuffer(Buffer.from(text), pathPrefix + name);

@@ -1,8 +1,8 @@
-import { groupBy } from '../../../collections.js';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { Departure, Line } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
-import { listRuns, type Run } from '../timetable/run.js';
+import { listRuns } from '../timetable/listRuns.js';
+import type { Run } from '../timetable/run.js';
 import type { Timetable } from '../timetable/types.js';
 import {
   type BoardingCall,
@@ -13,7 +13,7 @@ import {
 } from './stopCalls.js';
 
 /** A busy stop fills its list from the first of these, without reading the rest of the day. */
-const LOOKAHEAD_STEPS_SECONDS = [900, 3600, 4 * 3600, SECONDS_PER_DAY];
+const LOOKAHEAD_STEPS_SECONDS = [1800, 2 * 3600, 6 * 3600, SECONDS_PER_DAY];
 const NEARBY_COUNT_PER_DESTINATION = 2;
 const MAX_NEARBY_COUNT = 12;
 
@@ -23,25 +23,7 @@ interface UpcomingCall {
   timeSeconds: number;
 }
 
-function getDestinationKey({ pattern, headsign }: BoardingCall): string {
-  return `${pattern.routeIndex} ${headsign}`;
-}
-
-/** A headway line is one entry, for its current or next period. */
-function dropLaterHeadwayPeriods(
-  upcomingCalls: UpcomingCall[],
-): UpcomingCall[] {
-  const headwayCalls = upcomingCalls.filter(({ run }) => run.trip.headway);
-  const callsByDestination = groupBy(headwayCalls, ({ call }) =>
-    getDestinationKey(call),
-  );
-  const laterCalls = new Set(
-    [...callsByDestination.values()].flatMap(calls => calls.slice(1)),
-  );
-
-  return upcomingCalls.filter(upcoming => !laterCalls.has(upcoming));
-}
-
+/** Sorted, for [fromSeconds, toSeconds). A headway period that has begun counts from fromSeconds. */
 function listUpcomingCalls(
   data: TransitData,
   calls: BoardingCall[],
@@ -56,6 +38,7 @@ function listUpcomingCalls(
       call.patternIndex,
       fromSeconds,
       toSeconds,
+      call.position,
     )) {
       const firstSeconds = getDisplayedDeparture(run, call.position);
       const lastSeconds = run.trip.headway
@@ -65,7 +48,7 @@ function listUpcomingCalls(
       if (
         run.status !== 'deleted' &&
         lastSeconds >= fromSeconds &&
-        firstSeconds <= toSeconds
+        firstSeconds < toSeconds
       ) {
         upcomingCalls.push({
           call,
@@ -76,34 +59,60 @@ function listUpcomingCalls(
     }
   }
 
-  return dropLaterHeadwayPeriods(upcomingCalls.sort(compareTimes));
-}
-
-function compareTimes(first: UpcomingCall, second: UpcomingCall): number {
-  return first.timeSeconds - second.timeSeconds;
+  return upcomingCalls.sort(
+    (first, second) => first.timeSeconds - second.timeSeconds,
+  );
 }
 
 function findNextCalls(
   data: TransitData,
-  calls: BoardingCall[],
+  groupIndex: number,
   fromSeconds: number,
   limit: number,
+  limitPerDestination: number,
 ): UpcomingCall[] {
-  let upcomingCalls: UpcomingCall[] = [];
+  const calls = listBoardingCalls(data, groupIndex);
+  const nextCalls: UpcomingCall[] = [];
+  const countByDestination = new Map<string, number>();
+  // A headway line is one entry, for its current or next period.
+  const headwayDestinations = new Set<string>();
+  let stepStartSeconds = fromSeconds;
 
   for (const lookaheadSeconds of LOOKAHEAD_STEPS_SECONDS) {
-    upcomingCalls = listUpcomingCalls(
-      data,
-      calls,
-      fromSeconds,
-      fromSeconds + lookaheadSeconds,
+    const openCalls = calls.filter(
+      call =>
+        countByDestination.get(call.destinationKey) !== limitPerDestination,
     );
-    if (upcomingCalls.length >= limit) {
-      break;
+
+    for (const upcoming of listUpcomingCalls(
+      data,
+      openCalls,
+      stepStartSeconds,
+      fromSeconds + lookaheadSeconds,
+    )) {
+      const { destinationKey } = upcoming.call;
+      const { headway } = upcoming.run.trip;
+      const count = countByDestination.get(destinationKey) ?? 0;
+      if (
+        count === limitPerDestination ||
+        (headway && headwayDestinations.has(destinationKey))
+      ) {
+        continue;
+      }
+
+      nextCalls.push(upcoming);
+      if (nextCalls.length === limit) {
+        return nextCalls;
+      }
+      countByDestination.set(destinationKey, count + 1);
+      if (headway) {
+        headwayDestinations.add(destinationKey);
+      }
     }
+    stepStartSeconds = fromSeconds + lookaheadSeconds;
   }
 
-  return upcomingCalls.slice(0, limit);
+  return nextCalls;
 }
 
 function createDeparture(
@@ -128,13 +137,9 @@ export function listDepartures(
   fromSeconds: number,
   limit: number,
 ): Departure[] {
-  const calls = findNextCalls(
-    data,
-    listBoardingCalls(data, groupIndex),
-    fromSeconds,
-    limit,
+  return findNextCalls(data, groupIndex, fromSeconds, limit, limit).map(call =>
+    createDeparture(data.timetable, call),
   );
-  return calls.map(call => createDeparture(data.timetable, call));
 }
 
 /** The next two departures of each line and headsign, the soonest first. */
@@ -143,18 +148,13 @@ export function listNearbyDepartures(
   groupIndex: number,
   fromSeconds: number,
 ): Departure[] {
-  const callsByDestination = groupBy(
-    listBoardingCalls(data, groupIndex),
-    getDestinationKey,
-  );
-
-  return [...callsByDestination.values()]
-    .flatMap(calls =>
-      findNextCalls(data, calls, fromSeconds, NEARBY_COUNT_PER_DESTINATION),
-    )
-    .sort(compareTimes)
-    .slice(0, MAX_NEARBY_COUNT)
-    .map(call => createDeparture(data.timetable, call));
+  return findNextCalls(
+    data,
+    groupIndex,
+    fromSeconds,
+    MAX_NEARBY_COUNT,
+    NEARBY_COUNT_PER_DESTINATION,
+  ).map(call => createDeparture(data.timetable, call));
 }
 
 /** In display order. */

@@ -2,7 +2,8 @@ import { groupBy } from '../../../collections.js';
 import type { StopTimetable } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
 import { compareLines } from '../timetable/lines.js';
-import { listDayRuns, type Run } from '../timetable/run.js';
+import { listDayRuns } from '../timetable/listRuns.js';
+import type { Run } from '../timetable/run.js';
 import {
   type BoardingCall,
   createDepartureTime,

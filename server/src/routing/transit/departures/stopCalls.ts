@@ -1,6 +1,7 @@
 import type { Departure } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
-import { getPattern, type Run } from '../timetable/run.js';
+import { getPattern } from '../timetable/listRuns.js';
+import type { Run } from '../timetable/run.js';
 import type { Pattern } from '../timetable/types.js';
 
 /** A position of a pattern at which riders can board. */
@@ -9,6 +10,8 @@ export interface BoardingCall {
   pattern: Pattern;
   position: number;
   headsign: string;
+  /** Equal for the calls of one line and headsign. */
+  destinationKey: string;
 }
 
 export type DepartureTime = Pick<
@@ -39,6 +42,7 @@ export function listBoardingCalls(
             pattern,
             position,
             headsign: stop.headsign,
+            destinationKey: `${pattern.routeIndex} ${stop.headsign}`,
           });
         }
       });

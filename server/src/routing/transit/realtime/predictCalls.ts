@@ -25,21 +25,23 @@ function findStopPosition(
   fromPosition: number,
 ): number {
   const stopIndex = timetable.stopIndexById.get(stopId);
-  const exactPosition = stops.findIndex(
-    (stop, position) =>
-      position >= fromPosition && stop.stopIndex === stopIndex,
-  );
   const stationId =
     stopIndex === undefined ? stopId : timetable.stops[stopIndex].stationId;
-  if (exactPosition >= 0 || stationId === null) {
-    return exactPosition;
+  let stationPosition = -1;
+
+  for (let position = fromPosition; position < stops.length; position++) {
+    if (stops[position].stopIndex === stopIndex) {
+      return position;
+    }
+    const isInStation =
+      stationId !== null &&
+      timetable.stops[stops[position].stopIndex].stationId === stationId;
+    if (isInStation && stationPosition < 0) {
+      stationPosition = position;
+    }
   }
 
-  return stops.findIndex(
-    (stop, position) =>
-      position >= fromPosition &&
-      timetable.stops[stop.stopIndex].stationId === stationId,
-  );
+  return stationPosition;
 }
 
 function matchStopTimeUpdates(
@@ -52,9 +54,11 @@ function matchStopTimeUpdates(
   let nextPosition = 0;
 
   for (const update of updates) {
-    let position = stops.findIndex(
-      stop => stop.stopSequence === update.stopSequence,
-    );
+    const { stopSequence } = update;
+    let position =
+      stopSequence === null
+        ? -1
+        : stops.findIndex(stop => stop.stopSequence === stopSequence);
     if (position < 0) {
       position = findStopPosition(
         timetable,

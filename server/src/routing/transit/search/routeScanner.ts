@@ -51,10 +51,10 @@ export class RouteScanner {
       ) {
         const call = nodeCalls[callIndex];
         if (
-          isEntryCall(this.pass, call) &&
           score <= bestRunScores.getScore(call + 1) &&
           minFinalScore <
-            targetScores[round - 1 + rideBounds.callRideCounts[call + 1]]
+            targetScores[round - 1 + rideBounds.callRideCounts[call + 1]] &&
+          isEntryCall(this.pass, call)
         ) {
           this.enterRoute(node, call, round);
         }

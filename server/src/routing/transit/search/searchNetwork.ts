@@ -1,6 +1,6 @@
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { TransitData } from '../realtime/types.js';
-import { listRuns } from '../timetable/run.js';
+import { listRuns } from '../timetable/listRuns.js';
 import { CallTable } from './callTable.js';
 import { buildHopGraph, type HopGraph } from './hopGraph.js';
 import { buildSearchRoutes } from './searchRoute.js';

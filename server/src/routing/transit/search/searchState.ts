@@ -50,7 +50,8 @@ export class SearchState {
 
   constructor(readonly network: SearchNetwork) {
     const nodeCount = network.data.timetable.nodes.length;
-    const callCount = network.calls.nodes.length;
+    // The scanner reads one entry past a call, even past the last.
+    const callCount = network.calls.nodes.length + 1;
 
     this.ready = new RoundLabels(nodeCount);
     this.arrivals = new RoundLabels(nodeCount);

@@ -1,6 +1,6 @@
 import { isEntryCall, isRouteAllowed } from './callRules.js';
 import type { CallTable } from './callTable.js';
-import type { Endpoint, SearchPass } from './searchPass.js';
+import type { SearchPass } from './searchPass.js';
 
 /** A moment at which leaving by one source just catches a run. */
 export interface StartEvent {
@@ -40,32 +40,17 @@ function visitEntryTimes(
   }
 }
 
-function visitStartTimes(
-  pass: SearchPass,
-  source: Endpoint,
-  firstStart: number,
-  lastStart: number,
-  onStartTime: (time: number) => void,
-): void {
-  const { calls } = pass.network;
-  const { node, durationSeconds } = source;
-  const onEntryTime = (time: number): void =>
-    onStartTime(time - durationSeconds);
+function listEntryCalls(pass: SearchPass, node: number): number[] {
+  const { nodeCalls, nodeOffsets, routes } = pass.network.calls;
+  const calls: number[] = [];
 
-  for (const call of calls.nodeCalls.subarray(
-    calls.nodeOffsets[node],
-    calls.nodeOffsets[node + 1],
-  )) {
-    if (isEntryCall(pass, call) && isRouteAllowed(pass, calls.routes[call])) {
-      visitEntryTimes(
-        calls,
-        call,
-        firstStart + durationSeconds,
-        lastStart + durationSeconds,
-        onEntryTime,
-      );
+  for (let index = nodeOffsets[node]; index < nodeOffsets[node + 1]; index++) {
+    const call = nodeCalls[index];
+    if (isEntryCall(pass, call) && isRouteAllowed(pass, routes[call])) {
+      calls.push(call);
     }
   }
+  return calls;
 }
 
 /** The start events in [windowStart, windowEnd), the latest first. */
@@ -83,9 +68,17 @@ export function listWindowEvents(
       return;
     }
 
-    visitStartTimes(pass, source, firstStart, lastStart, startTime =>
-      events.push({ sourceIndex, startTime }),
-    );
+    const { node, durationSeconds } = source;
+    for (const call of listEntryCalls(pass, node)) {
+      visitEntryTimes(
+        pass.network.calls,
+        call,
+        firstStart + durationSeconds,
+        lastStart + durationSeconds,
+        time => events.push({ sourceIndex, startTime: time - durationSeconds }),
+      );
+    }
+
     // When a source closes, its last start still reaches the later runs, after a wait.
     if (lastStart === source.latestStart) {
       events.push({ sourceIndex, startTime: lastStart });

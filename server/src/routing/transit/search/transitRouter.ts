@@ -17,7 +17,12 @@ import {
 import { SearchState } from './searchState.js';
 import { selectJourneys } from './selectJourneys.js';
 import { createTimeAxis } from './timeAxis.js';
-import type { TransitQuery, TransitResult, TransitRouter } from './types.js';
+import type {
+  Journey,
+  TransitQuery,
+  TransitResult,
+  TransitRouter,
+} from './types.js';
 
 /** Today and two other days, in both directions. */
 const MAX_NETWORK_COUNT = 6;
@@ -58,11 +63,24 @@ function addSlack(table: TransferTable, slackSeconds: number): TransferGraph {
   return { totalSeconds, ...table };
 }
 
+function isInWindow(
+  { timeSeconds, windowSeconds, isArriveBy }: TransitQuery,
+  journey: Journey,
+): boolean {
+  const offsetSeconds = isArriveBy
+    ? timeSeconds - journey.arrivalSeconds
+    : journey.departureSeconds - timeSeconds;
+  return offsetSeconds < windowSeconds;
+}
+
 function runPass(pass: SearchPass, state: SearchState): TransitResult {
   const { paths, pathsBeyondWindow } = new RangeRaptor(pass, state).findPaths();
 
   return {
-    journeys: paths.map(path => buildJourney(pass, path)),
+    // From an early start, the weighted pass can wait for a run that belongs to the next window.
+    journeys: paths
+      .map(path => buildJourney(pass, path))
+      .filter(journey => isInWindow(pass.query, journey)),
     journeysBeyondWindow: pathsBeyondWindow.map(path =>
       buildJourney(pass, path),
     ),

@@ -50,7 +50,7 @@ function matchSegments(
         shape[segment],
         shape[segment + 1],
       );
-    return isReversed ? Math.max(0, segment - 1) : segment;
+    return isReversed ? segment - 1 : segment;
   }
 
   const choicesByStop = stops.map((stop, stopIndex) => {
@@ -64,8 +64,8 @@ function matchSegments(
         shape[segment + 1],
       );
       const total =
-        previousTotals[getLastSegmentOfPreviousStop(stopIndex, segment)] +
-        distance;
+        (previousTotals[getLastSegmentOfPreviousStop(stopIndex, segment)] ??
+          Infinity) + distance;
       const isBest = segment === 0 || total < totals[segment - 1];
       totals[segment] = isBest ? total : totals[segment - 1];
       choices[segment] = isBest ? segment : choices[segment - 1];
@@ -77,7 +77,10 @@ function matchSegments(
   let lastSegment = segmentCount - 1;
   for (let stopIndex = stops.length - 1; stopIndex >= 0; stopIndex--) {
     segments.unshift(choicesByStop[stopIndex][lastSegment]);
-    lastSegment = getLastSegmentOfPreviousStop(stopIndex, segments[0]);
+    lastSegment = Math.max(
+      0,
+      getLastSegmentOfPreviousStop(stopIndex, segments[0]),
+    );
   }
   return segments;
 }

@@ -1,8 +1,6 @@
-import { findLowerBound } from '../../../collections.js';
 import {
   getServiceDayStart,
   isServiceActive,
-  SECONDS_PER_DAY,
 } from '../../../feeds/gtfs/serviceDay.js';
 import {
   CallState,
@@ -11,10 +9,7 @@ import {
 } from '../realtime/types.js';
 import type { Pattern, Schedule, Timetable, Trip } from './types.js';
 
-/** The largest difference between UTC and a local time. */
-const MAX_UTC_OFFSET_SECONDS = 14 * 3600;
-
-function getTimeZone(timetable: Timetable, pattern: Pattern): string {
+export function getTimeZone(timetable: Timetable, pattern: Pattern): string {
   return timetable.feeds[timetable.routes[pattern.routeIndex].feedIndex]
     .timeZone;
 }
@@ -96,95 +91,4 @@ export class Run {
       ? this.data.overlay.callStates[this.update.callIndex + position]
       : CallState.scheduled;
   }
-}
-
-export function getPattern(
-  { timetable, overlay }: TransitData,
-  patternIndex: number,
-): Pattern {
-  return (
-    timetable.patterns[patternIndex] ??
-    overlay.added.patterns[patternIndex - timetable.patterns.length]
-  );
-}
-
-/** The runs of a pattern on `serviceDay` whose scheduled start, in epoch seconds, is in the range. */
-export function listDayRuns(
-  data: TransitData,
-  patternIndex: number,
-  serviceDay: number,
-  minStartSeconds = -Infinity,
-  maxStartSeconds = Infinity,
-): Run[] {
-  const { timetable, overlay } = data;
-  const isAdded = patternIndex >= timetable.patterns.length;
-  const { trips, services } = isAdded ? overlay.added : timetable;
-  const firstTripIndex = isAdded ? timetable.trips.length : 0;
-  const pattern = getPattern(data, patternIndex);
-  const { tripIndexes } = pattern;
-
-  const dayStartSeconds = getServiceDayStart(
-    serviceDay,
-    getTimeZone(timetable, pattern),
-  );
-  const getStart = (index: number): number =>
-    dayStartSeconds + trips[tripIndexes[index]].startSeconds;
-  const firstIndex = findLowerBound(
-    tripIndexes.length,
-    index => getStart(index) >= minStartSeconds,
-  );
-
-  const runs: Run[] = [];
-  for (
-    let index = firstIndex;
-    index < tripIndexes.length && getStart(index) <= maxStartSeconds;
-    index++
-  ) {
-    const tripIndex = tripIndexes[index];
-    if (isServiceActive(services[trips[tripIndex].serviceIndex], serviceDay)) {
-      runs.push(new Run(data, firstTripIndex + tripIndex, serviceDay));
-    }
-  }
-  return runs;
-}
-
-/** The runs of a pattern, of any service day, that can be under way between two instants. */
-export function listRuns(
-  data: TransitData,
-  patternIndex: number,
-  fromSeconds: number,
-  toSeconds: number,
-): Run[] {
-  const { timetable, overlay } = data;
-  const { trips } =
-    patternIndex < timetable.patterns.length ? timetable : overlay.added;
-  const { tripIndexes, maxDurationSeconds } = getPattern(data, patternIndex);
-  const minStartSeconds =
-    fromSeconds - maxDurationSeconds - overlay.maxDelaySeconds;
-  const maxStartSeconds = toSeconds - overlay.minDelaySeconds;
-
-  const firstTrip = trips[tripIndexes[0]];
-  const lastTrip = trips[tripIndexes[tripIndexes.length - 1]];
-  const firstDay = Math.ceil(
-    (minStartSeconds - lastTrip.startSeconds - MAX_UTC_OFFSET_SECONDS) /
-      SECONDS_PER_DAY,
-  );
-  const lastDay = Math.floor(
-    (maxStartSeconds - firstTrip.startSeconds + MAX_UTC_OFFSET_SECONDS) /
-      SECONDS_PER_DAY,
-  );
-
-  const runs: Run[] = [];
-  for (let serviceDay = firstDay; serviceDay <= lastDay; serviceDay++) {
-    runs.push(
-      ...listDayRuns(
-        data,
-        patternIndex,
-        serviceDay,
-        minStartSeconds,
-        maxStartSeconds,
-      ),
-    );
-  }
-  return runs;
 }

@@ -36,7 +36,10 @@ export class ScheduleBuilder {
       this.patterns.push({
         ...definition,
         tripIndexes: [],
-        maxDurationSeconds: 0,
+        tripStartSeconds: [],
+        tripServiceIndexes: [],
+        minOffsets: definition.stops.map(() => Infinity),
+        maxOffsets: definition.stops.map(() => 0),
         continuationPatternIndexes: [],
       }) - 1
     );
@@ -51,13 +54,19 @@ export class ScheduleBuilder {
     times,
   }: TripDefinition): void {
     const pattern = this.patterns[patternIndex];
-    const runningSeconds =
-      times[times.length - 1].arrivalSeconds - times[0].departureSeconds;
     pattern.tripIndexes.push(this.trips.length);
-    pattern.maxDurationSeconds = Math.max(
-      pattern.maxDurationSeconds,
-      runningSeconds + (headway?.periodSeconds ?? 0),
-    );
+
+    times.forEach(({ departureSeconds }, position) => {
+      const offset = departureSeconds - times[0].departureSeconds;
+      pattern.minOffsets[position] = Math.min(
+        pattern.minOffsets[position],
+        offset,
+      );
+      pattern.maxOffsets[position] = Math.max(
+        pattern.maxOffsets[position],
+        offset + (headway?.periodSeconds ?? 0),
+      );
+    });
 
     this.trips.push({
       id,
@@ -78,6 +87,13 @@ export class ScheduleBuilder {
         (first, second) =>
           trips[first].startSeconds - trips[second].startSeconds,
       );
+      pattern.tripStartSeconds = pattern.tripIndexes.map(
+        index => trips[index].startSeconds,
+      );
+      pattern.tripServiceIndexes = pattern.tripIndexes.map(
+        index => trips[index].serviceIndex,
+      );
+
       for (const stopIndex of new Set(
         pattern.stops.map(stop => stop.stopIndex),
       )) {

@@ -75,8 +75,12 @@ export interface Pattern {
   stops: PatternStop[];
   /** Sorted by startSeconds. */
   tripIndexes: number[];
-  /** The longest time from a trip's startSeconds to its last arrival, headway period included. */
-  maxDurationSeconds: number;
+  /** Parallel to tripIndexes, so that a search by time and date reads no Trip. */
+  tripStartSeconds: number[];
+  tripServiceIndexes: number[];
+  /** By position, the range of the trips' departure offsets, headway periods included. */
+  minOffsets: number[];
+  maxOffsets: number[];
   /** Patterns that the vehicle continues as, with riders staying aboard. */
   continuationPatternIndexes: number[];
 }
