@@ -1,5 +1,6 @@
 import type { SecureStorage, Services, SqlDatabase } from '../../src/services';
 import { createPaymentGateway } from '../../src/services/paymentGateway';
+import { createPushGateway } from '../../src/services/pushGateway';
 import { createFakeServices } from '../fakes';
 import { createFakeDatabase } from '../fakes/database';
 import { createDevBillingClient } from '../fakes/devBilling';
@@ -41,6 +42,7 @@ export function createPreviewServices(): Services {
     DateTimePicker: BrowserDateTimePicker,
     database: createStoredDatabase(),
     paymentGateway: createPaymentGateway(createDevBillingClient(controlApiUrl)),
+    pushGateway: createPushGateway(),
     secureStorage,
     getPreferredLanguages: () =>
       navigator.languages.map(tag => tag.split('-')[0]),

@@ -35,7 +35,7 @@ export async function createUser(): Promise<TestUser> {
   return { id: data.user.id, email, token: data.token, api };
 }
 
-async function fetchSignInCode(email: string) {
+export async function fetchSignInCode(email: string) {
   const { data } = await axios.get<{ messages: { text: string }[] }>(
     `${CONTROL_URL}/mail`,
     { params: { to: email } },

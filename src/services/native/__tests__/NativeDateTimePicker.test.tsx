@@ -19,7 +19,7 @@ function buildPicker(onConfirm = jest.fn()) {
 }
 
 describeOnPlatform('ios', () => {
-  it("confirms the time chosen in the region's zone", async () => {
+  it("confirms with Done the time chosen in the region's zone", async () => {
     const onConfirm = jest.fn();
     renderWithProviders(buildPicker(onConfirm));
 
