@@ -38,6 +38,24 @@ function assertAlertAllowed(
   }
 }
 
+/** An undefined `icon` leaves `target` unchanged. */
+function applyIcon(
+  target: FavouriteTarget,
+  icon: FavouriteUpdate['icon'],
+): FavouriteTarget {
+  if (icon === undefined) {
+    return target;
+  }
+  if (target.kind !== 'place') {
+    throw new HttpProblem(
+      422,
+      'icon_requires_place',
+      `icon needs a favourite of kind place, got ${target.kind}`,
+    );
+  }
+  return { ...target, icon };
+}
+
 function assertInsertable(rows: FavouriteRow[], id: string | undefined): void {
   if (rows.some(row => row.id === id)) {
     throw new HttpProblem(
@@ -113,7 +131,7 @@ export function updateFavourite(
   database: Database,
   userId: string,
   id: string,
-  update: FavouriteUpdate,
+  { icon, ...columns }: FavouriteUpdate,
 ): Promise<FavouriteRow> {
   return database.transaction(async transaction => {
     await lockUser(transaction, userId);
@@ -125,8 +143,9 @@ export function updateFavourite(
     if (!row) {
       throw createNotFoundProblem(id);
     }
-    assertAlertAllowed(row.target, update.alertOn);
+    assertAlertAllowed(row.target, columns.alertOn);
 
+    const update = { ...columns, target: applyIcon(row.target, icon) };
     await transaction
       .update(favourites)
       .set(update)

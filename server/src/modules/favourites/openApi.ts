@@ -70,6 +70,7 @@ export const favouritesPaths: ZodOpenApiPathsObject = {
         default: describeProblemResponse(
           'favourite_not_found',
           'alert_requires_line',
+          'icon_requires_place',
         ),
       },
     },

@@ -117,11 +117,15 @@ export const favouriteListSchema = z
   .meta({ id: 'FavouriteList' });
 
 export const favouriteUpdateSchema = z
-  .strictObject({ label: textSchema, alertOn: z.boolean() })
+  .strictObject({
+    label: textSchema,
+    alertOn: z.boolean(),
+    icon: placeIconSchema.nullable(),
+  })
   .partial()
   .refine(
     update => Object.keys(update).length > 0,
-    'label or alertOn is required',
+    'label, alertOn or icon is required',
   )
   .meta({ id: 'FavouriteUpdate', minProperties: 1 });
 

@@ -61,6 +61,38 @@ describe('PATCH /favourites/:id', () => {
 
     expect(body).toMatchObject({ status: 422, code: 'alert_requires_line' });
   });
+
+  it.each([
+    [{ icon: 'work' }, 'work'],
+    [{ icon: null }, null],
+    [{ label: 'Flat' }, 'home'],
+  ])(
+    'applies %j to a home place, whose icon is then %s',
+    async (update, expectedIcon) => {
+      const user = await createFavouritesClient(database);
+      const { body: place } = await user.createFavourite({
+        kind: 'place',
+        label: 'Home',
+        icon: 'home',
+        lat: 45.7,
+        lon: 5.9,
+      });
+
+      await user.updateFavourite(place.id, update).expect(200);
+
+      expect(await user.listFavourites()).toMatchObject([
+        { icon: expectedIcon, lat: 45.7 },
+      ]);
+    },
+  );
+
+  it('rejects an icon for a line', async () => {
+    const { user, ids } = await createUserWithLines();
+
+    const { body } = await user.updateFavourite(ids.A, { icon: 'home' });
+
+    expect(body).toMatchObject({ status: 422, code: 'icon_requires_place' });
+  });
 });
 
 describe('DELETE /favourites/:id', () => {
