@@ -2,6 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { z } from 'zod';
 import { runUntilSignal } from '../src/cli/runUntilSignal.js';
 import {
   createDatabaseIfMissing,
@@ -14,7 +15,12 @@ import { UNTHROTTLED_ENVIRONMENT } from './environments.js';
 import { OUTPUT_DIRECTORY } from './outputDirectory.js';
 
 await runUntilSignal(async registerCleanup => {
-  const runName = `rivelac_e2e_${randomBytes(6).toString('hex')}`;
+  // A process with the E2E_RUN_ID of a killed one takes over its database and files.
+  const runId = z
+    .hex()
+    .min(1)
+    .parse(process.env.E2E_RUN_ID ?? randomBytes(6).toString('hex'));
+  const runName = `rivelac_e2e_${runId}`;
 
   const databaseUrl = replaceDatabaseName(getDevelopmentDatabaseUrl(), runName);
   await createDatabaseIfMissing(databaseUrl);

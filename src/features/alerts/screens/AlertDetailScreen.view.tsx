@@ -7,7 +7,6 @@ import { Screen } from '../../../components/layout';
 import { LineBadge } from '../../../components/transit';
 import {
   Banner,
-  Button,
   ErrorState,
   ListCard,
   ListRow,
@@ -90,12 +89,14 @@ function AlertContent({
       {hasEnded && <Banner variant="success" message={t('detail.ended')} />}
       <AlertArticle alert={alert} now={now} hasEnded={hasEnded} />
       {url !== null && (
-        <Button
-          variant="tinted"
-          icon={ExternalLink}
-          label={t('detail.link')}
-          onPress={() => onOpenUrl(url)}
-        />
+        <ListCard>
+          <ListRow
+            icon={ExternalLink}
+            tone="accent"
+            title={t('detail.link')}
+            onPress={() => onOpenUrl(url)}
+          />
+        </ListCard>
       )}
       <SectionHeader title={t('detail.lines', { count: lines.length })} />
       <ListCard>

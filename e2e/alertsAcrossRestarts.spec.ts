@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+import axios from 'axios';
+import type { Device } from './support/Device';
+import { saveBusLine } from './support/favourites';
+import { expect, test } from './support/fixtures';
+import { startRestartableServer } from './support/restartableServer';
+import { completeSignIn, openSignIn } from './support/signIn';
+
+let server: Awaited<ReturnType<typeof startRestartableServer>>;
+
+test.beforeAll(async () => {
+  server = await startRestartableServer();
+});
+
+test.afterAll(() => server.stop());
+
+/** Signs in on the device. Returns an API client that shares its session. */
+async function signIn(page: Page, device: Device) {
+  const verification = page.waitForResponse(`${server.apiUrl}/auth/verify`);
+  await openSignIn(device);
+  await completeSignIn(device);
+
+  const { token } = await (await verification).json();
+  return axios.create({
+    baseURL: server.apiUrl,
+    headers: { Authorization: `Bearer ${token}` },
+  });
+}
+
+async function injectAlert(id: string) {
+  await axios.post(`${server.controlUrl}/alerts`, {
+    id,
+    lineIds: ['bus:1'],
+    title: id,
+  });
+}
+
+test('acceptance check 3: notifies once when the app and the server restart between two injections', async ({
+  page,
+  device,
+}) => {
+  await page.goto(server.previewPath);
+  await device.launch();
+  const api = await signIn(page, device);
+  await saveBusLine({ api }, '1', { alertOn: true });
+  const fetchPendingAlerts = async () =>
+    (await api.get('/notifications')).data.notifications;
+
+  await injectAlert('flood');
+  await device.resume();
+  await expect(device.notifications).toHaveText(['flood']);
+  await expect.poll(fetchPendingAlerts).toEqual([]);
+
+  await page.goto('about:blank');
+  await server.restart();
+  await injectAlert('flood');
+  expect(await fetchPendingAlerts()).toEqual([]);
+
+  // The arrival of a later alert proves that the restarted app polls.
+  await injectAlert('snow');
+  await page.goto(server.previewPath);
+  await device.restart();
+  await expect(device.notifications).toHaveText(['snow', 'flood']);
+});
