@@ -191,4 +191,3 @@ export type LegEndpoint = z.infer<typeof legEndpointSchema>;
 export type LegFare = z.infer<typeof legFareSchema>;
 export type LegMode = z.infer<typeof legModeSchema>;
 export type LegRental = z.infer<typeof legRentalSchema>;
-export type LegTrip = z.infer<typeof legTripSchema>;

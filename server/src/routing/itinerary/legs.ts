@@ -15,7 +15,7 @@ export interface LegSpan extends StreetCost {
 }
 
 /** A `link` is a walk without a street path: inside a station, or given by transfers.txt. */
-export interface PlainLeg extends LegSpan {
+interface PlainLeg extends LegSpan {
   kind: 'walk' | 'link' | 'ownBike' | 'taxi';
 }
 

@@ -9,6 +9,7 @@ import { compileDataset } from '../../../dataset/compileDataset.js';
 import { openGtfsArchive } from '../../../feeds/gtfs/archive.js';
 import { readOsmElements } from '../../../feeds/osm/readOsmElements.js';
 import { decodePolyline, encodePolyline } from '../../../polyline.js';
+import { createStreetRouter } from '../../street/streetRouter.js';
 
 const NOT_ACCESSIBLE = '2';
 
@@ -63,10 +64,10 @@ const { dataset } = await compileDataset(
 const { planTrip } = createValidatedPlanner(dataset, {
   nowSeconds: Date.parse('2022-03-09T00:00:00Z') / 1000,
 });
-const { minLat, maxLat, minLon, maxLon } = dataset.territoryData.bounds;
+const streetRouter = createStreetRouter(dataset.streetGraph);
+/** The street extract covers only the inner city. */
 const innerCityStops = dataset.timetable.stops.filter(
-  ({ lat, lon }) =>
-    lat > minLat && lat < maxLat && lon > minLon && lon < maxLon,
+  stop => streetRouter.snapCoordinate(stop, 'walk')?.snapDistanceMeters < 30,
 );
 
 function planLegs(stepFree) {

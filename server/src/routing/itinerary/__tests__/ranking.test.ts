@@ -82,6 +82,18 @@ describe('the planner never offers', () => {
     expect(formatPlan(planTrip())).toEqual(['A 08:00 L1 C 08:25']);
   });
 
+  it('a transfer that only replaces a short walk', () => {
+    const { planTrip } = createGridPlanner(
+      `L1  A 08:07  E 08:08
+       L2  E 08:10  C 08:30`,
+      { positions: { E: 480 } },
+    );
+
+    expect(formatPlan(planTrip())).toEqual([
+      '08:04 walk E 08:10 | E 08:10 L2 C 08:30',
+    ]);
+  });
+
   it('a ride past the destination and back', () => {
     const { planTrip } = createGridPlanner(
       `L1  A 08:00  C 08:20  E 08:22

@@ -102,6 +102,18 @@ describe('walk, bus and train', () => {
     ]);
   });
 
+  it('extends the access walk to a night line when the nearby stops are not served', () => {
+    const { planTrip } = createGridPlanner(
+      `L1  A 08:00  E 08:01  F 08:02  G 08:03  H 08:04  C 08:20
+       N1  N 02:30  C 02:50`,
+      { positions: { E: 250, F: 500, G: 750, H: 1000, N: 2000 } },
+    );
+
+    expect(formatPlan(planTrip({ time: '02:00' }))).toEqual([
+      '02:05 walk N 02:30 | N 02:30 N1 C 02:50',
+    ]);
+  });
+
   it('uses only the requested modes', () => {
     const { planTrip } = createGridPlanner(
       `L1  A 08:10  C 08:40

@@ -12,6 +12,7 @@ import { isRegularMode } from './cost.js';
 
 /** A costlier itinerary is kept only if it gains one second for this many seconds of extra cost. */
 const MAX_COST_PER_GAINED_SECOND = 4;
+const MIN_TRANSFER_GAIN_SECONDS = 3 * 60;
 const MAX_SIMPLER_COST_RATIO = 1.4;
 
 /** How much later `candidate` leaves than `rival`, plus how much earlier it arrives. */
@@ -48,9 +49,16 @@ function isSimplerThan(candidate: Candidate, rival: Candidate): boolean {
 
 function isDominatedBy(candidate: Candidate, rival: Candidate): boolean {
   const extraCost = candidate.costSeconds - rival.costSeconds;
+  const extraTransferCount = Math.max(
+    0,
+    candidate.boardingCount - Math.max(1, rival.boardingCount),
+  );
+  const netGainSeconds =
+    getGainSeconds(candidate, rival) -
+    extraTransferCount * MIN_TRANSFER_GAIN_SECONDS;
 
   return (
-    extraCost > getGainSeconds(candidate, rival) * MAX_COST_PER_GAINED_SECOND &&
+    extraCost > Math.max(0, netGainSeconds) * MAX_COST_PER_GAINED_SECOND &&
     rival.key !== candidate.key &&
     !isSimplerThan(candidate, rival) &&
     rival.modes.every(mode => isModeAcceptable(candidate, mode))

@@ -1,16 +1,5 @@
-import { getDistanceMeters } from '../../../geometry.js';
-import type { TripCall } from '../../transit/timetable/tripRun.js';
-import { isStopUsable, type SearchContext } from '../context.js';
-import {
-  getAlightingCall,
-  getBoardingCall,
-  getEndSeconds,
-  isOnLine,
-  isWalk,
-  listIntermediateCalls,
-  sumDistances,
-  type TransitLeg,
-} from '../legs.js';
+import type { SearchContext } from '../context.js';
+import { getEndSeconds, isOnLine, isWalk, sumDistances } from '../legs.js';
 import {
   isAvailabilityLive,
   isRentalAvailable,
@@ -22,27 +11,21 @@ import {
   isDirect,
   isWalkOnly,
 } from './candidate.js';
+import {
+  hasCircularRide,
+  isAlightingEarly,
+  isReturningToFirstStop,
+  isRidingPastLastStop,
+} from './detourFilters.js';
 
 const MAX_WAIT_SECONDS = 2 * 3600;
-const SAME_STOP_METERS = 60;
+const MAX_SHARED_BIKE_SECONDS = 3600;
 const MIN_TAXI_FEEDER_METERS = 1500;
 
 /** True for an itinerary that must not be offered. */
 type Filter = (candidate: Candidate, context: SearchContext) => boolean;
 
-function listTransitLegs({ legs }: Candidate): TransitLeg[] {
-  return legs.filter(leg => leg.kind === 'transit');
-}
-
-function isSameStop(first: TripCall, second: TripCall): boolean {
-  return first.stop.groupIndex === second.stop.groupIndex;
-}
-
-function isCallUsable(context: SearchContext, call: TripCall): boolean {
-  return !call.isSkipped && isStopUsable(context, call.stop);
-}
-
-function hasLongWait({ legs }: Candidate): boolean {
+export function hasLongWait({ legs }: Candidate): boolean {
   return legs
     .slice(1)
     .some(
@@ -75,6 +58,14 @@ function hasMinorTransitShare(candidate: Candidate): boolean {
   );
 }
 
+function hasLongSharedBikeRide({ legs }: Candidate): boolean {
+  return legs.some(
+    leg =>
+      leg.kind === 'sharedBike' &&
+      leg.durationSeconds > MAX_SHARED_BIKE_SECONDS,
+  );
+}
+
 function hasShortTaxiFeeder(candidate: Candidate): boolean {
   return (
     !isDirect(candidate) &&
@@ -82,76 +73,6 @@ function hasShortTaxiFeeder(candidate: Candidate): boolean {
       leg => leg.kind === 'taxi' && leg.distanceMeters < MIN_TAXI_FEEDER_METERS,
     )
   );
-}
-
-function hasCircularRide(candidate: Candidate): boolean {
-  return listTransitLegs(candidate).some(
-    leg =>
-      !leg.staysAboard &&
-      isSameStop(getBoardingCall(leg), getAlightingCall(leg)),
-  );
-}
-
-/** A later vehicle could have been boarded at the first stop. */
-function isReturningToFirstStop(
-  candidate: Candidate,
-  context: SearchContext,
-): boolean {
-  const [firstLeg, ...laterLegs] = listTransitLegs(candidate);
-
-  return laterLegs.some(leg =>
-    [getBoardingCall(leg), ...listIntermediateCalls(leg)].some(
-      call =>
-        isSameStop(call, getBoardingCall(firstLeg)) &&
-        call.canBoard &&
-        isCallUsable(context, call),
-    ),
-  );
-}
-
-/** An earlier vehicle could have been left at the last stop. */
-function isRidingPastLastStop(
-  candidate: Candidate,
-  context: SearchContext,
-): boolean {
-  const [lastLeg, ...earlierLegs] = listTransitLegs(candidate).reverse();
-
-  return earlierLegs.some(leg =>
-    [...listIntermediateCalls(leg), getAlightingCall(leg)].some(
-      call =>
-        isSameStop(call, getAlightingCall(lastLeg)) &&
-        call.canAlight &&
-        isCallUsable(context, call),
-    ),
-  );
-}
-
-/** The rider walks to a stop that the vehicle just left reaches sooner. */
-function isAlightingEarly(
-  { legs }: Candidate,
-  context: SearchContext,
-): boolean {
-  return legs.slice(1).some((walk, rideIndex) => {
-    const ride = legs[rideIndex];
-    if (
-      ride.kind !== 'transit' ||
-      !isWalk(walk) ||
-      getDistanceMeters(walk.from, walk.to) <= 2 * SAME_STOP_METERS
-    ) {
-      return false;
-    }
-
-    return ride.run.calls
-      .slice(ride.alightPosition + 1)
-      .some(
-        call =>
-          call.arrivalSeconds - getAlightingCall(ride).arrivalSeconds <=
-            walk.durationSeconds &&
-          call.canAlight &&
-          isCallUsable(context, call) &&
-          getDistanceMeters(call.stop, walk.to) <= SAME_STOP_METERS,
-      );
-  });
 }
 
 function isSlowerThanWalking(
@@ -169,6 +90,7 @@ const FILTERS: Filter[] = [
   hasLongWait,
   hasUnavailableBike,
   hasMinorTransitShare,
+  hasLongSharedBikeRide,
   hasShortTaxiFeeder,
   hasCircularRide,
   isReturningToFirstStop,

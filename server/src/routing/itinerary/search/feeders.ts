@@ -11,10 +11,9 @@ import {
 } from '../streets.js';
 import { getTripEnd, listWalkLegs } from './streetRoutes.js';
 
-const USUAL_WALK_SECONDS = 15 * 60;
 export const MAX_FEEDER_WALK_SECONDS = 45 * 60;
-/** With fewer platforms than this within the usual walk, the walk is extended. */
-const MIN_STOP_COUNT = 8;
+/** With fewer platforms than this within `walkSeconds`, the walk is extended. */
+const MIN_STOP_COUNT = 5;
 const EXTENDED_STOP_COUNT = 24;
 
 /** The legs between one end of the trip and a stop, as the transit search takes them. */
@@ -36,7 +35,11 @@ export function findUsableStops(
   );
 }
 
-function findWalkableStops(context: SearchContext, side: Side): Reach[] {
+function findWalkableStops(
+  context: SearchContext,
+  side: Side,
+  walkSeconds: number,
+): Reach[] {
   const query = {
     root: getTripEnd(context, side),
     side,
@@ -44,7 +47,7 @@ function findWalkableStops(context: SearchContext, side: Side): Reach[] {
   };
   const nearStops = findUsableStops(context, {
     ...query,
-    maxDurationSeconds: USUAL_WALK_SECONDS,
+    maxDurationSeconds: walkSeconds,
   });
   if (nearStops.length >= MIN_STOP_COUNT) {
     return nearStops;
@@ -57,15 +60,21 @@ function findWalkableStops(context: SearchContext, side: Side): Reach[] {
   return stops.slice(0, EXTENDED_STOP_COUNT);
 }
 
-export function listWalkFeeders(context: SearchContext, side: Side): Feeder[] {
-  return findWalkableStops(context, side).map(({ targetIndex, span }) => {
-    const legs = listWalkLegs(span);
-    return {
-      stopIndex: targetIndex,
-      durationSeconds: sumDurations(legs),
-      costSeconds:
-        sumDurations(legs) + sumBy(legs, leg => getEffortCost(context, leg)),
-      legs,
-    };
-  });
+export function listWalkFeeders(
+  context: SearchContext,
+  side: Side,
+  walkSeconds: number,
+): Feeder[] {
+  return findWalkableStops(context, side, walkSeconds).map(
+    ({ targetIndex, span }) => {
+      const legs = listWalkLegs(span);
+      return {
+        stopIndex: targetIndex,
+        durationSeconds: sumDurations(legs),
+        costSeconds:
+          sumDurations(legs) + sumBy(legs, leg => getEffortCost(context, leg)),
+        legs,
+      };
+    },
+  );
 }

@@ -21,7 +21,6 @@ import {
   listDirectRoutes,
   type StreetRoute,
 } from './streetRoutes.js';
-import { listTransitSearches } from './transitSearches.js';
 
 const USUAL_DIRECT_WALK_SECONDS = 45 * 60;
 /** Applies when no line runs within PROMPT_SERVICE_SECONDS. */
@@ -159,11 +158,7 @@ export function planPage(
       .flat()
       .flatMap(service => listDirectRoutes(context, service)),
   ]);
-  const transit = searchWindow(
-    context,
-    listTransitSearches(context, servicesByProvider),
-    directs,
-  );
+  const transit = searchWindow(context, servicesByProvider, directs);
   const page = selectPage(context, [
     ...transit.candidates,
     ...listOfferedDirects(context, directs, transit),

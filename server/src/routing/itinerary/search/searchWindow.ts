@@ -1,16 +1,20 @@
 import type { SearchContext } from '../context.js';
+import { isWalk } from '../legs.js';
+import type { VehicleService } from '../modes/types.js';
 import {
   type Candidate,
   isTaxiFree,
   isWalkOnly,
 } from '../ranking/candidate.js';
 import { removeDominated } from '../ranking/dominance.js';
-import { removePointless } from '../ranking/filters.js';
+import { hasLongWait, removePointless } from '../ranking/filters.js';
 import { getDigest } from './cursor.js';
 import {
+  createWalkingSearch,
+  listTransitSearches,
+  mergeResults,
   searchSlice,
   type SliceResult,
-  type TransitSearch,
 } from './transitSearches.js';
 
 const SECONDS_PER_HOUR = 3600;
@@ -18,6 +22,7 @@ const WINDOW_HOURS = [1, 2, 4, 6, 9, 12, 16, 20, 24];
 /** The window grows to this length in order to offer several departures, and further only to find one. */
 const CHOICE_WINDOW_SECONDS = 4 * SECONDS_PER_HOUR;
 const CHOICE_COUNT = 3;
+const LONG_WALK_SECONDS = 30 * 60;
 
 export interface WindowResult {
   /** Filtered, and without the itineraries of previous pages. */
@@ -65,10 +70,53 @@ function isWideningUseful(
   );
 }
 
+function isReachedOnFoot({ legs }: Candidate): boolean {
+  return legs.every(leg => leg.kind === 'transit' || isWalk(leg));
+}
+
+/** Yields each length of the window with the result of the slice that it adds. */
+function* searchSlices(
+  context: SearchContext,
+  servicesByProvider: VehicleService[][],
+): Generator<[number, SliceResult]> {
+  if (context.lineModes.length === 0) {
+    return;
+  }
+
+  const searches = listTransitSearches(context, servicesByProvider);
+  let startOffsetSeconds = 0;
+
+  for (const hourCount of WINDOW_HOURS) {
+    const slice = {
+      startOffsetSeconds,
+      endOffsetSeconds: hourCount * SECONDS_PER_HOUR,
+    };
+    let result = searchSlice(context, searches, slice);
+
+    // When the nearby stops are not served, as at night, a farther one may be.
+    if (
+      startOffsetSeconds === 0 &&
+      !result.candidates.some(
+        candidate => isReachedOnFoot(candidate) && !hasLongWait(candidate),
+      )
+    ) {
+      const longWalkSearch = createWalkingSearch(context, LONG_WALK_SECONDS);
+      searches.push(longWalkSearch);
+      result = mergeResults([
+        result,
+        searchSlice(context, [longWalkSearch], slice),
+      ]);
+    }
+
+    yield [slice.endOffsetSeconds, result];
+    startOffsetSeconds = slice.endOffsetSeconds;
+  }
+}
+
 /** Searches the timetable over one hour, then over further slices until it finds service. */
 export function searchWindow(
   context: SearchContext,
-  searches: TransitSearch[],
+  servicesByProvider: VehicleService[][],
   directCandidates: Candidate[],
 ): WindowResult {
   const found: Candidate[] = [];
@@ -78,12 +126,10 @@ export function searchWindow(
     hasServiceBeyond: false,
   };
 
-  for (const hourCount of WINDOW_HOURS) {
-    const windowSeconds = hourCount * SECONDS_PER_HOUR;
-    const slice = searchSlice(context, searches, {
-      startOffsetSeconds: result.windowSeconds,
-      endOffsetSeconds: windowSeconds,
-    });
+  for (const [windowSeconds, slice] of searchSlices(
+    context,
+    servicesByProvider,
+  )) {
     found.push(...removePointless(context, slice.candidates));
 
     const rivals = [
@@ -95,9 +141,8 @@ export function searchWindow(
         ({ key }) => !context.cursor.shownDigests.includes(getDigest(key)),
       ),
       windowSeconds,
-      hasServiceBeyond: isBeyondKnown(context)
-        ? slice.candidatesBeyond.length > 0
-        : searches.length > 0,
+      hasServiceBeyond:
+        !isBeyondKnown(context) || slice.candidatesBeyond.length > 0,
     };
     if (!isWideningUseful(context, result, slice, directCandidates)) {
       break;

@@ -27,7 +27,7 @@ export interface StreetRoute {
 }
 
 /** Where a vehicle is taken near the origin or left near the destination. */
-export interface Terminal {
+interface Terminal {
   waypoint: Waypoint;
   /** The walk between `waypoint` and that end of the trip; empty when there is none. */
   walkLegs: RouteLeg[];

@@ -12,15 +12,16 @@ import { listJourneyLegs } from './journeyLegs.js';
 import { listVehicleFeeders } from './vehicleFeeders.js';
 
 const MAX_RIDE_COUNT = 5;
+const USUAL_WALK_SECONDS = 15 * 60;
 
-export interface TransitSearch {
+interface TransitSearch {
   accesses: Feeder[];
   egresses: Feeder[];
   modes: LineMode[];
 }
 
 /** Part of a page's time window, as page offsets. The end is exclusive. */
-export interface Slice {
+interface Slice {
   startOffsetSeconds: number;
   endOffsetSeconds: number;
 }
@@ -29,6 +30,17 @@ export interface SliceResult {
   candidates: Candidate[];
   /** The next departures after the slice or, in an arrive-by search, the last arrivals before it. */
   candidatesBeyond: Candidate[];
+}
+
+export function createWalkingSearch(
+  context: SearchContext,
+  walkSeconds: number,
+): TransitSearch {
+  return {
+    accesses: listWalkFeeders(context, 'access', walkSeconds),
+    egresses: listWalkFeeders(context, 'egress', walkSeconds),
+    modes: context.lineModes,
+  };
 }
 
 function excludeTaxis(feeders: Feeder[]): Feeder[] {
@@ -46,15 +58,8 @@ export function listTransitSearches(
   servicesByProvider: VehicleService[][],
 ): TransitSearch[] {
   const modes = context.lineModes;
-  if (modes.length === 0) {
-    return [];
-  }
 
-  const walking = {
-    accesses: listWalkFeeders(context, 'access'),
-    egresses: listWalkFeeders(context, 'egress'),
-    modes,
-  };
+  const walking = createWalkingSearch(context, USUAL_WALK_SECONDS);
   const vehicleAccesses = servicesByProvider.map(services =>
     listVehicleFeeders(context, services, 'access'),
   );
@@ -76,9 +81,7 @@ export function listTransitSearches(
     searches.push({ ...walking, modes: modes.filter(isRegularMode) });
   }
 
-  return searches.filter(
-    ({ accesses, egresses }) => accesses.length > 0 && egresses.length > 0,
-  );
+  return searches;
 }
 
 function runSearch(
@@ -127,15 +130,23 @@ function runSearch(
   };
 }
 
+export function mergeResults(results: SliceResult[]): SliceResult {
+  return {
+    candidates: results.flatMap(result => result.candidates),
+    candidatesBeyond: results.flatMap(result => result.candidatesBeyond),
+  };
+}
+
 export function searchSlice(
   context: SearchContext,
   searches: TransitSearch[],
   slice: Slice,
 ): SliceResult {
-  const results = searches.map(search => runSearch(context, search, slice));
-
-  return {
-    candidates: results.flatMap(result => result.candidates),
-    candidatesBeyond: results.flatMap(result => result.candidatesBeyond),
-  };
+  return mergeResults(
+    searches
+      .filter(
+        ({ accesses, egresses }) => accesses.length > 0 && egresses.length > 0,
+      )
+      .map(search => runSearch(context, search, slice)),
+  );
 }
