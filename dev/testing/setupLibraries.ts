@@ -9,10 +9,14 @@ jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );
 
-// The test renderer has no native views, and the sheet warns when it finds no handle.
+// The test renderer has no native views, and these libraries warn when they find no handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
   findNodeHandle: () => 1,
 }));
+jest.mock(
+  'react-native-reanimated/src/platformFunctions/findNodeHandle',
+  () => ({ findNodeHandle: () => 1 }),
+);
 
 // React Native defines navigator at startup, and Storybook reads it.
 Object.defineProperty(globalThis, 'navigator', {
