@@ -17,7 +17,7 @@ const fixedColors = {
   starFill: '#F5B400',
   starOutline: '#B97A00',
   positionHalo: '#1344FF38',
-  backdrop: '#0F121699',
+  backdrop: '#0000008C',
 };
 
 const lightColors = {

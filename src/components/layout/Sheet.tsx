@@ -91,6 +91,10 @@ function SheetSurface({ style }: BottomSheetBackgroundProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   surface: {
+    // The shadow is invisible in the dark theme. The margin keeps the side borders off-screen.
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: shadows.sheet,

@@ -7,4 +7,5 @@ export { PullToRefresh } from './PullToRefresh';
 export { Screen } from './Screen';
 export { ScreenScrollView } from './ScreenScrollView';
 export { ScreenTitle } from './ScreenTitle';
+export { SheetCollapser } from './SheetCollapser';
 export { SheetList, SheetScrollView } from './SheetScrollables';

@@ -1,6 +1,1 @@
-export {
-  ClusterMarker,
-  IconMarker,
-  PositionMarker,
-  RingMarker,
-} from './markers';
+export { IconMarker, PositionMarker, RingMarker } from './markers';

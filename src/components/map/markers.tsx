@@ -5,11 +5,10 @@ import {
   createThemedStyles,
   radius,
   sizes,
-  spacing,
   useTheme,
   type ColorName,
 } from '../../theme';
-import { Icon, Text } from '../ui';
+import { Icon } from '../ui';
 
 interface IconMarkerProps {
   icon: LucideIcon;
@@ -42,18 +41,6 @@ export function IconMarker({
   );
 }
 
-export function ClusterMarker({ count }: { count: number }): ReactElement {
-  const styles = useStyles();
-
-  return (
-    <View style={[styles.disc, styles.cluster]}>
-      <Text variant="secondary" weight="bold" color="accent" isTabular>
-        {count}
-      </Text>
-    </View>
-  );
-}
-
 export function PositionMarker(): ReactElement {
   const styles = useStyles();
 
@@ -82,13 +69,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   selectedDisc: { minWidth: 44, minHeight: 44 },
-  cluster: {
-    minWidth: 34,
-    minHeight: 34,
-    paddingHorizontal: spacing.xs,
-    borderColor: colors.accent,
-    backgroundColor: colors.cardBackground,
-  },
   halo: {
     width: 32,
     height: 32,

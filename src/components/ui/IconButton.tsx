@@ -63,6 +63,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   neutral: { backgroundColor: colors.screenBackground },
   tinted: { backgroundColor: colors.accentMuted },
   floating: {
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radius.pill,
     backgroundColor: colors.cardBackground,
     boxShadow: shadows.floating,

@@ -5,6 +5,7 @@ import {
   updateFakeDevice,
 } from '../../../../dev/fakes';
 import { advanceTime, renderWithProviders } from '../../../../dev/testing';
+import { pressControl } from '../../../../dev/testing/pressControl';
 import { useSettingsStore } from '../../../store/settings';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 
@@ -12,11 +13,6 @@ async function renderOnboarding() {
   const { services } = renderWithProviders(<OnboardingScreen />);
   await advanceTime(0);
   return services.permissions;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 beforeEach(() =>
@@ -28,8 +24,8 @@ beforeEach(() =>
 it('requests location, then notifications, then completes', async () => {
   const permissions = await renderOnboarding();
 
-  await pressButton('Allow location');
-  await pressButton('Allow notifications');
+  await pressControl('Allow location');
+  await pressControl('Allow notifications');
 
   expect(await permissions.getStatus('location')).toBe('granted');
   expect(await permissions.getStatus('notifications')).toBe('granted');
@@ -39,8 +35,8 @@ it('requests location, then notifications, then completes', async () => {
 it('completes without a prompt when both steps are skipped', async () => {
   const permissions = await renderOnboarding();
 
-  await pressButton('Not now');
-  await pressButton('Not now');
+  await pressControl('Not now');
+  await pressControl('Not now');
 
   expect(await permissions.getStatus('location')).toBe('requestable');
   expect(await permissions.getStatus('notifications')).toBe('requestable');
@@ -51,7 +47,7 @@ it('moves on without opening the settings when location is blocked', async () =>
   setFakePermission('location', 'blocked');
   await renderOnboarding();
 
-  await pressButton('Allow location');
+  await pressControl('Allow location');
 
   expect(
     screen.getByRole('heading', { name: 'Hear about disruptions' }),

@@ -12,6 +12,7 @@ import {
   renderWithProviders,
   signInTestUser,
 } from '../../../../dev/testing';
+import { pressControl } from '../../../../dev/testing/pressControl';
 import { mockFavouritesApi } from '../../../../dev/testing/favouritesApiMock';
 import { PlaceSearchModal } from '../screens/PlaceSearchModal';
 import { addRecentPlace, clearRecentPlaces } from '../store/recentPlaces';
@@ -35,11 +36,6 @@ async function renderSearch() {
 async function typeText(text: string, pauseMs = 250) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
   await advanceTime(pauseMs);
-  await advanceTime(1);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
   await advanceTime(1);
 }
 
@@ -86,7 +82,7 @@ it('returns the selected place as an endpoint', async () => {
   await renderSearch();
 
   await typeText('tech');
-  await pressButton(PLACE_LABEL);
+  await pressControl(PLACE_LABEL);
 
   expect(mockOnSelect).toHaveBeenCalledWith({
     kind: 'place',
@@ -102,7 +98,7 @@ it('lists a place selected twice as one recent place', async () => {
   await renderSearch();
 
   await typeText('tech');
-  await pressButton(PLACE_LABEL);
+  await pressControl(PLACE_LABEL);
 
   expect(screen.getByRole('heading', { name: 'Recent' })).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: PLACE_LABEL })).toHaveLength(1);
@@ -112,10 +108,10 @@ it('restores cleared recent places on undo', async () => {
   addRecentPlace(buildPlace());
   await renderSearch();
 
-  await pressButton('Clear recent places');
+  await pressControl('Clear recent places');
   expect(screen.queryByText('Technolac')).toBeNull();
 
-  await pressButton('Undo');
+  await pressControl('Undo');
   expect(screen.getByText('Technolac')).toBeOnTheScreen();
 });
 
@@ -153,7 +149,7 @@ it('requests the permission before selecting the current position', async () => 
   setFakePermission('location', 'requestable');
   await renderSearch();
 
-  await pressButton(/^Current position, Location is off/);
+  await pressControl(/^Current position, Location is off/);
 
   expect(mockOnSelect).toHaveBeenCalledWith({ kind: 'currentPosition' });
 });
@@ -162,7 +158,7 @@ it('opens the system settings instead when location is blocked', async () => {
   setFakePermission('location', 'blocked');
   await renderSearch();
 
-  await pressButton(/^Current position, Location is off/);
+  await pressControl(/^Current position, Location is off/);
 
   expect(listDeviceEvents('link')).toEqual(['app-settings:']);
   expect(mockOnSelect).not.toHaveBeenCalled();

@@ -10,16 +10,13 @@ import {
   carpoolItineraryFixture,
   carshareItineraryFixture,
   onDemandItineraryFixture,
+  sharedBikeItineraryFixture,
   taxiItineraryFixture,
 } from '../../../../dev/fixtures/multimodalItineraries';
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
+import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import {
-  listRequests,
-  openItinerary,
-  pressControl,
-  resetPlanner,
-} from './plannerDriver';
+import { listRequests, openItinerary, resetPlanner } from './plannerDriver';
 
 const REFRESH_INTERVAL_MS = 30_000;
 
@@ -99,6 +96,21 @@ it('stays readable after a restart in airplane mode', async () => {
   ).toBeOnTheScreen();
 });
 
+it('stops saying "On time" after three minutes without a refresh', async () => {
+  publicApiMock
+    .onGet('/plan')
+    .reply(200, buildTripPlan([buildBusItinerary({ delayMin: 0 })]));
+  await renderApp();
+  await openItinerary();
+  act(() => updateFakeDevice({ isAirplaneMode: true }));
+
+  await advanceTime(5 * REFRESH_INTERVAL_MS);
+  expect(screen.getByText('On time')).toBeOnTheScreen();
+
+  await advanceTime(2 * REFRESH_INTERVAL_MS);
+  expect(screen.getByText('scheduled')).toBeOnTheScreen();
+});
+
 it.each([
   [/^4 stops/, 'Marlioz, 08:26'],
   [/^Walk 4 minutes/, 'Start: Rue de Genève, 240 metres'],
@@ -154,4 +166,16 @@ it('opens Buy for a user who holds no ticket', async () => {
   expect(
     screen.getByRole('heading', { name: 'Buy tickets' }),
   ).toBeOnTheScreen();
+});
+
+it("opens the booking of a bike leg's station", async () => {
+  publicApiMock
+    .onGet('/plan')
+    .reply(200, buildTripPlan([sharedBikeItineraryFixture]));
+  await renderApp();
+  await openItinerary();
+
+  await pressControl('Book a bike');
+
+  expect(listRequests('/pois/')[0].url).toBe('/pois/bikes%3Aviviers');
 });

@@ -5,12 +5,12 @@ import {
   buildTripPlan,
 } from '../../../../dev/fixtures/itineraries';
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
+import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { MINUTE_MS } from '../../../constants/time';
 import {
   getLastPlanParameters,
   listRequests,
-  pressControl,
   resetPlanner,
   searchTrips,
 } from './plannerDriver';

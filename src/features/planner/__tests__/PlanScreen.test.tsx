@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setFakePermission } from '../../../../dev/fakes';
+import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { clearSession, expireSession } from '../../../store/session';
 import { updateSettings } from '../../../store/settings';
 import {
   getLastPlanParameters,
   openItinerary,
-  pressControl,
   resetPlanner,
   searchTrips,
   selectPlace,

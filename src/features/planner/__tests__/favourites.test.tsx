@@ -5,11 +5,11 @@ import {
   journeyFavouriteFixture,
 } from '../../../../dev/fixtures/favourites';
 import { mockFavouritesApi } from '../../../../dev/testing/favouritesApiMock';
+import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   getLastPlanParameters,
   openItinerary,
-  pressControl,
   resetPlanner,
   searchTrips,
   selectPlace,

@@ -1,10 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildBusItinerary,
   buildTripPlan,
 } from '../../../../dev/fixtures/itineraries';
 import { buildPlace, placeFixtures } from '../../../../dev/fixtures/places';
-import { advanceTime, publicApiMock } from '../../../../dev/testing';
+import { publicApiMock } from '../../../../dev/testing';
+import { pressControl } from '../../../../dev/testing/pressControl';
 import { clearPlannerData } from '../hooks/usePlannerResets';
 
 /** Empties the planner's stores, and answers every search with one bus itinerary. */
@@ -15,11 +16,6 @@ export function resetPlanner() {
     .reply(200, { places: [buildPlace(), ...placeFixtures] });
   publicApiMock.onGet('/plan').reply(200, buildTripPlan([buildBusItinerary()]));
   publicApiMock.onGet(/^\/itineraries/).reply(200, buildBusItinerary());
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(1);
 }
 
 export async function selectPlace(name: string) {

@@ -8,9 +8,6 @@ import { formatDuration } from '../../../utils/quantityFormat';
 import type { Leg } from '../types';
 import { listSegmentLegs } from '../utils/legs';
 
-/** A shorter walk shows its minutes without a unit, to keep its segment narrow. */
-const LONG_WALK_DURATION_MIN = 20;
-
 /**
  * Each segment fits its label, and the remaining width is shared in proportion
  * to duration. The bar wraps instead of clipping a label.
@@ -19,42 +16,52 @@ export function SegmentBar({ legs }: { legs: Leg[] }): ReactElement {
   return (
     <View aria-hidden style={styles.bar}>
       {listSegmentLegs(legs).map((leg, segmentIndex) => (
-        <Segment key={segmentIndex} leg={leg} />
+        <Segment key={segmentIndex} leg={leg} isOnlyLeg={legs.length === 1} />
       ))}
     </View>
   );
 }
 
-function Segment({ leg }: { leg: Leg }): ReactElement {
+interface SegmentProps {
+  leg: Leg;
+  isOnlyLeg: boolean;
+}
+
+function Segment({ leg, isOnlyLeg }: SegmentProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { icon: Glyph, tone } = MODE_APPEARANCES[leg.mode];
-  const line = leg.mode === 'bus' || leg.mode === 'train' ? leg.line : null;
+  const line = leg.mode === 'carpool' ? null : leg.line;
   const color = line?.textColor ?? colors[tones[tone].foreground];
   const backgroundColor = line?.color ?? colors[tones[tone].background];
-  const isWalk = leg.mode === 'walk';
+  const isCompact = leg.mode === 'walk' && !isOnlyLeg;
 
   function getLabel(): string {
-    if (isWalk && leg.durationMin < LONG_WALK_DURATION_MIN) {
+    if (isCompact) {
       return String(leg.durationMin);
     }
-    if (isWalk || leg.mode === 'bike') {
+    if (leg.mode === 'bike' && !isOnlyLeg) {
       return formatDuration(leg.durationMin);
     }
-    return line?.shortName ?? t(`modes.${leg.mode}`);
+    return line && leg.mode !== 'ondemand'
+      ? line.shortName
+      : t(`modes.${leg.mode}`);
   }
 
   return (
     <View
       style={[
         styles.segment,
-        isWalk && styles.walkSegment,
+        isCompact && styles.compactSegment,
         { flexGrow: Math.max(1, leg.durationMin), backgroundColor },
       ]}
     >
-      <Glyph color={color} size={isWalk ? sizes.inlineIcon : sizes.smallIcon} />
+      <Glyph
+        color={color}
+        size={isCompact ? sizes.inlineIcon : sizes.smallIcon}
+      />
       <Text
-        variant={isWalk ? 'caption' : 'label'}
+        variant={isCompact ? 'caption' : 'label'}
         weight="bold"
         numberOfLines={1}
         style={[styles.label, { color }]}
@@ -76,6 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 7,
     borderRadius: spacing.sm,
   },
-  walkSegment: { gap: spacing.xxs, paddingHorizontal: 5 },
+  compactSegment: { gap: spacing.xxs, paddingHorizontal: 5 },
   label: { flexShrink: 1 },
 });

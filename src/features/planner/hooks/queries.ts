@@ -24,18 +24,24 @@ const ITINERARY_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 // As defaults, these also apply to an itinerary that `cacheItinerary` adds without a fetch.
 queryClient.setQueryDefaults([ITINERARY_KEY], PERSISTED_QUERY_OPTIONS);
 
+/** Carries its own timestamp, because a query's `dataUpdatedAt` is 0 for placeholder data. */
+type TimestampedPlan = Schemas['TripPlan'] & { updatedAt: number };
+
 /** Idle while `parameters` is null. A new position for the same search keeps the previous results meanwhile. */
 export function useTripPlan(
   search: TripSearch,
   parameters: PlanParameters | null,
-): UseQueryResult<Schemas['TripPlan']> {
+): UseQueryResult<TimestampedPlan> {
   const pageKey = hashKey([search, parameters?.cursor]);
 
   return useQuery({
     ...usePollingOptions(PLAN_REFRESH_INTERVAL_MS),
     queryKey: [PLAN_KEY, pageKey, parameters],
     queryFn: parameters
-      ? ({ signal }) => fetchTripPlan(parameters, signal)
+      ? async ({ signal }) => ({
+          ...(await fetchTripPlan(parameters, signal)),
+          updatedAt: Date.now(),
+        })
       : skipToken,
     placeholderData: (previousPlan, previousQuery) =>
       previousQuery?.queryKey[1] === pageKey ? previousPlan : undefined,

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useSessionStore } from '../../../store/session';
+import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import { useSettingsStore } from '../../../store/settings';
 import { clearRecentPlaces } from '../../places';
 import { resetPlanForm } from '../store/planForm';
@@ -9,18 +9,7 @@ import { removeCachedItineraries, removeCachedPlans } from './queries';
 
 /** Erases searches when their user signs out, and applies a changed `stepFreeDefault` to the toggle. */
 export function usePlannerResets(): void {
-  useEffect(
-    () =>
-      useSessionStore.subscribe((session, previousSession) => {
-        if (
-          previousSession.userId !== null &&
-          session.userId !== previousSession.userId
-        ) {
-          clearPlannerData();
-        }
-      }),
-    [],
-  );
+  useSignOutEffect(clearPlannerData);
 
   useEffect(
     () =>

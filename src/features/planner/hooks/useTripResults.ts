@@ -6,6 +6,7 @@ import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { getDistanceMeters } from '../../../utils/geometry';
 import type { ResultsState, TripSearch } from '../types';
 import { buildPlanParameters } from '../utils/planParameters';
+import { expireOnTimeStatus } from '../utils/staleRealtime';
 import { useTripPlan } from './queries';
 
 /** Endpoints closer than this are the same place, given the accuracy of a position. */
@@ -50,10 +51,14 @@ export function useTripResults(search: TripSearch): TripResults {
       };
     }
     if (query.data) {
+      const itineraries = query.data.itineraries.map(itinerary =>
+        expireOnTimeStatus(itinerary, query),
+      );
+
       return {
         status: 'success',
-        plan: query.data,
-        updatedAt: query.dataUpdatedAt,
+        plan: { ...query.data, itineraries },
+        updatedAt: query.data.updatedAt,
         refreshError: query.error,
       };
     }

@@ -10,6 +10,7 @@ import { updatePlanForm } from '../store/planForm';
 import { getLastCoveredBoardingTime } from '../utils/fares';
 import { toJourneyQuery } from '../utils/favouriteJourneys';
 import { buildShareText } from '../utils/itineraryText';
+import { expireOnTimeStatus } from '../utils/staleRealtime';
 import { getReplanningTime } from '../utils/tripTime';
 import { ItineraryDetailView } from './ItineraryDetailScreen.view';
 
@@ -20,12 +21,9 @@ export function ItineraryDetailScreen({
   const { itineraryId, ...journey } = route.params;
   const { links } = useServices();
   const options = useTripOptions();
-  const {
-    data: itinerary,
-    dataUpdatedAt,
-    error,
-    refetch,
-  } = useLiveItinerary(itineraryId);
+  const query = useLiveItinerary(itineraryId);
+  const { dataUpdatedAt, error, refetch } = query;
+  const itinerary = query.data && expireOnTimeStatus(query.data, query);
   const heldTicket = useHeldTicket(
     itinerary && getLastCoveredBoardingTime(itinerary),
   );

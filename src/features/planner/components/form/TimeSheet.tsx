@@ -14,6 +14,7 @@ import {
   Tabs,
   Text,
 } from '../../../../components/ui';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useServices } from '../../../../services';
 import { createThemedStyles, radius, spacing } from '../../../../theme';
 import {
@@ -61,6 +62,8 @@ export function TimeSheet({
 
   const selectedDayOffset = getDayOffset(date, now);
   const isOtherDay = QUICK_DAYS[selectedDayOffset] === undefined;
+
+  useAnnouncement(formatClockTime(date));
 
   function confirmPicker(pickedDate: Date): void {
     setDate(pickedDate);
