@@ -1,35 +1,46 @@
 import type { Schemas } from '../../src/api/types';
-import type { Services } from '../../src/services';
-import { createFakeServices } from '../fakes';
-import { productListFixture } from '../fixtures/tickets';
+import { deviceKeyFixture, productListFixture } from '../fixtures/tickets';
 import { privateApiMock, publicApiMock } from './apiMocks';
 
 export const ACTIVATION_URL_PATTERN = /^\/tickets\/.+\/activate$/;
 
-/** Answers every request of a wallet sync. Call it again to change the server's wallet. */
+/** The distinct keys sent to PUT /device, oldest first. */
+export function listRegisteredKeys(): string[] {
+  const publicKeys = privateApiMock.history.put.flatMap(
+    request => JSON.parse(request.data).publicKey ?? [],
+  );
+  return [...new Set(publicKeys)];
+}
+
+function bindToFirstRegisteredKey(
+  ticket: Schemas['Ticket'],
+): Schemas['Ticket'] {
+  return ticket.devicePublicKey === deviceKeyFixture.publicKey
+    ? { ...ticket, devicePublicKey: listRegisteredKeys()[0] }
+    : ticket;
+}
+
+/**
+ * Answers every request of a wallet sync. A ticket with the default devicePublicKey
+ * is on the device under test. Call it again to change the server's wallet.
+ */
 export function mockTicketApi(
   tickets: Schemas['Ticket'][],
   overrides: Partial<Schemas['Wallet']> = {},
 ): void {
-  const wallet = {
-    tickets,
-    isDeviceKeyUsable: true,
-    transferBlockedUntil: null,
-    ...overrides,
-  };
-
   publicApiMock.onGet('/products').reply(200, productListFixture);
   privateApiMock.onPut('/device').reply(204);
   privateApiMock.onGet('/orders').reply(200, { orders: [], nextCursor: null });
-  privateApiMock.onGet('/tickets').reply(200, wallet);
   privateApiMock.onPost(ACTIVATION_URL_PATTERN).reply(200);
-}
-
-/** Fake services whose first device key is `deviceKeyFixture`, to which `buildTicket` binds its tickets. */
-export function createWalletServices(): Services {
-  let nextByte = 2;
-
-  return createFakeServices({
-    getRandomBytes: byteCount => new Uint8Array(byteCount).fill(nextByte++),
-  });
+  privateApiMock
+    .onGet('/tickets')
+    .reply(() => [
+      200,
+      {
+        tickets: tickets.map(bindToFirstRegisteredKey),
+        isDeviceKeyUsable: true,
+        transferBlockedUntil: null,
+        ...overrides,
+      },
+    ]);
 }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../../components/layout';
+import { CardList } from '../../../components/layout/CardList';
 import { StateMessage, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { CardList } from '../components/CardList';
 import { ExpiredTicketCard } from '../components/ExpiredTicketCard';
 import { getActivationKey, type ActivationDetails } from '../utils/ticketState';
 

@@ -13,7 +13,7 @@ export function PurchaseHistoryScreen({
     data: orders,
     error,
     hasNextPage,
-    isFetching,
+    isFetchingNextPage,
     fetchNextPage,
     refetch,
   } = useOrders();
@@ -21,7 +21,7 @@ export function PurchaseHistoryScreen({
   const openOrder = orders?.find(order => order.id === openOrderId);
 
   function loadNextPage(): void {
-    if (hasNextPage && !isFetching) {
+    if (hasNextPage && !isFetchingNextPage) {
       fetchNextPage();
     }
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { PullToRefresh, Screen } from '../../../components/layout';
+import { CardList } from '../../../components/layout/CardList';
 import {
   Banner,
   categorizeError,
@@ -10,7 +11,6 @@ import {
   ListSkeleton,
   StateMessage,
 } from '../../../components/ui';
-import { CardList } from '../components/CardList';
 import { OrderCard } from '../components/OrderCard';
 
 interface PurchaseHistoryScreenViewProps {

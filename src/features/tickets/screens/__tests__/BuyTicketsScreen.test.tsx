@@ -1,0 +1,79 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { listDeviceEvents, updateFakeDevice } from '../../../../../dev/fakes';
+import { setFakePaymentOutcome } from '../../../../../dev/fakes/billing';
+import { buildOrder } from '../../../../../dev/fixtures/tickets';
+import { advanceTime, privateApiMock } from '../../../../../dev/testing';
+import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
+import type { Services } from '../../../../services';
+import { createPaymentGateway } from '../../../../services/paymentGateway';
+import { pressButton, renderTicketsTab } from './renderTicketsTab';
+
+const pendingOrder = buildOrder({ id: 'o1', qty: 1, status: 'pending' });
+
+async function openBuyScreen(services?: Partial<Services>) {
+  mockTicketApi([]);
+  privateApiMock.onPost('/orders').reply(201, pendingOrder);
+  await renderTicketsTab(services);
+  await pressButton('Buy');
+}
+
+it('orders the selected product and quantity', async () => {
+  await openBuyScreen();
+  privateApiMock.onPost('/orders/o1/payment').reply(200);
+
+  await userEvent.press(
+    await screen.findByRole('radio', { name: /^Day pass/ }),
+  );
+  await pressButton('Increase quantity');
+  await pressButton('Pay €8.00');
+
+  expect(await screen.findByText('Payment confirmed')).toBeOnTheScreen();
+  expect(privateApiMock.history.post[0].data).toBe(
+    '{"items":[{"productId":"day","qty":2}]}',
+  );
+});
+
+it('announces a cancelled payment and keeps the form', async () => {
+  await openBuyScreen();
+  setFakePaymentOutcome('cancel');
+
+  await pressButton('Pay €1.50');
+
+  expect(listDeviceEvents('announcement')).toContain('Payment cancelled');
+  expect(screen.getByRole('button', { name: 'Pay €1.50' })).toBeEnabled();
+});
+
+it('says that nothing was charged when there is no connection', async () => {
+  await openBuyScreen();
+  act(() => updateFakeDevice({ isAirplaneMode: true }));
+
+  await pressButton('Pay €1.50');
+
+  expect(
+    screen.getByLabelText('No connection. You have not been charged.'),
+  ).toBeOnTheScreen();
+});
+
+it('shows an order in the wallet while it is still pending after 2 minutes', async () => {
+  await openBuyScreen();
+  privateApiMock.onPost('/orders/o1/payment').reply(503);
+  privateApiMock.onGet('/orders/o1').reply(200, pendingOrder);
+  privateApiMock
+    .onGet('/orders')
+    .reply(200, { orders: [pendingOrder], nextCursor: null });
+
+  await pressButton('Pay €1.50');
+  await advanceTime(120_000);
+  expect(screen.getByText('Payment still pending')).toBeOnTheScreen();
+  await pressButton('Done');
+
+  expect(
+    screen.getByRole('button', { name: /^Payment pending/ }),
+  ).toBeOnTheScreen();
+});
+
+it('explains that a device without a billing client cannot buy', async () => {
+  await openBuyScreen({ paymentGateway: createPaymentGateway(null) });
+
+  expect(screen.getByText('Not available on this phone')).toBeOnTheScreen();
+});

@@ -1,0 +1,47 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { listDeviceEvents } from '../../../../../dev/fakes';
+import {
+  buildOrder,
+  productFixtures,
+} from '../../../../../dev/fixtures/tickets';
+import { privateApiMock } from '../../../../../dev/testing';
+import { renderApp } from '../../../../../dev/testing/renderApp';
+import { pressButton } from './renderTicketsTab';
+
+async function openPurchaseHistory() {
+  await renderApp({ isSignedIn: true });
+  await userEvent.press(screen.getByLabelText(/^Account/));
+  await pressButton('Purchase history');
+}
+
+it('loads the next page at the end of the list', async () => {
+  const firstPage = { orders: [buildOrder({ id: 'o2' })], nextCursor: 'o2' };
+  const lastPage = {
+    orders: [buildOrder({ id: 'o1', product: productFixtures.day })],
+    nextCursor: null,
+  };
+  privateApiMock
+    .onGet('/orders')
+    .reply(({ params }) => [
+      200,
+      params.cursor === 'o2' ? lastPage : firstPage,
+    ]);
+
+  await openPurchaseHistory();
+
+  expect(
+    await screen.findByRole('button', { name: /Day pass, €8.00, Paid/ }),
+  ).toBeOnTheScreen();
+});
+
+it("shares an order's reference", async () => {
+  privateApiMock
+    .onGet('/orders')
+    .reply(200, { orders: [buildOrder({ id: 'o1' })], nextCursor: null });
+  await openPurchaseHistory();
+
+  await pressButton(/Single ticket, €3.00/);
+  await pressButton('Share the reference');
+
+  expect(listDeviceEvents('share')).toEqual(['o1']);
+});

@@ -1,0 +1,151 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { listDeviceEvents, updateFakeDevice } from '../../../../../dev/fakes';
+import { buildTicket } from '../../../../../dev/fixtures/tickets';
+import { advanceTime, privateApiMock } from '../../../../../dev/testing';
+import {
+  ACTIVATION_URL_PATTERN,
+  mockTicketApi,
+} from '../../../../../dev/testing/ticketApiMock';
+import { runBackgroundTasks } from '../../../../bootstrap/backgroundTasks';
+import { pressButton, renderTicketsTab } from './renderTicketsTab';
+
+const mockDisplay = { setKeepAwake: jest.fn(), setFullBrightness: jest.fn() };
+
+async function openConfirmation() {
+  mockTicketApi([buildTicket({ id: 'a' }), buildTicket({ id: 'b' })]);
+  const app = await renderTicketsTab({ display: mockDisplay });
+  await pressButton(/^Validate: Single ticket/);
+  return app;
+}
+
+async function confirmValidation() {
+  await pressButton('Validate now');
+  await screen.findByLabelText('Ticket QR code');
+}
+
+function getCodeProps() {
+  return screen.UNSAFE_getByType(QRCode).props;
+}
+
+it('uses no trip until the user confirms', async () => {
+  await openConfirmation();
+
+  await pressButton('Close');
+
+  expect(
+    screen.getByRole('button', { name: /Single ticket, 2 tickets/ }),
+  ).toBeOnTheScreen();
+});
+
+it('keeps showing the code after a 401', async () => {
+  await openConfirmation();
+  privateApiMock.onPut('/device').reply(401, { code: 'unauthenticated' });
+
+  await confirmValidation();
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('Ticket QR code')).toBeOnTheScreen();
+});
+
+it('retries a failed sync after 30 s', async () => {
+  await openConfirmation();
+  privateApiMock.onPost(ACTIVATION_URL_PATTERN).reply(503);
+  await confirmValidation();
+  privateApiMock.resetHistory();
+
+  await advanceTime(31_000);
+
+  expect(privateApiMock.history.post).toMatchObject([
+    { url: '/tickets/a/activate' },
+  ]);
+});
+
+it('syncs in background fetch after the app was closed offline', async () => {
+  const { services } = await openConfirmation();
+  act(() => updateFakeDevice({ isAirplaneMode: true }));
+  await confirmValidation();
+  await screen.unmountAsync();
+  updateFakeDevice({ isAirplaneMode: false });
+
+  await runBackgroundTasks(services);
+
+  expect(privateApiMock.history.post).toMatchObject([
+    { url: '/tickets/a/activate' },
+  ]);
+});
+
+describe('after a validation at 08:12', () => {
+  beforeEach(async () => {
+    await openConfirmation();
+    await confirmValidation();
+  });
+
+  it('syncs at once', () => {
+    expect(privateApiMock.history.post).toMatchObject([
+      { url: '/tickets/a/activate' },
+    ]);
+  });
+
+  it('renews the code every 10 s', async () => {
+    const firstCode = getCodeProps().value;
+
+    await advanceTime(10_000);
+
+    expect(getCodeProps().value).not.toBe(firstCode);
+  });
+
+  it('does not render the code again when the clock ticks', async () => {
+    const firstProps = getCodeProps();
+
+    await advanceTime(3000);
+
+    expect(getCodeProps()).toBe(firstProps);
+  });
+
+  it('renews the code at once on resume', async () => {
+    act(() => focusManager.setFocused(false));
+    const backgroundCode = getCodeProps().value;
+    jest.setSystemTime(new Date('2027-01-11T08:30:03+01:00'));
+
+    act(() => focusManager.setFocused(true));
+
+    expect(getCodeProps().value).not.toBe(backgroundCode);
+    await advanceTime(0);
+  });
+
+  it('announces the state once', async () => {
+    await advanceTime(65_000);
+
+    const announcements = listDeviceEvents('announcement');
+    expect(announcements.filter(text => text.includes('valid'))).toEqual([
+      'Single ticket, valid. Until 09:12',
+    ]);
+  });
+
+  it('keeps the display awake and bright until the screen closes', async () => {
+    await pressButton('Close');
+
+    expect(mockDisplay.setKeepAwake.mock.calls).toEqual([[true], [false]]);
+    expect(mockDisplay.setFullBrightness.mock.calls).toEqual([[true], [false]]);
+  });
+
+  it('removes the code when the ticket expires', async () => {
+    jest.setSystemTime(new Date('2027-01-11T09:13:00+01:00'));
+
+    await advanceTime(1000);
+
+    expect(screen.getByText('This ticket has expired')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Ticket QR code')).toBeNull();
+  });
+
+  it('leads from a second ticket of the product to the active one', async () => {
+    await pressButton('Close');
+
+    await pressButton(/^Validate: Single ticket, 1 ticket/);
+    await pressButton('Show the active ticket');
+
+    expect(screen.getByLabelText('Ticket QR code')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,121 @@
+import { createFakeServices } from '../../../../../dev/fakes';
+import {
+  buildTicket,
+  productFixtures,
+} from '../../../../../dev/fixtures/tickets';
+import { signInTestUser, TEST_SESSION } from '../../../../../dev/testing';
+import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
+import type { Schemas } from '../../../../api/types';
+import { useServerTimeStore } from '../../../../store/serverTime';
+import { activateTicket } from '../activateTicket';
+import { syncWallet } from '../syncWallet';
+import { readWallet } from '../walletStore';
+
+const { userId } = TEST_SESSION;
+
+async function createWallet(tickets: Schemas['Ticket'][]) {
+  const services = createFakeServices();
+  const { database } = services;
+  signInTestUser();
+  mockTicketApi(tickets);
+  await syncWallet(services);
+
+  return {
+    database,
+    activateTicket: (ticketId: string) =>
+      activateTicket(database, userId, ticketId),
+    listActivations: async () =>
+      (await readWallet(database, userId)).tickets.flatMap(
+        ticket => ticket.activations,
+      ),
+  };
+}
+
+it('stores an unsynced activation at the current time', async () => {
+  const wallet = await createWallet([buildTicket({ id: 'a' })]);
+
+  await wallet.activateTicket('a');
+
+  expect(await wallet.listActivations()).toEqual([
+    {
+      ticketId: 'a',
+      activationIndex: 0,
+      activatedAtMs: Date.parse('2027-01-11T07:12:00Z'),
+      isSynced: false,
+    },
+  ]);
+});
+
+it('uses the last server time when the device clock is behind it', async () => {
+  const wallet = await createWallet([buildTicket({ id: 'a' })]);
+  const lastServerTimeMs = Date.parse('2027-01-11T10:00:00Z');
+  useServerTimeStore.setState({ lastServerTimeMs });
+
+  await wallet.activateTicket('a');
+
+  expect(await wallet.listActivations()).toMatchObject([
+    { activatedAtMs: lastServerTimeMs },
+  ]);
+});
+
+it('uses one trip for two concurrent calls', async () => {
+  const wallet = await createWallet([
+    buildTicket({ id: 'a', product: productFixtures.multi }),
+  ]);
+
+  await Promise.allSettled([
+    wallet.activateTicket('a'),
+    wallet.activateTicket('a'),
+  ]);
+
+  expect(await wallet.listActivations()).toHaveLength(1);
+});
+
+it('refuses a second active ticket of the same product', async () => {
+  const wallet = await createWallet([
+    buildTicket({ id: 'a' }),
+    buildTicket({ id: 'b' }),
+  ]);
+  await wallet.activateTicket('a');
+
+  await expect(wallet.activateTicket('b')).rejects.toThrow('got blocked');
+});
+
+it("refuses a ticket that is bound to another device's key", async () => {
+  const wallet = await createWallet([
+    buildTicket({ id: 'a', devicePublicKey: 'other' }),
+  ]);
+
+  await expect(wallet.activateTicket('a')).rejects.toThrow(
+    'got notOnThisDevice',
+  );
+});
+
+it('takes the lowest activationIndex that no device has used', async () => {
+  const activations = [0, 2].map(activationIndex => ({
+    activationIndex,
+    activatedAt: '2027-01-05T08:00:00Z',
+  }));
+  const wallet = await createWallet([
+    buildTicket({ id: 'a', product: productFixtures.multi, activations }),
+  ]);
+
+  await wallet.activateTicket('a');
+
+  expect(await wallet.listActivations()).toContainEqual(
+    expect.objectContaining({ activationIndex: 1, isSynced: false }),
+  );
+});
+
+it('uses no trip when the outbox row cannot be written', async () => {
+  const wallet = await createWallet([buildTicket({ id: 'a' })]);
+  await wallet.database.runTransaction(connection =>
+    connection.executeScript(
+      "CREATE TRIGGER failInsert BEFORE INSERT ON outbox BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+    ),
+  );
+
+  await expect(wallet.activateTicket('a')).rejects.toThrow('disk full');
+
+  expect(await wallet.listActivations()).toEqual([]);
+});

@@ -1,0 +1,157 @@
+import { createFakeServices } from '../../../../../dev/fakes';
+import { createFakeDatabase } from '../../../../../dev/fakes/database';
+import { buildTicket } from '../../../../../dev/fixtures/tickets';
+import {
+  privateApiMock,
+  signInTestUser,
+  TEST_SESSION,
+} from '../../../../../dev/testing';
+import {
+  ACTIVATION_URL_PATTERN,
+  listRegisteredKeys,
+  mockTicketApi,
+} from '../../../../../dev/testing/ticketApiMock';
+import type { Services } from '../../../../services';
+import { startSession } from '../../../../store/session';
+import { activateTicket } from '../activateTicket';
+import { clearWallet, syncWallet } from '../syncWallet';
+import { readWallet } from '../walletStore';
+
+const { userId } = TEST_SESSION;
+const OTHER_SESSION = { token: 'other-token', userId: 'other-user' };
+const ticket = buildTicket({ id: 'a' });
+
+let services: Services;
+
+async function listTickets(ownerId = userId) {
+  return (await readWallet(services.database, ownerId)).tickets;
+}
+
+beforeEach(async () => {
+  services = createFakeServices();
+  signInTestUser();
+  mockTicketApi([ticket]);
+  await syncWallet(services);
+});
+
+describe('with an unsynced activation', () => {
+  beforeEach(() => activateTicket(services.database, userId, 'a'));
+
+  it('sends it once', async () => {
+    await Promise.all([syncWallet(services), syncWallet(services)]);
+
+    expect(privateApiMock.history.post).toMatchObject([
+      {
+        url: '/tickets/a/activate',
+        data: '{"activationIndex":0,"activatedAt":"2027-01-11T07:12:00.000Z"}',
+      },
+    ]);
+  });
+
+  it.each([401, 404, 503])(
+    'keeps it after status %i, although the server lists the ticket as unused',
+    async status => {
+      privateApiMock.onPost(ACTIVATION_URL_PATTERN).reply(status);
+
+      await syncWallet(services);
+
+      expect(await listTickets()).toMatchObject([
+        { activations: [{ isSynced: false }] },
+      ]);
+    },
+  );
+
+  it("sends it at its user's next sign-in, not another user's", async () => {
+    startSession(OTHER_SESSION);
+    mockTicketApi([]);
+    await syncWallet(services);
+
+    signInTestUser();
+    await syncWallet(services);
+
+    expect(privateApiMock.history.post).toMatchObject([
+      { headers: { Authorization: 'Bearer test-token' } },
+    ]);
+  });
+
+  it('keeps its time when a previous device has reported the same trip', async () => {
+    mockTicketApi([
+      {
+        ...ticket,
+        activations: [
+          { activationIndex: 0, activatedAt: '2027-01-04T07:00:00Z' },
+        ],
+      },
+    ]);
+
+    await syncWallet(services);
+
+    expect(await listTickets()).toMatchObject([
+      { activations: [{ activatedAtMs: Date.parse('2027-01-11T07:12:00Z') }] },
+    ]);
+  });
+});
+
+it('removes a refunded ticket', async () => {
+  mockTicketApi([{ ...ticket, state: 'refunded' }]);
+
+  await syncWallet(services);
+
+  expect(await listTickets()).toEqual([]);
+});
+
+it('stores nothing when another user signs in during the sync', async () => {
+  mockTicketApi([buildTicket({ id: 'other-ticket' })]);
+  privateApiMock.onPut('/device').reply(() => {
+    startSession(OTHER_SESSION);
+    return [204];
+  });
+
+  await expect(syncWallet(services)).rejects.toThrow('userId changed');
+
+  expect(await listTickets()).toMatchObject([{ id: 'a' }]);
+});
+
+it('registers a new key after the server has revoked the current one', async () => {
+  mockTicketApi([{ ...ticket, devicePublicKey: 'other' }], {
+    isDeviceKeyUsable: false,
+  });
+
+  await syncWallet(services);
+
+  expect(listRegisteredKeys()).toHaveLength(2);
+  expect(await listTickets()).toMatchObject([{ isOnThisDevice: false }]);
+});
+
+it('ignores a keychain item that has outlived its database', async () => {
+  services = { ...services, database: createFakeDatabase() };
+
+  await syncWallet(services);
+
+  expect(await listTickets()).toMatchObject([{ isOnThisDevice: false }]);
+});
+
+it('keeps the key when the keychain is temporarily unreadable', async () => {
+  jest
+    .spyOn(services.secureStorage, 'getItem')
+    .mockRejectedValueOnce(new Error('locked'));
+  await expect(syncWallet(services)).rejects.toThrow('locked');
+
+  await syncWallet(services);
+
+  expect(await listTickets()).toMatchObject([{ isOnThisDevice: true }]);
+});
+
+it("clears one user's tickets and key, and no other user's", async () => {
+  startSession(OTHER_SESSION);
+  mockTicketApi([buildTicket({ id: 'other-ticket' })]);
+  await syncWallet(services);
+
+  await clearWallet(services, userId);
+
+  expect(await listTickets()).toEqual([]);
+  expect(
+    await services.secureStorage.getItem(`deviceKey.${userId}`),
+  ).toBeNull();
+  expect(await listTickets('other-user')).toHaveLength(1);
+});
