@@ -151,6 +151,6 @@ export function parseTimetable(text, options = {}) {
     transfers: (options.transfers ?? []).map(createTransfer),
   };
   return compileTimetable([{ id: TEST_FEED_ID, gtfs }], {
-    isInServiceArea: () => true,
+    isInServiceArea: options.isInServiceArea ?? (() => true),
   });
 }

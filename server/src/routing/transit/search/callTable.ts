@@ -31,6 +31,7 @@ export class CallTable {
   /** By call. */
   readonly nodes: Int32Array;
   readonly flags: Uint8Array;
+  readonly lastEntryTimes: Int32Array;
   readonly routes: SearchRoute[] = [];
   /** The calls at node n are nodeCalls from nodeOffsets[n] up to nodeOffsets[n + 1]. */
   readonly nodeOffsets: Int32Array;
@@ -62,6 +63,13 @@ export class CallTable {
         this.addCall(timetable, route, position, axis);
       }
     }
+
+    this.lastEntryTimes = Int32Array.from(
+      this.routes,
+      (route, call) =>
+        this.getEntryTime(route, route.runCount - 1, call - route.firstCall) +
+        route.maxShiftSeconds,
+    );
 
     const calls = [...this.nodes.keys()];
     this.nodeOffsets = indexByNode(

@@ -1,6 +1,7 @@
 import { MAX_RIDE_COUNT } from './bestScores.js';
 import { isRouteAllowed } from './callRules.js';
 import type { SearchPass } from './searchPass.js';
+import { toSearchTime } from './timeAxis.js';
 
 const TOO_MANY_RIDES = MAX_RIDE_COUNT + 1;
 
@@ -37,16 +38,14 @@ class NodeLevels {
   }
 }
 
-/**
- * Lower bounds on the rides to the destination, whatever the time. On a route that the query
- * excludes the bound is TOO_MANY_RIDES, which keeps the search off it.
- */
+/** Lower bounds on the rides to the destination, on the allowed routes that have runs left. */
 export class RideBounds {
   /** For a rider who is about to board at a node. */
   readonly ready: NodeLevels;
   /** By call, for a rider who is aboard on the way to it. Counts the current ride. */
   readonly callRideCounts: Uint8Array;
   private readonly arrivals: NodeLevels;
+  private startTime = 0;
 
   constructor(nodeCount: number, callCount: number) {
     this.ready = new NodeLevels(nodeCount);
@@ -55,6 +54,7 @@ export class RideBounds {
   }
 
   compute(pass: SearchPass): void {
+    this.startTime = toSearchTime(pass.network.axis, pass.query.timeSeconds);
     this.ready.reset();
     this.arrivals.reset();
     this.callRideCounts.fill(TOO_MANY_RIDES);
@@ -89,7 +89,7 @@ export class RideBounds {
     lastCall: number,
     rideCount: number,
   ): void {
-    const { nodes, routes } = pass.network.calls;
+    const { nodes, routes, lastEntryTimes } = pass.network.calls;
     const { ready, callRideCounts } = this;
     const route = routes[lastCall];
     if (!isRouteAllowed(pass, route)) {
@@ -101,7 +101,10 @@ export class RideBounds {
         return;
       }
       callRideCounts[call] = rideCount;
-      if (call > route.firstCall) {
+      if (
+        call > route.firstCall &&
+        lastEntryTimes[call - 1] >= this.startTime
+      ) {
         ready.discoverNode(nodes[call - 1], rideCount);
       }
     }

@@ -34,12 +34,13 @@ export class RouteScanner {
       timeBounds,
       rideBounds,
     } = this.state;
-    const { nodeOffsets, nodeCalls } = this.pass.network.calls;
+    const { nodeOffsets, nodeCalls, lastEntryTimes } = this.pass.network.calls;
     arrivals.startRound(round);
     bestRunScores.selectRound(round);
 
     for (let index = 0; index < ready.count; index++) {
       const node = ready.nodes[index];
+      const time = ready.times[node];
       const score = ready.scores[node];
       const minFinalScore = score + timeBounds.minSeconds[node];
       const endIndex = nodeOffsets[node + 1];
@@ -51,6 +52,7 @@ export class RouteScanner {
       ) {
         const call = nodeCalls[callIndex];
         if (
+          time <= lastEntryTimes[call] &&
           score <= bestRunScores.getScore(call + 1) &&
           minFinalScore <
             targetScores[round - 1 + rideBounds.callRideCounts[call + 1]] &&

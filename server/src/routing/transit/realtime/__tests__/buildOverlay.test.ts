@@ -1,7 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import {
-  formatClockTime,
-  parseClockTime,
   parseTimetable,
   TEST_SERVICE_DAY,
 } from '../../../../../test/textTimetable.js';
@@ -11,123 +9,7 @@ import {
   buildDelayUpdate,
 } from '../../../../../test/tripUpdateFixtures.js';
 import { findTripRun } from '../../timetable/tripRun.js';
-
-const timetable = parseTimetable(
-  'L1  A 08:00  B 08:10  C 08:20  D 08:30  E 08:40  F 08:50',
-);
-const SCHEDULED_RUN = '08:00 08:10 08:20 08:30 08:40 08:50';
-
-/** The departures of a run, with an asterisk on each prediction. */
-function formatRun(data, tripId = 'L1-1', serviceDay = TEST_SERVICE_DAY) {
-  const formatTime = call =>
-    formatClockTime(call.departureSeconds) + (call.hasRealtime ? '*' : '');
-  const { calls } = findTripRun(data, `t:${tripId}`, serviceDay);
-  return calls
-    .map(call => (call.isSkipped ? 'skipped' : formatTime(call)))
-    .join(' ');
-}
-
-function predictRun(...stopTimeUpdate) {
-  return formatRun(
-    applyTripUpdates(timetable, [{ trip: { tripId: 'L1-1' }, stopTimeUpdate }]),
-  );
-}
-
-describe('predictions', () => {
-  it('leaves a trip without an update scheduled', () => {
-    expect(formatRun(applyTripUpdates(timetable, []))).toBe(SCHEDULED_RUN);
-  });
-
-  it('carries a delay on until the next update or NO_DATA', () => {
-    const run = predictRun(
-      { stopSequence: 2, departure: { delay: 300 } },
-      { stopSequence: 4, arrival: { delay: 60 } },
-      { stopSequence: 5, scheduleRelationship: 'NO_DATA' },
-    );
-
-    expect(run).toBe('08:00 08:15* 08:25* 08:31* 08:40 08:50');
-  });
-
-  it('prefers time to delay', () => {
-    const run = predictRun({
-      stopSequence: 5,
-      departure: { delay: 600, time: parseClockTime('08:42') },
-    });
-
-    expect(run).toBe('08:00 08:10 08:20 08:30 08:42* 08:52*');
-  });
-
-  it('accepts a negative delay', () => {
-    expect(predictRun({ stopSequence: 5, departure: { delay: -120 } })).toBe(
-      '08:00 08:10 08:20 08:30 08:38* 08:48*',
-    );
-  });
-
-  it('keeps a derived time from passing the next stated one', () => {
-    const run = predictRun(
-      { stopSequence: 3, departure: { delay: 900 } },
-      { stopSequence: 5, arrival: { delay: 60 } },
-    );
-
-    expect(run).toBe('08:00 08:10 08:35* 08:41* 08:41* 08:51*');
-  });
-
-  it('keeps the times after NO_DATA from running backwards', () => {
-    const run = predictRun(
-      { stopSequence: 4, departure: { delay: 900 } },
-      { stopSequence: 5, scheduleRelationship: 'NO_DATA' },
-    );
-
-    expect(run).toBe('08:00 08:10 08:20 08:45* 08:45 08:50');
-  });
-
-  it('carries a delay past a skipped stop', () => {
-    const run = predictRun(
-      { stopSequence: 4, departure: { delay: 60 } },
-      { stopId: 'E', scheduleRelationship: 'SKIPPED' },
-    );
-
-    expect(run).toBe('08:00 08:10 08:20 08:31* skipped 08:51*');
-  });
-
-  it('ignores a time in milliseconds', () => {
-    expect(
-      predictRun({
-        stopSequence: 2,
-        departure: { time: parseClockTime('08:12') * 1000 },
-      }),
-    ).toBe(SCHEDULED_RUN);
-  });
-
-  it('matches a repeated stop_id forward from the previous match', () => {
-    const loop = parseTimetable('L1  A 08:00  B 08:10  A 08:20');
-    const stopTimeUpdate = [
-      { stopId: 'A', departure: { delay: 60 } },
-      { stopId: 'A', arrival: { delay: 180 } },
-    ];
-
-    expect(
-      formatRun(
-        applyTripUpdates(loop, [{ trip: { tripId: 'L1-1' }, stopTimeUpdate }]),
-      ),
-    ).toBe('08:01* 08:11* 08:23*');
-  });
-
-  it("matches a stop by its station's id", () => {
-    const withStation = parseTimetable('L1  A 08:00  B 08:10', {
-      stops: { B: { station: { id: 'gare', name: 'Gare' } } },
-    });
-    const stopTimeUpdate = [{ stopId: 'gare', arrival: { delay: 60 } }];
-
-    expect(
-      formatRun(
-        applyTripUpdates(withStation, [
-          { trip: { tripId: 'L1-1' }, stopTimeUpdate },
-        ]),
-      ),
-    ).toBe('08:00 08:11*');
-  });
-});
+import { formatRun, timetable } from './runFixtures.js';
 
 describe('trip matching', () => {
   it.each(['CANCELED', 'DELETED'])(
@@ -217,6 +99,18 @@ describe('trip matching', () => {
       matchedCount: 1,
       unmatchedCount: 1,
     });
+  });
+
+  it('does not count an update of a trip outside the service area', () => {
+    const emptyTimetable = parseTimetable('L1  A 08:00  B 08:10', {
+      isInServiceArea: () => false,
+    });
+
+    const { report } = applyTripUpdates(emptyTimetable, [
+      buildDelayUpdate('L1-1', 60),
+    ]);
+
+    expect(report).toMatchObject({ matchedCount: 0, unmatchedCount: 0 });
   });
 
   it.each([

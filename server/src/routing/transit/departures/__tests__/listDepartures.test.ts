@@ -1,12 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import {
-  formatClockTime,
   parseClockTime,
   parseTimetable,
-  TEST_SERVICE_DAY,
 } from '../../../../../test/textTimetable.js';
 import {
-  applyTripUpdates,
   buildAddedTripUpdate,
   buildDelayUpdate,
 } from '../../../../../test/tripUpdateFixtures.js';
@@ -15,41 +12,12 @@ import {
   listGroupLines,
   listNearbyDepartures,
 } from '../listDepartures.js';
-import { listLineTimetables } from '../listLineTimetables.js';
-
-/** Every timetable here starts at stop A. */
-const GROUP_A = 0;
-const HEADWAY_OPTIONS = {
-  trips: {
-    'L1-1': {
-      frequencies: [
-        {
-          startSeconds: 7 * 3600,
-          endSeconds: 9 * 3600,
-          headwaySeconds: 360,
-          hasExactTimes: false,
-        },
-        {
-          startSeconds: 16 * 3600,
-          endSeconds: 19 * 3600,
-          headwaySeconds: 600,
-          hasExactTimes: false,
-        },
-      ],
-    },
-  },
-};
-
-function createData(text, options = {}, tripUpdates = []) {
-  return applyTripUpdates(parseTimetable(text, options), tripUpdates);
-}
-
-function formatDepartures(departures) {
-  return departures.map(
-    ({ headsign, expectedAt, scheduledAt }) =>
-      `${formatClockTime(Date.parse(expectedAt ?? scheduledAt) / 1000)} ${headsign}`,
-  );
-}
+import {
+  createData,
+  formatDepartures,
+  GROUP_A,
+  HEADWAY_OPTIONS,
+} from './departureFixtures.js';
 
 describe('listDepartures', () => {
   const twoTrips = `
@@ -216,54 +184,5 @@ describe('listGroupLines', () => {
     expect(
       listGroupLines(timetable, GROUP_A).map(line => line.shortName),
     ).toEqual(['L2', 'L10']);
-  });
-});
-
-describe('listLineTimetables', () => {
-  it('groups a service day by direction, under its most frequent headsign', () => {
-    const text = `
-      L1  A 08:00  B 08:10  C 08:20
-      L1  A 09:00  B 09:10
-      L1  A 24:30  B 24:40  C 24:50
-      L1  A 10:00  Z 10:10
-    `;
-    const data = createData(text, { trips: { 'L1-4': { directionId: 1 } } });
-
-    const [{ directions }] = listLineTimetables(
-      data,
-      GROUP_A,
-      TEST_SERVICE_DAY,
-    );
-
-    expect(
-      directions.map(({ headsign, departures }) => [
-        headsign,
-        formatDepartures(departures),
-      ]),
-    ).toEqual([
-      ['C', ['08:00 C', '09:00 B', '00:30+1 C']],
-      ['Z', ['10:00 Z']],
-    ]);
-  });
-
-  it('lists the periods of a headway line', () => {
-    const [{ directions }] = listLineTimetables(
-      createData('L1  A 00:00  B 00:10', HEADWAY_OPTIONS),
-      GROUP_A,
-      TEST_SERVICE_DAY,
-    );
-
-    expect(directions[0].headwayPeriods).toEqual([
-      {
-        startAt: '2027-03-01T07:00:00.000Z',
-        endAt: '2027-03-01T09:00:00.000Z',
-        headwayMin: 6,
-      },
-      {
-        startAt: '2027-03-01T16:00:00.000Z',
-        endAt: '2027-03-01T19:00:00.000Z',
-        headwayMin: 10,
-      },
-    ]);
   });
 });
