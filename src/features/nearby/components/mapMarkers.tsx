@@ -1,14 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import {
-  ClusterMarker,
-  IconMarker,
-  PositionMarker,
-} from '../../../components/map';
+import { IconMarker, PositionMarker } from '../../../components/map';
 import type { MapMarker } from '../../../services';
 import type { Coordinate } from '../../../types/geometry';
 import { getAppearance } from '../utils/appearances';
 import type { Cluster } from '../utils/clustering';
 import type { NearbyPoint } from '../utils/nearbyItems';
+import { CountedMarker } from './CountedMarker';
 
 export function buildCenterMarker(
   center: Coordinate,
@@ -38,15 +35,16 @@ export function buildClusterMarker(
   onPress: () => void,
 ): MapMarker {
   const { icon, fill } = getAppearance(items[0].point);
+  const iconMarker = <IconMarker icon={icon} fill={fill} />;
 
   return {
     id,
     coordinate,
     content:
       items.length > 1 ? (
-        <ClusterMarker count={items.length} />
+        <CountedMarker count={items.length}>{iconMarker}</CountedMarker>
       ) : (
-        <IconMarker icon={icon} fill={fill} />
+        iconMarker
       ),
     onPress,
   };

@@ -11,6 +11,7 @@ import {
 } from '../components/mapMarkers';
 import {
   createClusterIndex,
+  isColocated,
   listClusters,
   type Cluster,
 } from '../utils/clustering';
@@ -40,7 +41,8 @@ export function useNearbyMap({
   const { area, searchedPlace, viewportRevision } = search;
   const regionCenter = useRegion().data?.center;
   const [zoom, setZoom] = useState(INITIAL_ZOOM);
-  const clusters = useClusters(items, zoom);
+  const index = useMemo(() => createClusterIndex(items), [items]);
+  const clusters = useMemo(() => listClusters(index, zoom), [index, zoom]);
   const centerMarkers = area
     ? [buildCenterMarker(area.center, searchedPlace !== null)]
     : [];
@@ -51,8 +53,8 @@ export function useNearbyMap({
   const focusedCluster = focus?.areaKey === areaKey ? focus.cluster : undefined;
 
   function pressCluster(cluster: Cluster): void {
-    // Items at one spot never separate, so a second press opens the first of them.
-    if (cluster.items.length === 1 || cluster.id === focusedCluster?.id) {
+    // The camera cannot get closer to a cluster that it already shows.
+    if (isColocated(cluster) || cluster.id === focusedCluster?.id) {
       onSelectItem(cluster.items[0]);
     } else {
       setFocus({ areaKey, cluster });
@@ -89,23 +91,6 @@ export function useNearbyMap({
     ],
     onZoomChange: newZoom => setZoom(Math.round(newZoom)),
   };
-}
-
-/** Racks are clustered apart and drawn underneath, so that they never absorb a stop. */
-function useClusters(items: NearbyItem[], zoom: number): Cluster[] {
-  const indexes = useMemo(
-    () =>
-      [
-        items.filter(({ type }) => type === 'rack'),
-        items.filter(({ type }) => type !== 'rack'),
-      ].map(createClusterIndex),
-    [items],
-  );
-
-  return useMemo(
-    () => indexes.flatMap(index => listClusters(index, zoom)),
-    [indexes, zoom],
-  );
 }
 
 function listCorners({ center, radiusMeters }: SearchArea): Coordinate[] {

@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 import { fetchNearbyPois, POI_QUERY_KEY } from '../../../api/pois';
 import { fetchNearbyStops } from '../../../api/stops';
-import { listNearbyItems, type NearbyItem } from '../utils/nearbyItems';
+import {
+  listNearbyItems,
+  promoteNearestTransport,
+  type NearbyItem,
+} from '../utils/nearbyItems';
 import { isStopType, type NearbyType } from '../utils/nearbyTypes';
 import type { SearchArea } from '../utils/searchArea';
 import { useAreaQuery } from './useAreaQuery';
@@ -34,7 +38,10 @@ export function useNearbyResults(
   const pois = poisQuery.snapshot;
 
   const items = useMemo(
-    () => (area ? listNearbyItems({ stops, pois }, area, types) : []),
+    () =>
+      area
+        ? promoteNearestTransport(listNearbyItems({ stops, pois }, area, types))
+        : [],
     [area, pois, stops, types],
   );
 

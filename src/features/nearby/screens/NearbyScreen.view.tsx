@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { MapScreen, SheetScrollView } from '../../../components/layout';
+import { SheetCollapser } from '../../../components/layout/SheetCollapser';
 import { IconButton } from '../../../components/ui';
 import type { NamedCoordinate } from '../../../types/geometry';
 import { ListHeader } from '../components/list/ListHeader';
@@ -84,6 +85,7 @@ export function NearbyScreenView({
         onHardwareBack={sheetProps.onClose}
       >
         <SheetScrollView key={selectedPoint?.id}>
+          <SheetCollapser />
           {selection.kind === 'stop' ? (
             <StopSheet {...sheetProps} selection={selection} />
           ) : (

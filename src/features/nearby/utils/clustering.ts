@@ -1,14 +1,18 @@
 import Supercluster from 'supercluster';
 import type { Coordinate } from '../../../types/geometry';
+import { getDistanceMeters } from '../../../utils/geometry';
 import type { NearbyItem } from './nearbyItems';
+import { NEARBY_TYPES } from './nearbyTypes';
 
-// With an extent of 256, `radius` is in points at the map's zoom: a little more than one marker.
-const CLUSTER_OPTIONS = { extent: 256, radius: 28, maxZoom: 16 };
+// With an extent of 256, `radius` is in points at the map's zoom: about the width of a marker.
+const CLUSTER_OPTIONS = { extent: 256, radius: 32, maxZoom: 17 };
+const COLOCATION_RADIUS_METERS = 40;
 
 /** One item, or several that would overlap on the map. */
 export interface Cluster {
   id: string;
   coordinate: Coordinate;
+  /** In the order of NEARBY_TYPES. The first gives the marker its icon. */
   items: NearbyItem[];
 }
 
@@ -39,6 +43,7 @@ export function listClusters(index: ClusterIndex, zoom: number): Cluster[] {
           ? index
               .getLeaves(properties.cluster_id, Infinity)
               .map(leaf => leaf.properties.item)
+              .sort(compareTypes)
           : [properties.item];
 
       return {
@@ -47,4 +52,16 @@ export function listClusters(index: ClusterIndex, zoom: number): Cluster[] {
         items,
       };
     });
+}
+
+/** True when the items are too close together for a fitted camera to separate them. */
+export function isColocated({ items }: Cluster): boolean {
+  return items.every(
+    ({ point }) =>
+      getDistanceMeters(items[0].point, point) <= COLOCATION_RADIUS_METERS,
+  );
+}
+
+function compareTypes(first: NearbyItem, second: NearbyItem): number {
+  return NEARBY_TYPES.indexOf(first.type) - NEARBY_TYPES.indexOf(second.type);
 }

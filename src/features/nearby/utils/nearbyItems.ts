@@ -5,6 +5,7 @@ import { getStopType, type NearbyType } from './nearbyTypes';
 import type { AreaSnapshot, SearchArea } from './searchArea';
 
 const MAX_LISTED_RACK_COUNT = 2;
+const FACILITY_TYPES: NearbyType[] = ['rack', 'box', 'outlet'];
 
 export type NearbyPoint = Schemas['Stop'] | Schemas['Poi'];
 
@@ -84,4 +85,15 @@ export function collapseRacks(items: NearbyItem[]): NearbyItem[] {
   return racks.length === items.length
     ? items
     : items.filter(item => !distantRacks.has(item));
+}
+
+/** Moves the nearest stop or vehicle above any facility that is nearer, so that the list opens on a way to travel. */
+export function promoteNearestTransport(items: NearbyItem[]): NearbyItem[] {
+  const transportItem = items.find(
+    ({ type }) => !FACILITY_TYPES.includes(type),
+  );
+
+  return transportItem
+    ? [transportItem, ...items.filter(item => item !== transportItem)]
+    : items;
 }
