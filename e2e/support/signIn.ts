@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import type { Device } from './Device';
-import { createEmailAddress } from './users';
+import { createEmailAddress, fetchSignInCode } from './users';
 
 export async function openSignIn({ app }: Device) {
   await app.getByRole('tab', { name: 'Account' }).click();
@@ -23,6 +23,13 @@ export async function completeSignIn(
   const codeField = device.app.getByRole('textbox', { name: '6-digit code' });
 
   await requestCode(device, email);
-  await codeField.fill(await device.readSignInCode(email));
+
+  // The control panel's inbox may still show a returning user's previous code.
+  const code = await fetchSignInCode(email);
+  if (!code) {
+    throw new Error(`The inbox has no sign-in code for ${email}`);
+  }
+
+  await codeField.fill(code);
   await expect(codeField).toBeHidden();
 }

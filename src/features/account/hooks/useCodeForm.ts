@@ -1,13 +1,11 @@
-import { hex } from '@scure/base';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services';
+import { createUuid } from '../../../utils/uuid';
 import { CODE_LENGTH, normalizeCode } from '../utils/fieldRules';
 import { isInvalidCodeError } from '../utils/requestErrors';
 import { useSubmission, type SubmissionStatus } from './useSubmission';
-
-const IDEMPOTENCY_KEY_BYTE_COUNT = 16;
 
 export interface CodeForm {
   control: Control<{ code: string }>;
@@ -21,10 +19,8 @@ export function useCodeForm(
   verifyCode: (code: string, idempotencyKey: string) => Promise<void>,
 ): CodeForm & { isVerified: boolean; reset: () => void } {
   const { t } = useTranslation('account');
-  const services = useServices();
-  const [idempotencyKey] = useState(() =>
-    hex.encode(services.getRandomBytes(IDEMPOTENCY_KEY_BYTE_COUNT)),
-  );
+  const { getRandomBytes } = useServices();
+  const [idempotencyKey] = useState(() => createUuid(getRandomBytes));
   const form = useForm({
     defaultValues: { code: '' },
     reValidateMode: 'onSubmit',

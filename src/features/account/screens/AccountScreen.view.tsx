@@ -55,7 +55,8 @@ export function AccountScreenView(props: AccountScreenViewProps): ReactElement {
   const { sessionStatus, user, onNavigate } = props;
 
   return (
-    <Screen title={t('title')}>
+    // The key scrolls back to the top card when the session changes.
+    <Screen key={sessionStatus} title={t('title')}>
       {sessionStatus === 'guest' && (
         <SignInCard onSignIn={() => onNavigate('SignIn')} />
       )}

@@ -6,7 +6,8 @@ import { Button, Card, Text } from '../../../../components/ui';
 import { radius, spacing } from '../../../../theme';
 
 /** Leaves the mountains and the lake visible under the title. */
-const LANDSCAPE_CLEARANCE = 124;
+const LANDSCAPE_CLEARANCE = 146;
+const CROPPED_LAKE_HEIGHT = 32;
 
 export function SignInCard({
   onSignIn,
@@ -17,11 +18,13 @@ export function SignInCard({
 
   return (
     <Card hasPadding={false} style={styles.card}>
-      <LakeScene style={styles.scene}>
-        <Text role="heading" variant="sheetTitle" color="onFill">
-          {t('guest.title')}
-        </Text>
-      </LakeScene>
+      <View style={styles.picture}>
+        <LakeScene style={styles.scene}>
+          <Text role="heading" variant="sheetTitle" color="onFill">
+            {t('guest.title')}
+          </Text>
+        </LakeScene>
+      </View>
       <View style={styles.content}>
         <Text color="foregroundSecondary">{t('guest.message')}</Text>
         <Button label={t('signIn.action')} onPress={onSignIn} />
@@ -32,6 +35,11 @@ export function SignInCard({
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radius.hero },
-  scene: { padding: spacing.lg, paddingBottom: LANDSCAPE_CLEARANCE },
+  picture: { overflow: 'hidden' },
+  scene: {
+    marginBottom: -CROPPED_LAKE_HEIGHT,
+    padding: spacing.lg,
+    paddingBottom: LANDSCAPE_CLEARANCE,
+  },
   content: { gap: spacing.md, padding: spacing.lg },
 });

@@ -41,13 +41,15 @@ export function SpeechRateRow({
         title={t('speech.title')}
         subtitle={t('speech.rate', { rate })}
         accessory={
-          <LinkButton
-            label={t(isSpeaking ? 'speech.stop' : 'speech.listen')}
-            accessibilityLabel={t(
-              isSpeaking ? 'speech.stopLabel' : 'speech.listenLabel',
-            )}
-            onPress={onToggleSample}
-          />
+          <View style={styles.sampleButton}>
+            <LinkButton
+              label={t(isSpeaking ? 'speech.stop' : 'speech.listen')}
+              accessibilityLabel={t(
+                isSpeaking ? 'speech.stopLabel' : 'speech.listenLabel',
+              )}
+              onPress={onToggleSample}
+            />
+          </View>
         }
       />
       {/* The native slider would read out the thumb's position, not the rate. */}
@@ -95,6 +97,7 @@ function toPercentage(rate: number): number {
 }
 
 const styles = StyleSheet.create({
+  sampleButton: { marginRight: spacing.xs },
   sliderRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,0 +1,157 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import { updateFakeDevice } from '../../../../../dev/fakes';
+import { accountSettingsFixture } from '../../../../../dev/fixtures/account';
+import {
+  advanceTime,
+  privateApiMock,
+  renderHookWithProviders,
+  signInTestUser,
+} from '../../../../../dev/testing';
+import { clearSession, expireSession } from '../../../../store/session';
+import { updateSettings, useSettingsStore } from '../../../../store/settings';
+import { resetAccountSettings } from '../../store/settingsSync';
+import { useSettingsSync } from '../useSettingsSync';
+
+const SETTINGS_URL = '/account/settings';
+const LATENCY_MS = 100;
+
+let serverSettings = accountSettingsFixture;
+let responseStatus = 200;
+
+beforeEach(() => {
+  serverSettings = accountSettingsFixture;
+  responseStatus = 200;
+  resetAccountSettings();
+
+  privateApiMock.onAny(SETTINGS_URL).reply(async ({ data = '{}' }) => {
+    serverSettings = { ...serverSettings, ...JSON.parse(data) };
+    const responseBody = serverSettings;
+
+    await new Promise<void>(resolve => setTimeout(resolve, LATENCY_MS));
+    return [responseStatus, responseBody];
+  });
+  renderHookWithProviders(useSettingsSync);
+});
+
+async function runAndSettle(action: () => void, durationMs = 2000) {
+  act(action);
+  await advanceTime(durationMs);
+}
+
+function setOnline(isOnline: boolean) {
+  return runAndSettle(() => {
+    updateFakeDevice({ isAirplaneMode: !isOnline });
+    onlineManager.setOnline(isOnline);
+  });
+}
+
+it('sends nothing for a guest', async () => {
+  await runAndSettle(() => updateSettings({ speechRate: 2 }));
+
+  expect(privateApiMock.history).toHaveLength(0);
+});
+
+it("keeps what the guest changed and adopts the account's other settings", async () => {
+  const expectedSettings = { speechRate: 2, stepFreeDefault: true };
+  serverSettings = {
+    ...serverSettings,
+    speechRate: 1.5,
+    stepFreeDefault: true,
+  };
+  updateSettings({ speechRate: 2 });
+
+  await runAndSettle(signInTestUser);
+
+  expect(serverSettings).toMatchObject(expectedSettings);
+  expect(useSettingsStore.getState()).toMatchObject(expectedSettings);
+});
+
+it('ignores a response that arrives after sign-out', async () => {
+  serverSettings = { ...serverSettings, stepFreeDefault: true };
+  await runAndSettle(signInTestUser, LATENCY_MS / 2);
+
+  await runAndSettle(clearSession);
+
+  expect(useSettingsStore.getState().stepFreeDefault).toBe(false);
+});
+
+describe('while signed in', () => {
+  beforeEach(() => runAndSettle(signInTestUser));
+
+  it('sends only the changed setting', async () => {
+    await runAndSettle(() => updateSettings({ alertsEnabled: false }));
+
+    expect(privateApiMock.history.patch).toMatchObject([
+      { data: '{"alertsEnabled":false}' },
+    ]);
+  });
+
+  it('sends the system language as null', async () => {
+    await runAndSettle(() => updateSettings({ language: 'fr' }));
+
+    await runAndSettle(() => updateSettings({ language: 'system' }));
+
+    expect(privateApiMock.history.patch[1].data).toBe('{"language":null}');
+  });
+
+  it("adopts another device's change on resume", async () => {
+    await runAndSettle(() => focusManager.setFocused(false));
+    serverSettings = { ...serverSettings, speechRate: 0.75 };
+
+    await runAndSettle(() => focusManager.setFocused(true));
+
+    expect(useSettingsStore.getState().speechRate).toBe(0.75);
+  });
+
+  it('sends an offline change on reconnection', async () => {
+    await setOnline(false);
+    await runAndSettle(() => updateSettings({ speechRate: 2 }));
+    expect(serverSettings.speechRate).toBe(1);
+
+    await setOnline(true);
+
+    expect(serverSettings.speechRate).toBe(2);
+  });
+
+  it('sends a change made during a request after that request', async () => {
+    await runAndSettle(
+      () => updateSettings({ speechRate: 1.5 }),
+      LATENCY_MS / 2,
+    );
+
+    await runAndSettle(() => updateSettings({ speechRate: 2 }));
+
+    expect(serverSettings.speechRate).toBe(2);
+    expect(useSettingsStore.getState().speechRate).toBe(2);
+  });
+
+  it('sends a setting that is changed back after a lost response', async () => {
+    responseStatus = 504;
+    await runAndSettle(() => updateSettings({ speechRate: 2 }));
+    responseStatus = 200;
+
+    await runAndSettle(() => updateSettings({ speechRate: 1 }));
+
+    expect(serverSettings.speechRate).toBe(1);
+  });
+
+  it('retries a failed sync after 30 s', async () => {
+    updateFakeDevice({ isAirplaneMode: true });
+    await runAndSettle(() => updateSettings({ speechRate: 2 }));
+    updateFakeDevice({ isAirplaneMode: false });
+
+    await advanceTime(30_000);
+
+    expect(serverSettings.speechRate).toBe(2);
+  });
+
+  it('sends a change made during an expired session at the next sign-in', async () => {
+    await runAndSettle(expireSession);
+    await runAndSettle(() => updateSettings({ speechRate: 2 }));
+
+    await runAndSettle(signInTestUser);
+
+    expect(serverSettings.speechRate).toBe(2);
+  });
+});

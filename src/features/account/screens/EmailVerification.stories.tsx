@@ -1,0 +1,146 @@
+import type { Meta, StoryObj } from '@storybook/react';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { action } from 'storybook/actions';
+import { userFixture } from '../../../../dev/fixtures/account';
+import { ApiError } from '../../../api/errors';
+import { SECOND_MS } from '../../../constants/time';
+import { isInvalidCodeError } from '../utils/requestErrors';
+import { EmailVerificationView } from './EmailVerification.view';
+
+interface StoryProps {
+  purpose: 'signIn' | 'changeEmail';
+  email: string;
+  /** Selects the code step. */
+  code?: string;
+  resendInSeconds: number;
+  isResent: boolean;
+  isValidated: boolean;
+  isPending: boolean;
+  isRetrying: boolean;
+  error: Error | null;
+}
+
+function VerificationWithForms({
+  purpose,
+  email,
+  code,
+  resendInSeconds,
+  isResent,
+  isValidated,
+  ...status
+}: StoryProps): ReactElement {
+  const { t } = useTranslation('account');
+  const emailForm = useForm({ defaultValues: { email } });
+  const codeForm = useForm({ defaultValues: { code: code ?? '' } });
+  const isCodeStep = code !== undefined;
+  const resendAtMs = Date.now() + resendInSeconds * SECOND_MS;
+
+  useEffect(() => {
+    if (isValidated) {
+      emailForm.trigger();
+    }
+    if (isInvalidCodeError(status.error)) {
+      codeForm.setError('code', { message: t('code.invalid') });
+    }
+  }, [codeForm, emailForm, isValidated, status.error, t]);
+
+  return (
+    <EmailVerificationView
+      purpose={purpose}
+      emailForm={{
+        control: emailForm.control,
+        status: isCodeStep ? idleStatus : status,
+        onSubmit: action('onSubmitEmail'),
+      }}
+      codeForm={{
+        control: codeForm.control,
+        status,
+        onChangeText: action('onChangeCode'),
+        onSubmit: action('onSubmitCode'),
+      }}
+      sentCode={isCodeStep ? { email, resendAtMs, isResent } : null}
+      onResend={action('onResend')}
+      onEditEmail={action('onEditEmail')}
+      onClose={action('onClose')}
+    />
+  );
+}
+
+const idleStatus = { isPending: false, isRetrying: false, error: null };
+
+const meta = {
+  title: 'Account/Sign in',
+  component: VerificationWithForms,
+  args: {
+    purpose: 'signIn',
+    email: userFixture.email,
+    resendInSeconds: 24,
+    isResent: false,
+    isValidated: false,
+    ...idleStatus,
+  },
+} satisfies Meta<typeof VerificationWithForms>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Email: Story = { args: { email: '' } };
+
+export const EmailInvalid: Story = {
+  args: { email: 'rider@example', isValidated: true },
+};
+
+export const Sending: Story = { args: { isPending: true } };
+
+export const Retrying: Story = { args: { isPending: true, isRetrying: true } };
+
+export const Unreachable: Story = { args: { error: new ApiError('offline') } };
+
+export const Throttled: Story = {
+  args: {
+    error: new ApiError('problem', {
+      code: 'too_many_codes',
+      retryAfterSeconds: 720,
+    }),
+  },
+};
+
+export const MailUnavailable: Story = {
+  args: { error: new ApiError('server', { code: 'mail_unavailable' }) },
+};
+
+export const Code: Story = { args: { code: '482' } };
+
+export const CodeVerifying: Story = {
+  args: { code: '482915', isPending: true },
+};
+
+export const CodeInvalid: Story = {
+  args: {
+    code: '',
+    resendInSeconds: 0,
+    error: new ApiError('problem', { code: 'invalid_code' }),
+  },
+};
+
+export const CodeResent: Story = {
+  args: { code: '', isResent: true, resendInSeconds: 30 },
+};
+
+export const CodeUnreachable: Story = {
+  args: { code: '482915', resendInSeconds: 0, error: new ApiError('timeout') },
+};
+
+export const ChangeEmail: Story = {
+  args: { purpose: 'changeEmail', email: '' },
+};
+
+export const ChangeEmailTaken: Story = {
+  args: {
+    purpose: 'changeEmail',
+    code: '482915',
+    error: new ApiError('problem', { code: 'email_taken' }),
+  },
+};

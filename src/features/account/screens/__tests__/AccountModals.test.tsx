@@ -1,0 +1,170 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { userFixture } from '../../../../../dev/fixtures/account';
+import { buildTicket } from '../../../../../dev/fixtures/tickets';
+import {
+  advanceTime,
+  privateApiMock,
+  publicApiMock,
+  TEST_SESSION,
+} from '../../../../../dev/testing';
+import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
+import { queryClient } from '../../../../api/queryClient';
+import { PERSISTED_QUERY_OPTIONS } from '../../../../api/queryPersistence';
+import type { Services } from '../../../../services';
+import { expireSession, useSessionStore } from '../../../../store/session';
+import { updateSettings, useSettingsStore } from '../../../../store/settings';
+import {
+  enterText,
+  mockAccountApi,
+  pressButton,
+  renderAccountTab,
+} from './renderAccountTab';
+
+const GUEST_SESSION = { token: null, userId: null };
+
+let services: Services;
+
+beforeEach(async () => {
+  mockAccountApi();
+  mockTicketApi([buildTicket({ id: 'a' }), buildTicket({ id: 'b' })]);
+  ({ services } = await renderAccountTab());
+});
+
+function listStoredTickets() {
+  return services.database.runTransaction(connection =>
+    connection.execute('SELECT id FROM tickets'),
+  );
+}
+
+async function signOut() {
+  await pressButton('Sign out');
+
+  const [, confirmButton] = screen.getAllByRole('button', { name: 'Sign out' });
+  await userEvent.press(confirmButton);
+  await advanceTime(0);
+}
+
+async function deleteAccount() {
+  await pressButton('Delete account');
+  await pressButton('Delete for good');
+}
+
+describe('sign-out', () => {
+  it('revokes the token on the server', async () => {
+    await signOut();
+
+    expect(privateApiMock.history.delete).toMatchObject([
+      { url: '/auth/session', headers: { Authorization: 'Bearer test-token' } },
+    ]);
+  });
+
+  it('waits at most 3 s for an unresponsive server', async () => {
+    privateApiMock.reset();
+    privateApiMock.onAny().reply(async ({ timeout }) => {
+      await new Promise<void>(resolve => setTimeout(resolve, timeout));
+      return [504];
+    });
+
+    await signOut();
+    await advanceTime(3000);
+
+    expect(useSessionStore.getState()).toEqual(GUEST_SESSION);
+    // Wallet syncs are serialized, so a pending one would block the next test's.
+    await advanceTime(10_000);
+  });
+
+  it('keeps the wallet on the device', async () => {
+    await signOut();
+
+    expect(await listStoredTickets()).toHaveLength(2);
+  });
+
+  it('resets the settings on the device only', async () => {
+    act(() => updateSettings({ stepFreeDefault: true }));
+
+    await signOut();
+
+    expect(useSettingsStore.getState().stepFreeDefault).toBe(false);
+    expect(privateApiMock.history.patch).toMatchObject([
+      { data: '{"stepFreeDefault":true}' },
+    ]);
+  });
+
+  it('erases every stored response but the region', async () => {
+    await queryClient.fetchQuery({
+      ...PERSISTED_QUERY_OPTIONS,
+      queryKey: ['departures', 'bus:1'],
+      queryFn: () => [],
+    });
+
+    await signOut();
+    await advanceTime(2000);
+
+    const { clientState } = JSON.parse(
+      `${await AsyncStorage.getItem('queries')}`,
+    );
+    expect(clientState.queries).toMatchObject([{ queryKey: ['region'] }]);
+  });
+});
+
+it("does not pass an expired session's settings to another user", async () => {
+  publicApiMock
+    .onPost('/auth/verify')
+    .reply(200, {
+      token: 'other-token',
+      user: { ...userFixture, id: 'other-user' },
+    });
+  act(expireSession);
+  act(() => updateSettings({ stepFreeDefault: true }));
+
+  await pressButton('Sign in');
+  await enterText('E-mail address', 'other@example.org');
+  await pressButton('Send code');
+  await enterText('6-digit code', '123456');
+
+  expect(
+    await screen.findByRole('switch', { name: 'Step-free by default' }),
+  ).not.toBeChecked();
+  expect(privateApiMock.history.patch).toHaveLength(0);
+});
+
+describe('deletion', () => {
+  it('warns about unused tickets first', async () => {
+    await pressButton('Delete account');
+
+    expect(
+      screen.getByText('You have 2 unused or active tickets'),
+    ).toBeOnTheScreen();
+    expect(privateApiMock.history.delete).toHaveLength(0);
+  });
+
+  it('erases the session and the wallet', async () => {
+    privateApiMock.onDelete('/account').reply(204);
+
+    await deleteAccount();
+
+    expect(useSessionStore.getState()).toEqual(GUEST_SESSION);
+    expect(await listStoredTickets()).toEqual([]);
+  });
+
+  it('erases nothing when the request fails', async () => {
+    privateApiMock.onDelete('/account').networkError();
+
+    await deleteAccount();
+
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+    expect(useSessionStore.getState()).toEqual(TEST_SESSION);
+    expect(await listStoredTickets()).toHaveLength(2);
+  });
+
+  it('asks for a new sign-in when the token is refused', async () => {
+    privateApiMock.onDelete('/account').reply(401, { code: 'unauthenticated' });
+
+    await deleteAccount();
+
+    expect(
+      screen.getByText('Sign in again to delete your account'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,139 @@
+import { act, screen } from '@testing-library/react-native';
+import { userFixture } from '../../../../../dev/fixtures/account';
+import { privateApiMock } from '../../../../../dev/testing';
+import { expireSession } from '../../../../store/session';
+import {
+  enterText,
+  mockAccountApi,
+  pressButton,
+  renderAccountTab,
+} from './renderAccountTab';
+
+const NAME_LABEL = 'Name (optional)';
+
+beforeEach(async () => {
+  mockAccountApi();
+  await renderAccountTab();
+  await pressButton(/^Contact details/);
+});
+
+it('closes without a question when nothing was typed', async () => {
+  await pressButton('Back');
+
+  expect(
+    screen.getByRole('button', { name: /^Contact details/ }),
+  ).toBeOnTheScreen();
+});
+
+it('reports a malformed phone number beside its field, without a request', async () => {
+  await enterText('Phone (optional)', '0639');
+
+  await pressButton('Save');
+
+  expect(
+    screen.getByText('Enter a number with 6 to 15 digits'),
+  ).toBeOnTheScreen();
+  expect(privateApiMock.history.patch).toHaveLength(0);
+});
+
+describe('with a typed name', () => {
+  beforeEach(() => enterText(NAME_LABEL, 'Example Rider'));
+
+  it('shows the saved name on Account', async () => {
+    privateApiMock
+      .onPatch('/account', { displayName: 'Example Rider', phone: null })
+      .reply(200, { ...userFixture, displayName: 'Example Rider' });
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', {
+        name: /^Contact details, Example Rider/,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the text when saving fails', async () => {
+    privateApiMock.onPatch('/account').networkError();
+
+    await pressButton('Save');
+
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+    expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue(
+      'Example Rider',
+    );
+  });
+
+  it('keeps the text when the user declines to discard it', async () => {
+    await pressButton('Back');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue(
+      'Example Rider',
+    );
+  });
+
+  it('closes once the user agrees to discard the text', async () => {
+    await pressButton('Back');
+
+    await pressButton('Discard');
+
+    expect(
+      screen.getByRole('button', {
+        name: 'Contact details, rider@example.org',
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the text through an expired session', async () => {
+    act(expireSession);
+
+    await pressButton('Sign in');
+    await enterText('E-mail address', userFixture.email);
+    await pressButton('Send code');
+    await enterText('6-digit code', '123456');
+
+    expect(await screen.findByLabelText(NAME_LABEL)).toHaveDisplayValue(
+      'Example Rider',
+    );
+  });
+});
+
+describe('address change', () => {
+  beforeEach(async () => {
+    privateApiMock.onPost('/account/email/code').reply(204);
+    await pressButton(/^Change e-mail address/);
+    await enterText('New e-mail address', 'new@example.org');
+  });
+
+  it('shows the new address once its code is accepted', async () => {
+    privateApiMock
+      .onPut('/account/email', { email: 'new@example.org', code: '123456' })
+      .reply(200, { ...userFixture, email: 'new@example.org' });
+    await pressButton('Send code');
+
+    await enterText('6-digit code', '123456');
+
+    expect(
+      await screen.findByRole('button', { name: /currently new@example.org$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('says when the address belongs to another account', async () => {
+    privateApiMock.onPut('/account/email').reply(409, { code: 'email_taken' });
+    await pressButton('Send code');
+
+    await enterText('6-digit code', '123456');
+
+    expect(
+      await screen.findByText('This address already has an account'),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks before discarding the typed address', async () => {
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
