@@ -16,7 +16,7 @@ import { PlaceMatchList } from '../components/PlaceMatchList';
 import { SearchField } from '../components/SearchField';
 import type { PlaceMatches } from '../hooks/usePlaceMatches';
 
-export interface PlaceSearchViewProps extends Omit<PlaceListProps, 'places'> {
+interface PlaceSearchViewProps extends Omit<PlaceListProps, 'places'> {
   title: string;
   text: string;
   matches: PlaceMatches;

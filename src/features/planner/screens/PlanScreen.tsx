@@ -16,11 +16,7 @@ import {
   usePlanSubmission,
 } from '../hooks/usePlanSubmission';
 import { updateTripOptions, useTripOptions } from '../hooks/useTripOptions';
-import {
-  swapEndpoints,
-  updatePlanForm,
-  usePlanFormStore,
-} from '../store/planForm';
+import { swapEndpoints, usePlanFormStore } from '../store/planForm';
 import {
   clearSearchHistory,
   useSearchHistoryStore,
