@@ -1,5 +1,4 @@
 import Bike from 'lucide-react-native/icons/bike';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,7 +48,6 @@ export function HeldBookingCardView({
         {isLargeText && <HoldCountdown booking={booking} />}
       </View>
       {!isLargeText && <HoldCountdown booking={booking} />}
-      <Icon icon={ChevronRight} color="onFill" size={18} />
     </ScalePressable>
   );
 }
@@ -73,7 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
     borderRadius: radius.card,
@@ -82,7 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   icon: {
     width: sizes.iconTile,
     alignItems: 'center',
-    marginRight: spacing.sm,
+    marginRight: spacing.xs,
   },
   texts: { flex: 1, gap: spacing.xxs },
 }));

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { Schemas } from '../../../api/types';
 import { LabelledGroup, Text } from '../../../components/ui';
@@ -15,22 +15,64 @@ import {
   HOLD_DURATION_MS,
 } from '../utils/bookingRules';
 
-const DIAMETER = 164;
-const LARGE_TEXT_DIAMETER = 280;
+const MAX_DIAMETER = 164;
+const MAX_WINDOW_HEIGHT_RATIO = 0.22;
 const STROKE_WIDTH = 10;
 const WARNING_THRESHOLD_MS = 2 * MINUTE_MS;
 
+/** Large text does not fit in the ring, and is shown without it. */
 export function HoldCountdownRing({
   booking,
 }: {
   booking: Schemas['BikeBooking'];
 }): ReactElement {
   const { t } = useTranslation('bikes');
-  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const remainingMs = getRemainingHoldMs(booking, useCurrentTime(SECOND_MS));
   const remainingMin = Math.floor(remainingMs / MINUTE_MS);
+  const label =
+    remainingMin > 0
+      ? t('held.spokenCountdown', {
+          duration: formatSpokenDuration(remainingMin),
+        })
+      : t('held.spokenLastMinute');
 
-  const diameter = useIsLargeText() ? LARGE_TEXT_DIAMETER : DIAMETER;
+  const countdown = (
+    <>
+      <Text variant="display" isTabular>
+        {formatCountdown(remainingMs)}
+      </Text>
+      <Text variant="secondary" color="foregroundMuted">
+        {t('held.countdownCaption')}
+      </Text>
+    </>
+  );
+
+  return (
+    <LabelledGroup accessibilityLabel={label} style={styles.countdown}>
+      {isLargeText ? (
+        countdown
+      ) : (
+        <Ring remainingMs={remainingMs}>{countdown}</Ring>
+      )}
+    </LabelledGroup>
+  );
+}
+
+function Ring({
+  remainingMs,
+  children,
+}: {
+  remainingMs: number;
+  children: ReactNode;
+}): ReactElement {
+  const { colors } = useTheme();
+  const windowHeight = useWindowDimensions().height;
+
+  const diameter = Math.min(
+    MAX_DIAMETER,
+    windowHeight * MAX_WINDOW_HEIGHT_RATIO,
+  );
   const center = diameter / 2;
   const circle = {
     cx: center,
@@ -42,16 +84,7 @@ export function HoldCountdownRing({
   const circumference = 2 * Math.PI * circle.r;
 
   return (
-    <LabelledGroup
-      accessibilityLabel={
-        remainingMin > 0
-          ? t('held.spokenCountdown', {
-              duration: formatSpokenDuration(remainingMin),
-            })
-          : t('held.spokenLastMinute')
-      }
-      style={[styles.ring, { width: diameter, height: diameter }]}
-    >
+    <View style={[styles.ring, { width: diameter, height: diameter }]}>
       <View aria-hidden style={styles.drawing}>
         <Svg width={diameter} height={diameter}>
           <Circle {...circle} stroke={colors.divider} />
@@ -70,19 +103,14 @@ export function HoldCountdownRing({
           />
         </Svg>
       </View>
-      <Text variant="display" isTabular>
-        {formatCountdown(remainingMs)}
-      </Text>
-      <Text variant="secondary" color="foregroundMuted" align="center">
-        {t('held.countdownCaption')}
-      </Text>
-    </LabelledGroup>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  countdown: { alignItems: 'center' },
   ring: {
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     marginVertical: spacing.md,

@@ -2,9 +2,13 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import { MapScreen, SheetScrollView } from '../../../components/layout';
-import { SheetCollapser } from '../../../components/layout/SheetCollapser';
+import {
+  MapScreen,
+  SheetCollapser,
+  SheetScrollView,
+} from '../../../components/layout';
 import { IconButton } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { NamedCoordinate } from '../../../types/geometry';
 import { ListHeader } from '../components/list/ListHeader';
 import { NearbyList } from '../components/list/NearbyList';
@@ -19,16 +23,7 @@ import type { Selection } from '../hooks/useSelection';
 import type { TypeFilter } from '../hooks/useTypeFilter';
 import type { NearbyItem } from '../utils/nearbyItems';
 import type { NearbyType } from '../utils/nearbyTypes';
-
-const SHEET_HEIGHT_RATIOS = {
-  list: 0.52,
-  stop: 0.72,
-  sharedCar: 0.56,
-  outlet: 0.56,
-  bikeStation: 0.44,
-  rack: 0.4,
-  box: 0.4,
-};
+import { getSheetHeightRatio } from './NearbyScreen.styles';
 
 interface NearbyScreenViewProps {
   search: AreaSearch;
@@ -58,6 +53,7 @@ export function NearbyScreenView({
   ...sheetCallbacks
 }: NearbyScreenViewProps): ReactElement {
   const { t } = useTranslation('nearby');
+  const isLargeText = useIsLargeText();
   const selectedPoint =
     selection?.kind === 'stop' ? selection.board?.stop : selection?.poi;
   const map = useNearbyMap({
@@ -77,11 +73,10 @@ export function NearbyScreenView({
     return (
       <MapScreen
         map={map}
-        sheetHeightRatio={
-          SHEET_HEIGHT_RATIOS[
-            selection.kind === 'stop' ? 'stop' : selection.poi.type
-          ]
-        }
+        sheetHeightRatio={getSheetHeightRatio(
+          selection.kind === 'stop' ? 'stop' : selection.poi.type,
+          isLargeText,
+        )}
         onHardwareBack={sheetProps.onClose}
       >
         <SheetScrollView key={selectedPoint?.id}>
@@ -106,10 +101,15 @@ export function NearbyScreenView({
     );
   }
 
+  const isEmpty = results.items.length === 0 && !results.isLoading;
+
   return (
     <MapScreen
       map={map}
-      sheetHeightRatio={SHEET_HEIGHT_RATIOS.list}
+      sheetHeightRatio={getSheetHeightRatio(
+        isEmpty ? 'emptyList' : 'list',
+        isLargeText,
+      )}
       background="screenBackground"
       topBar={<TypeFilterBar filter={filter} onToggle={onToggleType} />}
       mapAction={

@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, LinkButton, ListRow } from '../../../../components/ui';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { joinPhrases } from '../../../../utils/textJoin';
 import { StaleDataBanner } from '../../../stops';
 import type { NearbyResults } from '../../hooks/useNearbyResults';
@@ -37,6 +38,10 @@ function UnavailableTypesCard({
   results: NearbyResults;
 }): ReactElement {
   const { t } = useTranslation(['nearby', 'common']);
+  const isLargeText = useIsLargeText();
+  const retryButton = (
+    <LinkButton label={t('common:actions.retry')} onPress={refetch} />
+  );
   const [firstType] = unavailableTypes;
   const content =
     unavailableTypes.length === 1
@@ -54,12 +59,8 @@ function UnavailableTypesCard({
 
   return (
     <Card hasPadding={false}>
-      <ListRow
-        {...content}
-        accessory={
-          <LinkButton label={t('common:actions.retry')} onPress={refetch} />
-        }
-      />
+      <ListRow {...content} accessory={!isLargeText && retryButton} />
+      {isLargeText && retryButton}
     </Card>
   );
 }
