@@ -13,6 +13,9 @@ config.resolver.blockList.push(
   matchDirectory('.output'),
 );
 
+// Babel inlines these values, so cached modules must not outlive them. Expo has loaded .env by now.
+config.cacheVersion = `${process.env.API_BASE_URL} ${process.env.ANDROID_MAPS_API_KEY}`;
+
 // Required on use, so that a release bundles without dev/.
 config.server.enhanceMiddleware = middleware =>
   require('./dev/preview/serveVendorFiles')(middleware);

@@ -47,17 +47,7 @@ const config: StorybookConfig = {
       optimizeDeps: {
         // Each icon is an entry of its own, which would restart the pre-bundling.
         exclude: ['lucide-react-native'],
-        include: [
-          'react-native-svg',
-          'react-native-sortables',
-          'react-native-qrcode-svg',
-          '@react-native-community/slider',
-          'react-hook-form',
-          'supercluster',
-          '@googlemaps/polyline-codec',
-          '@noble/curves/ed25519.js',
-          '@shopify/flash-list',
-        ],
+        include: ['react-native-svg'],
         esbuildOptions: { plugins: [compilePackageWorklets] },
       },
     }),

@@ -18,7 +18,10 @@ test('shows only the app at phone width', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 844 });
 
   await page.goto(`/?apiPort=${API_PORT}&controlPort=${CONTROL_PORT}`);
+  await page.getByRole('button', { name: 'Allow location' }).click();
 
-  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Allow notifications' }),
+  ).toBeVisible();
   await expect(page.getByRole('complementary')).toHaveCount(0);
 });

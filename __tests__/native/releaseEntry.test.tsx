@@ -1,6 +1,7 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { advanceTime, publicApiMock } from '../../dev/testing';
+import { queryClient } from '../../src/api/queryClient';
 
 jest.mock('expo', () => ({
   registerRootComponent: jest.fn(),
@@ -13,6 +14,7 @@ jest.mock(
 );
 
 it('starts on Onboarding and calls the server at API_BASE_URL', async () => {
+  queryClient.clear();
   require('../../index');
   const [Root] = jest.mocked(registerRootComponent).mock.calls[0];
 

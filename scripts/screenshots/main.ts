@@ -31,7 +31,10 @@ async function captureVariant(
     await page.screenshot({ path });
 
     console.log(path);
-    problems.forEach(text => console.warn(`  ${text}`));
+    for (const text of problems) {
+      console.warn(`  ${text}`);
+      process.exitCode = 1;
+    }
     problems.clear();
   }
   await page.close();

@@ -1,4 +1,5 @@
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+// This build is a fifth of the full data. It has no daylight-saving rules after 2030.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-1970-2030';
 import 'moment/locale/fr';
 
 let regionTimeZone: string | undefined;
