@@ -27,12 +27,16 @@ export const queryClient = new QueryClient({
   },
 });
 
+export function removeUserQueries(): void {
+  queryClient.removeQueries({ queryKey: [USER_QUERY_KEY] });
+}
+
 useSessionStore.subscribe((session, previousSession) => {
   if (
     previousSession.token !== null &&
     session.token !== previousSession.token
   ) {
-    queryClient.removeQueries({ queryKey: [USER_QUERY_KEY] });
+    removeUserQueries();
   }
 });
 

@@ -1,13 +1,21 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { setApiBaseUrl } from '../api/clients';
-import { connectQueryManagers, queryClient } from '../api/queryClient';
+import {
+  connectQueryManagers,
+  queryClient,
+  removeUserQueries,
+} from '../api/queryClient';
 import { persistQueries } from '../api/queryPersistence';
 import { regionQueryOptions } from '../api/region';
 import { i18n, selectLanguage } from '../i18n';
 import { setTimeZone } from '../i18n/moment';
 import type { Services, Unsubscribe } from '../services';
 import { useServerTimeStore } from '../store/serverTime';
-import { clearSession, persistSession } from '../store/session';
+import {
+  clearSession,
+  persistSession,
+  useSessionStore,
+} from '../store/session';
 import { useSettingsStore } from '../store/settings';
 
 /**
@@ -28,6 +36,11 @@ export async function initializeApp(services: Services): Promise<Unsubscribe> {
   // The iOS keychain outlives a reinstall, but a new installation starts as a guest.
   if (!useSettingsStore.getState().hasCompletedOnboarding) {
     clearSession();
+  }
+
+  // The app may have stopped between a sign-out and the next write of the cache.
+  if (useSessionStore.getState().token === null) {
+    removeUserQueries();
   }
 
   const subscriptions = [

@@ -6,7 +6,7 @@ import {
   signInTestUser,
   TEST_SESSION,
 } from '../../../dev/testing';
-import { queryClient } from '../../api/queryClient';
+import { queryClient, USER_QUERY_KEY } from '../../api/queryClient';
 import { getLanguage } from '../../i18n';
 import { moment } from '../../i18n/moment';
 import { clearSession, useSessionStore } from '../../store/session';
@@ -39,6 +39,16 @@ it('discards a session left by an earlier installation', async () => {
   await signInAndRestart();
 
   expect(useSessionStore.getState()).toEqual({ token: null, userId: null });
+});
+
+it("gives a guest none of an earlier user's cached data", async () => {
+  queryClient.setQueryData([USER_QUERY_KEY, 'favourites'], ['Home']);
+
+  stopApp = await initializeApp(createFakeServices());
+
+  expect(
+    queryClient.getQueryData([USER_QUERY_KEY, 'favourites']),
+  ).toBeUndefined();
 });
 
 it('starts as a guest when the keychain is unreadable', async () => {
