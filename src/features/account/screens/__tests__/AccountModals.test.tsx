@@ -8,6 +8,7 @@ import {
   publicApiMock,
   TEST_SESSION,
 } from '../../../../../dev/testing';
+import { pressControl } from '../../../../../dev/testing/pressControl';
 import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
 import { queryClient } from '../../../../api/queryClient';
 import { PERSISTED_QUERY_OPTIONS } from '../../../../api/queryPersistence';
@@ -17,7 +18,6 @@ import { updateSettings, useSettingsStore } from '../../../../store/settings';
 import {
   enterText,
   mockAccountApi,
-  pressButton,
   renderAccountTab,
 } from './renderAccountTab';
 
@@ -38,7 +38,7 @@ function listStoredTickets() {
 }
 
 async function signOut() {
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   const [, confirmButton] = screen.getAllByRole('button', { name: 'Sign out' });
   await userEvent.press(confirmButton);
@@ -46,8 +46,8 @@ async function signOut() {
 }
 
 async function deleteAccount() {
-  await pressButton('Delete account');
-  await pressButton('Delete for good');
+  await pressControl('Delete account');
+  await pressControl('Delete for good');
 }
 
 describe('sign-out', () => {
@@ -109,18 +109,16 @@ describe('sign-out', () => {
 });
 
 it("does not pass an expired session's settings to another user", async () => {
-  publicApiMock
-    .onPost('/auth/verify')
-    .reply(200, {
-      token: 'other-token',
-      user: { ...userFixture, id: 'other-user' },
-    });
+  publicApiMock.onPost('/auth/verify').reply(200, {
+    token: 'other-token',
+    user: { ...userFixture, id: 'other-user' },
+  });
   act(expireSession);
   act(() => updateSettings({ stepFreeDefault: true }));
 
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   await enterText('E-mail address', 'other@example.org');
-  await pressButton('Send code');
+  await pressControl('Send code');
   await enterText('6-digit code', '123456');
 
   expect(
@@ -131,7 +129,7 @@ it("does not pass an expired session's settings to another user", async () => {
 
 describe('deletion', () => {
   it('warns about unused tickets first', async () => {
-    await pressButton('Delete account');
+    await pressControl('Delete account');
 
     expect(
       screen.getByText('You have 2 unused or active tickets'),

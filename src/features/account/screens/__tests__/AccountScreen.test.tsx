@@ -1,12 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { setFakePermission, updateFakeDevice } from '../../../../../dev/fakes';
 import { advanceTime, privateApiMock } from '../../../../../dev/testing';
+import { pressControl } from '../../../../../dev/testing/pressControl';
 import { useSettingsStore } from '../../../../store/settings';
-import {
-  mockAccountApi,
-  pressButton,
-  renderAccountTab,
-} from './renderAccountTab';
+import { mockAccountApi, renderAccountTab } from './renderAccountTab';
 
 beforeEach(mockAccountApi);
 
@@ -22,15 +19,10 @@ function adjustSpeechRate(actionName: string, stepCount: number) {
   }
 }
 
-async function toggleSwitch(name: string) {
-  await userEvent.press(screen.getByRole('switch', { name }));
-  await advanceTime(0);
-}
-
 it('lets a guest turn on step-free by default', async () => {
   await renderAccountTab({ isSignedIn: false });
 
-  await toggleSwitch('Step-free by default');
+  await pressControl('Step-free by default', 'switch');
 
   expect(useSettingsStore.getState().stepFreeDefault).toBe(true);
 });
@@ -55,7 +47,7 @@ it('speaks the sample at the chosen rate', async () => {
   const speakSpy = jest.spyOn(services.speech, 'speak');
   adjustSpeechRate('increment', 2);
 
-  await pressButton('Listen to a sample');
+  await pressControl('Listen to a sample');
 
   expect(speakSpy).toHaveBeenCalledWith(
     ['Line 2 to the station, in 5 minutes'],
@@ -65,7 +57,7 @@ it('speaks the sample at the chosen rate', async () => {
 
 it('changes the language at once', async () => {
   await renderAccountTab();
-  await pressButton(/^Language/);
+  await pressControl(/^Language/);
 
   await userEvent.press(screen.getByRole('radio', { name: 'Français' }));
 
@@ -77,7 +69,7 @@ it('changes the language at once', async () => {
 it('sends an offline change after a restart', async () => {
   const { restart } = await renderAccountTab();
   updateFakeDevice({ isAirplaneMode: true });
-  await toggleSwitch('Step-free by default');
+  await pressControl('Step-free by default', 'switch');
   await restart();
 
   updateFakeDevice({ isAirplaneMode: false });
@@ -93,7 +85,7 @@ it('leads to the system settings when notifications are blocked', async () => {
   const { services } = await renderAccountTab();
   const openSettingsSpy = jest.spyOn(services.permissions, 'openSettings');
 
-  await pressButton(/^Notifications are off/);
+  await pressControl(/^Notifications are off/);
 
   expect(openSettingsSpy).toHaveBeenCalledTimes(1);
 });
@@ -103,10 +95,10 @@ it('requests the notification permission only when alerts are turned on', async 
   const { services } = await renderAccountTab();
   const requestSpy = jest.spyOn(services.permissions, 'request');
 
-  await toggleSwitch('Disruption alerts');
+  await pressControl('Disruption alerts', 'switch');
   expect(requestSpy).not.toHaveBeenCalled();
 
-  await toggleSwitch('Disruption alerts');
+  await pressControl('Disruption alerts', 'switch');
   expect(requestSpy).toHaveBeenCalledWith('notifications');
 });
 
@@ -121,9 +113,9 @@ it('says that the session has expired after a 401', async () => {
 it("opens the page of a region's data source", async () => {
   const { services } = await renderAccountTab({ isSignedIn: false });
   const openUrlSpy = jest.spyOn(services.links, 'openUrl');
-  await pressButton('Sources and credits');
+  await pressControl('Sources and credits');
 
-  await pressButton('OpenStreetMap contributors, ODbL 1.0');
+  await pressControl('OpenStreetMap contributors, ODbL 1.0');
 
   expect(openUrlSpy).toHaveBeenCalledWith(
     'https://www.openstreetmap.org/copyright',

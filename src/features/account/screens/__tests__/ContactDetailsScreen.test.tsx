@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { userFixture } from '../../../../../dev/fixtures/account';
 import { privateApiMock } from '../../../../../dev/testing';
+import { pressControl } from '../../../../../dev/testing/pressControl';
 import { expireSession } from '../../../../store/session';
 import {
   enterText,
   mockAccountApi,
-  pressButton,
   renderAccountTab,
 } from './renderAccountTab';
 
@@ -14,11 +14,11 @@ const NAME_LABEL = 'Name (optional)';
 beforeEach(async () => {
   mockAccountApi();
   await renderAccountTab();
-  await pressButton(/^Contact details/);
+  await pressControl(/^Contact details/);
 });
 
 it('closes without a question when nothing was typed', async () => {
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(
     screen.getByRole('button', { name: /^Contact details/ }),
@@ -28,7 +28,7 @@ it('closes without a question when nothing was typed', async () => {
 it('reports a malformed phone number beside its field, without a request', async () => {
   await enterText('Phone (optional)', '0639');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(
     screen.getByText('Enter a number with 6 to 15 digits'),
@@ -44,7 +44,7 @@ describe('with a typed name', () => {
       .onPatch('/account', { displayName: 'Example Rider', phone: null })
       .reply(200, { ...userFixture, displayName: 'Example Rider' });
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(
       await screen.findByRole('button', {
@@ -56,7 +56,7 @@ describe('with a typed name', () => {
   it('keeps the text when saving fails', async () => {
     privateApiMock.onPatch('/account').networkError();
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('No connection')).toBeOnTheScreen();
     expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue(
@@ -65,9 +65,9 @@ describe('with a typed name', () => {
   });
 
   it('keeps the text when the user declines to discard it', async () => {
-    await pressButton('Back');
+    await pressControl('Back');
 
-    await pressButton('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue(
       'Example Rider',
@@ -75,9 +75,9 @@ describe('with a typed name', () => {
   });
 
   it('closes once the user agrees to discard the text', async () => {
-    await pressButton('Back');
+    await pressControl('Back');
 
-    await pressButton('Discard');
+    await pressControl('Discard');
 
     expect(
       screen.getByRole('button', {
@@ -89,9 +89,9 @@ describe('with a typed name', () => {
   it('keeps the text through an expired session', async () => {
     act(expireSession);
 
-    await pressButton('Sign in');
+    await pressControl('Sign in');
     await enterText('E-mail address', userFixture.email);
-    await pressButton('Send code');
+    await pressControl('Send code');
     await enterText('6-digit code', '123456');
 
     expect(await screen.findByLabelText(NAME_LABEL)).toHaveDisplayValue(
@@ -103,7 +103,7 @@ describe('with a typed name', () => {
 describe('address change', () => {
   beforeEach(async () => {
     privateApiMock.onPost('/account/email/code').reply(204);
-    await pressButton(/^Change e-mail address/);
+    await pressControl(/^Change e-mail address/);
     await enterText('New e-mail address', 'new@example.org');
   });
 
@@ -111,7 +111,7 @@ describe('address change', () => {
     privateApiMock
       .onPut('/account/email', { email: 'new@example.org', code: '123456' })
       .reply(200, { ...userFixture, email: 'new@example.org' });
-    await pressButton('Send code');
+    await pressControl('Send code');
 
     await enterText('6-digit code', '123456');
 
@@ -122,7 +122,7 @@ describe('address change', () => {
 
   it('says when the address belongs to another account', async () => {
     privateApiMock.onPut('/account/email').reply(409, { code: 'email_taken' });
-    await pressButton('Send code');
+    await pressControl('Send code');
 
     await enterText('6-digit code', '123456');
 
@@ -132,7 +132,7 @@ describe('address change', () => {
   });
 
   it('asks before discarding the typed address', async () => {
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });

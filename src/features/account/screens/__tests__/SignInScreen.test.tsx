@@ -6,18 +6,18 @@ import {
   publicApiMock,
   TEST_SESSION,
 } from '../../../../../dev/testing';
+import { pressControl } from '../../../../../dev/testing/pressControl';
 import { useSessionStore } from '../../../../store/session';
 import {
   enterText,
   mockAccountApi,
-  pressButton,
   renderAccountTab,
 } from './renderAccountTab';
 
 beforeEach(async () => {
   mockAccountApi();
   await renderAccountTab({ isSignedIn: false });
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   await enterText('E-mail address', ' Rider@Example.org ');
 });
 
@@ -34,7 +34,7 @@ function mockTimeout(url: string) {
 
 describe('address step', () => {
   it('requests a code for the normalized address', async () => {
-    await pressButton('Send code');
+    await pressControl('Send code');
 
     expect(listRequests('/auth/code')).toMatchObject([
       { data: '{"email":"rider@example.org"}' },
@@ -44,7 +44,7 @@ describe('address step', () => {
   it('reports a malformed address beside the field, without a request', async () => {
     await enterText('E-mail address', 'rider@example');
 
-    await pressButton('Send code');
+    await pressControl('Send code');
 
     expect(
       screen.getByText('Enter an address like name@example.org'),
@@ -64,7 +64,7 @@ describe('address step', () => {
 
   it('keeps the spinner and retries after 10 s without a response', async () => {
     mockTimeout('/auth/code');
-    await pressButton('Send code');
+    await pressControl('Send code');
 
     await advanceTime(10_100);
 
@@ -77,7 +77,7 @@ describe('address step', () => {
 
   it('says that guest features still work when the retry times out too', async () => {
     mockTimeout('/auth/code');
-    await pressButton('Send code');
+    await pressControl('Send code');
 
     await advanceTime(20_100);
 
@@ -89,7 +89,7 @@ describe('address step', () => {
       .onPost('/auth/code')
       .reply(429, { code: 'too_many_codes' }, { 'retry-after': '690' });
 
-    await pressButton('Send code');
+    await pressControl('Send code');
 
     expect(listDeviceEvents('announcement')).toContain(
       'Too many codes requested. Try again in 12 minutes.',
@@ -99,14 +99,14 @@ describe('address step', () => {
   it('says when the mail could not be sent', async () => {
     publicApiMock.onPost('/auth/code').reply(503, { code: 'mail_unavailable' });
 
-    await pressButton('Send code');
+    await pressControl('Send code');
 
     expect(screen.getByText('We couldn’t send the e-mail')).toBeOnTheScreen();
   });
 });
 
 describe('code step', () => {
-  beforeEach(() => pressButton('Send code'));
+  beforeEach(() => pressControl('Send code'));
 
   it('signs in and closes on the sixth digit', async () => {
     await enterText('6-digit code', '123456');
@@ -133,7 +133,7 @@ describe('code step', () => {
   it('asks for the missing digits of an incomplete code', async () => {
     await enterText('6-digit code', '123');
 
-    await pressButton('Confirm code');
+    await pressControl('Confirm code');
 
     expect(screen.getByText('Enter all 6 digits')).toBeOnTheScreen();
     expect(listRequests('/auth/verify')).toHaveLength(0);
@@ -184,7 +184,7 @@ describe('code step', () => {
   it('resends after 30 s and restarts the countdown', async () => {
     await advanceTime(31_000);
 
-    await pressButton('Send a new code');
+    await pressControl('Send a new code');
 
     expect(listRequests('/auth/code')).toHaveLength(2);
     expect(
@@ -194,7 +194,7 @@ describe('code step', () => {
 
   it('accepts a code after a resend', async () => {
     await advanceTime(31_000);
-    await pressButton('Send a new code');
+    await pressControl('Send a new code');
 
     await enterText('6-digit code', '123456');
 
@@ -202,7 +202,7 @@ describe('code step', () => {
   });
 
   it('goes back to the address, which is still filled in', async () => {
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
       'rider@example.org',

@@ -28,7 +28,7 @@ export function mockAccountApi() {
   });
 }
 
-export async function openAccountTab() {
+async function openAccountTab() {
   await userEvent.press(screen.getByLabelText(/^Account/));
   await advanceTime(0);
 }
@@ -39,11 +39,6 @@ export async function renderAccountTab({ isSignedIn = true } = {}) {
 
   await openAccountTab();
   return app;
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 export async function enterText(label: string | RegExp, text: string) {
