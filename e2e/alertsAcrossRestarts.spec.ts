@@ -4,7 +4,9 @@ import type { Device } from './support/Device';
 import { saveBusLine } from './support/favourites';
 import { expect, test } from './support/fixtures';
 import { startRestartableServer } from './support/restartableServer';
-import { completeSignIn, openSignIn } from './support/signIn';
+import { openSignIn, requestCode } from './support/signIn';
+
+const EMAIL = 'rider@example.org';
 
 let server: Awaited<ReturnType<typeof startRestartableServer>>;
 
@@ -18,7 +20,10 @@ test.afterAll(() => server.stop());
 async function signIn(page: Page, device: Device) {
   const verification = page.waitForResponse(`${server.apiUrl}/auth/verify`);
   await openSignIn(device);
-  await completeSignIn(device);
+  await requestCode(device, EMAIL);
+  await device.app
+    .getByRole('textbox', { name: '6-digit code' })
+    .fill(await device.readSignInCode(EMAIL));
 
   const { token } = await (await verification).json();
   return axios.create({

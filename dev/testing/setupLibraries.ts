@@ -14,7 +14,7 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
   findNodeHandle: () => 1,
 }));
 jest.mock(
-  'react-native-reanimated/src/platformFunctions/findNodeHandle',
+  'react-native-reanimated/lib/module/platformFunctions/findNodeHandle',
   () => ({ findNodeHandle: () => 1 }),
 );
 

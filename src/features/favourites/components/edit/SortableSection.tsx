@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { getFavouriteName } from '../../utils/favouriteText';
 import { EditableRow } from './EditableRow';
 
 const DRAGGED_ROW_SCALE = 1.03;
+const DROP_DURATION_MS = 300;
 
 export interface EditHandlers {
   /** Receives the ids of one section in their new order. */
@@ -35,6 +36,20 @@ export function SortableSection({
 }: SortableSectionProps): ReactElement | null {
   const { t } = useTranslation('favourites');
   const { haptics, screenReader } = useServices();
+
+  // Sortable moves its rows only when `data` changes. Rendering the dropped order
+  // makes a rollback such a change, even if the request fails before the next render.
+  const [droppedOrder, setDroppedOrder] = useState<Favourite[] | null>(null);
+
+  useEffect(() => {
+    if (droppedOrder) {
+      const timeoutId = setTimeout(
+        () => setDroppedOrder(null),
+        DROP_DURATION_MS,
+      );
+      return () => clearTimeout(timeoutId);
+    }
+  }, [droppedOrder]);
 
   function moveFavourite(fromIndex: number, toIndex: number): void {
     if (fromIndex === toIndex) {
@@ -66,18 +81,20 @@ export function SortableSection({
       <SectionHeader title={title} />
       <Sortable.Grid
         customHandle
-        data={favourites}
+        data={droppedOrder ?? favourites}
         rowGap={spacing.sm}
         scrollableRef={scrollViewRef}
         activeItemScale={DRAGGED_ROW_SCALE}
         dragActivationDelay={0}
+        dropAnimationDuration={DROP_DURATION_MS}
         enableActiveItemSnap={false}
         overDrag="vertical"
         onDragStart={() => haptics.play('impact')}
         onOrderChange={() => haptics.play('selection')}
-        onDragEnd={({ fromIndex, toIndex }) =>
-          moveFavourite(fromIndex, toIndex)
-        }
+        onDragEnd={({ data, fromIndex, toIndex }) => {
+          setDroppedOrder(data);
+          moveFavourite(fromIndex, toIndex);
+        }}
         renderItem={({ item, index }) => (
           <EditableRow
             favourite={item}
