@@ -56,7 +56,10 @@ export function runWalletTransaction<Result>(
   task: (connection: SqlConnection) => Promise<Result>,
 ): Promise<Result> {
   return database.runTransaction(async connection => {
+    // SQLite otherwise leaves the content of deleted rows in the file.
+    await connection.executeScript('PRAGMA secure_delete = ON');
     await applyMigrations(connection);
+
     return task(connection);
   });
 }

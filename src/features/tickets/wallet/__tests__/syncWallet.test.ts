@@ -155,3 +155,17 @@ it("clears one user's tickets and key, and no other user's", async () => {
   ).toBeNull();
   expect(await listTickets('other-user')).toHaveLength(1);
 });
+
+it("leaves no trace of a cleared user's id in the database file", async () => {
+  const mockOnCommit = jest.fn();
+  services = {
+    ...services,
+    database: createFakeDatabase({ onCommit: mockOnCommit }),
+  };
+  await syncWallet(services);
+
+  await clearWallet(services, userId);
+
+  const [databaseFile] = mockOnCommit.mock.lastCall;
+  expect(Buffer.from(databaseFile).includes(userId)).toBe(false);
+});
