@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createFakeReceipt } from '../../../../../dev/billing/fakeReceipts.js';
-import { InvalidReceiptError } from '../../receiptVerifier.js';
-import { createAppStoreReceiptVerifier } from '../appStoreReceiptVerifier.js';
 import {
   CA_CONSTRAINT,
   createTestCertificateChain,
   INTERMEDIATE_MARKER,
-} from './testCertificateChain.js';
+} from '../../../../../dev/billing/testCertificateChain.js';
+import { InvalidReceiptError } from '../../receiptVerifier.js';
+import { createAppStoreReceiptVerifier } from '../appStoreReceiptVerifier.js';
 
 const ORDER_ID = '7e3fb20b-4cdb-47cc-936d-99d65f608138';
 const TRANSACTION = {

@@ -1,5 +1,5 @@
 import 'reflect-metadata';
-import { X509Certificate } from 'node:crypto';
+import { X509Certificate, type webcrypto } from 'node:crypto';
 import {
   BasicConstraintsExtension,
   Extension,
@@ -18,17 +18,28 @@ export const INTERMEDIATE_MARKER = new Extension(
 );
 const LEAF_MARKER = new Extension('1.2.840.113635.100.6.11.1', false, DER_NULL);
 
-interface Issuer {
+interface TestCertificate {
   subject: string;
-  privateKey: CryptoKey;
+  privateKey: webcrypto.CryptoKey;
+  base64: string;
+}
+
+export interface TestCertificateChain {
+  /** Leaf, intermediate and root, as in the x5c header. */
+  certificates: string[];
+  rootCertificate: X509Certificate;
+  signTransaction(
+    transaction: Record<string, unknown>,
+    x5c?: string[],
+  ): Promise<string>;
 }
 
 /** Valid during 2020 and 2021. Self-signed without `issuer`. */
 async function createCertificate(
   subject: string,
   extensions: Extension[],
-  issuer?: Issuer,
-) {
+  issuer?: TestCertificate,
+): Promise<TestCertificate> {
   const { publicKey, privateKey } = await crypto.subtle.generateKey(
     ALGORITHM,
     true,
@@ -51,7 +62,7 @@ async function createCertificate(
 export async function createTestCertificateChain({
   intermediateExtensions = [CA_CONSTRAINT, INTERMEDIATE_MARKER],
   leafExtensions = [LEAF_MARKER],
-} = {}) {
+} = {}): Promise<TestCertificateChain> {
   const root = await createCertificate('CN=Test Root', [CA_CONSTRAINT]);
   const intermediate = await createCertificate(
     'CN=Test Intermediate',
@@ -68,10 +79,7 @@ export async function createTestCertificateChain({
   return {
     certificates,
     rootCertificate: new X509Certificate(Buffer.from(root.base64, 'base64')),
-    signTransaction: (
-      transaction: Record<string, unknown>,
-      x5c = certificates,
-    ) =>
+    signTransaction: (transaction, x5c = certificates) =>
       new SignJWT(transaction)
         .setProtectedHeader({ alg: 'ES256', x5c })
         .sign(leaf.privateKey),
