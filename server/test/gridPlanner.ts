@@ -2,7 +2,6 @@ import { buildStreetGraph } from '../src/routing/street/buildStreetGraph.js';
 import { computeFootpaths } from '../src/routing/street/footpaths.js';
 import { createStreetRouter } from '../src/routing/street/streetRouter.js';
 import { buildTerritoryData } from '../src/routing/territory/territory.js';
-import { buildRealtimeOverlay } from '../src/routing/transit/realtime/buildOverlay.js';
 import { buildTransfers } from '../src/routing/transit/transfers/buildTransfers.js';
 import { buildGridStreets, getGridCoordinate } from './streetFixtures.js';
 import {
@@ -11,6 +10,7 @@ import {
   parseTimetable,
   TEST_FEED_ID,
 } from './textTimetable.js';
+import { applyTripUpdates } from './tripUpdateFixtures.js';
 import { createValidatedPlanner } from './validatedPlanner.js';
 
 /** 20 km from west to east and 1 km from south to north, with a street every 250 m. */
@@ -94,16 +94,10 @@ export function createGridPlanner(timetableText, options = {}) {
     tripUpdates = [],
     rentals = options.rentals,
   }) {
-    const nowSeconds = parseClockTime(now);
-    const feeds = new Map([
-      [TEST_FEED_ID, { timestampSeconds: nowSeconds, tripUpdates }],
-    ]);
-    return {
-      nowSeconds,
-      rentals,
-      overlay: buildRealtimeOverlay(dataset.timetable, feeds, nowSeconds)
-        .overlay,
-    };
+    const { overlay } = applyTripUpdates(dataset.timetable, tripUpdates, {
+      now,
+    });
+    return { nowSeconds: parseClockTime(now), rentals, overlay };
   }
 
   function planTrip(
@@ -120,6 +114,7 @@ export function createGridPlanner(timetableText, options = {}) {
   }
 
   return {
+    dataset,
     planner,
     planTrip,
     refreshItinerary: (id, live = {}) =>

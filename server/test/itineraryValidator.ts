@@ -221,7 +221,7 @@ const CHECKS = [
   assertFareAddsUp,
 ];
 
-/** Throws on the first fault in `plan`. `context` is `{ query, dataset, nowSeconds, rentals }`. */
+/** Throws on the first fault in `plan`. `context` is `{ query, dataset, nowSeconds, rentals, overlay }`. */
 export function assertValidPlan({ itineraries }, context) {
   try {
     assert.ok(itineraries.length <= 6, 'there are more than 6 itineraries');

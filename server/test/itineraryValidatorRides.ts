@@ -64,8 +64,8 @@ function assertValidFlexRide(leg, trip, context) {
   assertBookable(leg, pickup.pickupRule, context);
 }
 
-function listScheduledCalls(timetable, trip, serviceDay) {
-  const pattern = timetable.patterns[trip.patternIndex];
+function listScheduledCalls(timetable, schedule, trip, serviceDay) {
+  const pattern = schedule.patterns[trip.patternIndex];
   const { timeZone } =
     timetable.feeds[timetable.routes[pattern.routeIndex].feedIndex];
   const startSeconds =
@@ -75,22 +75,25 @@ function listScheduledCalls(timetable, trip, serviceDay) {
     ...call,
     stopId: timetable.stops[call.stopIndex].id,
     arrivalSeconds:
-      startSeconds + timetable.arrivalOffsets[trip.timingIndex + position],
+      startSeconds + schedule.arrivalOffsets[trip.timingIndex + position],
     departureSeconds:
-      startSeconds + timetable.departureOffsets[trip.timingIndex + position],
+      startSeconds + schedule.departureOffsets[trip.timingIndex + position],
   }));
 }
 
 function assertValidTimetabledRide(leg, context) {
   const { timetable } = context.dataset;
-  const trip = timetable.trips[timetable.tripIndexById.get(leg.trip.id)];
+  const schedule = timetable.tripIndexById.has(leg.trip.id)
+    ? timetable
+    : context.overlay.added;
+  const trip = schedule.trips[schedule.tripIndexById.get(leg.trip.id)];
   const serviceDay = parseServiceDay(leg.trip.serviceDate);
   assert.ok(
-    isServiceActive(timetable.services[trip.serviceIndex], serviceDay),
+    isServiceActive(schedule.services[trip.serviceIndex], serviceDay),
     'the trip does not run that day',
   );
 
-  const calls = listScheduledCalls(timetable, trip, serviceDay);
+  const calls = listScheduledCalls(timetable, schedule, trip, serviceDay);
   const getShiftSeconds = call =>
     parseSeconds(leg.trip.scheduledStartAt) - call.departureSeconds;
   const minShiftSeconds = trip.headway?.seconds ?? 0;

@@ -1,6 +1,4 @@
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { createTemporaryDirectory } from '../../../../test/temporaryDirectory.js';
+import { writeGtfsDirectory } from '../../../../test/gtfsFiles.js';
 import { readGtfsFeed } from '../../gtfs/readGtfsFeed.js';
 import { parseServiceDay } from '../../gtfs/serviceDay.js';
 import { findPickupWindow, listFlexRides } from '../flexRides.js';
@@ -48,14 +46,9 @@ export async function readFeedAtPath(path) {
 
 /** Reads a feed of one zone that is served on weekdays from 08:00 to 18:00 UTC, with `files` replaced. */
 export async function readZoneFeed(files = {}) {
-  const directory = createTemporaryDirectory();
-  for (const [fileName, content] of Object.entries({
-    ...DEFAULT_FILES,
-    ...files,
-  })) {
-    await writeFile(join(directory, fileName), content);
-  }
-  return readFeedAtPath(directory);
+  return readFeedAtPath(
+    await writeGtfsDirectory({ ...DEFAULT_FILES, ...files }),
+  );
 }
 
 export async function readZoneRides(files = {}) {

@@ -8,10 +8,13 @@ import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
 import { openGtfsArchive } from '../../../feeds/gtfs/archive.js';
 import { readOsmElements } from '../../../feeds/osm/readOsmElements.js';
+import { getDistanceMeters } from '../../../geometry.js';
 import { decodePolyline, encodePolyline } from '../../../polyline.js';
 import { createStreetRouter } from '../../street/streetRouter.js';
 
 const NOT_ACCESSIBLE = '2';
+/** Leg.geometry is rounded to about 1 m, at which a shorter step coincides with the path beside it. */
+const MIN_SEGMENT_METERS = 1;
 
 async function readRawRows(fileName) {
   const archive = await openGtfsArchive(getFeedDataPath('helsinki/gtfs.zip'));
@@ -29,11 +32,15 @@ async function readInaccessibleIds(fileName, idColumn, accessibilityColumn) {
   );
 }
 
-/** Each pair of consecutive points as an encoded polyline, which has the precision of Leg.geometry. */
+/** Pairs of consecutive points, each as an encoded polyline. */
 function listSegments(coordinates) {
   return coordinates
     .slice(1)
-    .map((end, startIndex) => encodePolyline([coordinates[startIndex], end]));
+    .map((end, startIndex) => [coordinates[startIndex], end])
+    .filter(
+      ([start, end]) => getDistanceMeters(start, end) >= MIN_SEGMENT_METERS,
+    )
+    .map(encodePolyline);
 }
 
 async function readStepSegments() {

@@ -92,33 +92,15 @@ export function buildZoneFeed({
   return { id: TEST_FEED_ID, trips: [trip], bookingRules: new Map() };
 }
 
-export function buildTripUpdate(tripId, overrides) {
-  return {
-    tripId,
-    routeId: '',
-    directionId: null,
-    startSeconds: null,
-    serviceDay: TEST_SERVICE_DAY,
-    relationship: 'scheduled',
-    delaySeconds: null,
-    stopTimeUpdates: [],
-    ...overrides,
-  };
+export function buildCancellation(tripId) {
+  return { trip: { tripId, scheduleRelationship: 'CANCELED' } };
 }
 
 export function buildSkippedStopUpdate(tripId, stopId) {
-  const event = { timeSeconds: null, delaySeconds: null };
-  return buildTripUpdate(tripId, {
-    stopTimeUpdates: [
-      {
-        stopId,
-        stopSequence: null,
-        relationship: 'skipped',
-        arrival: event,
-        departure: event,
-      },
-    ],
-  });
+  return {
+    trip: { tripId },
+    stopTimeUpdate: [{ stopId, scheduleRelationship: 'SKIPPED' }],
+  };
 }
 
 /** A way through `positions`. Ways that share a position are connected there. */

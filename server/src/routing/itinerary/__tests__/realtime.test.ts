@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { createGridPlanner, formatPlan } from '../../../../test/gridPlanner.js';
-import { buildSkippedStopUpdate, buildTripUpdate } from './modeFixtures.js';
+import {
+  buildAddedTripUpdate,
+  buildDelayUpdate,
+} from '../../../../test/tripUpdateFixtures.js';
+import { buildSkippedStopUpdate, buildCancellation } from './modeFixtures.js';
 
 describe('routing on realtime data', () => {
   const { planTrip } = createGridPlanner(`
@@ -11,9 +15,7 @@ describe('routing on realtime data', () => {
   `);
 
   it('avoids a cancelled trip', () => {
-    const tripUpdates = [
-      buildTripUpdate('L2-2', { relationship: 'cancelled' }),
-    ];
+    const tripUpdates = [buildCancellation('L2-2')];
 
     expect(formatPlan(planTrip({}, { tripUpdates }))).toEqual([
       'A 08:00 L1 B 08:10 | B 08:40 L2 C 08:50',
@@ -29,7 +31,7 @@ describe('routing on realtime data', () => {
   });
 
   it('drops a connection that a delay breaks', () => {
-    const tripUpdates = [buildTripUpdate('L1-1', { delaySeconds: 540 })];
+    const tripUpdates = [buildDelayUpdate('L1-1', 540)];
 
     expect(formatPlan(planTrip({}, { tripUpdates }))).toEqual([
       'A 08:09 L1 B 08:19 | B 08:40 L2 C 08:50',
@@ -37,15 +39,25 @@ describe('routing on realtime data', () => {
   });
 
   it('finds a connection that a delay opens', () => {
-    const tripUpdates = [buildTripUpdate('L2-1', { delaySeconds: 480 })];
+    const tripUpdates = [buildDelayUpdate('L2-1', 480)];
 
     expect(formatPlan(planTrip({}, { tripUpdates }))).toEqual([
       'A 08:00 L1 B 08:10 | B 08:13 L2 C 08:23',
     ]);
   });
 
+  it('uses an added trip', () => {
+    const tripUpdates = [
+      buildAddedTripUpdate('L1', { A: '08:02', C: '08:22' }),
+    ];
+
+    expect(formatPlan(planTrip({}, { tripUpdates }))).toEqual([
+      'A 08:02 L1 C 08:22',
+    ]);
+  });
+
   it('gives the delay beside the scheduled time', () => {
-    const tripUpdates = [buildTripUpdate('L1-1', { delaySeconds: 120 })];
+    const tripUpdates = [buildDelayUpdate('L1-1', 120)];
 
     expect(planTrip({}, { tripUpdates }).itineraries[0].legs[0]).toMatchObject({
       startAt: '2027-03-01T08:02:00.000Z',
@@ -57,8 +69,8 @@ describe('routing on realtime data', () => {
   it('keeps the id of an itinerary that is delayed', () => {
     const query = { from: 400, to: 10_400, time: '07:50' };
     const tripUpdates = [
-      buildTripUpdate('L1-1', { delaySeconds: 120 }),
-      buildTripUpdate('L2-2', { delaySeconds: 60 }),
+      buildDelayUpdate('L1-1', 120),
+      buildDelayUpdate('L2-2', 60),
     ];
 
     expect(planTrip(query, { tripUpdates }).itineraries[0].id).toBe(

@@ -3,11 +3,12 @@ import {
   createGridPlanner,
   formatItinerary,
 } from '../../../../test/gridPlanner.js';
+import { buildDelayUpdate } from '../../../../test/tripUpdateFixtures.js';
 import {
   buildCar,
   buildSkippedStopUpdate,
   buildStation,
-  buildTripUpdate,
+  buildCancellation,
   buildZoneFeed,
   WESTBOUND_LINE,
 } from './modeFixtures.js';
@@ -32,8 +33,8 @@ describe('refreshing a bus itinerary', () => {
 
   it('moves each walk with the delay of its ride', () => {
     const refreshed = refreshWithUpdates(
-      buildTripUpdate('L1-1', { delaySeconds: 120 }),
-      buildTripUpdate('L2-1', { delaySeconds: 180 }),
+      buildDelayUpdate('L1-1', 120),
+      buildDelayUpdate('L2-1', 180),
     );
 
     expect(formatItinerary(refreshed)).toBe(
@@ -49,7 +50,7 @@ describe('refreshing a bus itinerary', () => {
     'keeps the same trip after a delay of %i s, with the connection %o',
     (delaySeconds, connection) => {
       const refreshed = refreshWithUpdates(
-        buildTripUpdate('L1-1', { delaySeconds }),
+        buildDelayUpdate('L1-1', delaySeconds),
       );
 
       expect(refreshed.legs[2]).toMatchObject({
@@ -60,7 +61,7 @@ describe('refreshing a bus itinerary', () => {
   );
 
   it.each([
-    ['is cancelled', buildTripUpdate('L2-1', { relationship: 'cancelled' })],
+    ['is cancelled', buildCancellation('L2-1')],
     ['skips the boarding stop', buildSkippedStopUpdate('L2-1', 'B')],
     ['skips the alighting stop', buildSkippedStopUpdate('L2-1', 'C')],
   ])('marks the leg cancelled when its trip %s', (_, tripUpdate) => {
@@ -96,7 +97,7 @@ describe('refreshing other modes', () => {
       'T1  B 08:30  C 08:40',
       { flexFeeds: [buildZoneFeed()] },
     );
-    const tripUpdates = [buildTripUpdate('T1-1', { delaySeconds: 600 })];
+    const tripUpdates = [buildDelayUpdate('T1-1', 600)];
 
     const refreshed = refreshItinerary(planTrip().itineraries[0].id, {
       tripUpdates,
