@@ -19,8 +19,11 @@ export async function createStoryPage(
   });
   page.setDefaultTimeout(TIMEOUT_MS);
 
-  // Unconnected sockets keep a saved file from reloading the page.
-  await page.routeWebSocket(/./, () => {});
+  // Leaves Vite's socket unconnected, so that a saved file does not reload the page.
+  await page.routeWebSocket(
+    url => url.pathname === '/',
+    () => {},
+  );
   return page;
 }
 
@@ -37,8 +40,13 @@ export async function loadStorybook(
 /** Switches story without a page load, as Storybook's own test runner does. */
 export async function showStory(page: Page, storyId: string): Promise<void> {
   await page.evaluate(
-    id =>
-      new Promise(resolve => {
+    ({ id, timeoutMs }) =>
+      new Promise((resolve, reject) => {
+        setTimeout(
+          reject,
+          timeoutMs,
+          new Error(`${id} did not render in ${timeoutMs} ms`),
+        );
         for (const eventName of [
           'storyFinished',
           'storyUnchanged',
@@ -51,7 +59,7 @@ export async function showStory(page: Page, storyId: string): Promise<void> {
           viewMode: 'story',
         });
       }),
-    storyId,
+    { id: storyId, timeoutMs: TIMEOUT_MS },
   );
 
   await page.waitForTimeout(SETTLING_TIME_MS);
