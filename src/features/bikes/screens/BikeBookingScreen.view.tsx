@@ -20,7 +20,6 @@ import type { BookingStep } from '../hooks/useBookingStep';
 /** In points, so that the sheet fits its content on any phone. */
 const SHEET_HEIGHT = 380;
 const FOOTER_HEIGHT = 150;
-const MAX_SHEET_HEIGHT_RATIO = 0.68;
 
 interface BikeBookingScreenViewProps {
   step: BookingStep;
@@ -67,10 +66,7 @@ export function BikeBookingScreenView(
     <MapScreen
       map={buildStationMap(step.station, walk, theme)}
       topBar={<MapTopBar onBack={onBack} />}
-      sheetHeightRatio={Math.min(
-        SHEET_HEIGHT / heightAboveFooter,
-        MAX_SHEET_HEIGHT_RATIO,
-      )}
+      sheetHeightRatio={SHEET_HEIGHT / heightAboveFooter}
       footer={<Actions {...props} />}
     >
       <SheetScrollView>

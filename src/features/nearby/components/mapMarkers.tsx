@@ -5,7 +5,7 @@ import type { Coordinate } from '../../../types/geometry';
 import { getAppearance } from '../utils/appearances';
 import type { Cluster } from '../utils/clustering';
 import type { NearbyPoint } from '../utils/nearbyItems';
-import { CountedMarker } from './CountedMarker';
+import { StackedMarker } from './StackedMarker';
 
 export function buildCenterMarker(
   center: Coordinate,
@@ -34,20 +34,7 @@ export function buildClusterMarker(
   { id, coordinate, items }: Cluster,
   onPress: () => void,
 ): MapMarker {
-  const { icon, fill } = getAppearance(items[0].point);
-  const iconMarker = <IconMarker icon={icon} fill={fill} />;
-
-  return {
-    id,
-    coordinate,
-    content:
-      items.length > 1 ? (
-        <CountedMarker count={items.length}>{iconMarker}</CountedMarker>
-      ) : (
-        iconMarker
-      ),
-    onPress,
-  };
+  return { id, coordinate, content: <StackedMarker items={items} />, onPress };
 }
 
 /** A viewport is compared by value, so it must not carry a point's changing fields. */

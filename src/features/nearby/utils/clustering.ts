@@ -12,7 +12,7 @@ const COLOCATION_RADIUS_METERS = 40;
 export interface Cluster {
   id: string;
   coordinate: Coordinate;
-  /** In the order of NEARBY_TYPES. The first gives the marker its icon. */
+  /** In the order of NEARBY_TYPES. */
   items: NearbyItem[];
 }
 
@@ -47,7 +47,7 @@ export function listClusters(index: ClusterIndex, zoom: number): Cluster[] {
           : [properties.item];
 
       return {
-        id: `${items[0].key} ${items.length}`,
+        id: items.map(({ key }) => key).join(),
         coordinate: { lat, lon },
         items,
       };

@@ -22,12 +22,17 @@ interface ItemCardProps {
 }
 
 export function ItemCard({ item, onPress }: ItemCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { point, board, distanceMeters } = item;
 
   return board ? (
     <StopCard
       board={board}
-      subtitle={formatWalk(distanceMeters)}
+      subtitle={
+        isLargeText
+          ? formatWalkDuration(distanceMeters)
+          : formatWalk(distanceMeters)
+      }
       spokenSubtitle={formatSpokenWalk(distanceMeters)}
       onPress={onPress}
     />
