@@ -4,7 +4,7 @@ import { toCoordinate } from '../../../../dev/sample-region/geometry/point.js';
 import { createRandom } from '../../../../dev/sample-region/random.js';
 import { createFakeClock } from '../../../../test/fakeClock.js';
 import { assertValidPlan } from '../../../../test/itineraryValidator.js';
-import { drawTripQuery } from '../../../../test/randomQueries.js';
+import { drawTripQuery } from '../../../../dev/randomQueries.js';
 import { createTestServer } from '../../../../test/testServer.js';
 import { formatModes } from '../../../../test/validatedPlanner.js';
 import { readRentalSystem } from '../../../feeds/gbfs/readRentalSystem.js';

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { createRandom } from '../../../../dev/sample-region/random.js';
-import { drawTripQuery } from '../../../../test/randomQueries.js';
+import { drawTripQuery } from '../../../../dev/randomQueries.js';
 import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
 import { openGtfsArchive } from '../../../feeds/gtfs/archive.js';

@@ -1,5 +1,4 @@
 import type { SearchContext } from '../context.js';
-import { isWalk } from '../legs.js';
 import type { VehicleService } from '../modes/types.js';
 import {
   type Candidate,
@@ -11,7 +10,7 @@ import { hasLongWait, removePointless } from '../ranking/filters.js';
 import { getDigest } from './cursor.js';
 import {
   createWalkingSearch,
-  listTransitSearches,
+  listOtherSearches,
   mergeResults,
   searchSlice,
   type SliceResult,
@@ -22,6 +21,7 @@ const WINDOW_HOURS = [1, 2, 4, 6, 9, 12, 16, 20, 24];
 /** The window grows to this length in order to offer several departures, and further only to find one. */
 const CHOICE_WINDOW_SECONDS = 4 * SECONDS_PER_HOUR;
 const CHOICE_COUNT = 3;
+const USUAL_WALK_SECONDS = 15 * 60;
 const LONG_WALK_SECONDS = 30 * 60;
 
 export interface WindowResult {
@@ -70,10 +70,6 @@ function isWideningUseful(
   );
 }
 
-function isReachedOnFoot({ legs }: Candidate): boolean {
-  return legs.every(leg => leg.kind === 'transit' || isWalk(leg));
-}
-
 /** Yields each length of the window with the result of the slice that it adds. */
 function* searchSlices(
   context: SearchContext,
@@ -83,7 +79,12 @@ function* searchSlices(
     return;
   }
 
-  const searches = listTransitSearches(context, servicesByProvider);
+  let walkingSearch = createWalkingSearch(context, USUAL_WALK_SECONDS);
+  const otherSearches = listOtherSearches(
+    context,
+    walkingSearch,
+    servicesByProvider,
+  );
   let startOffsetSeconds = 0;
 
   for (const hourCount of WINDOW_HOURS) {
@@ -91,24 +92,19 @@ function* searchSlices(
       startOffsetSeconds,
       endOffsetSeconds: hourCount * SECONDS_PER_HOUR,
     };
-    let result = searchSlice(context, searches, slice);
+    let walkingResult = searchSlice(context, [walkingSearch], slice);
 
     // When the nearby stops are not served, as at night, a farther one may be.
     if (
       startOffsetSeconds === 0 &&
-      !result.candidates.some(
-        candidate => isReachedOnFoot(candidate) && !hasLongWait(candidate),
-      )
+      walkingResult.candidates.every(hasLongWait)
     ) {
-      const longWalkSearch = createWalkingSearch(context, LONG_WALK_SECONDS);
-      searches.push(longWalkSearch);
-      result = mergeResults([
-        result,
-        searchSlice(context, [longWalkSearch], slice),
-      ]);
+      walkingSearch = createWalkingSearch(context, LONG_WALK_SECONDS);
+      walkingResult = searchSlice(context, [walkingSearch], slice);
     }
 
-    yield [slice.endOffsetSeconds, result];
+    const otherResult = searchSlice(context, otherSearches, slice);
+    yield [slice.endOffsetSeconds, mergeResults([walkingResult, otherResult])];
     startOffsetSeconds = slice.endOffsetSeconds;
   }
 }

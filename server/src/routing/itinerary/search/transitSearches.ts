@@ -12,7 +12,6 @@ import { listJourneyLegs } from './journeyLegs.js';
 import { listVehicleFeeders } from './vehicleFeeders.js';
 
 const MAX_RIDE_COUNT = 5;
-const USUAL_WALK_SECONDS = 15 * 60;
 
 interface TransitSearch {
   accesses: Feeder[];
@@ -50,16 +49,16 @@ function excludeTaxis(feeders: Feeder[]): Feeder[] {
 }
 
 /**
- * One search for each way to reach and leave transit. In a single search the fastest way, such as
- * a taxi or a carpool line, would hide the others.
+ * The searches that complement `walking`: one for each other way to reach and leave transit. In a
+ * single search the fastest way, such as a taxi or a carpool line, would hide the others.
  */
-export function listTransitSearches(
+export function listOtherSearches(
   context: SearchContext,
+  walking: TransitSearch,
   servicesByProvider: VehicleService[][],
 ): TransitSearch[] {
   const modes = context.lineModes;
 
-  const walking = createWalkingSearch(context, USUAL_WALK_SECONDS);
   const vehicleAccesses = servicesByProvider.map(services =>
     listVehicleFeeders(context, services, 'access'),
   );
@@ -68,7 +67,6 @@ export function listTransitSearches(
   );
 
   const searches = [
-    walking,
     ...vehicleAccesses.map(accesses => ({ ...walking, accesses })),
     ...vehicleEgresses.map(egresses => ({ ...walking, egresses })),
     {

@@ -1,17 +1,23 @@
-import type { Random } from '../dev/sample-region/random.js';
+import type { Coordinate } from '../src/geometry.js';
+import type { PlanQuery } from '../src/modules/plan/schemas.js';
+import type { Random } from './sample-region/random.js';
+
+type TripQuery = Required<
+  Pick<PlanQuery, 'fromLat' | 'fromLon' | 'toLat' | 'toLon' | 'dateTime'>
+>;
 
 const MAX_JITTER_DEGREES = 0.002;
 
 /** A trip between random points near two of `anchors`, at a random time between the two instants. */
 export function drawTripQuery(
   random: Random,
-  anchors,
+  anchors: Coordinate[],
   earliestTime: string,
   latestTime: string,
-) {
-  const drawJitter = () =>
+): TripQuery {
+  const drawJitter = (): number =>
     random.drawNumber(-MAX_JITTER_DEGREES, MAX_JITTER_DEGREES);
-  const drawAnchor = () =>
+  const drawAnchor = (): Coordinate =>
     anchors[Math.floor(random.drawNumber(0, anchors.length))];
   const from = drawAnchor();
   const to = drawAnchor();
