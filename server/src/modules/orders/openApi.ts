@@ -71,7 +71,7 @@ export const ordersPaths: ZodOpenApiPathsObject = {
         default: describeProblemResponse(
           'order_not_found',
           'order_already_paid',
-          'receipt_invalid',
+          'invalid_receipt',
           'receipt_already_used',
           'device_not_registered',
           'device_key_unusable',

@@ -15,6 +15,6 @@ export interface ReceiptVerifier {
 
 export class InvalidReceiptError extends HttpProblem {
   constructor(reason: string) {
-    super(422, 'receipt_invalid', `receipt is not valid: ${reason}`);
+    super(422, 'invalid_receipt', `receipt is not valid: ${reason}`);
   }
 }

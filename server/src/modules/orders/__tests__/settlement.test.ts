@@ -62,7 +62,7 @@ describe('POST /orders/:id/payment', () => {
 
       const { body } = await api.submitReceipt(order.id, receipt);
 
-      expect(body).toMatchObject({ status: 422, code: 'receipt_invalid' });
+      expect(body).toMatchObject({ status: 422, code: 'invalid_receipt' });
       expect(await api.listTickets()).toEqual([]);
     },
   );
