@@ -1,15 +1,11 @@
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { createTemporaryDirectory } from '../../../../test/temporaryDirectory.js';
+import { writeTemporaryFile } from '../../../../test/temporaryFile.js';
 import { readCarpoolStops } from '../carpoolStops.js';
 import { readTicketOutlets } from '../ticketOutlets.js';
 
 async function readContent(readPoints, content) {
-  const directory = createTemporaryDirectory();
-  await writeFile(join(directory, 'points.csv'), content);
   return readPoints(
-    join(directory, 'points.csv'),
+    await writeTemporaryFile('points.csv', content),
     ({ lat }) => lat > 45 && lat < 46,
   );
 }

@@ -1,0 +1,42 @@
+import { pathToFileURL } from 'node:url';
+import { expect, it, onTestFinished } from 'vitest';
+import { writeTemporaryFile } from '../../../test/temporaryFile.js';
+import { startPlannerPool } from '../plannerPool.js';
+
+const ECHO_WORKER_SOURCE =
+  'export function confirmStartup() {} export const planTrip = task => task.input;';
+
+async function startEchoPool() {
+  const workerUrl = pathToFileURL(
+    await writeTemporaryFile('worker.mjs', ECHO_WORKER_SOURCE),
+  );
+  const pool = await startPlannerPool(
+    {},
+    () => ({ nowSeconds: 0, overlay: {}, rentals: {} }),
+    { workerUrl, threadCount: 1 },
+  );
+  onTestFinished(() => pool.close());
+  return pool;
+}
+
+function submitSearches(pool, count: number) {
+  return Promise.allSettled(
+    Array.from({ length: count }, (_, index) => pool.planTrip(index)),
+  );
+}
+
+it('refuses the 33rd pending search of a thread with 503 and a retry delay', async () => {
+  const results = await submitSearches(await startEchoPool(), 33);
+
+  expect(results.slice(31)).toMatchObject([
+    { value: 31 },
+    { reason: { status: 503, code: 'planner_busy', retryAfterSeconds: 1 } },
+  ]);
+});
+
+it('accepts searches again once the queue has drained', async () => {
+  const pool = await startEchoPool();
+  await submitSearches(pool, 33);
+
+  expect(await pool.planTrip('query')).toBe('query');
+});
