@@ -30,7 +30,8 @@ export function EditableRow({
   onDelete,
 }: EditableRowProps): ReactElement {
   const { t } = useTranslation('favourites');
-  const isLargeText = useIsLargeText();
+  // With large text only a line keeps its icon, which carries the line number.
+  const hasIcon = !useIsLargeText() || favourite.kind === 'line';
   const subtitle = describeFavourite(favourite);
   const moveActions = [
     ...(canMoveUp ? [{ name: 'moveUp', label: t('edit.moveUp') }] : []),
@@ -53,7 +54,7 @@ export function EditableRow({
         onPress={() => onRename(favourite)}
         style={styles.content}
       >
-        {!isLargeText && <FavouriteIcon favourite={favourite} />}
+        {hasIcon && <FavouriteIcon favourite={favourite} />}
         <View style={styles.texts}>
           <Text variant="rowTitle">{favourite.label}</Text>
           {subtitle !== '' && (
