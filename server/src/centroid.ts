@@ -1,10 +1,11 @@
+import { sumBy } from './aggregates.js';
 import type { Coordinate } from './geometry.js';
 
 /** The mean of at least one coordinate. */
 export function getCentroid(coordinates: readonly Coordinate[]): Coordinate {
   const { length } = coordinates;
   return {
-    lat: coordinates.reduce((sum, { lat }) => sum + lat, 0) / length,
-    lon: coordinates.reduce((sum, { lon }) => sum + lon, 0) / length,
+    lat: sumBy(coordinates, ({ lat }) => lat) / length,
+    lon: sumBy(coordinates, ({ lon }) => lon) / length,
   };
 }

@@ -6,6 +6,8 @@ export interface Coordinate {
   lon: number;
 }
 
+export type AreaPredicate = (coordinate: Coordinate) => boolean;
+
 /** Great-circle distance. */
 export function getDistanceMeters(from: Coordinate, to: Coordinate): number {
   return distance(from.lon, from.lat, to.lon, to.lat) * 1000;

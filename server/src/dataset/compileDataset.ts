@@ -12,7 +12,7 @@ import {
   createTerritory,
   type TerritoryData,
 } from '../routing/territory/territory.js';
-import { compilePoints } from './compilePoints.js';
+import { compilePoints, readPointFiles } from './compilePoints.js';
 import { compileTransit } from './compileTransit.js';
 import type { Dataset } from './dataset.js';
 import {
@@ -68,6 +68,8 @@ export async function compileDataset(
     await readSource(region.boundarySource, readBoundaryFile),
   );
   const territory = createTerritory(territoryData);
+  // Read first, so that a fault in a hand-edited file is reported before the slow steps.
+  const pointFiles = await readPointFiles(region, territory.isInServiceArea);
 
   const osmData = await readStreets(
     region.osmSource,
@@ -95,7 +97,7 @@ export async function compileDataset(
     osmData,
     territoryData,
   });
-  const { section: pointSection, ...points } = await compilePoints(region, {
+  const { section: pointSection, ...points } = compilePoints(pointFiles, {
     osmFeatures: osmData,
     stopGroups,
     isInServiceArea: territory.isInServiceArea,

@@ -1,14 +1,18 @@
 import type { OsmFeatures } from '../feeds/osm/types.js';
-import { readCarpoolStops } from '../feeds/points/carpoolStops.js';
-import type {
-  AreaPredicate,
-  PointFile,
-} from '../feeds/points/readPointFile.js';
+import {
+  readCarpoolStops,
+  type CarpoolStop,
+} from '../feeds/points/carpoolStops.js';
+import type { PointFile } from '../feeds/points/readPointFile.js';
 import {
   readTicketOutlets,
   type TicketOutlet,
 } from '../feeds/points/ticketOutlets.js';
-import { getDistanceMeters, type Coordinate } from '../geometry.js';
+import {
+  getDistanceMeters,
+  type AreaPredicate,
+  type Coordinate,
+} from '../geometry.js';
 import type { StaticPoi } from '../modules/pois/poiService.js';
 import { readSource } from '../region/localSources.js';
 import type { Region } from '../region/regionSchema.js';
@@ -18,6 +22,11 @@ import type { ImportReportSection } from './importReport.js';
 
 /** Points of one kind from two sources are the same object when they are this close. */
 const DUPLICATE_DISTANCE_METERS = 25;
+
+interface PointFiles {
+  outletFile: PointFile<TicketOutlet>;
+  carpoolFile: PointFile<CarpoolStop>;
+}
 
 interface PointContext {
   osmFeatures: OsmFeatures;
@@ -66,10 +75,10 @@ function buildStaticPois(
   ];
 }
 
-export async function compilePoints(
+export async function readPointFiles(
   region: Region,
-  context: PointContext,
-): Promise<CompiledPoints> {
+  isInServiceArea: AreaPredicate,
+): Promise<PointFiles> {
   async function readOptionalFile<Point>(
     source: string | undefined,
     readFile: (
@@ -78,19 +87,26 @@ export async function compilePoints(
     ) => Promise<PointFile<Point>>,
   ): Promise<PointFile<Point>> {
     return source
-      ? readSource(source, path => readFile(path, context.isInServiceArea))
+      ? readSource(source, path => readFile(path, isInServiceArea))
       : { points: [], skipped: [] };
   }
 
-  const outletFile = await readOptionalFile(
-    region.ticketOutletsSource,
-    readTicketOutlets,
-  );
-  const carpoolFile = await readOptionalFile(
-    region.carpoolStopsSource,
-    readCarpoolStops,
-  );
+  return {
+    outletFile: await readOptionalFile(
+      region.ticketOutletsSource,
+      readTicketOutlets,
+    ),
+    carpoolFile: await readOptionalFile(
+      region.carpoolStopsSource,
+      readCarpoolStops,
+    ),
+  };
+}
 
+export function compilePoints(
+  { outletFile, carpoolFile }: PointFiles,
+  context: PointContext,
+): CompiledPoints {
   const staticPois = buildStaticPois(outletFile.points, context);
   const carpoolStops = omitDuplicates(
     carpoolFile.points,

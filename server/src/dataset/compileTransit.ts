@@ -100,9 +100,16 @@ function assertFeedHasTrips(
   feedIndex: number,
   timetable: Timetable,
 ): void {
-  if (timetable.feeds[feedIndex].tripCount + flex.trips.length === 0) {
+  const { tripCount, lastServiceDate } = timetable.feeds[feedIndex];
+
+  if (tripCount + flex.trips.length === 0) {
     throw new InputError(
       `Transit feed "${id}": no usable trip calls in the service area; check gtfsSource and boundarySource`,
+    );
+  }
+  if (lastServiceDate === null && flex.trips.length === 0) {
+    throw new InputError(
+      `Transit feed "${id}": no trip runs on any date; check calendar.txt and calendar_dates.txt`,
     );
   }
 }

@@ -27,3 +27,11 @@ export function recordSkippedRow(
     rows.firstLineNumbers.push(lineNumber);
   }
 }
+
+/** The first line of each entry of `skipped`, for an error message. */
+export function listSkipCauses(skipped: SkippedRows[]): string[] {
+  return skipped.map(
+    ({ fileName, firstLineNumbers, reason }) =>
+      `${fileName} line ${firstLineNumbers[0]}: ${reason}`,
+  );
+}

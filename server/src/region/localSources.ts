@@ -1,7 +1,7 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { streamDownload, type DownloadLimits } from '../download.js';
 import { getErrorMessage, InputError } from '../InputError.js';
@@ -12,7 +12,26 @@ const SOURCE_DOWNLOAD_LIMITS: DownloadLimits = {
 };
 
 export function isUrlSource(source: string): boolean {
-  return /^https?:\/\//i.test(source);
+  return /^https?:\/\//i.test(source) && URL.canParse(source);
+}
+
+/** Returns a URL unchanged, or the absolute path of an existing file. `label` starts the error message. */
+export function resolveSource(
+  source: string,
+  baseDirectory: string,
+  label: string,
+): string {
+  if (isUrlSource(source)) {
+    return source;
+  }
+
+  const path = resolve(baseDirectory, source);
+  if (!existsSync(path)) {
+    throw new InputError(
+      `${label}: "${source}" is not a valid http(s) URL, and ${path} does not exist`,
+    );
+  }
+  return path;
 }
 
 async function downloadFile(url: string, outputPath: string): Promise<void> {
@@ -22,8 +41,7 @@ async function downloadFile(url: string, outputPath: string): Promise<void> {
       createWriteStream(outputPath),
     );
   } catch (error) {
-    const { origin, pathname } = new URL(url);
-    throw new InputError(`${origin}${pathname}: ${getErrorMessage(error)}`);
+    throw new InputError(`${outputPath}: ${getErrorMessage(error)}`);
   }
 }
 
@@ -36,14 +54,18 @@ export async function readSource<Result>(
     return readPath(source);
   }
 
+  const { origin, pathname } = new URL(source);
   const temporaryDirectory = await mkdtemp(join(tmpdir(), 'rivelac-source-'));
+  const localPath = join(temporaryDirectory, basename(pathname) || 'download');
+
   try {
-    const localPath = join(
-      temporaryDirectory,
-      basename(new URL(source).pathname) || 'download',
-    );
     await downloadFile(source, localPath);
     return await readPath(localPath);
+  } catch (error) {
+    // The message names the URL, without its query string, which may contain an API key.
+    throw error instanceof InputError
+      ? new InputError(error.message.replace(localPath, `${origin}${pathname}`))
+      : error;
   } finally {
     await rm(temporaryDirectory, { recursive: true });
   }

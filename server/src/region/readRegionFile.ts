@@ -1,39 +1,36 @@
 import { createReadStream } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { json } from 'node:stream/consumers';
-import { formatZodError } from '../formatZodError.js';
-import { getErrorMessage, InputError } from '../InputError.js';
-import { isUrlSource } from './localSources.js';
+import { readJson } from '../feeds/readJson.js';
+import { resolveSource } from './localSources.js';
 import { regionSchema, type Region } from './regionSchema.js';
 
-function resolveSources(region: Region, baseDirectory: string): Region {
-  const resolveSource = (source: string): string =>
-    isUrlSource(source) ? source : resolve(baseDirectory, source);
+function mapSources(
+  region: Region,
+  mapSource: (source: string, label: string) => string,
+): Region {
+  const { carpoolStopsSource, ticketOutletsSource } = region;
 
   return {
     ...region,
-    boundarySource: resolveSource(region.boundarySource),
-    osmSource: resolveSource(region.osmSource),
+    boundarySource: mapSource(region.boundarySource, 'boundarySource'),
+    osmSource: mapSource(region.osmSource, 'osmSource'),
     transitFeeds: region.transitFeeds.map(feed => ({
       ...feed,
-      gtfsSource: resolveSource(feed.gtfsSource),
+      gtfsSource: mapSource(feed.gtfsSource, `Transit feed "${feed.id}"`),
     })),
     carpoolStopsSource:
-      region.carpoolStopsSource && resolveSource(region.carpoolStopsSource),
+      carpoolStopsSource && mapSource(carpoolStopsSource, 'carpoolStopsSource'),
     ticketOutletsSource:
-      region.ticketOutletsSource && resolveSource(region.ticketOutletsSource),
+      ticketOutletsSource &&
+      mapSource(ticketOutletsSource, 'ticketOutletsSource'),
   };
 }
 
-/** Reads and validates a region file. Each source in the result is a URL or an absolute path. */
+/** Reads and validates a region file. Each source in the result is a URL or an absolute path that exists. */
 export async function readRegionFile(path: string): Promise<Region> {
-  const content = await json(createReadStream(path)).catch((error: unknown) => {
-    throw new InputError(`${path}: ${getErrorMessage(error)}`);
-  });
+  const region = await readJson(createReadStream(path), path, regionSchema);
 
-  const result = regionSchema.safeParse(content);
-  if (!result.success) {
-    throw new InputError(`${path}: ${formatZodError(result.error)}`);
-  }
-  return resolveSources(result.data, dirname(path));
+  return mapSources(region, (source, label) =>
+    resolveSource(source, dirname(path), label),
+  );
 }

@@ -9,13 +9,16 @@ const sourceSchema = z.string().min(1);
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const centsSchema = z.int().min(0).max(1_000_000);
 
-const fareSchema = z.union([
-  z.strictObject({ productId: idSchema }),
-  z.strictObject({
-    baseCents: centsSchema,
-    centsPerKm: centsSchema.default(0),
-  }),
-]);
+const fareSchema = z.union(
+  [
+    z.strictObject({ productId: idSchema }),
+    z.strictObject({
+      baseCents: centsSchema,
+      centsPerKm: centsSchema.default(0),
+    }),
+  ],
+  'must have either productId, or baseCents and an optional centsPerKm as integers',
+);
 
 const transitFeedSchema = z.strictObject({
   id: idSchema,
@@ -84,7 +87,14 @@ export const regionSchema = z
       .default([]),
     /** URL schemes of operators' apps that GBFS rental_uris may use, besides https and tel. */
     operatorUrlSchemes: z
-      .array(z.string().regex(/^[a-z][a-z0-9+.-]*$/))
+      .array(
+        z
+          .string()
+          .regex(
+            /^[a-z][a-z0-9+.-]*$/,
+            'must be a lower-case URL scheme, without "://"',
+          ),
+      )
       .default([]),
     attributions: z.array(attributionSchema).default([]),
   })

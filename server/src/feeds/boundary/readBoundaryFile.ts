@@ -1,8 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { json } from 'node:stream/consumers';
 import { z } from 'zod';
-import { formatZodError } from '../../formatZodError.js';
-import { getErrorMessage, InputError } from '../../InputError.js';
+import { readJson } from '../readJson.js';
 import { areaGeometrySchema } from './areaGeometrySchema.js';
 import type { Municipality } from './types.js';
 
@@ -41,18 +39,13 @@ function findName(properties: Record<string, unknown>): unknown {
 export async function readBoundaryFile(
   filePath: string,
 ): Promise<Municipality[]> {
-  const content = await json(createReadStream(filePath)).catch(
-    (error: unknown) => {
-      throw new InputError(`${filePath}: ${getErrorMessage(error)}`);
-    },
+  const { features } = await readJson(
+    createReadStream(filePath),
+    filePath,
+    boundarySchema,
   );
 
-  const result = boundarySchema.safeParse(content);
-  if (!result.success) {
-    throw new InputError(`${filePath}: ${formatZodError(result.error)}`);
-  }
-
-  return result.data.features.map(({ properties: name, geometry }) => ({
+  return features.map(({ properties: name, geometry }) => ({
     name,
     geometry: {
       type: 'MultiPolygon',

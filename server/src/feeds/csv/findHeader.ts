@@ -5,7 +5,7 @@ const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_LINE_NUMBER = 20;
 
 export interface CsvHeader {
-  /** Trimmed and in lower case. */
+  /** Trimmed and in lower case, with "_" between words. */
   columns: string[];
   delimiter: string;
   newline: '\n' | '\r';
@@ -16,7 +16,9 @@ function parseColumns(line: string, delimiter: string): string[] {
   const [fields = []] = Papa.parse<string[]>(line.trimEnd(), {
     delimiter,
   }).data;
-  return fields.map(field => field.replaceAll('"', '').trim().toLowerCase());
+  return fields.map(field =>
+    field.replaceAll('"', '').trim().toLowerCase().replace(/\s+/g, '_'),
+  );
 }
 
 /** Finds the line of `head`, and the delimiter, that give every one of `requiredColumns`. */

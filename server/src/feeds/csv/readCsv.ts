@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 import { getErrorMessage, InputError } from '../../InputError.js';
+import { recordSkippedRow, type SkippedRows } from '../skippedRows.js';
 import { decodeText } from './decodeText.js';
 import { type CsvHeader, findHeader } from './findHeader.js';
 
@@ -32,23 +33,52 @@ export class CsvRow {
   }
 }
 
-export interface CsvOptions {
+/** Why a row was skipped; undefined for a row that was loaded. */
+export type SkipReason = string | undefined;
+
+export interface CsvReport {
+  /** Includes the skipped rows. */
+  rowCount: number;
+  skipped: SkippedRows[];
+}
+
+interface CsvOptions {
   /** Names the input in error messages. */
   fileName: string;
   /** At least one. The header is the first line that has them all, in any letter case. */
   requiredColumns: string[];
-  onRow: (row: CsvRow) => void;
+  loadRow: (row: CsvRow) => SkipReason;
+}
+
+/** An unquoted delimiter inside a value shifts the later fields. One trailing delimiter is harmless. */
+function hasExtraFields(fields: string[], { columns }: CsvHeader): boolean {
+  return (
+    fields.length > columns.length + 1 ||
+    Boolean(fields.at(columns.length)?.trim())
+  );
 }
 
 function parseRows(
   body: Readable,
   header: CsvHeader,
-  { fileName, onRow }: CsvOptions,
-): Promise<void> {
+  { fileName, loadRow }: CsvOptions,
+): Promise<CsvReport> {
   const fieldIndexByColumn = new Map(
     header.columns.map((column, index) => [column, index]),
   );
+  const report: CsvReport = { rowCount: 0, skipped: [] };
   let lineNumber = header.lineNumber;
+
+  function handleRow(fields: string[]): void {
+    const skipReason = hasExtraFields(fields, header)
+      ? `more fields than the header (quote values that contain ${JSON.stringify(header.delimiter)})`
+      : loadRow(new CsvRow(lineNumber, fields, fieldIndexByColumn));
+
+    report.rowCount += 1;
+    if (skipReason !== undefined) {
+      recordSkippedRow(report.skipped, fileName, skipReason, lineNumber);
+    }
+  }
 
   function handleChunk({ data, errors }: Papa.ParseResult<string[]>): void {
     // An error past the last row concerns a partial row, which the next chunk parses again.
@@ -62,7 +92,7 @@ function parseRows(
     for (const fields of data) {
       lineNumber += 1;
       if (fields.some(field => field.trim() !== '')) {
-        onRow(new CsvRow(lineNumber, fields, fieldIndexByColumn));
+        handleRow(fields);
       }
     }
   }
@@ -72,7 +102,7 @@ function parseRows(
       delimiter: header.delimiter,
       newline: header.newline,
       chunk: handleChunk,
-      complete: () => resolve(),
+      complete: () => resolve(report),
       error: reject,
     });
   });
@@ -91,26 +121,28 @@ async function* readBody(
 }
 
 /**
- * Streams the rows below the header of a comma, semicolon or tab separated file to `onRow`.
+ * Streams the rows below the header of a comma, semicolon or tab separated file to `loadRow`.
  * Title rows above the header and empty rows are ignored; a blank file has no rows.
  */
 export async function readCsv(
   stream: Readable,
   options: CsvOptions,
-): Promise<void> {
+): Promise<CsvReport> {
   const { fileName, requiredColumns } = options;
-  const chunks = decodeText(stream, fileName);
+  const chunks = decodeText(stream);
 
   try {
     const { value: head = '' } = await chunks.next();
-    if (head.trim() !== '') {
-      const header = findHeader(head, fileName, requiredColumns);
-      await parseRows(
-        Readable.from(readBody(head, header, chunks)),
-        header,
-        options,
-      );
+    if (head.trim() === '') {
+      return { rowCount: 0, skipped: [] };
     }
+
+    const header = findHeader(head, fileName, requiredColumns);
+    return await parseRows(
+      Readable.from(readBody(head, header, chunks)),
+      header,
+      options,
+    );
   } catch (error) {
     if (error instanceof InputError) {
       throw error;

@@ -1,14 +1,12 @@
-import { json } from 'node:stream/consumers';
 import { bbox } from '@turf/bbox';
 import { z } from 'zod';
 import { getOrCreate } from '../../collections.js';
-import { formatZodError } from '../../formatZodError.js';
-import { getErrorMessage, InputError } from '../../InputError.js';
 import { toScopedId } from '../../routing/transit/timetable/ids.js';
 import { areaGeometrySchema } from '../boundary/areaGeometrySchema.js';
 import type { GtfsArchive } from '../gtfs/archive.js';
 import type { TableReader } from '../gtfs/tableReader.js';
 import type { GtfsFeed, GtfsStop } from '../gtfs/types.js';
+import { readJson } from '../readJson.js';
 import type { FlexLocation } from './types.js';
 
 const ZONES_FILE_NAME = 'locations.geojson';
@@ -50,18 +48,14 @@ export async function readZones(
     return new Map();
   }
 
-  const content = await json(await file.openStream()).catch(
-    (error: unknown) => {
-      throw new InputError(`${ZONES_FILE_NAME}: ${getErrorMessage(error)}`);
-    },
+  const { features } = await readJson(
+    await file.openStream(),
+    ZONES_FILE_NAME,
+    zonesSchema,
   );
-  const result = zonesSchema.safeParse(content);
-  if (!result.success) {
-    throw new InputError(`${ZONES_FILE_NAME}: ${formatZodError(result.error)}`);
-  }
 
   return new Map(
-    result.data.features.map(({ id, geometry }) => [
+    features.map(({ id, geometry }) => [
       String(id),
       { kind: 'zone', geometry: { ...geometry, bbox: bbox(geometry) } },
     ]),

@@ -3,9 +3,10 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import type { Readable } from 'node:stream';
 import yauzl from 'yauzl';
+import { sumBy } from '../../aggregates.js';
 import { getErrorMessage, InputError } from '../../InputError.js';
 
-export const MAX_UNZIPPED_BYTES = 2 * 1024 ** 3;
+const MAX_UNZIPPED_BYTES = 2 * 1024 ** 3;
 
 /** A zip's end-of-central-directory record, whose last field is the length of the comment. */
 const END_RECORD_SIGNATURE = 'PK\x05\x06';
@@ -46,7 +47,7 @@ function createArchive(
 
   return {
     files: new Map(feedEntries.map(entry => [getName(entry), entry])),
-    sizeBytes: feedEntries.reduce((sum, entry) => sum + entry.sizeBytes, 0),
+    sizeBytes: sumBy(feedEntries, entry => entry.sizeBytes),
     close,
   };
 }

@@ -1,12 +1,14 @@
 import { InputError } from '../../InputError.js';
+import { listSkipCauses } from '../skippedRows.js';
 import { openGtfsArchive } from './archive.js';
+import { readFrequencies } from './readFrequencies.js';
 import { readAgencies, readRoutes } from './readRoutes.js';
 import { readServices } from './readServices.js';
 import { readShapes } from './readShapes.js';
 import { readStops } from './readStops.js';
 import { readStopTimes } from './readStopTimes.js';
 import { readTransfers } from './readTransfers.js';
-import { readFrequencies, readTrips } from './readTrips.js';
+import { readTrips } from './readTrips.js';
 import { TableReader } from './tableReader.js';
 import type { GtfsFeed, GtfsProgress, LineMode } from './types.js';
 
@@ -45,10 +47,7 @@ function assertHasTrips({ trips, flexTrips, report }: GtfsFeed): void {
   );
   const causes = [
     ...emptyFiles.map(fileName => `${fileName} has no rows`),
-    ...report.skipped.map(
-      rows =>
-        `${rows.fileName} line ${rows.firstLineNumbers[0]}: ${rows.reason}`,
-    ),
+    ...listSkipCauses(report.skipped),
   ];
   throw new InputError(`the feed has no usable trip: ${causes.join('; ')}`);
 }

@@ -1,7 +1,10 @@
-import type { CsvRow } from '../csv/readCsv.js';
+import { sumBy } from '../../aggregates.js';
+import { InputError } from '../../InputError.js';
+import type { CsvRow, SkipReason } from '../csv/readCsv.js';
+import { listSkipCauses } from '../skippedRows.js';
 import { createDatedService, parseServiceDay } from './serviceDay.js';
-import type { SkipReason, TableReader } from './tableReader.js';
-import type { GtfsService } from './types.js';
+import type { TableReader } from './tableReader.js';
+import type { GtfsReport, GtfsService } from './types.js';
 
 const WEEKDAY_COLUMNS = [
   'monday',
@@ -12,8 +15,8 @@ const WEEKDAY_COLUMNS = [
   'saturday',
   'sunday',
 ];
-const SERVICE_ADDED = '1';
-const SERVICE_REMOVED = '2';
+const SERVICE_ADDED = 1;
+const SERVICE_REMOVED = 2;
 
 function loadCalendar(
   row: CsvRow,
@@ -26,10 +29,17 @@ function loadCalendar(
   const startDay = parseServiceDay(row.get('start_date'));
   const endDay = parseServiceDay(row.get('end_date'));
   if (startDay === null || endDay === null) {
-    return 'invalid start_date or end_date';
+    return 'start_date or end_date is not YYYYMMDD';
   }
 
-  const weekdays = WEEKDAY_COLUMNS.map(column => row.get(column) === '1');
+  const flags = WEEKDAY_COLUMNS.map(column =>
+    row.get(column) === '' ? 0 : row.getNumber(column),
+  );
+  if (flags.some(flag => flag !== 0 && flag !== 1)) {
+    return 'a weekday is not 0 or 1';
+  }
+
+  const weekdays = flags.map(Boolean);
   services.set(id, { startDay, endDay, weekdays, exceptions: new Map() });
   return undefined;
 }
@@ -40,9 +50,9 @@ function loadCalendarDate(
 ): SkipReason {
   const serviceDay = parseServiceDay(row.get('date'));
   if (serviceDay === null) {
-    return 'invalid date';
+    return 'date is not YYYYMMDD';
   }
-  const exceptionType = row.get('exception_type');
+  const exceptionType = row.getNumber('exception_type');
   if (exceptionType !== SERVICE_ADDED && exceptionType !== SERVICE_REMOVED) {
     return 'invalid exception_type';
   }
@@ -52,6 +62,21 @@ function loadCalendarDate(
   service.exceptions.set(serviceDay, exceptionType === SERVICE_ADDED);
   services.set(id, service);
   return undefined;
+}
+
+/**
+ * A spreadsheet rewrites every date of a column. The other calendar file would still define the
+ * services, so their trips would run on the wrong days.
+ */
+function assertHasUsableRow(report: GtfsReport, fileName: string): void {
+  const skipped = report.skipped.filter(rows => rows.fileName === fileName);
+  const skippedCount = sumBy(skipped, rows => rows.count);
+
+  if (skippedCount > 0 && skippedCount === report.rowCounts[fileName]) {
+    throw new InputError(
+      `no row is usable: ${listSkipCauses(skipped).join('; ')}`,
+    );
+  }
 }
 
 export async function readServices(
@@ -70,5 +95,7 @@ export async function readServices(
     row => loadCalendarDate(row, services),
   );
 
+  assertHasUsableRow(reader.report, 'calendar.txt');
+  assertHasUsableRow(reader.report, 'calendar_dates.txt');
   return services;
 }

@@ -1,10 +1,10 @@
 import { getOrCreate } from '../../collections.js';
-import type { CsvRow } from '../csv/readCsv.js';
+import type { CsvRow, SkipReason } from '../csv/readCsv.js';
 import { recordSkippedRow } from '../skippedRows.js';
 import { interpolateTimes } from './interpolateTimes.js';
 import { parseGtfsTime } from './serviceDay.js';
 import { BLANK, type StopTimeRow, StopTimeTable } from './stopTimeTable.js';
-import type { SkipReason, TableReader } from './tableReader.js';
+import type { TableReader } from './tableReader.js';
 import type { GtfsFeed, GtfsStop, GtfsTrip } from './types.js';
 
 function parseOptionalTime(text: string): number | null {

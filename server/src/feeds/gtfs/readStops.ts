@@ -6,11 +6,11 @@ import type { Accessibility, GtfsStop } from './types.js';
 const STATION_LOCATION_TYPE = 1;
 
 /** Parses wheelchair_boarding or wheelchair_accessible. */
-export function parseAccessibility(value: string): Accessibility {
-  if (value === '1') {
+export function parseAccessibility(value: number | null): Accessibility {
+  if (value === 1) {
     return 'yes';
   }
-  return value === '2' ? 'no' : 'unknown';
+  return value === 2 ? 'no' : 'unknown';
 }
 
 /** Null if a value is blank or out of range, and for 0, 0, which exports write for "unknown". */
@@ -66,7 +66,9 @@ export async function readStops(
         isStation: locationType === STATION_LOCATION_TYPE,
         station: null,
         platformCode: row.get('platform_code') || null,
-        wheelchairBoarding: parseAccessibility(row.get('wheelchair_boarding')),
+        wheelchairBoarding: parseAccessibility(
+          row.getNumber('wheelchair_boarding'),
+        ),
       };
       stops.set(id, stop);
       parentIdByStop.set(stop, row.get('parent_station'));

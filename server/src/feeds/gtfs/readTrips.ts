@@ -1,7 +1,29 @@
+import { getOrCreate } from '../../collections.js';
 import { parseAccessibility } from './readStops.js';
-import { parseGtfsTime } from './serviceDay.js';
+import { getRouteMode, toModeVariantId } from './routeTypes.js';
 import type { TableReader } from './tableReader.js';
-import type { GtfsFeed, GtfsTrip } from './types.js';
+import type { GtfsFeed, GtfsRoute, GtfsTrip } from './types.js';
+
+/**
+ * The extension trip_route_type marks the coaches that run under a rail route. A line has one
+ * mode, so such trips get a copy of their route, which is added to `routes`.
+ */
+function getTripRoute(
+  route: GtfsRoute,
+  routeType: number | null,
+  routes: GtfsFeed['routes'],
+): GtfsRoute {
+  if (routeType === null || route.mode === 'carpool') {
+    return route;
+  }
+  const mode = getRouteMode(routeType);
+  if (mode === null || mode === route.mode) {
+    return route;
+  }
+
+  const id = toModeVariantId(route.id, mode);
+  return getOrCreate(routes, id, () => ({ ...route, id, routeType, mode }));
+}
 
 export async function readTrips(
   reader: TableReader,
@@ -29,13 +51,13 @@ export async function readTrips(
       trips.set(id, {
         id,
         lineNumber: row.lineNumber,
-        route,
+        route: getTripRoute(route, row.getNumber('trip_route_type'), routes),
         service,
         headsign: row.get('trip_headsign'),
         directionId: row.getNumber('direction_id'),
         shapeId: row.get('shape_id'),
         wheelchairAccessible: parseAccessibility(
-          row.get('wheelchair_accessible'),
+          row.getNumber('wheelchair_accessible'),
         ),
         safeDurationFactor: row.getNumber('safe_duration_factor'),
         safeDurationOffset: row.getNumber('safe_duration_offset'),
@@ -46,51 +68,4 @@ export async function readTrips(
   );
 
   return trips;
-}
-
-/** Adds each row of frequencies.txt to its trip. */
-export function readFrequencies(
-  reader: TableReader,
-  trips: Map<string, GtfsTrip>,
-): Promise<void> {
-  return reader.readTable(
-    'frequencies.txt',
-    ['trip_id', 'start_time', 'end_time', 'headway_secs'],
-    row => {
-      const trip = trips.get(row.get('trip_id'));
-      if (!trip) {
-        return 'unknown or skipped trip_id';
-      }
-      const startSeconds = parseGtfsTime(row.get('start_time'));
-      const endSeconds = parseGtfsTime(row.get('end_time'));
-      if (
-        startSeconds === null ||
-        endSeconds === null ||
-        endSeconds <= startSeconds
-      ) {
-        return 'invalid start_time or end_time';
-      }
-      if (
-        trip.frequencies.some(
-          other =>
-            startSeconds < other.endSeconds && other.startSeconds < endSeconds,
-        )
-      ) {
-        return 'period overlaps another of the same trip';
-      }
-      const headwaySeconds = Math.round(row.getNumber('headway_secs') ?? 0);
-      if (headwaySeconds <= 0) {
-        return 'invalid headway_secs';
-      }
-
-      const hasExactTimes = row.get('exact_times') === '1';
-      trip.frequencies.push({
-        startSeconds,
-        endSeconds,
-        headwaySeconds,
-        hasExactTimes,
-      });
-      return undefined;
-    },
-  );
 }

@@ -25,3 +25,8 @@ export function getRouteMode(routeType: number): LineMode | null {
   );
   return range?.[2] ?? null;
 }
+
+/** The id of the line formed by the trips of `routeId` whose trip_route_type gives another mode. */
+export function toModeVariantId(routeId: string, mode: LineMode): string {
+  return `${routeId}@${mode}`;
+}

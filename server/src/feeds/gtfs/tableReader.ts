@@ -1,11 +1,7 @@
 import { Readable } from 'node:stream';
-import { type CsvRow, readCsv } from '../csv/readCsv.js';
-import { recordSkippedRow } from '../skippedRows.js';
+import { type CsvRow, readCsv, type SkipReason } from '../csv/readCsv.js';
 import type { ArchiveFile, GtfsArchive } from './archive.js';
 import type { GtfsProgress, GtfsReport } from './types.js';
-
-/** Why a row was skipped; undefined for a row that was loaded. */
-export type SkipReason = string | undefined;
 
 /** Reads the tables of one archive, and keeps its progress and report. */
 export class TableReader {
@@ -32,24 +28,12 @@ export class TableReader {
       return;
     }
 
-    let rowCount = 0;
-    await readCsv(Readable.from(this.readWithProgress(fileName, file)), {
-      fileName,
-      requiredColumns,
-      onRow: row => {
-        rowCount += 1;
-        const skipReason = loadRow(row);
-        if (skipReason !== undefined) {
-          recordSkippedRow(
-            this.report.skipped,
-            fileName,
-            skipReason,
-            row.lineNumber,
-          );
-        }
-      },
-    });
+    const { rowCount, skipped } = await readCsv(
+      Readable.from(this.readWithProgress(fileName, file)),
+      { fileName, requiredColumns, loadRow },
+    );
     this.report.rowCounts[fileName] = rowCount;
+    this.report.skipped.push(...skipped);
   }
 
   private async *readWithProgress(

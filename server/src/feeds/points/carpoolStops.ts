@@ -1,7 +1,6 @@
-import type { Coordinate } from '../../geometry.js';
+import type { AreaPredicate, Coordinate } from '../../geometry.js';
 import {
   readPointFile,
-  type AreaPredicate,
   type PointFile,
   type PointFileFormat,
 } from './readPointFile.js';

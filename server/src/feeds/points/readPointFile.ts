@@ -1,10 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
-import type { Coordinate } from '../../geometry.js';
-import { readCsv, type CsvRow } from '../csv/readCsv.js';
-import { recordSkippedRow, type SkippedRows } from '../skippedRows.js';
-
-export type AreaPredicate = (coordinate: Coordinate) => boolean;
+import type { AreaPredicate, Coordinate } from '../../geometry.js';
+import { InputError } from '../../InputError.js';
+import { readCsv, type CsvRow, type SkipReason } from '../csv/readCsv.js';
+import { listSkipCauses, type SkippedRows } from '../skippedRows.js';
 
 export interface PointFile<Point> {
   points: Point[];
@@ -18,6 +17,7 @@ export interface PointFileFormat<Point> {
   buildPoint(row: CsvRow, base: Coordinate & { name: string }): Point | string;
 }
 
+/** Fails if no row is usable, so that a mangled export does not remove every point from the app. */
 export async function readPointFile<Point extends { id: string }>(
   path: string,
   { columns, buildPoint }: PointFileFormat<Point>,
@@ -25,36 +25,44 @@ export async function readPointFile<Point extends { id: string }>(
 ): Promise<PointFile<Point>> {
   const fileName = basename(path);
   const pointsById = new Map<string, Point>();
-  const skipped: SkippedRows[] = [];
 
-  function parseRow(row: CsvRow): Point | string {
+  function loadRow(row: CsvRow): SkipReason {
     const lat = row.getNumber(columns.lat);
     const lon = row.getNumber(columns.lon);
     if (lat === null || lon === null) {
       return `${columns.lat} or ${columns.lon} is not a number`;
     }
     if (!isInServiceArea({ lat, lon })) {
-      return `${columns.lat} and ${columns.lon} are outside the service area`;
+      return isInServiceArea({ lat: lon, lon: lat })
+        ? `${columns.lat} and ${columns.lon} are swapped`
+        : `${columns.lat} and ${columns.lon} are outside the service area`;
     }
 
     const point = buildPoint(row, { name: row.get(columns.name), lat, lon });
-    return typeof point !== 'string' && pointsById.has(point.id)
-      ? 'repeats an earlier row'
-      : point;
+    if (typeof point === 'string') {
+      return point;
+    }
+    if (pointsById.has(point.id)) {
+      return 'repeats an earlier row';
+    }
+
+    pointsById.set(point.id, point);
+    return undefined;
   }
 
-  await readCsv(createReadStream(path), {
+  const { rowCount, skipped } = await readCsv(createReadStream(path), {
     fileName,
     requiredColumns: Object.values(columns),
-    onRow(row) {
-      const result = parseRow(row);
-      if (typeof result === 'string') {
-        recordSkippedRow(skipped, fileName, result, row.lineNumber);
-      } else {
-        pointsById.set(result.id, result);
-      }
-    },
+    loadRow,
   });
 
+  if (rowCount === 0) {
+    throw new InputError(`${fileName} has no rows`);
+  }
+  if (pointsById.size === 0) {
+    throw new InputError(
+      `No row is usable: ${listSkipCauses(skipped).join('; ')}`,
+    );
+  }
   return { points: [...pointsById.values()], skipped };
 }

@@ -7,7 +7,10 @@ async function readRows(...chunks) {
   await readCsv(Readable.from(chunks), {
     fileName: 'points.csv',
     requiredColumns: ['name', 'lat'],
-    onRow: row => rows.push(row),
+    loadRow: row => {
+      rows.push(row);
+      return undefined;
+    },
   });
   return rows;
 }
@@ -22,6 +25,7 @@ describe('readCsv', () => {
     ['a padded upper-case header', ' NAME , Lat \n"Gare, quai", 45.5'],
     ['empty rows', '\nname;lat\n\n;\nGare, quai;45.5\n ; \n'],
     ['a title row', 'Points de vente;\nname;lat\nGare, quai;45.5'],
+    ['a trailing delimiter', 'name;lat\r\nGare, quai;45.5;\r\n'],
     ['an unknown column', 'note,name,lat\nx,"Gare, quai",45.5'],
   ])('reads a file with %s', async (_, text) => {
     const rows = await readRows(text);
@@ -62,6 +66,19 @@ describe('readCsv', () => {
     },
   );
 
+  it('reads a header that has spaces for underscores', async () => {
+    const [row] = await readRows('name,lat,Opening hours\nA,1,24/7');
+
+    expect(row.get('opening_hours')).toBe('24/7');
+  });
+
+  it.each(['name,lat\nA,45,5', 'name,lat,lon,note,url\nA,45,5,5,9,,'])(
+    'skips the row with an unquoted decimal comma in %j',
+    async text => {
+      expect(await readRows(text)).toEqual([]);
+    },
+  );
+
   it('names a missing column', async () => {
     await expect(readRows('name,latitude\nA,1')).rejects.toThrow(
       'points.csv: missing required column lat',
@@ -74,9 +91,12 @@ describe('readCsv', () => {
     );
   });
 
-  it('refuses text that is not UTF-8', async () => {
-    await expect(
-      readRows(Buffer.from('name,lat\nGrésy,1', 'latin1')),
-    ).rejects.toThrow('points.csv: the text is not valid UTF-8');
-  });
+  it.each(['name,lat\nGrésy,1', 'lat,name\n1,Café'])(
+    'refuses %j in Latin-1',
+    async text => {
+      await expect(readRows(Buffer.from(text, 'latin1'))).rejects.toThrow(
+        'points.csv: the text is not valid UTF-8',
+      );
+    },
+  );
 });

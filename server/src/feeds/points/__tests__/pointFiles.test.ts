@@ -68,6 +68,23 @@ describe('ticket outlets', () => {
     ]);
   });
 
+  it.each([
+    [
+      'points.csv line 2: lat and lon are swapped',
+      'name,lat,lon\nGare,5.9,45.69',
+    ],
+    [
+      'points.csv line 2: more fields than the header',
+      'name,lat,lon\nGare,45,69,5,9',
+    ],
+    ['points.csv has no rows', 'name,lat,lon\n'],
+    ['points.csv has no rows', ''],
+  ])('fails with "%s" for %j', async (expectedMessage, content) => {
+    await expect(readContent(readTicketOutlets, content)).rejects.toThrow(
+      expectedMessage,
+    );
+  });
+
   it('names a missing column', async () => {
     await expect(
       readContent(readTicketOutlets, 'name,lat\nGare,45.69'),
@@ -77,6 +94,7 @@ describe('ticket outlets', () => {
 
 describe('carpool stops', () => {
   const HEADER = 'id_lieu,nom_lieu,ouvert,Xlong,Ylat\n';
+  const OPEN_ROW = '73-C-2,Péage,true,5.8,45.6\n';
 
   it('reads the national schema by header', async () => {
     const { points } = await readContent(
@@ -94,19 +112,19 @@ describe('carpool stops', () => {
     async isOpen => {
       const { points } = await readContent(
         readCarpoolStops,
-        `${HEADER}73-C-1,Pont Rouge,${isOpen},5.9,45.7`,
+        `${HEADER}${OPEN_ROW}73-C-1,Pont Rouge,${isOpen},5.9,45.7`,
       );
 
-      expect(points).toEqual([]);
+      expect(points.map(point => point.name)).toEqual(['Péage']);
     },
   );
 
   it('drops a row outside the service area', async () => {
     const { points } = await readContent(
       readCarpoolStops,
-      `${HEADER}29-C-1,Brest,true,-4.5,48.4`,
+      `${HEADER}${OPEN_ROW}29-C-1,Brest,true,-4.5,48.4`,
     );
 
-    expect(points).toEqual([]);
+    expect(points.map(point => point.name)).toEqual(['Péage']);
   });
 });

@@ -5,7 +5,7 @@ import type {
   GtfsService,
   GtfsStop,
 } from '../../../feeds/gtfs/types.js';
-import type { Coordinate } from '../../../geometry.js';
+import type { AreaPredicate, Coordinate } from '../../../geometry.js';
 import { Interner } from '../../../interner.js';
 import {
   FeedCompiler,
@@ -26,8 +26,6 @@ import type {
   TransitRoute,
   TransitStop,
 } from './types.js';
-
-type AreaPredicate = (coordinate: Coordinate) => boolean;
 
 export interface TimetableOptions {
   /** A trip is kept, whole, if one of its stops is in the service area. */

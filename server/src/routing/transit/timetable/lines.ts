@@ -18,7 +18,9 @@ const BLACK = '#000000';
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
 function parseColor(text: string): string | null {
-  const match = /^#?([0-9a-f]{6})$/i.exec(text);
+  // A spreadsheet reads 006600 as a number and saves it as 6600.
+  const paddedText = /^\d+$/.test(text) ? text.padStart(6, '0') : text;
+  const match = /^#?([0-9a-f]{6})$/i.exec(paddedText);
   return match && `#${match[1].toUpperCase()}`;
 }
 

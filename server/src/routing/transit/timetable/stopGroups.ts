@@ -1,6 +1,7 @@
+import { getCentroid } from '../../../centroid.js';
 import { groupBy } from '../../../collections.js';
 import type { Accessibility, GtfsStop } from '../../../feeds/gtfs/types.js';
-import { type Coordinate, getDistanceMeters } from '../../../geometry.js';
+import { getDistanceMeters } from '../../../geometry.js';
 import { compareLines } from './lines.js';
 import type { StopGroup, Timetable, TransitStop } from './types.js';
 
@@ -55,13 +56,6 @@ function getCommonAccessibility([
   )
     ? first.wheelchairBoarding
     : 'unknown';
-}
-
-function getCentroid(stops: TransitStop[]): Coordinate {
-  return {
-    lat: stops.reduce((sum, stop) => sum + stop.lat, 0) / stops.length,
-    lon: stops.reduce((sum, stop) => sum + stop.lon, 0) / stops.length,
-  };
 }
 
 function createGroup(network: StopNetwork, stopIndexes: number[]): StopGroup {

@@ -111,6 +111,7 @@ describe('lines', () => {
     ['keeps a readable text colour', '000080', 'ffff00', '#000080', '#FFFF00'],
     ['replaces white on yellow', 'FFDD00', 'FFFFFF', '#FFDD00', '#000000'],
     ['replaces black on navy', '000080', '000000', '#000080', '#FFFFFF'],
+    ['restores leading zeros', '6600', '', '#006600', '#FFFFFF'],
     ['replaces a malformed colour', 'red', '', '#475569', '#FFFFFF'],
   ])('%s', (_, color, textColor, expectedColor, expectedTextColor) => {
     expect(compileLine({ color, textColor })).toMatchObject({
