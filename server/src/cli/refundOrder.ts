@@ -1,4 +1,5 @@
 import { systemClock } from '../clock.js';
+import { assertMigrated } from '../db/database.js';
 import { InputError } from '../InputError.js';
 import { refundOrder } from '../modules/orders/refund.js';
 import { runDatabaseCommand } from './runDatabaseCommand.js';
@@ -8,6 +9,7 @@ await runDatabaseCommand(async database => {
   if (commandArguments.length !== 1) {
     throw new InputError('Usage: npm run refund-order -- <order id>');
   }
+  await assertMigrated(database);
 
   const order = await refundOrder(
     database,

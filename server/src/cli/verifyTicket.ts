@@ -1,8 +1,7 @@
 import { createReadStream } from 'node:fs';
-import { json } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
 import { systemClock } from '../clock.js';
-import { formatZodError } from '../formatZodError.js';
+import { readJson } from '../feeds/readJson.js';
 import { instantParameter } from '../http/schemas.js';
 import { getErrorMessage, InputError } from '../InputError.js';
 import { verifyTicketCode } from '../modules/tickets/code/verifyTicketCode.js';
@@ -55,20 +54,13 @@ function parseOptions(): CommandOptions {
   }
 }
 
-async function readKeyList(source: string): Promise<TicketKeyList> {
-  const content = await readSource(
-    isUrlSource(source) ? source : resolveUserPath(source),
-    path =>
-      json(createReadStream(path)).catch((error: unknown) => {
-        throw new InputError(`${source}: ${getErrorMessage(error)}`);
-      }),
-  );
+function readKeyList(source: string): Promise<TicketKeyList> {
+  const readFile = (path: string, fileName = path): Promise<TicketKeyList> =>
+    readJson(createReadStream(path), fileName, ticketKeyListSchema);
 
-  const result = ticketKeyListSchema.safeParse(content);
-  if (!result.success) {
-    throw new InputError(`${source}: ${formatZodError(result.error)}`);
-  }
-  return result.data;
+  return isUrlSource(source)
+    ? readSource(source, readFile)
+    : readFile(resolveUserPath(source), source);
 }
 
 await runCommand(async () => {

@@ -9,11 +9,11 @@ function formatAddress(databaseUrl: string): string {
 
 /** Opens one connection, or throws an InputError that names the address without its password. */
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
   try {
+    const client = new pg.Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
     await client.connect();
     return client;
   } catch (error) {
