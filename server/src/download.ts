@@ -15,11 +15,23 @@ function describeFetchError(error: unknown, timeoutMs: number): string {
   );
 }
 
+/** fetch refuses the same URLs, but quotes them in its error message. */
+function assertFetchableUrl(url: string): void {
+  const parsedUrl = URL.parse(url);
+  if (!parsedUrl || parsedUrl.username || parsedUrl.password) {
+    throw new Error(
+      'the URL must be absolute, without a user name or password',
+    );
+  }
+}
+
 /** Streams the body of a GET request. Error messages omit the URL, which may contain an API key. */
 export async function* streamDownload(
   url: string,
   { timeoutMs, maxBytes }: DownloadLimits,
 ): AsyncGenerator<Uint8Array> {
+  assertFetchableUrl(url);
+
   try {
     const response = await fetch(url, {
       signal: AbortSignal.timeout(timeoutMs),

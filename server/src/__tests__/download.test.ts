@@ -42,3 +42,12 @@ it('reports an error status without the URL', async () => {
     text(streamDownload(`${url}/?key=secret`, LIMITS)),
   ).rejects.toThrow(/^HTTP status 503$/);
 });
+
+it.each(['http://user:secret@127.0.0.1/feed', 'feed?key=secret'])(
+  'refuses %s without quoting it',
+  async url => {
+    await expect(text(streamDownload(url, LIMITS))).rejects.toThrow(
+      /^the URL must be absolute, without a user name or password$/,
+    );
+  },
+);

@@ -4,6 +4,7 @@ import { getErrorMessage } from '../InputError.js';
 
 const RETRY_INTERVAL_MS = 15_000;
 const FAILURE_THRESHOLD = 2;
+const MAX_CLOCK_SKEW_HOURS = 24;
 
 export interface PollResult<Value> {
   value: Value;
@@ -93,15 +94,27 @@ export class FeedPoller<Value> {
     );
   }
 
+  /** Data from the future would never become stale. The usual cause is a timestamp in milliseconds. */
+  private assertPlausibleTimestamp(result: PollResult<Value>): void {
+    if (this.getAgeMs(result) < -MAX_CLOCK_SKEW_HOURS * 3_600_000) {
+      throw new Error(
+        `the feed's timestamp must be at most ${MAX_CLOCK_SKEW_HOURS} h ahead, got ${result.updatedAtMs / 1000} epoch seconds`,
+      );
+    }
+  }
+
   private async runPoll(): Promise<void> {
     clearTimeout(this.timer);
     let intervalMs = RETRY_INTERVAL_MS;
 
     try {
-      this.lastResult = await this.loadFeed();
+      const result = await this.loadFeed();
+      this.assertPlausibleTimestamp(result);
+
+      this.lastResult = result;
       this.lastError = null;
       this.consecutiveFailureCount = 0;
-      intervalMs = this.lastResult.pollIntervalMs;
+      intervalMs = result.pollIntervalMs;
     } catch (error) {
       this.lastError = getErrorMessage(error);
       this.consecutiveFailureCount += 1;

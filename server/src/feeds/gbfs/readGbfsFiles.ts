@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { formatZodError } from '../../formatZodError.js';
-import { getErrorMessage, InputError } from '../../InputError.js';
+import { InputError } from '../../InputError.js';
+import { parseFileContent } from '../readJson.js';
 import * as schemas from './fileSchemas.js';
 
 export type JsonLoader = (url: string) => Promise<unknown>;
@@ -24,17 +25,28 @@ interface ListFile<Row> {
   ttlSeconds: number;
 }
 
-/** An invalid row is dropped, so that one faulty station does not hide the others. */
+/** Drops invalid rows, so that one faulty station does not hide the others. Fails if none is valid. */
+function createRowListSchema<Row>(rowSchema: z.ZodType<Row>): z.ZodType<Row[]> {
+  return z.array(z.unknown()).transform((values, context) => {
+    const results = values.map(value => rowSchema.safeParse(value));
+    const rows = results.flatMap(result => result.data ?? []);
+
+    const firstError = results.at(0)?.error;
+    if (firstError && rows.length === 0) {
+      context.addIssue(`no row is valid (${formatZodError(firstError)})`);
+    }
+    return rows;
+  });
+}
+
 function createListFileSchema<Row>(
   listKey: string,
   rowSchema: z.ZodType<Row>,
 ): z.ZodType<ListFile<Row>> {
   return schemas.envelopeSchema
-    .extend({ data: z.object({ [listKey]: z.array(z.unknown()) }) })
+    .extend({ data: z.object({ [listKey]: createRowListSchema(rowSchema) }) })
     .transform(file => ({
-      rows: file.data[listKey].flatMap(
-        row => rowSchema.safeParse(row).data ?? [],
-      ),
+      rows: file.data[listKey],
       updatedAtMs: file.last_updated,
       ttlSeconds: file.ttl,
     }));
@@ -56,30 +68,14 @@ const FILE_SCHEMAS = {
   freeBikeStatus: createListFileSchema('bikes', schemas.vehicleSchema),
 };
 
-async function parseFile<Content>(
-  name: string,
-  content: Promise<unknown>,
-  schema: z.ZodType<Content>,
-): Promise<Content> {
-  try {
-    return schema.parse(await content);
-  } catch (error) {
-    const reason =
-      error instanceof z.ZodError
-        ? formatZodError(error)
-        : getErrorMessage(error);
-    throw new InputError(`${name}.json: ${reason}`);
-  }
-}
-
 /** Reads the files of a GBFS 2.x or 3.0 system, starting from its discovery file. */
 export async function readGbfsFiles(
   discoveryUrl: string,
   loadJson: JsonLoader,
 ): Promise<GbfsFiles> {
-  const discovery = await parseFile(
-    'gbfs',
+  const discovery = await parseFileContent(
     loadJson(discoveryUrl),
+    'gbfs.json',
     schemas.discoverySchema,
   );
 
@@ -90,7 +86,7 @@ export async function readGbfsFiles(
     const feed = discovery.data.feeds.find(
       candidate => candidate.name === name,
     );
-    return feed && parseFile(name, loadJson(feed.url), schema);
+    return feed && parseFileContent(loadJson(feed.url), `${name}.json`, schema);
   }
 
   const [
@@ -104,7 +100,10 @@ export async function readGbfsFiles(
   ] = await Promise.all([
     readListedFile('system_information', FILE_SCHEMAS.systemInformation),
     readListedFile('vehicle_types', FILE_SCHEMAS.vehicleTypes),
-    readListedFile('system_pricing_plans', FILE_SCHEMAS.pricingPlans),
+    // Without this file the vehicles are still usable, at an unknown price.
+    readListedFile('system_pricing_plans', FILE_SCHEMAS.pricingPlans).catch(
+      () => undefined,
+    ),
     readListedFile('station_information', FILE_SCHEMAS.stationInformation),
     readListedFile('station_status', FILE_SCHEMAS.stationStatus),
     readListedFile('vehicle_status', FILE_SCHEMAS.vehicleStatus),

@@ -74,6 +74,23 @@ it('withholds data that is older than maxAgeMs', async () => {
   expect(poller.getFreshValue()).toBeNull();
 });
 
+it('refuses data whose timestamp is more than 24 h ahead', async () => {
+  const { poller, mockLoadFeed } = await createLoadedPoller();
+  mockLoadFeed.mockResolvedValue({
+    value: 'future data',
+    updatedAtMs: 1.8e15,
+    maxAgeMs: 180_000,
+    pollIntervalMs: 20_000,
+  });
+
+  await poller.pollNow();
+
+  expect(poller.getLastValue()).toBe('data');
+  expect(poller.getHealth().lastError).toBe(
+    "the feed's timestamp must be at most 24 h ahead, got 1800000000000 epoch seconds",
+  );
+});
+
 it('polls again after pollIntervalMs', async () => {
   useFakeTimers();
   const { mockLoadFeed } = await createLoadedPoller();

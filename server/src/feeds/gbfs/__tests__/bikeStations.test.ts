@@ -164,3 +164,22 @@ it('names the file whose list is missing', async () => {
     readSystemFixture({ ...buildFiles(), station_status: {} }),
   ).rejects.toThrow('station_status.json: data.stations');
 });
+
+it('names the file in which no row is valid', async () => {
+  await expect(
+    readBikeStation({ status: { is_renting: 'yes' } }),
+  ).rejects.toThrow(
+    'station_status.json: data.stations: no row is valid (is_renting:',
+  );
+});
+
+it('keeps the stations when the pricing plans are unreadable', async () => {
+  const system = await readSystemFixture({
+    ...buildFiles(),
+    system_pricing_plans: {},
+  });
+
+  expect(system.bikeStations).toMatchObject([
+    { name: 'Gare', pricingPlan: null },
+  ]);
+});
