@@ -69,7 +69,10 @@ function createTravelRouters({
       getUnheldRentals: () => getRuntime().getUnheldRentals(),
       refreshHoldCounts: holdCounts.refreshCounts,
     }),
-    createAlertsRouter({ getAlertService: () => getRuntime().alerts }),
+    createAlertsRouter({
+      getAlertService: () => getRuntime().alerts,
+      isFeedUnavailable: () => getRuntime().liveFeeds.isAlertFeedUnavailable(),
+    }),
     createRegionRouter(activeRegion),
   ];
 }

@@ -2,7 +2,7 @@ import { publicClient } from './clients';
 import type { Schemas } from './types';
 
 /** Every current and upcoming alert. A `lineIds` filter would reveal the user's lines. */
-export async function fetchAlerts(): Promise<Schemas['Alert'][]> {
+export async function fetchAlerts(): Promise<Schemas['AlertList']> {
   const response = await publicClient.get<Schemas['AlertList']>('/alerts');
-  return response.data.alerts;
+  return response.data;
 }

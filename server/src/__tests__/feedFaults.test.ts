@@ -90,6 +90,27 @@ describe.each<[string, RequestListener]>([
   });
 });
 
+it.each([true, false])(
+  'sets isFeedUnavailable to %s in GET /alerts',
+  async isFeedUnavailable => {
+    await pollWithFault(
+      isFeedUnavailable ? (_request, response) => response.end() : null,
+    );
+
+    const { body } = await client.get('/alerts');
+
+    expect(body.isFeedUnavailable).toBe(isFeedUnavailable);
+  },
+);
+
+it('does not call an alert unknown while its feed is failing', async () => {
+  await pollWithFault((_request, response) => response.end());
+
+  const { body } = await client.get('/alerts/bus:strike');
+
+  expect(body).toMatchObject({ status: 503, code: 'alerts_unavailable' });
+});
+
 it('answers requests before a hanging poll ends', async () => {
   const hangingResponses = [];
   faultListener = (_request, response) => hangingResponses.push(response);

@@ -1,9 +1,8 @@
+import type { Dataset } from '../dataset/dataset.js';
 import type { RentalSnapshot } from '../feeds/gbfs/types.js';
 import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
 import type { LiveFeedHealth } from '../modules/health/schemas.js';
-import type { Region } from '../region/regionSchema.js';
 import type { RealtimeOverlay } from '../routing/transit/realtime/types.js';
-import type { Timetable } from '../routing/transit/timetable/types.js';
 import type { FeedPoller, PollerDependencies } from './feedPoller.js';
 import { createRentalFeeds } from './rentalFeeds.js';
 import { createTransitFeeds } from './transitFeeds.js';
@@ -12,6 +11,7 @@ export interface LiveFeeds {
   getOverlay(): RealtimeOverlay;
   isRealtimeUnavailable(feedId: string): boolean;
   listResolvedAlerts(): ResolvedAlert[];
+  isAlertFeedUnavailable(): boolean;
   getRentalSnapshot(): RentalSnapshot;
   listFeedHealth(): LiveFeedHealth[];
   /** Polls every feed now; each then keeps polling at its own interval. */
@@ -31,13 +31,12 @@ function listPolledFeeds(
 }
 
 export function createLiveFeeds(
-  region: Region,
-  timetable: Timetable,
+  { region, timetable, flexFeeds }: Dataset,
   dependencies: PollerDependencies,
 ): LiveFeeds {
   const transit = createTransitFeeds(
     region.transitFeeds,
-    timetable,
+    { timetable, flexFeeds },
     dependencies,
   );
   const rentals = createRentalFeeds(region, dependencies);
@@ -66,6 +65,11 @@ export function createLiveFeeds(
       const poller = transit.tripUpdatePollersByFeedId.get(feedId);
       return poller !== undefined && poller.getState() !== 'ok';
     },
+
+    isAlertFeedUnavailable: () =>
+      [...transit.alertPollersByFeedId.values()].some(
+        poller => poller.getState() !== 'ok',
+      ),
 
     listFeedHealth: () =>
       feeds.map(({ id, kind, poller }) => ({

@@ -9,13 +9,13 @@ import {
   resolveAlerts,
   type ResolvedAlert,
 } from '../modules/alerts/resolveAlerts.js';
+import type { AlertNetwork } from '../modules/alerts/resolveSelector.js';
 import type { TransitFeedConfig } from '../region/regionSchema.js';
 import { buildRealtimeOverlay } from '../routing/transit/realtime/buildOverlay.js';
 import type {
   RealtimeOverlay,
   TripUpdateReport,
 } from '../routing/transit/realtime/types.js';
-import type { Timetable } from '../routing/transit/timetable/types.js';
 import { downloadFeedBytes } from './feedDownload.js';
 import {
   FeedPoller,
@@ -42,7 +42,7 @@ export interface TransitFeeds {
 
 export function createTransitFeeds(
   feeds: TransitFeedConfig[],
-  timetable: Timetable,
+  network: AlertNetwork,
   { clock, logger }: PollerDependencies,
 ): TransitFeeds {
   const tripUpdatePollersByFeedId = new Map<
@@ -76,7 +76,7 @@ export function createTransitFeeds(
       await downloadFeedBytes(url),
     );
     return {
-      value: resolveAlerts(timetable, feedId, alerts),
+      value: resolveAlerts(network, feedId, alerts),
       updatedAtMs: getUpdatedAtMs(timestampSeconds),
       ...ALERTS_TIMING,
     };
@@ -114,7 +114,7 @@ export function createTransitFeeds(
         ),
       );
       return buildRealtimeOverlay(
-        timetable,
+        network.timetable,
         feedsById,
         getEpochSeconds(clock.getCurrentTime()),
       );

@@ -24,7 +24,6 @@ import {
   type PlannerPool,
   type PlannerPoolOptions,
 } from './plannerPool.js';
-import { shareTypedArrays } from './sharedMemory.js';
 
 /** A loaded dataset with the services, pollers and threads that work on it. */
 export interface RegionRuntime extends StoredDataset {
@@ -70,12 +69,11 @@ export async function startRegionRuntime(
 ): Promise<RegionRuntime> {
   const { dataset, importedAt } = stored;
   const { clock, holdCounts } = dependencies;
-  shareTypedArrays(dataset);
 
   const { region, timetable, carpoolStops, staticPois } = dataset;
   const territory = createTerritory(dataset.territoryData);
   const geocoder = createGeocoder(dataset.placeIndex, territory);
-  const liveFeeds = createLiveFeeds(region, timetable, dependencies);
+  const liveFeeds = createLiveFeeds(dataset, dependencies);
   const { getOverlay, isRealtimeUnavailable, listResolvedAlerts } = liveFeeds;
 
   const getUnheldRentals = (): RentalSnapshot =>

@@ -1,6 +1,7 @@
 export { AlertBanner } from './components/AlertBanner';
 export { AlertList } from './components/AlertList';
 export { AlertSummaryCard } from './components/AlertSummaryCard';
+export { AlertsUnavailableState } from './components/AlertsUnavailableState';
 export { StopAlertBanner } from './components/StopAlertBanner';
 export { useAlertNotifications } from './hooks/useAlertNotifications';
 export { useAlertsQuery } from './hooks/useAlertsQuery';

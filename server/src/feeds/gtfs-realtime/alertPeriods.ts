@@ -1,20 +1,36 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { getOptionalNumber } from './feedMessage.js';
 
+const MAX_BOUND_SECONDS = Date.UTC(2100, 0, 1) / 1000;
+
 /** Epoch seconds; `endSeconds` is exclusive. An open end is infinite. */
 export interface AlertPeriod {
   startSeconds: number;
   endSeconds: number;
 }
 
+/** Publishers write an open bound as 0, or as a date so distant that it cannot be formatted. */
+function readBound(
+  range: transit_realtime.ITimeRange,
+  field: 'start' | 'end',
+): number | null {
+  const seconds = getOptionalNumber(range, field);
+  if (!seconds) {
+    return null;
+  }
+  return seconds < MAX_BOUND_SECONDS ? seconds : Infinity;
+}
+
 /** The union of `ranges` as sorted, disjoint periods. No range means always. */
-export function readAlertPeriods(ranges?: transit_realtime.ITimeRange[] | null): AlertPeriod[] {
+export function readAlertPeriods(
+  ranges?: transit_realtime.ITimeRange[] | null,
+): AlertPeriod[] {
   const sortedPeriods = (ranges?.length ? ranges : [{}])
     .map(range => ({
-      // Some publishers write 0 for an open end.
-      startSeconds: getOptionalNumber(range, 'start') || -Infinity,
-      endSeconds: getOptionalNumber(range, 'end') || Infinity,
+      startSeconds: readBound(range, 'start') ?? -Infinity,
+      endSeconds: readBound(range, 'end') ?? Infinity,
     }))
+    .filter(period => period.startSeconds < period.endSeconds)
     .sort((left, right) => left.startSeconds - right.startSeconds);
 
   const union: AlertPeriod[] = [];

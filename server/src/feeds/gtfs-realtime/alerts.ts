@@ -1,5 +1,6 @@
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import type { Alert } from '../../modules/alerts/schemas.js';
+import { formatServiceDay, parseServiceDay } from '../gtfs/serviceDay.js';
 import { readAlertPeriods, type AlertPeriod } from './alertPeriods.js';
 import { readLocalizedText, type LocalizedText } from './alertText.js';
 import { decodeFeedMessage, getOptionalNumber } from './feedMessage.js';
@@ -29,6 +30,8 @@ export interface AlertSelector {
   routeType: number | null;
   directionId: number | null;
   tripId: string | null;
+  /** YYYY-MM-DD: the start_date of the selected trip. */
+  serviceDate: string | null;
   stopId: string | null;
 }
 
@@ -60,32 +63,50 @@ function deriveSeverity(effect: Alert['effect']): Alert['severity'] {
 
 function readSelector(entity: transit_realtime.IEntitySelector): AlertSelector {
   const trip = entity.trip ?? {};
+  const serviceDay =
+    trip.tripId || trip.routeId ? parseServiceDay(trip.startDate ?? '') : null;
+
   return {
     agencyId: entity.agencyId || null,
     routeId: entity.routeId || trip.routeId || null,
     routeType: getOptionalNumber(entity, 'routeType'),
-    directionId: getOptionalNumber(entity, 'directionId') ?? getOptionalNumber(trip, 'directionId'),
+    directionId:
+      getOptionalNumber(entity, 'directionId') ??
+      getOptionalNumber(trip, 'directionId'),
     tripId: trip.tripId || null,
+    serviceDate: serviceDay === null ? null : formatServiceDay(serviceDay),
     stopId: entity.stopId || null,
   };
 }
 
-function readAlert(sourceId: string, alert: transit_realtime.IAlert): FeedAlert {
-  const effect = EFFECTS[alert.effect ?? Effect.UNKNOWN_EFFECT] ?? 'information';
-  const impactRanges = [alert.impactPeriod, alert.communicationPeriod, alert.activePeriod].find(ranges => ranges?.length);
+function readAlert(
+  sourceId: string,
+  alert: transit_realtime.IAlert,
+): FeedAlert {
+  const effect =
+    EFFECTS[alert.effect ?? Effect.UNKNOWN_EFFECT] ?? 'information';
+  const impactRanges = [
+    alert.impactPeriod,
+    alert.communicationPeriod,
+    alert.activePeriod,
+  ].find(ranges => ranges?.length);
 
   return {
     sourceId,
     selectors: (alert.informedEntity ?? [])
       .map(readSelector)
-      .filter(selector => Object.values(selector).some(value => value !== null)),
+      .filter(selector =>
+        Object.values(selector).some(value => value !== null),
+      ),
     communicationPeriods: readAlertPeriods(alert.communicationPeriod),
     impactPeriods: readAlertPeriods(impactRanges),
     title: readLocalizedText(alert.headerText),
     body: readLocalizedText(alert.descriptionText),
     url: readLocalizedText(alert.url),
     effect,
-    severity: SEVERITIES[alert.severityLevel ?? SeverityLevel.UNKNOWN_SEVERITY] ?? deriveSeverity(effect),
+    severity:
+      SEVERITIES[alert.severityLevel ?? SeverityLevel.UNKNOWN_SEVERITY] ??
+      deriveSeverity(effect),
   };
 }
 
@@ -93,6 +114,8 @@ export function parseAlerts(bytes: Uint8Array): AlertFeed {
   const { timestampSeconds, entities } = decodeFeedMessage(bytes);
   return {
     timestampSeconds,
-    alerts: entities.flatMap(entity => (entity.alert && !entity.isDeleted ? readAlert(entity.id, entity.alert) : [])),
+    alerts: entities.flatMap(entity =>
+      entity.alert ? readAlert(entity.id, entity.alert) : [],
+    ),
   };
 }

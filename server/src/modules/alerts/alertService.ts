@@ -3,7 +3,8 @@ import type { AlertPeriod } from '../../feeds/gtfs-realtime/alertPeriods.js';
 import type { Language } from '../../language.js';
 import type { Timetable } from '../../routing/transit/timetable/types.js';
 import { filterUrl } from '../../urlFilter.js';
-import type { AlertScope, ResolvedAlert } from './resolveAlerts.js';
+import type { ResolvedAlert } from './resolveAlerts.js';
+import type { AlertScope } from './resolveSelector.js';
 import type { Alert } from './schemas.js';
 import type { AlertService, LegAlertQuery } from './types.js';
 
@@ -33,7 +34,7 @@ function serializeAlert(
   now: Date,
 ): Alert {
   const formatBound = (seconds: number): string | null =>
-    Number.isFinite(seconds) ? new Date(seconds * 1000).toJSON() : null;
+    Number.isFinite(seconds) ? new Date(seconds * 1000).toISOString() : null;
 
   return {
     id: alert.id,
@@ -67,7 +68,9 @@ function isLegInScope(
       : scope.patternIndexes.includes(timetable.trips[tripIndex].patternIndex);
 
   return (
-    isPatternSelected &&
+    (isPatternSelected ||
+      scope.flexTrips.some(trip => trip.id === leg.tripId)) &&
+    (scope.serviceDate === null || scope.serviceDate === leg.serviceDate) &&
     (scope.tripIds?.has(leg.tripId) ?? true) &&
     (scope.stopIndexes?.some(stopIndex =>
       leg.stopIds.includes(timetable.stops[stopIndex].id),

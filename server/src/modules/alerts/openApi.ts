@@ -30,7 +30,10 @@ export const alertsPaths: ZodOpenApiPathsObject = {
       requestParams: { path: alertPathSchema },
       responses: {
         200: describeJsonResponse('A current or upcoming alert', alertSchema),
-        default: describeProblemResponse('alert_not_found'),
+        default: describeProblemResponse(
+          'alert_not_found',
+          'alerts_unavailable',
+        ),
       },
     },
   },

@@ -1,15 +1,23 @@
 import { Router } from 'express';
 import { HttpProblem } from '../../http/problem.js';
 import { getRequestLanguage } from '../../http/requestLanguage.js';
-import { alertPathSchema, alertsQuerySchema } from './schemas.js';
+import {
+  alertPathSchema,
+  alertsQuerySchema,
+  type AlertList,
+} from './schemas.js';
 import type { AlertService } from './types.js';
+
+const RETRY_AFTER_SECONDS = 15;
 
 interface AlertsDependencies {
   getAlertService(): AlertService;
+  isFeedUnavailable(): boolean;
 }
 
 export function createAlertsRouter({
   getAlertService,
+  isFeedUnavailable,
 }: AlertsDependencies): Router {
   const router = Router();
 
@@ -20,7 +28,8 @@ export function createAlertsRouter({
         getRequestLanguage(request),
         lineIds,
       ),
-    });
+      isFeedUnavailable: isFeedUnavailable(),
+    } satisfies AlertList);
   });
 
   router.get('/alerts/:id', (request, response) => {
@@ -28,6 +37,14 @@ export function createAlertsRouter({
     const alert = getAlertService()
       .listAlerts(getRequestLanguage(request))
       .find(candidate => candidate.id === id);
+    if (!alert && isFeedUnavailable()) {
+      throw new HttpProblem(
+        503,
+        'alerts_unavailable',
+        'An alert feed is failing or has not loaded yet',
+        RETRY_AFTER_SECONDS,
+      );
+    }
     if (!alert) {
       throw new HttpProblem(
         404,

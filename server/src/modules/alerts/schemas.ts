@@ -1,12 +1,10 @@
 import { z } from 'zod';
-import {
-  createListParameter,
-  feedScopedIdSchema,
-  instantSchema,
-} from '../../http/schemas.js';
+import { feedScopedIdSchema, instantSchema } from '../../http/schemas.js';
 import { lineSchema } from '../stops/schemas.js';
 
 const MAX_LINE_ID_COUNT = 200;
+/** A source id may contain commas, so a separator is a comma that precedes `<feed id>:`. */
+const ID_SEPARATOR_PATTERN = /,(?=[\w-]+:)/;
 
 export const alertSchema = z
   .object({
@@ -36,16 +34,26 @@ export const alertSchema = z
   .meta({ id: 'Alert' });
 
 export const alertListSchema = z
-  .object({ alerts: z.array(alertSchema) })
+  .object({
+    alerts: z.array(alertSchema),
+    isFeedUnavailable: z
+      .boolean()
+      .meta({
+        description:
+          'An alert feed is failing or has not loaded yet, so alerts may be missing.',
+      }),
+  })
   .meta({ id: 'AlertList' });
 
 export const alertsQuerySchema = z.object({
-  lineIds: createListParameter(
-    feedScopedIdSchema,
-    MAX_LINE_ID_COUNT,
-  ).optional(),
+  lineIds: z
+    .string()
+    .transform(value => value.split(ID_SEPARATOR_PATTERN))
+    .pipe(z.array(feedScopedIdSchema).max(MAX_LINE_ID_COUNT))
+    .optional(),
 });
 
 export const alertPathSchema = z.object({ id: feedScopedIdSchema });
 
 export type Alert = z.infer<typeof alertSchema>;
+export type AlertList = z.infer<typeof alertListSchema>;

@@ -5,6 +5,8 @@ import type { Alert } from './schemas.js';
 export interface LegAlertQuery {
   lineId: string;
   tripId: string;
+  /** YYYY-MM-DD */
+  serviceDate: string;
   /** The boarding and alighting stops. */
   stopIds: string[];
   startAt: Date;

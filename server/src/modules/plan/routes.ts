@@ -70,6 +70,7 @@ export function createPlanRouter({
     return alerts.listLegAlerts(language, {
       lineId: leg.line.id,
       tripId: leg.trip.id,
+      serviceDate: leg.trip.serviceDate,
       stopIds: [leg.from.stopId, leg.to.stopId].filter(id => id !== null),
       startAt: new Date(leg.startAt),
       endAt: new Date(leg.endAt),

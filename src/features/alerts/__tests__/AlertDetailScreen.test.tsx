@@ -54,6 +54,18 @@ describe('from a notification', () => {
     expect(screen.getByText('This alert has ended')).toBeOnTheScreen();
   });
 
+  it('does not call the alert ended while its feed is unavailable', async () => {
+    publicApiMock
+      .onGet('/alerts')
+      .reply(200, { alerts: [], isFeedUnavailable: true });
+    await renderNotifiedApp();
+
+    await pressNotification();
+
+    expect(screen.getByText(DETOUR_BODY)).toBeOnTheScreen();
+    expect(screen.queryByText('This alert has ended')).toBeNull();
+  });
+
   it('replaces the alert that is open', async () => {
     const { pushGateway } = await renderNotifiedApp();
     await pressNotification();

@@ -12,12 +12,14 @@ import { groupAlerts } from '../utils/alertRules';
 interface AlertSummaryCardProps {
   /** Undefined until loaded. */
   alerts: Schemas['Alert'][] | undefined;
+  isFeedUnavailable: boolean;
   onPress: () => void;
 }
 
 /** "Alerts, 1 now · 2 coming up" */
 export function AlertSummaryCard({
   alerts,
+  isFeedUnavailable,
   onPress,
 }: AlertSummaryCardProps): ReactElement {
   const { t } = useTranslation('alerts');
@@ -30,7 +32,8 @@ export function AlertSummaryCard({
     hasCurrentAlert && t('summary.current', { count: current.length }),
     upcoming.length > 0 && t('summary.upcoming', { count: upcoming.length }),
   ];
-  const fallbackText = t(alerts ? 'summary.none' : 'summary.unknown');
+  const emptyKey = isFeedUnavailable ? 'summary.unavailable' : 'summary.none';
+  const fallbackText = t(alerts ? emptyKey : 'summary.unknown');
 
   return (
     <ListCard>

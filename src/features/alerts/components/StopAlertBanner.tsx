@@ -20,7 +20,7 @@ export function StopAlertBanner({
   const navigation = useNavigation();
   const now = useCurrentTime(MINUTE_MS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { data: networkAlerts = [] } = useAlertsQuery();
+  const networkAlerts = useAlertsQuery().data?.alerts ?? [];
   const alerts = groupAlerts(listStopAlerts(networkAlerts, stop), now).current;
 
   function openAlert(alertId: string): void {

@@ -6,8 +6,9 @@ import { useAlertsQuery } from './useAlertsQuery';
 interface AlertResult {
   /** The latest known version, which outlives the alert's removal from the feed. */
   alert: Schemas['Alert'] | undefined;
-  /** True once a fresh response lacks the alert. A cached one can predate it. */
+  /** True once a fresh, complete response lacks the alert. A cached one can predate it. */
   isWithdrawn: boolean;
+  isFeedUnavailable: boolean;
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
@@ -15,7 +16,7 @@ interface AlertResult {
 export function useAlert(alertId: string): AlertResult {
   const { data, error, isSuccess, isFetchedAfterMount, refetch } =
     useAlertsQuery({ refetchOnMount: 'always' });
-  const listedAlert = data?.find(({ id }) => id === alertId);
+  const listedAlert = data?.alerts.find(({ id }) => id === alertId);
 
   const [alert, setAlert] = useState(
     () => listedAlert ?? findNotifiedAlert(alertId),
@@ -26,7 +27,12 @@ export function useAlert(alertId: string): AlertResult {
 
   return {
     alert,
-    isWithdrawn: isSuccess && isFetchedAfterMount && !listedAlert,
+    isWithdrawn:
+      isSuccess &&
+      isFetchedAfterMount &&
+      !data.isFeedUnavailable &&
+      !listedAlert,
+    isFeedUnavailable: data?.isFeedUnavailable ?? false,
     error,
     refetch,
   };

@@ -16,7 +16,7 @@ interface AlertsQueryOptions {
 /** The current and upcoming alerts of the whole network, most severe first. */
 export function useAlertsQuery(
   options?: AlertsQueryOptions,
-): UseQueryResult<Schemas['Alert'][]> {
+): UseQueryResult<Schemas['AlertList']> {
   return useQuery({
     queryKey: [ALERTS_QUERY_KEY, useLanguage()],
     queryFn: fetchAlerts,

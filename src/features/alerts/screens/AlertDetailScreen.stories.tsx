@@ -14,6 +14,7 @@ const meta = {
   args: {
     alert: detourAlertFixture,
     isWithdrawn: false,
+    isFeedUnavailable: false,
     error: null,
     onRefresh: async () => action('onRefresh')(),
     onOpenAlerts: action('onOpenAlerts'),
@@ -42,4 +43,8 @@ export const Loading: Story = { args: { alert: undefined } };
 
 export const Offline: Story = {
   args: { alert: undefined, error: new ApiError('offline') },
+};
+
+export const FeedUnavailable: Story = {
+  args: { alert: undefined, isFeedUnavailable: true },
 };

@@ -15,14 +15,12 @@ function AlertDetail({
   navigation,
   route,
 }: AlertDetailScreenProps): ReactElement {
-  const { alert, isWithdrawn, error, refetch } = useAlert(route.params.alertId);
+  const { refetch, ...alertState } = useAlert(route.params.alertId);
   const { openUrl } = useLinks();
 
   return (
     <AlertDetailView
-      alert={alert}
-      isWithdrawn={isWithdrawn}
-      error={error}
+      {...alertState}
       onRefresh={refetch}
       onOpenAlerts={() => navigation.popTo('Alerts')}
       onOpenUrl={openUrl}

@@ -18,6 +18,7 @@ import { MINUTE_MS } from '../../../constants/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { joinPhrases } from '../../../utils/textJoin';
 import { AlertArticle } from '../components/AlertArticle';
+import { AlertsUnavailableState } from '../components/AlertsUnavailableState';
 import { getAlertPhase } from '../utils/alertRules';
 import { buildLinesLabel } from '../utils/alertText';
 
@@ -25,6 +26,7 @@ interface AlertContentProps {
   alert: Schemas['Alert'] | undefined;
   /** The server no longer lists the alert. */
   isWithdrawn: boolean;
+  isFeedUnavailable: boolean;
   error: Error | null;
   onRefresh: () => Promise<unknown>;
   onOpenAlerts: () => void;
@@ -55,6 +57,7 @@ export function AlertDetailView({
 function AlertContent({
   alert,
   isWithdrawn,
+  isFeedUnavailable,
   error,
   onRefresh,
   onOpenAlerts,
@@ -72,6 +75,9 @@ function AlertContent({
         action={{ label: t('detail.seeAlerts'), onPress: onOpenAlerts }}
       />
     );
+  }
+  if (!alert && isFeedUnavailable && !error) {
+    return <AlertsUnavailableState onRetry={onRefresh} />;
   }
   if (!alert) {
     return error ? (

@@ -17,15 +17,9 @@ async function openAlerts(line = lineFixtures[2]) {
 }
 
 beforeEach(() => {
-  publicApiMock
-    .onGet('/alerts')
-    .reply(200, {
-      alerts: [
-        trackWorksAlertFixture,
-        detourAlertFixture,
-        festivalAlertFixture,
-      ],
-    });
+  publicApiMock.onGet('/alerts').reply(200, {
+    alerts: [trackWorksAlertFixture, detourAlertFixture, festivalAlertFixture],
+  });
 });
 
 it('counts the alerts on the favourite lines', async () => {
@@ -57,6 +51,34 @@ it('shows the empty state for a line without an alert', async () => {
   await openAlerts(lineFixtures[1]);
 
   expect(screen.getByText('All clear')).toBeOnTheScreen();
+});
+
+describe('while an alert feed is unavailable', () => {
+  beforeEach(() => {
+    publicApiMock
+      .onGet('/alerts')
+      .reply(200, { alerts: [detourAlertFixture], isFeedUnavailable: true });
+  });
+
+  it('says so in the summary of a line without an alert', async () => {
+    await openFavourites([buildLineFavourite(lineFixtures[1])]);
+
+    expect(await screen.findByText('Unavailable right now')).toBeOnTheScreen();
+  });
+
+  it('replaces the empty state', async () => {
+    await openAlerts(lineFixtures[1]);
+
+    expect(screen.getByText('Alerts are unavailable')).toBeOnTheScreen();
+  });
+
+  it('warns that the list may be incomplete', async () => {
+    await openAlerts();
+
+    expect(
+      screen.getByText('Some alerts may be missing or out of date'),
+    ).toBeOnTheScreen();
+  });
 });
 
 it('sends neither the line ids nor the token', async () => {

@@ -10,6 +10,8 @@ interface FavouriteAlerts {
   lineCount: number | undefined;
   /** Undefined until the favourites and the alerts have loaded. */
   alerts: Alert[] | undefined;
+  /** The server cannot read an operator's feed, so `alerts` may be incomplete. */
+  isFeedUnavailable: boolean;
   error: Error | null;
   updatedAtMs: number;
   /** Refetches the favourites and the alerts. */
@@ -35,7 +37,7 @@ export function useFavouriteAlerts(): FavouriteAlerts {
     () =>
       lineIds &&
       data &&
-      filterAlertsByLines(data, lineIds).map(alert =>
+      filterAlertsByLines(data.alerts, lineIds).map(alert =>
         prioritizeLines(alert, lineIds),
       ),
     [data, lineIds],
@@ -44,6 +46,7 @@ export function useFavouriteAlerts(): FavouriteAlerts {
   return {
     lineCount: lineIds?.length,
     alerts,
+    isFeedUnavailable: data?.isFeedUnavailable ?? false,
     error: favourites ? error : favouritesQuery.error,
     updatedAtMs: dataUpdatedAt,
     refetch: () => Promise.all([favouritesQuery.refetch(), refetch()]),

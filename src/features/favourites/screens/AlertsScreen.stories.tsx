@@ -18,6 +18,7 @@ const meta = {
     isSignedIn: true,
     lineCount: 2,
     alerts: [detourAlertFixture, trackWorksAlertFixture, festivalAlertFixture],
+    isFeedUnavailable: false,
     error: null,
     updatedAtMs: FIXTURE_NOW.getTime(),
     onOpenAlert: action('onOpenAlert'),
@@ -47,6 +48,12 @@ export const Offline: Story = {
 
 export const OfflineWithoutCache: Story = {
   args: { alerts: undefined, error: new ApiError('offline') },
+};
+
+export const Incomplete: Story = { args: { isFeedUnavailable: true } };
+
+export const FeedUnavailable: Story = {
+  args: { alerts: [], isFeedUnavailable: true },
 };
 
 export const Empty: Story = { args: { alerts: [] } };

@@ -6,10 +6,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { Screen } from '../../../components/layout';
-import { ErrorState, ListSkeleton, StateMessage } from '../../../components/ui';
+import {
+  Banner,
+  ErrorState,
+  ListSkeleton,
+  StateMessage,
+} from '../../../components/ui';
 import { MINUTE_MS } from '../../../constants/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { AlertList, groupAlerts } from '../../alerts';
+import { AlertList, AlertsUnavailableState, groupAlerts } from '../../alerts';
 import { StaleDataBanner } from '../../stops';
 
 interface AlertsViewProps {
@@ -17,6 +22,7 @@ interface AlertsViewProps {
   /** The number of favourite lines. Undefined until loaded, like `alerts`. */
   lineCount: number | undefined;
   alerts: Schemas['Alert'][] | undefined;
+  isFeedUnavailable: boolean;
   error: Error | null;
   updatedAtMs: number;
   onOpenAlert: (alertId: string) => void;
@@ -31,6 +37,7 @@ export function AlertsView(props: AlertsViewProps): ReactElement {
   const {
     isSignedIn,
     alerts = [],
+    isFeedUnavailable,
     error,
     updatedAtMs,
     onOpenAlert,
@@ -57,7 +64,13 @@ export function AlertsView(props: AlertsViewProps): ReactElement {
       <AlertList
         groups={groups}
         now={now}
-        header={<StaleDataBanner error={error} updatedAtMs={updatedAtMs} />}
+        header={
+          isFeedUnavailable && !error ? (
+            <Banner variant="warning" message={t('list.incomplete')} />
+          ) : (
+            <StaleDataBanner error={error} updatedAtMs={updatedAtMs} />
+          )
+        }
         onOpenAlert={onOpenAlert}
         onRefresh={onRefresh}
       />
@@ -70,6 +83,7 @@ function Placeholder({
   isSignedIn,
   lineCount,
   alerts,
+  isFeedUnavailable,
   error,
   updatedAtMs,
   onRefresh,
@@ -108,6 +122,9 @@ function Placeholder({
     ) : (
       <ListSkeleton rowCount={3} />
     );
+  }
+  if (isFeedUnavailable) {
+    return <AlertsUnavailableState onRetry={onRefresh} />;
   }
   return (
     <>

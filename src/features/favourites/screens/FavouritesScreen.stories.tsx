@@ -45,6 +45,7 @@ const meta = {
       journeyFavouriteFixture,
     ],
     alerts: [detourAlertFixture, trackWorksAlertFixture, festivalAlertFixture],
+    isAlertFeedUnavailable: false,
     error: null,
     updatedAtMs: NOW_MS,
     isEditing: false,

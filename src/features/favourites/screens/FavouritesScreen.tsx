@@ -22,7 +22,7 @@ export function FavouritesScreen({
 }: HomeTabScreenProps<'Favourites'>): ReactElement {
   const isSignedIn = useIsSignedIn();
   const { favourites, error, updatedAtMs } = useFavouritesQuery();
-  const { alerts, refetch } = useFavouriteAlerts();
+  const { alerts, isFeedUnavailable, refetch } = useFavouriteAlerts();
   const submitChange = useSubmitChange();
   const removeFavourite = useFavouriteRemoval();
   const notificationSetup = useNotificationSetup();
@@ -55,6 +55,7 @@ export function FavouritesScreen({
         isSignedIn={isSignedIn}
         favourites={favourites}
         alerts={alerts}
+        isAlertFeedUnavailable={isFeedUnavailable}
         error={error}
         updatedAtMs={updatedAtMs}
         isEditing={isEditing}

@@ -16,11 +16,14 @@ const timetable = parseTimetable(
   L1  C 09:00  B 09:10  A 09:20
   L2  B 08:15  D 08:25
   TER E 08:00  F 08:30
+  OUT X 08:00  Y 08:30
   `,
   {
+    isInServiceArea: stop => !['X', 'Y'].includes(stop.id),
     routes: { TER: { mode: 'train', routeType: 2 } },
     trips: {
       'L1-2': { directionId: 1 },
+      'OUT-1': { id: 'L2' },
       'TER-1': { id: 'OCESN6175F1187_F:TER' },
     },
   },
@@ -31,7 +34,7 @@ export function buildText(text: string) {
 }
 
 /** The service for a feed with one alert on line L1, at 07:00 on the timetable's day. */
-export function createServiceWithAlert(overrides) {
+export function createServiceWithAlert(overrides, flexFeeds = []) {
   const alert = {
     informedEntity: [{ routeId: 'L1' }],
     headerText: buildText('Roadworks'),
@@ -42,7 +45,7 @@ export function createServiceWithAlert(overrides) {
     entity: [{ id: 'a1', alert }],
   });
   const alerts = resolveAlerts(
-    timetable,
+    { timetable, flexFeeds },
     TEST_FEED_ID,
     parseAlerts(FeedMessage.encode(message).finish()).alerts,
   );

@@ -35,7 +35,7 @@ it("keeps the one of SNCF's 110 alerts whose train calls at Aix-les-Bains", asyn
       getDistanceMeters(stop, AIX_LES_BAINS_STATION) < 500,
   });
   const alerts = resolveAlerts(
-    timetable,
+    { timetable, flexFeeds: [] },
     'rail',
     await readCapture('grand-lac/sncf-alerts.pb'),
   );

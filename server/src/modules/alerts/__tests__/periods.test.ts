@@ -68,3 +68,11 @@ it('hides an alert before its communication_period', () => {
     }),
   ).toBeUndefined();
 });
+
+it('treats an end after the year 2099 as open', () => {
+  expect(findAlert({ activePeriod: [{ end: 1.8e12 }] }).activeTo).toBeNull();
+});
+
+it('omits an alert that starts after the year 2099', () => {
+  expect(findAlert({ activePeriod: [{ start: 1.8e12 }] })).toBeUndefined();
+});

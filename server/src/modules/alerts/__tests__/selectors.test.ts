@@ -45,6 +45,10 @@ describe('informed_entity', () => {
     expect(listLineIds({ trip: { tripId: 'OCESN617' } })).toBeUndefined();
   });
 
+  it('does not take the id of a trip outside the service area for a prefix', () => {
+    expect(listLineIds({ trip: { tripId: 'L2' } })).toBeUndefined();
+  });
+
   it('ignores an empty selector', () => {
     expect(listLineIds({})).toBeUndefined();
   });
@@ -58,6 +62,7 @@ describe('alerts of a leg', () => {
   const leg = {
     lineId: 't:L1',
     tripId: 't:L1-1',
+    serviceDate: '2027-03-01',
     stopIds: ['t:A', 't:C'],
     startAt: new Date('2027-03-01T08:00:00Z'),
     endAt: new Date('2027-03-01T08:20:00Z'),
@@ -66,6 +71,10 @@ describe('alerts of a leg', () => {
   it.each([
     ['its line', { informedEntity: [{ routeId: 'L1' }] }],
     ['its trip', { informedEntity: [{ trip: { tripId: 'L1-1' } }] }],
+    [
+      'its run',
+      { informedEntity: [{ trip: { tripId: 'L1-1', startDate: '20270301' } }] },
+    ],
     ['its alighting stop', { informedEntity: [{ stopId: 'C' }] }],
   ])('includes an alert on %s', (_name, alert) => {
     expect(createServiceWithAlert(alert).listLegAlerts('en', leg)).toHaveLength(
@@ -79,9 +88,42 @@ describe('alerts of a leg', () => {
       'the other direction',
       { informedEntity: [{ routeId: 'L1', directionId: 1 }] },
     ],
+    [
+      'its trip on another date',
+      { informedEntity: [{ trip: { tripId: 'L1-1', startDate: '20270302' } }] },
+    ],
     ['a stop that it passes', { informedEntity: [{ stopId: 'B' }] }],
     ['a later period', { activePeriod: [{ start: parseClockTime('08:30') }] }],
   ])('omits an alert on %s', (_name, alert) => {
     expect(createServiceWithAlert(alert).listLegAlerts('en', leg)).toEqual([]);
+  });
+});
+
+describe('an alert on a GTFS-Flex route', () => {
+  const flexTrip = {
+    id: 't:Z-1',
+    agency: { id: 'agency' },
+    line: { id: 't:Z' },
+  };
+  const service = createServiceWithAlert(
+    { informedEntity: [{ routeId: 'Z' }] },
+    [{ id: 't', trips: [flexTrip] }],
+  );
+
+  it('names its line', () => {
+    expect(service.listAlerts('en')).toMatchObject([{ lineIds: ['t:Z'] }]);
+  });
+
+  it('is attached to its legs', () => {
+    const alerts = service.listLegAlerts('en', {
+      lineId: 't:Z',
+      tripId: 't:Z-1',
+      serviceDate: '2027-03-01',
+      stopIds: [],
+      startAt: new Date('2027-03-01T08:00:00Z'),
+      endAt: new Date('2027-03-01T08:20:00Z'),
+    });
+
+    expect(alerts).toHaveLength(1);
   });
 });

@@ -54,6 +54,7 @@ describe('GET /plan', () => {
     expect(mockListLegAlerts).toHaveBeenLastCalledWith('fr', {
       lineId: 't:L1',
       tripId: 't:L1-1',
+      serviceDate: '2027-03-01',
       stopIds: ['t:A', 't:C'],
       startAt: new Date('2027-03-01T07:40:00Z'),
       endAt: new Date('2027-03-01T08:00:00Z'),

@@ -17,6 +17,7 @@ export interface FavouriteListProps
   extends LineSectionProps, TripSectionsProps {
   /** The alerts on the favourite lines. Undefined until loaded. */
   alerts: Schemas['Alert'][] | undefined;
+  isAlertFeedUnavailable: boolean;
   banner: ReactElement;
   StopCard: ComponentType<ComponentProps<typeof LiveStopCard>>;
   onOpenAlerts: () => void;
@@ -28,6 +29,7 @@ export interface FavouriteListProps
 export function FavouriteList({
   favourites,
   alerts,
+  isAlertFeedUnavailable,
   banner,
   StopCard,
   onOpenAlerts,
@@ -74,7 +76,11 @@ export function FavouriteList({
           {banner}
           {lines.length > 0 && (
             <>
-              <AlertSummaryCard alerts={alerts} onPress={onOpenAlerts} />
+              <AlertSummaryCard
+                alerts={alerts}
+                isFeedUnavailable={isAlertFeedUnavailable}
+                onPress={onOpenAlerts}
+              />
               <LineSection
                 {...lineSectionProps}
                 favourites={lines}
