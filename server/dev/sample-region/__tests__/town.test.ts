@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { LANDMARKS, TICKET_OUTLETS } from '../description/places.js';
 import { BIKE_STATIONS, CAR_STATIONS } from '../description/rentals.js';
 import { buildTown } from '../town/buildTown.js';
+import { buildRailway } from '../town/mainRoutes.js';
 import { buildAdjacency } from '../transit/shortestPath.js';
 
 const { ways } = buildTown();
@@ -53,6 +54,13 @@ it('keeps stations, outlets and landmarks out of the lake', () => {
 it('connects every street to every other', () => {
   expect(countUnreachableNodes(streets)).toBe(0);
 });
+
+it.each(buildRailway().stopSites)(
+  'has a path to the station $name',
+  ({ node }) => {
+    expect(streets.map(way => way.nodes.at(-1))).toContainEqual(node);
+  },
+);
 
 it('has a step-free detour for every flight of steps', () => {
   const stepFreeStreets = streets.filter(way => way.tags.highway !== 'steps');

@@ -13,7 +13,7 @@ import {
   buildWaterfront,
 } from './landscape.js';
 import { growStreets } from './localStreets.js';
-import { buildMainRoads } from './mainRoutes.js';
+import { addStationPaths, buildMainRoads } from './mainRoutes.js';
 import type { TaggedNode, TaggedWay } from './mapFeature.js';
 import { buildNamedNodes } from './namedNodes.js';
 import { addParks } from './parks.js';
@@ -60,6 +60,7 @@ export function buildTown(): Town {
   growStreets(context, RESIDENTIAL_TIER);
   growStreets(context, COUNTRY_LANE_TIER);
   const buildings = addBuildings(context);
+  addStationPaths(network, stopSites);
 
   const streets = network.streets.map(toTaggedWay);
   return {

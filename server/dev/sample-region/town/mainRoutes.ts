@@ -3,7 +3,11 @@ import { RAILWAY_PATHS } from '../description/landscape.js';
 import { TOWN_ROADS } from '../description/townRoads.js';
 import { addBends, sampleCurve } from '../geometry/curve.js';
 import { parseWaypoints } from '../geometry/path.js';
-import { getTangentHeading, type Point } from '../geometry/point.js';
+import {
+  findNearestIndex,
+  getTangentHeading,
+  type Point,
+} from '../geometry/point.js';
 import { createSegmentIndex } from '../geometry/segmentIndex.js';
 import { createRandom } from '../random.js';
 import { addStreet, type StreetNetwork } from './streetNetwork.js';
@@ -78,6 +82,22 @@ export function buildRailway(): { tracks: Point[][]; stopSites: StopSite[] } {
     sampleCurve(points, TRACK_NODE_SPACING_METERS),
   );
   return { tracks, stopSites };
+}
+
+/** Joins each station to its nearest bus stop, so that no platform snaps to a street across the tracks. */
+export function addStationPaths(
+  network: StreetNetwork,
+  roadStopSites: StopSite[],
+): void {
+  const roadNodes = roadStopSites.map(site => site.node);
+
+  for (const { node } of buildRailway().stopSites) {
+    addStreet(network, {
+      name: 'Parvis de la Gare',
+      highway: 'footway',
+      nodes: [roadNodes[findNearestIndex(roadNodes, node)], node],
+    });
+  }
 }
 
 export function getStopSite(stopSites: StopSite[], name: string): StopSite {
