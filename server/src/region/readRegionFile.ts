@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { dirname, resolve } from 'node:path';
+import { dirname } from 'node:path';
 import { readJson } from '../feeds/readJson.js';
 import { resolveSource } from './localSources.js';
 import { regionSchema, type Region } from './regionSchema.js';

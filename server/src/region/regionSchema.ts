@@ -122,4 +122,3 @@ export type Region = z.infer<typeof regionSchema>;
 export type TransitFeedConfig = Region['transitFeeds'][number];
 export type GbfsFeedConfig = Region['gbfsFeeds'][number];
 export type ProductConfig = Region['products'][number];
-export type TaxiConfig = z.infer<typeof taxiSchema>;

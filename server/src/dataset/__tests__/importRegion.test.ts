@@ -4,6 +4,7 @@ import express from 'express';
 import { afterAll, describe, expect, it } from 'vitest';
 import { generateSampleRegion } from '../../../dev/sample-region/generateSampleRegion.js';
 import { createFakeClock } from '../../../test/fakeClock.js';
+import { writeGtfsDirectory } from '../../../test/gtfsFiles.js';
 import { startHttpServer } from '../../../test/httpServer.js';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory.js';
 import { createTestDatabase } from '../../../test/testDatabase.js';
@@ -93,6 +94,17 @@ describe('invalid input', () => {
     await expect(
       importCopy({ boundarySource: `${baseUrl}/boundary?key=secret` }),
     ).rejects.toThrow(`${baseUrl}/boundary: HTTP status 404`);
+  });
+
+  it('refuses a feed whose trips never run', async () => {
+    const gtfsSource = await writeGtfsDirectory({
+      'calendar.txt': '',
+      'calendar_dates.txt': 'service_id,date,exception_type\nS,20270501,2',
+    });
+
+    await expect(
+      importCopy({ transitFeeds: [{ id: 'bus', gtfsSource }] }),
+    ).rejects.toThrow('Transit feed "bus": no trip runs on any date');
   });
 
   it('leaves the active dataset in place', async () => {

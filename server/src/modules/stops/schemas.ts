@@ -19,11 +19,9 @@ export const lineSchema = z
     longName: z.string(),
     mode: z.enum(['bus', 'train', 'ondemand', 'carpool']),
     color: z.string().meta({ description: '#RRGGBB' }),
-    textColor: z
-      .string()
-      .meta({
-        description: '#RRGGBB, with a contrast of at least 4.5:1 on color.',
-      }),
+    textColor: z.string().meta({
+      description: '#RRGGBB, with a contrast of at least 4.5:1 on color.',
+    }),
   })
   .meta({ id: 'Line' });
 
@@ -54,7 +52,7 @@ const departureTimeShape = {
   cancelled: z.boolean(),
 };
 
-export const departureSchema = z
+const departureSchema = z
   .object({
     ...departureTimeShape,
     stopId: z.string(),
