@@ -1,3 +1,5 @@
+import { useSettingsSync } from '../features/account';
+import { useAlertNotifications } from '../features/alerts';
 import { usePlannerResets } from '../features/planner';
 import { useAutomaticWalletSync } from '../features/tickets';
 import { useDeepLinks } from './useDeepLinks';
@@ -7,6 +9,8 @@ export function FeatureEffects(): null {
   useDeepLinks();
   usePlannerResets();
   useAutomaticWalletSync();
+  useSettingsSync();
+  useAlertNotifications();
 
   return null;
 }

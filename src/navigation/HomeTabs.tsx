@@ -3,6 +3,9 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { AccountScreen } from '../features/account';
+import { FavouritesScreen } from '../features/favourites';
+import { NearbyScreen } from '../features/nearby';
 import { TicketsScreen } from '../features/tickets';
 import type { HomeTabParamList } from '../types/navigation';
 import { PlanStack } from './PlanStack';
@@ -18,7 +21,10 @@ export function HomeTabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="PlanTab" component={PlanStack} />
+      <Tab.Screen name="Nearby" component={NearbyScreen} />
       <Tab.Screen name="Tickets" component={TicketsScreen} />
+      <Tab.Screen name="Favourites" component={FavouritesScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
 }

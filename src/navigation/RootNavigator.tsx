@@ -1,8 +1,18 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import {
+  AttributionsScreen,
+  ChangeEmailScreen,
+  ContactDetailsScreen,
+  PrivacyScreen,
+  SignInScreen,
+} from '../features/account';
+import { AlertDetailScreen } from '../features/alerts';
 import { BikeBookingScreen } from '../features/bikes';
+import { AlertsScreen } from '../features/favourites';
 import { OnboardingScreen } from '../features/onboarding';
+import { AddFavouritePlaceScreen } from '../features/places';
 import { ItineraryDetailScreen } from '../features/planner';
 import { StopTimetableScreen } from '../features/stops';
 import {
@@ -53,12 +63,26 @@ export function RootNavigator(): ReactElement {
               name="PurchaseHistory"
               component={PurchaseHistoryScreen}
             />
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+            <Stack.Screen
+              name="ContactDetails"
+              component={ContactDetailsScreen}
+            />
+            <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Attributions" component={AttributionsScreen} />
             {/* Cards and not native modals, which would cover the toasts on iOS. */}
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
               <Stack.Screen name="BuyTickets" component={BuyTicketsScreen} />
               <Stack.Screen
                 name="TicketValidation"
                 component={TicketValidationScreen}
+              />
+              <Stack.Screen
+                name="AddFavouritePlace"
+                component={AddFavouritePlaceScreen}
               />
             </Stack.Group>
           </>
