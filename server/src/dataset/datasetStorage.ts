@@ -1,13 +1,15 @@
 import { promisify } from 'node:util';
-import { deserialize, serialize } from 'node:v8';
+
 import { constants, gunzip, gzip } from 'node:zlib';
-import { and, asc, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database.js';
 import { datasetChunks, datasets } from '../db/schema/datasets.js';
 import { InputError } from '../InputError.js';
+import { copyToSharedMemory } from '../sharedMemory.js';
 import { DATASET_FORMAT_VERSION, type Dataset } from './dataset.js';
+import { decodeDataset, encodeDataset } from './datasetCodec.js';
 
-const CHUNK_SIZE_BYTES = 4 * 1024 ** 2;
+const DECOMPRESSION_BUFFER_BYTES = 1024 ** 2;
 
 const compressBytes = promisify(gzip);
 const decompressBytes = promisify(gunzip);
@@ -27,9 +29,11 @@ export async function activateDataset(
   dataset: Dataset,
   importedAt: Date,
 ): Promise<number> {
-  const content = await compressBytes(serialize(dataset), {
-    level: constants.Z_BEST_SPEED,
-  });
+  const chunks = await Promise.all(
+    encodeDataset(dataset).map(part =>
+      compressBytes(part, { level: constants.Z_BEST_SPEED }),
+    ),
+  );
 
   return database.transaction(async transaction => {
     // Serializes concurrent imports without blocking readers.
@@ -55,22 +59,38 @@ export async function activateDataset(
         importedAt,
       })
       .returning();
-    for (
-      let chunkIndex = 0;
-      chunkIndex * CHUNK_SIZE_BYTES < content.length;
-      chunkIndex++
-    ) {
-      const offset = chunkIndex * CHUNK_SIZE_BYTES;
+    for (const [chunkIndex, content] of chunks.entries()) {
       await transaction
         .insert(datasetChunks)
-        .values({
-          datasetId: id,
-          chunkIndex,
-          content: content.subarray(offset, offset + CHUNK_SIZE_BYTES),
-        });
+        .values({ datasetId: id, chunkIndex, content });
     }
     return id;
   });
+}
+
+/** Reads one part at a time, which keeps the peak memory near the dataset's own size. */
+async function loadParts(
+  database: Database,
+  datasetId: number,
+): Promise<Uint8Array[]> {
+  const isOfDataset = eq(datasetChunks.datasetId, datasetId);
+  const chunkCount = await database.$count(datasetChunks, isOfDataset);
+  const parts: Uint8Array[] = [];
+
+  for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
+    const [{ content }] = await database
+      .select()
+      .from(datasetChunks)
+      .where(and(isOfDataset, eq(datasetChunks.chunkIndex, chunkIndex)));
+    parts.push(
+      copyToSharedMemory(
+        await decompressBytes(content, {
+          chunkSize: DECOMPRESSION_BUFFER_BYTES,
+        }),
+      ),
+    );
+  }
+  return parts;
 }
 
 /** The active dataset, or null when there is none or its id is `loadedId`. */
@@ -91,19 +111,9 @@ export async function loadNewDataset(
     );
   }
 
-  const chunks = await database
-    .select({ content: datasetChunks.content })
-    .from(datasetChunks)
-    .where(eq(datasetChunks.datasetId, row.id))
-    .orderBy(asc(datasetChunks.chunkIndex));
-  const content = await decompressBytes(
-    Buffer.concat(chunks.map(chunk => chunk.content)),
-    { chunkSize: CHUNK_SIZE_BYTES },
-  );
-
   return {
     id: row.id,
     importedAt: row.importedAt,
-    dataset: deserialize(content),
+    dataset: decodeDataset(await loadParts(database, row.id)),
   };
 }

@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -20,7 +21,7 @@ export function createHttpApp(
   app.use(
     createRequestLogger(logger),
     helmet(),
-    compression(),
+    compression({ level: constants.Z_BEST_SPEED }),
     express.json({ limit: MAX_BODY_SIZE }),
   );
   app.use((_request, response, next) => {

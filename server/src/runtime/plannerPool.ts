@@ -5,12 +5,14 @@ import { memoizeLastCall } from '../memoizeLastCall.js';
 import type { AsyncPlanner } from '../modules/plan/routes.js';
 import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
 import type { PlannerTask, SharedValue } from './plannerWorker.js';
-import { copyToSharedMemory } from './sharedMemory.js';
+import { copyToSharedMemory } from '../sharedMemory.js';
 
 const MAX_PENDING_TASKS_PER_THREAD = 32;
 const RETRY_AFTER_SECONDS = 1;
 /** Lowers the workers' scheduling priority, so that searches do not starve the other routes. */
 const WORKER_NICE_INCREMENT = 10;
+/** A search allocates little, so V8's default of 48 MB per thread gains no speed. */
+const WORKER_YOUNG_GENERATION_MB = 12;
 
 export interface PlannerPoolOptions {
   workerUrl: URL;
@@ -27,7 +29,7 @@ function createSharedValueWriter(): (value: object) => SharedValue {
   let version = 0;
   return memoizeLastCall(value => ({
     version: ++version,
-    bytes: copyToSharedMemory(new Uint8Array(serialize(value))),
+    bytes: copyToSharedMemory(serialize(value)),
   }));
 }
 
@@ -40,6 +42,7 @@ export async function startPlannerPool(
     filename: workerUrl.href,
     name: 'confirmStartup',
     workerData: data,
+    resourceLimits: { maxYoungGenerationSizeMb: WORKER_YOUNG_GENERATION_MB },
     minThreads: threadCount,
     maxThreads: threadCount,
     niceIncrement: process.platform === 'linux' ? WORKER_NICE_INCREMENT : 0,

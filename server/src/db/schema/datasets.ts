@@ -26,7 +26,7 @@ export const datasets = pgTable(
   ],
 );
 
-/** The serialized, compressed dataset, split so that no query transfers it whole. */
+/** The gzipped parts of each dataset; see datasetCodec.ts. */
 export const datasetChunks = pgTable(
   'dataset_chunks',
   {

@@ -10,6 +10,8 @@ import {
 } from './itineraryRecord.js';
 
 const MAX_JSON_BYTES = 32 * 1024;
+/** For a record of about 1 kB, zlib's default buffers cost more to allocate than to use. */
+const DEFLATE_OPTIONS = { windowBits: 11, memLevel: 4, chunkSize: 2048 };
 
 function recordLeg(
   leg: TimedLeg,
@@ -54,7 +56,9 @@ export function encodeItineraryId(
   isStepFree: boolean,
 ): string {
   const record: ItineraryRecord = { isStepFree, legs: legs.map(recordLeg) };
-  return deflateRawSync(JSON.stringify(record)).toString('base64url');
+  return deflateRawSync(JSON.stringify(record), DEFLATE_OPTIONS).toString(
+    'base64url',
+  );
 }
 
 /** Null when `id` is malformed. */

@@ -14,7 +14,8 @@ import {
 } from '../legs.js';
 import { encodeItineraryId } from '../refresh/itineraryId.js';
 import { describeLeg } from './describeLeg.js';
-import { countClockMinutes, formatInstant } from './format.js';
+import { formatInstant } from '../../../instant.js';
+import { countClockMinutes } from './clockMinutes.js';
 import { isItineraryStepFree } from './stepFree.js';
 
 function sumCents(fares: LegFare[]): number {

@@ -26,7 +26,8 @@ import {
   describeRental,
 } from './describeService.js';
 import { describeTrip } from './describeTrip.js';
-import { countClockMinutes, formatInstant } from './format.js';
+import { formatInstant } from '../../../instant.js';
+import { countClockMinutes } from './clockMinutes.js';
 
 function getLegPath(
   context: RequestContext,

@@ -13,7 +13,7 @@ import {
   isRentalAvailable,
 } from '../modes/availability.js';
 import { isRoundTrip } from '../modes/carshare.js';
-import { formatInstant } from './format.js';
+import { formatInstant } from '../../../instant.js';
 
 interface Contact {
   name: string;

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../collections.js';
+import { formatInstant } from '../../../instant.js';
 import type { StopTimetable } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
 import { compareLines } from '../timetable/lines.js';
@@ -7,7 +8,6 @@ import type { Run } from '../timetable/run.js';
 import {
   type BoardingCall,
   createDepartureTime,
-  formatInstant,
   listBoardingCalls,
   toHeadwayMinutes,
 } from './stopCalls.js';

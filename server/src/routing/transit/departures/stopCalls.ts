@@ -1,8 +1,9 @@
+import { formatInstant } from '../../../instant.js';
 import type { Departure } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
-import { getPattern } from '../timetable/listRuns.js';
+
 import type { Run } from '../timetable/run.js';
-import type { Pattern } from '../timetable/types.js';
+import type { Pattern, Schedule } from '../timetable/types.js';
 
 /** A position of a pattern at which riders can board. */
 export interface BoardingCall {
@@ -19,41 +20,52 @@ export type DepartureTime = Pick<
   'id' | 'headsign' | 'scheduledAt' | 'expectedAt' | 'realtime' | 'cancelled'
 >;
 
-export function listBoardingCalls(
-  data: TransitData,
-  groupIndex: number,
+/** By group index. A schedule never changes, so each group's calls are indexed once, on first use. */
+const callsBySchedule = new WeakMap<Schedule, BoardingCall[][]>();
+
+function findBoardingCalls(
+  schedule: Schedule,
+  firstPatternIndex: number,
+  stopIndex: number,
 ): BoardingCall[] {
-  const { timetable, overlay } = data;
-  const calls: BoardingCall[] = [];
+  return (schedule.patternIndexesByStop.get(stopIndex) ?? []).flatMap(index => {
+    const pattern = schedule.patterns[index];
 
-  for (const stopIndex of timetable.stopGroups[groupIndex].stopIndexes) {
-    const scheduledIndexes =
-      timetable.patternIndexesByStop.get(stopIndex) ?? [];
-    const addedIndexes = (
-      overlay.added.patternIndexesByStop.get(stopIndex) ?? []
-    ).map(index => timetable.patterns.length + index);
-
-    for (const patternIndex of [...scheduledIndexes, ...addedIndexes]) {
-      const pattern = getPattern(data, patternIndex);
-      pattern.stops.forEach((stop, position) => {
-        if (stop.stopIndex === stopIndex && stop.canBoard) {
-          calls.push({
-            patternIndex,
-            pattern,
-            position,
-            headsign: stop.headsign,
-            destinationKey: `${pattern.routeIndex} ${stop.headsign}`,
-          });
-        }
-      });
-    }
-  }
-
-  return calls;
+    return [...pattern.stops.entries()]
+      .filter(([, stop]) => stop.stopIndex === stopIndex && stop.canBoard)
+      .map(([position, { headsign }]) => ({
+        patternIndex: firstPatternIndex + index,
+        pattern,
+        position,
+        headsign,
+        destinationKey: `${pattern.routeIndex} ${headsign}`,
+      }));
+  });
 }
 
-export function formatInstant(epochSeconds: number): string {
-  return new Date(epochSeconds * 1000).toISOString();
+export function listBoardingCalls(
+  { timetable, overlay }: TransitData,
+  groupIndex: number,
+): BoardingCall[] {
+  function getScheduleCalls(
+    schedule: Schedule,
+    firstPatternIndex: number,
+  ): BoardingCall[] {
+    const callsByGroup = callsBySchedule.get(schedule) ?? [];
+    callsBySchedule.set(schedule, callsByGroup);
+
+    callsByGroup[groupIndex] ??= timetable.stopGroups[
+      groupIndex
+    ].stopIndexes.flatMap(stopIndex =>
+      findBoardingCalls(schedule, firstPatternIndex, stopIndex),
+    );
+    return callsByGroup[groupIndex];
+  }
+
+  return [
+    ...getScheduleCalls(timetable, 0),
+    ...getScheduleCalls(overlay.added, timetable.patterns.length),
+  ];
 }
 
 export function toHeadwayMinutes(headwaySeconds: number): number {

@@ -1,17 +1,18 @@
-import { CAN_ENTER, CAN_EXIT } from './callTable.js';
+import { CAN_ENTER, CAN_EXIT, IS_INACCESSIBLE_STOP } from './callTable.js';
 import type { SearchPass } from './searchPass.js';
 import type { SearchRoute } from './searchRoute.js';
 import { toPatternPosition } from './timeAxis.js';
 
 export function isRouteAllowed(
-  { query }: SearchPass,
+  { network, blockingFlags }: SearchPass,
   route: SearchRoute,
 ): boolean {
-  if (query.isStepFree && route.pattern.wheelchairAccessible === 'no') {
-    return false;
-  }
-  // A route with on-demand calls has its mode decided at each boarding.
-  return route.hasOnDemandCalls || query.modes.includes(route.mode);
+  return (
+    (network.calls.flags[route.firstCall] &
+      blockingFlags &
+      ~IS_INACCESSIBLE_STOP) ===
+    0
+  );
 }
 
 function isBoardingAllowed(

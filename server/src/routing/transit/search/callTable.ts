@@ -1,14 +1,47 @@
+import type { LineMode } from '../../../feeds/gtfs/types.js';
 import { indexByNode } from '../indexByNode.js';
 import type { PatternStop, Timetable } from '../timetable/types.js';
 import type { SearchRoute } from './searchRoute.js';
 import { type TimeAxis, toPatternPosition, toSearchTime } from './timeAxis.js';
+import type { TransitQuery } from './types.js';
 
 /** Bits of CallTable.flags. In a backward search, entering is alighting and exiting is boarding. */
 export const CAN_ENTER = 1;
 export const CAN_EXIT = 2;
-export const IS_INACCESSIBLE = 4;
+export const IS_INACCESSIBLE_STOP = 4;
+const IS_INACCESSIBLE_VEHICLE = 8;
+const MODE_FLAGS: Record<LineMode, number> = {
+  bus: 16,
+  train: 32,
+  ondemand: 64,
+  carpool: 128,
+};
+const ALL_MODE_FLAGS = 16 | 32 | 64 | 128;
 
-function getCallFlags(
+/** The flags that rule a call out for `query`. */
+export function getBlockingFlags({ modes, isStepFree }: TransitQuery): number {
+  const otherModeFlags = modes.reduce(
+    (flags, mode) => flags & ~MODE_FLAGS[mode],
+    ALL_MODE_FLAGS,
+  );
+  return isStepFree
+    ? otherModeFlags | IS_INACCESSIBLE_STOP | IS_INACCESSIBLE_VEHICLE
+    : otherModeFlags;
+}
+
+function getRouteFlags({
+  pattern,
+  mode,
+  hasOnDemandCalls,
+}: SearchRoute): number {
+  // A route with on-demand calls has its mode decided at each boarding.
+  return (
+    (hasOnDemandCalls ? 0 : MODE_FLAGS[mode]) |
+    (pattern.wheelchairAccessible === 'no' ? IS_INACCESSIBLE_VEHICLE : 0)
+  );
+}
+
+function getStopFlags(
   timetable: Timetable,
   { canBoard, canAlight, stopIndex }: PatternStop,
   { isBackward }: TimeAxis,
@@ -21,7 +54,7 @@ function getCallFlags(
     (canBoard ? boardFlag : 0) |
     (canAlight ? alightFlag : 0) |
     (timetable.stops[stopIndex].wheelchairBoarding === 'no'
-      ? IS_INACCESSIBLE
+      ? IS_INACCESSIBLE_STOP
       : 0)
   );
 }
@@ -130,9 +163,11 @@ export class CallTable {
     const stop = route.pattern.stops[patternPosition];
     this.routes.push(route);
     this.nodes[firstCall + position] = stop.nodeIndex;
-    this.flags[firstCall + position] = runs[0].isSkipped(patternPosition)
-      ? 0
-      : getCallFlags(timetable, stop, axis);
+    this.flags[firstCall + position] =
+      getRouteFlags(route) |
+      (runs[0].isSkipped(patternPosition)
+        ? 0
+        : getStopFlags(timetable, stop, axis));
 
     // A backward axis meets a headway period at its end.
     const shiftSeconds = axis.isBackward ? route.maxShiftSeconds : 0;

@@ -62,6 +62,9 @@ export class RangeRaptor {
       round++
     ) {
       this.scanner.scanRoutes(round);
+      if (state.arrivals.count === 0) {
+        break;
+      }
 
       const target = this.relaxTargets(round);
       if (target) {

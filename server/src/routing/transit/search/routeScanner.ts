@@ -100,7 +100,7 @@ export class RouteScanner {
     ) {
       runIndex += 1;
     }
-    if (runIndex === route.runCount || !isRouteAllowed(pass, route)) {
+    if (runIndex === route.runCount) {
       return;
     }
 

@@ -1,7 +1,7 @@
 import type { Accessibility } from '../../../feeds/gtfs/types.js';
 import type { TransferTable } from '../transfers/types.js';
 import type { SearchNetwork } from './searchNetwork.js';
-import { IS_INACCESSIBLE } from './callTable.js';
+import { getBlockingFlags } from './callTable.js';
 import { NEVER, toSearchTime } from './timeAxis.js';
 import type { StopAccess, TransitQuery } from './types.js';
 
@@ -131,6 +131,6 @@ export function createSearchPass(
     isWeighted,
     sources: query.isArriveBy ? egresses : accesses,
     targets: query.isArriveBy ? accesses : egresses,
-    blockingFlags: query.isStepFree ? IS_INACCESSIBLE : 0,
+    blockingFlags: getBlockingFlags(query),
   };
 }

@@ -8,9 +8,6 @@ import type { TransitData } from '../realtime/types.js';
 import { getTimeZone, Run } from './run.js';
 import type { Pattern } from './types.js';
 
-/** The largest difference between UTC and a local time. */
-const MAX_UTC_OFFSET_SECONDS = 14 * 3600;
-
 export function getPattern(
   { timetable, overlay }: TransitData,
   patternIndex: number,
@@ -58,6 +55,15 @@ export function listDayRuns(
   return runs;
 }
 
+/** The first service day that starts at or after `epochSeconds`. */
+function findFirstDayFrom(epochSeconds: number, timeZone: string): number {
+  let serviceDay = Math.floor(epochSeconds / SECONDS_PER_DAY);
+  while (getServiceDayStart(serviceDay, timeZone) < epochSeconds) {
+    serviceDay += 1;
+  }
+  return serviceDay;
+}
+
 /**
  * The runs of a pattern, of any service day, that can leave `position` between two instants.
  * Without `position`, those that can leave any stop.
@@ -70,10 +76,8 @@ export function listRuns(
   position?: number,
 ): Run[] {
   const { minDelaySeconds, maxDelaySeconds } = data.overlay;
-  const { tripStartSeconds, minOffsets, maxOffsets } = getPattern(
-    data,
-    patternIndex,
-  );
+  const pattern = getPattern(data, patternIndex);
+  const { tripStartSeconds, minOffsets, maxOffsets } = pattern;
   const minStartSeconds =
     fromSeconds -
     maxOffsets[position ?? maxOffsets.length - 1] -
@@ -84,15 +88,15 @@ export function listRuns(
   const earliestDayStart =
     minStartSeconds - tripStartSeconds[tripStartSeconds.length - 1];
   const latestDayStart = maxStartSeconds - tripStartSeconds[0];
-  const firstDay = Math.ceil(
-    (earliestDayStart - MAX_UTC_OFFSET_SECONDS) / SECONDS_PER_DAY,
-  );
-  const lastDay = Math.floor(
-    (latestDayStart + MAX_UTC_OFFSET_SECONDS) / SECONDS_PER_DAY,
-  );
+  const timeZone = getTimeZone(data.timetable, pattern);
+  const firstDay = findFirstDayFrom(earliestDayStart, timeZone);
 
   const runs: Run[] = [];
-  for (let serviceDay = firstDay; serviceDay <= lastDay; serviceDay++) {
+  for (
+    let serviceDay = firstDay;
+    getServiceDayStart(serviceDay, timeZone) <= latestDayStart;
+    serviceDay++
+  ) {
     runs.push(
       ...listDayRuns(
         data,

@@ -1,7 +1,3 @@
-export function formatInstant(epochSeconds: number): string {
-  return new Date(epochSeconds * 1000).toISOString();
-}
-
 /** The difference of the two clock times that a rider sees. */
 export function countClockMinutes(
   startSeconds: number,
