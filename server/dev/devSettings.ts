@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { resolveUserPath } from '../src/cli/userPath.js';
-import { formatZodError } from '../src/formatZodError.js';
+import { formatZodError } from '../src/utils/formatZodError.js';
 import { InputError } from '../src/InputError.js';
 import { LOOPBACK_HOST } from './httpListener.js';
 

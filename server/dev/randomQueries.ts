@@ -1,4 +1,4 @@
-import type { Coordinate } from '../src/geometry.js';
+import type { Coordinate } from '../src/geometry/coordinate.js';
 import type { PlanQuery } from '../src/modules/plan/schemas.js';
 import type { Random } from './sample-region/random.js';
 

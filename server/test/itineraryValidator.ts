@@ -1,7 +1,7 @@
 // Checks responses against the request and the dataset, using none of the planner's code.
 import assert from 'node:assert/strict';
-import { getDistanceMeters } from '../src/geometry.js';
-import { decodePolyline } from '../src/polyline.js';
+import { getDistanceMeters } from '../src/geometry/coordinate.js';
+import { decodePolyline } from '../src/geometry/polyline.js';
 import { assertValidRide, parseSeconds } from './itineraryValidatorRides.js';
 
 const MAX_GAP_METERS = 5;

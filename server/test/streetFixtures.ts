@@ -1,6 +1,9 @@
 import type { OsmStreets, OsmTags, WayNode } from '../src/feeds/osm/types.js';
-import { type Coordinate, getDistanceMeters } from '../src/geometry.js';
-import { createProjection, unprojectPoint } from '../src/routing/planar.js';
+import {
+  type Coordinate,
+  getDistanceMeters,
+} from '../src/geometry/coordinate.js';
+import { createProjection, unprojectPoint } from '../src/geometry/planar.js';
 import { buildStreetGraph } from '../src/routing/street/buildStreetGraph.js';
 import { createStreetRouter } from '../src/routing/street/streetRouter.js';
 import type { StreetProfile } from '../src/routing/street/types.js';

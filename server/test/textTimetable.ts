@@ -1,4 +1,4 @@
-import { getOrCreate } from '../src/collections.js';
+import { getOrCreate } from '../src/utils/collections.js';
 import {
   parseGtfsTime,
   parseServiceDay,

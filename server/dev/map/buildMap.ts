@@ -1,6 +1,9 @@
 import { bbox } from '@turf/bbox';
 import type { FeatureCollection } from 'geojson';
-import { getDistanceMeters, type Coordinate } from '../../src/geometry.js';
+import {
+  getDistanceMeters,
+  type Coordinate,
+} from '../../src/geometry/coordinate.js';
 import { readSource } from '../../src/region/localSources.js';
 import { readMapFeatures, type MapFeature } from './readMapFeatures.js';
 

@@ -12,7 +12,7 @@ import {
   getDistanceMeters,
   type AreaPredicate,
   type Coordinate,
-} from '../geometry.js';
+} from '../geometry/coordinate.js';
 import type { StaticPoi } from '../modules/pois/poiService.js';
 import { readSource } from '../region/localSources.js';
 import type { Region } from '../region/regionSchema.js';

@@ -5,7 +5,7 @@ import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database.js';
 import { datasetChunks, datasets } from '../db/schema/datasets.js';
 import { InputError } from '../InputError.js';
-import { copyToSharedMemory } from '../sharedMemory.js';
+import { copyToSharedMemory } from '../utils/sharedMemory.js';
 import { DATASET_FORMAT_VERSION, type Dataset } from './dataset.js';
 import { decodeDataset, encodeDataset } from './datasetCodec.js';
 

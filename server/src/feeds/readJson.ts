@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import type { ZodType } from 'zod';
-import { formatZodError } from '../formatZodError.js';
+import { formatZodError } from '../utils/formatZodError.js';
 import { getErrorMessage, InputError } from '../InputError.js';
 import { decodeText } from './csv/decodeText.js';
 

@@ -1,6 +1,6 @@
 import KDBush from 'kdbush';
-import { Interner } from '../interner.js';
-import { buildOffsets } from '../offsets.js';
+import { Interner } from '../utils/interner.js';
+import { buildOffsets } from '../utils/offsets.js';
 import type { PlaceIndex } from './placeIndex.js';
 import { listPlaceRecords, type PlaceSources } from './placeRecords.js';
 import type { Anchor, PlaceCategory, PlaceRecord } from './types.js';

@@ -1,5 +1,5 @@
-import { getOrCreate } from '../collections.js';
-import { type Coordinate, getDistanceMeters } from '../geometry.js';
+import { getOrCreate } from '../utils/collections.js';
+import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
 
 const MAX_DUPLICATE_DISTANCE_METERS = 200;
 

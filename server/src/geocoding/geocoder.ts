@@ -1,6 +1,6 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { type Coordinate, getDistanceMeters } from '../geometry.js';
+import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
 import type { Place } from '../modules/places/schemas.js';
 import type { Territory } from '../routing/territory/territory.js';
 import { getAnchorPlace, type PlaceIndex } from './placeIndex.js';

@@ -1,7 +1,7 @@
 import { bbox } from '@turf/bbox';
 import type { Municipality } from '../feeds/boundary/types.js';
 import type { OsmData, OsmLandmark } from '../feeds/osm/types.js';
-import { type Coordinate, getDistanceMeters } from '../geometry.js';
+import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
 import {
   createTerritory,
   type TerritoryData,

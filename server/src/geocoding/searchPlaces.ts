@@ -1,4 +1,4 @@
-import { type Coordinate, getDistanceMeters } from '../geometry.js';
+import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
 import type { Place } from '../modules/places/schemas.js';
 import { listAddressReadings, matchHouseNumber } from './houseNumbers.js';
 import { matchNames, type NameMatch } from './matchNames.js';

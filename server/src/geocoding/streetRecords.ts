@@ -1,12 +1,12 @@
-import { getCentroid } from '../centroid.js';
-import { getOrCreate } from '../collections.js';
+import { getCentroid } from '../geometry/centroid.js';
+import { getOrCreate } from '../utils/collections.js';
 import type { OsmData, RoutableWay } from '../feeds/osm/types.js';
-import { type Coordinate, getDistanceMeters } from '../geometry.js';
+import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
 import {
   createProjection,
   projectCoordinate,
   unprojectPoint,
-} from '../routing/planar.js';
+} from '../geometry/planar.js';
 import {
   getPointAtOffset,
   measurePolyline,

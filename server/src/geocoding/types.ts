@@ -1,4 +1,4 @@
-import type { Coordinate } from '../geometry.js';
+import type { Coordinate } from '../geometry/coordinate.js';
 import type { Place } from '../modules/places/schemas.js';
 
 export const PLACE_KINDS = [

@@ -3,7 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 import { getDriverError, isDatabaseUnavailable } from '../db/errors.js';
-import { formatZodError } from '../formatZodError.js';
+import { formatZodError } from '../utils/formatZodError.js';
 import { HttpProblem, PROBLEM_CONTENT_TYPE } from './problem.js';
 
 const DATABASE_RETRY_AFTER_SECONDS = 5;

@@ -8,7 +8,7 @@ import {
 import type { Database } from '../db/database.js';
 import { rateLimits } from '../db/schema/rateLimits.js';
 import { getClientNetwork } from './clientNetwork.js';
-import { computeKeyedHash } from '../keyedHash.js';
+import { computeKeyedHash } from '../utils/keyedHash.js';
 import { HttpProblem } from './problem.js';
 
 interface RateLimiterOptions {

@@ -1,5 +1,5 @@
 import { buffer, json } from 'node:stream/consumers';
-import { streamDownload, type DownloadLimits } from '../download.js';
+import { streamDownload, type DownloadLimits } from '../utils/download.js';
 
 const LIVE_FEED_LIMITS: DownloadLimits = {
   timeoutMs: 10_000,

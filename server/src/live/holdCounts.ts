@@ -3,7 +3,7 @@ import type { Clock } from '../clock.js';
 import type { Database } from '../db/database.js';
 import { isDatabaseUnavailable } from '../db/errors.js';
 import type { RentalSnapshot } from '../feeds/gbfs/types.js';
-import { memoizeLastCall } from '../memoizeLastCall.js';
+import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import { countHoldsByStation } from '../modules/bookings/bookingService.js';
 
 /** This process's copy of the number of held bookings at each bike station. */

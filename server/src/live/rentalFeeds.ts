@@ -4,7 +4,7 @@ import {
 } from '../feeds/gbfs/readRentalSystem.js';
 import type { VehicleKind } from '../feeds/gbfs/rentalStations.js';
 import type { RentalSnapshot, ServiceState } from '../feeds/gbfs/types.js';
-import { memoizeLastCall } from '../memoizeLastCall.js';
+import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import type { GbfsFeedConfig, Region } from '../region/regionSchema.js';
 import { downloadFeedJson } from './feedDownload.js';
 import {

@@ -4,7 +4,7 @@ import {
   parseTripUpdates,
   type TripUpdateFeed,
 } from '../feeds/gtfs-realtime/tripUpdates.js';
-import { memoizeLastCall } from '../memoizeLastCall.js';
+import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import {
   resolveAlerts,
   type ResolvedAlert,

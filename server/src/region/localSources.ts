@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { streamDownload, type DownloadLimits } from '../download.js';
+import { streamDownload, type DownloadLimits } from '../utils/download.js';
 import { getErrorMessage, InputError } from '../InputError.js';
 
 const SOURCE_DOWNLOAD_LIMITS: DownloadLimits = {

@@ -1,11 +1,11 @@
 import { serialize } from 'node:v8';
 import { Piscina } from 'piscina';
 import { HttpProblem } from '../http/problem.js';
-import { memoizeLastCall } from '../memoizeLastCall.js';
+import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import type { AsyncPlanner } from '../modules/plan/routes.js';
 import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
 import type { PlannerTask, SharedValue } from './plannerWorker.js';
-import { copyToSharedMemory } from '../sharedMemory.js';
+import { copyToSharedMemory } from '../utils/sharedMemory.js';
 
 const MAX_PENDING_TASKS_PER_THREAD = 32;
 const RETRY_AFTER_SECONDS = 1;

@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import { afterAll, describe, expect, it } from 'vitest';
 import { readBoundaryFile } from '../../../src/feeds/boundary/readBoundaryFile.js';
 import { readOsmFile } from '../../../src/feeds/osm/readOsmFile.js';
-import { getDistanceMeters } from '../../../src/geometry.js';
+import { getDistanceMeters } from '../../../src/geometry/coordinate.js';
 import { readRegionFile } from '../../../src/region/readRegionFile.js';
 import { BIKE_STATIONS, CAR_STATIONS } from '../description/rentals.js';
 import { generateSampleRegion } from '../generateSampleRegion.js';

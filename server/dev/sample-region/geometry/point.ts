@@ -1,5 +1,5 @@
 import type { Position } from 'geojson';
-import type { Coordinate } from '../../../src/geometry.js';
+import type { Coordinate } from '../../../src/geometry/coordinate.js';
 
 /** Metres east and north of DEFAULT_POSITION. Headings are radians counterclockwise from east. */
 export type Point = [x: number, y: number];

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../../../src/collections.js';
+import { getOrCreate } from '../../../src/utils/collections.js';
 import { getDistance, interpolatePoint, type Point } from './point.js';
 
 /** Points closer than this are the same point. */

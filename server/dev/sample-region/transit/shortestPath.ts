@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { getOrCreate } from '../../../src/collections.js';
+import { getOrCreate } from '../../../src/utils/collections.js';
 import { getDistance, type Point } from '../geometry/point.js';
 
 export type Adjacency = Map<Point, Point[]>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatZodError } from '../../formatZodError.js';
+import { formatZodError } from '../../utils/formatZodError.js';
 import { InputError } from '../../InputError.js';
 import { parseFileContent } from '../readJson.js';
 import * as schemas from './fileSchemas.js';

@@ -1,5 +1,5 @@
 import type { Operator } from '../../modules/pois/schemas.js';
-import { filterUrl } from '../../urlFilter.js';
+import { filterUrl } from '../../utils/urlFilter.js';
 import type { PricingSegmentRow, RentalUris } from './fileSchemas.js';
 import type { GbfsFiles } from './readGbfsFiles.js';
 import type { PricingPlan, PricingSegment } from './types.js';

@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import type { Operator } from '../../modules/pois/schemas.js';
 
 /** `rateCents` is charged at `start` and again every `interval` (once if 0), until `end`. The unit is minutes or km. */

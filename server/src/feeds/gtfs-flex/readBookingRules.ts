@@ -1,4 +1,4 @@
-import { filterUrl } from '../../urlFilter.js';
+import { filterUrl } from '../../utils/urlFilter.js';
 import type { CsvRow } from '../csv/readCsv.js';
 import { parseGtfsTime } from '../gtfs/serviceDay.js';
 import type { TableReader } from '../gtfs/tableReader.js';

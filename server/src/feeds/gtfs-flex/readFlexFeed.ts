@@ -1,5 +1,5 @@
-import { sortBy } from '../../aggregates.js';
-import { getOrCreate } from '../../collections.js';
+import { sortBy } from '../../utils/aggregates.js';
+import { getOrCreate } from '../../utils/collections.js';
 import { toScopedId } from '../../routing/transit/timetable/ids.js';
 import { createLine } from '../../routing/transit/timetable/lines.js';
 import type { CsvRow } from '../csv/readCsv.js';

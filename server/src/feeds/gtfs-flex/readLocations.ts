@@ -1,6 +1,6 @@
 import { bbox } from '@turf/bbox';
 import { z } from 'zod';
-import { getOrCreate } from '../../collections.js';
+import { getOrCreate } from '../../utils/collections.js';
 import { toScopedId } from '../../routing/transit/timetable/ids.js';
 import { areaGeometrySchema } from '../boundary/areaGeometrySchema.js';
 import type { GtfsArchive } from '../gtfs/archive.js';

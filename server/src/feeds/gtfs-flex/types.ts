@@ -1,6 +1,6 @@
 // Ids are `<feed id>:<source id>` unless they are documented as source ids.
 import type { MultiPolygon, Polygon } from 'geojson';
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import type { Line } from '../../modules/stops/schemas.js';
 import type { Accessibility, GtfsAgency, GtfsService } from '../gtfs/types.js';
 import type { SkippedRows } from '../skippedRows.js';

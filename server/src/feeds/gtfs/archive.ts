@@ -3,7 +3,7 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import type { Readable } from 'node:stream';
 import yauzl from 'yauzl';
-import { sumBy } from '../../aggregates.js';
+import { sumBy } from '../../utils/aggregates.js';
 import { getErrorMessage, InputError } from '../../InputError.js';
 
 const MAX_UNZIPPED_BYTES = 2 * 1024 ** 3;

@@ -1,4 +1,4 @@
-import { getDistanceMeters } from '../../geometry.js';
+import { getDistanceMeters } from '../../geometry/coordinate.js';
 import { BLANK, type StopTimeRow } from './stopTimeTable.js';
 
 /** The distance of each row from the first, along the shape if the rows give it. */

@@ -1,4 +1,4 @@
-import { sumBy } from '../../aggregates.js';
+import { sumBy } from '../../utils/aggregates.js';
 import { InputError } from '../../InputError.js';
 import type { CsvRow, SkipReason } from '../csv/readCsv.js';
 import { listSkipCauses } from '../skippedRows.js';

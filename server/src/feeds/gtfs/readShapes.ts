@@ -1,5 +1,5 @@
-import { getOrCreate } from '../../collections.js';
-import type { Coordinate } from '../../geometry.js';
+import { getOrCreate } from '../../utils/collections.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import { parseCoordinate } from './readStops.js';
 import type { TableReader } from './tableReader.js';
 

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../../collections.js';
+import { getOrCreate } from '../../utils/collections.js';
 import type { CsvRow, SkipReason } from '../csv/readCsv.js';
 import { recordSkippedRow } from '../skippedRows.js';
 import { interpolateTimes } from './interpolateTimes.js';

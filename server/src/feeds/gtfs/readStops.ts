@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import type { CsvRow } from '../csv/readCsv.js';
 import type { TableReader } from './tableReader.js';
 import type { Accessibility, GtfsStop } from './types.js';

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../../collections.js';
+import { getOrCreate } from '../../utils/collections.js';
 import { parseAccessibility } from './readStops.js';
 import { getRouteMode, toModeVariantId } from './routeTypes.js';
 import type { TableReader } from './tableReader.js';

@@ -1,7 +1,7 @@
 // A service day is a calendar date, held as its number of days since 1970-01-01.
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
-import { getOrCreate } from '../../collections.js';
+import { getOrCreate } from '../../utils/collections.js';
 import type { GtfsService } from './types.js';
 
 export const SECONDS_PER_DAY = 86_400;

@@ -1,4 +1,4 @@
-import { Interner } from '../../interner.js';
+import { Interner } from '../../utils/interner.js';
 import type { GtfsStop, GtfsStopTime, GtfsTrip } from './types.js';
 
 /** Stands for a blank time or shape_dist_traveled. */

@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import type { Line, Stop } from '../../modules/stops/schemas.js';
 import type { CsvRow } from '../csv/readCsv.js';
 import type { SkippedRows } from '../skippedRows.js';

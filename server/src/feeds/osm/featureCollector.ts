@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import type { GeometryStore } from './geometryStore.js';
 import { findLandmarkCategory } from './landmarkCategories.js';
 import type {

@@ -1,5 +1,5 @@
-import { getCentroid } from '../../centroid.js';
-import type { Coordinate } from '../../geometry.js';
+import { getCentroid } from '../../geometry/centroid.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import type { Bounds } from '../boundary/types.js';
 import type { OsmElement, OsmRelation, OsmWay, WayNode } from './types.js';
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { formatZodError } from '../../formatZodError.js';
+import { formatZodError } from '../../utils/formatZodError.js';
 import type { OsmElement, OsmNode, OsmRelation, OsmWay } from './types.js';
 
 const coordinateShape = { lat: z.number(), lon: z.number() };

@@ -1,5 +1,5 @@
 import type { PlaceCategory } from '../../geocoding/types.js';
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 
 export type OsmTags = Partial<Record<string, string>>;
 

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
-import type { AreaPredicate, Coordinate } from '../../geometry.js';
+import type { AreaPredicate, Coordinate } from '../../geometry/coordinate.js';
 import { InputError } from '../../InputError.js';
 import { readCsv, type CsvRow, type SkipReason } from '../csv/readCsv.js';
 import { listSkipCauses, type SkippedRows } from '../skippedRows.js';

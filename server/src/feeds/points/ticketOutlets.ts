@@ -1,4 +1,4 @@
-import type { AreaPredicate, Coordinate } from '../../geometry.js';
+import type { AreaPredicate, Coordinate } from '../../geometry/coordinate.js';
 import {
   readPointFile,
   type PointFile,

@@ -2,7 +2,7 @@ import { getEpochSeconds, type Clock } from '../../clock.js';
 import type { AlertPeriod } from '../../feeds/gtfs-realtime/alertPeriods.js';
 import type { Language } from '../../language.js';
 import type { Timetable } from '../../routing/transit/timetable/types.js';
-import { filterUrl } from '../../urlFilter.js';
+import { filterUrl } from '../../utils/urlFilter.js';
 import type { ResolvedAlert } from './resolveAlerts.js';
 import type { AlertScope } from './resolveSelector.js';
 import type { Alert } from './schemas.js';

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { deduplicateBy } from '../../aggregates.js';
+import { deduplicateBy } from '../../utils/aggregates.js';
 import type { FeedAlert } from '../../feeds/gtfs-realtime/alerts.js';
 import { feedScopedIdSchema } from '../../http/schemas.js';
 import { toScopedId } from '../../routing/transit/timetable/ids.js';

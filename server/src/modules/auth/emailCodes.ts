@@ -4,7 +4,7 @@ import { emailCodes } from '../../db/schema/emailCodes.js';
 import type { Mailer } from '../../mail/mailer.js';
 import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
 import type { SessionDependencies } from './authentication.js';
-import { computeKeyedHash } from '../../keyedHash.js';
+import { computeKeyedHash } from '../../utils/keyedHash.js';
 import type { CodeLimits } from './throttle.js';
 
 export const CODE_LIFETIME_MINUTES = 10;

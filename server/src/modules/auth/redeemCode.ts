@@ -9,7 +9,7 @@ import {
   type CodeScope,
   type EmailCodeDependencies,
 } from './emailCodes.js';
-import { computeKeyedHash } from '../../keyedHash.js';
+import { computeKeyedHash } from '../../utils/keyedHash.js';
 
 interface CodeAttempt {
   scope: CodeScope;

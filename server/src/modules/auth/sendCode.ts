@@ -15,7 +15,7 @@ import {
   type EmailCode,
   type EmailCodeDependencies,
 } from './emailCodes.js';
-import { computeKeyedHash } from '../../keyedHash.js';
+import { computeKeyedHash } from '../../utils/keyedHash.js';
 import {
   buildThrottleRules,
   deleteThrottleEvents,

@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../../db/database.js';
 import { throttleEvents } from '../../db/schema/emailCodes.js';
 import { HttpProblem } from '../../http/problem.js';
 import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
-import { computeKeyedHash } from '../../keyedHash.js';
+import { computeKeyedHash } from '../../utils/keyedHash.js';
 
 const HOUR_MS = 60 * 60_000;
 const DAY_MS = 24 * HOUR_MS;

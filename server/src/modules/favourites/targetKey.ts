@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import type { Endpoint, FavouriteTarget } from './schemas.js';
 
 // About 1 m.

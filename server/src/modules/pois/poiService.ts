@@ -4,10 +4,10 @@ import type {
   ServiceState,
   SharedCar,
 } from '../../feeds/gbfs/types.js';
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import { HttpProblem } from '../../http/problem.js';
-import { memoizeLastCall } from '../../memoizeLastCall.js';
-import { createPointIndex } from '../../pointIndex.js';
+import { memoizeLastCall } from '../../utils/memoizeLastCall.js';
+import { createPointIndex } from '../../geometry/pointIndex.js';
 import {
   POI_TYPES,
   type Poi,

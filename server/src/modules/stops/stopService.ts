@@ -3,7 +3,7 @@ import { getEpochSeconds, type Clock } from '../../clock.js';
 import { SECONDS_PER_DAY } from '../../feeds/gtfs/serviceDay.js';
 import type { CarpoolStop } from '../../feeds/points/carpoolStops.js';
 import { HttpProblem } from '../../http/problem.js';
-import { createPointIndex } from '../../pointIndex.js';
+import { createPointIndex } from '../../geometry/pointIndex.js';
 import type { Territory } from '../../routing/territory/territory.js';
 import {
   listDepartures,

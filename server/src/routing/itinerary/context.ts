@@ -1,5 +1,5 @@
 import type { LineMode } from '../../feeds/gtfs/types.js';
-import { getDistanceMeters } from '../../geometry.js';
+import { getDistanceMeters } from '../../geometry/coordinate.js';
 import type { LegMode } from '../../modules/plan/legSchema.js';
 import type { PlanQuery } from '../../modules/plan/schemas.js';
 import type { StreetPath } from '../street/types.js';

@@ -1,4 +1,4 @@
-import { sumBy } from '../../aggregates.js';
+import { sumBy } from '../../utils/aggregates.js';
 import type { PricingPlan, PricingSegment } from '../../feeds/gbfs/types.js';
 import type { LegFare } from '../../modules/plan/legSchema.js';
 import type {

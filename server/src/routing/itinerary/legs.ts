@@ -1,6 +1,6 @@
 // The planner's own form of a leg. It has no geometry or directions: response/ adds those to the
 // itineraries that are kept. Instants are epoch seconds.
-import { sumBy } from '../../aggregates.js';
+import { sumBy } from '../../utils/aggregates.js';
 import type { RentalStation, SharedCar } from '../../feeds/gbfs/types.js';
 import type { FlexRide } from '../../feeds/gtfs-flex/flexRides.js';
 import type { Accessibility } from '../../feeds/gtfs/types.js';

@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import type { StreetPath, StreetProfile, TargetSet } from '../street/types.js';
 import type { RequestContext } from './context.js';
 import type { LegSpan, RouteLeg } from './legs.js';

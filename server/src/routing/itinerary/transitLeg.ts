@@ -1,4 +1,7 @@
-import { type Coordinate, getDistanceMeters } from '../../geometry.js';
+import {
+  type Coordinate,
+  getDistanceMeters,
+} from '../../geometry/coordinate.js';
 import type { TimedLeg, TransitLeg } from './legs.js';
 import type { Network } from './network.js';
 

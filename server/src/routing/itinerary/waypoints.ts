@@ -1,5 +1,5 @@
 import type { FlexStop } from '../../feeds/gtfs-flex/types.js';
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import type { LegEndpoint } from '../../modules/plan/legSchema.js';
 import type { PoiType } from '../../modules/pois/schemas.js';
 

@@ -1,4 +1,4 @@
-import { getDistanceMeters } from '../../geometry.js';
+import { getDistanceMeters } from '../../geometry/coordinate.js';
 import { type Arrival, NO_NODE, type Search } from './searchState.js';
 import { getLinkSpeedMps } from './speeds.js';
 import {

@@ -3,7 +3,7 @@ import {
   type Point,
   projectCoordinate,
   unprojectPoint,
-} from '../planar.js';
+} from '../../geometry/planar.js';
 import { isSamePosition } from './arrivals.js';
 import { slicePolyline } from './polyline.js';
 import {

@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 import { PROFILE_SPEEDS_MPS } from './speeds.js';
 import type { Footpath, StreetRouter } from './types.js';
 

@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { getTurnAngle, type Point } from '../planar.js';
+import { getTurnAngle, type Point } from '../../geometry/planar.js';
 import {
   findNearestPosition,
   getBearingBetweenOffsets,

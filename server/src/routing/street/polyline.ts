@@ -4,7 +4,7 @@ import {
   getPointDistance,
   interpolatePoint,
   type Point,
-} from '../planar.js';
+} from '../../geometry/planar.js';
 
 interface PolylinePosition {
   /** Distance along the polyline from its first point. */

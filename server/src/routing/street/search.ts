@@ -1,4 +1,4 @@
-import { getVectorLength, type Point } from '../planar.js';
+import { getVectorLength, type Point } from '../../geometry/planar.js';
 import {
   getLinkSeconds,
   getPartialEdgeSeconds,

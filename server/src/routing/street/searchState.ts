@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import type { Point } from '../planar.js';
+import type { Point } from '../../geometry/planar.js';
 import type { Adjacency, ProfileNetwork, StreetGraph } from './streetGraph.js';
 import type { TargetApproach, TreeQuery } from './types.js';
 

@@ -1,4 +1,4 @@
-import { getTurnAngle, type Point } from '../planar.js';
+import { getTurnAngle, type Point } from '../../geometry/planar.js';
 import { getBearingBetweenOffsets } from './polyline.js';
 import type { WayKind } from './types.js';
 

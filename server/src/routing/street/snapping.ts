@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
-import { getOrCreate } from '../../collections.js';
-import type { Coordinate } from '../../geometry.js';
-import { projectCoordinate } from '../planar.js';
+import { getOrCreate } from '../../utils/collections.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
+import { projectCoordinate } from '../../geometry/planar.js';
 import { findNearestPosition } from './polyline.js';
 import {
   getBackwardArc,

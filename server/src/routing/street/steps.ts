@@ -1,4 +1,4 @@
-import type { Point } from '../planar.js';
+import type { Point } from '../../geometry/planar.js';
 import {
   getSectionTurnAngle,
   getStartBearing,

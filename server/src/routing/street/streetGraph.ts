@@ -1,4 +1,4 @@
-import type { Point, Projection } from '../planar.js';
+import type { Point, Projection } from '../../geometry/planar.js';
 import { type StreetProfile, WAY_KINDS, type WayKind } from './types.js';
 
 export const NO_NAME = -1;

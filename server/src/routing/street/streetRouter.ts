@@ -1,4 +1,4 @@
-import { projectCoordinate } from '../planar.js';
+import { projectCoordinate } from '../../geometry/planar.js';
 import { buildPath, getArrivalCost } from './buildPath.js';
 import { runSearch } from './search.js';
 import { createSearchLabels } from './searchState.js';

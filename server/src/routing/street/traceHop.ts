@@ -1,4 +1,7 @@
-import { type Coordinate, getDistanceMeters } from '../../geometry.js';
+import {
+  type Coordinate,
+  getDistanceMeters,
+} from '../../geometry/coordinate.js';
 import type { StreetRouter } from './types.js';
 
 // Past these limits the bus uses a road that cars cannot, and the car path would mislead.

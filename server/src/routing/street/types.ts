@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../geometry.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
 
 export type StreetProfile = 'walk' | 'wheelchair' | 'bike' | 'car';
 

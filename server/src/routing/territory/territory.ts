@@ -2,13 +2,16 @@ import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
 import type { Bounds, Municipality } from '../../feeds/boundary/types.js';
-import { type Coordinate, getDistanceMeters } from '../../geometry.js';
+import {
+  type Coordinate,
+  getDistanceMeters,
+} from '../../geometry/coordinate.js';
 import {
   createProjection,
   findNearestSegmentPoint,
   projectCoordinate,
   unprojectPoint,
-} from '../planar.js';
+} from '../../geometry/planar.js';
 
 const SERVICE_MARGIN_METERS = 5000;
 // Keeps a coordinate at exactly SERVICE_MARGIN_METERS inside despite floating-point error.

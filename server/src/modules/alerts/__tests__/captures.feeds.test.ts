@@ -4,7 +4,7 @@ import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { createFakeClock } from '../../../../test/fakeClock.js';
 import { parseAlerts } from '../../../feeds/gtfs-realtime/alerts.js';
 import { readGtfsFeed } from '../../../feeds/gtfs/readGtfsFeed.js';
-import { getDistanceMeters } from '../../../geometry.js';
+import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { compileTimetable } from '../../../routing/transit/timetable/compileTimetable.js';
 import { createAlertService } from '../alertService.js';
 import { resolveAlerts } from '../resolveAlerts.js';

@@ -1,7 +1,7 @@
 import { X509Certificate } from 'node:crypto';
 import { decodeProtectedHeader, jwtVerify } from 'jose';
 import { z } from 'zod';
-import { formatZodError } from '../../../formatZodError.js';
+import { formatZodError } from '../../../utils/formatZodError.js';
 import { getErrorMessage } from '../../../InputError.js';
 import {
   InvalidReceiptError,

@@ -8,8 +8,8 @@ import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
 import { openGtfsArchive } from '../../../feeds/gtfs/archive.js';
 import { readOsmElements } from '../../../feeds/osm/readOsmElements.js';
-import { getDistanceMeters } from '../../../geometry.js';
-import { decodePolyline, encodePolyline } from '../../../polyline.js';
+import { getDistanceMeters } from '../../../geometry/coordinate.js';
+import { decodePolyline, encodePolyline } from '../../../geometry/polyline.js';
 import { createStreetRouter } from '../../street/streetRouter.js';
 
 const NOT_ACCESSIBLE = '2';

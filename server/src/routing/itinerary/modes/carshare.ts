@@ -1,4 +1,4 @@
-import { deduplicateBy, sortBy } from '../../../aggregates.js';
+import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
 import type { SharedCar } from '../../../feeds/gbfs/types.js';
 import type { SearchContext } from '../context.js';
 import type { CarshareLeg, LegSpan } from '../legs.js';

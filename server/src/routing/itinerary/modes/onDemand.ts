@@ -1,5 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { getOrCreate } from '../../../collections.js';
+import { getOrCreate } from '../../../utils/collections.js';
 import {
   findPickupWindow,
   type FlexRide,
@@ -8,7 +8,7 @@ import {
 } from '../../../feeds/gtfs-flex/flexRides.js';
 import type { FlexFeed, FlexLocation } from '../../../feeds/gtfs-flex/types.js';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
-import { Interner } from '../../../interner.js';
+import { Interner } from '../../../utils/interner.js';
 import { getBookingTimeSeconds } from '../booking.js';
 import type { SearchContext } from '../context.js';
 import type { LegSpan } from '../legs.js';

@@ -1,4 +1,4 @@
-import { deduplicateBy, sortBy } from '../../../aggregates.js';
+import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
 import type { Network } from '../network.js';
 import { findReachableStops } from '../streets.js';
 import { createPoiWaypoint, type Waypoint } from '../waypoints.js';

@@ -1,5 +1,5 @@
 import type { StartWindow } from '../../../feeds/gtfs-flex/flexRides.js';
-import type { Coordinate } from '../../../geometry.js';
+import type { Coordinate } from '../../../geometry/coordinate.js';
 import type { SearchContext } from '../context.js';
 import type { LegSpan, RouteLeg } from '../legs.js';
 import type { Side } from '../streets.js';

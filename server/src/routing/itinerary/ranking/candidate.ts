@@ -1,4 +1,4 @@
-import { sumBy } from '../../../aggregates.js';
+import { sumBy } from '../../../utils/aggregates.js';
 import type { StartWindow } from '../../../feeds/gtfs-flex/flexRides.js';
 import type { LegMode } from '../../../modules/plan/legSchema.js';
 import type { SearchContext } from '../context.js';

@@ -1,4 +1,4 @@
-import { getDistanceMeters } from '../../../geometry.js';
+import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import type { TripCall } from '../../transit/timetable/tripRun.js';
 import { isStopUsable, type SearchContext } from '../context.js';
 import {

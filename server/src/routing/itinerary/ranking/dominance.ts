@@ -1,4 +1,4 @@
-import { deduplicateBy, sortBy } from '../../../aggregates.js';
+import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
 import type { LegMode } from '../../../modules/plan/legSchema.js';
 import {
   type Candidate,

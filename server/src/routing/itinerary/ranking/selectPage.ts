@@ -1,4 +1,4 @@
-import { deduplicateBy, sortBy } from '../../../aggregates.js';
+import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
 import type { Itinerary } from '../../../modules/plan/schemas.js';
 import type { SearchContext } from '../context.js';
 import {

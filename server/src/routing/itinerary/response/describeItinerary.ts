@@ -1,4 +1,4 @@
-import { sumBy } from '../../../aggregates.js';
+import { sumBy } from '../../../utils/aggregates.js';
 import type { LegFare } from '../../../modules/plan/legSchema.js';
 import type {
   Itinerary,
@@ -14,7 +14,7 @@ import {
 } from '../legs.js';
 import { encodeItineraryId } from '../refresh/itineraryId.js';
 import { describeLeg } from './describeLeg.js';
-import { formatInstant } from '../../../instant.js';
+import { formatInstant } from '../../instant.js';
 import { countClockMinutes } from './clockMinutes.js';
 import { isItineraryStepFree } from './stepFree.js';
 

@@ -3,7 +3,7 @@ import type {
   Leg,
   LegFare,
 } from '../../../modules/plan/legSchema.js';
-import { encodePolyline } from '../../../polyline.js';
+import { encodePolyline } from '../../../geometry/polyline.js';
 import type { StreetPath } from '../../street/types.js';
 import { getRideGeometry } from '../../transit/timetable/rideGeometry.js';
 import type { RequestContext } from '../context.js';
@@ -26,7 +26,7 @@ import {
   describeRental,
 } from './describeService.js';
 import { describeTrip } from './describeTrip.js';
-import { formatInstant } from '../../../instant.js';
+import { formatInstant } from '../../instant.js';
 import { countClockMinutes } from './clockMinutes.js';
 
 function getLegPath(

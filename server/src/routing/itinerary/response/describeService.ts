@@ -4,7 +4,7 @@ import {
 } from '../../../feeds/gtfs-flex/bookingPeriod.js';
 import type { LegBooking, LegRental } from '../../../modules/plan/legSchema.js';
 import type { Operator } from '../../../modules/pois/schemas.js';
-import { filterUrl } from '../../../urlFilter.js';
+import { filterUrl } from '../../../utils/urlFilter.js';
 import { findBookedPickup } from '../booking.js';
 import type { RequestContext } from '../context.js';
 import type { TimedLeg } from '../legs.js';
@@ -13,7 +13,7 @@ import {
   isRentalAvailable,
 } from '../modes/availability.js';
 import { isRoundTrip } from '../modes/carshare.js';
-import { formatInstant } from '../../../instant.js';
+import { formatInstant } from '../../instant.js';
 
 interface Contact {
   name: string;

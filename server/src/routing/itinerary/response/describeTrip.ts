@@ -11,7 +11,7 @@ import {
   type TimedLeg,
   type TransitLeg,
 } from '../legs.js';
-import { formatInstant } from '../../../instant.js';
+import { formatInstant } from '../../instant.js';
 
 type TripFields = Pick<Leg, 'lineId' | 'line' | 'delayMin' | 'trip'>;
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../../../aggregates.js';
+import { sumBy } from '../../../utils/aggregates.js';
 import type { StopAccess } from '../../transit/search/types.js';
 import { isStopUsable, type SearchContext } from '../context.js';
 import { type RouteLeg, sumDurations } from '../legs.js';

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../../../collections.js';
+import { getOrCreate } from '../../../utils/collections.js';
 import type { Journey, Ride } from '../../transit/search/types.js';
 import { getTripRun } from '../../transit/timetable/tripRun.js';
 import type { SearchContext } from '../context.js';

@@ -1,5 +1,5 @@
 import type { StartWindow } from '../../../feeds/gtfs-flex/flexRides.js';
-import { getDistanceMeters } from '../../../geometry.js';
+import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { PROFILE_SPEEDS_MPS } from '../../street/speeds.js';
 import { isStopUsable, type SearchContext } from '../context.js';
 import { type LegSpan, type RouteLeg, sumDurations } from '../legs.js';

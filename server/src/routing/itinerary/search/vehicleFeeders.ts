@@ -1,5 +1,5 @@
-import { deduplicateBy, sortBy, sumBy } from '../../../aggregates.js';
-import { getDistanceMeters } from '../../../geometry.js';
+import { deduplicateBy, sortBy, sumBy } from '../../../utils/aggregates.js';
+import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { isStopUsable, type SearchContext } from '../context.js';
 import { getLegPriceCents } from '../fares.js';
 import { type LegSpan, type RouteLeg, sumDurations } from '../legs.js';

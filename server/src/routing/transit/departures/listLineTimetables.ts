@@ -1,5 +1,5 @@
-import { groupBy } from '../../../collections.js';
-import { formatInstant } from '../../../instant.js';
+import { groupBy } from '../../../utils/collections.js';
+import { formatInstant } from '../../instant.js';
 import type { StopTimetable } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
 import { compareLines } from '../timetable/lines.js';

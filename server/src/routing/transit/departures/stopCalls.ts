@@ -1,4 +1,4 @@
-import { formatInstant } from '../../../instant.js';
+import { formatInstant } from '../../instant.js';
 import type { Departure } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
 

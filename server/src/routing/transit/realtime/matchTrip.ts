@@ -1,4 +1,4 @@
-import { groupBy } from '../../../collections.js';
+import { groupBy } from '../../../utils/collections.js';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
 import { toFrequencyTripId, toScopedId } from '../timetable/ids.js';

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../../../collections.js';
+import { getOrCreate } from '../../../utils/collections.js';
 import { ScheduleBuilder } from '../timetable/scheduleBuilder.js';
 import type { AddedTrip } from './addedTrip.js';
 import type { CallPrediction } from './predictCalls.js';

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../../../collections.js';
+import { getOrCreate } from '../../../utils/collections.js';
 import { indexByNode } from '../indexByNode.js';
 import type { CallTable } from './callTable.js';
 import type { SearchRoute } from './searchRoute.js';

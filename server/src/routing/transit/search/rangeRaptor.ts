@@ -1,5 +1,5 @@
 // Range RAPTOR: Delling, Pajor and Werneck, "Round-Based Public Transit Routing", 2012.
-import { groupBy } from '../../../collections.js';
+import { groupBy } from '../../../utils/collections.js';
 import { RouteScanner } from './routeScanner.js';
 import type { Endpoint, SearchPass } from './searchPass.js';
 import { type SearchPath, tracePath } from './searchPath.js';

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { groupBy } from '../../../collections.js';
+import { groupBy } from '../../../utils/collections.js';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { Timetable } from '../timetable/types.js';
 import type { Transfers, TransferTable } from '../transfers/types.js';

@@ -1,12 +1,15 @@
-import { getOrCreate } from '../../../collections.js';
+import { getOrCreate } from '../../../utils/collections.js';
 import { formatServiceDay } from '../../../feeds/gtfs/serviceDay.js';
 import type {
   GtfsRoute,
   GtfsService,
   GtfsStop,
 } from '../../../feeds/gtfs/types.js';
-import type { AreaPredicate, Coordinate } from '../../../geometry.js';
-import { Interner } from '../../../interner.js';
+import type {
+  AreaPredicate,
+  Coordinate,
+} from '../../../geometry/coordinate.js';
+import { Interner } from '../../../utils/interner.js';
 import {
   FeedCompiler,
   type SourceFeed,

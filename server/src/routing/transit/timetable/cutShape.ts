@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import type { Coordinate } from '../../../geometry.js';
+import type { Coordinate } from '../../../geometry/coordinate.js';
 
 /** A stop further than this from the shape shows that the shape is wrong there. */
 const MAX_STOP_OFFSET_METERS = 300;

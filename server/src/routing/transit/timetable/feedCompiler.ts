@@ -1,4 +1,4 @@
-import { getOrCreate } from '../../../collections.js';
+import { getOrCreate } from '../../../utils/collections.js';
 import type {
   GtfsFeed,
   GtfsRoute,
@@ -6,8 +6,8 @@ import type {
   GtfsStopTime,
   GtfsTrip,
 } from '../../../feeds/gtfs/types.js';
-import type { Coordinate } from '../../../geometry.js';
-import type { Interner } from '../../../interner.js';
+import type { Coordinate } from '../../../geometry/coordinate.js';
+import type { Interner } from '../../../utils/interner.js';
 import { expandFrequencies } from './expandFrequencies.js';
 import { listHeadsigns } from './headsigns.js';
 import type { HopBuilder } from './hopBuilder.js';

@@ -1,7 +1,7 @@
-import { getOrCreate } from '../../../collections.js';
-import type { Coordinate } from '../../../geometry.js';
-import { Interner } from '../../../interner.js';
-import { encodePolyline } from '../../../polyline.js';
+import { getOrCreate } from '../../../utils/collections.js';
+import type { Coordinate } from '../../../geometry/coordinate.js';
+import { Interner } from '../../../utils/interner.js';
+import { encodePolyline } from '../../../geometry/polyline.js';
 import { cutShape } from './cutShape.js';
 
 export type HopDrawer = (

@@ -1,4 +1,4 @@
-import { findLowerBound } from '../../../collections.js';
+import { findLowerBound } from '../../../utils/collections.js';
 import {
   getServiceDayStart,
   isServiceActive,

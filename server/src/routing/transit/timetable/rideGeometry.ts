@@ -1,5 +1,5 @@
-import type { Coordinate } from '../../../geometry.js';
-import { decodePolyline } from '../../../polyline.js';
+import type { Coordinate } from '../../../geometry/coordinate.js';
+import { decodePolyline } from '../../../geometry/polyline.js';
 import type { Pattern, Timetable } from './types.js';
 
 /** The vehicle's path. A hop without a known path is a straight line between its stops. */

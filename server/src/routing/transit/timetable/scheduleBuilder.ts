@@ -1,6 +1,6 @@
-import { getOrCreate } from '../../../collections.js';
+import { getOrCreate } from '../../../utils/collections.js';
 import type { GtfsService } from '../../../feeds/gtfs/types.js';
-import { Interner } from '../../../interner.js';
+import { Interner } from '../../../utils/interner.js';
 import type { Pattern, Schedule, Trip } from './types.js';
 
 export type PatternDefinition = Pick<

@@ -1,7 +1,7 @@
-import { getCentroid } from '../../../centroid.js';
-import { groupBy } from '../../../collections.js';
+import { getCentroid } from '../../../geometry/centroid.js';
+import { groupBy } from '../../../utils/collections.js';
 import type { Accessibility, GtfsStop } from '../../../feeds/gtfs/types.js';
-import { getDistanceMeters } from '../../../geometry.js';
+import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { compareLines } from './lines.js';
 import type { StopGroup, Timetable, TransitStop } from './types.js';
 

@@ -1,4 +1,4 @@
-import { getOrCreate, groupBy } from '../../../collections.js';
+import { getOrCreate, groupBy } from '../../../utils/collections.js';
 import type { GtfsTransferEnd } from '../../../feeds/gtfs/types.js';
 import type { SourceFeed } from './feedCompiler.js';
 import { toScopedId } from './ids.js';

@@ -5,7 +5,7 @@ import type {
   GtfsService,
   GtfsTransfer,
 } from '../../../feeds/gtfs/types.js';
-import type { Coordinate } from '../../../geometry.js';
+import type { Coordinate } from '../../../geometry/coordinate.js';
 import type { Line, Stop } from '../../../modules/stops/schemas.js';
 
 export interface TimetableFeed {

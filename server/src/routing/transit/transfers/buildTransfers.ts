@@ -1,5 +1,5 @@
-import { groupBy } from '../../../collections.js';
-import { getDistanceMeters } from '../../../geometry.js';
+import { groupBy } from '../../../utils/collections.js';
+import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { PROFILE_SPEEDS_MPS } from '../../street/speeds.js';
 import { indexByNode } from '../indexByNode.js';
 import type {

@@ -1,4 +1,4 @@
-import { getOrCreate, groupBy } from '../../../collections.js';
+import { getOrCreate, groupBy } from '../../../utils/collections.js';
 import type { Footpath } from '../../street/types.js';
 import type {
   Timetable,

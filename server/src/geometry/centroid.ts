@@ -1,5 +1,5 @@
-import { sumBy } from './aggregates.js';
-import type { Coordinate } from './geometry.js';
+import { sumBy } from '../utils/aggregates.js';
+import type { Coordinate } from './coordinate.js';
 
 /** The mean of at least one coordinate. */
 export function getCentroid(coordinates: readonly Coordinate[]): Coordinate {

@@ -1,5 +1,5 @@
 import polylineCodec from '@googlemaps/polyline-codec';
-import type { Coordinate } from './geometry.js';
+import type { Coordinate } from './coordinate.js';
 
 export function encodePolyline(coordinates: Coordinate[]): string {
   return polylineCodec.encode(coordinates.map(({ lat, lon }) => [lat, lon]));

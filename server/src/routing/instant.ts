@@ -1,5 +1,5 @@
-import { memoizeLastCall } from './memoizeLastCall.js';
-import { formatServiceDay, SECONDS_PER_DAY } from './feeds/gtfs/serviceDay.js';
+import { memoizeLastCall } from '../utils/memoizeLastCall.js';
+import { formatServiceDay, SECONDS_PER_DAY } from '../feeds/gtfs/serviceDay.js';
 
 const TWO_DIGIT_NUMBERS = Array.from({ length: 60 }, (_, value) =>
   String(value).padStart(2, '0'),

@@ -1,6 +1,6 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { getDistanceMeters, type Coordinate } from './geometry.js';
+import { getDistanceMeters, type Coordinate } from './coordinate.js';
 
 export type WithDistance<Point> = Point & { distanceMeters: number };
 

@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { expect, it } from 'vitest';
-import { startHttpServer } from '../../test/httpServer.js';
+import { startHttpServer } from '../../../test/httpServer.js';
 import { streamDownload } from '../download.js';
 
 const LIMITS = { timeoutMs: 60_000, maxBytes: 10 };

@@ -1,4 +1,4 @@
-import { getErrorMessage } from './InputError.js';
+import { getErrorMessage } from '../InputError.js';
 
 export interface DownloadLimits {
   timeoutMs: number;

@@ -1,4 +1,4 @@
-import type { Coordinate } from '../geometry.js';
+import type { Coordinate } from './coordinate.js';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
