@@ -5,9 +5,9 @@ import Star from 'lucide-react-native/icons/star';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, ScalePressable, Text } from '../components/ui';
+import { TabList } from '../components/ui/TabList';
 import { useStyles } from './TabBar.styles';
 
 const ICON_SIZE = 24;
@@ -38,8 +38,7 @@ export function TabBarView({
   const { bottom: paddingBottom } = useSafeAreaInsets();
 
   return (
-    <View
-      role="tablist"
+    <TabList
       style={[styles.bar, { paddingBottom }]}
       onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
     >
@@ -72,6 +71,6 @@ export function TabBarView({
           </ScalePressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }

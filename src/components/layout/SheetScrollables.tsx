@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../theme';
+import { PullToRefresh } from './PullToRefresh';
 import { IsInSheetContext } from './Sheet';
 
 interface SheetScrollViewProps {
@@ -44,8 +45,16 @@ export function SheetScrollView({
   );
 }
 
+interface SheetListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  /** Pull to refresh, on a page only: in a sheet the same gesture lowers the sheet. */
+  onRefresh?: () => Promise<unknown>;
+}
+
 /** The virtualised counterpart of `SheetScrollView`. */
-export function SheetList<Item>(listProps: FlashListProps<Item>): ReactElement {
+export function SheetList<Item>({
+  onRefresh,
+  ...listProps
+}: SheetListProps<Item>): ReactElement {
   const isInSheet = useContext(IsInSheetContext);
   const renderSheetScrollView = useBottomSheetScrollableCreator();
   const padding = useContentPadding();
@@ -54,6 +63,11 @@ export function SheetList<Item>(listProps: FlashListProps<Item>): ReactElement {
     <FlashList
       contentContainerStyle={padding}
       renderScrollComponent={isInSheet ? renderSheetScrollView : undefined}
+      refreshControl={
+        onRefresh && !isInSheet ? (
+          <PullToRefresh onRefresh={onRefresh} />
+        ) : undefined
+      }
       {...listProps}
     />
   );
