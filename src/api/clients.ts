@@ -64,7 +64,10 @@ function recordServerTime(response: AxiosResponse): AxiosResponse {
   const lastServerTimeMs = Date.parse(response.headers.date);
 
   if (!Number.isNaN(lastServerTimeMs)) {
-    useServerTimeStore.setState({ lastServerTimeMs });
+    useServerTimeStore.setState({
+      lastServerTimeMs,
+      clockOffsetMs: Date.now() - lastServerTimeMs,
+    });
   }
   return response;
 }
