@@ -1,5 +1,7 @@
 import type { Schemas } from '../../src/api/types';
+import { busStopFixture, lineFixtures } from '../fixtures/stops';
 import { privateApiMock } from './apiMocks';
+import { TEST_SESSION } from './session';
 
 type Favourite = Schemas['Favourite'];
 
@@ -20,7 +22,15 @@ export function mockFavouritesApi(
     .reply(() => [200, { favourites: listFavourites() }]);
 
   privateApiMock.onPost('/favourites').reply(({ data }) => {
-    const favourite: Favourite = JSON.parse(data);
+    const creation = JSON.parse(data);
+    const favourite: Favourite = {
+      ...creation,
+      userId: TEST_SESSION.userId,
+      isAvailable: true,
+      line: Object.values(lineFixtures).find(({ id }) => id === creation.refId),
+      stop: creation.refId === busStopFixture.id ? busStopFixture : undefined,
+    };
+
     favourites.splice(favourite.order, 0, favourite);
     return [201, favourite];
   });

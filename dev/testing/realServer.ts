@@ -1,8 +1,7 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { waitForServer } from '../../scripts/waitForServer';
+import { spawnTestServer } from '../../scripts/spawnTestServer';
 
 export interface RealServer {
   apiUrl: string;
@@ -42,24 +41,7 @@ export async function startRealServer(): Promise<RealServer> {
   const apiUrl = `http://127.0.0.1:${apiPort}`;
   const controlUrl = `http://127.0.0.1:${controlPort}`;
 
-  const serverProcess = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'dev/e2e.ts'],
-    {
-      cwd: 'server',
-      env: {
-        ...process.env,
-        PORT: `${apiPort}`,
-        DEV_CONTROL_PORT: `${controlPort}`,
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
-  if (!(await waitForServer(serverProcess, `${controlUrl}/feeds`))) {
-    throw new Error(
-      `server/dev/e2e.ts exited with code ${serverProcess.exitCode}`,
-    );
-  }
+  const serverProcess = await spawnTestServer(apiPort, controlPort);
 
   return {
     apiUrl,
