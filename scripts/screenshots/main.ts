@@ -8,8 +8,24 @@ import { createStoryPage, loadStorybook, showStory } from './storyPage';
 import { getVariant } from './variants';
 
 const OUTPUT_DIRECTORY = '.output/screenshots';
+/** A page mostly waits for its story to settle, so several capture concurrently. */
+const PAGE_COUNT = 3;
+const MIN_BATCH_SIZE = 15;
 
-async function captureVariant(
+function splitIntoBatches(storyIds: string[]): string[][] {
+  const batchSize = Math.max(
+    MIN_BATCH_SIZE,
+    Math.ceil(storyIds.length / PAGE_COUNT),
+  );
+
+  return Array.from(
+    { length: Math.ceil(storyIds.length / batchSize) },
+    (_, batchIndex) =>
+      storyIds.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
+  );
+}
+
+async function captureStories(
   browser: Browser,
   storybookUrl: string,
   variantName: string,
@@ -61,7 +77,11 @@ runScript(async () => {
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     for (const variantName of values.variants.split(',')) {
-      await captureVariant(browser, storybookUrl, variantName, storyIds);
+      await Promise.all(
+        splitIntoBatches(storyIds).map(batch =>
+          captureStories(browser, storybookUrl, variantName, batch),
+        ),
+      );
     }
   } finally {
     await browser.close();

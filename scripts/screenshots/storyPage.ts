@@ -7,6 +7,7 @@ const TIMEOUT_MS = 120_000;
 const SETTLING_TIME_MS = 800;
 
 declare const __STORYBOOK_ADDONS_CHANNEL__: Channel;
+declare const __STORYBOOK_PREVIEW__: { extract(): Promise<unknown> };
 
 export async function createStoryPage(
   browser: Browser,
@@ -35,6 +36,11 @@ export async function loadStorybook(
   await page
     .locator('body.sb-show-main, body.sb-show-errordisplay')
     .waitFor({ state: 'attached' });
+
+  // Imports every story now, so that a file saved during the run does not load a second copy of a module.
+  await page.evaluate(async () => {
+    await __STORYBOOK_PREVIEW__.extract();
+  });
 }
 
 /** Switches story without a page load, as Storybook's own test runner does. */
