@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { radius, spacing } from '../../theme';
@@ -9,11 +9,9 @@ interface LineBadgeProps {
   size?: 'small' | 'large';
 }
 
-export function LineBadge({
-  line,
-  size = 'small',
-}: LineBadgeProps): ReactElement {
-  return (
+/** Memoised, because it often shares a row with a countdown. */
+export const LineBadge = memo(
+  ({ line, size = 'small' }: LineBadgeProps): ReactElement => (
     <View style={[styles.badge, styles[size], { backgroundColor: line.color }]}>
       <Text
         variant={size === 'large' ? 'rowTitle' : 'secondary'}
@@ -25,8 +23,8 @@ export function LineBadge({
         {line.shortName}
       </Text>
     </View>
-  );
-}
+  ),
+);
 
 const styles = StyleSheet.create({
   badge: {

@@ -3,5 +3,4 @@ import { spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: 14 },
-  scrollingHeader: { marginHorizontal: -spacing.lg },
 });

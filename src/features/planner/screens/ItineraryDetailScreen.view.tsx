@@ -2,7 +2,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   MapScreen,
   MapTopBar,
@@ -22,9 +21,11 @@ import { ItineraryHeader } from '../components/detail/ItineraryHeader';
 import { buildItineraryMap } from '../components/detail/itineraryMap';
 import {
   TicketActions,
+  UncoveredLegsNote,
   type TicketActionsProps,
 } from '../components/detail/TicketActions';
 import { Timeline, type TimelineProps } from '../components/detail/Timeline';
+import { ItineraryFacts } from '../components/ItineraryFacts';
 import {
   findItineraryWarning,
   isOutdatedItineraryError,
@@ -86,9 +87,6 @@ export function ItineraryDetailView({
     );
   }
 
-  // Large text would leave no room under a pinned header, so it scrolls instead.
-  const header = <ItineraryHeader itinerary={itinerary} />;
-
   return (
     <MapScreen
       map={map}
@@ -106,9 +104,8 @@ export function ItineraryDetailView({
       }
       footer={renderFooter()}
     >
-      {!isLargeText && header}
+      <ItineraryHeader itinerary={itinerary} />
       <SheetScrollView contentStyle={styles.content}>
-        {isLargeText && <View style={styles.scrollingHeader}>{header}</View>}
         {warning && (
           <Banner
             variant={warning.severity}
@@ -122,6 +119,8 @@ export function ItineraryDetailView({
           <StaleDataBanner error={refreshError} updatedAtMs={updatedAt} />
         )}
         <Timeline {...timelineProps} />
+        {isLargeText && <ItineraryFacts itinerary={itinerary} />}
+        {isLargeText && <UncoveredLegsNote itinerary={itinerary} />}
         <DataAgeCaption updatedAt={updatedAt} />
       </SheetScrollView>
     </MapScreen>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { LineBadge } from '../../../components/transit';
 import { Text } from '../../../components/ui';
 import { getCountdownMin } from '../utils/departureRules';
@@ -18,14 +18,23 @@ export function DestinationRow({ next, following }: Destination): ReactElement {
         />
       }
     >
-      <Text
-        variant="label"
-        weight="medium"
-        color={next.isCancelled ? 'foregroundMuted' : 'foreground'}
-        isStruckThrough={next.isCancelled}
-      >
-        {next.headsign}
-      </Text>
+      <Headsign text={next.headsign} isCancelled={next.isCancelled} />
     </DepartureLayout>
   );
 }
+
+interface HeadsignProps {
+  text: string;
+  isCancelled: boolean;
+}
+
+const Headsign = memo(({ text, isCancelled }: HeadsignProps): ReactElement => (
+  <Text
+    variant="label"
+    weight="medium"
+    color={isCancelled ? 'foregroundMuted' : 'foreground'}
+    isStruckThrough={isCancelled}
+  >
+    {text}
+  </Text>
+));

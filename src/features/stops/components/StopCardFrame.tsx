@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
@@ -50,19 +50,30 @@ export function StopCardFrame({
       accessibilityLabel={joinSentences([headerLabel, contentLabel])}
       onPress={onPress}
     >
-      <RowContent
-        title={title}
-        leading={<ModeIcon mode={kind} />}
-        trailing={
-          <Icon icon={ChevronRight} color="foregroundMuted" size={18} />
-        }
-      >
-        <StopSubtitle stop={stop} text={subtitle} />
-      </RowContent>
+      <StopCardHeader stop={stop} title={title} subtitle={subtitle} />
       <View style={styles.content}>{children}</View>
     </Card>
   );
 }
+
+interface HeaderContent {
+  stop: Schemas['Stop'];
+  title: string;
+  subtitle?: string | null;
+}
+
+/** Memoised, because each countdown tick gives the frame a new `contentLabel`. */
+const StopCardHeader = memo(
+  ({ stop, title, subtitle }: HeaderContent): ReactElement => (
+    <RowContent
+      title={title}
+      leading={<ModeIcon mode={stop.kind} />}
+      trailing={<Icon icon={ChevronRight} color="foregroundMuted" size={18} />}
+    >
+      <StopSubtitle stop={stop} text={subtitle} />
+    </RowContent>
+  ),
+);
 
 const styles = StyleSheet.create({
   content: {

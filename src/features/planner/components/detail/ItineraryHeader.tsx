@@ -6,6 +6,7 @@ import { MINUTE_MS } from '../../../../constants/time';
 import { useAccessibilityFocus } from '../../../../hooks/useAccessibilityFocus';
 import { useCurrency } from '../../../../hooks/useCurrency';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { createThemedStyles, spacing } from '../../../../theme';
 import {
   formatDay,
@@ -24,6 +25,7 @@ import { SPOKEN } from '../../utils/translate';
 import { ItineraryFacts } from '../ItineraryFacts';
 import { TripDuration } from '../TripDuration';
 
+/** At large text it shows only the times, which leaves the sheet to the timeline. */
 export function ItineraryHeader({
   itinerary,
 }: {
@@ -32,6 +34,7 @@ export function ItineraryHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const headerRef = useAccessibilityFocus();
+  const isLargeText = useIsLargeText();
   const now = useCurrentTime(MINUTE_MS);
   const fare = describeItineraryFare(itinerary, useCurrency());
   const day =
@@ -60,25 +63,19 @@ export function ItineraryHeader({
         </Text>
       )}
       <View style={styles.row}>
-        <Text variant="sheetTitle" isTabular>
+        <Text
+          variant={isLargeText ? 'rowTitle' : 'sheetTitle'}
+          weight="bold"
+          isTabular
+        >
           {formatTimeRange(itinerary)}
         </Text>
         <TripDuration
-          variant="screenTitle"
+          variant={isLargeText ? 'rowTitle' : 'screenTitle'}
           durationMin={itinerary.durationMin}
         />
       </View>
-      <View style={styles.row}>
-        <ItineraryFacts itinerary={itinerary} />
-        <Text
-          variant="secondary"
-          weight="semibold"
-          color="foregroundSecondary"
-          isTabular
-        >
-          {fare}
-        </Text>
-      </View>
+      {!isLargeText && <ItineraryFacts itinerary={itinerary} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../../api/types';
 import { Button, IconText } from '../../../../components/ui';
 import { useCurrency } from '../../../../hooks/useCurrency';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { formatPrice } from '../../../../utils/quantityFormat';
 import type { HeldTicket } from '../../../tickets';
 import type { Itinerary } from '../../types';
@@ -27,11 +28,11 @@ export function TicketActions({
 }: TicketActionsProps): ReactElement {
   const { t } = useTranslation('planner');
   const currency = useCurrency();
-  const uncoveredLegs = describeUncoveredLegs(itinerary);
+  const isLargeText = useIsLargeText();
 
   return (
     <>
-      {uncoveredLegs && <IconText icon={Info} text={uncoveredLegs} />}
+      {!isLargeText && <UncoveredLegsNote itinerary={itinerary} />}
       {heldTicket ? (
         <Button
           icon={heldTicket.isActive ? QrCode : Ticket}
@@ -57,4 +58,17 @@ export function TicketActions({
       )}
     </>
   );
+}
+
+/** Sits above the buttons, or under the timeline at large text. */
+export function UncoveredLegsNote({
+  itinerary,
+}: {
+  itinerary: Itinerary;
+}): ReactElement | null {
+  const note = describeUncoveredLegs(itinerary);
+
+  return note && itinerary.tickets.length > 0 ? (
+    <IconText icon={Info} text={note} />
+  ) : null;
 }

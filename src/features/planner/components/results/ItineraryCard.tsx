@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Text } from '../../../../components/ui';
@@ -7,7 +7,6 @@ import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { spacing } from '../../../../theme';
 import type { Itinerary } from '../../types';
 import { COUNTDOWN_INTERVAL_MS } from '../../utils/departureText';
-import { describeItineraryFare } from '../../utils/fares';
 import {
   buildItineraryLabel,
   formatTimeRange,
@@ -22,15 +21,13 @@ interface ItineraryCardProps {
   onPress: (itinerary: Itinerary) => void;
 }
 
+/** The label and `DepartureSummary` share one clock. The other parts are memoised, so a tick skips them. */
 export function ItineraryCard({
   itinerary,
   onPress,
 }: ItineraryCardProps): ReactElement {
-  const { t } = useTranslation('planner');
-  // The card itself ticks, because its accessibility label includes the countdown.
   const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const currency = useCurrency();
-  const [tag] = itinerary.tags;
 
   return (
     <Card
@@ -38,45 +35,44 @@ export function ItineraryCard({
       onPress={() => onPress(itinerary)}
       style={styles.card}
     >
-      <View style={styles.row}>
-        <View style={styles.times}>
-          <Text variant="section" isTabular>
-            {formatTimeRange(itinerary)}
-          </Text>
-          {tag && (
-            <Badge
-              label={t(`tags.${tag}`)}
-              tone={tag === 'best' ? 'accent' : 'neutral'}
-            />
-          )}
-        </View>
-        <TripDuration
-          variant="sheetTitle"
-          durationMin={itinerary.durationMin}
-        />
-      </View>
-      <SegmentBar legs={itinerary.legs} />
+      <TimesAndSegments itinerary={itinerary} />
       <View style={styles.details}>
         <DepartureSummary itinerary={itinerary} now={now} />
-        <View style={styles.row}>
-          <ItineraryFacts itinerary={itinerary} />
-          <Text
-            variant="secondary"
-            weight="bold"
-            color={
-              itinerary.fareEstimateCents === null
-                ? 'foregroundMuted'
-                : 'foreground'
-            }
-            isTabular
-          >
-            {describeItineraryFare(itinerary, currency)}
-          </Text>
-        </View>
+        <ItineraryFacts itinerary={itinerary} />
       </View>
     </Card>
   );
 }
+
+const TimesAndSegments = memo(
+  ({ itinerary }: { itinerary: Itinerary }): ReactElement => {
+    const { t } = useTranslation('planner');
+    const [tag] = itinerary.tags;
+
+    return (
+      <>
+        <View style={styles.row}>
+          <View style={styles.times}>
+            <Text variant="section" isTabular>
+              {formatTimeRange(itinerary)}
+            </Text>
+            {tag && (
+              <Badge
+                label={t(`tags.${tag}`)}
+                tone={tag === 'best' ? 'accent' : 'neutral'}
+              />
+            )}
+          </View>
+          <TripDuration
+            variant="sheetTitle"
+            durationMin={itinerary.durationMin}
+          />
+        </View>
+        <SegmentBar legs={itinerary.legs} />
+      </>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: spacing.md },
