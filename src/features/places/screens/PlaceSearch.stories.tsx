@@ -7,6 +7,7 @@ import {
 import { placeFixtures } from '../../../../dev/fixtures/places';
 import { ApiError } from '../../../api/errors';
 import { StarButton } from '../../../components/ui';
+import { i18n } from '../../../i18n';
 import { PlaceIconChips } from '../components/PlaceIconChips';
 import { SavedPlaceList } from '../components/SavedPlaceList';
 import { listSavedPlaces } from '../utils/savedPlaces';
@@ -103,8 +104,10 @@ export const ServerError: Story = {
 };
 
 export const AddFavourite: Story = {
+  render: args => (
+    <PlaceSearchView {...args} title={i18n.t('add.title', { ns: 'places' })} />
+  ),
   args: {
-    title: 'Add a place',
     currentPosition: undefined,
     renderAccessory: undefined,
     recentPlaces: placeFixtures.slice(0, 2),

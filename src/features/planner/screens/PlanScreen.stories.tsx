@@ -11,10 +11,11 @@ import {
 } from '../../../../dev/fixtures/itineraries';
 import { placeFixtures } from '../../../../dev/fixtures/places';
 import { regionFixture } from '../../../../dev/fixtures/region';
-import { ListCard, SectionHeader } from '../../../components/ui';
+import { ListCard } from '../../../components/ui';
 import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
 import { ModeSheet } from '../components/form/ModeSheet';
 import { TimeSheet } from '../components/form/TimeSheet';
+import { JourneysHeader } from '../components/home/FavouriteJourneys';
 import { JourneyRow } from '../components/home/JourneyRow';
 import type { Itinerary, ResultsState } from '../types';
 import { PlanView } from './PlanScreen.view';
@@ -78,10 +79,7 @@ export const WithJourneys: Story = {
     recentSearches,
     children: (
       <>
-        <SectionHeader
-          title="Your journeys"
-          action={{ label: 'See all', onPress: action('onSeeAll') }}
-        />
+        <JourneysHeader onSeeAll={action('onSeeAll')} />
         <ListCard>
           <JourneyRow
             title="Work"

@@ -23,7 +23,6 @@ export function FavouriteJourneys({
   onSelect,
   onSeeAll,
 }: FavouriteJourneysProps): ReactElement | null {
-  const { t } = useTranslation(['planner', 'common']);
   const favourites = useFavourites();
   const journeys = favourites
     .filter(favourite => favourite.kind === 'journey')
@@ -35,10 +34,7 @@ export function FavouriteJourneys({
 
   return (
     <>
-      <SectionHeader
-        title={t('journeys.title')}
-        action={{ label: t('common:actions.seeAll'), onPress: onSeeAll }}
-      />
+      <JourneysHeader onSeeAll={onSeeAll} />
       <ListCard>
         {journeys.map(journey => (
           <LiveJourneyRow
@@ -53,6 +49,19 @@ export function FavouriteJourneys({
         ))}
       </ListCard>
     </>
+  );
+}
+
+export function JourneysHeader({
+  onSeeAll,
+}: Pick<FavouriteJourneysProps, 'onSeeAll'>): ReactElement {
+  const { t } = useTranslation(['planner', 'common']);
+
+  return (
+    <SectionHeader
+      title={t('journeys.title')}
+      action={{ label: t('common:actions.seeAll'), onPress: onSeeAll }}
+    />
   );
 }
 
