@@ -86,7 +86,6 @@ const lightIllustrationColors = {
   lake: '#BDD7FF',
   ripple: '#FFFFFF',
   hull: '#0D34CC',
-  disc: '#D9E3FF',
   discWave: '#FFFFFF8C',
 };
 
@@ -100,8 +99,7 @@ const darkIllustrationColors: typeof lightIllustrationColors = {
   lake: '#2B4699',
   ripple: '#8FA9FF',
   hull: '#0A1650',
-  disc: '#1D2747',
-  discWave: '#8FA9FF24',
+  discWave: '#FFFFFF12',
 };
 
 export interface Theme {

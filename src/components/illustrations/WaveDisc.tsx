@@ -1,30 +1,39 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { createThemedStyles, radius, useTheme } from '../../theme';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { radius, tones, useTheme, type Tone } from '../../theme';
 
 const DISC_SIZE = 148;
 const COMPACT_DISC_SIZE = 96;
 const ICON_SIZE_RATIO = 0.38;
+const TINT_OPACITY = 0.14;
 
 interface WaveDiscProps {
   icon: LucideIcon;
+  tone?: Tone;
   isCompact?: boolean;
 }
 
 /** An icon above two waves, in a disc. */
 export function WaveDisc({
   icon: Glyph,
+  tone = 'accent',
   isCompact,
 }: WaveDiscProps): ReactElement {
-  const styles = useStyles();
   const { colors, illustrationColors } = useTheme();
+  const color = colors[tones[tone].foreground];
   const size = isCompact ? COMPACT_DISC_SIZE : DISC_SIZE;
 
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
       <Svg viewBox="0 0 148 148" style={StyleSheet.absoluteFill}>
+        <Rect
+          width={DISC_SIZE}
+          height={DISC_SIZE}
+          fill={color}
+          fillOpacity={TINT_OPACITY}
+        />
         <Path
           d="M0 102c18-10 32 6 52 6s36-17 60-17c14 0 25 5 36 11v46H0z"
           fill={illustrationColors.discWave}
@@ -35,21 +44,13 @@ export function WaveDisc({
         />
       </Svg>
       <View style={styles.icon}>
-        <Glyph
-          size={size * ICON_SIZE_RATIO}
-          color={colors.accent}
-          strokeWidth={1.5}
-        />
+        <Glyph size={size * ICON_SIZE_RATIO} color={color} strokeWidth={1.5} />
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ illustrationColors }) => ({
-  disc: {
-    overflow: 'hidden',
-    borderRadius: radius.pill,
-    backgroundColor: illustrationColors.disc,
-  },
+const styles = StyleSheet.create({
+  disc: { overflow: 'hidden', borderRadius: radius.pill },
   icon: { height: '84%', alignItems: 'center', justifyContent: 'center' },
-}));
+});

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { spacing } from '../../theme';
+import { spacing, type Tone } from '../../theme';
 import { WaveDisc } from '../illustrations/WaveDisc';
 import { Button, type Action } from './Button';
 import { Entrance } from './Entrance';
@@ -12,6 +12,8 @@ const SHORT_WINDOW_HEIGHT = 700;
 
 interface StateMessageProps {
   icon: LucideIcon;
+  /** Colours the illustration of an outcome, such as a refused payment. */
+  tone?: Tone;
   title: string;
   message: string;
   action?: Action;
@@ -23,6 +25,7 @@ interface StateMessageProps {
 /** An empty, error, offline or permission state: what happened and the next step. */
 export function StateMessage({
   icon,
+  tone,
   title,
   message,
   action,
@@ -37,6 +40,7 @@ export function StateMessage({
     <Entrance style={[styles.state, !isCompact && styles.centered]}>
       <WaveDisc
         icon={icon}
+        tone={tone}
         isCompact={isCompact || height < SHORT_WINDOW_HEIGHT}
       />
       <View style={styles.texts}>
@@ -47,10 +51,12 @@ export function StateMessage({
           {message}
         </Text>
       </View>
-      <View style={styles.actions}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button {...secondaryAction} variant="text" />}
-      </View>
+      {(action || secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button {...secondaryAction} variant="text" />}
+        </View>
+      )}
     </Entrance>
   );
 }

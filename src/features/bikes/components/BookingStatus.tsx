@@ -45,7 +45,11 @@ export function BookingStatus({
         </>
       ) : (
         <View style={styles.outcome}>
-          <WaveDisc icon={OUTCOME_ICONS[state]} isCompact />
+          <WaveDisc
+            icon={OUTCOME_ICONS[state]}
+            tone={state === 'started' ? 'success' : 'neutral'}
+            isCompact
+          />
           <Text color="foregroundSecondary" align="center">
             {t(`${state}.message`, {
               operator: station.operator.name,

@@ -5,6 +5,7 @@ import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/ui';
+import type { Tone } from '../../../theme';
 
 export type OutcomeStatus =
   | 'paid'
@@ -13,6 +14,13 @@ export type OutcomeStatus =
   | 'stillPending'
   | 'unavailable'
   | 'unsupported';
+
+const OUTCOME_TONES: Partial<Record<OutcomeStatus, Tone>> = {
+  paid: 'success',
+  failed: 'error',
+  pending: 'warning',
+  stillPending: 'warning',
+};
 
 interface PurchaseOutcomeProps {
   status: OutcomeStatus;
@@ -55,6 +63,7 @@ export function PurchaseOutcome({
   return (
     <StateMessage
       key={status}
+      tone={OUTCOME_TONES[status]}
       title={t(`buy.${status}.title`)}
       message={t(`buy.${status}.message`, { items })}
       {...propsByStatus[status]}

@@ -13,7 +13,7 @@ import { ValidityPeriod } from './ValidityPeriod';
 
 interface TicketSummaryCardProps {
   ticket: WalletTicket;
-  /** Without it, the card shows the period of a validation made now. */
+  /** Set for an expired ticket. Without it, the card shows the period of a validation made now. */
   activatedAtMs?: number;
 }
 
@@ -29,7 +29,10 @@ export function TicketSummaryCard({
   return (
     <Card hasPadding={false} style={styles.card}>
       <View style={styles.product}>
-        <WaveDisc icon={PRODUCT_ICONS[ticket.productType]} />
+        <WaveDisc
+          icon={PRODUCT_ICONS[ticket.productType]}
+          tone={activatedAtMs ? 'neutral' : 'accent'}
+        />
         <Text
           role="heading"
           variant="sheetTitle"
