@@ -12,13 +12,24 @@ import type { LocalNotification, NotificationService } from '../interfaces';
 
 export function createNotifications(): NotificationService {
   const pressListeners = new Set<(url: string) => void>();
+  // A press that arrived before any listener. On iOS it is the only report of a launch by a press.
+  let pendingUrl: string | null = null;
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     const url = getUrl(detail.notification);
 
     if (type === EventType.PRESS && url !== null) {
+      pendingUrl = pressListeners.size === 0 ? url : null;
       pressListeners.forEach(listener => listener(url));
     }
+  }
+
+  async function getInitialUrl(): Promise<string | null> {
+    const initialPress = await notifee.getInitialNotification();
+    const url = pendingUrl ?? getUrl(initialPress?.notification);
+
+    pendingUrl = null;
+    return url;
   }
 
   // A press that resumes the app arrives as a background event on Android.
@@ -27,8 +38,7 @@ export function createNotifications(): NotificationService {
 
   return {
     display: Platform.OS === 'ios' ? displayOnIos : displayOnAndroid,
-    getInitialUrl: async () =>
-      getUrl((await notifee.getInitialNotification())?.notification),
+    getInitialUrl,
     onPress(listener) {
       pressListeners.add(listener);
       return () => pressListeners.delete(listener);

@@ -43,6 +43,16 @@ it('returns the URL of the notification that launched the app', async () => {
   expect(await createNotifications().getInitialUrl()).toBe(url);
 });
 
+it('returns a press that arrived before any listener as the initial URL, once', async () => {
+  const notifications = createNotifications();
+
+  const [emitEvent] = jest.mocked(notifee.onForegroundEvent).mock.calls[0];
+  emitEvent({ type: EventType.PRESS, detail });
+
+  expect(await notifications.getInitialUrl()).toBe(url);
+  expect(await notifications.getInitialUrl()).toBeNull();
+});
+
 describeOnPlatform('ios', () => {
   it('displays the text unchanged', async () => {
     await createNotifications().display(notification);
