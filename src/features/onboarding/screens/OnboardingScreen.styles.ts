@@ -30,7 +30,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingTop: spacing.md,
-    paddingBottom: 20,
+    paddingBottom: spacing.lg,
   },
   dot: {
     width: 6,

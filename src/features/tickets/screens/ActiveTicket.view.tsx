@@ -23,6 +23,7 @@ import { RunningClock } from '../components/RunningClock';
 import { TicketQrCode } from '../components/TicketQrCode';
 import { ValidityPeriod } from '../components/ValidityPeriod';
 import { Wave } from '../components/Wave';
+import { WrongClockBanner } from '../components/WrongClockBanner';
 import type { ActivationDetails } from '../utils/ticketState';
 import { formatTripNumber, formatUntil } from '../utils/ticketText';
 import type { DeviceKey } from '../wallet/types';
@@ -33,6 +34,7 @@ interface ActiveTicketViewProps {
   deviceKey: DeviceKey;
   /** True once an attempt to sync the activation has failed. */
   isSyncDelayed: boolean;
+  isClockWrong: boolean;
   onClose: () => void;
 }
 
@@ -41,6 +43,7 @@ export function ActiveTicketView({
   activation,
   deviceKey,
   isSyncDelayed,
+  isClockWrong,
   onClose,
 }: ActiveTicketViewProps): ReactElement {
   const { t } = useTranslation('tickets');
@@ -78,6 +81,7 @@ export function ActiveTicketView({
             colors={lightTheme.colors}
           />
         </Entrance>
+        {isClockWrong && <WrongClockBanner />}
         <View style={styles.notes}>
           <Text variant="rowTitle" color="onFill" align="center">
             {t('active.instruction')}

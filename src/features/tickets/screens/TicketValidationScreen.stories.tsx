@@ -41,6 +41,7 @@ const meta = {
     state: buildState(unusedSingle),
     isActivating: false,
     hasSyncFailed: false,
+    isClockWrong: false,
     onActivate: action('onActivate'),
     onBuy: action('onBuy'),
     onClose: action('onClose'),
@@ -60,10 +61,16 @@ export const ConfirmPass: Story = {
   args: { state: buildState(unusedDayPass) },
 };
 
+export const ConfirmWrongClock: Story = { args: { isClockWrong: true } };
+
 export const Active: Story = { args: { state: buildState(activeSingle) } };
 
 export const ActiveOffline: Story = {
   args: { ...Active.args, hasSyncFailed: true },
+};
+
+export const ActiveWrongClock: Story = {
+  args: { ...Active.args, isClockWrong: true },
 };
 
 export const ActiveTrip: Story = {

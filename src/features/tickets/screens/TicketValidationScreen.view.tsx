@@ -15,6 +15,7 @@ import { radius } from '../../../theme';
 import { AnnouncedBanner } from '../components/AnnouncedBanner';
 import { StorageErrorState } from '../components/StorageErrorState';
 import { TicketSummaryCard } from '../components/TicketSummaryCard';
+import { WrongClockBanner } from '../components/WrongClockBanner';
 import type { ValidationState } from '../utils/ticketState';
 import type { DeviceKey } from '../wallet/types';
 import { ActiveTicketView } from './ActiveTicket.view';
@@ -27,6 +28,7 @@ interface TicketValidationScreenViewProps {
   state: ValidationScreenState;
   isActivating: boolean;
   hasSyncFailed: boolean;
+  isClockWrong: boolean;
   onActivate: () => void;
   onBuy: (productId: string) => void;
   onClose: () => void;
@@ -38,6 +40,7 @@ export function TicketValidationScreenView({
   state,
   isActivating,
   hasSyncFailed,
+  isClockWrong,
   onActivate,
   onBuy,
   onClose,
@@ -61,6 +64,7 @@ export function TicketValidationScreenView({
             />
           }
         >
+          {isClockWrong && <WrongClockBanner />}
           <TicketSummaryCard ticket={state.ticket} />
           <Banner
             variant="info"
@@ -75,6 +79,7 @@ export function TicketValidationScreenView({
           activation={state.activation}
           deviceKey={state.deviceKey}
           isSyncDelayed={hasSyncFailed && !state.activation.isSynced}
+          isClockWrong={isClockWrong}
           onClose={onClose}
         />
       );
