@@ -16,6 +16,8 @@ interface AppProps {
 export function App({ services, initialization }: AppProps): ReactElement {
   const { isDark } = useTheme();
   const [isInitialized, setIsInitialized] = useState(false);
+  // The URL that launched the app may lead to the screen that crashed.
+  const [hasCrashed, setHasCrashed] = useState(false);
 
   useEffect(() => {
     initialization.then(() => setIsInitialized(true));
@@ -24,8 +26,11 @@ export function App({ services, initialization }: AppProps): ReactElement {
   return (
     <AppProviders services={services}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <ErrorBoundary FallbackComponent={CrashScreen}>
-        {isInitialized && <RootNavigator />}
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onReset={() => setHasCrashed(true)}
+      >
+        {isInitialized && <RootNavigator shouldOpenInitialUrl={!hasCrashed} />}
       </ErrorBoundary>
     </AppProviders>
   );

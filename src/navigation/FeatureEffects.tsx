@@ -5,8 +5,12 @@ import { useAutomaticWalletSync } from '../features/tickets';
 import { useDeepLinks } from './useDeepLinks';
 
 /** Runs the effects that outlive any screen. As a component, it re-renders without the navigator. */
-export function FeatureEffects(): null {
-  useDeepLinks();
+export function FeatureEffects({
+  shouldOpenInitialUrl,
+}: {
+  shouldOpenInitialUrl: boolean;
+}): null {
+  useDeepLinks(shouldOpenInitialUrl);
   usePlannerResets();
   useAutomaticWalletSync();
   useSettingsSync();

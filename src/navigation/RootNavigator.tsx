@@ -29,7 +29,11 @@ import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({
+  shouldOpenInitialUrl,
+}: {
+  shouldOpenInitialUrl: boolean;
+}): ReactElement {
   const hasCompletedOnboarding = useSettingsStore(
     settings => settings.hasCompletedOnboarding,
   );
@@ -41,7 +45,9 @@ export function RootNavigator(): ReactElement {
       onReady={() => setIsReady(true)}
       documentTitle={{ enabled: false }}
     >
-      {isReady && hasCompletedOnboarding && <FeatureEffects />}
+      {isReady && hasCompletedOnboarding && (
+        <FeatureEffects shouldOpenInitialUrl={shouldOpenInitialUrl} />
+      )}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasCompletedOnboarding ? (
           <>

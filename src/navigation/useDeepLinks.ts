@@ -19,8 +19,8 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
   },
 };
 
-/** Opens rivelac:// URLs from other apps and from notifications, including one that launched the app. */
-export function useDeepLinks(): void {
+/** Opens rivelac:// URLs from other apps and from notifications. The initial URL is the one that launched the app. */
+export function useDeepLinks(shouldOpenInitialUrl: boolean): void {
   const navigation = useNavigation();
   const { links, notifications } = useServices();
 
@@ -35,13 +35,16 @@ export function useDeepLinks(): void {
       }
     }
 
-    links.getInitialUrl().then(openUrl);
-    notifications.getInitialUrl().then(openUrl);
+    if (shouldOpenInitialUrl) {
+      links.getInitialUrl().then(openUrl);
+      notifications.getInitialUrl().then(openUrl);
+    }
+
     const subscriptions = [
       links.onUrl(openUrl),
       notifications.onPress(openUrl),
     ];
 
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [links, navigation, notifications]);
+  }, [links, navigation, notifications, shouldOpenInitialUrl]);
 }
