@@ -2,7 +2,6 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StarButton } from '../../../components/ui';
 import { useFavouriteToggle } from '../hooks/useFavouriteToggle';
 import type { FavouriteDraft } from '../types';
-import { buildStarLabel } from '../utils/favouriteText';
 
 interface FavouriteStarProps {
   draft: FavouriteDraft;
@@ -14,15 +13,7 @@ export function FavouriteStar({
   draft,
   variant,
 }: FavouriteStarProps): ReactElement {
-  const { isFavourite, toggleFavourite } = useFavouriteToggle();
-  const isStarred = isFavourite(draft);
+  const { getStarProps } = useFavouriteToggle();
 
-  return (
-    <StarButton
-      isStarred={isStarred}
-      variant={variant}
-      accessibilityLabel={buildStarLabel(draft, isStarred)}
-      onPress={() => toggleFavourite(draft)}
-    />
-  );
+  return <StarButton {...getStarProps(draft)} variant={variant} />;
 }

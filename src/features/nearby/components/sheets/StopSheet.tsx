@@ -16,7 +16,6 @@ import { useSpeech } from '../../../../hooks/useSpeech';
 import { StopAlertBanner } from '../../../alerts';
 import {
   buildLineDraft,
-  buildStarLabel,
   buildStopDraft,
   FavouriteStar,
   useFavouriteToggle,
@@ -115,22 +114,16 @@ export function StopSheet({
 function StarredDepartures(
   props: Omit<ComponentProps<typeof NextDepartures>, 'renderLineAccessory'>,
 ): ReactElement {
-  const { isFavourite, toggleFavourite } = useFavouriteToggle();
+  const { getStarProps } = useFavouriteToggle();
 
-  function renderLineStar(line: Schemas['Line']): ReactElement {
-    const draft = buildLineDraft(line);
-    const isStarred = isFavourite(draft);
-
-    return (
-      <StarButton
-        isStarred={isStarred}
-        accessibilityLabel={buildStarLabel(draft, isStarred)}
-        onPress={() => toggleFavourite(draft)}
-      />
-    );
-  }
-
-  return <NextDepartures {...props} renderLineAccessory={renderLineStar} />;
+  return (
+    <NextDepartures
+      {...props}
+      renderLineAccessory={line => (
+        <StarButton {...getStarProps(buildLineDraft(line))} />
+      )}
+    />
+  );
 }
 
 function SpeechAction({ board }: { board: DepartureBoard }): ReactElement {
