@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { ScalePressable } from './ScalePressable';
+import { TabList } from './TabList';
 import { Text } from './Text';
 
 interface TabsProps<Value> {
@@ -18,7 +18,7 @@ export function Tabs<Value extends string | number>({
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={styles.tabs}>
+    <TabList style={styles.tabs}>
       {tabs.map(({ value, label }) => {
         const isSelected = value === selectedValue;
 
@@ -42,7 +42,7 @@ export function Tabs<Value extends string | number>({
           </ScalePressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

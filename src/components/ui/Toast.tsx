@@ -8,6 +8,7 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import {
   createThemedStyles,
   radius,
@@ -50,13 +51,16 @@ export function showToast(options: ToastOptions): void {
 /** Mounted last in the app, and last in any native modal that shows toasts. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      // The library's own keyboard avoidance works on iOS only.
+      avoidKeyboard={false}
+      bottomOffset={insets.bottom + keyboardHeight + BOTTOM_OFFSET}
     />
   );
 }

@@ -36,7 +36,7 @@ const meta: Meta<typeof StopTimetableScreenView> = {
     onSelectLine: action('onSelectLine'),
     onSelectDirection: action('onSelectDirection'),
     onToggleSpeech: action('onToggleSpeech'),
-    onRetry: action('onRetry'),
+    onRetry: async () => action('onRetry')(),
     onBack: action('onBack'),
   },
 };

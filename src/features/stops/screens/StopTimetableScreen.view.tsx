@@ -39,7 +39,7 @@ interface StopTimetableScreenViewProps {
   onSelectLine: (lineId: string) => void;
   onSelectDirection: (headsign: string) => void;
   onToggleSpeech: () => void;
-  onRetry: () => void;
+  onRetry: () => Promise<unknown>;
   onBack: () => void;
 }
 
@@ -140,6 +140,7 @@ function Content({
         <TimetableList
           key={`${serviceDate} ${timetable.line.id} ${timetable.direction.headsign}`}
           timetable={timetable}
+          onRefresh={onRetry}
         />
       </>
     );

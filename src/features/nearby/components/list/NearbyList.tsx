@@ -98,6 +98,7 @@ function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
   return (
     <SheetList
       data={listedItems}
+      onRefresh={results.refetch}
       keyExtractor={({ key }) => key}
       getItemType={({ board }) => (board ? 'stop' : 'poi')}
       // A nearer item or a notice must push the list down, not appear above the viewport.

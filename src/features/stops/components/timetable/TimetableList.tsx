@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PullToRefresh } from '../../../../components/layout';
 import { Divider, LabelledGroup } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useIsScreenReaderEnabled } from '../../../../hooks/useIsScreenReaderEnabled';
@@ -21,8 +22,10 @@ import { HourRow } from './HourRow';
 /** A row an hour, or a row a departure at large text and with a screen reader. Opens at the next departure. */
 export function TimetableList({
   timetable,
+  onRefresh,
 }: {
   timetable: DirectionTimetable;
+  onRefresh: () => Promise<unknown>;
 }): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -37,6 +40,7 @@ export function TimetableList({
     <>
       <FlashList
         data={rows}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         keyExtractor={([firstEntry]) => firstEntry.id}
         initialScrollIndex={getInitialRowIndex(rows)}
         contentContainerStyle={styles.content}
