@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { focusManager, QueryObserver } from '@tanstack/react-query';
 import { setApiBaseUrl } from '../api/clients';
 import {
   connectQueryManagers,
@@ -65,7 +65,12 @@ function syncLanguage(services: Services): Unsubscribe {
   }
 
   applyLanguage();
-  return useSettingsStore.subscribe(applyLanguage);
+  const subscriptions = [
+    useSettingsStore.subscribe(applyLanguage),
+    // Android changes the device's language without restarting the process.
+    focusManager.subscribe(applyLanguage),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
 
 function syncTimeZone(): Unsubscribe {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { createFakeServices } from '../../../dev/fakes';
 import { regionFixture } from '../../../dev/fixtures/region';
 import {
@@ -82,6 +83,17 @@ it("prefers the language setting to the device's", async () => {
   stopApp = await initializeApp(createFakeServices());
 
   updateSettings({ language: 'fr' });
+
+  expect(getLanguage()).toBe('fr');
+});
+
+it("follows a change of the device's language on resume", async () => {
+  const services = createFakeServices();
+  stopApp = await initializeApp(services);
+  focusManager.setFocused(false);
+  jest.spyOn(services, 'getPreferredLanguages').mockReturnValue(['fr']);
+
+  focusManager.setFocused(true);
 
   expect(getLanguage()).toBe('fr');
 });

@@ -18,7 +18,7 @@ export function NativeMapOverlays({
   polylines,
   markers,
 }: Pick<MapViewProps, 'circle' | 'polylines' | 'markers'>): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
 
   return (
     <>
@@ -50,7 +50,10 @@ export function NativeMapOverlays({
           onPress={() => onPress?.()}
           zIndex={index}
         >
-          <View collapsable={false}>{content}</View>
+          {/* Android redraws a marker when its view is replaced or resized, not when its colours change. */}
+          <View key={isDark ? 'dark' : 'light'} collapsable={false}>
+            {content}
+          </View>
         </Marker>
       ))}
     </>
