@@ -35,12 +35,13 @@ async function readListeningPort(output: Readable): Promise<number> {
   throw new Error('The server exited before it listened');
 }
 
-/** Starts the production entry on a free loopback port. */
+/** Starts the production entry as `npm start` does, on a free loopback port. */
 export async function startServerProcess(
   environment: NodeJS.ProcessEnv,
 ): Promise<ServerProcess> {
   const child = spawnCompiledModule('main.js', [], {
     ...environment,
+    NODE_OPTIONS: '--max-old-space-size=1024',
     LISTEN_HOST: LOOPBACK_HOST,
     PORT: '0',
   });
