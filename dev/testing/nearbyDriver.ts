@@ -20,18 +20,14 @@ const LOADING_TIME_MS = 50;
 export function mockNearbyApi(): void {
   const pois = Object.values(poiFixtures);
 
-  publicApiMock
-    .onGet('/stops/nearby')
-    .reply(200, {
-      stops: [busStopFixture, carpoolStopFixture],
-      isRealtimeUnavailable: false,
-    });
-  publicApiMock
-    .onGet(DEPARTURES_URL)
-    .reply(200, {
-      stop: busStopFixture,
-      departures: busStopFixture.departures,
-    });
+  publicApiMock.onGet('/stops/nearby').reply(200, {
+    stops: [busStopFixture, carpoolStopFixture],
+    isRealtimeUnavailable: false,
+  });
+  publicApiMock.onGet(DEPARTURES_URL).reply(200, {
+    stop: busStopFixture,
+    departures: busStopFixture.departures,
+  });
   publicApiMock.onGet(TIMETABLE_URL).reply(200, timetableFixture);
   publicApiMock.onGet('/alerts').reply(200, { alerts: [] });
   publicApiMock.onGet('/pois').reply(200, { pois, unavailableTypes: [] });

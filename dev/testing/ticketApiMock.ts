@@ -32,15 +32,13 @@ export function mockTicketApi(
   privateApiMock.onPut('/device').reply(204);
   privateApiMock.onGet('/orders').reply(200, { orders: [], nextCursor: null });
   privateApiMock.onPost(ACTIVATION_URL_PATTERN).reply(200);
-  privateApiMock
-    .onGet('/tickets')
-    .reply(() => [
-      200,
-      {
-        tickets: tickets.map(bindToFirstRegisteredKey),
-        isDeviceKeyUsable: true,
-        transferBlockedUntil: null,
-        ...overrides,
-      },
-    ]);
+  privateApiMock.onGet('/tickets').reply(() => [
+    200,
+    {
+      tickets: tickets.map(bindToFirstRegisteredKey),
+      isDeviceKeyUsable: true,
+      transferBlockedUntil: null,
+      ...overrides,
+    },
+  ]);
 }

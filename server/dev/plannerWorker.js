@@ -3,4 +3,5 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { confirmStartup, planTrip, refreshItinerary } = await import('../src/runtime/plannerWorker.ts');
+export const { confirmStartup, planTrip, refreshItinerary } =
+  await import('../src/runtime/plannerWorker.ts');

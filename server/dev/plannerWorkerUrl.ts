@@ -1,1 +1,4 @@
-export const DEVELOPMENT_PLANNER_WORKER_URL = new URL('plannerWorker.js', import.meta.url);
+export const DEVELOPMENT_PLANNER_WORKER_URL = new URL(
+  'plannerWorker.js',
+  import.meta.url,
+);

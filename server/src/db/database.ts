@@ -31,14 +31,23 @@ function connectPool(poolConfig: pg.PoolConfig, logger: Logger): Database {
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  return connectPool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS }, logger);
+  return connectPool(
+    {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    },
+    logger,
+  );
 }
 
 /**
  * A separate pool for queries that public routes can do without, such as request counting. It
  * times out quickly, so a slow PostgreSQL does not stall them, and its commits are not flushed.
  */
-export function createBestEffortDatabase(databaseUrl: string, logger: Logger): Database {
+export function createBestEffortDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Database {
   return connectPool(
     {
       connectionString: databaseUrl,
@@ -63,14 +72,24 @@ export async function migrateDatabase(database: Database): Promise<void> {
   }
 }
 
-async function countAppliedMigrations({ $client: pool }: Database): Promise<number> {
-  const { rowCount } = await pool.query("select where to_regclass('drizzle.__drizzle_migrations') is not null");
-  return rowCount ? (await pool.query('select from drizzle.__drizzle_migrations')).rows.length : 0;
+async function countAppliedMigrations({
+  $client: pool,
+}: Database): Promise<number> {
+  const { rowCount } = await pool.query(
+    "select where to_regclass('drizzle.__drizzle_migrations') is not null",
+  );
+  return rowCount
+    ? (await pool.query('select from drizzle.__drizzle_migrations')).rows.length
+    : 0;
 }
 
 export async function assertMigrated(database: Database): Promise<void> {
-  const migrationCount = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).length;
+  const migrationCount = readMigrationFiles({
+    migrationsFolder: MIGRATIONS_DIRECTORY,
+  }).length;
   if ((await countAppliedMigrations(database)) < migrationCount) {
-    throw new InputError('The database has pending migrations. Run `npm run migrate` first.');
+    throw new InputError(
+      'The database has pending migrations. Run `npm run migrate` first.',
+    );
   }
 }

@@ -18,15 +18,23 @@ const convertHtmlToText = compile({
 });
 
 /** The translation in `language`, else the untagged one, else the first. */
-function selectTranslation(translations: Translation[], language: Language): string {
+function selectTranslation(
+  translations: Translation[],
+  language: Language,
+): string {
   const translation =
-    translations.find(candidate => candidate.language?.toLowerCase().split(/[-_]/)[0] === language) ??
+    translations.find(
+      candidate =>
+        candidate.language?.toLowerCase().split(/[-_]/)[0] === language,
+    ) ??
     translations.find(candidate => !candidate.language) ??
     translations.at(0);
   return translation?.text ?? '';
 }
 
-export function readLocalizedText(source?: transit_realtime.ITranslatedString | null): LocalizedText {
+export function readLocalizedText(
+  source?: transit_realtime.ITranslatedString | null,
+): LocalizedText {
   function readText(language: Language): string {
     const text = selectTranslation(source?.translation ?? [], language);
     // Plain text is not converted, because that would collapse its line breaks.

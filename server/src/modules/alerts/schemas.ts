@@ -36,12 +36,10 @@ export const alertSchema = z
 export const alertListSchema = z
   .object({
     alerts: z.array(alertSchema),
-    isFeedUnavailable: z
-      .boolean()
-      .meta({
-        description:
-          'An alert feed is failing or has not loaded yet, so alerts may be missing.',
-      }),
+    isFeedUnavailable: z.boolean().meta({
+      description:
+        'An alert feed is failing or has not loaded yet, so alerts may be missing.',
+    }),
   })
   .meta({ id: 'AlertList' });
 

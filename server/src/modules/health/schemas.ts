@@ -7,12 +7,9 @@ const liveFeedHealthSchema = z.object({
   state: z.enum(['pending', 'ok', 'stale', 'failing']),
   ageSeconds: z.int().nullable(),
   lastError: z.string().nullable(),
-  matchRate: z
-    .number()
-    .nullable()
-    .meta({
-      description: 'Share of trip updates that match a trip, from 0 to 1.',
-    }),
+  matchRate: z.number().nullable().meta({
+    description: 'Share of trip updates that match a trip, from 0 to 1.',
+  }),
 });
 
 export const healthSchema = z

@@ -17,11 +17,9 @@ const failureReasonSchema = z.enum(failureReasonEnum.enumValues).meta({
 export const orderPathSchema = z.object({ id: z.guid() });
 
 export const orderHeadersSchema = z.object({
-  'idempotency-key': createTextSchema(1, 100)
-    .optional()
-    .meta({
-      description: 'Repeating a key returns the order that it created.',
-    }),
+  'idempotency-key': createTextSchema(1, 100).optional().meta({
+    description: 'Repeating a key returns the order that it created.',
+  }),
 });
 
 export const orderRequestSchema = z.object({

@@ -56,12 +56,9 @@ export const poiSchema = z
       .string()
       .nullable()
       .meta({ description: 'Set for a round-trip car.' }),
-    openingHours: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'OpenStreetMap opening_hours syntax, or free text.',
-      }),
+    openingHours: z.string().nullable().meta({
+      description: 'OpenStreetMap opening_hours syntax, or free text.',
+    }),
     operator: operatorSchema.nullable(),
     updatedAt: instantSchema,
   })

@@ -42,15 +42,12 @@ async function createPopulatedAccount() {
     .set(headers)
     .send({ displayName: 'Test Rider', phone: '+33639980000' });
   await client.patch('/account/settings').set(headers).send({ speechRate: 2 });
-  await client
-    .post('/favourites')
-    .set(headers)
-    .send({
-      kind: 'place',
-      label: 'Chemin des Vignes',
-      lat: 45.71234,
-      lon: 5.91234,
-    });
+  await client.post('/favourites').set(headers).send({
+    kind: 'place',
+    label: 'Chemin des Vignes',
+    lat: 45.71234,
+    lon: 5.91234,
+  });
   await client
     .post('/notifications/acknowledge')
     .set(headers)
