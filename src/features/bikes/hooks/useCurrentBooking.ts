@@ -1,10 +1,9 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
 import { fetchCurrentBooking } from '../../../api/bookings';
 import { USER_QUERY_KEY } from '../../../api/queryClient';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import type { Schemas } from '../../../api/types';
-import { SECOND_MS } from '../../../constants/time';
+import { useClockSnapshot } from '../../../hooks/useClockSnapshot';
 import { useIsSignedIn, useSessionStore } from '../../../store/session';
 import { getBookingState } from '../utils/bookingRules';
 
@@ -30,7 +29,10 @@ export function useCurrentBooking(): CurrentBooking {
     queryFn: fetchCurrentBooking,
     enabled: useIsSignedIn(),
   });
-  const state = useBookingState(data);
+  const state = useClockSnapshot(
+    () => data && getBookingState(data, new Date()),
+    data?.state === 'held',
+  );
 
   return {
     booking: data && state ? { ...data, state } : null,
@@ -38,22 +40,4 @@ export function useCurrentBooking(): CurrentBooking {
     error,
     refetch,
   };
-}
-
-/** Reads the clock every second during a hold, and re-renders only when the state changes. */
-function useBookingState(
-  booking: BikeBooking | null | undefined,
-): BikeBooking['state'] | null {
-  const isHeld = booking?.state === 'held';
-  const subscribeToClock = useCallback(
-    (onTick: () => void) => {
-      const intervalId = isHeld ? setInterval(onTick, SECOND_MS) : undefined;
-      return () => clearInterval(intervalId);
-    },
-    [isHeld],
-  );
-
-  return useSyncExternalStore(subscribeToClock, () =>
-    booking ? getBookingState(booking, new Date()) : null,
-  );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { useServices, type PaymentOutcome } from '../../../services';
@@ -23,6 +24,7 @@ interface Purchase {
 }
 
 export function usePurchase(): Purchase {
+  const navigation = useNavigation();
   const services = useServices();
   const { refetch: refreshWallet } = useWalletSync();
   const [state, setState] = useState<PurchaseState>({ status: 'idle' });
@@ -34,6 +36,11 @@ export function usePurchase(): Purchase {
     try {
       // Registers the key that the tickets will be bound to, before any money is taken.
       await syncWallet(services);
+
+      // The user can close the screen during a slow sync.
+      if (!navigation.isFocused()) {
+        return { status: 'idle' };
+      }
 
       const status = await services.paymentGateway.buy(
         productId,

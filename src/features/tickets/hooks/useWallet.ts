@@ -3,8 +3,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
-import { SECOND_MS } from '../../../constants/time';
+import { useClockSnapshot } from '../../../hooks/useClockSnapshot';
 import { useServices } from '../../../services';
 import { useSessionStore } from '../../../store/session';
 import { isTicketUsable, listActiveActivations } from '../utils/ticketState';
@@ -31,19 +30,9 @@ export function useWalletTickets(): { tickets: WalletTicket[]; nowMs: number } {
   const tickets = useWallet().data?.tickets ?? [];
   const hasActivations = tickets.some(ticket => ticket.activations.length > 0);
 
-  // An interval, unlike a timeout until expiresAt, also notices a change of the device's clock.
-  const subscribeToClock = useCallback(
-    (onTick: () => void) => {
-      const intervalId = hasActivations
-        ? setInterval(onTick, SECOND_MS)
-        : undefined;
-      return () => clearInterval(intervalId);
-    },
-    [hasActivations],
-  );
-  useSyncExternalStore(
-    subscribeToClock,
+  useClockSnapshot(
     () => listActiveActivations(tickets, getTicketTimeMs()).length,
+    hasActivations,
   );
 
   return { tickets, nowMs: getTicketTimeMs() };

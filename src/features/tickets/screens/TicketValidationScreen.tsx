@@ -4,6 +4,7 @@ import type { RootScreenProps } from '../../../types/navigation';
 import { useDeviceKey } from '../hooks/useDeviceKey';
 import { useInspectionDisplay } from '../hooks/useInspectionDisplay';
 import { useTicketActivation } from '../hooks/useTicketActivation';
+import { useIsClockWrong } from '../hooks/useTicketTime';
 import { useWallet, useWalletTickets } from '../hooks/useWallet';
 import { useWalletSync } from '../hooks/useWalletSync';
 import { getValidationState } from '../utils/ticketState';
@@ -23,6 +24,7 @@ export function TicketValidationScreen({
   const { tickets, nowMs } = useWalletTickets();
   const activation = useTicketActivation(ticketId);
   const sync = useWalletSync();
+  const isClockWrong = useIsClockWrong();
 
   // The confirmation waits for the key, so that no trip is used whose code cannot be signed.
   function getScreenState(): ValidationScreenState {
@@ -48,6 +50,7 @@ export function TicketValidationScreen({
       state={state}
       isActivating={activation.isRunning}
       hasSyncFailed={sync.isError}
+      isClockWrong={isClockWrong}
       onActivate={activation.run}
       onBuy={productId => navigation.replace('BuyTickets', { productId })}
       onClose={navigation.goBack}

@@ -1,6 +1,9 @@
 import { MINUTE_MS } from '../../../constants/time';
 import type { StoredActivation, WalletTicket } from '../wallet/types';
 
+/** Covers a small correction of the clock just after an activation. */
+const START_TOLERANCE_MS = MINUTE_MS;
+
 export interface ActivationDetails extends StoredActivation {
   ticket: WalletTicket;
   expiresAtMs: number;
@@ -64,6 +67,16 @@ export function getNextActivationIndex(ticket: WalletTicket): number {
   return nextIndex;
 }
 
+/** Skips an activation made with a clock that was ahead: readers reject it, so it must block no other. */
+function findStartedActivation(
+  tickets: WalletTicket[],
+  nowMs: number,
+): ActivationDetails | undefined {
+  return listActiveActivations(tickets, nowMs).find(
+    ({ activatedAtMs }) => activatedAtMs <= nowMs + START_TOLERANCE_MS,
+  );
+}
+
 export function getValidationState(
   tickets: WalletTicket[],
   ticketId: string,
@@ -75,18 +88,20 @@ export function getValidationState(
     return { status: 'notOnThisDevice' };
   }
 
-  const [ownActivation] = listActiveActivations([ticket], nowMs);
+  const ownActivation = findStartedActivation([ticket], nowMs);
   if (ownActivation) {
     return { status: 'active', activation: ownActivation };
   }
   if (getTripsLeft(ticket) === 0) {
-    return { status: 'expired', activation: listActivations([ticket])[0] };
+    const [activation] = listActivations([ticket]);
+    const isExpired = activation.expiresAtMs <= nowMs;
+    return { status: isExpired ? 'expired' : 'active', activation };
   }
 
   const productTickets = deviceTickets.filter(
     ({ productId }) => productId === ticket.productId,
   );
-  const [blockingActivation] = listActiveActivations(productTickets, nowMs);
+  const blockingActivation = findStartedActivation(productTickets, nowMs);
 
   return blockingActivation
     ? { status: 'blocked', activation: blockingActivation }

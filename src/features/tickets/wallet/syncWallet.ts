@@ -53,7 +53,8 @@ async function syncCurrentUser(services: Services): Promise<void> {
       deviceKey,
     );
 
-    if (!isDeviceKeyUsable) {
+    // A session that started during the sync has no key yet, which is not a revocation.
+    if (!isDeviceKeyUsable && useSessionStore.getState().token === token) {
       const newKey = await replaceDeviceKey(services, userId);
       await syncWithKey(services, userId, newKey);
     }

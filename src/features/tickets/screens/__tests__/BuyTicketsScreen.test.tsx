@@ -54,6 +54,17 @@ it('says that nothing was charged when there is no connection', async () => {
   ).toBeOnTheScreen();
 });
 
+it('creates no order when the screen is closed before the payment sheet opens', async () => {
+  await openBuyScreen();
+  privateApiMock.onPut('/device').withDelayInMs(3000).reply(204);
+
+  await pressButton('Pay €1.50');
+  await pressButton('Close');
+  await advanceTime(10_000);
+
+  expect(privateApiMock.history.post).toEqual([]);
+});
+
 it('shows an order in the wallet while it is still pending after 2 minutes', async () => {
   await openBuyScreen();
   privateApiMock.onPost('/orders/o1/payment').reply(503);

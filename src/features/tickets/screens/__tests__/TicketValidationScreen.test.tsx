@@ -39,6 +39,33 @@ it('uses no trip until the user confirms', async () => {
   ).toBeOnTheScreen();
 });
 
+describe("with the device's clock at 07:12:00 GMT", () => {
+  const WARNING = 'Your phone’s clock is wrong';
+
+  async function validateAtServerTime(time: string) {
+    await openConfirmation();
+    privateApiMock
+      .onPost(ACTIVATION_URL_PATTERN)
+      .reply(200, {}, { date: `Mon, 11 Jan 2027 ${time} GMT` });
+    await confirmValidation();
+  }
+
+  it.each(['07:10:00', '07:14:00'])(
+    "warns when the server's time is %s",
+    async time => {
+      await validateAtServerTime(time);
+
+      expect(screen.getByText(WARNING)).toBeOnTheScreen();
+    },
+  );
+
+  it('does not warn about a difference of 20 s', async () => {
+    await validateAtServerTime('07:12:20');
+
+    expect(screen.queryByText(WARNING)).toBeNull();
+  });
+});
+
 it('keeps showing the code after a 401', async () => {
   await openConfirmation();
   privateApiMock.onPut('/device').reply(401, { code: 'unauthenticated' });

@@ -81,6 +81,38 @@ it('refuses a second active ticket of the same product', async () => {
   await expect(wallet.activateTicket('b')).rejects.toThrow('got blocked');
 });
 
+describe('after an activation with a clock that was a year ahead', () => {
+  async function createPostdatedWallet(tickets: Schemas['Ticket'][]) {
+    const wallet = await createWallet(tickets);
+
+    jest.setSystemTime(new Date('2028-01-11T07:12:00Z'));
+    await wallet.activateTicket('a');
+    jest.setSystemTime(new Date('2027-01-11T07:15:00Z'));
+    return wallet;
+  }
+
+  it('activates another ticket of the product', async () => {
+    const wallet = await createPostdatedWallet([
+      buildTicket({ id: 'a' }),
+      buildTicket({ id: 'b' }),
+    ]);
+
+    await wallet.activateTicket('b');
+
+    expect(await wallet.listActivations()).toHaveLength(2);
+  });
+
+  it("activates the ticket's next trip", async () => {
+    const wallet = await createPostdatedWallet([
+      buildTicket({ id: 'a', product: productFixtures.multi }),
+    ]);
+
+    await wallet.activateTicket('a');
+
+    expect(await wallet.listActivations()).toHaveLength(2);
+  });
+});
+
 it("refuses a ticket that is bound to another device's key", async () => {
   const wallet = await createWallet([
     buildTicket({ id: 'a', devicePublicKey: 'other' }),

@@ -123,6 +123,18 @@ it('registers a new key after the server has revoked the current one', async () 
   expect(await listTickets()).toMatchObject([{ isOnThisDevice: false }]);
 });
 
+it('keeps the key when its user signs in again during the sync', async () => {
+  mockTicketApi([ticket], { isDeviceKeyUsable: false });
+  privateApiMock.onPut('/device').reply(() => {
+    startSession({ token: 'second-token', userId });
+    return [204];
+  });
+
+  await syncWallet(services);
+
+  expect(await listTickets()).toMatchObject([{ isOnThisDevice: true }]);
+});
+
 it('ignores a keychain item that has outlived its database', async () => {
   services = { ...services, database: createFakeDatabase() };
 

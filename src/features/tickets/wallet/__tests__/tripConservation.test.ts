@@ -68,6 +68,9 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
+// The server uses the real clock, and lists an expired ticket for 90 days only.
+beforeEach(() => jest.setSystemTime(jest.getRealSystemTime()));
+
 async function runStep(device: Device, step: Step, expected: ExpectedTrips) {
   async function activateTicket() {
     if (await device.tryActivateTicket(step.ticketIndex)) {
