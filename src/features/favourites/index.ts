@@ -11,5 +11,5 @@ export {
   buildPlaceDraft,
   buildStopDraft,
 } from './utils/drafts';
-export { buildStarLabel, describeFavourite } from './utils/favouriteText';
+export { describeFavourite } from './utils/favouriteText';
 export { getPlaceIcon } from './utils/placeIcons';

@@ -33,6 +33,22 @@ it('saves a line with alertOn off', async () => {
   ]);
 });
 
+it('posts only the creation fields', async () => {
+  mockFavouritesApi();
+  await renderLineStar();
+
+  await pressControl('Add Line 2 to favourites');
+
+  expect(JSON.parse(privateApiMock.history.post[0].data)).toEqual({
+    id: expect.any(String),
+    kind: 'line',
+    refId: 'bus:2',
+    label: 'Grand Port – Marlioz',
+    alertOn: false,
+    order: 100,
+  });
+});
+
 it('removes a saved line', async () => {
   const listStoredFavourites = mockFavouritesApi([
     buildLineFavourite(lineFixtures[2]),

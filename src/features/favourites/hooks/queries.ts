@@ -21,6 +21,7 @@ import { showToast } from '../../../components/ui';
 import { useIsSignedIn, useSessionStore } from '../../../store/session';
 import type { Favourite, FavouriteChange } from '../types';
 import { applyChange } from '../utils/changes';
+import { toFavouriteCreation } from '../utils/creation';
 import { describeChangeError } from '../utils/favouriteText';
 
 const MUTATION_KEY = ['favourites'];
@@ -115,8 +116,10 @@ async function sendChange({
   }
 
   switch (change.type) {
-    case 'create':
-      return { ...change, favourite: await createFavourite(change.favourite) };
+    case 'create': {
+      const creation = toFavouriteCreation(change.favourite);
+      return { ...change, favourite: await createFavourite(creation) };
+    }
     case 'update':
       await updateFavourite(change.id, change.update);
       return change;

@@ -7,14 +7,21 @@ import { createUuid } from '../../../utils/uuid';
 import { MAX_FAVOURITE_COUNT, MAX_LABEL_LENGTH } from '../constants';
 import type { FavouriteDraft } from '../types';
 import { findFavourite } from '../utils/drafts';
-import { getFavouriteName } from '../utils/favouriteText';
+import { buildStarLabel, getFavouriteName } from '../utils/favouriteText';
 import { useFavourites, useSubmitChange } from './queries';
 import { useFavouriteRemoval } from './useFavouriteRemoval';
+
+interface StarProps {
+  isStarred: boolean;
+  accessibilityLabel: string;
+  onPress: () => void;
+}
 
 interface FavouriteToggle {
   isFavourite: (draft: FavouriteDraft) => boolean;
   addFavourite: (draft: FavouriteDraft) => void;
-  toggleFavourite: (draft: FavouriteDraft) => void;
+  /** The props of a StarButton that adds or removes `draft`. */
+  getStarProps: (draft: FavouriteDraft) => StarProps;
 }
 
 /** A guest signs in before a favourite is added. The calling component must stay mounted meanwhile. */
@@ -53,19 +60,21 @@ export function useFavouriteToggle(): FavouriteToggle {
     runSignedIn(() => saveDraft(draft));
   }
 
-  function toggleFavourite(draft: FavouriteDraft): void {
+  function getStarProps(draft: FavouriteDraft): StarProps {
     const favourite = findFavourite(favourites, draft);
+    const isStarred = favourite !== undefined;
 
-    if (favourite) {
-      removeFavourite(favourite);
-    } else {
-      addFavourite(draft);
-    }
+    return {
+      isStarred,
+      accessibilityLabel: buildStarLabel(draft, isStarred),
+      onPress: () =>
+        isStarred ? removeFavourite(favourite) : addFavourite(draft),
+    };
   }
 
   return {
     isFavourite: draft => findFavourite(favourites, draft) !== undefined,
     addFavourite,
-    toggleFavourite,
+    getStarProps,
   };
 }

@@ -44,7 +44,7 @@ export function listNearbyItems(
     ...locatePoint(stop, getStopType(stop.kind)),
     point: stop,
     board: {
-      stop: toStop(stop),
+      stop,
       departures: stop.departures,
       updatedAtMs: stops.updatedAtMs,
     },
@@ -61,20 +61,6 @@ export function listNearbyItems(
         types.includes(type) && distanceMeters <= area.radiusMeters,
     )
     .sort((a, b) => a.distanceMeters - b.distanceMeters);
-}
-
-/** Leaves out the distance from the rider, because a starred stop is sent with their token. */
-function toStop({
-  id,
-  name,
-  lat,
-  lon,
-  locality,
-  wheelchairBoarding,
-  kind,
-  lines,
-}: Schemas['NearbyStop']): Schemas['Stop'] {
-  return { id, name, lat, lon, locality, wheelchairBoarding, kind, lines };
 }
 
 /** Keeps only the nearest racks, which would otherwise bury the rest of a town centre's list. */

@@ -9,7 +9,6 @@ import type { Endpoint } from '../../../types/geometry';
 import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
 import {
   buildPlaceDraft,
-  buildStarLabel,
   useFavourites,
   useFavouriteToggle,
 } from '../../favourites';
@@ -41,7 +40,7 @@ export function PlaceSearchModal({
     place => place.isRenamed || !hasServerMatches,
   );
   // Called outside the window, whose content unmounts while a guest signs in.
-  const { isFavourite, toggleFavourite } = useFavouriteToggle();
+  const { getStarProps } = useFavouriteToggle();
   const position = useCurrentPosition();
   const isAvailable = position.status !== 'unavailable';
 
@@ -59,16 +58,7 @@ export function PlaceSearchModal({
   }
 
   function renderStar(place: Schemas['Place']): ReactElement {
-    const draft = buildPlaceDraft(place);
-    const isStarred = isFavourite(draft);
-
-    return (
-      <StarButton
-        isStarred={isStarred}
-        accessibilityLabel={buildStarLabel(draft, isStarred)}
-        onPress={() => toggleFavourite(draft)}
-      />
-    );
+    return <StarButton {...getStarProps(buildPlaceDraft(place))} />;
   }
 
   return (
