@@ -19,7 +19,7 @@ import {
 
 const MAX_CACHED_AREA_COUNT = 4;
 
-export interface AreaQuery<Data> {
+interface AreaQuery<Data> {
   snapshot: AreaSnapshot<Data> | undefined;
   /** True while a request is running for an area that has had no response, retries included. */
   isPending: boolean;

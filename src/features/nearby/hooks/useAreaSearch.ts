@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
-import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import { useFreshPosition } from '../../../hooks/useFreshPosition';
 import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import type { NamedCoordinate } from '../../../types/geometry';
 import { DEFAULT_RADIUS_METERS, type SearchArea } from '../utils/searchArea';
@@ -24,9 +23,8 @@ export interface AreaSearch {
 
 export function useAreaSearch(): AreaSearch {
   const { t } = useTranslation('nearby');
-  const navigation = useNavigation();
   const { status, coordinate, isPermissionBlocked, refresh, request } =
-    useCurrentPosition();
+    useFreshPosition();
   const [searchedPlace, setSearchedPlace] = useState<NamedCoordinate | null>(
     null,
   );
@@ -37,15 +35,6 @@ export function useAreaSearch(): AreaSearch {
   const area = useMemo(
     () => center && { center, radiusMeters },
     [center, radiusMeters],
-  );
-
-  // The tab stays mounted while the rider moves.
-  useEffect(
-    () =>
-      status === 'available'
-        ? navigation.addListener('focus', refresh)
-        : undefined,
-    [navigation, refresh, status],
   );
 
   useSignOutEffect(() => setSearchedPlace(null));

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { Schemas } from '../../../api/types';
+import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import type { HomeTabScreenProps } from '../../../types/navigation';
 import {
   DEPARTURE_POLL_INTERVAL_MS,
@@ -49,6 +50,8 @@ export function useSelection(
     },
     [navigation],
   );
+
+  useSignOutEffect(() => selectItem(null));
 
   if (stopId) {
     const board = chooseBoard(stopId, fetchedBoard, items);

@@ -16,7 +16,7 @@ export interface Cluster {
   items: NearbyItem[];
 }
 
-export type ClusterIndex = Supercluster<{ item: NearbyItem }>;
+type ClusterIndex = Supercluster<{ item: NearbyItem }>;
 
 export function createClusterIndex(items: NearbyItem[]): ClusterIndex {
   const index: ClusterIndex = new Supercluster(CLUSTER_OPTIONS);

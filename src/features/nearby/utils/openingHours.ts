@@ -9,7 +9,7 @@ import {
 
 const DAYS_PER_WEEK = 7;
 
-export interface OpeningStatus {
+interface OpeningStatus {
   isOpen: boolean;
   /** "Open until 18:30" or "Closed, opens tomorrow at 08:00". */
   text: string;

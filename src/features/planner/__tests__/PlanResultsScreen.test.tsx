@@ -7,10 +7,12 @@ import {
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { queryClient } from '../../../api/queryClient';
 import { MINUTE_MS } from '../../../constants/time';
 import {
   getLastPlanParameters,
   listRequests,
+  openItinerary,
   resetPlanner,
   searchTrips,
 } from './plannerDriver';
@@ -63,6 +65,36 @@ it('returns to the first page when the search changes', async () => {
 
   expect(getLastPlanParameters().fromLat).toBe(45.6425);
   expect(getLastPlanParameters().cursor).toBeUndefined();
+});
+
+it('plans from the new position on return from an itinerary', async () => {
+  await renderApp();
+  await openItinerary();
+  act(() => updateFakeDevice({ position: { lat: 45.67, lon: 5.9 } }));
+
+  await pressControl('Back');
+  await advanceTime(1);
+
+  expect(getLastPlanParameters().fromLat).toBe(45.67);
+});
+
+it('keeps only the last opened itinerary of a journey', async () => {
+  const itineraries = ['first', 'second'].map(id => ({
+    ...buildBusItinerary(),
+    id,
+  }));
+  publicApiMock.onGet('/plan').reply(200, buildTripPlan([itineraries[0]]));
+  await renderApp();
+  await openItinerary();
+  await pressControl('Back');
+  publicApiMock.onGet('/plan').reply(200, buildTripPlan([itineraries[1]]));
+  await pressControl('Later');
+
+  await pressControl(/Leave at/);
+
+  expect(queryClient.getQueriesData({ queryKey: ['itinerary'] })).toEqual([
+    [['itinerary', 'second'], itineraries[1]],
+  ]);
 });
 
 it('names a mode whose feed is down beside the other results', async () => {

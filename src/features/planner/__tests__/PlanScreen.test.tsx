@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setFakePermission } from '../../../../dev/fakes';
 import { pressControl } from '../../../../dev/testing/pressControl';
@@ -65,6 +66,36 @@ it('plans to arrive by a time on a picked date', async () => {
   expect(getLastPlanParameters()).toMatchObject({
     arriveBy: true,
     dateTime: '2027-02-03T09:00:00.000Z',
+  });
+});
+
+describe('with a departure at 08:15, chosen at 08:12', () => {
+  async function resumeAt(time: string) {
+    act(() => focusManager.setFocused(false));
+    jest.setSystemTime(new Date(time));
+    await act(async () => focusManager.setFocused(true));
+  }
+
+  beforeEach(async () => {
+    await renderApp();
+    await pressControl('Time: Now');
+    await pressControl('Done');
+  });
+
+  it('keeps that time on resume a few minutes later', async () => {
+    await resumeAt('2027-01-11T08:20:00+01:00');
+
+    await searchTrips();
+
+    expect(getLastPlanParameters().dateTime).toBe('2027-01-11T07:15:00.000Z');
+  });
+
+  it('plans for now on resume in the evening', async () => {
+    await resumeAt('2027-01-11T18:00:00+01:00');
+
+    await searchTrips();
+
+    expect(getLastPlanParameters().dateTime).toBeUndefined();
   });
 });
 

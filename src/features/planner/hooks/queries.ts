@@ -14,6 +14,7 @@ import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import type { Schemas } from '../../../api/types';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { useSearchHistoryStore } from '../store/searchHistory';
 import type { Itinerary, TripSearch } from '../types';
 
 const PLAN_KEY = 'plan';
@@ -80,6 +81,13 @@ export function removeCachedPlans(): void {
   queryClient.removeQueries({ queryKey: [PLAN_KEY] });
 }
 
-export function removeCachedItineraries(): void {
-  queryClient.removeQueries({ queryKey: [ITINERARY_KEY] });
+/** Keeps the itineraries of the opened trips, which are the only ones that Plan leads back to. */
+export function pruneCachedItineraries(): void {
+  const { openedTrips } = useSearchHistoryStore.getState();
+
+  queryClient.removeQueries({
+    queryKey: [ITINERARY_KEY],
+    predicate: ({ queryKey }) =>
+      !openedTrips.some(({ itineraryId }) => itineraryId === queryKey[1]),
+  });
 }

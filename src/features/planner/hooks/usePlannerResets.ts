@@ -1,15 +1,21 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import { useSettingsStore } from '../../../store/settings';
 import { clearRecentPlaces } from '../../places';
-import { resetPlanForm } from '../store/planForm';
+import { resetExpiredTime, resetPlanForm } from '../store/planForm';
 import { useRememberedOptionsStore } from '../store/rememberedOptions';
 import { clearSearchHistory } from '../store/searchHistory';
-import { removeCachedItineraries, removeCachedPlans } from './queries';
+import { pruneCachedItineraries, removeCachedPlans } from './queries';
 
-/** Erases searches when their user signs out, and applies a changed `stepFreeDefault` to the toggle. */
+/**
+ * Erases searches when their user signs out, resets a past search time on resume,
+ * and applies a changed `stepFreeDefault` to the toggle.
+ */
 export function usePlannerResets(): void {
   useSignOutEffect(clearPlannerData);
+
+  useEffect(() => focusManager.subscribe(resetExpiredTime), []);
 
   useEffect(
     () =>
@@ -27,7 +33,7 @@ export function clearPlannerData(): void {
   clearSearchHistory();
   clearRecentPlaces();
   removeCachedPlans();
-  removeCachedItineraries();
+  pruneCachedItineraries();
   useRememberedOptionsStore.setState(
     useRememberedOptionsStore.getInitialState(),
   );

@@ -2,7 +2,7 @@ import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getProblemCode } from '../../../api/errors';
 import type { PlanParameters } from '../../../api/plan';
-import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import { useFreshPosition } from '../../../hooks/useFreshPosition';
 import { getDistanceMeters } from '../../../utils/geometry';
 import type { ResultsState, TripSearch } from '../types';
 import { buildPlanParameters } from '../utils/planParameters';
@@ -25,7 +25,7 @@ interface Page {
 }
 
 export function useTripResults(search: TripSearch): TripResults {
-  const position = useCurrentPosition();
+  const position = useFreshPosition();
   const [page, setPage] = useState<Page | null>(null);
   const searchKey = hashKey([search]);
 
@@ -70,9 +70,21 @@ export function useTripResults(search: TripSearch): TripResults {
       : { status: 'searching' };
   }
 
+  function refreshResults(): Promise<unknown> {
+    if (!query.isEnabled) {
+      return position.refresh();
+    }
+
+    // Not awaited, because a changed position starts its own query.
+    if (position.status === 'available') {
+      position.refresh();
+    }
+    return query.refetch();
+  }
+
   return {
     state: getState(),
-    refresh: () => (query.isEnabled ? query.refetch() : position.refresh()),
+    refresh: refreshResults,
     showPage: cursor =>
       setPage(
         parameters && { searchKey, parameters: { ...parameters, cursor } },

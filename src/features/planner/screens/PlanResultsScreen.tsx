@@ -7,7 +7,7 @@ import {
   OptionSheet,
   type OptionSheetName,
 } from '../components/form/OptionSheet';
-import { cacheItinerary } from '../hooks/queries';
+import { cacheItinerary, pruneCachedItineraries } from '../hooks/queries';
 import { updateTripOptions, useTripOptions } from '../hooks/useTripOptions';
 import { useTripResults } from '../hooks/useTripResults';
 import {
@@ -70,6 +70,7 @@ function JourneyResults({ origin, destination }: Journey): ReactElement {
       cacheItinerary(itinerary, state.updatedAt);
     }
     addOpenedTrip(trip);
+    pruneCachedItineraries();
     navigation.navigate('ItineraryDetail', trip);
   }
 

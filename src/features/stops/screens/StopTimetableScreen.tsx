@@ -2,8 +2,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useRegion } from '../../../api/region';
 import { useSpeech } from '../../../hooks/useSpeech';
 import type { RootScreenProps } from '../../../types/navigation';
-import { useStopTimetable } from '../hooks/useStopTimetable';
-import { toServiceDate } from '../utils/serviceDate';
+import {
+  useInitialServiceDate,
+  useStopTimetable,
+} from '../hooks/useStopTimetable';
 import { resolveSelection } from '../utils/timetable';
 import { buildTimetableSpeech } from '../utils/timetableLabels';
 import { StopTimetableScreenView } from './StopTimetableScreen.view';
@@ -12,14 +14,14 @@ export function StopTimetableScreen({
   route: { params },
   navigation,
 }: RootScreenProps<'StopTimetable'>): ReactElement {
-  const [serviceDate, setServiceDate] = useState(() =>
-    toServiceDate(new Date()),
-  );
+  const [selectedDate, setSelectedDate] = useState<string>();
   const [lineId, setLineId] = useState(params.lineId);
   const [headsign, setHeadsign] = useState<string>();
   const { isSpeaking, speak, stop: stopSpeech } = useSpeech();
   const lastServiceDate = useRegion().data?.lastServiceDate ?? null;
 
+  const initialDate = useInitialServiceDate(params.stopId, lineId);
+  const serviceDate = selectedDate ?? initialDate;
   const { data, dataUpdatedAt, error, isPending, isPlaceholderData, refetch } =
     useStopTimetable(params.stopId, serviceDate);
   const selection = data && resolveSelection(data, lineId, headsign);
@@ -52,7 +54,7 @@ export function StopTimetableScreen({
       isLoading={isPending || isPlaceholderData}
       error={error}
       isSpeaking={isSpeaking}
-      onSelectDate={setServiceDate}
+      onSelectDate={setSelectedDate}
       onSelectLine={setLineId}
       onSelectDirection={setHeadsign}
       onToggleSpeech={isSpeaking ? stopSpeech : readAloud}

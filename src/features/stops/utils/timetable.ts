@@ -21,7 +21,7 @@ export interface TimetableSelection {
 }
 
 /** Marks the departures whose headsign differs from their direction's. */
-export interface Footnote {
+interface Footnote {
   mark: string;
   headsign: string;
 }
@@ -51,6 +51,18 @@ export function resolveSelection(
     directions.at(0);
 
   return { line, directions, direction };
+}
+
+export function hasServiceAfter(
+  { departures, headwayPeriods }: Schemas['TimetableDirection'],
+  instant: Date,
+): boolean {
+  return [
+    ...departures.map(
+      ({ expectedAt, scheduledAt }) => expectedAt ?? scheduledAt,
+    ),
+    ...headwayPeriods.map(({ endAt }) => endAt),
+  ].some(time => new Date(time) >= instant);
 }
 
 export function listFootnotes(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   createFakeServices,
   listDeviceEvents,
@@ -13,6 +13,7 @@ import {
 } from '../../../../../dev/testing/nearbyDriver';
 import { pressControl } from '../../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../../dev/testing/renderApp';
+import { clearSession } from '../../../../store/session';
 
 async function openSheet(title: string) {
   const app = await openNearby();
@@ -37,6 +38,15 @@ describe('stop', () => {
     await openSheet('Thermes');
 
     expect(screen.getAllByLabelText(/^Line \d+ to/)).toHaveLength(5);
+  });
+
+  it('closes when its user signs out', async () => {
+    await openNearby({ isSignedIn: true });
+    await pressControl(/^Thermes,/);
+
+    await act(async () => clearSession());
+
+    expect(screen.queryByRole('button', { name: 'Timetable' })).toBeNull();
   });
 
   it('strikes the scheduled time of a delayed departure through', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { listDeviceEvents, updateFakeDevice } from '../../../../../dev/fakes';
+import { timetableFixture } from '../../../../../dev/fixtures/timetable';
 import { advanceTime, publicApiMock } from '../../../../../dev/testing';
 import {
   mockNearbyApi,
@@ -38,6 +39,53 @@ it('shows one row an hour and marks the next departure', async () => {
   expect(
     await screen.findByLabelText('08:03. 08:18, next departure. 08:33. 08:48'),
   ).toBeOnTheScreen();
+});
+
+describe('when the previous service date has a departure at 00:45', () => {
+  beforeEach(() => {
+    const [{ line, directions }] = timetableFixture.lines;
+    const nightDeparture = {
+      ...directions[0].departures[0],
+      scheduledAt: '2027-01-11T00:45:00+01:00',
+      realtime: false,
+    };
+    const previousTimetable = {
+      ...timetableFixture,
+      lines: [
+        {
+          line,
+          directions: [{ ...directions[0], departures: [nightDeparture] }],
+        },
+      ],
+    };
+
+    publicApiMock
+      .onGet(TIMETABLE_URL)
+      .reply(({ params }) => [
+        200,
+        params.date === '2027-01-10' ? previousTimetable : timetableFixture,
+      ]);
+  });
+
+  it('opens on that service date at 00:30', async () => {
+    jest.setSystemTime(new Date('2027-01-11T00:30:00+01:00'));
+
+    await openTimetable();
+
+    expect(
+      await screen.findByLabelText('00:45, next departure'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens on today at 01:00', async () => {
+    jest.setSystemTime(new Date('2027-01-11T01:00:00+01:00'));
+
+    await openTimetable();
+
+    expect(
+      await screen.findByLabelText('06:18, next departure. 06:48'),
+    ).toBeOnTheScreen();
+  });
 });
 
 it('shows one row a departure with a screen reader', async () => {
