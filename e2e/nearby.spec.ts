@@ -2,7 +2,7 @@ import type { FrameLocator } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
 const DEPARTURE_SENTENCE =
-  /^Line \d+ to [^,]+, (now|in 1 minute|in \d+ minutes|cancelled)$/;
+  /^Line \d+ to [^,]+, (now|in 1 minute|in \d+ minutes|at \d\d:\d\d|cancelled)$/;
 
 async function openNearby(app: FrameLocator) {
   await app.getByRole('tab', { name: 'Nearby' }).click();

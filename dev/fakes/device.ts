@@ -3,7 +3,7 @@ import type { PermissionName, PermissionStatus } from '../../src/services';
 import type { Coordinate } from '../../src/types/geometry';
 
 /** The inputs of the fake services, set by a test or by the preview's control panel. */
-export interface FakeDeviceState {
+interface FakeDeviceState {
   /** Null when location is switched off. */
   position: Coordinate | null;
   permissions: Record<PermissionName, PermissionStatus>;

@@ -33,10 +33,6 @@ export class Device {
     return this.getLogItems('Notifications');
   }
 
-  get openedAndShared() {
-    return this.getLogItems('Opened and shared');
-  }
-
   /** Starts the app for the first time, with the state that earlier use would have stored. */
   async launch({ hasCompletedOnboarding = true, user }: LaunchOptions = {}) {
     await this.storeItem('settings', {

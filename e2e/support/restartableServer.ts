@@ -1,46 +1,18 @@
-import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { waitForServer } from '../../scripts/waitForServer';
+import { spawnTestServer } from '../../scripts/spawnTestServer';
 import { CONTROL_PORT, PREVIEW_PORT } from './addresses';
 
 const apiPort = CONTROL_PORT + 1;
 const controlPort = CONTROL_PORT + 2;
 
-async function spawnServer(runId: string) {
-  const serverProcess = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'dev/e2e.ts'],
-    {
-      cwd: 'server',
-      env: {
-        ...process.env,
-        E2E_RUN_ID: runId,
-        PORT: `${apiPort}`,
-        DEV_CONTROL_PORT: `${controlPort}`,
-        PREVIEW_PORT,
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
-
-  if (
-    !(await waitForServer(
-      serverProcess,
-      `http://127.0.0.1:${controlPort}/feeds`,
-    ))
-  ) {
-    throw new Error(
-      `server/dev/e2e.ts exited with code ${serverProcess.exitCode}`,
-    );
-  }
-  return serverProcess;
-}
-
 /** Starts a second server with its own database, because Playwright cannot restart its webServer. */
 export async function startRestartableServer() {
-  const runId = randomBytes(6).toString('hex');
-  let serverProcess = await spawnServer(runId);
+  const environment = {
+    E2E_RUN_ID: randomBytes(6).toString('hex'),
+    PREVIEW_PORT,
+  };
+  let serverProcess = await spawnTestServer(apiPort, controlPort, environment);
 
   async function stopProcess(signal: NodeJS.Signals) {
     if (serverProcess.kill(signal)) {
@@ -56,7 +28,7 @@ export async function startRestartableServer() {
     /** SIGKILL skips the cleanup that drops the database. */
     async restart() {
       await stopProcess('SIGKILL');
-      serverProcess = await spawnServer(runId);
+      serverProcess = await spawnTestServer(apiPort, controlPort, environment);
     },
     stop: () => stopProcess('SIGTERM'),
   };
