@@ -1,10 +1,9 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConnectionError } from '../../../api/errors';
 import type { Schemas } from '../../../api/types';
 import { Banner } from '../../../components/ui';
-import { formatItems } from '../utils/ticketText';
+import { PendingOrderBanner } from './PendingOrderBanner';
 
 export interface WalletBannersProps {
   isSessionExpired: boolean;
@@ -44,15 +43,7 @@ export function WalletBanners({
           detail={t('wallet.worksOffline')}
         />
       )}
-      {pendingOrders.length > 0 && (
-        <Banner
-          variant="warning"
-          icon={Hourglass}
-          message={t('wallet.pendingOrder')}
-          detail={formatItems(pendingOrders.flatMap(order => order.items))}
-          onPress={onOpenHistory}
-        />
-      )}
+      <PendingOrderBanner orders={pendingOrders} onPress={onOpenHistory} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
 import {
+  buildOrder,
   productFixtures,
   productListFixture,
 } from '../../../../dev/fixtures/tickets';
@@ -17,9 +18,11 @@ const meta = {
     selectedProduct: productFixtures.single,
     quantity: 2,
     purchase: { status: 'idle' },
+    pendingOrders: [],
     onChangeQuantity: action('onChangeQuantity'),
     onClose: action('onClose'),
     onFindOutlet: action('onFindOutlet'),
+    onOpenHistory: action('onOpenHistory'),
     onPay: action('onPay'),
     onSelectProduct: action('onSelectProduct'),
     onTryAgain: action('onTryAgain'),
@@ -37,6 +40,10 @@ export const Loading: Story = {
 
 export const LoadFailed: Story = {
   args: { ...Loading.args, productsError: new ApiError('offline') },
+};
+
+export const EarlierOrderPending: Story = {
+  args: { pendingOrders: [buildOrder({ status: 'pending' })] },
 };
 
 export const Paying: Story = { args: { purchase: { status: 'paying' } } };

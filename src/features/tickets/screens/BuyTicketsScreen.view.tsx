@@ -14,6 +14,7 @@ import {
 } from '../../../components/ui';
 import { useTheme } from '../../../theme';
 import { CheckoutFooter } from '../components/CheckoutFooter';
+import { PendingOrderBanner } from '../components/PendingOrderBanner';
 import { ProductOption } from '../components/ProductOption';
 import {
   PurchaseOutcome,
@@ -32,9 +33,11 @@ interface BuyTicketsScreenViewProps {
   selectedProduct: Schemas['Product'] | undefined;
   quantity: number;
   purchase: PurchaseState;
+  pendingOrders: Schemas['Order'][];
   onChangeQuantity: (quantity: number) => void;
   onClose: () => void;
   onFindOutlet: () => void;
+  onOpenHistory: () => void;
   onPay: (productId: string) => void;
   onSelectProduct: (productId: string) => void;
   onTryAgain: () => void;
@@ -118,6 +121,10 @@ export function BuyTicketsScreenView(
         />
       }
     >
+      <PendingOrderBanner
+        orders={props.pendingOrders}
+        onPress={props.onOpenHistory}
+      />
       <View
         role="radiogroup"
         aria-label={t('buy.products')}
