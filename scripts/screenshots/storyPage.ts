@@ -16,7 +16,6 @@ export async function createStoryPage(
   const page = await browser.newPage({
     viewport,
     colorScheme,
-    deviceScaleFactor: 2,
   });
   page.setDefaultTimeout(TIMEOUT_MS);
 

@@ -17,6 +17,7 @@ const fixedColors = {
   starFill: '#F5B400',
   starOutline: '#B97A00',
   positionHalo: '#1344FF38',
+  discWave: '#FFFFFF8C',
   backdrop: '#0000008C',
 };
 
@@ -86,7 +87,6 @@ const lightIllustrationColors = {
   lake: '#BDD7FF',
   ripple: '#FFFFFF',
   hull: '#0D34CC',
-  discWave: '#FFFFFF8C',
 };
 
 const darkIllustrationColors: typeof lightIllustrationColors = {
@@ -99,7 +99,6 @@ const darkIllustrationColors: typeof lightIllustrationColors = {
   lake: '#2B4699',
   ripple: '#8FA9FF',
   hull: '#0A1650',
-  discWave: '#FFFFFF12',
 };
 
 export interface Theme {

@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { radius, tones, useTheme, type Tone } from '../../theme';
 
 const DISC_SIZE = 148;
 const COMPACT_DISC_SIZE = 96;
 const ICON_SIZE_RATIO = 0.38;
-const TINT_OPACITY = 0.14;
+/** 14 % opacity, as the alpha digits of a hexadecimal colour. */
+const TINT_ALPHA = '24';
 
 interface WaveDiscProps {
   icon: LucideIcon;
@@ -21,26 +22,26 @@ export function WaveDisc({
   tone = 'accent',
   isCompact,
 }: WaveDiscProps): ReactElement {
-  const { colors, illustrationColors } = useTheme();
+  const { colors, isDark } = useTheme();
   const color = colors[tones[tone].foreground];
+  const tint = `${color}${TINT_ALPHA}`;
+  const backgroundColor = isDark ? colors[tones[tone].background] : tint;
+  const waveColor = isDark ? tint : colors.discWave;
   const size = isCompact ? COMPACT_DISC_SIZE : DISC_SIZE;
 
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+    <View
+      aria-hidden
+      style={[styles.disc, { width: size, height: size, backgroundColor }]}
+    >
       <Svg viewBox="0 0 148 148" style={StyleSheet.absoluteFill}>
-        <Rect
-          width={DISC_SIZE}
-          height={DISC_SIZE}
-          fill={color}
-          fillOpacity={TINT_OPACITY}
-        />
         <Path
           d="M0 102c18-10 32 6 52 6s36-17 60-17c14 0 25 5 36 11v46H0z"
-          fill={illustrationColors.discWave}
+          fill={waveColor}
         />
         <Path
           d="M0 126c24 10 42-9 66-9 22 0 36 13 56 10l26-7v28H0z"
-          fill={illustrationColors.discWave}
+          fill={waveColor}
         />
       </Svg>
       <View style={styles.icon}>

@@ -52,7 +52,7 @@ export function IconButton({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -64,7 +64,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tinted: { backgroundColor: colors.accentMuted },
   floating: {
     borderWidth: 1,
-    borderColor: colors.divider,
+    // On the dark map the shadow is invisible, and the border replaces it.
+    borderColor: isDark ? colors.controlBorder : colors.divider,
     borderRadius: radius.pill,
     backgroundColor: colors.cardBackground,
     boxShadow: shadows.floating,

@@ -70,6 +70,7 @@ function AlertContent({
     return (
       <StateMessage
         icon={CircleCheck}
+        tone="success"
         title={t('detail.ended')}
         message={t('detail.endedMessage')}
         action={{ label: t('detail.seeAlerts'), onPress: onOpenAlerts }}

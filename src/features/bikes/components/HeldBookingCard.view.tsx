@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Icon, ScalePressable, Text } from '../../../components/ui';
-import { SECOND_MS } from '../../../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { formatClockTime } from '../../../utils/dateFormat';
+import { formatDuration } from '../../../utils/quantityFormat';
 import { joinDetails, joinPhrases } from '../../../utils/textJoin';
-import { formatCountdown, getRemainingHoldMs } from '../utils/bookingRules';
+import { getRemainingHoldMs } from '../utils/bookingRules';
 
 interface HeldBookingCardViewProps {
   booking: Schemas['BikeBooking'];
@@ -52,16 +53,17 @@ export function HeldBookingCardView({
   );
 }
 
+/** In minutes, because "13:00" beside "until 08:25" would read as a clock time. */
 function HoldCountdown({
   booking,
 }: {
   booking: Schemas['BikeBooking'];
 }): ReactElement {
-  const now = useCurrentTime(SECOND_MS);
+  const remainingMs = getRemainingHoldMs(booking, useCurrentTime(SECOND_MS));
 
   return (
     <Text variant="section" color="onFill" isTabular>
-      {formatCountdown(getRemainingHoldMs(booking, now))}
+      {formatDuration(Math.ceil(remainingMs / MINUTE_MS))}
     </Text>
   );
 }

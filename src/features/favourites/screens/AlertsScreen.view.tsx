@@ -131,6 +131,7 @@ function Placeholder({
       <StaleDataBanner error={error} updatedAtMs={updatedAtMs} />
       <StateMessage
         icon={CircleCheck}
+        tone="success"
         title={t('list.empty.title')}
         message={t('list.empty.message')}
       />

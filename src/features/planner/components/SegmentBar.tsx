@@ -8,15 +8,24 @@ import { formatDuration } from '../../../utils/quantityFormat';
 import type { Leg } from '../types';
 import { listSegmentLegs } from '../utils/legs';
 
+/** With more segments, a mode's name would wrap the bar, and its duration replaces it. */
+const MAX_SEGMENT_COUNT_WITH_NAMES = 4;
+
 /**
  * Each segment fits its label, and the remaining width is shared in proportion
  * to duration. The bar wraps instead of clipping a label.
  */
 export function SegmentBar({ legs }: { legs: Leg[] }): ReactElement {
+  const segmentLegs = listSegmentLegs(legs);
+
   return (
     <View aria-hidden style={styles.bar}>
-      {listSegmentLegs(legs).map((leg, segmentIndex) => (
-        <Segment key={segmentIndex} leg={leg} isOnlyLeg={legs.length === 1} />
+      {segmentLegs.map((leg, segmentIndex) => (
+        <Segment
+          key={segmentIndex}
+          leg={leg}
+          segmentCount={segmentLegs.length}
+        />
       ))}
     </View>
   );
@@ -24,28 +33,31 @@ export function SegmentBar({ legs }: { legs: Leg[] }): ReactElement {
 
 interface SegmentProps {
   leg: Leg;
-  isOnlyLeg: boolean;
+  segmentCount: number;
 }
 
-function Segment({ leg, isOnlyLeg }: SegmentProps): ReactElement {
+function Segment({ leg, segmentCount }: SegmentProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { icon: Glyph, tone } = MODE_APPEARANCES[leg.mode];
   const line = leg.mode === 'carpool' ? null : leg.line;
   const color = line?.textColor ?? colors[tones[tone].foreground];
   const backgroundColor = line?.color ?? colors[tones[tone].background];
+  const isOnlyLeg = segmentCount === 1;
   const isCompact = leg.mode === 'walk' && !isOnlyLeg;
 
   function getLabel(): string {
     if (isCompact) {
       return String(leg.durationMin);
     }
-    if (leg.mode === 'bike' && !isOnlyLeg) {
-      return formatDuration(leg.durationMin);
+    if (line && leg.mode !== 'ondemand') {
+      return line.shortName;
     }
-    return line && leg.mode !== 'ondemand'
-      ? line.shortName
-      : t(`modes.${leg.mode}`);
+
+    const hasName =
+      isOnlyLeg ||
+      (leg.mode !== 'bike' && segmentCount <= MAX_SEGMENT_COUNT_WITH_NAMES);
+    return hasName ? t(`modes.${leg.mode}`) : formatDuration(leg.durationMin);
   }
 
   return (

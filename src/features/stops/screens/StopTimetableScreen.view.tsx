@@ -1,5 +1,5 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,7 @@ export function StopTimetableScreenView(
       footer={
         timetable && (
           <Button
-            icon={isSpeaking ? Square : Volume2}
+            icon={isSpeaking ? CircleStop : Volume2}
             label={t(
               isSpeaking ? 'timetable.stopReading' : 'timetable.readAloud',
             )}

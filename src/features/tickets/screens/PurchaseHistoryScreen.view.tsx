@@ -1,6 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isConnectionError } from '../../../api/errors';
 import type { Schemas } from '../../../api/types';
 import { PullToRefresh, Screen } from '../../../components/layout';
 import { CardList } from '../../../components/layout/CardList';
@@ -47,7 +48,7 @@ export function PurchaseHistoryScreenView(
       footer={
         error && (
           <Banner
-            variant="warning"
+            variant={isConnectionError(error) ? 'offline' : 'warning'}
             message={t(`common:errors.${categorizeError(error)}.title`)}
             action={{ label: t('common:actions.retry'), onPress: onRefresh }}
           />

@@ -2,7 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Radar from 'lucide-react-native/icons/radar';
 import Search from 'lucide-react-native/icons/search';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -94,7 +94,7 @@ function SpeechButton({ items }: { items: NearbyItem[] }): ReactElement {
 
   return (
     <IconButton
-      icon={isSpeaking ? Square : Volume2}
+      icon={isSpeaking ? CircleStop : Volume2}
       iconSize={sizes.icon}
       color={isSpeaking ? 'accent' : 'foregroundSecondary'}
       accessibilityLabel={t(isSpeaking ? 'stopSpeaking' : 'speakNearby')}

@@ -1,6 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -132,7 +132,7 @@ function SpeechAction({ board }: { board: DepartureBoard }): ReactElement {
 
   return isSpeaking ? (
     <SheetAction
-      icon={Square}
+      icon={CircleStop}
       label={t('sheet.stopSpeech')}
       accessibilityLabel={t('stopSpeaking')}
       onPress={stop}

@@ -33,6 +33,7 @@ export function DepartureSummary({
   const booking = findBooking(itinerary);
   const whenToLeave = describeWhenToLeave(itinerary, now, VISIBLE);
   const hasRealtime = leg.delayMin !== null;
+  const isScheduled = isTimetabledLeg(leg) && !hasRealtime;
   const hasCountdown = getMinutesUntilDeparture(itinerary, now) !== null;
 
   return (
@@ -52,8 +53,9 @@ export function DepartureSummary({
       )}
       <Text variant="label" weight="regular">
         {describeBoarding(leg, VISIBLE)}
+        {isScheduled && ' ·'}
       </Text>
-      {isTimetabledLeg(leg) && !hasRealtime && (
+      {isScheduled && (
         <Text variant="label" weight="regular" color="foregroundMuted">
           {t('common:realtime.scheduled')}
         </Text>

@@ -35,6 +35,8 @@ export function DateChips({
     toServiceDate(now, dayOffset),
   );
   const isOtherDate = !shortcutDates.includes(serviceDate);
+  // Another date widens its chip, which the last shortcut would push off-screen.
+  const visibleDates = isOtherDate ? shortcutDates.slice(0, -1) : shortcutDates;
 
   function confirmDate(date: Date): void {
     setIsPickerOpen(false);
@@ -44,7 +46,7 @@ export function DateChips({
   return (
     <>
       <ChipRow>
-        {shortcutDates.map(date => (
+        {visibleDates.map(date => (
           <Chip
             key={date}
             role="radio"

@@ -40,6 +40,8 @@ export function TimetableList({
     <>
       <FlashList
         data={rows}
+        // No row takes focus, so a hardware keyboard scrolls the list itself.
+        tabIndex={0}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         keyExtractor={([firstEntry]) => firstEntry.id}
         initialScrollIndex={getInitialRowIndex(rows)}
