@@ -44,6 +44,20 @@ function findStopPosition(
   return stationPosition;
 }
 
+/** Most feeds update every stop in order, so `expectedPosition` is tried first. */
+function findSequencePosition(
+  stops: PatternStop[],
+  stopSequence: number | null,
+  expectedPosition: number,
+): number {
+  if (stopSequence === null) {
+    return -1;
+  }
+  return stops.at(expectedPosition)?.stopSequence === stopSequence
+    ? expectedPosition
+    : stops.findIndex(stop => stop.stopSequence === stopSequence);
+}
+
 function matchStopTimeUpdates(
   timetable: Timetable,
   feedId: string,
@@ -54,11 +68,11 @@ function matchStopTimeUpdates(
   let nextPosition = 0;
 
   for (const update of updates) {
-    const { stopSequence } = update;
-    let position =
-      stopSequence === null
-        ? -1
-        : stops.findIndex(stop => stop.stopSequence === stopSequence);
+    let position = findSequencePosition(
+      stops,
+      update.stopSequence,
+      nextPosition,
+    );
     if (position < 0) {
       position = findStopPosition(
         timetable,
@@ -91,12 +105,14 @@ function capDerivedTimes(
   calls: CallPrediction[],
   statedPositions: number[],
 ): void {
-  for (
-    let position = (statedPositions.at(-1) ?? 0) - 1;
-    position >= 0;
-    position--
-  ) {
-    if (!statedPositions.includes(position)) {
+  for (const [index, statedPosition] of statedPositions.entries()) {
+    const firstPosition = index === 0 ? 0 : statedPositions[index - 1] + 1;
+
+    for (
+      let position = statedPosition - 1;
+      position >= firstPosition;
+      position--
+    ) {
       const call = calls[position];
       const nextArrivalSeconds =
         run.getScheduledArrival(position + 1) +
