@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useRunSignedIn } from '../../../hooks/useRunSignedIn';
 import { useServices } from '../../../services';
 import type { RootScreenProps } from '../../../types/navigation';
+import { useRecentPendingOrders } from '../hooks/useOrders';
 import { useProducts } from '../hooks/useProducts';
 import { usePurchase } from '../hooks/usePurchase';
 import { BuyTicketsScreenView, MAX_QUANTITY } from './BuyTicketsScreen.view';
@@ -19,6 +20,7 @@ export function BuyTicketsScreen({
   const runSignedIn = useRunSignedIn();
   const productsQuery = useProducts();
   const purchase = usePurchase();
+  const pendingOrders = useRecentPendingOrders();
   const [selection, setSelection] = useState<Selection>({
     productId: route.params?.productId,
     quantity: Math.min(route.params?.quantity ?? 1, MAX_QUANTITY),
@@ -49,9 +51,11 @@ export function BuyTicketsScreen({
       selectedProduct={selectedProduct}
       quantity={selection.quantity}
       purchase={purchase.state}
+      pendingOrders={purchase.state.status === 'idle' ? pendingOrders : []}
       onChangeQuantity={quantity => updateSelection({ quantity })}
       onClose={navigation.goBack}
       onFindOutlet={() => navigation.popTo('Home', { screen: 'Nearby' })}
+      onOpenHistory={() => navigation.navigate('PurchaseHistory')}
       onPay={productId =>
         runSignedIn(() => purchase.buyProduct(productId, selection.quantity))
       }

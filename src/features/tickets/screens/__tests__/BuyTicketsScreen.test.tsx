@@ -83,6 +83,20 @@ it('shows an order in the wallet while it is still pending after 2 minutes', asy
   ).toBeOnTheScreen();
 });
 
+it('warns about a pending order before another payment', async () => {
+  mockTicketApi([]);
+  privateApiMock
+    .onGet('/orders')
+    .reply(200, { orders: [pendingOrder], nextCursor: null });
+  await renderTicketsTab();
+
+  await pressButton('Buy');
+
+  expect(
+    screen.getByRole('button', { name: /^Payment pending/ }),
+  ).toBeOnTheScreen();
+});
+
 it('explains that a device without a billing client cannot buy', async () => {
   await openBuyScreen({ paymentGateway: createPaymentGateway(null) });
 
