@@ -91,12 +91,6 @@ export class Device {
     await this.getControl('checkbox', 'Airplane mode').setChecked(isEnabled);
   }
 
-  async setScreenReader(isEnabled: boolean) {
-    await this.getControl('checkbox', 'Screen reader layout').setChecked(
-      isEnabled,
-    );
-  }
-
   async setClockOffset(offsetMin: number) {
     await this.getControl('spinbutton', 'Clock offset').fill(`${offsetMin}`);
   }

@@ -23,7 +23,7 @@ export interface AreaSearch {
 
 export function useAreaSearch(): AreaSearch {
   const { t } = useTranslation('nearby');
-  const { status, coordinate, isPermissionBlocked, refresh, request } =
+  const { status, coordinate, isPermissionBlocked, request } =
     useFreshPosition();
   const [searchedPlace, setSearchedPlace] = useState<NamedCoordinate | null>(
     null,
