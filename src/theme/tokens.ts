@@ -17,7 +17,6 @@ const fixedColors = {
   starFill: '#F5B400',
   starOutline: '#B97A00',
   positionHalo: '#1344FF38',
-  discWave: '#FFFFFF8C',
   backdrop: '#0000008C',
 };
 
@@ -87,6 +86,13 @@ const lightIllustrationColors = {
   lake: '#BDD7FF',
   ripple: '#FFFFFF',
   hull: '#0D34CC',
+  discs: {
+    accent: { background: '#D9E3FF', wave: '#FFFFFF8C' },
+    neutral: { background: '#E1E4E9', wave: '#FFFFFF8C' },
+    success: { background: '#C9F0D7', wave: '#FFFFFF8C' },
+    warning: { background: '#FFE8B3', wave: '#FFFFFF8C' },
+    error: { background: '#FDD8D8', wave: '#FFFFFF8C' },
+  },
 };
 
 const darkIllustrationColors: typeof lightIllustrationColors = {
@@ -99,7 +105,16 @@ const darkIllustrationColors: typeof lightIllustrationColors = {
   lake: '#2B4699',
   ripple: '#8FA9FF',
   hull: '#0A1650',
+  discs: {
+    accent: { background: '#1D2747', wave: '#8FA9FF24' },
+    neutral: { background: '#2B313B', wave: '#C2C8D224' },
+    success: { background: '#15301F', wave: '#5BD68A24' },
+    warning: { background: '#372A10', wave: '#F6B95024' },
+    error: { background: '#3B1A1A', wave: '#FF8A8A24' },
+  },
 };
+
+export type DiscTone = keyof typeof lightIllustrationColors.discs;
 
 export interface Theme {
   isDark: boolean;

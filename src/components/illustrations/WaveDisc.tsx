@@ -2,17 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { radius, tones, useTheme, type Tone } from '../../theme';
+import { radius, tones, useTheme, type DiscTone } from '../../theme';
 
 const DISC_SIZE = 148;
 const COMPACT_DISC_SIZE = 96;
 const ICON_SIZE_RATIO = 0.38;
-/** 14 % opacity, as the alpha digits of a hexadecimal colour. */
-const TINT_ALPHA = '24';
 
 interface WaveDiscProps {
   icon: LucideIcon;
-  tone?: Tone;
+  tone?: DiscTone;
   isCompact?: boolean;
 }
 
@@ -22,11 +20,10 @@ export function WaveDisc({
   tone = 'accent',
   isCompact,
 }: WaveDiscProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors, illustrationColors } = useTheme();
   const color = colors[tones[tone].foreground];
-  const tint = `${color}${TINT_ALPHA}`;
-  const backgroundColor = isDark ? colors[tones[tone].background] : tint;
-  const waveColor = isDark ? tint : colors.discWave;
+  const { background: backgroundColor, wave: waveColor } =
+    illustrationColors.discs[tone];
   const size = isCompact ? COMPACT_DISC_SIZE : DISC_SIZE;
 
   return (

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing, type ColorName, type Tone } from '../../theme';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -9,6 +10,7 @@ export interface RowContentProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;
+  /** Decorative, and omitted at large text to widen the texts. */
   icon?: LucideIcon;
   tone?: Tone;
   /** Replaces the icon tile, for example with a line badge. */
@@ -29,9 +31,12 @@ export function RowContent({
   trailing,
   children,
 }: RowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.row}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ??
+        (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.texts}>
         <Text variant="rowTitle" color={titleColor}>
           {title}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { spacing, type Tone } from '../../theme';
+import { spacing, type DiscTone } from '../../theme';
 import { WaveDisc } from '../illustrations/WaveDisc';
 import { Button, type Action } from './Button';
 import { Entrance } from './Entrance';
@@ -13,7 +13,7 @@ const SHORT_WINDOW_HEIGHT = 700;
 interface StateMessageProps {
   icon: LucideIcon;
   /** Colours the illustration of an outcome, such as a refused payment. */
-  tone?: Tone;
+  tone?: DiscTone;
   title: string;
   message: string;
   action?: Action;

@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon, IconButton } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import {
   createThemedStyles,
   fonts,
@@ -29,6 +30,7 @@ export function SearchField({
   const { t } = useTranslation('places');
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
 
   function clearText(): void {
@@ -43,7 +45,8 @@ export function SearchField({
         ref={inputRef}
         role="searchbox"
         accessibilityLabel={t('field.label')}
-        placeholder={t('field.placeholder')}
+        // A placeholder cannot wrap, and the label is shorter.
+        placeholder={t(isLargeText ? 'field.label' : 'field.placeholder')}
         placeholderTextColor={colors.foregroundMuted}
         cursorColor={colors.accent}
         value={text}

@@ -5,7 +5,7 @@ import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/ui';
-import type { Tone } from '../../../theme';
+import type { DiscTone } from '../../../theme';
 
 export type OutcomeStatus =
   | 'paid'
@@ -15,7 +15,7 @@ export type OutcomeStatus =
   | 'unavailable'
   | 'unsupported';
 
-const OUTCOME_TONES: Partial<Record<OutcomeStatus, Tone>> = {
+const OUTCOME_TONES: Partial<Record<OutcomeStatus, DiscTone>> = {
   paid: 'success',
   failed: 'error',
   pending: 'warning',
