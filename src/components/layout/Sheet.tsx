@@ -89,12 +89,12 @@ function SheetSurface({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.surface]} />;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   surface: {
     // The shadow is invisible in the dark theme. The margin keeps the side borders off-screen.
     marginHorizontal: -1,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: isDark ? colors.controlBorder : colors.divider,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: shadows.sheet,
