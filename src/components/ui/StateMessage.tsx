@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing, type DiscTone } from '../../theme';
 import { WaveDisc } from '../illustrations/WaveDisc';
 import { Button, type Action } from './Button';
@@ -33,16 +34,20 @@ export function StateMessage({
   isCompact,
 }: StateMessageProps): ReactElement {
   const { height } = useWindowDimensions();
+  // At large text the illustration would push the action off-screen.
+  const hasIllustration = !useIsLargeText();
 
   useAnnouncement(title);
 
   return (
     <Entrance style={[styles.state, !isCompact && styles.centered]}>
-      <WaveDisc
-        icon={icon}
-        tone={tone}
-        isCompact={isCompact || height < SHORT_WINDOW_HEIGHT}
-      />
+      {hasIllustration && (
+        <WaveDisc
+          icon={icon}
+          tone={tone}
+          isCompact={isCompact || height < SHORT_WINDOW_HEIGHT}
+        />
+      )}
       <View style={styles.texts}>
         <Text role="heading" variant="sheetTitle" align="center">
           {title}
