@@ -39,13 +39,13 @@ async function importWithProgress(
   database: Database,
   regionFilePath: string,
 ): Promise<void> {
-  const { onProgress, clear } = createProgressDisplay();
+  const { onProgress, clearLine } = createProgressDisplay();
   const report = await importRegion({
     database,
     clock,
     regionFilePath,
     onProgress,
-  }).finally(clear);
+  }).finally(clearLine);
   console.log(formatImportReport(report));
 }
 

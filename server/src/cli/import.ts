@@ -14,12 +14,12 @@ await runDatabaseCommand(async database => {
   }
   await assertMigrated(database);
 
-  const { onProgress, clear } = createProgressDisplay();
+  const { onProgress, clearLine } = createProgressDisplay();
   const report = await importRegion({
     database,
     clock: systemClock,
     regionFilePath: resolveUserPath(paths[0]),
     onProgress,
-  }).finally(clear);
+  }).finally(clearLine);
   console.log(formatImportReport(report));
 });

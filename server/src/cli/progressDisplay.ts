@@ -2,7 +2,7 @@ import type { ImportProgressListener } from '../dataset/importReport.js';
 
 export interface ProgressDisplay {
   onProgress: ImportProgressListener;
-  clear(): void;
+  clearLine(): void;
 }
 
 /** Rewrites one line on a terminal. Elsewhere it prints one line for each step. */
@@ -10,7 +10,7 @@ export function createProgressDisplay(): ProgressDisplay {
   const output = process.stderr;
   let currentStep = '';
 
-  function clear(): void {
+  function clearLine(): void {
     if (output.isTTY) {
       output.cursorTo(0);
       output.clearLine(0);
@@ -19,7 +19,7 @@ export function createProgressDisplay(): ProgressDisplay {
 
   function onProgress(step: string, detail = ''): void {
     if (output.isTTY) {
-      clear();
+      clearLine();
       output.write(`${step}… ${detail}`.slice(0, output.columns - 1));
     } else if (step !== currentStep) {
       output.write(`${step}…\n`);
@@ -27,5 +27,5 @@ export function createProgressDisplay(): ProgressDisplay {
     currentStep = step;
   }
 
-  return { onProgress, clear };
+  return { onProgress, clearLine };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineBadge } from '../../../components/transit';
@@ -17,14 +17,27 @@ import { DepartureTime } from './DepartureTime';
 interface DepartureRowProps {
   departure: UpcomingDeparture;
   /** A control at the end of the row, which takes its own accessibility focus. */
-  accessory: ReactNode;
+  renderAccessory: (line: UpcomingDeparture['line']) => ReactNode;
 }
+
+/** Omits `now`, so that a clock tick does not change these props. */
+interface DepartureDetailsProps extends Omit<UpcomingDeparture, 'now'> {
+  hasCountdown: boolean;
+}
+
+const MemoizedDepartureDetails = memo(DepartureDetails);
 
 export function DepartureRow({
   departure,
-  accessory,
+  renderAccessory,
 }: DepartureRowProps): ReactElement {
-  const { line, headsign, isCancelled } = departure;
+  const { now, ...details } = departure;
+  const hasCountdown = getCountdownMin({ ...details, now }) !== null;
+  const { line } = departure;
+  const accessory = useMemo(
+    () => renderAccessory(line),
+    [line, renderAccessory],
+  );
 
   return (
     <View style={styles.row}>
@@ -36,14 +49,7 @@ export function DepartureRow({
           badge={<LineBadge line={line} size="large" />}
           time={<DepartureTime departure={departure} />}
         >
-          <Text
-            variant="rowTitle"
-            color={isCancelled ? 'foregroundMuted' : 'foreground'}
-            isStruckThrough={isCancelled}
-          >
-            {headsign}
-          </Text>
-          <DepartureDetails departure={departure} />
+          <MemoizedDepartureDetails {...details} hasCountdown={hasCountdown} />
         </DepartureLayout>
       </LabelledGroup>
       <View style={styles.accessory}>{accessory}</View>
@@ -52,34 +58,47 @@ export function DepartureRow({
 }
 
 function DepartureDetails({
-  departure,
-}: {
-  departure: UpcomingDeparture;
-}): ReactElement {
+  headsign,
+  hasCountdown,
+  ...departure
+}: DepartureDetailsProps): ReactElement {
   const { t } = useTranslation('stops');
   const { scheduledAtMs, delayMin, isCancelled, platformCode } = departure;
   const isRescheduled = delayMin !== 0 && !isCancelled;
   const isScheduleObsolete = isRescheduled || isCancelled;
 
   return (
-    <View style={styles.details}>
-      {(isScheduleObsolete || getCountdownMin(departure) !== null) && (
-        <Text
-          variant="secondary"
-          color="foregroundMuted"
-          isTabular
-          isStruckThrough={isScheduleObsolete}
-        >
-          {formatClockTime(scheduledAtMs)}
-        </Text>
-      )}
-      {isRescheduled && <DelayText timing={departure} />}
-      {platformCode ? (
-        <Text variant="secondary" weight="semibold" color="foregroundSecondary">
-          {t('departure.platform', { platformCode })}
-        </Text>
-      ) : null}
-    </View>
+    <>
+      <Text
+        variant="rowTitle"
+        color={isCancelled ? 'foregroundMuted' : 'foreground'}
+        isStruckThrough={isCancelled}
+      >
+        {headsign}
+      </Text>
+      <View style={styles.details}>
+        {(isScheduleObsolete || hasCountdown) && (
+          <Text
+            variant="secondary"
+            color="foregroundMuted"
+            isTabular
+            isStruckThrough={isScheduleObsolete}
+          >
+            {formatClockTime(scheduledAtMs)}
+          </Text>
+        )}
+        {isRescheduled && <DelayText timing={departure} />}
+        {platformCode ? (
+          <Text
+            variant="secondary"
+            weight="semibold"
+            color="foregroundSecondary"
+          >
+            {t('departure.platform', { platformCode })}
+          </Text>
+        ) : null}
+      </View>
+    </>
   );
 }
 

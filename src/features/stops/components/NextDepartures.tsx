@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
@@ -11,6 +11,7 @@ import {
   ListRow,
   SectionHeader,
 } from '../../../components/ui';
+import { areDeeplyEqual } from '../../../utils/deepEquality';
 import { useDepartureClock } from '../hooks/useDepartureClock';
 import { describeEmptyBoard } from '../utils/departureLabels';
 import {
@@ -25,6 +26,8 @@ interface LineControls {
   renderLineAccessory: (line: Schemas['Line']) => ReactNode;
   onOpenTimetable: (lineId: string) => void;
 }
+
+const MemoizedOtherLines = memo(OtherLines, areDeeplyEqual);
 
 /** The next departures, then the stop's other lines, so that every line has its accessory at any hour. */
 export function NextDepartures({
@@ -49,13 +52,15 @@ export function NextDepartures({
             {index > 0 && <Divider />}
             <DepartureRow
               departure={departure}
-              accessory={controls.renderLineAccessory(departure.line)}
+              renderAccessory={controls.renderLineAccessory}
             />
           </Fragment>
         ))}
       </View>
       <DataAgeCaption updatedAt={board.updatedAtMs} />
-      {otherLines.length > 0 && <OtherLines lines={otherLines} {...controls} />}
+      {otherLines.length > 0 && (
+        <MemoizedOtherLines lines={otherLines} {...controls} />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -35,6 +35,8 @@ interface JourneyRowProps {
   state: ResultsState;
   onPress: () => void;
 }
+
+const MemoizedLinesAndArrival = memo(LinesAndArrival);
 
 /** A favourite journey with its best itinerary that has not departed. */
 export function JourneyRow({
@@ -73,7 +75,7 @@ export function JourneyRow({
       ])}
       trailing={isLargeText ? null : departure}
     >
-      <LinesAndArrival itinerary={itinerary} />
+      <MemoizedLinesAndArrival itinerary={itinerary} />
       {isLargeText && <View style={styles.row}>{departure}</View>}
     </ListRow>
   );

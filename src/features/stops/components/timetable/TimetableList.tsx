@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PullToRefresh } from '../../../../components/layout';
 import { Divider, LabelledGroup } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useIsScreenReaderEnabled } from '../../../../hooks/useIsScreenReaderEnabled';
 import { createThemedStyles, radius, spacing } from '../../../../theme';
+import { areDeeplyEqual } from '../../../../utils/deepEquality';
 import { useDepartureClock } from '../../hooks/useDepartureClock';
 import {
   groupEntriesByHour,
@@ -19,19 +20,35 @@ import { GridLegend } from './GridLegend';
 import { HeadwayPeriods } from './HeadwayPeriods';
 import { HourRow } from './HourRow';
 
-/** A row an hour, or a row a departure at large text and with a screen reader. Opens at the next departure. */
-export function TimetableList({
-  timetable,
-  onRefresh,
-}: {
+interface TimetableListProps {
   timetable: DirectionTimetable;
   onRefresh: () => Promise<unknown>;
-}): ReactElement {
+}
+
+// Most clock ticks change no entry.
+const MemoizedEntryList = memo(EntryList, areDeeplyEqual);
+
+/** A row an hour, or a row a departure at large text and with a screen reader. Opens at the next departure. */
+export function TimetableList(props: TimetableListProps): ReactElement {
+  const now = useDepartureClock();
+
+  return (
+    <MemoizedEntryList
+      {...props}
+      entries={listTimetableEntries(props.timetable, now)}
+    />
+  );
+}
+
+function EntryList({
+  timetable,
+  entries,
+  onRefresh,
+}: TimetableListProps & { entries: TimetableEntry[] }): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const isGrid = !useIsScreenReaderEnabled() && !isLargeText;
 
-  const entries = listTimetableEntries(timetable, useDepartureClock());
   const rows = isGrid
     ? groupEntriesByHour(entries)
     : entries.map(entry => [entry]);
