@@ -1,19 +1,24 @@
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { Departure, Line } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
-import { listRuns } from '../timetable/listRuns.js';
-import type { Run } from '../timetable/run.js';
+import { Run } from '../timetable/run.js';
 import type { Timetable } from '../timetable/types.js';
+import { visitDepartures } from './departureIndex.js';
 import {
   type BoardingCall,
   createDepartureTime,
   getDisplayedDeparture,
-  listBoardingCalls,
   toHeadwayMinutes,
 } from './stopCalls.js';
 
 /** A busy stop fills its list from the first of these, without reading the rest of the day. */
-const LOOKAHEAD_STEPS_SECONDS = [1800, 2 * 3600, 6 * 3600, SECONDS_PER_DAY];
+const LOOKAHEAD_STEPS_SECONDS = [
+  600,
+  1800,
+  2 * 3600,
+  6 * 3600,
+  SECONDS_PER_DAY,
+];
 const NEARBY_COUNT_PER_DESTINATION = 2;
 const MAX_NEARBY_COUNT = 12;
 
@@ -26,38 +31,43 @@ interface UpcomingCall {
 /** Sorted, for [fromSeconds, toSeconds). A headway period that has begun counts from fromSeconds. */
 function listUpcomingCalls(
   data: TransitData,
-  calls: BoardingCall[],
+  groupIndex: number,
   fromSeconds: number,
   toSeconds: number,
+  isCallNeeded: (call: BoardingCall) => boolean,
 ): UpcomingCall[] {
   const upcomingCalls: UpcomingCall[] = [];
 
-  for (const call of calls) {
-    for (const run of listRuns(
-      data,
-      call.patternIndex,
-      fromSeconds,
-      toSeconds,
-      call.position,
-    )) {
-      const firstSeconds = getDisplayedDeparture(run, call.position);
-      const lastSeconds = run.trip.headway
-        ? firstSeconds + run.trip.headway.periodSeconds - 1
-        : firstSeconds;
+  function addIfInRange(call: BoardingCall, run: Run): void {
+    const firstSeconds = getDisplayedDeparture(run, call.position);
+    const lastSeconds = run.trip.headway
+      ? firstSeconds + run.trip.headway.periodSeconds - 1
+      : firstSeconds;
 
-      if (
-        run.status !== 'deleted' &&
-        lastSeconds >= fromSeconds &&
-        firstSeconds < toSeconds
-      ) {
-        upcomingCalls.push({
-          call,
-          run,
-          timeSeconds: Math.max(firstSeconds, fromSeconds),
-        });
-      }
+    if (
+      run.status !== 'deleted' &&
+      lastSeconds >= fromSeconds &&
+      firstSeconds < toSeconds
+    ) {
+      upcomingCalls.push({
+        call,
+        run,
+        timeSeconds: Math.max(firstSeconds, fromSeconds),
+      });
     }
   }
+
+  visitDepartures(
+    data,
+    groupIndex,
+    fromSeconds,
+    toSeconds,
+    (call, tripIndex, serviceDay) => {
+      if (isCallNeeded(call)) {
+        addIfInRange(call, new Run(data, tripIndex, serviceDay));
+      }
+    },
+  );
 
   return upcomingCalls.sort(
     (first, second) => first.timeSeconds - second.timeSeconds,
@@ -71,24 +81,22 @@ function findNextCalls(
   limit: number,
   limitPerDestination: number,
 ): UpcomingCall[] {
-  const calls = listBoardingCalls(data, groupIndex);
   const nextCalls: UpcomingCall[] = [];
   const countByDestination = new Map<string, number>();
   // A headway line is one entry, for its current or next period.
   const headwayDestinations = new Set<string>();
   let stepStartSeconds = fromSeconds;
 
-  for (const lookaheadSeconds of LOOKAHEAD_STEPS_SECONDS) {
-    const openCalls = calls.filter(
-      call =>
-        countByDestination.get(call.destinationKey) !== limitPerDestination,
-    );
+  const isCallNeeded = (call: BoardingCall): boolean =>
+    countByDestination.get(call.destinationKey) !== limitPerDestination;
 
+  for (const lookaheadSeconds of LOOKAHEAD_STEPS_SECONDS) {
     for (const upcoming of listUpcomingCalls(
       data,
-      openCalls,
+      groupIndex,
       stepStartSeconds,
       fromSeconds + lookaheadSeconds,
+      isCallNeeded,
     )) {
       const { destinationKey } = upcoming.call;
       const { headway } = upcoming.run.trip;

@@ -3,7 +3,7 @@ import type { Departure } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
 
 import type { Run } from '../timetable/run.js';
-import type { Pattern, Schedule } from '../timetable/types.js';
+import type { Pattern, Schedule, Timetable } from '../timetable/types.js';
 
 /** A position of a pattern at which riders can board. */
 export interface BoardingCall {
@@ -19,9 +19,6 @@ export type DepartureTime = Pick<
   Departure,
   'id' | 'headsign' | 'scheduledAt' | 'expectedAt' | 'realtime' | 'cancelled'
 >;
-
-/** By group index. A schedule never changes, so each group's calls are indexed once, on first use. */
-const callsBySchedule = new WeakMap<Schedule, BoardingCall[][]>();
 
 function findBoardingCalls(
   schedule: Schedule,
@@ -43,29 +40,26 @@ function findBoardingCalls(
   });
 }
 
+/** `schedule` is the timetable itself or the added trips, whose pattern indexes follow it. */
+export function listScheduleCalls(
+  timetable: Timetable,
+  schedule: Schedule,
+  groupIndex: number,
+): BoardingCall[] {
+  const firstPatternIndex =
+    schedule === timetable ? 0 : timetable.patterns.length;
+  return timetable.stopGroups[groupIndex].stopIndexes.flatMap(stopIndex =>
+    findBoardingCalls(schedule, firstPatternIndex, stopIndex),
+  );
+}
+
 export function listBoardingCalls(
   { timetable, overlay }: TransitData,
   groupIndex: number,
 ): BoardingCall[] {
-  function getScheduleCalls(
-    schedule: Schedule,
-    firstPatternIndex: number,
-  ): BoardingCall[] {
-    const callsByGroup = callsBySchedule.get(schedule) ?? [];
-    callsBySchedule.set(schedule, callsByGroup);
-
-    callsByGroup[groupIndex] ??= timetable.stopGroups[
-      groupIndex
-    ].stopIndexes.flatMap(stopIndex =>
-      findBoardingCalls(schedule, firstPatternIndex, stopIndex),
-    );
-    return callsByGroup[groupIndex];
-  }
-
-  return [
-    ...getScheduleCalls(timetable, 0),
-    ...getScheduleCalls(overlay.added, timetable.patterns.length),
-  ];
+  return [timetable, overlay.added].flatMap(schedule =>
+    listScheduleCalls(timetable, schedule, groupIndex),
+  );
 }
 
 export function toHeadwayMinutes(headwaySeconds: number): number {

@@ -52,8 +52,8 @@ export class RouteScanner {
       ) {
         const call = nodeCalls[callIndex];
         if (
-          time <= lastEntryTimes[call] &&
           score <= bestRunScores.getScore(call + 1) &&
+          time <= lastEntryTimes[call] &&
           minFinalScore <
             targetScores[round - 1 + rideBounds.callRideCounts[call + 1]] &&
           isEntryCall(this.pass, call)

@@ -56,7 +56,10 @@ export function listDayRuns(
 }
 
 /** The first service day that starts at or after `epochSeconds`. */
-function findFirstDayFrom(epochSeconds: number, timeZone: string): number {
+export function findFirstDayFrom(
+  epochSeconds: number,
+  timeZone: string,
+): number {
   let serviceDay = Math.floor(epochSeconds / SECONDS_PER_DAY);
   while (getServiceDayStart(serviceDay, timeZone) < epochSeconds) {
     serviceDay += 1;
@@ -64,26 +67,19 @@ function findFirstDayFrom(epochSeconds: number, timeZone: string): number {
   return serviceDay;
 }
 
-/**
- * The runs of a pattern, of any service day, that can leave `position` between two instants.
- * Without `position`, those that can leave any stop.
- */
+/** The runs of a pattern, of any service day, that can leave a stop between two instants. */
 export function listRuns(
   data: TransitData,
   patternIndex: number,
   fromSeconds: number,
   toSeconds: number,
-  position?: number,
 ): Run[] {
   const { minDelaySeconds, maxDelaySeconds } = data.overlay;
   const pattern = getPattern(data, patternIndex);
   const { tripStartSeconds, minOffsets, maxOffsets } = pattern;
   const minStartSeconds =
-    fromSeconds -
-    maxOffsets[position ?? maxOffsets.length - 1] -
-    maxDelaySeconds;
-  const maxStartSeconds =
-    toSeconds - minOffsets[position ?? 0] - minDelaySeconds;
+    fromSeconds - maxOffsets[maxOffsets.length - 1] - maxDelaySeconds;
+  const maxStartSeconds = toSeconds - minOffsets[0] - minDelaySeconds;
 
   const earliestDayStart =
     minStartSeconds - tripStartSeconds[tripStartSeconds.length - 1];
