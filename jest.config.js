@@ -41,6 +41,7 @@ const sharedConfig = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {
