@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 interface SingleFlight<Arguments extends unknown[]> {
-  run: (...taskArguments: Arguments) => Promise<void>;
+  runTask: (...taskArguments: Arguments) => Promise<void>;
   isRunning: boolean;
 }
 
@@ -12,7 +12,7 @@ export function useSingleFlight<Arguments extends unknown[]>(
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(...taskArguments: Arguments): Promise<void> {
+  async function runTask(...taskArguments: Arguments): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
@@ -27,5 +27,5 @@ export function useSingleFlight<Arguments extends unknown[]>(
     }
   }
 
-  return { run, isRunning };
+  return { runTask, isRunning };
 }

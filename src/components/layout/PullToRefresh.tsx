@@ -19,13 +19,13 @@ export function PullToRefresh({
   ...controlProps
 }: PullToRefreshProps): ReactElement {
   const { colors } = useTheme();
-  const { run, isRunning } = useSingleFlight(onRefresh);
+  const { runTask, isRunning } = useSingleFlight(onRefresh);
 
   return (
     <RefreshControl
       {...controlProps}
       refreshing={isRunning}
-      onRefresh={run}
+      onRefresh={runTask}
       tintColor={colors.foregroundMuted}
       colors={[colors.accent]}
       progressBackgroundColor={colors.cardBackground}

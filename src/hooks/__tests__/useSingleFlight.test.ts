@@ -3,19 +3,19 @@ import { useSingleFlight } from '../useSingleFlight';
 
 it('ignores a second call made before the next render', async () => {
   const task = jest.fn().mockResolvedValue(undefined);
-  const { run } = renderHook(() => useSingleFlight(task)).result.current;
+  const { runTask } = renderHook(() => useSingleFlight(task)).result.current;
 
-  await act(() => Promise.all([run(), run()]));
+  await act(() => Promise.all([runTask(), runTask()]));
 
   expect(task).toHaveBeenCalledTimes(1);
 });
 
 it('runs again after a failure', async () => {
   const task = jest.fn().mockRejectedValueOnce(new Error('Request failed'));
-  const { run } = renderHook(() => useSingleFlight(task)).result.current;
+  const { runTask } = renderHook(() => useSingleFlight(task)).result.current;
 
-  await act(() => Promise.allSettled([run()]));
-  await act(() => run());
+  await act(() => Promise.allSettled([runTask()]));
+  await act(() => runTask());
 
   expect(task).toHaveBeenCalledTimes(2);
 });

@@ -29,18 +29,18 @@ export function createSpeech(): SpeechService {
     });
   }
 
-  function stop(): void {
+  function stopSpeech(): void {
     currentSpeechId += 1;
     pendingUtterance?.resolve();
     // Tts.stop rejects until the engine is ready, when there is nothing to stop.
     Promise.allSettled([Tts.stop(false)]);
   }
 
-  async function speak(
+  async function speakSentences(
     sentences: string[],
     options: SpeechOptions,
   ): Promise<void> {
-    stop();
+    stopSpeech();
     const speechId = currentSpeechId;
     await configureEngine(options);
 
@@ -52,7 +52,7 @@ export function createSpeech(): SpeechService {
     }
   }
 
-  return { speak, stop };
+  return { speak: speakSentences, stop: stopSpeech };
 }
 
 async function configureEngine({

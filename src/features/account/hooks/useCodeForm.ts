@@ -17,7 +17,7 @@ export interface CodeForm {
 
 export function useCodeForm(
   verifyCode: (code: string, idempotencyKey: string) => Promise<void>,
-): CodeForm & { isVerified: boolean; reset: () => void } {
+): CodeForm & { isVerified: boolean; resetForm: () => void } {
   const { t } = useTranslation('account');
   const { getRandomBytes } = useServices();
   const [idempotencyKey] = useState(() => createUuid(getRandomBytes));
@@ -54,7 +54,7 @@ export function useCodeForm(
     }
   }
 
-  function reset(): void {
+  function resetForm(): void {
     form.reset();
     submission.clearError();
   }
@@ -65,6 +65,6 @@ export function useCodeForm(
     isVerified: submission.isSuccess,
     onChangeText,
     onSubmit,
-    reset,
+    resetForm,
   };
 }

@@ -61,7 +61,7 @@ export function useEmailVerification({
     onSuccess(_result, email) {
       // The field can be edited while the request is pending.
       setValue('email', email);
-      codeForm.reset();
+      codeForm.resetForm();
       setSentCode({
         email,
         resendAtMs: Date.now() + RESEND_DELAY_MS,

@@ -31,7 +31,7 @@ export function useSubmission<Result, Variables = void>(
       gcTime: 0,
     });
 
-  const { run } = useSingleFlight((variables: Variables) =>
+  const { runTask } = useSingleFlight((variables: Variables) =>
     Promise.allSettled([mutateAsync(variables, callbacks)]),
   );
 
@@ -44,7 +44,7 @@ export function useSubmission<Result, Variables = void>(
   return {
     status: { isPending, isRetrying: isPending && failureCount > 0, error },
     isSuccess,
-    submit: run,
+    submit: runTask,
     clearError,
   };
 }

@@ -50,20 +50,20 @@ export function useBookingActions(): BookingActions {
   });
 
   // A failure is reported through `error`.
-  const { run, isRunning } = useSingleFlight(
+  const { runTask, isRunning } = useSingleFlight(
     (sendRequest: BookingRequestSender) =>
       mutateAsync(sendRequest).catch(() => null),
   );
 
   return {
     confirm: (stationId, startDelayMin) =>
-      run(() =>
+      runTask(() =>
         createBooking(
           buildBookingRequest(stationId, startDelayMin, new Date()),
         ),
       ),
-    start: bookingId => run(() => startBooking(bookingId)),
-    cancel: bookingId => run(() => cancelBooking(bookingId)),
+    start: bookingId => runTask(() => startBooking(bookingId)),
+    cancel: bookingId => runTask(() => cancelBooking(bookingId)),
     isPending: isRunning,
     error,
     clearError: reset,

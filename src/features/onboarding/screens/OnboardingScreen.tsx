@@ -30,7 +30,7 @@ export function OnboardingScreen(): ReactElement {
     <OnboardingView
       permissionName={permissionName}
       isRequesting={permissionRequest.isRunning}
-      onAllow={permissionRequest.run}
+      onAllow={permissionRequest.runTask}
       onSkip={finishStep}
     />
   );

@@ -75,7 +75,7 @@ export function PlaceSearchModal({
         renderAccessory={renderStar}
         currentPosition={
           hasCurrentPosition
-            ? { isAvailable, onSelect: positionSelection.run }
+            ? { isAvailable, onSelect: positionSelection.runTask }
             : undefined
         }
         onClose={onClose}

@@ -58,7 +58,7 @@ export function usePurchase(): Purchase {
     }
   }
 
-  const { run: buyProduct } = useSingleFlight(
+  const { runTask: buyProduct } = useSingleFlight(
     async (productId: string, quantity: number) => {
       setState({ status: 'paying' });
       const finalState = await runPayment(productId, quantity);

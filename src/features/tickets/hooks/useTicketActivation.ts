@@ -10,7 +10,7 @@ import { useWalletSync } from './useWalletSync';
 
 /** Activates the ticket on this device, then starts a sync without waiting for it. */
 export function useTicketActivation(ticketId: string): {
-  run: () => Promise<void>;
+  runTask: () => Promise<void>;
   isRunning: boolean;
 } {
   const { t } = useTranslation('tickets');

@@ -51,7 +51,7 @@ export function TicketValidationScreen({
       isActivating={activation.isRunning}
       hasSyncFailed={sync.isError}
       isClockWrong={isClockWrong}
-      onActivate={activation.run}
+      onActivate={activation.runTask}
       onBuy={productId => navigation.replace('BuyTickets', { productId })}
       onClose={navigation.goBack}
       onOpenTicket={activeTicketId =>
