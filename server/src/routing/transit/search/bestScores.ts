@@ -9,21 +9,26 @@ export const MAX_RIDE_COUNT = 8;
 export class BestScores {
   /** One row of keyCount scores for each round. A row is initialised when it is first used. */
   private readonly scores: Int32Array;
+  private keyCount = 0;
+  private lastRound = 0;
   private rowOffset = 0;
   private usedLength = 0;
 
-  constructor(private readonly keyCount: number) {
-    this.scores = new Int32Array(keyCount * (MAX_RIDE_COUNT + 1));
+  constructor(maxKeyCount: number) {
+    this.scores = new Int32Array(maxKeyCount * (MAX_RIDE_COUNT + 1));
   }
 
-  reset(): void {
-    this.scores.fill(NEVER, 0, this.keyCount);
-    this.usedLength = this.keyCount;
+  /** With a single departure no round is visited twice, so all of them share one row. */
+  reset(keyCount: number, isSingleDeparture: boolean): void {
+    this.scores.fill(NEVER, 0, keyCount);
+    this.keyCount = keyCount;
+    this.lastRound = isSingleDeparture ? 0 : MAX_RIDE_COUNT;
+    this.usedLength = keyCount;
   }
 
   /** `round` is at most one more than any since the last reset. */
   selectRound(round: number): void {
-    this.rowOffset = round * this.keyCount;
+    this.rowOffset = Math.min(round, this.lastRound) * this.keyCount;
     if (this.rowOffset === this.usedLength) {
       this.scores.copyWithin(
         this.rowOffset,

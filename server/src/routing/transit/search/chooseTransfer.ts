@@ -47,10 +47,10 @@ function listOptionsAtExit(
 ): TransferOption[] {
   const { edgeOffsets, targetNodes, walkSeconds, totalSeconds } =
     pass.transfers;
-  const { calls } = pass.network;
+  const { calls, times } = pass.network;
   const exitNode = calls.nodes[previous.route.firstCall + exitPosition];
   const exitTime =
-    calls.getExitTime(previous.route, previous.runIndex, exitPosition) +
+    times.getExitTime(previous.route, previous.runIndex, exitPosition) +
     previous.shiftSeconds;
   const options: TransferOption[] = [];
 
@@ -65,7 +65,7 @@ function listOptionsAtExit(
     }
 
     const entryTime =
-      calls.getEntryTime(next.route, next.runIndex, entryPosition) +
+      times.getEntryTime(next.route, next.runIndex, entryPosition) +
       next.shiftSeconds;
     const spareSeconds = entryTime - exitTime - totalSeconds[edge];
     if (spareSeconds >= 0) {

@@ -1,40 +1,49 @@
-import { canEnter, canExit, isEntryCall, isRouteAllowed } from './callRules.js';
+import { canEnter, canExit, isRouteAllowed } from './callRules.js';
+import { CAN_EXIT } from './callTable.js';
+import type { LowerBounds } from './lowerBounds.js';
 import {
-  getAccessibilityPenalty,
+  getBoardingPenalty,
   getNodePenalty,
   type SearchPass,
 } from './searchPass.js';
 import type { SearchRoute } from './searchRoute.js';
 import type { Boarding, SearchState } from './searchState.js';
+import type { SearchTables } from './searchTables.js';
 import { NEVER } from './timeAxis.js';
 
 /** A continuation that leaves later than this is another day's vehicle. */
 const MAX_LAYOVER_SECONDS = 2 * 3600;
 
-/**
- * Turns the ready labels of one round into the arrivals of the next. Unlike textbook RAPTOR,
- * it follows a run only as far as no rider with as few rides has been on a better one.
- */
-export class RouteScanner {
-  private readonly hasAccessibilityPenalties: boolean;
+export interface RouteScanner {
+  /** Turns the ready labels of the previous round into the arrivals of `round`. */
+  scanRoutes(pass: SearchPass, round: number): void;
+}
 
-  constructor(
-    private readonly pass: SearchPass,
-    private readonly state: SearchState,
-  ) {
-    this.hasAccessibilityPenalties = pass.isWeighted && pass.query.isStepFree;
+/** Unlike textbook RAPTOR, it follows a run only as far as no rider with as few rides has been on a better one. */
+export function createRouteScanner(
+  { calls }: SearchTables,
+  bounds: LowerBounds,
+  state: SearchState,
+): RouteScanner {
+  const {
+    nodes,
+    flags,
+    routeIndexes,
+    minHopSeconds,
+    lastEntryTimes,
+    nodeOffsets,
+    entryCalls,
+  } = calls;
+  const { callSeconds, callRideCounts, arrivalSeconds } = bounds;
+  const { ready, arrivals, bestRunScores, target } = state;
+
+  function canBeatTarget(call: number, score: number, round: number): boolean {
+    return (
+      score + callSeconds[call] < target.scores[round + callRideCounts[call]]
+    );
   }
 
-  scanRoutes(round: number): void {
-    const {
-      ready,
-      arrivals,
-      bestRunScores,
-      targetScores,
-      timeBounds,
-      rideBounds,
-    } = this.state;
-    const { nodeOffsets, nodeCalls, lastEntryTimes } = this.pass.network.calls;
+  function scanRoutes(pass: SearchPass, round: number): void {
     arrivals.startRound(round);
     bestRunScores.selectRound(round);
 
@@ -42,57 +51,34 @@ export class RouteScanner {
       const node = ready.nodes[index];
       const time = ready.times[node];
       const score = ready.scores[node];
-      const minFinalScore = score + timeBounds.minSeconds[node];
-      const endIndex = nodeOffsets[node + 1];
+      const endOffset = nodeOffsets[node + 1];
 
-      for (
-        let callIndex = nodeOffsets[node];
-        callIndex < endIndex;
-        callIndex++
-      ) {
-        const call = nodeCalls[callIndex];
+      for (let offset = nodeOffsets[node]; offset < endOffset; offset++) {
+        const call = entryCalls[offset];
         if (
           score <= bestRunScores.getScore(call + 1) &&
           time <= lastEntryTimes[call] &&
-          minFinalScore <
-            targetScores[round - 1 + rideBounds.callRideCounts[call + 1]] &&
-          isEntryCall(this.pass, call)
+          canBeatTarget(call + 1, score + minHopSeconds[call + 1], round) &&
+          (flags[call] & pass.blockingFlags) === 0
         ) {
-          this.enterRoute(node, call, round);
+          enterRoute(pass, node, call, round);
         }
       }
     }
   }
 
-  /**
-   * Orders the riders on their way to one call. Where only time counts, a rider must catch an
-   * earlier run to do better, so a run is scored by the one before it: scanRoutes then rejects
-   * most labels without looking up their run.
-   */
-  private getRunScore(
-    route: SearchRoute,
-    runIndex: number,
-    position: number,
-    scoreOffset: number,
-  ): number {
-    const { calls } = this.pass.network;
-    if (this.pass.isWeighted || route.headwaySeconds > 0) {
-      return calls.getExitTime(route, runIndex, position) + scoreOffset;
-    }
-    return runIndex > 0
-      ? calls.getExitTime(route, runIndex - 1, position)
-      : -NEVER;
-  }
-
-  private enterRoute(node: number, call: number, round: number): void {
-    const { pass, state } = this;
-    const { ready } = state;
-    const { calls } = pass.network;
-    const route = calls.routes[call];
+  function enterRoute(
+    pass: SearchPass,
+    node: number,
+    call: number,
+    round: number,
+  ): void {
+    const { routes, times } = pass.network;
+    const route = routes[routeIndexes[call]];
     const position = call - route.firstCall;
     const readyTime = ready.times[node];
 
-    let runIndex = calls.findFirstRun(route, position, readyTime);
+    let runIndex = times.findFirstRun(route, position, readyTime);
     while (
       route.hasOnDemandCalls &&
       runIndex < route.runCount &&
@@ -104,12 +90,16 @@ export class RouteScanner {
       return;
     }
 
-    const shiftSeconds = Math.max(
-      0,
-      readyTime - calls.getEntryTime(route, runIndex, position),
-    );
+    const shiftSeconds =
+      route.maxShiftSeconds > 0
+        ? Math.max(0, readyTime - times.getEntryTime(route, runIndex, position))
+        : 0;
     const penalty =
-      ready.scores[node] - readyTime + this.getEntryPenalty(route, node);
+      ready.scores[node] -
+      readyTime +
+      (pass.hasAccessibilityPenalties
+        ? getBoardingPenalty(pass, route, node)
+        : 0);
     const boarding = state.allocateBoarding(
       route,
       runIndex,
@@ -119,14 +109,30 @@ export class RouteScanner {
     );
     boarding.previousIndex = ready.boardingIndexes[node];
     boarding.previousExit = ready.exits[node];
-    this.followRun(boarding, round);
+    followRun(pass, boarding, round);
   }
 
-  private followRun(boarding: Boarding, round: number): void {
+  function followRun(
+    pass: SearchPass,
+    boarding: Boarding,
+    round: number,
+  ): void {
     const { route, runIndex, shiftSeconds, entryPosition, penalty } = boarding;
-    const { arrivals, bestRunScores, targetScores, timeBounds, rideBounds } =
-      this.state;
-    const { calls } = this.pass.network;
+    const { startTimes, exitIndexes, offsets } = pass.network.times;
+    const run = route.firstRun + runIndex;
+    const startTime = startTimes[run] + shiftSeconds;
+    const exitIndex = exitIndexes[run];
+    const exitMask = CAN_EXIT | pass.blockingFlags;
+
+    // Where only time counts, a rider must catch an earlier run to do better. So a run is scored
+    // by the one before it, and scanRoutes rejects most labels without looking up their run.
+    const scoredRun =
+      pass.isWeighted || route.headwaySeconds > 0 ? run : run - 1;
+    const scoredExitIndex = exitIndexes[Math.max(scoredRun, route.firstRun)];
+    const startScore =
+      scoredRun < route.firstRun
+        ? -NEVER
+        : startTimes[scoredRun] + shiftSeconds + penalty;
 
     for (
       let position = entryPosition + 1;
@@ -134,65 +140,59 @@ export class RouteScanner {
       position++
     ) {
       const call = route.firstCall + position;
-      const runScore = this.getRunScore(
-        route,
-        runIndex,
-        position,
-        shiftSeconds + penalty,
-      );
+      const runScore =
+        startScore + offsets[scoredExitIndex + position] - minHopSeconds[call];
       if (runScore >= bestRunScores.getScore(call)) {
         return;
       }
       bestRunScores.setScore(call, runScore);
 
-      const node = calls.nodes[call];
-      const time = calls.getExitTime(route, runIndex, position) + shiftSeconds;
-      if (
-        time + penalty + timeBounds.minSeconds[node] >=
-        targetScores[round - 1 + rideBounds.callRideCounts[call]]
-      ) {
+      const time = startTime + offsets[exitIndex + position];
+      if (!canBeatTarget(call, time + penalty, round)) {
         return;
       }
 
+      const node = nodes[call];
       const score =
         time +
         penalty +
-        (this.hasAccessibilityPenalties ? getNodePenalty(this.pass, node) : 0);
+        (pass.hasAccessibilityPenalties ? getNodePenalty(pass, node) : 0);
       if (
         score < arrivals.best.getScore(node) &&
-        canExit(this.pass, route, runIndex, position)
+        score + arrivalSeconds[node] < target.scores[round] &&
+        (flags[call] & exitMask) === CAN_EXIT &&
+        (!route.hasOnDemandCalls || canExit(pass, route, runIndex, position))
       ) {
         arrivals.setLabel(node, time, score, boarding.index, position);
+        target.anticipateArrival(node, score, round);
       }
     }
 
     for (const nextRoute of route.nextRoutes) {
-      this.stayAboard(boarding, nextRoute, round);
+      stayAboard(pass, boarding, nextRoute, round);
     }
   }
 
   /** Staying aboard is no transfer, so the vehicle's next trip is followed in the same round. */
-  private stayAboard(
+  function stayAboard(
+    pass: SearchPass,
     previous: Boarding,
     nextRoute: SearchRoute,
     round: number,
   ): void {
-    const { calls } = this.pass.network;
+    const { times } = pass.network;
     const lastPosition = previous.route.stopCount - 1;
     const endTime =
-      calls.getExitTime(previous.route, previous.runIndex, lastPosition) +
+      times.getExitTime(previous.route, previous.runIndex, lastPosition) +
       previous.shiftSeconds;
-    const runIndex = calls.findFirstRun(nextRoute, 0, endTime);
-    if (
-      runIndex === nextRoute.runCount ||
-      !isRouteAllowed(this.pass, nextRoute)
-    ) {
+    const runIndex = times.findFirstRun(nextRoute, 0, endTime);
+    if (runIndex === nextRoute.runCount || !isRouteAllowed(pass, nextRoute)) {
       return;
     }
 
-    const layoverSeconds = calls.getEntryTime(nextRoute, runIndex, 0) - endTime;
+    const layoverSeconds = times.getEntryTime(nextRoute, runIndex, 0) - endTime;
     if (layoverSeconds <= MAX_LAYOVER_SECONDS) {
-      const boarding = this.state.allocateBoarding(
+      const boarding = state.allocateBoarding(
         nextRoute,
         runIndex,
         Math.max(0, -layoverSeconds),
@@ -202,17 +202,9 @@ export class RouteScanner {
       boarding.previousIndex = previous.index;
       boarding.previousExit = lastPosition;
       boarding.isInSeat = true;
-      this.followRun(boarding, round);
+      followRun(pass, boarding, round);
     }
   }
 
-  private getEntryPenalty(route: SearchRoute, node: number): number {
-    return this.hasAccessibilityPenalties
-      ? getNodePenalty(this.pass, node) +
-          getAccessibilityPenalty(
-            this.pass.query,
-            route.pattern.wheelchairAccessible,
-          )
-      : 0;
-  }
+  return { scanRoutes };
 }

@@ -1,9 +1,9 @@
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { TransitData } from '../realtime/types.js';
 import { listRuns } from '../timetable/listRuns.js';
-import { CallTable } from './callTable.js';
-import { buildHopGraph, type HopGraph } from './hopGraph.js';
-import { buildSearchRoutes } from './searchRoute.js';
+import { buildCallTable, type CallTable } from './callTable.js';
+import { RunTimes } from './runTimes.js';
+import { buildSearchRoutes, type SearchRoute } from './searchRoute.js';
 import type { TimeAxis } from './timeAxis.js';
 
 /** The axis's day, the longest window, and 6 h for the journey that starts at its end. */
@@ -13,8 +13,9 @@ const SPAN_SECONDS = 2 * SECONDS_PER_DAY + 6 * 3600;
 export interface SearchNetwork {
   data: TransitData;
   axis: TimeAxis;
+  routes: SearchRoute[];
   calls: CallTable;
-  hops: HopGraph;
+  times: RunTimes;
 }
 
 export function buildSearchNetwork(
@@ -31,11 +32,7 @@ export function buildSearchNetwork(
   );
 
   const routes = buildSearchRoutes(timetable, runsByPattern, axis);
-  const calls = new CallTable(timetable, routes, axis);
-  return {
-    data,
-    axis,
-    calls,
-    hops: buildHopGraph(routes, calls, timetable.nodes.length),
-  };
+  const times = new RunTimes(routes, axis);
+  const calls = buildCallTable(timetable, routes, times, axis);
+  return { data, axis, routes, calls, times };
 }

@@ -1,8 +1,9 @@
 import type { Accessibility } from '../../../feeds/gtfs/types.js';
-import type { TransferTable } from '../transfers/types.js';
 import type { SearchNetwork } from './searchNetwork.js';
 import { getBlockingFlags } from './callTable.js';
+import type { SearchRoute } from './searchRoute.js';
 import { NEVER, toSearchTime } from './timeAxis.js';
+import type { TransferGraph } from './transferGraph.js';
 import type { StopAccess, TransitQuery } from './types.js';
 
 const UNKNOWN_ACCESSIBILITY_PENALTY_SECONDS = 600;
@@ -18,16 +19,10 @@ export interface Endpoint {
   latestStart: number;
 }
 
-export interface TransferGraph extends TransferTable {
-  /** By edge, the least time between the two vehicles, slack included. */
-  totalSeconds: Int32Array;
-}
-
 export interface SearchContext {
   query: TransitQuery;
   network: SearchNetwork;
   transfers: TransferGraph;
-  reverseTransfers: TransferGraph;
   nodesByStop: Map<number, number[]>;
 }
 
@@ -38,6 +33,7 @@ export interface SearchContext {
  */
 export interface SearchPass extends SearchContext {
   isWeighted: boolean;
+  hasAccessibilityPenalties: boolean;
   sources: Endpoint[];
   targets: Endpoint[];
   /** The call flags that rule a call out. */
@@ -61,6 +57,17 @@ export function getNodePenalty(
   return getAccessibilityPenalty(
     query,
     stops[nodes[node].stopIndex].wheelchairBoarding,
+  );
+}
+
+export function getBoardingPenalty(
+  context: SearchContext,
+  { pattern }: SearchRoute,
+  node: number,
+): number {
+  return (
+    getNodePenalty(context, node) +
+    getAccessibilityPenalty(context.query, pattern.wheelchairAccessible)
   );
 }
 
@@ -118,7 +125,7 @@ export function createSearchPass(
   context: SearchContext,
   isWeighted: boolean,
 ): SearchPass {
-  const { query, network, transfers, reverseTransfers, nodesByStop } = context;
+  const { query, network, transfers, nodesByStop } = context;
   const accesses = listEndpoints(context, query.accesses, isWeighted);
   const egresses = listEndpoints(context, query.egresses, isWeighted);
 
@@ -126,9 +133,9 @@ export function createSearchPass(
     query,
     network,
     transfers,
-    reverseTransfers,
     nodesByStop,
     isWeighted,
+    hasAccessibilityPenalties: isWeighted && query.isStepFree,
     sources: query.isArriveBy ? egresses : accesses,
     targets: query.isArriveBy ? accesses : egresses,
     blockingFlags: getBlockingFlags(query),

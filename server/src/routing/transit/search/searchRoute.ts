@@ -8,6 +8,7 @@ import type { TimeAxis } from './timeAxis.js';
  * with one another. Its positions and runs are in the order of the search's time axis.
  */
 export interface SearchRoute {
+  index: number;
   pattern: Pattern;
   mode: LineMode;
   hasOnDemandCalls: boolean;
@@ -18,9 +19,12 @@ export interface SearchRoute {
   headwaySeconds: number;
   /** A headway period is one run that the rider can shift later by up to this much. */
   maxShiftSeconds: number;
-  /** Where the route starts in the CallTable's arrays by call, and in its arrays of times. */
+  /** Where the route lies in the arrays by call, and in those by run. */
   firstCall: number;
-  firstTimeIndex: number;
+  lastCall: number;
+  firstRun: number;
+  /** The last result of findFirstRun, which is seldom far from the next. */
+  runHint: number;
   /** The routes that the vehicle serves just before and after this one, with riders aboard. */
   previousRoutes: SearchRoute[];
   nextRoutes: SearchRoute[];
@@ -82,11 +86,13 @@ export function buildSearchRoutes(
   axis: TimeAxis,
 ): SearchRoute[] {
   let callCount = 0;
-  let timeCount = 0;
+  let runCount = 0;
+  let routeCount = 0;
 
   function createRoute(runs: Run[]): SearchRoute {
     const { pattern, trip } = runs[0];
     const route: SearchRoute = {
+      index: routeCount++,
       pattern,
       mode: timetable.routes[pattern.routeIndex].line.mode,
       hasOnDemandCalls: pattern.stops.some(stop => stop.isOnDemand),
@@ -98,13 +104,15 @@ export function buildSearchRoutes(
         ? Math.max(0, trip.headway.periodSeconds - trip.headway.seconds)
         : 0,
       firstCall: callCount,
-      firstTimeIndex: timeCount,
+      lastCall: callCount + pattern.stops.length - 1,
+      firstRun: runCount,
+      runHint: 0,
       previousRoutes: [],
       nextRoutes: [],
     };
 
     callCount += route.stopCount;
-    timeCount += route.stopCount * runs.length;
+    runCount += runs.length;
     return route;
   }
 

@@ -1,11 +1,9 @@
-import { BestScores, MAX_RIDE_COUNT } from './bestScores.js';
-import { RideBounds } from './rideBounds.js';
+import { BestScores } from './bestScores.js';
 import { RoundLabels } from './roundLabels.js';
-import type { SearchNetwork } from './searchNetwork.js';
 import type { SearchPass } from './searchPass.js';
 import type { SearchRoute } from './searchRoute.js';
-import { NEVER } from './timeAxis.js';
-import { TimeBounds } from './timeBounds.js';
+import type { SearchTables } from './searchTables.js';
+import { TargetScores } from './targetScores.js';
 
 export const NO_BOARDING = -1;
 
@@ -26,7 +24,7 @@ export interface Boarding {
   penalty: number;
 }
 
-/** The buffers that all searches on one network reuse. */
+/** The buffers that all passes reuse. */
 export class SearchState {
   /** When the rider is ready to board at a node. */
   readonly ready: RoundLabels;
@@ -35,43 +33,18 @@ export class SearchState {
    * vehicle is kept even where a walk gets there sooner.
    */
   readonly arrivals: RoundLabels;
-  /**
-   * By ride count, the best score at the destination with at most that many rides. It is -NEVER,
-   * which nothing beats, for every count above the query's limit that a bound can give.
-   */
-  readonly targetScores = new Int32Array(2 * (MAX_RIDE_COUNT + 1));
+  readonly target: TargetScores;
   /** A pool: only the first boardingCount entries are in use. */
   readonly boardings: Boarding[] = [];
   boardingCount = 0;
-  /** By call, the best run that a rider has been aboard on the way to it. */
+  /** By call, the ready score at the call before above which no better run can be entered. */
   readonly bestRunScores: BestScores;
-  readonly timeBounds: TimeBounds;
-  readonly rideBounds: RideBounds;
 
-  constructor(readonly network: SearchNetwork) {
-    const nodeCount = network.data.timetable.nodes.length;
-    // The scanner reads one entry past a call, even past the last.
-    const callCount = network.calls.nodes.length + 1;
-
+  constructor({ nodeCount, calls }: SearchTables) {
     this.ready = new RoundLabels(nodeCount);
     this.arrivals = new RoundLabels(nodeCount);
-    this.bestRunScores = new BestScores(callCount);
-    this.timeBounds = new TimeBounds(nodeCount);
-    this.rideBounds = new RideBounds(nodeCount, callCount);
-  }
-
-  /** The bounds hold for every pass of the same query. */
-  computeBounds(pass: SearchPass): void {
-    // Without a window there is one search only, which does not repay computing them.
-    if (pass.query.windowSeconds === 0) {
-      this.timeBounds.minSeconds.fill(0);
-      this.rideBounds.ready.rideCounts.fill(1);
-      this.rideBounds.callRideCounts.fill(1);
-      return;
-    }
-
-    this.timeBounds.compute(pass);
-    this.rideBounds.compute(pass);
+    this.target = new TargetScores(nodeCount);
+    this.bestRunScores = new BestScores(calls.nodes.length);
   }
 
   /** Takes a boarding from the pool. The caller links it to the previous one. */
@@ -107,10 +80,14 @@ export class SearchState {
     return boarding;
   }
 
-  reset(maxRideCount: number): void {
-    this.ready.best.reset();
-    this.arrivals.best.reset();
-    this.bestRunScores.reset();
-    this.targetScores.fill(NEVER).fill(-NEVER, maxRideCount + 1);
+  reset(pass: SearchPass): void {
+    const { data, calls } = pass.network;
+    const nodeCount = data.timetable.nodes.length;
+    const isSingleDeparture = pass.query.windowSeconds === 0;
+
+    this.ready.best.reset(nodeCount, isSingleDeparture);
+    this.arrivals.best.reset(nodeCount, isSingleDeparture);
+    this.bestRunScores.reset(calls.nodes.length, isSingleDeparture);
+    this.target.reset(pass);
   }
 }

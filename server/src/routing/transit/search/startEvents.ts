@@ -1,6 +1,9 @@
-import { isEntryCall, isRouteAllowed } from './callRules.js';
-import type { CallTable } from './callTable.js';
+import { sortBy } from '../../../utils/aggregates.js';
+import { groupBy } from '../../../utils/collections.js';
+import { isEntryCall } from './callRules.js';
+import type { SearchNetwork } from './searchNetwork.js';
 import type { SearchPass } from './searchPass.js';
+import { toSearchTime } from './timeAxis.js';
 
 /** A moment at which leaving by one source just catches a run. */
 export interface StartEvent {
@@ -8,23 +11,30 @@ export interface StartEvent {
   startTime: number;
 }
 
+export interface Starts {
+  /** The first start of each source after the window. */
+  eventsBeyondWindow: StartEvent[];
+  /** The events in the window, grouped by start time, the latest first. */
+  windowEventGroups: StartEvent[][];
+}
+
 /** Reports the entry times at `call` in [fromTime, toTime]; once a headway for a period. */
 function visitEntryTimes(
-  calls: CallTable,
+  { routes, calls, times }: SearchNetwork,
   call: number,
   fromTime: number,
   toTime: number,
   onEntryTime: (time: number) => void,
 ): void {
-  const route = calls.routes[call];
+  const route = routes[calls.routeIndexes[call]];
   const position = call - route.firstCall;
 
   for (
-    let runIndex = calls.findFirstRun(route, position, fromTime);
+    let runIndex = times.findFirstRun(route, position, fromTime);
     runIndex < route.runCount;
     runIndex++
   ) {
-    const runTime = calls.getEntryTime(route, runIndex, position);
+    const runTime = times.getEntryTime(route, runIndex, position);
     if (runTime > toTime) {
       return;
     }
@@ -41,20 +51,20 @@ function visitEntryTimes(
 }
 
 function listEntryCalls(pass: SearchPass, node: number): number[] {
-  const { nodeCalls, nodeOffsets, routes } = pass.network.calls;
+  const { entryCalls, nodeOffsets } = pass.network.calls;
   const calls: number[] = [];
 
   for (let index = nodeOffsets[node]; index < nodeOffsets[node + 1]; index++) {
-    const call = nodeCalls[index];
-    if (isEntryCall(pass, call) && isRouteAllowed(pass, routes[call])) {
+    const call = entryCalls[index];
+    if (isEntryCall(pass, call)) {
       calls.push(call);
     }
   }
   return calls;
 }
 
-/** The start events in [windowStart, windowEnd), the latest first. */
-export function listWindowEvents(
+/** The start events in [windowStart, windowEnd). */
+function listWindowEvents(
   pass: SearchPass,
   windowStart: number,
   windowEnd: number,
@@ -71,7 +81,7 @@ export function listWindowEvents(
     const { node, durationSeconds } = source;
     for (const call of listEntryCalls(pass, node)) {
       visitEntryTimes(
-        pass.network.calls,
+        pass.network,
         call,
         firstStart + durationSeconds,
         lastStart + durationSeconds,
@@ -85,11 +95,10 @@ export function listWindowEvents(
     }
   });
 
-  return events.sort((first, second) => second.startTime - first.startTime);
+  return events;
 }
 
-/** The first start of each source from `windowEnd` on. */
-export function listEventsBeyondWindow(
+function listEventsBeyondWindow(
   { sources }: SearchPass,
   windowEnd: number,
 ): StartEvent[] {
@@ -102,4 +111,23 @@ export function listEventsBeyondWindow(
       ({ sourceIndex, startTime }) =>
         startTime <= sources[sourceIndex].latestStart,
     );
+}
+
+/** The result holds for every pass of the same query. */
+export function listStarts(pass: SearchPass): Starts {
+  const { query, network } = pass;
+  const windowStart = toSearchTime(network.axis, query.timeSeconds);
+  const windowEnd = windowStart + query.windowSeconds;
+  const eventsByTime = groupBy(
+    listWindowEvents(pass, windowStart, windowEnd),
+    event => event.startTime,
+  );
+
+  return {
+    eventsBeyondWindow: listEventsBeyondWindow(pass, windowEnd),
+    windowEventGroups: sortBy(
+      [...eventsByTime.values()],
+      events => -events[0].startTime,
+    ),
+  };
 }

@@ -77,6 +77,10 @@ export class Run {
     return this.getScheduledDeparture(position) + delaySeconds;
   }
 
+  hasUpdate(): boolean {
+    return this.update !== undefined;
+  }
+
   hasPrediction(position: number): boolean {
     return this.getCallState(position) === CallState.predicted;
   }

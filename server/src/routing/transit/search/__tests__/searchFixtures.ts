@@ -41,6 +41,17 @@ function listFootpaths(timetable, minutesByPair) {
   });
 }
 
+export function createTestRouter(
+  timetable,
+  { footpaths = {}, stepFreeFootpaths = footpaths } = {},
+) {
+  const transfers = buildTransfers(timetable, {
+    walk: listFootpaths(timetable, footpaths),
+    stepFree: listFootpaths(timetable, stepFreeFootpaths),
+  });
+  return createTransitRouter(timetable, transfers);
+}
+
 export function searchTimetable(timetable, options) {
   const {
     from,
@@ -50,16 +61,11 @@ export function searchTimetable(timetable, options) {
     accessWindow,
     egressWindow,
     walkWeight = 2,
-    footpaths = {},
-    stepFreeFootpaths = footpaths,
+    router = createTestRouter(timetable, options),
     ...query
   } = options;
-  const transfers = buildTransfers(timetable, {
-    walk: listFootpaths(timetable, footpaths),
-    stepFree: listFootpaths(timetable, stepFreeFootpaths),
-  });
 
-  return createTransitRouter(timetable, transfers).findJourneys({
+  return router.findJourneys({
     accesses: listAccesses(timetable, from, walkWeight, accessWindow),
     egresses: listAccesses(timetable, to, walkWeight, egressWindow),
     timeSeconds: parseClockTime(arriveBy ?? departAt),

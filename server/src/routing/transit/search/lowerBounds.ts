@@ -1,0 +1,142 @@
+import { isRouteAllowed } from './callRules.js';
+import type { SearchPass } from './searchPass.js';
+import type { SearchRoute } from './searchRoute.js';
+import type { SearchTables } from './searchTables.js';
+import { NEVER, toSearchTime } from './timeAxis.js';
+
+/**
+ * What is left of a journey at best: the time to the destination of a rider who never waits, or
+ * NEVER, and the number of rides still to board.
+ */
+export interface LowerBounds {
+  /** By node, for a rider who leaves a vehicle there. */
+  arrivalSeconds: Int32Array;
+  /** By node, for a rider who is about to board there. */
+  readySeconds: Int32Array;
+  readyRideCounts: Uint8Array;
+  /** By call, for a rider who is aboard when the vehicle reaches it. */
+  callSeconds: Int32Array;
+  callRideCounts: Uint8Array;
+  /** The result holds for every pass of the same query. */
+  computeBounds(pass: SearchPass): void;
+}
+
+/** Math.min for 32-bit integers. It has no branch, which a sweep would often mispredict. */
+function selectMinimum(first: number, second: number): number {
+  const difference = (first - second) | 0;
+  return (second + (difference & (difference >> 31))) | 0;
+}
+
+function listUsableRoutes(pass: SearchPass): SearchRoute[] {
+  const { routes, times, axis } = pass.network;
+  const startTime = toSearchTime(axis, pass.query.timeSeconds);
+
+  return routes.filter(route => {
+    const endTime =
+      times.getExitTime(route, route.runCount - 1, route.stopCount - 1) +
+      route.maxShiftSeconds;
+    return endTime >= startTime && isRouteAllowed(pass, route);
+  });
+}
+
+/** The Bellman-Ford algorithm from the targets, with one sweep for each ride. */
+export function createLowerBounds({
+  calls,
+  transfers,
+  nodeCount,
+}: SearchTables): LowerBounds {
+  const { nodes, minHopSeconds } = calls;
+  const { sourceNodes, targetNodes, totalSeconds } = transfers;
+  const arrivalSeconds = new Int32Array(nodeCount);
+  const readySeconds = new Int32Array(nodeCount);
+  const readyRideCounts = new Uint8Array(nodeCount);
+  const callSeconds = new Int32Array(nodes.length);
+  const callRideCounts = new Uint8Array(nodes.length);
+
+  function resetBounds(callCount: number, seconds: number): void {
+    arrivalSeconds.fill(seconds);
+    readySeconds.fill(seconds);
+    readyRideCounts.fill(1);
+    callSeconds.fill(seconds, 0, callCount);
+    callRideCounts.fill(0, 0, callCount);
+  }
+
+  function sweepTransfers(edgeCount: number): void {
+    for (let edge = 0; edge < edgeCount; edge++) {
+      const node = sourceNodes[edge];
+      arrivalSeconds[node] = selectMinimum(
+        arrivalSeconds[node],
+        readySeconds[targetNodes[edge]] + totalSeconds[edge],
+      );
+    }
+  }
+
+  function sweepRoute(
+    { firstCall, lastCall, previousRoutes }: SearchRoute,
+    rideCount: number,
+    inSeatSeconds: number,
+  ): void {
+    let seconds = Math.min(callSeconds[lastCall], inSeatSeconds);
+    let node = nodes[lastCall];
+
+    for (let call = lastCall; call > firstCall; call--) {
+      seconds = selectMinimum(seconds, arrivalSeconds[node]);
+      if (callSeconds[call] === NEVER) {
+        callRideCounts[call] = rideCount - 1;
+      }
+      callSeconds[call] = seconds;
+
+      seconds += minHopSeconds[call];
+      node = nodes[call - 1];
+      readySeconds[node] = selectMinimum(readySeconds[node], seconds);
+    }
+
+    // Staying aboard is not a further ride, so it is followed in the same sweep.
+    for (const previousRoute of previousRoutes) {
+      if (seconds < callSeconds[previousRoute.lastCall]) {
+        sweepRoute(previousRoute, rideCount, seconds);
+      }
+    }
+  }
+
+  function raiseRideCounts(rideCount: number): void {
+    for (let node = 0; node < nodeCount; node++) {
+      if (readySeconds[node] === NEVER) {
+        readyRideCounts[node] = rideCount + 1;
+      }
+    }
+  }
+
+  function computeBounds(pass: SearchPass): void {
+    const { windowSeconds, maxRideCount } = pass.query;
+    const callCount = pass.network.calls.nodes.length;
+    // Without a window there is one search only, which does not repay the sweeps.
+    if (windowSeconds === 0) {
+      resetBounds(callCount, 0);
+      return;
+    }
+
+    resetBounds(callCount, NEVER);
+    for (const { node, durationSeconds } of pass.targets) {
+      arrivalSeconds[node] = Math.min(arrivalSeconds[node], durationSeconds);
+    }
+
+    const routes = listUsableRoutes(pass);
+    for (let rideCount = 1; rideCount <= maxRideCount; rideCount++) {
+      if (rideCount > 1) {
+        sweepTransfers(pass.transfers.targetNodes.length);
+      }
+      routes.forEach(route => sweepRoute(route, rideCount, NEVER));
+      raiseRideCounts(rideCount);
+    }
+  }
+
+  return {
+    arrivalSeconds,
+    readySeconds,
+    readyRideCounts,
+    callSeconds,
+    callRideCounts,
+    computeBounds,
+  };
+}

@@ -1,0 +1,107 @@
+import { MAX_RIDE_COUNT } from './bestScores.js';
+import type { RoundLabels } from './roundLabels.js';
+import type { Endpoint, SearchPass } from './searchPass.js';
+import { NEVER } from './timeAxis.js';
+
+const RIDE_PENALTY_SECONDS = 600;
+
+/** The scores at the destination that a new journey must beat. */
+export class TargetScores {
+  /**
+   * By ride count, for at most that many rides. It is -NEVER, which nothing beats, for every count
+   * above the query's limit that a lower bound can give.
+   */
+  readonly scores = new Int32Array(2 * (MAX_RIDE_COUNT + 1));
+  /** By node, the score that its best target without a time window adds; else NEVER. */
+  private readonly finalLegScores: Int32Array;
+  private isWeighted = false;
+
+  constructor(nodeCount: number) {
+    this.finalLegScores = new Int32Array(nodeCount);
+  }
+
+  reset({ query, targets, isWeighted }: SearchPass): void {
+    const { finalLegScores } = this;
+    this.isWeighted = isWeighted;
+    this.scores.fill(NEVER).fill(-NEVER, query.maxRideCount + 1);
+    finalLegScores.fill(NEVER);
+
+    for (const {
+      node,
+      durationSeconds,
+      penalty,
+      earliestStart,
+      latestStart,
+    } of targets) {
+      if (earliestStart === -NEVER && latestStart === NEVER) {
+        finalLegScores[node] = Math.min(
+          finalLegScores[node],
+          durationSeconds + penalty,
+        );
+      }
+    }
+  }
+
+  /** Prunes the rest of the round. It leaves one second, so that relaxTargets still settles ties. */
+  anticipateArrival(node: number, score: number, round: number): void {
+    const maxScore = score + this.finalLegScores[node] + 1;
+    if (maxScore < this.scores[round]) {
+      this.lowerScores(round, maxScore);
+    }
+  }
+
+  /** Returns the target, if any, through which this round improves the best score. */
+  relaxTargets(
+    targets: Endpoint[],
+    arrivals: RoundLabels,
+    round: number,
+  ): Endpoint | null {
+    let bestTarget: Endpoint | null = null;
+    let bestScore = this.scores[round];
+
+    for (const target of targets) {
+      const { node } = target;
+      if (
+        arrivals.scores[node] === NEVER ||
+        arrivals.times[node] > target.latestStart
+      ) {
+        continue;
+      }
+
+      const waitSeconds = Math.max(
+        0,
+        target.earliestStart - arrivals.times[node],
+      );
+      const score =
+        arrivals.scores[node] +
+        waitSeconds +
+        target.durationSeconds +
+        target.penalty;
+      if (score < bestScore) {
+        bestTarget = target;
+        bestScore = score;
+      }
+    }
+
+    if (bestTarget) {
+      this.lowerScores(round, bestScore);
+    }
+    return bestTarget;
+  }
+
+  /** A weighted pass trades rides against score; the exact one keeps both as criteria. */
+  private lowerScores(round: number, score: number): void {
+    const { scores, isWeighted } = this;
+
+    for (
+      let rideCount = isWeighted ? 1 : round;
+      rideCount < scores.length;
+      rideCount++
+    ) {
+      const ridePenalty = isWeighted
+        ? (rideCount - round) * RIDE_PENALTY_SECONDS
+        : 0;
+      scores[rideCount] = Math.min(scores[rideCount], score - ridePenalty);
+    }
+  }
+}
