@@ -93,9 +93,10 @@ jest.mock('react-native-tts', () => {
     setDefaultLanguage: jest.fn(),
     setDefaultRate: jest.fn(),
     setIgnoreSilentSwitch: jest.fn(),
-    // Every utterance lasts one second.
-    speak: jest.fn(async () => {
+    // Every utterance lasts one second, and its id is its text.
+    speak: jest.fn(async text => {
       setTimeout(() => DeviceEventEmitter.emit('tts-finish'), 1000);
+      return text;
     }),
     stop: jest.fn(),
   };

@@ -28,8 +28,8 @@ export interface SpeechOptions {
 
 export interface SpeechService {
   /**
-   * Replaces any speech in progress. Resolves once finished or stopped, and
-   * rejects when the device has no speech engine.
+   * Replaces any speech in progress. Resolves once finished, stopped or
+   * interrupted by the system, and rejects when the device has no speech engine.
    */
   speak(sentences: string[], options: SpeechOptions): Promise<void>;
   stop(): void;

@@ -1,9 +1,11 @@
 import { Platform } from 'react-native';
-import Tts from 'react-native-tts';
+import Tts, { type TtsEvent } from 'react-native-tts';
 import { LOCALES } from '../../constants/languages';
 import type { SpeechOptions, SpeechService } from '../interfaces';
 
 interface PendingUtterance {
+  /** Undefined until the engine has accepted the utterance. */
+  id?: string | number;
   resolve: () => void;
   reject: (error: Error) => void;
 }
@@ -14,6 +16,9 @@ export function createSpeech(): SpeechService {
   let currentSpeechId = 0;
 
   Tts.addListener('tts-finish', () => pendingUtterance?.resolve());
+  Tts.addListener('tts-cancel', handleInterruption);
+  // The app never pauses, but iOS does for an audio interruption such as a call.
+  Tts.addListener('tts-pause', handleInterruption);
   // The iOS module has no such event, and reports a subscription to it as an error.
   if (Platform.OS === 'android') {
     Tts.addListener('tts-error', () =>
@@ -21,17 +26,29 @@ export function createSpeech(): SpeechService {
     );
   }
 
+  /** Tts.stop also emits tts-cancel, which can arrive after the next utterance has started. */
+  function handleInterruption({ utteranceId }: TtsEvent): void {
+    if (utteranceId === pendingUtterance?.id) {
+      stopSpeech();
+    }
+  }
+
   function speakSentence(sentence: string): Promise<void> {
     return new Promise((resolve, reject) => {
-      pendingUtterance = { resolve, reject };
+      const utterance: PendingUtterance = { resolve, reject };
+      pendingUtterance = utterance;
+
       // Tts.speak returns a promise, although its type declares the utterance id.
-      Promise.resolve(Tts.speak(sentence)).catch(reject);
+      Promise.resolve(Tts.speak(sentence)).then(id => {
+        utterance.id = id;
+      }, reject);
     });
   }
 
   function stopSpeech(): void {
     currentSpeechId += 1;
     pendingUtterance?.resolve();
+    pendingUtterance = undefined;
     // Tts.stop rejects until the engine is ready, when there is nothing to stop.
     Promise.allSettled([Tts.stop(false)]);
   }

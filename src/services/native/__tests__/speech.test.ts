@@ -36,6 +36,33 @@ it('replaces the speech in progress', async () => {
   expect(jest.mocked(Tts.speak).mock.calls).toEqual([['First'], ['Other']]);
 });
 
+it.each(['tts-cancel', 'tts-pause'])(
+  'ends when the system interrupts a sentence with %s',
+  async eventName => {
+    const mockOnEnded = jest.fn();
+    createSpeech().speak(['First', 'Second'], OPTIONS).then(mockOnEnded);
+    await jest.advanceTimersByTimeAsync(500);
+
+    DeviceEventEmitter.emit(eventName, { utteranceId: 'First' });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(mockOnEnded).toHaveBeenCalledTimes(1);
+  },
+);
+
+it('ignores a late cancellation of the speech that it replaced', async () => {
+  const speech = createSpeech();
+  speech.speak(['Replaced'], OPTIONS);
+  await jest.advanceTimersByTimeAsync(100);
+  speech.speak(['First', 'Second'], OPTIONS);
+  await jest.advanceTimersByTimeAsync(100);
+
+  DeviceEventEmitter.emit('tts-cancel', { utteranceId: 'Replaced' });
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(Tts.speak).toHaveBeenLastCalledWith('Second');
+});
+
 it('selects a French voice for French', async () => {
   await createSpeech().speak([], { language: 'fr', rate: 1 });
 
