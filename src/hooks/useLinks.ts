@@ -8,9 +8,10 @@ interface Links {
   openUrl: (url: string) => Promise<void>;
   /** Opens `getOperatorUrl(operator)`, or the operator's site when its app is not installed. */
   openOperator: (operator: Schemas['Operator']) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
 }
 
-/** Opens external links. A failure shows a toast and never rejects. */
+/** Opens external links and the share sheet. A failure shows a toast and never rejects. */
 export function useLinks(): Links {
   const { t } = useTranslation();
   const { links } = useServices();
@@ -38,5 +39,11 @@ export function useLinks(): Links {
     }
   }
 
-  return { openUrl, openOperator };
+  function shareText(text: string): Promise<void> {
+    return links
+      .shareText(text)
+      .catch(() => showToast({ message: t('errors.share'), isError: true }));
+  }
+
+  return { openUrl, openOperator, shareText };
 }

@@ -7,7 +7,7 @@ import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { createThemedStyles, spacing } from '../../theme';
 import { ScreenTitle, SheetScrollView } from '../layout';
 import { Sheet } from '../layout/Sheet';
-import { IconButton } from '../ui';
+import { IconButton, ToastHost } from '../ui';
 import { Backdrop } from './Backdrop';
 import { ModalWindow } from './ModalWindow';
 
@@ -55,6 +55,7 @@ export function ModalSheet({
           </Sheet>
         </>
       )}
+      <ToastHost />
     </ModalWindow>
   );
 }

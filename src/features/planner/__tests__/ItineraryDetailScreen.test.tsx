@@ -134,6 +134,18 @@ it('shares the trip as text', async () => {
   ]);
 });
 
+it('reports a failed share', async () => {
+  const { services } = await renderApp();
+  jest
+    .spyOn(services.links, 'shareText')
+    .mockRejectedValue(new Error('No activity'));
+  await openItinerary();
+
+  await pressControl('Share this trip');
+
+  expect(screen.getByText('Sharing didn’t work. Try again.')).toBeOnTheScreen();
+});
+
 it.each([
   ['Call to book', 'tel:0465710000', onDemandItineraryFixture],
   ['Call Taxis du Lac', 'tel:0465710000', taxiItineraryFixture],

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useServices } from '../../../services';
+import { useLinks } from '../../../hooks/useLinks';
 import type { RootScreenProps } from '../../../types/navigation';
 import { buildJourneyDraft, FavouriteStar } from '../../favourites';
 import { useHeldTicket } from '../../tickets';
@@ -19,7 +19,7 @@ export function ItineraryDetailScreen({
   route,
 }: RootScreenProps<'ItineraryDetail'>): ReactElement {
   const { itineraryId, ...journey } = route.params;
-  const { links } = useServices();
+  const { shareText } = useLinks();
   const options = useTripOptions();
   const query = useLiveItinerary(itineraryId);
   const { dataUpdatedAt, error, refetch } = query;
@@ -72,7 +72,7 @@ export function ItineraryDetailScreen({
       onOpenTicket={ticketId =>
         navigation.navigate('TicketValidation', { ticketId })
       }
-      onShare={() => links.shareText(buildShareText(itinerary, journey))}
+      onShare={() => shareText(buildShareText(itinerary, journey))}
       onPlanAgain={planAgain}
       onOpenAlert={alertId => navigation.navigate('AlertDetail', { alertId })}
       onBookBike={stationId =>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { ModalSheet } from '../../../components/modals';
 import { Button, Card, Text } from '../../../components/ui';
-import { useServices } from '../../../services';
+import { useLinks } from '../../../hooks/useLinks';
 import { spacing } from '../../../theme';
 import { OrderCard } from './OrderCard';
 
@@ -17,7 +17,7 @@ interface OrderSheetProps {
 /** Shows the order's id, which the operator needs for a refund. */
 export function OrderSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const { links } = useServices();
+  const { shareText } = useLinks();
 
   return (
     <ModalSheet title={t('history.order')} onClose={onClose}>
@@ -37,7 +37,7 @@ export function OrderSheet({ order, onClose }: OrderSheetProps): ReactElement {
         variant="tinted"
         icon={Share}
         label={t('history.shareReference')}
-        onPress={() => links.shareText(order.id)}
+        onPress={() => shareText(order.id)}
       />
     </ModalSheet>
   );

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { listDeviceEvents } from '../../../../../dev/fakes';
 import {
   buildOrder,
@@ -9,9 +10,20 @@ import { renderApp } from '../../../../../dev/testing/renderApp';
 import { pressButton } from './renderTicketsTab';
 
 async function openPurchaseHistory() {
-  await renderApp({ isSignedIn: true });
+  const app = await renderApp({ isSignedIn: true });
   await userEvent.press(screen.getByLabelText(/^Account/));
   await pressButton('Purchase history');
+  return app;
+}
+
+async function openOrderSheet() {
+  privateApiMock
+    .onGet('/orders')
+    .reply(200, { orders: [buildOrder({ id: 'o1' })], nextCursor: null });
+  const app = await openPurchaseHistory();
+
+  await pressButton(/Single ticket, €3.00/);
+  return app;
 }
 
 it('loads the next page at the end of the list', async () => {
@@ -35,13 +47,22 @@ it('loads the next page at the end of the list', async () => {
 });
 
 it("shares an order's reference", async () => {
-  privateApiMock
-    .onGet('/orders')
-    .reply(200, { orders: [buildOrder({ id: 'o1' })], nextCursor: null });
-  await openPurchaseHistory();
+  await openOrderSheet();
 
-  await pressButton(/Single ticket, €3.00/);
   await pressButton('Share the reference');
 
   expect(listDeviceEvents('share')).toEqual(['o1']);
+});
+
+it('reports a failed share above the order sheet', async () => {
+  const { services } = await openOrderSheet();
+  jest
+    .spyOn(services.links, 'shareText')
+    .mockRejectedValue(new Error('No activity'));
+
+  await pressButton('Share the reference');
+
+  expect(
+    within(screen.UNSAFE_getByType(Modal)).getByRole('alert'),
+  ).toHaveTextContent('Sharing didn’t work. Try again.');
 });
