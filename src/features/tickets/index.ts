@@ -1,4 +1,5 @@
 export { ActiveTicketBanner } from './components/ActiveTicketBanner';
+export { useOrders } from './hooks/useOrders';
 export { useHeldTicket, useUsableTicketCount } from './hooks/useWallet';
 export { useAutomaticWalletSync } from './hooks/useWalletSync';
 export { BuyTicketsScreen } from './screens/BuyTicketsScreen';

@@ -4,7 +4,7 @@ import { getProblemCode } from '../../../api/errors';
 import { showToast } from '../../../components/ui';
 import { useServices } from '../../../services';
 import { updateSettings, useSettingsStore } from '../../../store/settings';
-import { useUsableTicketCount } from '../../tickets';
+import { useOrders, useUsableTicketCount } from '../../tickets';
 import { DeletionDialog } from '../components/settings/DeletionDialog';
 import { LanguageSheet } from '../components/settings/LanguageSheet';
 import { SignOutDialog } from '../components/settings/SignOutDialog';
@@ -55,6 +55,7 @@ export function DeletionModal({ onClose }: ModalProps): ReactElement {
   const { t } = useTranslation('account');
   const services = useServices();
   const usableTicketCount = useUsableTicketCount();
+  const { data: orders = [], isFetching } = useOrders();
   const { status, submit } = useSubmission(() => deleteAccount(services), {
     onSuccess() {
       onClose();
@@ -71,6 +72,8 @@ export function DeletionModal({ onClose }: ModalProps): ReactElement {
   return (
     <DeletionDialog
       usableTicketCount={usableTicketCount}
+      hasPendingOrder={orders.some(order => order.status === 'pending')}
+      isLoadingOrders={isFetching}
       status={status}
       onConfirm={submit}
       onCancel={onClose}

@@ -102,6 +102,15 @@ export const DeletionWithTickets = createModalStory(
   />,
 );
 
+export const DeletionWithPendingOrder = createModalStory(
+  <DeletionDialog
+    usableTicketCount={3}
+    hasPendingOrder
+    status={idleStatus}
+    {...dialogActions}
+  />,
+);
+
 export const DeletionPending = createModalStory(
   <DeletionDialog
     usableTicketCount={0}

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { userFixture } from '../../../../../dev/fixtures/account';
-import { buildTicket } from '../../../../../dev/fixtures/tickets';
+import { buildOrder, buildTicket } from '../../../../../dev/fixtures/tickets';
 import {
   advanceTime,
   privateApiMock,
@@ -134,6 +134,35 @@ describe('deletion', () => {
     expect(
       screen.getByText('You have 2 unused or active tickets'),
     ).toBeOnTheScreen();
+    expect(privateApiMock.history.delete).toHaveLength(0);
+  });
+
+  it.each([
+    ['pending', 1],
+    ['paid', 0],
+  ] as const)(
+    'with a %s order shows %d payment warning',
+    async (status, expectedCount) => {
+      privateApiMock
+        .onGet('/orders')
+        .reply(200, { orders: [buildOrder({ status })], nextCursor: null });
+
+      await pressControl('Delete account');
+
+      expect(screen.queryAllByText('A payment is still pending')).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  it('cannot be confirmed while the orders are loading', async () => {
+    privateApiMock
+      .onGet('/orders')
+      .withDelayInMs(3000)
+      .reply(200, { orders: [], nextCursor: null });
+
+    await deleteAccount();
+
     expect(privateApiMock.history.delete).toHaveLength(0);
   });
 
