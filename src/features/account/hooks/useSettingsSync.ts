@@ -4,7 +4,11 @@ import { USER_QUERY_KEY } from '../../../api/queryClient';
 import { SECOND_MS } from '../../../constants/time';
 import { useIsSignedIn } from '../../../store/session';
 import { useSettingsStore } from '../../../store/settings';
-import { hasUnsyncedSettings, syncSettings } from '../store/settingsSync';
+import {
+  hasUnsyncedSettings,
+  recordChangeTimes,
+  syncSettings,
+} from '../store/settingsSync';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -22,7 +26,9 @@ export function useSettingsSync(): void {
 
   useEffect(
     () =>
-      useSettingsStore.subscribe(() => {
+      useSettingsStore.subscribe((_settings, previousSettings) => {
+        recordChangeTimes(previousSettings);
+
         if (isSignedIn && hasUnsyncedSettings()) {
           // A running sync sends the change itself, which keeps the requests in order.
           refetch({ cancelRefetch: false });

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { updateFakeDevice } from '../../../../../dev/fakes';
@@ -8,9 +9,10 @@ import {
   renderHookWithProviders,
   signInTestUser,
 } from '../../../../../dev/testing';
+import type { Schemas } from '../../../../api/types';
 import { clearSession, expireSession } from '../../../../store/session';
 import { updateSettings, useSettingsStore } from '../../../../store/settings';
-import { resetAccountSettings } from '../../store/settingsSync';
+import { resetAccountSettings, useSyncStore } from '../../store/settingsSync';
 import { useSettingsSync } from '../useSettingsSync';
 
 const SETTINGS_URL = '/account/settings';
@@ -74,6 +76,23 @@ it('ignores a response that arrives after sign-out', async () => {
   await runAndSettle(clearSession);
 
   expect(useSettingsStore.getState().stepFreeDefault).toBe(false);
+});
+
+it('sends an unsynced change that was stored without a change time', async () => {
+  await AsyncStorage.setItem(
+    'settingsBaseline',
+    '{"state":{"baseline":{"stepFreeDefault":false,"speechRate":2,"alertsEnabled":true,"language":null}},"version":0}',
+  );
+  await useSyncStore.persist.rehydrate();
+  serverSettings = {
+    ...serverSettings,
+    speechRate: 0.75,
+    updatedAt: '2027-01-11T07:00:00.000Z',
+  };
+
+  await runAndSettle(signInTestUser);
+
+  expect(serverSettings.speechRate).toBe(1);
 });
 
 describe('while signed in', () => {
@@ -153,5 +172,49 @@ describe('while signed in', () => {
     await runAndSettle(signInTestUser);
 
     expect(serverSettings.speechRate).toBe(2);
+  });
+});
+
+describe('an offline change', () => {
+  function updateOnOtherDevice(changes: Schemas['SettingsUpdate']) {
+    const updatedAt = new Date().toISOString();
+    serverSettings = { ...serverSettings, ...changes, updatedAt };
+    return advanceTime(2000);
+  }
+
+  beforeEach(async () => {
+    await runAndSettle(signInTestUser);
+    await setOnline(false);
+  });
+
+  it("is replaced by another device's later change", async () => {
+    await runAndSettle(() => updateSettings({ speechRate: 2 }));
+    await updateOnOtherDevice({ speechRate: 0.75 });
+
+    await setOnline(true);
+
+    expect(serverSettings.speechRate).toBe(0.75);
+    expect(useSettingsStore.getState().speechRate).toBe(0.75);
+  });
+
+  it("replaces another device's earlier change", async () => {
+    await updateOnOtherDevice({ speechRate: 0.75 });
+    await runAndSettle(() => updateSettings({ speechRate: 2 }));
+
+    await setOnline(true);
+
+    expect(serverSettings.speechRate).toBe(2);
+  });
+
+  it('is merged with a later change to another setting', async () => {
+    await runAndSettle(() => updateSettings({ speechRate: 2 }));
+    await updateOnOtherDevice({ stepFreeDefault: true });
+
+    await setOnline(true);
+
+    expect(serverSettings).toMatchObject({
+      speechRate: 2,
+      stepFreeDefault: true,
+    });
   });
 });
