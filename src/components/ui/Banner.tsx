@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isConnectionError } from '../../api/errors';
 import {
   radius,
   sizes,
@@ -100,6 +101,11 @@ export function Banner({
       )}
     </View>
   );
+}
+
+/** The variant of a banner that reports a failed action. */
+export function getErrorVariant(error: unknown): 'offline' | 'error' {
+  return isConnectionError(error) ? 'offline' : 'error';
 }
 
 const styles = StyleSheet.create({

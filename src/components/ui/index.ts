@@ -1,5 +1,5 @@
 export { Badge } from './Badge';
-export { Banner } from './Banner';
+export { Banner, getErrorVariant } from './Banner';
 export { Button, type Action } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';

@@ -2,7 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConnectionError } from '../../../api/errors';
-import { Banner } from '../../../components/ui';
+import { Banner, getErrorVariant } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { joinSentences } from '../../../utils/textJoin';
 import type { SubmissionStatus } from '../hooks/useSubmission';
@@ -38,15 +38,14 @@ export function SubmissionBanner({
     return null;
   }
 
-  const isUnreachable = isConnectionError(error);
   const { title, message } =
-    isUnreachable && connectionErrorText
+    isConnectionError(error) && connectionErrorText
       ? connectionErrorText
       : describeRequestError(error);
 
   return (
     <AnnouncedBanner
-      variant={isUnreachable ? 'offline' : 'error'}
+      variant={getErrorVariant(error)}
       message={title}
       detail={message}
     />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui';
-import { describeBookingError, describeRefusal } from '../utils/bookingErrors';
-import { NoticeBanner } from './NoticeBanner';
+import { describeRefusal } from '../utils/bookingErrors';
+import { BookingErrorBanner, NoticeBanner } from './NoticeBanner';
 
 interface BookingFormActionsProps {
   hasBike: boolean;
@@ -45,9 +45,7 @@ export function BookingFormActions({
           notice={describeRefusal('no_bike_available')}
         />
       )}
-      {hasBike && actionError && (
-        <NoticeBanner notice={describeBookingError(actionError)} />
-      )}
+      {hasBike && actionError && <BookingErrorBanner error={actionError} />}
       <Button
         label={t(isSignedIn ? 'form.confirm' : 'form.signInAndConfirm')}
         isDisabled={!hasBike}

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { Button } from '../../../components/ui';
 import { getOperatorUrl } from '../../../utils/operatorUrl';
-import { describeBookingError } from '../utils/bookingErrors';
 import { CancelBookingDialog } from './CancelBookingDialog';
-import { NoticeBanner } from './NoticeBanner';
+import { BookingErrorBanner } from './NoticeBanner';
 
 interface HoldActionsProps {
   isPending: boolean;
@@ -75,7 +74,7 @@ function HoldActions({
   return (
     <>
       {actionError && !isDialogOpen && (
-        <NoticeBanner notice={describeBookingError(actionError)} />
+        <BookingErrorBanner error={actionError} />
       )}
       <Button
         icon={Bike}

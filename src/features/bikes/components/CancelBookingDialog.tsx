@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/modals';
-import { describeBookingError } from '../utils/bookingErrors';
-import { NoticeBanner } from './NoticeBanner';
+import { BookingErrorBanner } from './NoticeBanner';
 
 interface CancelBookingDialogProps {
   isPending: boolean;
@@ -30,7 +29,7 @@ export function CancelBookingDialog({
       onConfirm={onConfirm}
       onCancel={onDismiss}
     >
-      {error && <NoticeBanner notice={describeBookingError(error)} />}
+      {error && <BookingErrorBanner error={error} />}
     </ConfirmDialog>
   );
 }

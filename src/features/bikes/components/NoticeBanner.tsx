@@ -1,20 +1,32 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components/ui';
+import { Banner, getErrorVariant } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import type { BookingNotice } from '../utils/bookingErrors';
+import {
+  describeBookingError,
+  type BookingNotice,
+} from '../utils/bookingErrors';
 
 interface NoticeBannerProps {
   notice: BookingNotice;
-  variant?: 'error' | 'warning';
+  variant: 'error' | 'offline' | 'warning';
 }
 
 export function NoticeBanner({
   notice,
-  variant = 'error',
+  variant,
 }: NoticeBannerProps): ReactElement {
   useAnnouncement(notice.title);
 
   return (
     <Banner variant={variant} message={notice.title} detail={notice.message} />
+  );
+}
+
+export function BookingErrorBanner({ error }: { error: Error }): ReactElement {
+  return (
+    <NoticeBanner
+      variant={getErrorVariant(error)}
+      notice={describeBookingError(error)}
+    />
   );
 }

@@ -6,6 +6,7 @@ import type { Schemas } from '../../../api/types';
 import {
   Button,
   categorizeError,
+  getErrorVariant,
   LabelledGroup,
   Text,
 } from '../../../components/ui';
@@ -45,7 +46,7 @@ export function CheckoutFooter({
       )}
       {purchase.status === 'error' && (
         <AnnouncedBanner
-          variant="error"
+          variant={getErrorVariant(purchase.error)}
           message={t(`common:errors.${categorizeError(purchase.error)}.title`)}
           detail={t('buy.notCharged')}
         />

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getProblemCode } from '../../../api/errors';
 import { ConfirmDialog } from '../../../components/modals';
-import { categorizeError, showToast } from '../../../components/ui';
+import {
+  categorizeError,
+  getErrorVariant,
+  showToast,
+} from '../../../components/ui';
 import { useTicketTransfer } from '../hooks/useTicketTransfer';
 import { AnnouncedBanner } from './AnnouncedBanner';
 
@@ -33,7 +37,12 @@ export function TransferDialog({
       onConfirm={() => startTransfer(undefined, { onSuccess: handleSuccess })}
       onCancel={onClose}
     >
-      {error && <AnnouncedBanner variant="error" message={errorMessage} />}
+      {error && (
+        <AnnouncedBanner
+          variant={getErrorVariant(error)}
+          message={errorMessage}
+        />
+      )}
     </ConfirmDialog>
   );
 }

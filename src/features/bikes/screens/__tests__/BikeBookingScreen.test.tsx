@@ -7,51 +7,21 @@ import {
   publicApiMock,
   TEST_SESSION,
 } from '../../../../../dev/testing';
-import {
-  mockNearbyApi,
-  openNearby,
-} from '../../../../../dev/testing/nearbyDriver';
+import { openNearby } from '../../../../../dev/testing/nearbyDriver';
 import { pressControl } from '../../../../../dev/testing/pressControl';
-import type { Schemas } from '../../../../api/types';
+import { Banner } from '../../../../components/ui';
+import {
+  HELD_CARD_LABEL,
+  listBookingPosts,
+  mockBookingApi,
+  mockCurrentBooking,
+  openForm,
+  openHeldBooking,
+} from './bookingDriver';
 
-const BOOKING_URL = `/bookings/${heldBookingFixture.id}`;
-const HELD_CARD_LABEL = 'Your bike is booked, Hôtel de Ville, until 08:25';
 const otherStationBooking = { ...heldBookingFixture, stationId: 'bikes:gare' };
 
-function mockCurrentBooking(booking: Schemas['BikeBooking'] | null) {
-  privateApiMock.onGet('/bookings/current').reply(200, { booking });
-}
-
-function listBookingPosts() {
-  return privateApiMock.history.post.filter(({ url }) =>
-    url?.startsWith('/bookings'),
-  );
-}
-
-async function openForm({ isSignedIn = true } = {}) {
-  await openNearby({ isSignedIn });
-  await pressControl(/^Hôtel de Ville,/);
-  await pressControl('Book');
-}
-
-async function openHeldBooking() {
-  mockCurrentBooking(heldBookingFixture);
-  await openNearby({ isSignedIn: true });
-  await pressControl(HELD_CARD_LABEL);
-}
-
-beforeEach(() => {
-  mockNearbyApi();
-  mockCurrentBooking(null);
-  publicApiMock.onGet('/plan').reply(200, { itineraries: [] });
-  privateApiMock.onPost('/bookings').reply(201, heldBookingFixture);
-  privateApiMock
-    .onPost(`${BOOKING_URL}/start`)
-    .reply(200, { ...heldBookingFixture, state: 'started' });
-  privateApiMock
-    .onPost(`${BOOKING_URL}/cancel`)
-    .reply(200, { ...heldBookingFixture, state: 'cancelled' });
-});
+beforeEach(mockBookingApi);
 
 describe('form', () => {
   it('shows before confirming that a later start does not extend the hold', async () => {
@@ -162,6 +132,7 @@ describe('form', () => {
     await pressControl('Confirm booking');
 
     expect(await screen.findByText('No connection')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getByType(Banner).props.variant).toBe('offline');
   });
 });
 
