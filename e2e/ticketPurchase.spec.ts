@@ -2,6 +2,7 @@ import { expect, test } from './support/fixtures';
 import {
   fetchOrders,
   fetchTickets,
+  openPaymentSheet,
   openWallet,
   payForSingleTickets,
 } from './support/tickets';
@@ -82,4 +83,19 @@ test('an app killed before it submits the receipt gets its tickets at the next l
   await openWallet(app);
 
   await expect(app.getByRole('button', TWO_UNUSED_TICKETS)).toBeVisible();
+});
+
+test('an app killed with the payment sheet open cancels the order at the next launch', async ({
+  app,
+  device,
+  user,
+}) => {
+  await openPaymentSheet(app, 1);
+  await app.getByRole('button', { name: 'Confirm payment' }).waitFor();
+
+  await device.restart();
+
+  await expect
+    .poll(() => fetchOrders(user))
+    .toMatchObject([{ status: 'failed', failureReason: 'cancelled' }]);
 });

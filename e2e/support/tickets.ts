@@ -11,8 +11,8 @@ export async function openWallet(app: FrameLocator) {
   await app.getByRole('tab', { name: 'Tickets' }).click();
 }
 
-/** From the wallet to the confirmation in the payment sheet. */
-export async function payForSingleTickets(app: FrameLocator, quantity: number) {
+/** From the wallet to the payment sheet for single tickets. */
+export async function openPaymentSheet(app: FrameLocator, quantity: number) {
   await app.getByRole('button', { name: 'Buy', exact: true }).click();
   await app.getByRole('radio', { name: 'Single ticket' }).click();
   for (let count = 1; count < quantity; count++) {
@@ -20,6 +20,10 @@ export async function payForSingleTickets(app: FrameLocator, quantity: number) {
   }
 
   await app.getByRole('button', { name: /^Pay €/ }).click();
+}
+
+export async function payForSingleTickets(app: FrameLocator, quantity: number) {
+  await openPaymentSheet(app, quantity);
   await app.getByRole('button', { name: 'Confirm payment' }).click();
 }
 

@@ -1,22 +1,18 @@
-import {
-  cancelOrder,
-  createOrder,
-  fetchOrder,
-  fetchProducts,
-  submitReceipt,
-} from '../api/orders';
+import { createOrder, fetchProducts } from '../api/orders';
 import type { Schemas } from '../api/types';
-import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import type {
   BillingClient,
-  BillingTransaction,
   PaymentGateway,
   PaymentOutcome,
-  PurchaseRequest,
+  PurchaseResult,
 } from './interfaces';
-
-const POLL_INTERVAL_MS = 2 * SECOND_MS;
-const POLL_TIMEOUT_MS = 2 * MINUTE_MS;
+import {
+  pollOrder,
+  submitUnfinishedTransactions,
+  trySubmitTransaction,
+} from './orderSettlement';
+import { createPurchaseTracker } from './purchaseTracker';
+import { cancelUnpaidOrder } from './unpaidOrders';
 
 /**
  * `unavailable`: the product cannot be sold, and nothing was charged.
@@ -38,6 +34,7 @@ const UNSUPPORTED_GATEWAY: PaymentGateway = {
   isSupported: false,
   buy: () => Promise.reject(new PaymentError('unavailable')),
   submitUnfinishedTransactions: async () => {},
+  cancelAbandonedOrders: async () => {},
   onTransactionUpdate: () => () => {},
 };
 
@@ -48,6 +45,8 @@ export function createPaymentGateway(
     return UNSUPPORTED_GATEWAY;
   }
 
+  const { purchase, cancelAbandonedOrders } =
+    createPurchaseTracker(billingClient);
   // Renewed only after a response, so that a retry after a lost one gets the same order.
   let orderNonce = createNonce();
 
@@ -63,15 +62,16 @@ export function createPaymentGateway(
       orderNonce = createNonce();
 
       const { priceCents } = order.items[0];
-      const request = {
+      const result = await purchase({
         orderId: order.id,
         product: { ...product, priceCents },
         qty,
-      };
-      return payOrder(billingClient, request, onPending);
+      });
+      return settleOrder(billingClient, order.id, result, onPending);
     },
     submitUnfinishedTransactions: () =>
       submitUnfinishedTransactions(billingClient),
+    cancelAbandonedOrders,
     onTransactionUpdate: listener =>
       billingClient.onTransactionUpdate(listener),
   };
@@ -94,87 +94,36 @@ async function fetchProductOnSale(
   return product;
 }
 
-async function payOrder(
+async function settleOrder(
   billingClient: BillingClient,
-  request: PurchaseRequest,
+  orderId: string,
+  result: PurchaseResult,
   onPending?: () => void,
 ): Promise<PaymentOutcome> {
-  const result = await billingClient.purchase(request);
-
   if (result.status === 'purchased') {
     if (await trySubmitTransaction(billingClient, result.transaction)) {
       return 'paid';
     }
   } else if (result.status !== 'pending') {
-    return failOrder(request.orderId, result.status);
+    return failOrder(orderId, result.status);
   }
 
   onPending?.();
-  return pollOrder(billingClient, request.orderId);
+  const status = await pollOrder(billingClient, orderId);
+  if (status === 'pending') {
+    throw new PaymentError('stillPending');
+  }
+  return status;
 }
 
 async function failOrder(
   orderId: string,
   reason: Schemas['OrderFailureReason'],
 ): Promise<PaymentOutcome> {
-  // If the request is lost, the order stays pending and unpaid.
-  await Promise.allSettled([cancelOrder(orderId, reason)]);
+  await cancelUnpaidOrder({ orderId, reason });
 
   if (reason === 'unavailable') {
     throw new PaymentError('unavailable');
   }
   return reason === 'cancelled' ? 'cancelled' : 'failed';
-}
-
-/** Finishing discards the receipt, so it happens only after the server has issued the tickets. */
-async function trySubmitTransaction(
-  billingClient: BillingClient,
-  { id, orderId, receipt }: BillingTransaction,
-): Promise<boolean> {
-  try {
-    await submitReceipt(orderId, receipt);
-    await billingClient.finishTransaction(id);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-async function submitUnfinishedTransactions(
-  billingClient: BillingClient,
-): Promise<void> {
-  for (const transaction of await billingClient.listUnfinishedTransactions()) {
-    await trySubmitTransaction(billingClient, transaction);
-  }
-}
-
-/** The user may have been charged, so an error counts as pending and never as failed. */
-async function checkOrderStatus(
-  billingClient: BillingClient,
-  orderId: string,
-): Promise<Schemas['Order']['status']> {
-  try {
-    await submitUnfinishedTransactions(billingClient);
-    const order = await fetchOrder(orderId);
-    return order.status;
-  } catch {
-    return 'pending';
-  }
-}
-
-async function pollOrder(
-  billingClient: BillingClient,
-  orderId: string,
-): Promise<PaymentOutcome> {
-  const deadlineMs = Date.now() + POLL_TIMEOUT_MS;
-
-  while (Date.now() < deadlineMs) {
-    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
-
-    const status = await checkOrderStatus(billingClient, orderId);
-    if (status !== 'pending') {
-      return status === 'paid' ? 'paid' : 'failed';
-    }
-  }
-  throw new PaymentError('stillPending');
 }

@@ -139,3 +139,83 @@ describe('submitUnfinishedTransactions', () => {
     ]);
   });
 });
+
+describe('cancelAbandonedOrders', () => {
+  async function openPaymentSheet() {
+    const context = createGateway();
+    context.mockPurchase.mockReturnValueOnce(new Promise(() => {}));
+
+    context.gateway.buy('single', 2);
+    await jest.advanceTimersByTimeAsync(0);
+    return context;
+  }
+
+  function listCancellations() {
+    return listPostedBodies('/orders/o1/cancel');
+  }
+
+  it('cancels, once, an order whose sheet was open before a restart', async () => {
+    const { billingClient } = await openPaymentSheet();
+    const restartedGateway = createPaymentGateway(billingClient);
+
+    await restartedGateway.cancelAbandonedOrders();
+    await restartedGateway.cancelAbandonedOrders();
+
+    expect(listCancellations()).toEqual([{ reason: 'cancelled' }]);
+  });
+
+  it('keeps an order whose sheet is still open', async () => {
+    const { gateway } = await openPaymentSheet();
+
+    await gateway.cancelAbandonedOrders();
+
+    expect(listCancellations()).toEqual([]);
+  });
+
+  it('keeps an order that was paid while the app was not running', async () => {
+    const { billingClient, mockPurchase } = await openPaymentSheet();
+    await billingClient.purchase(mockPurchase.mock.calls[0][0]);
+
+    await createPaymentGateway(billingClient).cancelAbandonedOrders();
+
+    expect(listCancellations()).toEqual([]);
+  });
+
+  it('keeps an order that the store deferred before a restart', async () => {
+    const { gateway, billingClient } = createGateway();
+    setFakePaymentOutcome('settleLate');
+    gateway.buy('single', 2);
+    await jest.advanceTimersByTimeAsync(0);
+
+    await createPaymentGateway(billingClient).cancelAbandonedOrders();
+
+    expect(listCancellations()).toEqual([]);
+  });
+
+  it('repeats a lost cancellation with its reason', async () => {
+    const { gateway } = createGateway();
+    setFakePaymentOutcome('refuse');
+    privateApiMock.onPost('/orders/o1/cancel').networkError();
+    await gateway.buy('single', 2);
+
+    await gateway.cancelAbandonedOrders();
+
+    expect(listCancellations()).toEqual([
+      { reason: 'refused' },
+      { reason: 'refused' },
+    ]);
+  });
+
+  it('does not repeat the cancellation of an unknown order', async () => {
+    const { gateway } = createGateway();
+    setFakePaymentOutcome('cancel');
+    privateApiMock
+      .onPost('/orders/o1/cancel')
+      .reply(404, { code: 'order_not_found' });
+    await gateway.buy('single', 2);
+
+    await gateway.cancelAbandonedOrders();
+
+    expect(listCancellations()).toHaveLength(1);
+  });
+});

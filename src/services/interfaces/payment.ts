@@ -49,5 +49,10 @@ export interface PaymentGateway {
   ): Promise<PaymentOutcome>;
   /** A transaction that the server does not settle stays unfinished for the next call. */
   submitUnfinishedTransactions(): Promise<void>;
+  /**
+   * Cancels the unpaid orders whose sheet was open when the app stopped, or whose cancellation
+   * was lost. The server still accepts a later receipt for them.
+   */
+  cancelAbandonedOrders(): Promise<void>;
   onTransactionUpdate(listener: () => void): Unsubscribe;
 }

@@ -31,6 +31,7 @@ async function syncWithKey(
   await registerDeviceKey(deviceKey.publicKey);
   await flushOutbox(services.database, userId);
   await services.paymentGateway.submitUnfinishedTransactions();
+  await services.paymentGateway.cancelAbandonedOrders();
 
   const serverWallet = await fetchWallet();
   assertCurrentUser(userId);

@@ -1,9 +1,13 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { listDeviceEvents, updateFakeDevice } from '../../../../../dev/fakes';
-import { setFakePaymentOutcome } from '../../../../../dev/fakes/billing';
+import {
+  createFakeBillingClient,
+  setFakePaymentOutcome,
+} from '../../../../../dev/fakes/billing';
 import { buildOrder } from '../../../../../dev/fixtures/tickets';
 import { advanceTime, privateApiMock } from '../../../../../dev/testing';
 import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
+import { Banner } from '../../../../components/ui';
 import type { Services } from '../../../../services';
 import { createPaymentGateway } from '../../../../services/paymentGateway';
 import { pressButton, renderTicketsTab } from './renderTicketsTab';
@@ -13,8 +17,9 @@ const pendingOrder = buildOrder({ id: 'o1', qty: 1, status: 'pending' });
 async function openBuyScreen(services?: Partial<Services>) {
   mockTicketApi([]);
   privateApiMock.onPost('/orders').reply(201, pendingOrder);
-  await renderTicketsTab(services);
+  const app = await renderTicketsTab(services);
   await pressButton('Buy');
+  return app;
 }
 
 it('orders the selected product and quantity', async () => {
@@ -52,6 +57,34 @@ it('says that nothing was charged when there is no connection', async () => {
   expect(
     screen.getByLabelText('No connection. You have not been charged.'),
   ).toBeOnTheScreen();
+});
+
+it('shows a missing connection in the offline banner', async () => {
+  await openBuyScreen();
+  privateApiMock.onPost('/orders').networkError();
+
+  await pressButton('Pay €1.50');
+
+  expect(screen.UNSAFE_getByType(Banner).props.variant).toBe('offline');
+});
+
+it('cancels the order when the app restarts with the payment sheet open', async () => {
+  const billingClient = createFakeBillingClient({
+    confirmPurchase: () => new Promise(() => {}),
+  });
+  const { services, restart } = await openBuyScreen({
+    paymentGateway: createPaymentGateway(billingClient),
+  });
+  privateApiMock.onPost('/orders/o1/cancel').reply(200);
+  await pressButton('Pay €1.50');
+
+  services.paymentGateway = createPaymentGateway(billingClient);
+  await restart();
+
+  expect(privateApiMock.history.post.map(({ url }) => url)).toEqual([
+    '/orders',
+    '/orders/o1/cancel',
+  ]);
 });
 
 it('creates no order when the screen is closed before the payment sheet opens', async () => {
