@@ -7,7 +7,7 @@ import axios, {
 } from 'axios';
 import { SECOND_MS } from '../constants/time';
 import { getLanguage } from '../i18n';
-import { useServerTimeStore } from '../store/serverTime';
+import { setServerTime } from '../store/serverTime';
 import { expireSession, useSessionStore } from '../store/session';
 import { toApiError } from './errors';
 
@@ -61,13 +61,10 @@ function addLanguageHeader(
 }
 
 function recordServerTime(response: AxiosResponse): AxiosResponse {
-  const lastServerTimeMs = Date.parse(response.headers.date);
+  const serverTimeMs = Date.parse(response.headers.date);
 
-  if (!Number.isNaN(lastServerTimeMs)) {
-    useServerTimeStore.setState({
-      lastServerTimeMs,
-      clockOffsetMs: Date.now() - lastServerTimeMs,
-    });
+  if (!Number.isNaN(serverTimeMs)) {
+    setServerTime(serverTimeMs);
   }
   return response;
 }

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Badge, Banner, Chip, Text } from '../../../components/ui';
 import { MINUTE_MS } from '../../../constants/time';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { spacing } from '../../../theme';
 import {
   formatDuration,
   formatSpokenDuration,
 } from '../../../utils/quantityFormat';
+import { useServerTime } from '../hooks/useServerTime';
 import {
   HOLD_DURATION_MIN,
   HOLD_DURATION_MS,
@@ -102,7 +102,7 @@ function ProjectedHoldTimes({
 }: {
   startDelayMin: number;
 }): ReactElement {
-  const nowMs = useCurrentTime(MINUTE_MS).getTime();
+  const nowMs = useServerTime().getTime();
 
   return (
     <HoldTimes

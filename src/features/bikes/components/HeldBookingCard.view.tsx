@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Icon, ScalePressable, Text } from '../../../components/ui';
-import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { MINUTE_MS } from '../../../constants/time';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { formatClockTime } from '../../../utils/dateFormat';
 import { formatDuration } from '../../../utils/quantityFormat';
 import { joinDetails, joinPhrases } from '../../../utils/textJoin';
+import { useServerTime } from '../hooks/useServerTime';
 import { getRemainingHoldMs } from '../utils/bookingRules';
 
 interface HeldBookingCardViewProps {
@@ -59,7 +59,7 @@ function HoldCountdown({
 }: {
   booking: Schemas['BikeBooking'];
 }): ReactElement {
-  const remainingMs = getRemainingHoldMs(booking, useCurrentTime(SECOND_MS));
+  const remainingMs = getRemainingHoldMs(booking, useServerTime());
 
   return (
     <Text variant="section" color="onFill" isTabular>

@@ -4,11 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { Schemas } from '../../../api/types';
 import { LabelledGroup, Text } from '../../../components/ui';
-import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { MINUTE_MS } from '../../../constants/time';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing, useTheme } from '../../../theme';
 import { formatSpokenDuration } from '../../../utils/quantityFormat';
+import { useServerTime } from '../hooks/useServerTime';
 import {
   formatCountdown,
   getRemainingHoldMs,
@@ -28,7 +28,7 @@ export function HoldCountdownRing({
 }): ReactElement {
   const { t } = useTranslation('bikes');
   const isLargeText = useIsLargeText();
-  const remainingMs = getRemainingHoldMs(booking, useCurrentTime(SECOND_MS));
+  const remainingMs = getRemainingHoldMs(booking, useServerTime());
   const remainingMin = Math.floor(remainingMs / MINUTE_MS);
   const label =
     remainingMin > 0

@@ -8,6 +8,7 @@ import { POI_QUERY_KEY } from '../../../api/pois';
 import type { Schemas } from '../../../api/types';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { useServices } from '../../../services';
+import { estimateServerTime } from '../../../store/serverTime';
 import { useSessionStore } from '../../../store/session';
 import { buildBookingRequest } from '../utils/bookingRules';
 import { getBookingQueryKey } from './useCurrentBooking';
@@ -59,7 +60,7 @@ export function useBookingActions(): BookingActions {
     confirm: (stationId, startDelayMin) =>
       runTask(() =>
         createBooking(
-          buildBookingRequest(stationId, startDelayMin, new Date()),
+          buildBookingRequest(stationId, startDelayMin, estimateServerTime()),
         ),
       ),
     start: bookingId => runTask(() => startBooking(bookingId)),

@@ -4,6 +4,7 @@ import { USER_QUERY_KEY } from '../../../api/queryClient';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import type { Schemas } from '../../../api/types';
 import { useClockSnapshot } from '../../../hooks/useClockSnapshot';
+import { estimateServerTime } from '../../../store/serverTime';
 import { useIsSignedIn, useSessionStore } from '../../../store/session';
 import { getBookingState } from '../utils/bookingRules';
 
@@ -30,7 +31,7 @@ export function useCurrentBooking(): CurrentBooking {
     enabled: useIsSignedIn(),
   });
   const state = useClockSnapshot(
-    () => data && getBookingState(data, new Date()),
+    () => data && getBookingState(data, estimateServerTime()),
     data?.state === 'held',
   );
 

@@ -18,7 +18,7 @@ export function getBookingState(
     : state;
 }
 
-/** Clamped to the length of a hold, because the device's clock can differ from the server's. */
+/** Clamped to the length of a hold, because `now` only estimates the server's time. */
 export function getRemainingHoldMs(
   { holdUntil }: BikeBooking,
   now: Date,
