@@ -12,3 +12,14 @@ export type AreaPredicate = (coordinate: Coordinate) => boolean;
 export function getDistanceMeters(from: Coordinate, to: Coordinate): number {
   return distance(from.lon, from.lat, to.lon, to.lat) * 1000;
 }
+
+export function measureLengthMeters(coordinates: Coordinate[]): number {
+  let lengthMeters = 0;
+  for (let index = 1; index < coordinates.length; index++) {
+    lengthMeters += getDistanceMeters(
+      coordinates[index - 1],
+      coordinates[index],
+    );
+  }
+  return lengthMeters;
+}

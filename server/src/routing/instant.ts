@@ -5,7 +5,7 @@ const TWO_DIGIT_NUMBERS = Array.from({ length: 60 }, (_, value) =>
   String(value).padStart(2, '0'),
 );
 
-const formatDay = memoizeLastCall(formatServiceDay);
+export const formatDay = memoizeLastCall(formatServiceDay);
 
 /** Date.toISOString for whole seconds, several times faster: one response has thousands of instants. */
 export function formatInstant(epochSeconds: number): string {

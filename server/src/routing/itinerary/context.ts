@@ -2,10 +2,10 @@ import type { LineMode } from '../../feeds/gtfs/types.js';
 import { getDistanceMeters } from '../../geometry/coordinate.js';
 import type { LegMode } from '../../modules/plan/legSchema.js';
 import type { PlanQuery } from '../../modules/plan/schemas.js';
-import type { StreetPath } from '../street/types.js';
 import type { TripRun } from '../transit/timetable/tripRun.js';
 import type { Network } from './network.js';
 import type { Cursor } from './search/cursor.js';
+import type { RoutedPath } from './streets.js';
 import type { LiveState } from './types.js';
 import { createCoordinateWaypoint, type Waypoint } from './waypoints.js';
 
@@ -24,7 +24,7 @@ export interface RequestContext {
   isStepFree: boolean;
   walkProfile: 'walk' | 'wheelchair';
   /** Itineraries of one request share many legs, whose paths are computed once. */
-  pathsByKey: Map<string, StreetPath>;
+  streetPaths: RoutedPath[];
 }
 
 export interface SearchContext extends RequestContext {
@@ -49,7 +49,7 @@ export function createRequestContext(
   isStepFree: boolean,
 ): RequestContext {
   const walkProfile = isStepFree ? 'wheelchair' : 'walk';
-  return { network, live, isStepFree, walkProfile, pathsByKey: new Map() };
+  return { network, live, isStepFree, walkProfile, streetPaths: [] };
 }
 
 export function createSearchContext(

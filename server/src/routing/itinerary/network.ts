@@ -1,13 +1,17 @@
 import type { LineMode } from '../../feeds/gtfs/types.js';
 import { createStreetRouter } from '../street/streetRouter.js';
 import type {
+  StreetLocation,
   StreetProfile,
   StreetRouter,
-  StreetSearch,
   TargetSet,
 } from '../street/types.js';
 import { createTransitRouter } from '../transit/search/transitRouter.js';
 import type { TransitRouter } from '../transit/search/types.js';
+import {
+  createRideGeometries,
+  type RideGeometries,
+} from '../transit/timetable/rideGeometry.js';
 import type { Timetable } from '../transit/timetable/types.js';
 import type { PlannerData } from './types.js';
 import { createStopWaypoint, type Waypoint } from './waypoints.js';
@@ -15,10 +19,12 @@ import { createStopWaypoint, type Waypoint } from './waypoints.js';
 /** The dataset, with the routers and indexes that every request of one thread shares. */
 export interface Network extends PlannerData {
   streetRouter: StreetRouter;
-  streetSearch: StreetSearch;
   transitRouter: TransitRouter;
+  rideGeometries: RideGeometries;
   /** Target indexes are stop indexes. */
   stopTargets: Record<StreetProfile, TargetSet>;
+  /** Where each waypoint meets the streets, by profile, once a search has needed it. */
+  streetLocations: WeakMap<Waypoint, Map<StreetProfile, StreetLocation | null>>;
   /** By stop index. */
   stopWaypoints: Waypoint[];
   /** By stop index. */
@@ -54,7 +60,7 @@ export function createNetwork(data: PlannerData): Network {
   return {
     ...data,
     streetRouter,
-    streetSearch: streetRouter.createSearch(),
+    rideGeometries: createRideGeometries(data.timetable),
     transitRouter: createTransitRouter(data.timetable, data.transfers),
     stopTargets: {
       walk: streetRouter.createTargetSet(stops, 'walk'),
@@ -62,6 +68,7 @@ export function createNetwork(data: PlannerData): Network {
       bike: streetRouter.createTargetSet(stops, 'bike'),
       car: streetRouter.createTargetSet(stops, 'car'),
     },
+    streetLocations: new WeakMap(),
     stopWaypoints: stops.map(createStopWaypoint),
     stopModes,
     timetableModes: [...new Set(stopModes.flatMap(modes => [...modes]))],

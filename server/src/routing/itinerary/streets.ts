@@ -1,5 +1,10 @@
-import type { Coordinate } from '../../geometry/coordinate.js';
-import type { StreetPath, StreetProfile, TargetSet } from '../street/types.js';
+import { getOrCreate } from '../../utils/collections.js';
+import type {
+  StreetLocation,
+  StreetPath,
+  StreetProfile,
+  TargetSet,
+} from '../street/types.js';
 import type { RequestContext } from './context.js';
 import type { LegSpan, RouteLeg } from './legs.js';
 import type { Network } from './network.js';
@@ -23,6 +28,24 @@ export interface Reach {
   span: LegSpan;
 }
 
+export interface RoutedPath {
+  from: Waypoint;
+  to: Waypoint;
+  profile: StreetProfile;
+  path: StreetPath;
+}
+
+function snapWaypoint(
+  { streetRouter, streetLocations }: Network,
+  waypoint: Waypoint,
+  profile: StreetProfile,
+): StreetLocation | null {
+  const locations = getOrCreate(streetLocations, waypoint, () => new Map());
+  return getOrCreate(locations, profile, () =>
+    streetRouter.snapCoordinate(waypoint, profile),
+  );
+}
+
 function findTargets(
   network: Network,
   query: ReachQuery,
@@ -30,13 +53,13 @@ function findTargets(
   targetSet: TargetSet,
 ): Reach[] {
   const { root, profile, maxDurationSeconds, maxTargetCount } = query;
-  const rootLocation = network.streetRouter.snapCoordinate(root, profile);
+  const rootLocation = snapWaypoint(network, root, profile);
   if (!rootLocation) {
     return [];
   }
 
   const isAccess = query.side === 'access';
-  const tree = network.streetSearch.findTargets({
+  const reachedTargets = network.streetRouter.findTargets({
     root: rootLocation,
     targetSet,
     direction: isAccess ? 'forward' : 'reverse',
@@ -44,7 +67,7 @@ function findTargets(
     maxTargetCount,
   });
 
-  return tree.targets.map(
+  return reachedTargets.map(
     ({ targetIndex, durationSeconds, distanceMeters }) => {
       const target = targets[targetIndex];
       const [from, to] = isAccess ? [root, target] : [target, root];
@@ -84,23 +107,27 @@ export function findReachableWaypoints(
 }
 
 export function findStreetPath(
-  { network: { streetRouter }, pathsByKey }: RequestContext,
-  { from, to }: { from: Coordinate; to: Coordinate },
+  { network, streetPaths }: RequestContext,
+  { from, to }: Pick<LegSpan, 'from' | 'to'>,
   profile: StreetProfile,
   maxDurationSeconds = Infinity,
 ): StreetPath | null {
-  const key = [profile, from.lat, from.lon, to.lat, to.lon].join();
-  const knownPath = pathsByKey.get(key);
+  const knownPath = streetPaths.find(
+    known =>
+      known.from === from && known.to === to && known.profile === profile,
+  )?.path;
   if (knownPath) {
     return knownPath.durationSeconds <= maxDurationSeconds ? knownPath : null;
   }
 
-  const start = streetRouter.snapCoordinate(from, profile);
-  const end = streetRouter.snapCoordinate(to, profile);
+  const start = snapWaypoint(network, from, profile);
+  const end = snapWaypoint(network, to, profile);
   const path =
-    start && end && streetRouter.findPath(start, end, maxDurationSeconds);
+    start &&
+    end &&
+    network.streetRouter.findPath(start, end, maxDurationSeconds);
   if (path) {
-    pathsByKey.set(key, path);
+    streetPaths.push({ from, to, profile, path });
   }
   return path;
 }

@@ -1,7 +1,4 @@
-import {
-  type Coordinate,
-  getDistanceMeters,
-} from '../../geometry/coordinate.js';
+import { measureLengthMeters } from '../../geometry/coordinate.js';
 import type { TimedLeg, TransitLeg } from './legs.js';
 import type { Network } from './network.js';
 
@@ -9,17 +6,6 @@ type RideReference = Pick<
   TransitLeg,
   'run' | 'boardPosition' | 'alightPosition' | 'staysAboard'
 >;
-
-export function measureLengthMeters(coordinates: Coordinate[]): number {
-  let lengthMeters = 0;
-  for (let index = 1; index < coordinates.length; index++) {
-    lengthMeters += getDistanceMeters(
-      coordinates[index - 1],
-      coordinates[index],
-    );
-  }
-  return Math.round(lengthMeters);
-}
 
 /** `distanceMeters` is measured in straight lines from stop to stop. */
 export function createTransitLeg(
@@ -39,7 +25,7 @@ export function createTransitLeg(
     from: network.stopWaypoints[boarding.stopIndex],
     to: network.stopWaypoints[alighting.stopIndex],
     durationSeconds: alighting.arrivalSeconds - boarding.departureSeconds,
-    distanceMeters: measureLengthMeters(stops),
+    distanceMeters: Math.round(measureLengthMeters(stops)),
     run,
     boardPosition,
     alightPosition,

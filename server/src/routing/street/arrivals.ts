@@ -1,5 +1,5 @@
 import { getDistanceMeters } from '../../geometry/coordinate.js';
-import { type Arrival, NO_NODE, type Search } from './searchState.js';
+import { type Arrival, NO_NODE, type Search } from './searchTypes.js';
 import { getLinkSpeedMps } from './speeds.js';
 import {
   getArcStartOffset,
@@ -35,66 +35,63 @@ export function getPartialEdgeSeconds(
   return meters < SAME_POSITION_METERS ? 0 : meters / network.arcSpeeds[arc];
 }
 
-function queueArrival(search: Search, arrival: Arrival): void {
-  if (Number.isFinite(arrival.seconds)) {
-    const id = search.graph.nodeXs.length + search.arrivals.length;
-    search.arrivals.push(arrival);
-    search.labels.queue.push(id, arrival.seconds);
-  }
-}
-
-/** Completes `partial`, which ends on the target's edge at `offsetMeters`, and queues it. */
-function approachTarget(
+/** Extends an arrival that ends on the target's edge at `offsetMeters` to the target. */
+function completeArrival(
   search: Search,
-  partial: Arrival,
+  { approach, lastNode, seconds, meters }: Arrival,
   offsetMeters: number,
-): void {
-  const { location } = partial.approach;
+): Arrival {
+  const { location } = approach;
   const offsetDelta = location.offsetMeters - offsetMeters;
-  const edgeSeconds = getPartialEdgeSeconds(
-    search,
-    location.edgeIndex,
-    offsetDelta,
-  );
+  const extraSeconds =
+    getPartialEdgeSeconds(search, location.edgeIndex, offsetDelta) +
+    getLinkSeconds(location);
+  const extraMeters = Math.abs(offsetDelta) + location.snapDistanceMeters;
 
-  partial.seconds += edgeSeconds + getLinkSeconds(location);
-  partial.meters += Math.abs(offsetDelta) + location.snapDistanceMeters;
-  queueArrival(search, partial);
+  return {
+    approach,
+    lastNode,
+    seconds: seconds + extraSeconds,
+    meters: meters + extraMeters,
+  };
 }
 
-export function queueRootEdgeTargets(search: Search): void {
+export function listRootEdgeArrivals(search: Search): Arrival[] {
   const { root, targetSet } = search.query;
   const rootArc = getForwardArc(root.edgeIndex);
   const startNode = search.graph.arcStartNodes[rootArc];
   const approaches = targetSet.approachesByNode.get(startNode) ?? [];
+  const seconds = getLinkSeconds(root);
+  const meters = root.snapDistanceMeters;
 
-  for (const approach of approaches.filter(({ arc }) => arc === rootArc)) {
-    const arrival = { approach, lastNode: NO_NODE, seconds: 0, meters: 0 };
-    if (isSamePosition(root, approach.location)) {
-      queueArrival(search, arrival);
-    } else {
-      arrival.seconds = getLinkSeconds(root);
-      arrival.meters = root.snapDistanceMeters;
-      approachTarget(search, arrival, root.offsetMeters);
-    }
-  }
+  return approaches
+    .filter(({ arc }) => arc === rootArc)
+    .map(approach =>
+      isSamePosition(root, approach.location)
+        ? { approach, lastNode: NO_NODE, seconds: 0, meters: 0 }
+        : completeArrival(
+            search,
+            { approach, lastNode: NO_NODE, seconds, meters },
+            root.offsetMeters,
+          ),
+    );
 }
 
-/** Queues the targets on the edges that meet at a settled node. */
-export function queueNodeTargets(search: Search, node: number): void {
-  const approaches = search.query.targetSet.approachesByNode.get(node);
-  if (!approaches) {
-    return;
-  }
+/** The arrivals at the targets on the edges that meet at `lastNode`, reached at the given cost. */
+export function listNodeArrivals(
+  search: Search,
+  lastNode: number,
+  seconds: number,
+  meters: number,
+): Arrival[] {
+  const approaches =
+    search.query.targetSet.approachesByNode.get(lastNode) ?? [];
 
-  const seconds = search.labels.durations[node];
-  const meters = search.labels.distances[node];
-  for (const approach of approaches) {
-    const partial = { approach, lastNode: node, seconds, meters };
-    approachTarget(
+  return approaches.map(approach =>
+    completeArrival(
       search,
-      partial,
+      { approach, lastNode, seconds, meters },
       getArcStartOffset(search.graph, approach.arc),
-    );
-  }
+    ),
+  );
 }

@@ -1,16 +1,14 @@
+import type { Coordinate } from '../../geometry/coordinate.js';
 import {
   getPointDistance,
   type Point,
   projectCoordinate,
   unprojectPoint,
 } from '../../geometry/planar.js';
+import { encodePolyline } from '../../geometry/polyline.js';
 import { isSamePosition } from './arrivals.js';
 import { slicePolyline } from './polyline.js';
-import {
-  type Arrival,
-  listTreeArcs,
-  type SearchLabels,
-} from './searchState.js';
+import type { Arrival } from './searchTypes.js';
 import { getSectionLength, type Section } from './sections.js';
 import { buildSteps } from './steps.js';
 import {
@@ -26,7 +24,7 @@ import type {
   StreetCost,
   StreetLocation,
   StreetPath,
-  TreeQuery,
+  StreetStep,
 } from './types.js';
 
 const MIN_POINT_SPACING_METERS = 0.1;
@@ -54,11 +52,11 @@ export function getArrivalCost({ seconds, meters }: Arrival): StreetCost {
 
 function traceRoute(
   graph: StreetGraph,
-  labels: SearchLabels,
   root: StreetLocation,
-  { lastNode, approach }: Arrival,
+  treeArcs: number[],
+  { approach }: Arrival,
 ): Route {
-  const spans = [...listTreeArcs(labels, lastNode), approach.arc].map(arc => ({
+  const spans = [...treeArcs, approach.arc].map(arc => ({
     edgeIndex: getArcEdge(arc),
     fromMeters: getArcStartOffset(graph, arc),
     toMeters: getArcEndOffset(graph, arc),
@@ -67,18 +65,6 @@ function traceRoute(
   spans[spans.length - 1].toMeters = approach.location.offsetMeters;
 
   return { from: root, to: approach.location, spans };
-}
-
-function reverseRoute({ from, to, spans }: Route): Route {
-  return {
-    from: to,
-    to: from,
-    spans: spans.toReversed().map(({ edgeIndex, fromMeters, toMeters }) => ({
-      edgeIndex,
-      fromMeters: toMeters,
-      toMeters: fromMeters,
-    })),
-  };
 }
 
 function listRoutePoints(
@@ -128,27 +114,59 @@ function listSections(graph: StreetGraph, { from, spans }: Route): Section[] {
   return travelled.length > 0 ? travelled : sections.slice(0, 1);
 }
 
-export function buildPath(
-  graph: StreetGraph,
-  labels: SearchLabels,
-  { root, direction }: TreeQuery,
-  arrival: Arrival,
-): StreetPath {
-  const { durationSeconds, distanceMeters } = getArrivalCost(arrival);
-  const outwardRoute = traceRoute(graph, labels, root, arrival);
-  const route =
-    direction === 'forward' ? outwardRoute : reverseRoute(outwardRoute);
+/** Most paths are only compared by cost, so the other properties are computed on first use. */
+class TracedPath implements StreetPath {
+  readonly durationSeconds: number;
+  readonly distanceMeters: number;
+  private knownPoints: Point[] | null = null;
+  private knownPolyline: string | null = null;
+  private knownSteps: StreetStep[] | null = null;
 
-  if (isSamePosition(route.from, route.to)) {
-    const coordinates = [route.from.coordinate, route.to.coordinate];
-    return { durationSeconds, distanceMeters, coordinates, steps: [] };
+  constructor(
+    private readonly graph: StreetGraph,
+    private readonly route: Route,
+    cost: StreetCost,
+  ) {
+    this.durationSeconds = cost.durationSeconds;
+    this.distanceMeters = cost.distanceMeters;
   }
 
-  const points = listRoutePoints(graph, route);
-  return {
-    durationSeconds,
-    distanceMeters,
-    coordinates: points.map(point => unprojectPoint(graph.projection, point)),
-    steps: buildSteps(points, listSections(graph, route), distanceMeters),
-  };
+  get coordinates(): Coordinate[] {
+    const { from, to } = this.route;
+    return isSamePosition(from, to)
+      ? [from.coordinate, to.coordinate]
+      : this.points.map(point => unprojectPoint(this.graph.projection, point));
+  }
+
+  get polyline(): string {
+    this.knownPolyline ??= encodePolyline(this.coordinates);
+    return this.knownPolyline;
+  }
+
+  get steps(): StreetStep[] {
+    const { graph, route } = this;
+    this.knownSteps ??= isSamePosition(route.from, route.to)
+      ? []
+      : buildSteps(
+          this.points,
+          listSections(graph, route),
+          this.distanceMeters,
+        );
+    return this.knownSteps;
+  }
+
+  private get points(): Point[] {
+    this.knownPoints ??= listRoutePoints(this.graph, this.route);
+    return this.knownPoints;
+  }
+}
+
+export function buildPath(
+  graph: StreetGraph,
+  root: StreetLocation,
+  treeArcs: number[],
+  arrival: Arrival,
+): StreetPath {
+  const route = traceRoute(graph, root, treeArcs, arrival);
+  return new TracedPath(graph, route, getArrivalCost(arrival));
 }

@@ -13,7 +13,7 @@ export function computeFootpaths(
   maxDistanceMeters: number,
 ): Footpath[] {
   const targetSet = router.createTargetSet(stops, profile);
-  const search = router.createSearch();
+
   const maxDurationSeconds =
     maxDistanceMeters / PROFILE_SPEEDS_MPS[profile] + STEPS_ALLOWANCE_SECONDS;
 
@@ -21,14 +21,14 @@ export function computeFootpaths(
     if (!root) {
       return [];
     }
-    return search
+    return router
       .findTargets({
         root,
         targetSet,
         direction: 'forward',
         maxDurationSeconds,
       })
-      .targets.filter(
+      .filter(
         ({ targetIndex, distanceMeters }) =>
           targetIndex !== fromStopIndex && distanceMeters <= maxDistanceMeters,
       )

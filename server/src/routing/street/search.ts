@@ -1,17 +1,12 @@
-import { getVectorLength, type Point } from '../../geometry/planar.js';
+import FlatQueue from 'flatqueue';
+import { getVectorLength } from '../../geometry/planar.js';
 import {
   getLinkSeconds,
   getPartialEdgeSeconds,
-  queueNodeTargets,
-  queueRootEdgeTargets,
+  listNodeArrivals,
+  listRootEdgeArrivals,
 } from './arrivals.js';
-import {
-  type Arrival,
-  NO_NODE,
-  resetSearchLabels,
-  type Search,
-  type SearchLabels,
-} from './searchState.js';
+import { type Arrival, NO_NODE, type Search } from './searchTypes.js';
 import {
   getArcEdge,
   getArcEndNode,
@@ -19,135 +14,179 @@ import {
   listEdgeArcs,
   type StreetGraph,
 } from './streetGraph.js';
-import type { TreeQuery } from './types.js';
+import { isTargetNode } from './targetSet.js';
 
-/** The A* heuristic: a lower bound of the seconds from `node` to the goal. */
-function estimateSeconds(
-  { graph, goal, network }: Search,
-  node: number,
-): number {
-  if (goal === null) {
-    return 0;
-  }
-  const meters = getVectorLength(
-    graph.nodeXs[node] - goal.x,
-    graph.nodeYs[node] - goal.y,
-  );
-  return meters / network.maxSpeedMps;
+const MAX_GENERATION = 2 ** 30;
+
+export interface GraphSearch {
+  /**
+   * Dijkstra's algorithm, or A* when `search` has a goal. Returns the best arrival by target
+   * index, in ascending order of duration.
+   */
+  findArrivals(search: Search): Map<number, Arrival>;
+  /** The arcs from the last search's root to `lastNode`. The first starts part-way along its edge. */
+  listTreeArcs(lastNode: number): number[];
 }
 
-function relaxNode(
-  search: Search,
-  node: number,
-  parentNode: number,
-  parentArc: number,
-  seconds: number,
-  meters: number,
-): void {
-  const { labels } = search;
-  const isReached = labels.reachedStamps[node] === labels.generation;
-  if (isReached && labels.durations[node] <= seconds) {
-    return;
-  }
+/** Create one for each thread: V8 addresses the buffers directly while these closures are unique. */
+export function createGraphSearch(graph: StreetGraph): GraphSearch {
+  const { nodeXs, nodeYs, edgeLengths } = graph;
+  const nodeCount = nodeXs.length;
 
-  labels.reachedStamps[node] = labels.generation;
-  labels.durations[node] = seconds;
-  labels.distances[node] = meters;
-  labels.parentNodes[node] = parentNode;
-  labels.parentArcs[node] = parentArc;
-  labels.queue.push(node, seconds + estimateSeconds(search, node));
-}
+  // A node is reached while its stamp is `generation` and settled while it is one more, so a new
+  // search clears nothing. Durations and distances count from the root.
+  let generation = 0;
+  const stamps = new Int32Array(nodeCount);
+  const durations = new Float64Array(nodeCount);
+  const distances = new Float64Array(nodeCount);
+  /** NO_NODE for the ends of the root's edge. */
+  const parentNodes = new Int32Array(nodeCount);
+  /** They point away from the root in both directions of search. */
+  const parentArcs = new Int32Array(nodeCount);
+  /** Holds nodes, and `nodeCount + i` for `queuedArrivals[i]`. */
+  const queue = new FlatQueue<number>();
+  const queuedArrivals: Arrival[] = [];
 
-function queueRootEdgeNodes(search: Search): void {
-  const { graph, adjacency } = search;
-  const { root } = search.query;
-
-  for (const arc of listEdgeArcs(root.edgeIndex)) {
-    const node = getArcEndNode(graph, arc);
-    const offsetDelta = getArcEndOffset(graph, arc) - root.offsetMeters;
-    const seconds =
-      getLinkSeconds(root) +
-      getPartialEdgeSeconds(search, root.edgeIndex, offsetDelta);
-    const meters = root.snapDistanceMeters + Math.abs(offsetDelta);
-    // A barrier has no arcs, and must not connect the edges on its two sides.
-    const isPassable = adjacency.offsets[node] < adjacency.offsets[node + 1];
-
-    if (isPassable && Number.isFinite(seconds)) {
-      relaxNode(search, node, NO_NODE, arc, seconds, meters);
+  function resetLabels(): void {
+    if (generation === MAX_GENERATION) {
+      generation = 0;
+      stamps.fill(0);
     }
-  }
-}
-
-function settleNode(search: Search, node: number): void {
-  const { labels, graph } = search;
-  const { offsets, arcs, endNodes, durations } = search.adjacency;
-  const seconds = labels.durations[node];
-  const meters = labels.distances[node];
-  labels.settledStamps[node] = labels.generation;
-
-  for (let entry = offsets[node]; entry < offsets[node + 1]; entry++) {
-    const endNode = endNodes[entry];
-    if (labels.settledStamps[endNode] !== labels.generation) {
-      const arc = arcs[entry];
-      const endSeconds = seconds + durations[entry];
-      const endMeters = meters + graph.edgeLengths[getArcEdge(arc)];
-      relaxNode(search, endNode, node, arc, endSeconds, endMeters);
-    }
+    generation += 2;
+    queue.clear();
+    queuedArrivals.length = 0;
   }
 
-  queueNodeTargets(search, node);
-}
+  /** The A* heuristic: a lower bound of the seconds from `node` to the goal. */
+  function estimateSeconds({ goal, network }: Search, node: number): number {
+    return goal === null
+      ? 0
+      : getVectorLength(nodeXs[node] - goal.x, nodeYs[node] - goal.y) /
+          network.maxSpeedMps;
+  }
 
-/**
- * Dijkstra's algorithm, or A* towards `goal` when there is a single target. Returns the best
- * arrival by target index, in ascending order of duration.
- */
-export function runSearch(
-  graph: StreetGraph,
-  labels: SearchLabels,
-  query: TreeQuery,
-  goal: Point | null,
-): Map<number, Arrival> {
-  const {
-    root,
-    direction,
-    maxDurationSeconds,
-    maxTargetCount = Infinity,
-  } = query;
-  const network = graph.networks[root.profile];
-  const adjacency = network[direction];
-  const search: Search = {
-    graph,
-    labels,
-    query,
-    goal,
-    network,
-    adjacency,
-    arrivals: [],
-  };
-  const nodeCount = graph.nodeXs.length;
-  const targetCount = Math.min(maxTargetCount, query.targetSet.snappedCount);
-  const bestArrivals = new Map<number, Arrival>();
+  function isImprovement(node: number, seconds: number): boolean {
+    const stamp = stamps[node];
+    return (
+      stamp < generation || (stamp === generation && seconds < durations[node])
+    );
+  }
 
-  resetSearchLabels(labels);
-  queueRootEdgeTargets(search);
-  queueRootEdgeNodes(search);
+  function queueNode(
+    search: Search,
+    node: number,
+    parentNode: number,
+    parentArc: number,
+    seconds: number,
+    meters: number,
+  ): void {
+    stamps[node] = generation;
+    durations[node] = seconds;
+    distances[node] = meters;
+    parentNodes[node] = parentNode;
+    parentArcs[node] = parentArc;
+    queue.push(node, seconds + estimateSeconds(search, node));
+  }
 
-  while (bestArrivals.size < targetCount) {
-    const minSeconds = labels.queue.peekValue() ?? Infinity;
-    const id = labels.queue.pop();
-    if (id === undefined || Math.round(minSeconds) > maxDurationSeconds) {
-      break;
-    }
-
-    if (id >= nodeCount) {
-      const arrival = search.arrivals[id - nodeCount];
-      if (!bestArrivals.has(arrival.approach.targetIndex)) {
-        bestArrivals.set(arrival.approach.targetIndex, arrival);
+  function queueArrivals(arrivals: Arrival[]): void {
+    for (const arrival of arrivals) {
+      if (Number.isFinite(arrival.seconds)) {
+        queue.push(nodeCount + queuedArrivals.length, arrival.seconds);
+        queuedArrivals.push(arrival);
       }
-    } else if (labels.settledStamps[id] !== labels.generation) {
-      settleNode(search, id);
     }
   }
-  return bestArrivals;
+
+  function queueRootEdgeNodes(search: Search): void {
+    const { offsets } = search.adjacency;
+    const { root } = search.query;
+
+    for (const arc of listEdgeArcs(root.edgeIndex)) {
+      const node = getArcEndNode(graph, arc);
+      const offsetDelta = getArcEndOffset(graph, arc) - root.offsetMeters;
+      const seconds =
+        getLinkSeconds(root) +
+        getPartialEdgeSeconds(search, root.edgeIndex, offsetDelta);
+      const meters = root.snapDistanceMeters + Math.abs(offsetDelta);
+      // A barrier has no arcs, and must not connect the edges on its two sides.
+      const isPassable = offsets[node] < offsets[node + 1];
+
+      if (
+        isPassable &&
+        Number.isFinite(seconds) &&
+        isImprovement(node, seconds)
+      ) {
+        queueNode(search, node, NO_NODE, arc, seconds, meters);
+      }
+    }
+  }
+
+  function settleNode(search: Search, node: number): void {
+    const {
+      offsets,
+      arcs,
+      endNodes,
+      durations: arcDurations,
+    } = search.adjacency;
+    const endEntry = offsets[node + 1];
+    stamps[node] = generation + 1;
+
+    for (let entry = offsets[node]; entry < endEntry; entry++) {
+      const endNode = endNodes[entry];
+      const seconds = durations[node] + arcDurations[entry];
+      if (isImprovement(endNode, seconds)) {
+        const arc = arcs[entry];
+        const meters = distances[node] + edgeLengths[getArcEdge(arc)];
+        queueNode(search, endNode, node, arc, seconds, meters);
+      }
+    }
+
+    if (isTargetNode(search.query.targetSet, node)) {
+      queueArrivals(
+        listNodeArrivals(search, node, durations[node], distances[node]),
+      );
+    }
+  }
+
+  function findArrivals(search: Search): Map<number, Arrival> {
+    const {
+      targetSet,
+      maxDurationSeconds,
+      maxTargetCount = Infinity,
+    } = search.query;
+    const targetCount = Math.min(maxTargetCount, targetSet.snappedCount);
+    const bestArrivals = new Map<number, Arrival>();
+
+    resetLabels();
+    queueArrivals(listRootEdgeArrivals(search));
+    queueRootEdgeNodes(search);
+
+    while (bestArrivals.size < targetCount) {
+      const minSeconds = queue.peekValue() ?? Infinity;
+      const id = queue.pop();
+      if (id === undefined || Math.round(minSeconds) > maxDurationSeconds) {
+        break;
+      }
+
+      if (id >= nodeCount) {
+        const arrival = queuedArrivals[id - nodeCount];
+        if (!bestArrivals.has(arrival.approach.targetIndex)) {
+          bestArrivals.set(arrival.approach.targetIndex, arrival);
+        }
+      } else if (stamps[id] === generation) {
+        settleNode(search, id);
+      }
+    }
+    return bestArrivals;
+  }
+
+  function listTreeArcs(lastNode: number): number[] {
+    const arcs: number[] = [];
+    for (let node = lastNode; node !== NO_NODE; node = parentNodes[node]) {
+      arcs.push(parentArcs[node]);
+    }
+    return arcs.reverse();
+  }
+
+  return { findArrivals, listTreeArcs };
 }

@@ -1,51 +1,21 @@
 import Flatbush from 'flatbush';
-import { getOrCreate } from '../../utils/collections.js';
 import type { Coordinate } from '../../geometry/coordinate.js';
 import { projectCoordinate } from '../../geometry/planar.js';
 import { findNearestPosition } from './polyline.js';
 import {
   getBackwardArc,
   getForwardArc,
-  listEdgeArcs,
   listEdgePoints,
   type StreetGraph,
 } from './streetGraph.js';
-import type {
-  StreetLocation,
-  StreetProfile,
-  StreetRouter,
-  TargetSet,
-} from './types.js';
+import { buildTargetSet } from './targetSet.js';
+import type { StreetLocation, StreetProfile, StreetRouter } from './types.js';
 
 // The link to an edge is a straight line, so these limits keep it from spanning open water.
 const MAX_SNAP_DISTANCE_METERS = 500;
 const MAX_TARGET_SNAP_DISTANCE_METERS = 200;
 
 type Snapper = Pick<StreetRouter, 'snapCoordinate' | 'createTargetSet'>;
-
-export function buildTargetSet(
-  graph: StreetGraph,
-  locations: (StreetLocation | null)[],
-): TargetSet {
-  const approachesByNode: TargetSet['approachesByNode'] = new Map();
-
-  locations.forEach((location, targetIndex) => {
-    if (!location) {
-      return;
-    }
-    for (const arc of listEdgeArcs(location.edgeIndex)) {
-      const node = graph.arcStartNodes[arc];
-      getOrCreate(approachesByNode, node, () => []).push({
-        targetIndex,
-        location,
-        arc,
-      });
-    }
-  });
-
-  const snappedCount = locations.filter(location => location !== null).length;
-  return { locations, snappedCount, approachesByNode };
-}
 
 export function createSnapper(graph: StreetGraph): Snapper {
   const edgeTree = Flatbush.from(graph.edgeTreeBytes.buffer);

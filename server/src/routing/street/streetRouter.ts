@@ -1,49 +1,37 @@
-import { projectCoordinate } from '../../geometry/planar.js';
+import { type Point, projectCoordinate } from '../../geometry/planar.js';
 import { buildPath, getArrivalCost } from './buildPath.js';
-import { runSearch } from './search.js';
-import { createSearchLabels } from './searchState.js';
-import { buildTargetSet, createSnapper } from './snapping.js';
+import { createGraphSearch } from './search.js';
+import type { Arrival } from './searchTypes.js';
+import { createSnapper } from './snapping.js';
 import type { StreetGraph } from './streetGraph.js';
+import { buildTargetSet } from './targetSet.js';
 import type {
-  SearchTree,
+  ReachedTarget,
   StreetLocation,
   StreetPath,
   StreetRouter,
-  StreetSearch,
   TreeQuery,
 } from './types.js';
 
-function createSearch(graph: StreetGraph): StreetSearch {
-  const labels = createSearchLabels(graph.nodeXs.length);
+/** The router holds mutable search buffers, so each thread creates its own. */
+export function createStreetRouter(graph: StreetGraph): StreetRouter {
+  const search = createGraphSearch(graph);
 
-  function findTargets(query: TreeQuery): SearchTree {
-    const arrivals = runSearch(graph, labels, query, null);
-    const { generation } = labels;
+  function findArrivals(
+    query: TreeQuery,
+    goal: Point | null,
+  ): Map<number, Arrival> {
+    const network = graph.networks[query.root.profile];
+    const adjacency = network[query.direction];
+    return search.findArrivals({ graph, query, goal, network, adjacency });
+  }
 
-    function getPath(targetIndex: number): StreetPath {
-      if (labels.generation !== generation) {
-        throw new Error('SearchTree is stale: its StreetSearch has run again');
-      }
-      const arrival = arrivals.get(targetIndex);
-      if (!arrival) {
-        throw new Error(`targetIndex ${targetIndex} was not reached`);
-      }
-      return buildPath(graph, labels, query, arrival);
-    }
-
-    const targets = Array.from(arrivals, ([targetIndex, arrival]) => ({
+  function findTargets(query: TreeQuery): ReachedTarget[] {
+    return Array.from(findArrivals(query, null), ([targetIndex, arrival]) => ({
       targetIndex,
       ...getArrivalCost(arrival),
     }));
-    return { targets, getPath };
   }
-
-  return { findTargets };
-}
-
-/** The router holds mutable search buffers, so each thread creates its own. */
-export function createStreetRouter(graph: StreetGraph): StreetRouter {
-  const labels = createSearchLabels(graph.nodeXs.length);
 
   function findPath(
     from: StreetLocation,
@@ -55,16 +43,15 @@ export function createStreetRouter(graph: StreetGraph): StreetRouter {
       targetSet: buildTargetSet(graph, [to]),
       direction: 'forward',
       maxDurationSeconds,
+      maxTargetCount: 1,
     };
     const goal = projectCoordinate(graph.projection, to.coordinate);
-    const arrival = runSearch(graph, labels, query, goal).get(0);
+    const arrival = findArrivals(query, goal).get(0);
 
-    return arrival ? buildPath(graph, labels, query, arrival) : null;
+    return arrival
+      ? buildPath(graph, from, search.listTreeArcs(arrival.lastNode), arrival)
+      : null;
   }
 
-  return {
-    ...createSnapper(graph),
-    createSearch: () => createSearch(graph),
-    findPath,
-  };
+  return { ...createSnapper(graph), findTargets, findPath };
 }

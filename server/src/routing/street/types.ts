@@ -59,8 +59,10 @@ export interface StreetCost {
 
 export interface StreetPath extends StreetCost {
   /** In travel order, from the requested start to the requested end. */
-  coordinates: Coordinate[];
-  steps: StreetStep[];
+  readonly coordinates: Coordinate[];
+  /** `coordinates` as an encoded polyline. */
+  readonly polyline: string;
+  readonly steps: StreetStep[];
 }
 
 /** A coordinate snapped to an edge of the main component of `profile`. */
@@ -88,6 +90,8 @@ export interface TargetSet {
   snappedCount: number;
   /** By the start node of the approach's arc. */
   approachesByNode: Map<number, TargetApproach[]>;
+  /** One bit for each node of the graph, set for the keys of approachesByNode. */
+  nodeBits: Uint8Array;
 }
 
 export interface ReachedTarget extends StreetCost {
@@ -104,18 +108,6 @@ export interface TreeQuery {
   maxTargetCount?: number;
 }
 
-export interface SearchTree {
-  /** In ascending order of duration. */
-  targets: ReachedTarget[];
-  /** Valid until the `StreetSearch` that returned this tree runs again. */
-  getPath(targetIndex: number): StreetPath;
-}
-
-/** Owns one set of search buffers. Create one for each tree that must stay readable at the same time. */
-export interface StreetSearch {
-  findTargets(query: TreeQuery): SearchTree;
-}
-
 export interface StreetRouter {
   /** Null when no edge of `profile` is within 500 m. */
   snapCoordinate(
@@ -127,8 +119,9 @@ export interface StreetRouter {
     coordinates: readonly Coordinate[],
     profile: StreetProfile,
   ): TargetSet;
-  createSearch(): StreetSearch;
-  /** The fastest path, or null when it exceeds `maxDurationSeconds`. Invalidates no `SearchTree`. */
+  /** In ascending order of duration. */
+  findTargets(query: TreeQuery): ReachedTarget[];
+  /** The fastest path, or null when it exceeds `maxDurationSeconds`.  */
   findPath(
     from: StreetLocation,
     to: StreetLocation,

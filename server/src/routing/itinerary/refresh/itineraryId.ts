@@ -11,7 +11,12 @@ import {
 
 const MAX_JSON_BYTES = 32 * 1024;
 /** For a record of about 1 kB, zlib's default buffers cost more to allocate than to use. */
-const DEFLATE_OPTIONS = { windowBits: 11, memLevel: 4, chunkSize: 2048 };
+const DEFLATE_OPTIONS = {
+  level: 1,
+  windowBits: 11,
+  memLevel: 4,
+  chunkSize: 2048,
+};
 
 function recordLeg(
   leg: TimedLeg,

@@ -1,11 +1,10 @@
 import type {
   Connection,
   Leg,
+  LegEndpoint,
   LegFare,
 } from '../../../modules/plan/legSchema.js';
 import { encodePolyline } from '../../../geometry/polyline.js';
-import type { StreetPath } from '../../street/types.js';
-import { getRideGeometry } from '../../transit/timetable/rideGeometry.js';
 import type { RequestContext } from '../context.js';
 import {
   getDepartureSeconds,
@@ -19,7 +18,6 @@ import {
 } from '../legs.js';
 import { TRANSFER_SLACK_SECONDS } from '../ranking/cost.js';
 import { findStreetPath, getStreetProfile } from '../streets.js';
-import { measureLengthMeters } from '../transitLeg.js';
 import {
   describeBooking,
   describeOperator,
@@ -32,26 +30,21 @@ import { countClockMinutes } from './clockMinutes.js';
 function getLegPath(
   context: RequestContext,
   leg: TimedLeg,
-): Omit<StreetPath, 'durationSeconds'> {
+): Pick<Leg, 'geometry' | 'distanceMeters' | 'steps'> {
   if (leg.kind === 'transit') {
-    const { run, boardPosition, alightPosition } = leg;
-    const coordinates = getRideGeometry(
-      context.network.timetable,
-      run.pattern,
-      boardPosition,
-      alightPosition,
-    );
-    return {
-      coordinates,
-      distanceMeters: measureLengthMeters(coordinates),
-      steps: [],
-    };
+    const { geometry, distanceMeters } =
+      context.network.rideGeometries.getRideGeometry(
+        leg.run.pattern,
+        leg.boardPosition,
+        leg.alightPosition,
+      );
+    return { geometry, distanceMeters, steps: [] };
   }
 
   const profile = getStreetProfile(context, leg.kind);
   if (!profile) {
     return {
-      coordinates: [leg.from, leg.to],
+      geometry: encodePolyline([leg.from, leg.to]),
       distanceMeters: leg.distanceMeters,
       steps: [],
     };
@@ -61,7 +54,23 @@ function getLegPath(
   if (!path) {
     throw new Error(`A ${leg.kind} leg has no path for the profile ${profile}`);
   }
-  return profile === 'car' ? { ...path, steps: [] } : path;
+  return {
+    geometry: path.polyline,
+    distanceMeters: path.distanceMeters,
+    steps: profile === 'car' ? [] : path.steps,
+  };
+}
+
+function describeEndpoint({
+  lat,
+  lon,
+  stopId,
+  platformCode,
+  wheelchairBoarding,
+  poiId,
+  poiType,
+}: LegEndpoint): LegEndpoint {
+  return { lat, lon, stopId, platformCode, wheelchairBoarding, poiId, poiType };
 }
 
 /** Null unless `leg` leaves at a fixed time and follows another vehicle. */
@@ -99,16 +108,18 @@ export function describeLeg(
   fare: LegFare,
 ): Leg {
   const leg = legs[legIndex];
-  const { name: fromName, ...from } = leg.from;
-  const { name: toName, ...to } = leg.to;
-  const { coordinates, distanceMeters, steps } = getLegPath(context, leg);
+  const { geometry, distanceMeters, steps } = getLegPath(context, leg);
+  const { lineId, line, delayMin, trip } = describeTrip(
+    leg,
+    legs.at(legIndex + 1),
+  );
 
   return {
     mode: getLegMode(leg),
-    fromName,
-    toName,
-    from,
-    to,
+    fromName: leg.from.name,
+    toName: leg.to.name,
+    from: describeEndpoint(leg.from),
+    to: describeEndpoint(leg.to),
     startAt: formatInstant(leg.startSeconds),
     endAt: formatInstant(getEndSeconds(leg)),
     durationMin: Math.max(
@@ -116,7 +127,7 @@ export function describeLeg(
       countClockMinutes(leg.startSeconds, getEndSeconds(leg)),
     ),
     distanceMeters,
-    geometry: encodePolyline(coordinates),
+    geometry,
     steps,
     connection: describeConnection(leg, legs.slice(0, legIndex)),
     rental: describeRental(context, leg, getDepartureSeconds(legs)),
@@ -124,6 +135,9 @@ export function describeLeg(
     operator: describeOperator(context, leg),
     fare,
     alerts: [],
-    ...describeTrip(leg, legs.at(legIndex + 1)),
+    lineId,
+    line,
+    delayMin,
+    trip,
   };
 }

@@ -1,4 +1,3 @@
-import { formatServiceDay } from '../../../feeds/gtfs/serviceDay.js';
 import type { Leg } from '../../../modules/plan/legSchema.js';
 import { toHeadwayMinutes } from '../../transit/departures/stopCalls.js';
 import {
@@ -11,7 +10,7 @@ import {
   type TimedLeg,
   type TransitLeg,
 } from '../legs.js';
-import { formatInstant } from '../../instant.js';
+import { formatDay, formatInstant } from '../../instant.js';
 
 type TripFields = Pick<Leg, 'lineId' | 'line' | 'delayMin' | 'trip'>;
 
@@ -34,7 +33,7 @@ function describeTimetabledTrip(
     delayMin: boarding.hasRealtime ? Math.round(delaySeconds / 60) : null,
     trip: {
       id: run.tripId,
-      serviceDate: formatServiceDay(run.serviceDay),
+      serviceDate: formatDay(run.serviceDay),
       headsign: boarding.headsign,
       scheduledStartAt: formatInstant(
         boarding.scheduledDepartureSeconds + shiftSeconds,
@@ -76,7 +75,7 @@ function describeFlexTrip(leg: TimedLeg<FlexLeg>): TripFields {
     delayMin: null,
     trip: {
       id,
-      serviceDate: formatServiceDay(leg.serviceDay),
+      serviceDate: formatDay(leg.serviceDay),
       headsign: '',
       scheduledStartAt: formatInstant(leg.startSeconds),
       scheduledEndAt: formatInstant(getEndSeconds(leg)),

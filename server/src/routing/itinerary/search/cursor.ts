@@ -21,6 +21,15 @@ export function getDigest(candidateKey: string): string {
   return hash('sha1', candidateKey, 'base64url').slice(0, DIGEST_LENGTH);
 }
 
+export function wasShown(
+  { shownDigests }: Cursor,
+  candidateKey: string,
+): boolean {
+  return (
+    shownDigests.length > 0 && shownDigests.includes(getDigest(candidateKey))
+  );
+}
+
 export function encodeCursor({
   direction,
   boundarySeconds,

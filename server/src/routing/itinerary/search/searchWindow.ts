@@ -7,7 +7,7 @@ import {
 } from '../ranking/candidate.js';
 import { removeDominated } from '../ranking/dominance.js';
 import { hasLongWait, removePointless } from '../ranking/filters.js';
-import { getDigest } from './cursor.js';
+import { wasShown } from './cursor.js';
 import {
   createWalkingSearch,
   listOtherSearches,
@@ -134,7 +134,7 @@ export function searchWindow(
     ];
     result = {
       candidates: removeDominated(found, rivals).filter(
-        ({ key }) => !context.cursor.shownDigests.includes(getDigest(key)),
+        ({ key }) => !wasShown(context.cursor, key),
       ),
       windowSeconds,
       hasServiceBeyond:

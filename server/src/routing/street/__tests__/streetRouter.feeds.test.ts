@@ -66,7 +66,7 @@ describe('Bydgoszcz', () => {
         profile,
       );
 
-      const { targets } = router.createSearch().findTargets({
+      const targets = router.findTargets({
         root,
         targetSet,
         direction: 'reverse',

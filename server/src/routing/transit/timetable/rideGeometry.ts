@@ -1,33 +1,97 @@
-import type { Coordinate } from '../../../geometry/coordinate.js';
-import { decodePolyline } from '../../../geometry/polyline.js';
-import type { Pattern, Timetable } from './types.js';
+import {
+  type Coordinate,
+  getDistanceMeters,
+  measureLengthMeters,
+} from '../../../geometry/coordinate.js';
+import {
+  decodePolyline,
+  encodeSegment,
+  type EncodedSegment,
+  joinSegments,
+} from '../../../geometry/polyline.js';
+import { sumBy } from '../../../utils/aggregates.js';
+import { getOrCreate } from '../../../utils/collections.js';
+import type { Pattern, PatternStop, Timetable } from './types.js';
 
-/** The vehicle's path. A hop without a known path is a straight line between its stops. */
-export function getRideGeometry(
-  timetable: Timetable,
-  pattern: Pattern,
-  boardPosition: number,
-  alightPosition: number,
-): Coordinate[] {
-  const coordinates: Coordinate[] = [];
+export interface RideGeometry {
+  /** An encoded polyline. */
+  geometry: string;
+  distanceMeters: number;
+}
 
-  for (let position = boardPosition; position < alightPosition; position++) {
-    const { hopIndex, stopIndex } = pattern.stops[position];
-    const path =
-      hopIndex === null
-        ? [
-            timetable.stops[stopIndex],
-            timetable.stops[pattern.stops[position + 1].stopIndex],
-          ]
-        : decodePolyline(timetable.hopPolylines[hopIndex]);
+export interface RideGeometries {
+  /** The vehicle's path. A hop without a known path is a straight line between its stops. */
+  getRideGeometry(
+    pattern: Pattern,
+    boardPosition: number,
+    alightPosition: number,
+  ): RideGeometry;
+}
 
-    for (const { lat, lon } of path) {
-      const previous = coordinates.at(-1);
-      if (previous?.lat !== lat || previous.lon !== lon) {
-        coordinates.push({ lat, lon });
-      }
+/** The path from one stop to the next. */
+interface Hop extends EncodedSegment {
+  lengthMeters: number;
+}
+
+function createHop(path: Coordinate[]): Hop {
+  const coordinates = path.filter(
+    ({ lat, lon }, index) =>
+      lat !== path[index - 1]?.lat || lon !== path[index - 1]?.lon,
+  );
+  return {
+    lengthMeters: measureLengthMeters(coordinates),
+    ...encodeSegment(coordinates),
+  };
+}
+
+/** Includes the gaps between hops, as where a shape passes beside a stop. */
+function measureHops(hops: Hop[]): number {
+  let lengthMeters = sumBy(hops, hop => hop.lengthMeters);
+  for (let index = 1; index < hops.length; index++) {
+    lengthMeters += getDistanceMeters(hops[index - 1].end, hops[index].start);
+  }
+  return lengthMeters;
+}
+
+/** Decodes and measures each hop of the timetable once, on its first use. */
+export function createRideGeometries({
+  stops,
+  hopPolylines,
+}: Timetable): RideGeometries {
+  const shapedHops = new Map<number, Hop>();
+  const straightHops = new Map<number, Hop>();
+
+  function getHop(
+    { hopIndex, stopIndex }: PatternStop,
+    next: PatternStop,
+  ): Hop {
+    if (hopIndex !== null) {
+      return getOrCreate(shapedHops, hopIndex, () =>
+        createHop(decodePolyline(hopPolylines[hopIndex])),
+      );
     }
+
+    const stopPairKey = stopIndex * stops.length + next.stopIndex;
+    return getOrCreate(straightHops, stopPairKey, () =>
+      createHop([stops[stopIndex], stops[next.stopIndex]]),
+    );
   }
 
-  return coordinates;
+  return {
+    getRideGeometry(pattern, boardPosition, alightPosition) {
+      const hops: Hop[] = [];
+      for (
+        let position = boardPosition;
+        position < alightPosition;
+        position++
+      ) {
+        hops.push(getHop(pattern.stops[position], pattern.stops[position + 1]));
+      }
+
+      return {
+        geometry: joinSegments(hops),
+        distanceMeters: Math.round(measureHops(hops)),
+      };
+    },
+  };
 }

@@ -8,7 +8,10 @@ import type {
 } from './types.js';
 
 /** Times are epoch seconds. arrivalSeconds and departureSeconds include realtime. */
-export interface TripCall extends PatternStop {
+export interface TripCall extends Omit<
+  PatternStop,
+  'nodeIndex' | 'stopSequence' | 'hopIndex'
+> {
   stop: TransitStop;
   scheduledArrivalSeconds: number;
   scheduledDepartureSeconds: number;
@@ -39,7 +42,12 @@ function describeRun({ timetable }: TransitData, run: Run): TripRun {
     departureSeconds: run.getDeparture(position),
     hasRealtime: run.hasPrediction(position),
     isSkipped: run.isSkipped(position),
-    ...patternStop,
+    stopIndex: patternStop.stopIndex,
+    headsign: patternStop.headsign,
+    canBoard: patternStop.canBoard,
+    canAlight: patternStop.canAlight,
+    isOnDemand: patternStop.isOnDemand,
+    bookingRuleId: patternStop.bookingRuleId,
   }));
 
   return {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { getRideGeometry } from '../rideGeometry.js';
+import { decodePolyline } from '../../../../geometry/polyline.js';
+import { createRideGeometries } from '../rideGeometry.js';
 import { compileFiles } from './compileFiles.js';
 
 describe('getRideGeometry', () => {
@@ -7,13 +8,14 @@ describe('getRideGeometry', () => {
   const shapedTrip = 'route_id,service_id,trip_id,shape_id\nL1,S,T1,path';
 
   function formatGeometry(timetable, boardPosition, alightPosition) {
-    const coordinates = getRideGeometry(
-      timetable,
+    const { geometry } = createRideGeometries(timetable).getRideGeometry(
       timetable.patterns[0],
       boardPosition,
       alightPosition,
     );
-    return coordinates.map(({ lat, lon }) => `${lat} ${lon}`).join(', ');
+    return decodePolyline(geometry)
+      .map(({ lat, lon }) => `${lat} ${lon}`)
+      .join(', ');
   }
 
   it('cuts the shape at the stops', async () => {
@@ -58,6 +60,29 @@ describe('getRideGeometry', () => {
 
     expect(formatGeometry(timetable, 0, 1)).toBe(
       '45.7 5.9, 45.7 5.95, 45.71 5.9',
+    );
+  });
+
+  it('measures the ride along its path', async () => {
+    const timetable = await compileFiles({});
+
+    const { distanceMeters } = createRideGeometries(timetable).getRideGeometry(
+      timetable.patterns[0],
+      0,
+      2,
+    );
+
+    expect(distanceMeters).toBe(4448);
+  });
+
+  it('bridges the gap between a drawn hop and the next', async () => {
+    const timetable = await compileFiles(
+      {},
+      { drawHop: (from, to) => [from, { lat: to.lat, lon: 5.901 }] },
+    );
+
+    expect(formatGeometry(timetable, 0, 2)).toBe(
+      '45.7 5.9, 45.71 5.901, 45.71 5.9, 45.74 5.901',
     );
   });
 
