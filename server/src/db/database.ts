@@ -10,9 +10,8 @@ export const CONNECTION_TIMEOUT_MS = 5000;
 
 const BEST_EFFORT_TIMEOUT_MS = 500;
 const MIGRATION_LOCK_ID = 1;
-const MIGRATIONS_DIRECTORY = fileURLToPath(
-  new URL('../../migrations', import.meta.url),
-);
+// Resolved through package.json, because this module is bundled into files at different depths.
+const MIGRATIONS_DIRECTORY = fileURLToPath(import.meta.resolve('#migrations'));
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];

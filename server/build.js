@@ -1,0 +1,29 @@
+// Bundles each entry with its libraries, because Node loads one file much faster than a thousand.
+import { rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+
+const OUTPUT_DIRECTORY = 'dist';
+
+await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+await build({
+  entryPoints: [
+    'src/main.ts',
+    'src/runtime/plannerWorker.ts',
+    'src/cli/import.ts',
+    'src/cli/migrate.ts',
+    'src/cli/refundOrder.ts',
+    'src/cli/verifyTicket.ts',
+  ],
+  outdir: OUTPUT_DIRECTORY,
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  // Piscina starts its threads from a file of its own package.
+  external: ['piscina'],
+  // The bundled CommonJS libraries call require for Node's built-in modules.
+  banner: {
+    js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
+  },
+});
