@@ -1,5 +1,5 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
-import { getOptionalNumber } from './feedMessage.js';
+import { parseEpochSeconds } from './feedMessage.js';
 
 const MAX_BOUND_SECONDS = Date.UTC(2100, 0, 1) / 1000;
 
@@ -14,8 +14,8 @@ function readBound(
   range: transit_realtime.ITimeRange,
   field: 'start' | 'end',
 ): number | null {
-  const seconds = getOptionalNumber(range, field);
-  if (!seconds) {
+  const seconds = parseEpochSeconds(range[field]);
+  if (seconds === null) {
     return null;
   }
   return seconds < MAX_BOUND_SECONDS ? seconds : Infinity;

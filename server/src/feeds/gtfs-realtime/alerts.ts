@@ -111,11 +111,8 @@ function readAlert(
 }
 
 export function parseAlerts(bytes: Uint8Array): AlertFeed {
-  const { timestampSeconds, entities } = decodeFeedMessage(bytes);
-  return {
-    timestampSeconds,
-    alerts: entities.flatMap(entity =>
-      entity.alert ? readAlert(entity.id, entity.alert) : [],
-    ),
-  };
+  const { timestampSeconds, items } = decodeFeedMessage(bytes, entity =>
+    entity.alert ? readAlert(entity.id, entity.alert) : null,
+  );
+  return { timestampSeconds, alerts: items };
 }

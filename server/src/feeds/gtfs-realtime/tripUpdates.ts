@@ -1,7 +1,12 @@
 // Ids are source ids, and '' when absent. Instants are epoch seconds.
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { memoizeLastCall } from '../../utils/memoizeLastCall.js';
 import { parseGtfsTime, parseServiceDay } from '../gtfs/serviceDay.js';
-import { decodeFeedMessage, getOptionalNumber } from './feedMessage.js';
+import {
+  decodeFeedMessage,
+  getOptionalNumber,
+  parseEpochSeconds,
+} from './feedMessage.js';
 
 const TripRelationship =
   bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
@@ -52,12 +57,16 @@ const STOP_RELATIONSHIPS = new Map<unknown, StopTimeUpdate['relationship']>([
   [StopRelationship.SKIPPED, 'skipped'],
 ]);
 
+const ABSENT_EVENT: StopTimeEvent = { timeSeconds: null, delaySeconds: null };
+
+/** Consecutive trips of a message nearly always have the same start date. */
+const parseStartDate = memoizeLastCall(parseServiceDay);
+
 function parseEvent(
   event: transit_realtime.TripUpdate.IStopTimeEvent,
 ): StopTimeEvent {
   return {
-    // Some producers write a time of 0 for "unknown".
-    timeSeconds: getOptionalNumber(event, 'time') || null,
+    timeSeconds: parseEpochSeconds(event.time),
     delaySeconds: getOptionalNumber(event, 'delay'),
   };
 }
@@ -70,8 +79,8 @@ function parseStopTimeUpdate(
     stopSequence: getOptionalNumber(update, 'stopSequence'),
     relationship:
       STOP_RELATIONSHIPS.get(update.scheduleRelationship) ?? 'noData',
-    arrival: parseEvent(update.arrival ?? {}),
-    departure: parseEvent(update.departure ?? {}),
+    arrival: update.arrival ? parseEvent(update.arrival) : ABSENT_EVENT,
+    departure: update.departure ? parseEvent(update.departure) : ABSENT_EVENT,
   };
 }
 
@@ -83,7 +92,7 @@ function parseTripUpdate(update: transit_realtime.ITripUpdate): TripUpdate {
     routeId: trip.routeId ?? '',
     directionId: getOptionalNumber(trip, 'directionId'),
     startSeconds: parseGtfsTime(trip.startTime ?? ''),
-    serviceDay: parseServiceDay(trip.startDate ?? ''),
+    serviceDay: parseStartDate(trip.startDate ?? ''),
     relationship:
       TRIP_RELATIONSHIPS.get(trip.scheduleRelationship) ?? 'unsupported',
     delaySeconds: getOptionalNumber(update, 'delay'),
@@ -92,10 +101,8 @@ function parseTripUpdate(update: transit_realtime.ITripUpdate): TripUpdate {
 }
 
 export function parseTripUpdates(bytes: Uint8Array): TripUpdateFeed {
-  const { timestampSeconds, entities } = decodeFeedMessage(bytes);
-  const tripUpdates = entities
-    .flatMap(entity => entity.tripUpdate ?? [])
-    .map(parseTripUpdate);
-
-  return { timestampSeconds, tripUpdates };
+  const { timestampSeconds, items } = decodeFeedMessage(bytes, entity =>
+    entity.tripUpdate ? parseTripUpdate(entity.tripUpdate) : null,
+  );
+  return { timestampSeconds, tripUpdates: items };
 }

@@ -12,8 +12,12 @@ const ON_TIME: CallPrediction = {
 
 export class OverlayBuilder {
   private readonly updates: RealtimeOverlay['updates'] = new Map();
-  private readonly calls: CallPrediction[] = [];
+  private readonly callStates: number[] = [];
+  private readonly arrivalDelays: number[] = [];
+  private readonly departureDelays: number[] = [];
   private readonly addedSchedule = new ScheduleBuilder();
+  private minDelaySeconds = 0;
+  private maxDelaySeconds = 0;
 
   /** `nextTripIndex` is the number of trips in the timetable. */
   constructor(private nextTripIndex: number) {}
@@ -26,9 +30,24 @@ export class OverlayBuilder {
   ): void {
     getOrCreate(this.updates, serviceDay, () => new Map()).set(tripIndex, {
       status,
-      callIndex: this.calls.length,
+      callIndex: this.callStates.length,
     });
-    this.calls.push(...calls);
+
+    for (const { state, arrivalDelay, departureDelay } of calls) {
+      this.callStates.push(state);
+      this.arrivalDelays.push(arrivalDelay);
+      this.departureDelays.push(departureDelay);
+      this.minDelaySeconds = Math.min(
+        this.minDelaySeconds,
+        arrivalDelay,
+        departureDelay,
+      );
+      this.maxDelaySeconds = Math.max(
+        this.maxDelaySeconds,
+        arrivalDelay,
+        departureDelay,
+      );
+    }
   }
 
   addTrip({ serviceDay, pattern, trip }: AddedTrip): void {
@@ -46,21 +65,13 @@ export class OverlayBuilder {
   }
 
   build(): RealtimeOverlay {
-    const { calls } = this;
-
     return {
       updates: this.updates,
-      callStates: new Uint8Array(calls.map(call => call.state)),
-      arrivalDelays: new Int32Array(calls.map(call => call.arrivalDelay)),
-      departureDelays: new Int32Array(calls.map(call => call.departureDelay)),
-      minDelaySeconds: calls.reduce(
-        (min, call) => Math.min(min, call.arrivalDelay, call.departureDelay),
-        0,
-      ),
-      maxDelaySeconds: calls.reduce(
-        (max, call) => Math.max(max, call.arrivalDelay, call.departureDelay),
-        0,
-      ),
+      callStates: new Uint8Array(this.callStates),
+      arrivalDelays: new Int32Array(this.arrivalDelays),
+      departureDelays: new Int32Array(this.departureDelays),
+      minDelaySeconds: this.minDelaySeconds,
+      maxDelaySeconds: this.maxDelaySeconds,
       added: this.addedSchedule.build(),
     };
   }

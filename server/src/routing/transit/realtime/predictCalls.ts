@@ -63,8 +63,8 @@ function matchStopTimeUpdates(
   feedId: string,
   stops: PatternStop[],
   updates: StopTimeUpdate[],
-): Map<number, StopTimeUpdate> {
-  const updateByPosition = new Map<number, StopTimeUpdate>();
+): (StopTimeUpdate | null)[] {
+  const updateByPosition = stops.map((): StopTimeUpdate | null => null);
   let nextPosition = 0;
 
   for (const update of updates) {
@@ -82,7 +82,7 @@ function matchStopTimeUpdates(
       );
     }
     if (position >= 0) {
-      updateByPosition.set(position, update);
+      updateByPosition[position] = update;
       nextPosition = position + 1;
     }
   }
@@ -168,7 +168,7 @@ export function predictCalls(
   );
 
   const calls = stops.map((_, position): CallPrediction => {
-    const update = updateByPosition.get(position);
+    const update = updateByPosition[position];
     let arrivalDelay: number | null = null;
 
     if (update?.relationship === 'noData') {
