@@ -106,14 +106,17 @@ export function createStopService(
     getStop,
 
     listNearbyStops(query, dateTime = clock.getCurrentTime()) {
+      const fromSeconds = getEpochSeconds(dateTime);
       const stops = localStops
         .listWithinRadius(query, query.radiusMeters)
-        .map(stop => ({
-          ...stop,
-          departures: queryTimetable(stop.id, (data, groupIndex) =>
-            listNearbyDepartures(data, groupIndex, getEpochSeconds(dateTime)),
-          ),
-        }));
+        // Each stop is already a copy.
+        .map(stop =>
+          Object.assign(stop, {
+            departures: queryTimetable(stop.id, (data, groupIndex) =>
+              listNearbyDepartures(data, groupIndex, fromSeconds),
+            ),
+          }),
+        );
       const nearbyFeeds = timetable.feeds.filter(feed =>
         stops.some(stop => stop.id.startsWith(`${feed.id}:`)),
       );

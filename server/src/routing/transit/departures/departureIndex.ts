@@ -1,6 +1,5 @@
 import { LRUCache } from 'lru-cache';
 import { getServiceDayStart } from '../../../feeds/gtfs/serviceDay.js';
-import { findLowerBound } from '../../../utils/collections.js';
 import type { TransitData } from '../realtime/types.js';
 import { findFirstDayFrom, listDayRuns } from '../timetable/listRuns.js';
 import type { Schedule } from '../timetable/types.js';
@@ -10,73 +9,51 @@ import { type BoardingCall, listScheduleCalls } from './stopCalls.js';
 const MAX_INDEXED_DAY_COUNT = 4;
 
 /** Parallel arrays, sorted by scheduled time. */
-interface DayDepartures {
+export interface DayDepartures {
   /** From the start of the service day. */
   offsetSeconds: Int32Array;
+  destinationIndexes: Uint16Array;
   tripIndexes: Int32Array;
   calls: BoardingCall[];
   /** The longest headway period, during which its one entry stays current. */
   maxPeriodSeconds: number;
 }
 
-type DepartureVisitor = (
-  call: BoardingCall,
-  tripIndex: number,
-  serviceDay: number,
-) => void;
-
 /** One stop group's departures in one schedule. Each service day is sorted on first use. */
-class GroupDepartures {
+export class DepartureIndex {
+  readonly destinationCount: number;
+  private readonly maxOffsetSeconds: number;
   private readonly days = new LRUCache<number, DayDepartures>({
     max: MAX_INDEXED_DAY_COUNT,
   });
-  private readonly maxOffsetSeconds: number;
 
   constructor(
     private readonly calls: BoardingCall[],
-    private readonly timeZone: string,
+    readonly timeZone: string,
   ) {
+    this.destinationCount = new Set(
+      calls.map(call => call.destinationIndex),
+    ).size;
     this.maxOffsetSeconds = calls.reduce(
-      (max, { pattern, position }) =>
+      (max, { pattern: { tripStartSeconds, maxOffsets }, position }) =>
         Math.max(
           max,
-          Math.max(...pattern.tripStartSeconds) + pattern.maxOffsets[position],
+          tripStartSeconds[tripStartSeconds.length - 1] + maxOffsets[position],
         ),
       0,
     );
   }
 
-  visitScheduled(
-    data: TransitData,
-    fromSeconds: number,
-    toSeconds: number,
-    visitDeparture: DepartureVisitor,
-  ): void {
-    const firstDay = findFirstDayFrom(
-      fromSeconds - this.maxOffsetSeconds,
+  /** The first service day that can have a departure scheduled at or after `epochSeconds`. */
+  findFirstDay(epochSeconds: number): number {
+    return findFirstDayFrom(
+      epochSeconds - this.maxOffsetSeconds,
       this.timeZone,
     );
-    const endDay = findFirstDayFrom(toSeconds, this.timeZone);
+  }
 
-    for (let serviceDay = firstDay; serviceDay < endDay; serviceDay++) {
-      const { offsetSeconds, tripIndexes, calls, maxPeriodSeconds } =
-        this.days.get(serviceDay) ?? this.indexDay(data, serviceDay);
-      const dayStartSeconds = getServiceDayStart(serviceDay, this.timeZone);
-      const findEntry = (seconds: number): number =>
-        findLowerBound(
-          calls.length,
-          index => dayStartSeconds + offsetSeconds[index] >= seconds,
-        );
-
-      const endIndex = findEntry(toSeconds);
-      for (
-        let index = findEntry(fromSeconds - maxPeriodSeconds);
-        index < endIndex;
-        index++
-      ) {
-        visitDeparture(calls[index], tripIndexes[index], serviceDay);
-      }
-    }
+  getDayDepartures(data: TransitData, serviceDay: number): DayDepartures {
+    return this.days.get(serviceDay) ?? this.indexDay(data, serviceDay);
   }
 
   private indexDay(data: TransitData, serviceDay: number): DayDepartures {
@@ -94,6 +71,9 @@ class GroupDepartures {
 
     const day = {
       offsetSeconds: new Int32Array(entries.map(entry => entry.offsetSeconds)),
+      destinationIndexes: new Uint16Array(
+        entries.map(entry => entry.call.destinationIndex),
+      ),
       tripIndexes: new Int32Array(entries.map(entry => entry.run.tripIndex)),
       calls: entries.map(entry => entry.call),
       maxPeriodSeconds: entries.reduce(
@@ -106,41 +86,19 @@ class GroupDepartures {
   }
 }
 
-const groupsBySchedule = new WeakMap<Schedule, GroupDepartures[]>();
+const indexesBySchedule = new WeakMap<Schedule, DepartureIndex[]>();
 
-function getGroupDepartures(
+export function getDepartureIndex(
   { timetable }: TransitData,
   schedule: Schedule,
   groupIndex: number,
-): GroupDepartures {
-  const groups = groupsBySchedule.get(schedule) ?? [];
-  groupsBySchedule.set(schedule, groups);
+): DepartureIndex {
+  const indexes = indexesBySchedule.get(schedule) ?? [];
+  indexesBySchedule.set(schedule, indexes);
 
-  groups[groupIndex] ??= new GroupDepartures(
+  indexes[groupIndex] ??= new DepartureIndex(
     listScheduleCalls(timetable, schedule, groupIndex),
     timetable.feeds[timetable.stopGroups[groupIndex].feedIndex].timeZone,
   );
-  return groups[groupIndex];
-}
-
-/** Visits every departure of a stop group that can, with its delay, fall in [fromSeconds, toSeconds). */
-export function visitDepartures(
-  data: TransitData,
-  groupIndex: number,
-  fromSeconds: number,
-  toSeconds: number,
-  visitDeparture: DepartureVisitor,
-): void {
-  const { added, minDelaySeconds, maxDelaySeconds } = data.overlay;
-
-  for (const schedule of [data.timetable, added]) {
-    if (schedule.trips.length > 0) {
-      getGroupDepartures(data, schedule, groupIndex).visitScheduled(
-        data,
-        fromSeconds - maxDelaySeconds,
-        toSeconds - minDelaySeconds,
-        visitDeparture,
-      );
-    }
-  }
+  return indexes[groupIndex];
 }

@@ -5,9 +5,9 @@ import type { TransitData } from '../realtime/types.js';
 import { compareLines } from '../timetable/lines.js';
 import { listDayRuns } from '../timetable/listRuns.js';
 import type { Run } from '../timetable/run.js';
+import { CallDepartureTime } from './callDeparture.js';
 import {
   type BoardingCall,
-  createDepartureTime,
   listBoardingCalls,
   toHeadwayMinutes,
 } from './stopCalls.js';
@@ -45,7 +45,7 @@ function createDirection(dayCalls: DayCall[]): Direction {
         headwayMin: toHeadwayMinutes(headway.seconds),
       });
     } else {
-      direction.departures.push(createDepartureTime(run, call.position));
+      direction.departures.push(new CallDepartureTime(call, run));
     }
   }
 

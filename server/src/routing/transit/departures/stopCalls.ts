@@ -1,43 +1,25 @@
-import { formatInstant } from '../../instant.js';
-import type { Departure } from '../../../modules/stops/schemas.js';
+import { Interner } from '../../../utils/interner.js';
 import type { TransitData } from '../realtime/types.js';
-
 import type { Run } from '../timetable/run.js';
-import type { Pattern, Schedule, Timetable } from '../timetable/types.js';
+import type {
+  Pattern,
+  Schedule,
+  Timetable,
+  TransitStop,
+} from '../timetable/types.js';
 
 /** A position of a pattern at which riders can board. */
 export interface BoardingCall {
   patternIndex: number;
   pattern: Pattern;
   position: number;
+  stop: TransitStop;
+  lineId: string;
   headsign: string;
   /** Equal for the calls of one line and headsign. */
   destinationKey: string;
-}
-
-export type DepartureTime = Pick<
-  Departure,
-  'id' | 'headsign' | 'scheduledAt' | 'expectedAt' | 'realtime' | 'cancelled'
->;
-
-function findBoardingCalls(
-  schedule: Schedule,
-  firstPatternIndex: number,
-  stopIndex: number,
-): BoardingCall[] {
-  return (schedule.patternIndexesByStop.get(stopIndex) ?? []).flatMap(index => {
-    const pattern = schedule.patterns[index];
-
-    return [...pattern.stops.entries()]
-      .filter(([, stop]) => stop.stopIndex === stopIndex && stop.canBoard)
-      .map(([position, { headsign }]) => ({
-        patternIndex: firstPatternIndex + index,
-        pattern,
-        position,
-        headsign,
-        destinationKey: `${pattern.routeIndex} ${headsign}`,
-      }));
-  });
+  /** Numbers the destination keys of one stop group in one schedule. */
+  destinationIndex: number;
 }
 
 /** `schedule` is the timetable itself or the added trips, whose pattern indexes follow it. */
@@ -48,9 +30,32 @@ export function listScheduleCalls(
 ): BoardingCall[] {
   const firstPatternIndex =
     schedule === timetable ? 0 : timetable.patterns.length;
-  return timetable.stopGroups[groupIndex].stopIndexes.flatMap(stopIndex =>
-    findBoardingCalls(schedule, firstPatternIndex, stopIndex),
-  );
+  const destinationKeys = new Interner<string>();
+  const calls: BoardingCall[] = [];
+
+  for (const stopIndex of timetable.stopGroups[groupIndex].stopIndexes) {
+    for (const index of schedule.patternIndexesByStop.get(stopIndex) ?? []) {
+      const pattern = schedule.patterns[index];
+
+      pattern.stops.forEach((patternStop, position) => {
+        if (patternStop.stopIndex === stopIndex && patternStop.canBoard) {
+          const destinationKey = `${pattern.routeIndex} ${patternStop.headsign}`;
+          calls.push({
+            patternIndex: firstPatternIndex + index,
+            pattern,
+            position,
+            stop: timetable.stops[stopIndex],
+            lineId: timetable.routes[pattern.routeIndex].line.id,
+            headsign: patternStop.headsign,
+            destinationKey,
+            destinationIndex: destinationKeys.intern(destinationKey),
+          });
+        }
+      });
+    }
+  }
+
+  return calls;
 }
 
 export function listBoardingCalls(
@@ -64,19 +69,6 @@ export function listBoardingCalls(
 
 export function toHeadwayMinutes(headwaySeconds: number): number {
   return Math.max(1, Math.round(headwaySeconds / 60));
-}
-
-export function createDepartureTime(run: Run, position: number): DepartureTime {
-  const realtime = run.hasPrediction(position);
-
-  return {
-    id: `${run.trip.id}/${run.serviceDay}/${position}`,
-    headsign: run.pattern.stops[position].headsign,
-    scheduledAt: formatInstant(run.getScheduledDeparture(position)),
-    expectedAt: realtime ? formatInstant(run.getDeparture(position)) : null,
-    realtime,
-    cancelled: run.isSkipped(position),
-  };
 }
 
 /** The time that the rider sees: the prediction if there is one, else the timetable's. */

@@ -173,6 +173,50 @@ describe('listNearbyDepartures', () => {
       ),
     ).toEqual(['08:01 B', '08:02 B', '11:00 C']);
   });
+
+  const threeTrips = `
+    L1  A 08:10  B 08:20
+    L1  A 08:20  B 08:30
+    L1  A 08:30  B 08:40
+  `;
+
+  function listAt(data, time) {
+    return formatDepartures(
+      listNearbyDepartures(data, GROUP_A, parseClockTime(time)),
+    );
+  }
+
+  it('gives the third scheduled departure when it runs ahead of the second', () => {
+    const data = createData(threeTrips, {}, [buildDelayUpdate('L1-3', -660)]);
+
+    expect(listAt(data, '08:00')).toEqual(['08:10 B', '08:19 B']);
+  });
+
+  it('leaves out a departure that is delayed past two others', () => {
+    const data = createData(threeTrips, {}, [buildDelayUpdate('L1-1', 1800)]);
+
+    expect(listAt(data, '08:00')).toEqual(['08:20 B', '08:30 B']);
+  });
+
+  it("takes a line's second departure from the next day", () => {
+    expect(listAt(createData(threeTrips), '08:25')).toEqual([
+      '08:30 B',
+      '08:10+1 B',
+    ]);
+  });
+
+  it('gives the 12 soonest departures of a busy stop', () => {
+    const text = Array.from(
+      { length: 13 },
+      (_, index) => `L${index}  A 08:${10 + index}  B 09:00`,
+    ).join('\n');
+    const departures = listAt(
+      createData(text, {}, [buildDelayUpdate('L0-1', 1800)]),
+      '08:00',
+    );
+
+    expect([departures.length, departures.at(-1)]).toEqual([12, '08:22 B']);
+  });
 });
 
 describe('listGroupLines', () => {
