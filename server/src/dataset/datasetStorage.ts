@@ -1,18 +1,14 @@
 import { promisify } from 'node:util';
-
-import { constants, gunzip, gzip } from 'node:zlib';
+import { constants, gzip } from 'node:zlib';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database.js';
 import { datasetChunks, datasets } from '../db/schema/datasets.js';
 import { InputError } from '../InputError.js';
-import { copyToSharedMemory } from '../utils/sharedMemory.js';
 import { DATASET_FORMAT_VERSION, type Dataset } from './dataset.js';
 import { decodeDataset, encodeDataset } from './datasetCodec.js';
-
-const DECOMPRESSION_BUFFER_BYTES = 1024 ** 2;
+import { loadParts } from './loadParts.js';
 
 const compressBytes = promisify(gzip);
-const decompressBytes = promisify(gunzip);
 
 export interface StoredDataset {
   id: number;
@@ -66,31 +62,6 @@ export async function activateDataset(
     }
     return id;
   });
-}
-
-/** Reads one part at a time, which keeps the peak memory near the dataset's own size. */
-async function loadParts(
-  database: Database,
-  datasetId: number,
-): Promise<Uint8Array[]> {
-  const isOfDataset = eq(datasetChunks.datasetId, datasetId);
-  const chunkCount = await database.$count(datasetChunks, isOfDataset);
-  const parts: Uint8Array[] = [];
-
-  for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
-    const [{ content }] = await database
-      .select()
-      .from(datasetChunks)
-      .where(and(isOfDataset, eq(datasetChunks.chunkIndex, chunkIndex)));
-    parts.push(
-      copyToSharedMemory(
-        await decompressBytes(content, {
-          chunkSize: DECOMPRESSION_BUFFER_BYTES,
-        }),
-      ),
-    );
-  }
-  return parts;
 }
 
 /** The active dataset, or null when there is none or its id is `loadedId`. */
