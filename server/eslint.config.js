@@ -20,6 +20,13 @@ const moduleImports = {
   message: 'feeds/ and routing/ may import only types from modules/.',
 };
 
+const namedZodImport = {
+  selector:
+    "ImportDeclaration[source.value='zod'][importKind='value'] > ImportSpecifier[imported.name='z']",
+  message:
+    "Use `import * as z from 'zod'`, from which the build can drop unused code.",
+};
+
 export default defineConfig(
   globalIgnores(['dist', '.output']),
   js.configs.recommended,
@@ -32,6 +39,7 @@ export default defineConfig(
       curly: 'error',
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': ['error', namedZodImport],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { z } from 'zod';
+import * as z from 'zod';
 import { HttpProblem } from '../src/http/problem.js';
 import type { Region } from '../src/region/regionSchema.js';
 import { createFakeReceipt } from './billing/fakeReceipts.js';

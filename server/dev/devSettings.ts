@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { resolveUserPath } from '../src/cli/userPath.js';
 import { formatZodError } from '../src/utils/formatZodError.js';
 import { InputError } from '../src/InputError.js';

@@ -1,7 +1,7 @@
 import { X509Certificate, type KeyObject } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatZodError } from './utils/formatZodError.js';
 import { createNumberParameter } from './http/schemas.js';
 import { getErrorMessage, InputError } from './InputError.js';

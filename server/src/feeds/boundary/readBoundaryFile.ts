@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readJson } from '../readJson.js';
 import { areaGeometrySchema } from './areaGeometrySchema.js';
 import type { Municipality } from './types.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // Each schema accepts the 2.x and the 3.0 form of a field and returns one form.
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatZodError } from '../../utils/formatZodError.js';
 import { InputError } from '../../InputError.js';
 import { parseFileContent } from '../readJson.js';

@@ -1,5 +1,5 @@
 import { bbox } from '@turf/bbox';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getOrCreate } from '../../utils/collections.js';
 import { toScopedId } from '../../routing/transit/timetable/ids.js';
 import { areaGeometrySchema } from '../boundary/areaGeometrySchema.js';

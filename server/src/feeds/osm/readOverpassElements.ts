@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatZodError } from '../../utils/formatZodError.js';
 import type { OsmElement, OsmNode, OsmRelation, OsmWay } from './types.js';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createTextSchema, instantSchema } from '../../http/schemas.js';
 import { LANGUAGES } from '../../language.js';
 

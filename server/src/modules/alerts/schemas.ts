@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { feedScopedIdSchema, instantSchema } from '../../http/schemas.js';
 import { lineSchema } from '../stops/schemas.js';
 

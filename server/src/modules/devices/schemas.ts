@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // 43 characters hold 258 bits. The last 2 must be zero, so that each key has one encoding.
 const PUBLIC_KEY_PATTERN = /^[\w-]{42}[AEIMQUYcgkosw048]$/;

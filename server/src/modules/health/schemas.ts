@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { instantSchema } from '../../http/schemas.js';
 
 const liveFeedHealthSchema = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { feedScopedIdSchema } from '../../http/schemas.js';
 import { alertSchema } from '../alerts/schemas.js';
 

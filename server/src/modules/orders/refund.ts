@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Database, Transaction } from '../../db/database.js';
 import { orders } from '../../db/schema/orders.js';
 import { tickets } from '../../db/schema/tickets.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { PLACE_CATEGORIES, PLACE_KINDS } from '../../geocoding/types.js';
 import {
   createNumberParameter,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { productTypeEnum } from '../../db/schema/orders.js';
 
 export const productTypeSchema = z

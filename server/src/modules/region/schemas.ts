@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { poiTypeSchema } from '../pois/schemas.js';
 import { stopSchema } from '../stops/schemas.js';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { instantParameter, instantSchema } from '../../http/schemas.js';
 import { productTypeSchema } from '../products/schemas.js';
 

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { decodeProtectedHeader, jwtVerify } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatZodError } from '../../../utils/formatZodError.js';
 import { getErrorMessage } from '../../../InputError.js';
 import {

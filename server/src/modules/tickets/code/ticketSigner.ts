@@ -5,7 +5,7 @@ import {
   sign,
   type KeyObject,
 } from 'node:crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 import { encodeSignedCredential, type TicketCredential } from './format.js';
 
 const PUBLIC_KEY_LENGTH = 32;

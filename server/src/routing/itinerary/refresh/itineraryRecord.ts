@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 
 const MAX_LEG_COUNT = 24;
