@@ -20,6 +20,10 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
+  // V8 keeps a bundle's text in memory. Names stay, so that stack traces remain readable.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'external',
   // Piscina starts its threads from a file of its own package.
   external: ['piscina'],
   // The bundled CommonJS libraries call require for Node's built-in modules.
