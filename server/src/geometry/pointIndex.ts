@@ -25,10 +25,13 @@ export function createPointIndex<Point extends Coordinate & { id: string }>(
     findById: id => pointsById.get(id),
     listWithinRadius: (center, radiusMeters) =>
       around(tree, center.lon, center.lat, Infinity, radiusMeters / 1000).map(
-        index => ({
-          ...points[index],
-          distanceMeters: Math.round(getDistanceMeters(center, points[index])),
-        }),
+        // A spread would give each copy its own hidden class, which is several times slower.
+        index =>
+          Object.assign({}, points[index], {
+            distanceMeters: Math.round(
+              getDistanceMeters(center, points[index]),
+            ),
+          }),
       ),
   };
 }
