@@ -52,16 +52,7 @@ function createTravelRouters({
   const { getRuntime } = activeRegion;
 
   return [
-    createPlanRouter({
-      planner: {
-        planTrip: query => getRuntime().planner.planTrip(query),
-        refreshItinerary: id => getRuntime().planner.refreshItinerary(id),
-      },
-      alerts: {
-        listLegAlerts: (language, leg) =>
-          getRuntime().alerts.listLegAlerts(language, leg),
-      },
-    }),
+    createPlanRouter({ getPlanService: () => getRuntime().planner }),
     createStopsRouter({ getStopService: () => getRuntime().stops }),
     createPlacesRouter({ getGeocoder: () => getRuntime().geocoder }),
     createPoisRouter({

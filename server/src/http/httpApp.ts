@@ -1,9 +1,9 @@
-import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { createErrorHandler } from './errorHandler.js';
+import { GZIP_OPTIONS } from './jsonBody.js';
 import { HttpProblem } from './problem.js';
 import { createRequestLogger } from './requestLogger.js';
 
@@ -21,7 +21,7 @@ export function createHttpApp(
   app.use(
     createRequestLogger(logger),
     helmet(),
-    compression({ level: constants.Z_BEST_SPEED }),
+    compression(GZIP_OPTIONS),
     express.json({ limit: MAX_BODY_SIZE }),
   );
   app.use((_request, response, next) => {

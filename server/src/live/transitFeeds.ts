@@ -37,6 +37,7 @@ export interface TransitFeeds {
   alertPollersByFeedId: Map<string, FeedPoller<ResolvedAlert[]>>;
   /** Returns the same object until a feed delivers new data or becomes stale. */
   getRealtimeState(): RealtimeState;
+  /** Returns the same array until a feed delivers new data. */
   listResolvedAlerts(): ResolvedAlert[];
 }
 
@@ -121,6 +122,11 @@ export function createTransitFeeds(
     },
   );
 
+  const mergeAlerts = memoizeLastCall(
+    (...alertsByFeed: (ResolvedAlert[] | null)[]) =>
+      alertsByFeed.flatMap(alerts => alerts ?? []),
+  );
+
   return {
     tripUpdatePollersByFeedId,
     alertPollersByFeedId,
@@ -131,8 +137,10 @@ export function createTransitFeeds(
         ),
       ),
     listResolvedAlerts: () =>
-      [...alertPollersByFeedId.values()].flatMap(
-        poller => poller.getLastValue() ?? [],
+      mergeAlerts(
+        ...[...alertPollersByFeedId.values()].map(poller =>
+          poller.getLastValue(),
+        ),
       ),
   };
 }

@@ -2,7 +2,12 @@ import { serialize } from 'node:v8';
 import { Piscina } from 'piscina';
 import { HttpProblem } from '../http/problem.js';
 import { memoizeLastCall } from '../utils/memoizeLastCall.js';
-import type { AsyncPlanner } from '../modules/plan/routes.js';
+import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
+import type {
+  PlanResponse,
+  PlanService,
+  ResponseFormat,
+} from '../modules/plan/planService.js';
 import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
 import type { PlannerTask, SharedValue } from './plannerWorker.js';
 import { copyToSharedMemory } from '../utils/sharedMemory.js';
@@ -19,7 +24,12 @@ export interface PlannerPoolOptions {
   threadCount: number;
 }
 
-export interface PlannerPool extends AsyncPlanner {
+/** Each object must stay identical until its content changes. */
+export interface PoolLiveState extends LiveState {
+  alerts: ResolvedAlert[];
+}
+
+export interface PlannerPool extends PlanService<Promise<PlanResponse>> {
   getPendingTaskCount(): number;
   /** Waits for pending tasks, then stops the threads. */
   close(): Promise<void>;
@@ -35,7 +45,7 @@ function createSharedValueWriter(): (value: object) => SharedValue {
 
 export async function startPlannerPool(
   data: PlannerData,
-  getLiveState: () => LiveState,
+  getLiveState: () => PoolLiveState,
   { workerUrl, threadCount }: PlannerPoolOptions,
 ): Promise<PlannerPool> {
   const pool = new Piscina({
@@ -43,19 +53,22 @@ export async function startPlannerPool(
     name: 'confirmStartup',
     workerData: data,
     resourceLimits: { maxYoungGenerationSizeMb: WORKER_YOUNG_GENERATION_MB },
+    recordTiming: false,
     minThreads: threadCount,
     maxThreads: threadCount,
     niceIncrement: process.platform === 'linux' ? WORKER_NICE_INCREMENT : 0,
   });
   const shareOverlay = createSharedValueWriter();
   const shareRentals = createSharedValueWriter();
+  const shareAlerts = createSharedValueWriter();
   const maxPendingTaskCount = threadCount * MAX_PENDING_TASKS_PER_THREAD;
   let pendingTaskCount = 0;
 
-  async function runTask<Result>(
-    name: keyof AsyncPlanner,
+  async function runTask(
+    name: keyof PlanService,
     input: unknown,
-  ): Promise<Result> {
+    format: ResponseFormat,
+  ): Promise<PlanResponse> {
     if (pendingTaskCount >= maxPendingTaskCount) {
       throw new HttpProblem(
         503,
@@ -65,12 +78,14 @@ export async function startPlannerPool(
       );
     }
 
-    const { nowSeconds, overlay, rentals } = getLiveState();
+    const { nowSeconds, overlay, rentals, alerts } = getLiveState();
     const task: PlannerTask<unknown> = {
       input,
+      format,
       nowSeconds,
       overlay: shareOverlay(overlay),
       rentals: shareRentals(rentals),
+      alerts: shareAlerts(alerts),
     };
     pendingTaskCount += 1;
     try {
@@ -83,8 +98,8 @@ export async function startPlannerPool(
   await pool.run(null);
 
   return {
-    planTrip: query => runTask('planTrip', query),
-    refreshItinerary: id => runTask('refreshItinerary', id),
+    planTrip: (query, format) => runTask('planTrip', query, format),
+    refreshItinerary: (id, format) => runTask('refreshItinerary', id, format),
     getPendingTaskCount: () => pendingTaskCount,
     close: () => pool.close(),
   };

@@ -1,12 +1,16 @@
 import { deserialize } from 'node:v8';
 import { workerData } from 'piscina';
+import { createAlertService } from '../modules/alerts/alertService.js';
+import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
+import {
+  createPlanService,
+  type PlanResponse,
+  type PlanService,
+  type ResponseFormat,
+} from '../modules/plan/planService.js';
 import type { PlanQuery } from '../modules/plan/schemas.js';
 import { createPlanner } from '../routing/itinerary/planner.js';
-import type {
-  LiveState,
-  PlanResult,
-  RefreshResult,
-} from '../routing/itinerary/types.js';
+import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
 
 /** A serialized value on shared memory. `version` changes whenever the value does. */
 export interface SharedValue {
@@ -16,9 +20,11 @@ export interface SharedValue {
 
 export interface PlannerTask<Input> {
   input: Input;
+  format: ResponseFormat;
   nowSeconds: number;
   overlay: SharedValue;
   rentals: SharedValue;
+  alerts: SharedValue;
 }
 
 /** Deserializes each version once, because the planner indexes live data by identity. */
@@ -33,28 +39,40 @@ function createSharedValueReader<Value>(): (shared: SharedValue) => Value {
   };
 }
 
-const planner = createPlanner(workerData);
+const data: PlannerData = workerData;
+const planner = createPlanner(data);
 const readOverlay = createSharedValueReader<LiveState['overlay']>();
 const readRentals = createSharedValueReader<LiveState['rentals']>();
+const readAlerts = createSharedValueReader<ResolvedAlert[]>();
 
-function readLiveState({
-  nowSeconds,
-  overlay,
-  rentals,
-}: PlannerTask<unknown>): LiveState {
-  return {
+/** Binds the planner and the alerts to the live data of `task`. */
+function createTaskService(task: PlannerTask<unknown>): PlanService {
+  const { nowSeconds } = task;
+  const live: LiveState = {
     nowSeconds,
-    overlay: readOverlay(overlay),
-    rentals: readRentals(rentals),
+    overlay: readOverlay(task.overlay),
+    rentals: readRentals(task.rentals),
   };
+
+  return createPlanService({
+    planner: {
+      planTrip: query => planner.planTrip(query, live),
+      refreshItinerary: id => planner.refreshItinerary(id, live),
+    },
+    alerts: createAlertService({
+      timetable: data.timetable,
+      clock: { getCurrentTime: () => new Date(nowSeconds * 1000) },
+      listResolvedAlerts: () => readAlerts(task.alerts),
+    }),
+  });
 }
 
-export function planTrip(task: PlannerTask<PlanQuery>): PlanResult {
-  return planner.planTrip(task.input, readLiveState(task));
+export function planTrip(task: PlannerTask<PlanQuery>): PlanResponse {
+  return createTaskService(task).planTrip(task.input, task.format);
 }
 
-export function refreshItinerary(task: PlannerTask<string>): RefreshResult {
-  return planner.refreshItinerary(task.input, readLiveState(task));
+export function refreshItinerary(task: PlannerTask<string>): PlanResponse {
+  return createTaskService(task).refreshItinerary(task.input, task.format);
 }
 
 /** A task that completes once this module, and so the planner, has loaded. */

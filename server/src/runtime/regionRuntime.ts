@@ -17,12 +17,13 @@ import {
   createStopService,
   type StopService,
 } from '../modules/stops/stopService.js';
-import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
+import type { PlannerData } from '../routing/itinerary/types.js';
 import { createTerritory } from '../routing/territory/territory.js';
 import {
   startPlannerPool,
   type PlannerPool,
   type PlannerPoolOptions,
+  type PoolLiveState,
 } from './plannerPool.js';
 
 /** A loaded dataset with the services, pollers and threads that work on it. */
@@ -78,10 +79,11 @@ export async function startRegionRuntime(
 
   const getUnheldRentals = (): RentalSnapshot =>
     holdCounts.subtractHolds(liveFeeds.getRentalSnapshot());
-  const getLiveState = (): LiveState => ({
+  const getLiveState = (): PoolLiveState => ({
     nowSeconds: getEpochSeconds(clock.getCurrentTime()),
     overlay: getOverlay(),
     rentals: getUnheldRentals(),
+    alerts: listResolvedAlerts(),
   });
   const planner = await startPlannerPool(
     selectPlannerData(dataset),

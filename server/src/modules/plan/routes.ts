@@ -1,30 +1,17 @@
-import { Router } from 'express';
+import { type Request, type Response, Router } from 'express';
+import { sendJsonBody } from '../../http/jsonBody.js';
 import { HttpProblem } from '../../http/problem.js';
 import { getRequestLanguage } from '../../http/requestLanguage.js';
-import type { Language } from '../../language.js';
+import type { PlannerFailure } from '../../routing/itinerary/types.js';
 import type {
-  PlannerFailure,
-  PlanResult,
-  RefreshResult,
-} from '../../routing/itinerary/types.js';
-import type { AlertService } from '../alerts/types.js';
-import type { Leg } from './legSchema.js';
-import {
-  type Itinerary,
-  itineraryPathSchema,
-  type PlanQuery,
-  planQuerySchema,
-} from './schemas.js';
-
-/** Runs the planner on the current dataset and live feeds. */
-export interface AsyncPlanner {
-  planTrip(query: PlanQuery): Promise<PlanResult>;
-  refreshItinerary(id: string): Promise<RefreshResult>;
-}
+  PlanResponse,
+  PlanService,
+  ResponseFormat,
+} from './planService.js';
+import { itineraryPathSchema, planQuerySchema } from './schemas.js';
 
 interface PlanDependencies {
-  planner: AsyncPlanner;
-  alerts: Pick<AlertService, 'listLegAlerts'>;
+  getPlanService(): PlanService<Promise<PlanResponse>>;
 }
 
 const PROBLEMS: Record<
@@ -51,65 +38,35 @@ const PROBLEMS: Record<
   },
 };
 
-function createProblem({ failure }: PlannerFailure): HttpProblem {
-  const { status, detail } = PROBLEMS[failure];
-  return new HttpProblem(status, failure, detail);
+function getResponseFormat(request: Request): ResponseFormat {
+  return {
+    language: getRequestLanguage(request),
+    isGzipped: request.acceptsEncodings('gzip') === 'gzip',
+  };
 }
 
-export function createPlanRouter({
-  planner,
-  alerts,
-}: PlanDependencies): Router {
+function sendResult(response: Response, result: PlanResponse): void {
+  if ('failure' in result) {
+    const { status, detail } = PROBLEMS[result.failure];
+    throw new HttpProblem(status, result.failure, detail);
+  }
+
+  sendJsonBody(response, result);
+}
+
+export function createPlanRouter({ getPlanService }: PlanDependencies): Router {
   const router = Router();
 
-  function listAlerts(leg: Leg, language: Language): Leg['alerts'] {
-    if (!leg.line || !leg.trip) {
-      return [];
-    }
-
-    return alerts.listLegAlerts(language, {
-      lineId: leg.line.id,
-      tripId: leg.trip.id,
-      serviceDate: leg.trip.serviceDate,
-      stopIds: [leg.from.stopId, leg.to.stopId].filter(id => id !== null),
-      startAt: new Date(leg.startAt),
-      endAt: new Date(leg.endAt),
-    });
-  }
-
-  function attachAlerts(itinerary: Itinerary, language: Language): Itinerary {
-    return {
-      ...itinerary,
-      legs: itinerary.legs.map(leg => ({
-        ...leg,
-        alerts: listAlerts(leg, language),
-      })),
-    };
-  }
-
   router.get('/plan', async (request, response) => {
-    const result = await planner.planTrip(planQuerySchema.parse(request.query));
-    if ('failure' in result) {
-      throw createProblem(result);
-    }
-
-    const language = getRequestLanguage(request);
-    response.json({
-      ...result,
-      itineraries: result.itineraries.map(itinerary =>
-        attachAlerts(itinerary, language),
-      ),
-    });
+    const query = planQuerySchema.parse(request.query);
+    const format = getResponseFormat(request);
+    sendResult(response, await getPlanService().planTrip(query, format));
   });
 
   router.get('/itineraries/:id', async (request, response) => {
     const { id } = itineraryPathSchema.parse(request.params);
-    const result = await planner.refreshItinerary(id);
-    if ('failure' in result) {
-      throw createProblem(result);
-    }
-
-    response.json(attachAlerts(result, getRequestLanguage(request)));
+    const format = getResponseFormat(request);
+    sendResult(response, await getPlanService().refreshItinerary(id, format));
   });
 
   return router;

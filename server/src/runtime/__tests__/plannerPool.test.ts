@@ -12,7 +12,7 @@ async function startEchoPool() {
   );
   const pool = await startPlannerPool(
     {},
-    () => ({ nowSeconds: 0, overlay: {}, rentals: {} }),
+    () => ({ nowSeconds: 0, overlay: {}, rentals: {}, alerts: [] }),
     { workerUrl, threadCount: 1 },
   );
   onTestFinished(() => pool.close());

@@ -4,6 +4,7 @@ import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { createTestClient } from '../../../../test/testClient.js';
 import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
+import { createPlanService } from '../planService.js';
 import { createPlanRouter } from '../routes.js';
 
 const { dataset } = await compileDataset(
@@ -15,8 +16,12 @@ const references = JSON.parse(
 const planner = createValidatedPlanner(dataset, {
   nowSeconds: Date.parse('2020-05-13T00:00:00Z') / 1000,
 });
+const service = createPlanService({
+  planner,
+  alerts: { listLegAlerts: () => [] },
+});
 const client = createTestClient(
-  createPlanRouter({ planner, alerts: { listLegAlerts: () => [] } }),
+  createPlanRouter({ getPlanService: () => service }),
 );
 
 async function requestPlan(

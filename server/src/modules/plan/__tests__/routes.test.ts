@@ -6,6 +6,7 @@ import {
   toCoordinate,
 } from '../../../../test/gridPlanner.js';
 import { createTestClient } from '../../../../test/testClient.js';
+import { createPlanService } from '../planService.js';
 import { createPlanRouter } from '../routes.js';
 
 const { planner } = createGridPlanner(`
@@ -13,8 +14,12 @@ const { planner } = createGridPlanner(`
   L1  A 18:10  C 18:30
 `);
 const mockListLegAlerts = vi.fn(() => [{ id: 't:works' }]);
+const service = createPlanService({
+  planner,
+  alerts: { listLegAlerts: mockListLegAlerts },
+});
 const client = createTestClient(
-  createPlanRouter({ planner, alerts: { listLegAlerts: mockListLegAlerts } }),
+  createPlanRouter({ getPlanService: () => service }),
 );
 
 function requestPlan({ from = 0, to = 10_000, ...parameters } = {}) {
@@ -31,6 +36,23 @@ describe('GET /plan', () => {
 
     expect(formatPlan(response.body)).toEqual(['A 07:40 L1 C 08:00']);
   });
+
+  it.each([
+    ['gzip, br', 'gzip'],
+    ['br', 'br'],
+    ['gzip;q=0', undefined],
+  ])(
+    'answers Accept-Encoding %s with Content-Encoding %s',
+    async (acceptEncoding, expectedEncoding) => {
+      const response = await requestPlan().set(
+        'Accept-Encoding',
+        acceptEncoding,
+      );
+
+      expect(response.headers['content-encoding']).toBe(expectedEncoding);
+      expect(formatPlan(response.body)).toEqual(['A 07:40 L1 C 08:00']);
+    },
+  );
 
   it('reads dateTime with its offset, and arriveBy', async () => {
     const response = await requestPlan({
