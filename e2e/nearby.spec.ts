@@ -118,3 +118,27 @@ test('reads a timetable aloud from the stop sheet', async ({ device, app }) => {
     /^Line 1 to Plage du Bourget, from Thermes/,
   );
 });
+
+test('returns to the same scroll position when a detail closes', async ({
+  page,
+  device,
+  app,
+}) => {
+  const card = app.getByRole('button', { name: /^Parc de Verdure, Bike/ });
+  await device.launch();
+  await openNearby(app);
+  await getStopCard(app, 'Thermes').waitFor();
+  await app
+    .getByRole('button', { name: 'Expand or collapse the panel' })
+    .click();
+  await getStopCard(app, 'Thermes').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(card).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await card.click();
+  await app.getByRole('button', { name: 'Close', exact: true }).click();
+
+  await expect(card).toBeInViewport();
+});

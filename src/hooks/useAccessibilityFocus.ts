@@ -1,17 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useServices } from '../services';
+import { useUncoveredEffect } from './useUncoveredEffect';
 
 /** A focus request made during the screen's transition is ignored. */
 const FOCUS_DELAY_MS = 400;
 
-/** The view given this ref takes the screen reader's focus when it mounts or its screen is focused. */
+/** The view given this ref takes the screen reader's focus when it mounts or is uncovered, or its screen is focused. */
 export function useAccessibilityFocus(): RefObject<View | null> {
   const { screenReader } = useServices();
   const viewRef = useRef<View>(null);
 
-  useFocusEffect(
+  useUncoveredEffect(
     useCallback(() => {
       const timeoutId = setTimeout(() => {
         if (viewRef.current) {

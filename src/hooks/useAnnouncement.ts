@@ -1,13 +1,15 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useServices } from '../services';
+import { IsCoveredContext } from './useUncoveredEffect';
 
-/** Has the screen reader speak `message` on mount and whenever it changes. */
+/** Has the screen reader speak `message` on mount and whenever it changes, unless the caller is covered. */
 export function useAnnouncement(message: string | null | undefined): void {
   const { screenReader } = useServices();
+  const isCovered = useContext(IsCoveredContext);
 
   useEffect(() => {
-    if (message) {
+    if (message && !isCovered) {
       screenReader.announce(message);
     }
-  }, [message, screenReader]);
+  }, [isCovered, message, screenReader]);
 }

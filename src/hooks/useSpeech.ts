@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/ui/Toast';
 import { getLanguage } from '../i18n';
 import { useServices } from '../services';
 import { useSettingsStore } from '../store/settings';
+import { useUncoveredEffect } from './useUncoveredEffect';
 
 interface Speech {
   isSpeaking: boolean;
@@ -12,7 +12,7 @@ interface Speech {
   stop: () => void;
 }
 
-/** Speaks in the app's language at `speechRate`, until the caller unmounts or its screen loses focus. */
+/** Speaks in the app's language at `speechRate`, until the caller unmounts or is covered, or its screen loses focus. */
 export function useSpeech(): Speech {
   const { speech } = useServices();
   const { t } = useTranslation('system');
@@ -42,7 +42,7 @@ export function useSpeech(): Speech {
     }
   }, [speech]);
 
-  useFocusEffect(useCallback(() => stop, [stop]));
+  useUncoveredEffect(useCallback(() => stop, [stop]));
 
   return { isSpeaking, speak, stop };
 }

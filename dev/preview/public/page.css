@@ -34,3 +34,8 @@ body {
     outline: none;
   }
 }
+
+/* A browser, unlike a phone, lets the keyboard and the pointer reach the controls of a covered layer. */
+[data-testid='coverableLayer'][aria-hidden='true'] {
+  visibility: hidden;
+}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { LabelledGroup } from './LabelledGroup';
@@ -9,11 +9,12 @@ type CardProps = {
   hasPadding?: boolean;
   style?: StyleProp<ViewStyle>;
 } & (
-  | { onPress: () => void; accessibilityLabel: string }
-  | { onPress?: undefined; accessibilityLabel?: string }
+  | { onPress: () => void; accessibilityLabel: string; ref?: Ref<View> }
+  | { onPress?: undefined; accessibilityLabel?: string; ref?: undefined }
 );
 
 export function Card({
+  ref,
   children,
   hasPadding = true,
   style,
@@ -26,6 +27,7 @@ export function Card({
   if (onPress) {
     return (
       <ScalePressable
+        ref={ref}
         accessibilityLabel={accessibilityLabel}
         onPress={() => onPress()}
         style={cardStyle}

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Icon } from './Icon';
@@ -8,6 +8,8 @@ import { RowContent, type RowContentProps } from './RowContent';
 import { ScalePressable } from './ScalePressable';
 
 interface ListRowProps extends RowContentProps {
+  /** Set only on a pressable row. */
+  ref?: Ref<View>;
   onPress?: () => void;
   /** Defaults to the title and the subtitle. */
   accessibilityLabel?: string;
@@ -17,6 +19,7 @@ interface ListRowProps extends RowContentProps {
 
 /** A pressable row ends with a chevron unless `trailing` or `accessory` is given. */
 export function ListRow({
+  ref,
   onPress,
   accessibilityLabel,
   accessory,
@@ -31,6 +34,7 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <ScalePressable
+          ref={ref}
           accessibilityLabel={label}
           onPress={() => onPress()}
           style={styles.content}

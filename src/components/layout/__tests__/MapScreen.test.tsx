@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_POSITION, updateFakeDevice } from '../../../../dev/fakes';
+import { PHONE_INSETS } from '../../../../dev/fakes/FixedSafeAreaProvider';
 import { renderWithProviders } from '../../../../dev/testing';
 import { Text } from '../../ui';
 import { MapScreen } from '../MapScreen';
+import { MapTopBar } from '../MapTopBar';
 import { SheetScrollView } from '../SheetScrollables';
 
 const mapScreen = (
@@ -36,4 +38,22 @@ it('is a page without a sheet when the device has no map', () => {
     screen.queryByRole('button', { name: 'Expand or collapse the panel' }),
   ).toBeNull();
   expect(screen.getByText('Thermes')).toBeOnTheScreen();
+});
+
+it('fits the map between the buttons of a top bar', () => {
+  renderWithProviders(
+    <MapScreen
+      map={{ coordinates: [DEFAULT_POSITION] }}
+      topBar={<MapTopBar onBack={jest.fn()} />}
+      isMapBetweenButtons
+    >
+      <Text>Thermes</Text>
+    </MapScreen>,
+  );
+
+  expect(screen.getByTestId('map').props.viewport.padding).toMatchObject({
+    top: PHONE_INSETS.top + 32,
+    left: 92,
+    right: 92,
+  });
 });

@@ -62,36 +62,9 @@ export function NearbyScreenView({
     selectedPoint,
     onSelectItem,
   });
+  const hasList = search.area !== null || search.isLocating;
 
-  if (selection) {
-    const sheetProps = {
-      ...sheetCallbacks,
-      area: search.area,
-      onClose: () => onSelectItem(null),
-    };
-
-    return (
-      <MapScreen
-        map={map}
-        sheetHeightRatio={getSheetHeightRatio(
-          selection.kind === 'stop' ? 'stop' : selection.poi.type,
-          isLargeText,
-        )}
-        onHardwareBack={sheetProps.onClose}
-      >
-        <SheetScrollView key={selectedPoint?.id}>
-          <SheetCollapser />
-          {selection.kind === 'stop' ? (
-            <StopSheet {...sheetProps} selection={selection} />
-          ) : (
-            <PoiSheet {...sheetProps} selection={selection} results={results} />
-          )}
-        </SheetScrollView>
-      </MapScreen>
-    );
-  }
-
-  if (!search.area && !search.isLocating) {
+  if (!hasList && !selection) {
     return (
       <LocationPrompt
         isPermissionBlocked={search.isPermissionBlocked}
@@ -102,10 +75,33 @@ export function NearbyScreenView({
   }
 
   const isEmpty = results.items.length === 0 && !results.isLoading;
+  const sheetProps = {
+    ...sheetCallbacks,
+    area: search.area,
+    onClose: () => onSelectItem(null),
+  };
+  const detail = selection && {
+    sheetHeightRatio: getSheetHeightRatio(
+      selection.kind === 'stop' ? 'stop' : selection.poi.type,
+      isLargeText,
+    ),
+    onClose: sheetProps.onClose,
+    content: (
+      <SheetScrollView key={selectedPoint?.id}>
+        <SheetCollapser />
+        {selection.kind === 'stop' ? (
+          <StopSheet {...sheetProps} selection={selection} />
+        ) : (
+          <PoiSheet {...sheetProps} selection={selection} results={results} />
+        )}
+      </SheetScrollView>
+    ),
+  };
 
   return (
     <MapScreen
       map={map}
+      detail={detail}
       sheetHeightRatio={getSheetHeightRatio(
         isEmpty ? 'emptyList' : 'list',
         isLargeText,
@@ -121,15 +117,23 @@ export function NearbyScreenView({
         />
       }
     >
-      <ListHeader search={search} items={results.items} onSearch={onSearch} />
-      <NearbyList
-        search={search}
-        filter={filter}
-        results={results}
-        onSelectItem={onSelectItem}
-        onShowAllTypes={onShowAllTypes}
-        onSearch={onSearch}
-      />
+      {hasList && (
+        <>
+          <ListHeader
+            search={search}
+            items={results.items}
+            onSearch={onSearch}
+          />
+          <NearbyList
+            search={search}
+            filter={filter}
+            results={results}
+            onSelectItem={onSelectItem}
+            onShowAllTypes={onShowAllTypes}
+            onSearch={onSearch}
+          />
+        </>
+      )}
     </MapScreen>
   );
 }

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
@@ -11,6 +11,7 @@ import { buildStopLabel } from '../utils/stopLabels';
 import { StopSubtitle } from './StopSubtitle';
 
 export interface StopCardHeaderProps {
+  ref?: Ref<View>;
   /** Defaults to the stop's name. */
   title?: string;
   subtitle?: string | null;
@@ -27,6 +28,7 @@ interface StopCardFrameProps extends StopCardHeaderProps {
 }
 
 export function StopCardFrame({
+  ref,
   stop,
   title = stop.name,
   subtitle,
@@ -46,6 +48,7 @@ export function StopCardFrame({
 
   return (
     <Card
+      ref={ref}
       hasPadding={false}
       accessibilityLabel={joinSentences([headerLabel, contentLabel])}
       onPress={onPress}

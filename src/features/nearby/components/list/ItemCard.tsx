@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import type { Schemas } from '../../../../api/types';
 import { Card, ListRow, Quantity } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
@@ -17,16 +23,22 @@ import {
 } from '../../utils/nearbyLabels';
 
 interface ItemCardProps {
+  ref?: Ref<View>;
   item: NearbyItem;
   onPress: () => void;
 }
 
-export function ItemCard({ item, onPress }: ItemCardProps): ReactElement {
+export function ItemCard({ ref, item, onPress }: ItemCardProps): ReactElement {
   const isLargeText = useIsLargeText();
   const { point, board, distanceMeters } = item;
+  const cardRef = useRef<View>(null);
+
+  // An animated component sets its ref only at mount, and `ref` can change later.
+  useImperativeHandle<View | null, View | null>(ref, () => cardRef.current);
 
   return board ? (
     <StopCard
+      ref={cardRef}
       board={board}
       subtitle={
         isLargeText
@@ -37,17 +49,28 @@ export function ItemCard({ item, onPress }: ItemCardProps): ReactElement {
       onPress={onPress}
     />
   ) : (
-    <PoiCard poi={point} distanceMeters={distanceMeters} onPress={onPress} />
+    <PoiCard
+      ref={cardRef}
+      poi={point}
+      distanceMeters={distanceMeters}
+      onPress={onPress}
+    />
   );
 }
 
 interface PoiCardProps {
+  ref?: Ref<View>;
   poi: Schemas['Poi'];
   distanceMeters: number;
   onPress: () => void;
 }
 
-function PoiCard({ poi, distanceMeters, onPress }: PoiCardProps): ReactElement {
+function PoiCard({
+  ref,
+  poi,
+  distanceMeters,
+  onPress,
+}: PoiCardProps): ReactElement {
   const { t } = useTranslation('nearby');
   const isLargeText = useIsLargeText();
   const { icon, tone } = getAppearance(poi);
@@ -67,6 +90,7 @@ function PoiCard({ poi, distanceMeters, onPress }: PoiCardProps): ReactElement {
   return (
     <Card hasPadding={false}>
       <ListRow
+        ref={ref}
         icon={icon}
         tone={tone}
         title={getPoiTitle(poi)}

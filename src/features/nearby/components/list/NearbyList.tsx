@@ -11,6 +11,7 @@ import {
   LinkButton,
   ListSkeleton,
 } from '../../../../components/ui';
+import { useAccessibilityFocus } from '../../../../hooks/useAccessibilityFocus';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { spacing } from '../../../../theme';
 import { HeldBookingCard } from '../../../bikes';
@@ -85,6 +86,9 @@ function ListPlaceholder({
 function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
   const { t } = useTranslation('nearby');
   const [areRacksExpanded, setAreRacksExpanded] = useState(false);
+  // When a detail closes, the screen reader returns to the card that opened it.
+  const [pressedKey, setPressedKey] = useState<string>();
+  const pressedCardRef = useAccessibilityFocus();
   const listedItems = areRacksExpanded
     ? results.items
     : collapseRacks(results.items);
@@ -94,6 +98,11 @@ function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
     .at(-1);
 
   useAnnouncement(t('resultCount', { count: results.items.length }));
+
+  function pressItem(item: NearbyItem): void {
+    setPressedKey(item.key);
+    onSelectItem(item);
+  }
 
   return (
     <SheetList
@@ -114,7 +123,11 @@ function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
       ListFooterComponent={<DataAgeCaption updatedAt={results.updatedAtMs} />}
       renderItem={({ item }) => (
         <View style={styles.item}>
-          <ItemCard item={item} onPress={() => onSelectItem(item)} />
+          <ItemCard
+            ref={item.key === pressedKey ? pressedCardRef : undefined}
+            item={item}
+            onPress={() => pressItem(item)}
+          />
           {hiddenRackCount > 0 && item === lastListedRack && (
             <LinkButton
               label={t('moreRacks', { count: hiddenRackCount })}
