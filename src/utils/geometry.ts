@@ -3,12 +3,27 @@ import type { Coordinate } from '../types/geometry';
 
 const METERS_PER_LATITUDE_DEGREE = 111_195;
 
+/** The width of the world at zoom 0, in points. */
+export const TILE_SIZE = 256;
+
 /** An equirectangular approximation, for distances within a region. */
 export function getDistanceMeters(from: Coordinate, to: Coordinate): number {
   return Math.hypot(
     (to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE,
     (to.lon - from.lon) * getMetersPerLongitudeDegree(from),
   );
+}
+
+/** The distance on screen, on a Web Mercator map at `zoom`. */
+export function getMapDistancePoints(
+  from: Coordinate,
+  to: Coordinate,
+  zoom: number,
+): number {
+  const metersPerPoint =
+    (360 * getMetersPerLongitudeDegree(from)) / (TILE_SIZE * 2 ** zoom);
+
+  return getDistanceMeters(from, to) / metersPerPoint;
 }
 
 export function offsetCoordinate(

@@ -3,12 +3,12 @@ import { StyleSheet, View, Platform } from 'react-native';
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../theme';
+import { TILE_SIZE } from '../../utils/geometry';
 import type { MapViewProps } from '../interfaces';
 import { useViewportFit } from '../mapViewport';
 import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from './googleMapStyles';
 import { NativeMapOverlays, toLatLng } from './NativeMapOverlays';
 
-const TILE_SIZE = 256;
 const INITIAL_SPAN_DEGREES = 0.02;
 
 /** Apple Maps on iOS and Google Maps on Android. */

@@ -8,14 +8,13 @@ import {
   Screen,
   SheetScrollView,
 } from '../../../components/layout';
-import { useTheme } from '../../../theme';
 import { BookingFallback } from '../components/BookingFallback';
 import { BookingForm } from '../components/BookingForm';
 import { BookingFormActions } from '../components/BookingFormActions';
 import { BookingStatus } from '../components/BookingStatus';
 import { BookingStatusActions } from '../components/BookingStatusActions';
-import { buildStationMap } from '../components/stationMap';
 import type { BookingStep } from '../hooks/useBookingStep';
+import { useStationMap } from '../hooks/useStationMap';
 
 /** In points, so that the sheet fits its content on any phone. */
 const SHEET_HEIGHT = 380;
@@ -43,7 +42,6 @@ export function BikeBookingScreenView(
   props: BikeBookingScreenViewProps,
 ): ReactElement {
   const { t } = useTranslation('bikes');
-  const theme = useTheme();
   const heightAboveFooter = useWindowDimensions().height - FOOTER_HEIGHT;
   const {
     step,
@@ -53,6 +51,7 @@ export function BikeBookingScreenView(
     onFindStation,
     onBack,
   } = props;
+  const map = useStationMap(step.station, walk);
 
   if (!step.station) {
     return (
@@ -64,8 +63,9 @@ export function BikeBookingScreenView(
 
   return (
     <MapScreen
-      map={buildStationMap(step.station, walk, theme)}
+      map={map}
       topBar={<MapTopBar onBack={onBack} />}
+      isMapBetweenButtons
       sheetHeightRatio={SHEET_HEIGHT / heightAboveFooter}
       footer={<Actions {...props} />}
     >
