@@ -28,6 +28,25 @@ export interface GraphSearch {
   listTreeArcs(lastNode: number): number[];
 }
 
+function isWithinLimit({ query }: Search, seconds: number): boolean {
+  // Durations are rounded to the nearest second.
+  return seconds < query.maxDurationSeconds + 0.5;
+}
+
+/** Whether `node` leads only back to `parentNode` and has no target beside it. */
+function isDeadEnd(
+  { adjacency: { offsets, endNodes }, query }: Search,
+  node: number,
+  parentNode: number,
+): boolean {
+  const entry = offsets[node];
+  return (
+    offsets[node + 1] === entry + 1 &&
+    endNodes[entry] === parentNode &&
+    !isTargetNode(query.targetSet, node)
+  );
+}
+
 /** Create one for each thread: V8 addresses the buffers directly while these closures are unique. */
 export function createGraphSearch(graph: StreetGraph): GraphSearch {
   const { nodeXs, nodeYs, edgeLengths } = graph;
@@ -85,12 +104,16 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
     distances[node] = meters;
     parentNodes[node] = parentNode;
     parentArcs[node] = parentArc;
-    queue.push(node, seconds + estimateSeconds(search, node));
+
+    const minSeconds = seconds + estimateSeconds(search, node);
+    if (isWithinLimit(search, minSeconds)) {
+      queue.push(node, minSeconds);
+    }
   }
 
-  function queueArrivals(arrivals: Arrival[]): void {
+  function queueArrivals(search: Search, arrivals: Arrival[]): void {
     for (const arrival of arrivals) {
-      if (Number.isFinite(arrival.seconds)) {
+      if (isWithinLimit(search, arrival.seconds)) {
         queue.push(nodeCount + queuedArrivals.length, arrival.seconds);
         queuedArrivals.push(arrival);
       }
@@ -111,11 +134,7 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
       // A barrier has no arcs, and must not connect the edges on its two sides.
       const isPassable = offsets[node] < offsets[node + 1];
 
-      if (
-        isPassable &&
-        Number.isFinite(seconds) &&
-        isImprovement(node, seconds)
-      ) {
+      if (isPassable && isImprovement(node, seconds)) {
         queueNode(search, node, NO_NODE, arc, seconds, meters);
       }
     }
@@ -134,7 +153,10 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
     for (let entry = offsets[node]; entry < endEntry; entry++) {
       const endNode = endNodes[entry];
       const seconds = durations[node] + arcDurations[entry];
-      if (isImprovement(endNode, seconds)) {
+      if (
+        isImprovement(endNode, seconds) &&
+        !isDeadEnd(search, endNode, node)
+      ) {
         const arc = arcs[entry];
         const meters = distances[node] + edgeLengths[getArcEdge(arc)];
         queueNode(search, endNode, node, arc, seconds, meters);
@@ -143,28 +165,24 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
 
     if (isTargetNode(search.query.targetSet, node)) {
       queueArrivals(
+        search,
         listNodeArrivals(search, node, durations[node], distances[node]),
       );
     }
   }
 
   function findArrivals(search: Search): Map<number, Arrival> {
-    const {
-      targetSet,
-      maxDurationSeconds,
-      maxTargetCount = Infinity,
-    } = search.query;
+    const { targetSet, maxTargetCount = Infinity } = search.query;
     const targetCount = Math.min(maxTargetCount, targetSet.snappedCount);
     const bestArrivals = new Map<number, Arrival>();
 
     resetLabels();
-    queueArrivals(listRootEdgeArrivals(search));
+    queueArrivals(search, listRootEdgeArrivals(search));
     queueRootEdgeNodes(search);
 
     while (bestArrivals.size < targetCount) {
-      const minSeconds = queue.peekValue() ?? Infinity;
       const id = queue.pop();
-      if (id === undefined || Math.round(minSeconds) > maxDurationSeconds) {
+      if (id === undefined) {
         break;
       }
 

@@ -19,6 +19,8 @@ export interface LowerBounds {
   callRideCounts: Uint8Array;
   /** The result holds for every pass of the same query. */
   computeBounds(pass: SearchPass): void;
+  /** Rules out the routes that have no run between the query's time and `endTime`. */
+  excludeIdleRoutes(pass: SearchPass, endTime: number): void;
 }
 
 /** Math.min for 32-bit integers. It has no branch, which a sweep would often mispredict. */
@@ -31,12 +33,11 @@ function listUsableRoutes(pass: SearchPass): SearchRoute[] {
   const { routes, times, axis } = pass.network;
   const startTime = toSearchTime(axis, pass.query.timeSeconds);
 
-  return routes.filter(route => {
-    const endTime =
-      times.getExitTime(route, route.runCount - 1, route.stopCount - 1) +
-      route.maxShiftSeconds;
-    return endTime >= startTime && isRouteAllowed(pass, route);
-  });
+  return routes.filter(
+    route =>
+      isRouteAllowed(pass, route) &&
+      times.hasRunBetween(route, startTime, NEVER),
+  );
 }
 
 /** The Bellman-Ford algorithm from the targets, with one sweep for each ride. */
@@ -131,6 +132,19 @@ export function createLowerBounds({
     }
   }
 
+  function excludeIdleRoutes(
+    { network, query }: SearchPass,
+    endTime: number,
+  ): void {
+    const startTime = toSearchTime(network.axis, query.timeSeconds);
+
+    for (const route of network.routes) {
+      if (!network.times.hasRunBetween(route, startTime, endTime)) {
+        callSeconds.fill(NEVER, route.firstCall, route.lastCall + 1);
+      }
+    }
+  }
+
   return {
     arrivalSeconds,
     readySeconds,
@@ -138,5 +152,6 @@ export function createLowerBounds({
     callSeconds,
     callRideCounts,
     computeBounds,
+    excludeIdleRoutes,
   };
 }

@@ -113,6 +113,11 @@ export function createRangeRaptor(
 
     // These come first so that they rule out the journeys in the window that arrive no sooner.
     searchFrom(pass, starts.eventsBeyondWindow, result.pathsBeyondWindow);
+    // The weighted pass is the last one, so it may tighten the bounds for its own scores.
+    if (pass.isWeighted) {
+      bounds.excludeIdleRoutes(pass, target.scores[1]);
+    }
+
     for (const events of starts.windowEventGroups) {
       searchFrom(pass, events, result.paths);
     }

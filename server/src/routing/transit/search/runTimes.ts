@@ -71,12 +71,12 @@ export class RunTimes {
     this.exitIndexes = new Int32Array(runCount);
 
     for (const route of routes) {
-      const timings = new Map<Run | number, Timing>();
+      const timings = new Map<unknown, Timing>();
 
       route.runs.forEach((run, runIndex) => {
         const { entryIndex, exitIndex } = getOrCreate(
           timings,
-          run.hasUpdate() ? run : run.trip.timingIndex,
+          run.getTimingKey(),
           () => appendTiming(offsets, route, run, axis),
         );
         const index = route.firstRun + runIndex;
@@ -126,6 +126,19 @@ export class RunTimes {
 
     route.runHint = runIndex;
     return runIndex;
+  }
+
+  /** Whether any position of the route can be entered in [startTime, endTime). */
+  hasRunBetween(
+    route: SearchRoute,
+    startTime: number,
+    endTime: number,
+  ): boolean {
+    const runIndex = this.findFirstRun(route, route.stopCount - 1, startTime);
+    return (
+      runIndex < route.runCount &&
+      this.getEntryTime(route, runIndex, 0) < endTime
+    );
   }
 
   /** By position, the shortest ride to it from the position before. */

@@ -31,7 +31,13 @@ export interface SearchRoute {
 }
 
 function canFollow(previous: Run, next: Run): boolean {
-  for (let position = 0; position < next.pattern.stops.length; position++) {
+  // Runs with the same timing keep the order that they have at the first stop.
+  const comparedCount =
+    next.getTimingKey() === previous.getTimingKey()
+      ? 1
+      : next.pattern.stops.length;
+
+  for (let position = 0; position < comparedCount; position++) {
     if (
       next.isSkipped(position) !== previous.isSkipped(position) ||
       next.getArrival(position) <= previous.getArrival(position) ||

@@ -77,8 +77,9 @@ export class Run {
     return this.getScheduledDeparture(position) + delaySeconds;
   }
 
-  hasUpdate(): boolean {
-    return this.update !== undefined;
+  /** Equal for the runs of one pattern whose times differ by a constant. */
+  getTimingKey(): RunUpdate | number {
+    return this.update ?? this.trip.timingIndex;
   }
 
   hasPrediction(position: number): boolean {
