@@ -42,6 +42,8 @@ const sharedConfig = {
 
 module.exports = {
   maxWorkers: '100%',
+  // A worker's heap grows past 1 GB, and freeing it can exceed the 500 ms that Jest allows for an exit.
+  workerIdleMemoryLimit: '400MB',
   testTimeout: 60_000,
   projects: [
     {
