@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Badge, Banner, Chip, Text } from '../../../components/ui';
-import { MINUTE_MS } from '../../../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { estimateServerTime } from '../../../store/serverTime';
 import { spacing } from '../../../theme';
 import {
   formatDuration,
   formatSpokenDuration,
 } from '../../../utils/quantityFormat';
-import { useServerTime } from '../hooks/useServerTime';
 import {
   HOLD_DURATION_MIN,
   HOLD_DURATION_MS,
@@ -102,7 +103,7 @@ function ProjectedHoldTimes({
 }: {
   startDelayMin: number;
 }): ReactElement {
-  const nowMs = useServerTime().getTime();
+  const nowMs = estimateServerTime(useCurrentTime(SECOND_MS)).getTime();
 
   return (
     <HoldTimes

@@ -10,8 +10,7 @@ import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { formatClockTime } from '../../../utils/dateFormat';
 import { formatDuration } from '../../../utils/quantityFormat';
 import { joinDetails, joinPhrases } from '../../../utils/textJoin';
-import { useServerTime } from '../hooks/useServerTime';
-import { getRemainingHoldMs } from '../utils/bookingRules';
+import { useRemainingHoldMs } from '../hooks/useRemainingHoldMs';
 
 interface HeldBookingCardViewProps {
   booking: Schemas['BikeBooking'];
@@ -59,7 +58,7 @@ function HoldCountdown({
 }: {
   booking: Schemas['BikeBooking'];
 }): ReactElement {
-  const remainingMs = getRemainingHoldMs(booking, useServerTime());
+  const remainingMs = useRemainingHoldMs(booking);
 
   return (
     <Text variant="section" color="onFill" isTabular>

@@ -8,12 +8,8 @@ import { MINUTE_MS } from '../../../constants/time';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing, useTheme } from '../../../theme';
 import { formatSpokenDuration } from '../../../utils/quantityFormat';
-import { useServerTime } from '../hooks/useServerTime';
-import {
-  formatCountdown,
-  getRemainingHoldMs,
-  HOLD_DURATION_MS,
-} from '../utils/bookingRules';
+import { useRemainingHoldMs } from '../hooks/useRemainingHoldMs';
+import { formatCountdown, HOLD_DURATION_MS } from '../utils/bookingRules';
 
 const MAX_DIAMETER = 164;
 const MAX_WINDOW_HEIGHT_RATIO = 0.22;
@@ -28,7 +24,7 @@ export function HoldCountdownRing({
 }): ReactElement {
   const { t } = useTranslation('bikes');
   const isLargeText = useIsLargeText();
-  const remainingMs = getRemainingHoldMs(booking, useServerTime());
+  const remainingMs = useRemainingHoldMs(booking);
   const remainingMin = Math.floor(remainingMs / MINUTE_MS);
   const label =
     remainingMin > 0

@@ -10,6 +10,7 @@ import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { useServices } from '../../../services';
 import { estimateServerTime } from '../../../store/serverTime';
 import { useSessionStore } from '../../../store/session';
+import { pinClockOffset } from '../store/holdClock';
 import { buildBookingRequest } from '../utils/bookingRules';
 import { getBookingQueryKey } from './useCurrentBooking';
 
@@ -35,6 +36,7 @@ export function useBookingActions(): BookingActions {
     onSuccess: async booking => {
       const queryKey = getBookingQueryKey(booking.userId);
 
+      pinClockOffset(booking.id);
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, booking);
       haptics.play('success');

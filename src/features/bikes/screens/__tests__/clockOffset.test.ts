@@ -40,6 +40,17 @@ describe.each([30, -30])(
       ).toBeOnTheScreen();
     });
 
+    it('does not rewind the countdown when a response is slow', async () => {
+      await openForm();
+      await pressControl('Confirm booking');
+
+      await advanceTime(MINUTE_MS);
+      await publicClient.get('/region');
+      await advanceTime(1000);
+
+      expect(screen.getByText(/^11:\d\d$/)).toBeOnTheScreen();
+    });
+
     it('sends startAt in server time', async () => {
       await openForm();
 
