@@ -3,5 +3,5 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { confirmStartup, planTrip, refreshItinerary } =
+export const { confirmStartup, planTrip, prepareSearches, refreshItinerary } =
   await import('../src/runtime/plannerWorker.ts');

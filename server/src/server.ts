@@ -82,6 +82,11 @@ export async function createServer(
       runTask: activeRegion.loadActiveDataset,
     },
     {
+      name: 'preparePlannerThreads',
+      intervalMs: 1000,
+      runTask: async () => activeRegion.findRuntime()?.planner.prepareThreads(),
+    },
+    {
       name: 'refreshHoldCounts',
       intervalMs: 5000,
       runTask: holdCounts.refreshCounts,

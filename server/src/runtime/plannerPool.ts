@@ -9,7 +9,11 @@ import type {
   ResponseFormat,
 } from '../modules/plan/planService.js';
 import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
-import type { PlannerTask, SharedValue } from './plannerWorker.js';
+import type {
+  PlannerTask,
+  SharedLiveState,
+  SharedValue,
+} from './plannerWorker.js';
 import { copyToSharedMemory } from '../utils/sharedMemory.js';
 
 const MAX_PENDING_TASKS_PER_THREAD = 32;
@@ -30,6 +34,8 @@ export interface PoolLiveState extends LiveState {
 }
 
 export interface PlannerPool extends PlanService<Promise<PlanResponse>> {
+  /** If the pool is idle, has its threads index new live data, so that no search waits for that. */
+  prepareThreads(): Promise<void>;
   getPendingTaskCount(): number;
   /** Waits for pending tasks, then stops the threads. */
   close(): Promise<void>;
@@ -64,6 +70,29 @@ export async function startPlannerPool(
   const maxPendingTaskCount = threadCount * MAX_PENDING_TASKS_PER_THREAD;
   let pendingTaskCount = 0;
 
+  function shareLiveState(): SharedLiveState {
+    const { nowSeconds, overlay, rentals, alerts } = getLiveState();
+    return {
+      nowSeconds,
+      overlay: shareOverlay(overlay),
+      rentals: shareRentals(rentals),
+      alerts: shareAlerts(alerts),
+    };
+  }
+
+  async function prepareThreads(): Promise<void> {
+    if (pendingTaskCount > 0) {
+      return;
+    }
+
+    const state = shareLiveState();
+    await Promise.all(
+      Array.from({ length: threadCount }, () =>
+        pool.run(state, { name: 'prepareSearches' }),
+      ),
+    );
+  }
+
   async function runTask(
     name: keyof PlanService,
     input: unknown,
@@ -78,15 +107,7 @@ export async function startPlannerPool(
       );
     }
 
-    const { nowSeconds, overlay, rentals, alerts } = getLiveState();
-    const task: PlannerTask<unknown> = {
-      input,
-      format,
-      nowSeconds,
-      overlay: shareOverlay(overlay),
-      rentals: shareRentals(rentals),
-      alerts: shareAlerts(alerts),
-    };
+    const task: PlannerTask<unknown> = { input, format, ...shareLiveState() };
     pendingTaskCount += 1;
     try {
       return await pool.run(task, { name });
@@ -100,6 +121,7 @@ export async function startPlannerPool(
   return {
     planTrip: (query, format) => runTask('planTrip', query, format),
     refreshItinerary: (id, format) => runTask('refreshItinerary', id, format),
+    prepareThreads,
     getPendingTaskCount: () => pendingTaskCount,
     close: () => pool.close(),
   };

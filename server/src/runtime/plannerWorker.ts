@@ -18,13 +18,16 @@ export interface SharedValue {
   bytes: Uint8Array;
 }
 
-export interface PlannerTask<Input> {
-  input: Input;
-  format: ResponseFormat;
+export interface SharedLiveState {
   nowSeconds: number;
   overlay: SharedValue;
   rentals: SharedValue;
   alerts: SharedValue;
+}
+
+export interface PlannerTask<Input> extends SharedLiveState {
+  input: Input;
+  format: ResponseFormat;
 }
 
 /** Deserializes each version once, because the planner indexes live data by identity. */
@@ -45,14 +48,21 @@ const readOverlay = createSharedValueReader<LiveState['overlay']>();
 const readRentals = createSharedValueReader<LiveState['rentals']>();
 const readAlerts = createSharedValueReader<ResolvedAlert[]>();
 
+function readLiveState({
+  nowSeconds,
+  overlay,
+  rentals,
+}: SharedLiveState): LiveState {
+  return {
+    nowSeconds,
+    overlay: readOverlay(overlay),
+    rentals: readRentals(rentals),
+  };
+}
+
 /** Binds the planner and the alerts to the live data of `task`. */
 function createTaskService(task: PlannerTask<unknown>): PlanService {
-  const { nowSeconds } = task;
-  const live: LiveState = {
-    nowSeconds,
-    overlay: readOverlay(task.overlay),
-    rentals: readRentals(task.rentals),
-  };
+  const live = readLiveState(task);
 
   return createPlanService({
     planner: {
@@ -61,7 +71,7 @@ function createTaskService(task: PlannerTask<unknown>): PlanService {
     },
     alerts: createAlertService({
       timetable: data.timetable,
-      clock: { getCurrentTime: () => new Date(nowSeconds * 1000) },
+      clock: { getCurrentTime: () => new Date(live.nowSeconds * 1000) },
       listResolvedAlerts: () => readAlerts(task.alerts),
     }),
   });
@@ -73,6 +83,10 @@ export function planTrip(task: PlannerTask<PlanQuery>): PlanResponse {
 
 export function refreshItinerary(task: PlannerTask<string>): PlanResponse {
   return createTaskService(task).refreshItinerary(task.input, task.format);
+}
+
+export function prepareSearches(state: SharedLiveState): void {
+  planner.prepareSearches(readLiveState(state));
 }
 
 /** A task that completes once this module, and so the planner, has loaded. */

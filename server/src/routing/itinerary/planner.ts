@@ -47,5 +47,11 @@ export function createPlanner(data: PlannerData): Planner {
   return {
     planTrip,
     refreshItinerary: (id, live) => refreshItinerary(network, live, id),
+    prepareSearches: ({ nowSeconds, overlay }) =>
+      network.transitRouter.prepareNetwork({
+        timeSeconds: nowSeconds,
+        isArriveBy: false,
+        overlay,
+      }),
   };
 }

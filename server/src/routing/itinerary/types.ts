@@ -46,4 +46,6 @@ export type RefreshResult = Itinerary | PlannerFailure;
 export interface Planner {
   planTrip(query: PlanQuery, live: LiveState): PlanResult;
   refreshItinerary(id: string, live: LiveState): RefreshResult;
+  /** Indexes `live` ahead of the first search that departs now. */
+  prepareSearches(live: LiveState): void;
 }

@@ -3,8 +3,13 @@ import { expect, it, onTestFinished } from 'vitest';
 import { writeTemporaryFile } from '../../../test/temporaryFile.js';
 import { startPlannerPool } from '../plannerPool.js';
 
-const ECHO_WORKER_SOURCE =
-  'export function confirmStartup() {} export const planTrip = task => task.input;';
+const ECHO_WORKER_SOURCE = `
+  let preparationCount = 0;
+  export function confirmStartup() {}
+  export function prepareSearches() { preparationCount += 1; }
+  export const planTrip = task => task.input;
+  export const refreshItinerary = () => preparationCount;
+`;
 
 async function startEchoPool() {
   const workerUrl = pathToFileURL(
@@ -39,4 +44,20 @@ it('accepts searches again once the queue has drained', async () => {
   await submitSearches(pool, 33);
 
   expect(await pool.planTrip('query')).toBe('query');
+});
+
+it('prepares an idle thread', async () => {
+  const pool = await startEchoPool();
+
+  await pool.prepareThreads();
+
+  expect(await pool.refreshItinerary()).toBe(1);
+});
+
+it('adds no preparation behind a pending search', async () => {
+  const pool = await startEchoPool();
+
+  await Promise.all([pool.planTrip('query'), pool.prepareThreads()]);
+
+  expect(await pool.refreshItinerary()).toBe(0);
 });

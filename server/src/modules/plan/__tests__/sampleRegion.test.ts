@@ -108,6 +108,33 @@ describe('GET /plan in the sample region', () => {
     expect(formatModes(itinerary)).toBe(mode);
   });
 
+  it("attaches the feed's alerts to a ride, in the requested language", async () => {
+    const { stops, patterns, routeIndexById } = dataset.timetable;
+    const pattern = patterns.find(
+      ({ routeIndex }) => routeIndex === routeIndexById.get('bus:2'),
+    );
+    const from = stops[pattern.stops[0].stopIndex];
+    const to = stops[pattern.stops.at(-1).stopIndex];
+
+    const { body } = await client
+      .get('/plan')
+      .query({
+        fromLat: from.lat,
+        fromLon: from.lon,
+        toLat: to.lat,
+        toLon: to.lon,
+        modes: 'bus',
+      })
+      .set('Accept-Language', 'fr');
+
+    const ride = body.itineraries
+      .flatMap(itinerary => itinerary.legs)
+      .find(leg => leg.lineId === 'bus:2');
+    expect(ride.alerts).toMatchObject([
+      { title: 'Ligne 2 déviée jusqu’à vendredi' },
+    ]);
+  });
+
   it.each([
     ['bus+train', 'Ruffieux', 'Aix'],
     ['train+bike', 'Albens', 'Technolac'],

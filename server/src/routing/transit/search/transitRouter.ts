@@ -9,7 +9,12 @@ import { createJourneySearch, type JourneySearch } from './journeySearch.js';
 import { buildSearchNetwork, type SearchNetwork } from './searchNetwork.js';
 import { createTimeAxis } from './timeAxis.js';
 import { buildTransferGraph, type TransferGraph } from './transferGraph.js';
-import type { TransitQuery, TransitResult, TransitRouter } from './types.js';
+import type {
+  NetworkQuery,
+  TransitQuery,
+  TransitResult,
+  TransitRouter,
+} from './types.js';
 
 /** Today and two other days, in both directions. */
 const MAX_NETWORK_COUNT = 6;
@@ -64,7 +69,7 @@ export function createTransitRouter(
     timeSeconds,
     isArriveBy,
     overlay,
-  }: TransitQuery): SearchNetwork {
+  }: NetworkQuery): SearchNetwork {
     const axis = createTimeAxis(timeSeconds, isArriveBy);
     const key = `${axis.originSeconds} ${axis.isBackward}`;
 
@@ -110,5 +115,5 @@ export function createTransitRouter(
     });
   }
 
-  return { findJourneys };
+  return { findJourneys, prepareNetwork: getNetwork };
 }

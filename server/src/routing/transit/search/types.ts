@@ -87,6 +87,14 @@ export interface TransitResult {
   journeysBeyondWindow: Journey[];
 }
 
+/** The part of a query that selects the runs to index. */
+export type NetworkQuery = Pick<
+  TransitQuery,
+  'timeSeconds' | 'isArriveBy' | 'overlay'
+>;
+
 export interface TransitRouter {
   findJourneys(query: TransitQuery): TransitResult;
+  /** Builds the index that the first such query would otherwise wait for. */
+  prepareNetwork(query: NetworkQuery): void;
 }
