@@ -18,6 +18,8 @@ const ROUTE_TYPE_RANGES: [first: number, last: number, mode: LineMode][] = [
   [1550, 1560, 'carpool'],
 ];
 
+const LINE_MODES = [...new Set(ROUTE_TYPE_RANGES.map(([, , mode]) => mode))];
+
 /** Null for the types that the planner has no mode for, such as ferries. */
 export function getRouteMode(routeType: number): LineMode | null {
   const range = ROUTE_TYPE_RANGES.find(
@@ -29,4 +31,9 @@ export function getRouteMode(routeType: number): LineMode | null {
 /** The id of the line formed by the trips of `routeId` whose trip_route_type gives another mode. */
 export function toModeVariantId(routeId: string, mode: LineMode): string {
   return `${routeId}@${mode}`;
+}
+
+/** The ids of all the lines that the trips of `routeId` can be on. */
+export function listLineIds(routeId: string): string[] {
+  return [routeId, ...LINE_MODES.map(mode => toModeVariantId(routeId, mode))];
 }

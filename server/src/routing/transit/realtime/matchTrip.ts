@@ -1,3 +1,4 @@
+import { listLineIds } from '../../../feeds/gtfs/routeTypes.js';
 import { groupBy } from '../../../utils/collections.js';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
@@ -60,7 +61,8 @@ export function createTripMatcher(
       return [];
     }
 
-    return (patternsByLineId.get(toScopedId(feedId, routeId)) ?? [])
+    return listLineIds(toScopedId(feedId, routeId))
+      .flatMap(lineId => patternsByLineId.get(lineId) ?? [])
       .filter(
         pattern => directionId === null || pattern.directionId === directionId,
       )

@@ -1,4 +1,5 @@
 import { getOrCreate, groupBy } from '../../../utils/collections.js';
+import { listLineIds } from '../../../feeds/gtfs/routeTypes.js';
 import type { GtfsTransferEnd } from '../../../feeds/gtfs/types.js';
 import type { SourceFeed } from './feedCompiler.js';
 import { toScopedId } from './ids.js';
@@ -32,30 +33,37 @@ export function resolveTransferRules(
     return patternIndexByTripId.get(toScopedId(feed.id, end.tripId));
   }
 
-  function resolveEnd({
-    stopId,
+  /** [null] if the end applies to every route. */
+  function listRouteIndexes({
     routeId,
     tripId,
-  }: GtfsTransferEnd): TransferRuleEnd | null {
-    const stopIndex = network.stopIndexById.get(toScopedId(feed.id, stopId));
-    const stopIndexes =
-      stopIndex === undefined
-        ? stopIndexesByStationId.get(toScopedId(feed.id, stopId))
-        : [stopIndex];
-    const routeIndex =
-      routeId === '' || tripId !== ''
-        ? null
-        : network.routeIndexById.get(toScopedId(feed.id, routeId));
-    if (!stopIndexes || routeIndex === undefined) {
-      return null;
+  }: GtfsTransferEnd): (number | null)[] {
+    if (routeId === '' || tripId !== '') {
+      return [null];
     }
 
-    return {
+    return listLineIds(toScopedId(feed.id, routeId)).flatMap(
+      lineId => network.routeIndexById.get(lineId) ?? [],
+    );
+  }
+
+  function resolveEnds(end: GtfsTransferEnd): TransferRuleEnd[] {
+    const stopId = toScopedId(feed.id, end.stopId);
+    const stopIndex = network.stopIndexById.get(stopId);
+    const stopIndexes =
+      stopIndex === undefined
+        ? stopIndexesByStationId.get(stopId)
+        : [stopIndex];
+    if (!stopIndexes) {
+      return [];
+    }
+
+    return listRouteIndexes(end).map(routeIndex => ({
       stopIndexes,
       isStation: stopIndex === undefined,
       routeIndex,
-      tripId: tripId === '' ? null : toScopedId(feed.id, tripId),
-    };
+      tripId: end.tripId === '' ? null : toScopedId(feed.id, end.tripId),
+    }));
   }
 
   const rules: TransferRule[] = [];
@@ -71,10 +79,10 @@ export function resolveTransferRules(
       continue;
     }
 
-    const from = resolveEnd(transfer.from);
-    const to = resolveEnd(transfer.to);
-    if (from && to) {
-      rules.push({ ...transfer, from, to });
+    for (const from of resolveEnds(transfer.from)) {
+      rules.push(
+        ...resolveEnds(transfer.to).map(to => ({ ...transfer, from, to })),
+      );
     }
   }
   return rules;
