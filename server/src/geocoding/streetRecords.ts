@@ -47,12 +47,13 @@ function isSearchableWay({ tags }: RoutableWay): boolean {
 function sampleWay({ nodes }: RoutableWay): Anchor[] {
   const projection = createProjection(nodes[0]);
   const points = nodes.map(node => projectCoordinate(projection, node));
-  const lengthMeters = measurePolyline(points);
+  const polyline = measurePolyline(points);
+  const { lengthMeters } = polyline;
   const sampleCount = Math.ceil(lengthMeters / SAMPLE_SPACING_METERS);
 
   return Array.from({ length: sampleCount }, (_, index) => {
     const point = getPointAtOffset(
-      points,
+      polyline,
       ((index + 0.5) / sampleCount) * lengthMeters,
     );
     return { ...unprojectPoint(projection, point), houseNumber: null };

@@ -7,7 +7,7 @@ import {
 } from '../../geometry/planar.js';
 import { encodePolyline } from '../../geometry/polyline.js';
 import { isSamePosition } from './arrivals.js';
-import { slicePolyline } from './polyline.js';
+import { measurePolyline, slicePolyline } from './polyline.js';
 import type { Arrival } from './searchTypes.js';
 import { getSectionLength, type Section } from './sections.js';
 import { buildSteps } from './steps.js';
@@ -77,8 +77,8 @@ function listRoutePoints(
     MIN_POINT_SPACING_METERS;
 
   for (const { edgeIndex, fromMeters, toMeters } of spans) {
-    const edgePoints = listEdgePoints(graph, edgeIndex);
-    for (const point of slicePolyline(edgePoints, fromMeters, toMeters)) {
+    const edge = measurePolyline(listEdgePoints(graph, edgeIndex));
+    for (const point of slicePolyline(edge, fromMeters, toMeters)) {
       if (isDistinct(point)) {
         points.push(point);
       }
@@ -148,7 +148,7 @@ class TracedPath implements StreetPath {
     this.knownSteps ??= isSamePosition(route.from, route.to)
       ? []
       : buildSteps(
-          this.points,
+          measurePolyline(this.points),
           listSections(graph, route),
           this.distanceMeters,
         );

@@ -69,7 +69,9 @@ export function buildStreetGeometry(edges: RoutableWay[]): StreetGeometry {
     nodeXs: new Float32Array(nodePoints.map(({ x }) => x)),
     nodeYs: new Float32Array(nodePoints.map(({ y }) => y)),
     arcStartNodes,
-    edgeLengths: new Float32Array(polylines.map(measurePolyline)),
+    edgeLengths: new Float32Array(
+      polylines.map(points => measurePolyline(points).lengthMeters),
+    ),
     edgePointOffsets: buildOffsets(polylines),
     pointXs: new Float32Array(points.map(({ x }) => x)),
     pointYs: new Float32Array(points.map(({ y }) => y)),

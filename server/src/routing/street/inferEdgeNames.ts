@@ -4,6 +4,7 @@ import {
   findNearestPosition,
   getBearingBetweenOffsets,
   getPointAtOffset,
+  measurePolyline,
 } from './polyline.js';
 import {
   getArcEdge,
@@ -27,7 +28,7 @@ function isNamedStreet(geometry: StreetGeometry, edgeIndex: number): boolean {
 
 function getBearingAtOffset(points: Point[], offsetMeters: number): number {
   return getBearingBetweenOffsets(
-    points,
+    measurePolyline(points),
     offsetMeters - BEARING_RADIUS_METERS,
     offsetMeters + BEARING_RADIUS_METERS,
   );
@@ -45,7 +46,7 @@ function findParallelStreetNameIndex(
 ): number {
   const points = listEdgePoints(geometry, edgeIndex);
   const middleOffset = geometry.edgeLengths[edgeIndex] / 2;
-  const middle = getPointAtOffset(points, middleOffset);
+  const middle = getPointAtOffset(measurePolyline(points), middleOffset);
   const bearing = getBearingAtOffset(points, middleOffset);
   const streetIndexes = edgeTree.neighbors(
     middle.x,

@@ -5,6 +5,7 @@ import {
   interpolatePoint,
   type Point,
 } from '../../geometry/planar.js';
+import { findLowerBound } from '../../utils/collections.js';
 
 interface PolylinePosition {
   /** Distance along the polyline from its first point. */
@@ -13,58 +14,74 @@ interface PolylinePosition {
   distanceMeters: number;
 }
 
-export function measurePolyline(points: Point[]): number {
-  let lengthMeters = 0;
+export interface MeasuredPolyline {
+  points: Point[];
+  /** By point, the meters from the first one. */
+  offsets: number[];
+  lengthMeters: number;
+}
+
+export function measurePolyline(points: Point[]): MeasuredPolyline {
+  const offsets = [0];
   for (let index = 1; index < points.length; index++) {
-    lengthMeters += getPointDistance(points[index - 1], points[index]);
+    offsets.push(
+      offsets[index - 1] + getPointDistance(points[index - 1], points[index]),
+    );
   }
-  return lengthMeters;
+  return { points, offsets, lengthMeters: offsets[offsets.length - 1] };
 }
 
 /** An offset beyond either end gives that end. */
-export function getPointAtOffset(points: Point[], offsetMeters: number): Point {
-  let remainingMeters = Math.max(0, offsetMeters);
-  for (let index = 1; index < points.length; index++) {
-    const segmentMeters = getPointDistance(points[index - 1], points[index]);
-    if (remainingMeters < segmentMeters) {
-      const fraction = remainingMeters / segmentMeters;
-      return interpolatePoint(points[index - 1], points[index], fraction);
-    }
-    remainingMeters -= segmentMeters;
+export function getPointAtOffset(
+  { points, offsets, lengthMeters }: MeasuredPolyline,
+  offsetMeters: number,
+): Point {
+  if (offsetMeters <= 0) {
+    return points[0];
   }
-  return points[points.length - 1];
+  if (offsetMeters >= lengthMeters) {
+    return points[points.length - 1];
+  }
+
+  const endIndex = findLowerBound(
+    offsets.length,
+    index => offsets[index] > offsetMeters,
+  );
+  const startMeters = offsets[endIndex - 1];
+  const fraction =
+    (offsetMeters - startMeters) / (offsets[endIndex] - startMeters);
+  return interpolatePoint(points[endIndex - 1], points[endIndex], fraction);
 }
 
 export function getBearingBetweenOffsets(
-  points: Point[],
+  polyline: MeasuredPolyline,
   fromMeters: number,
   toMeters: number,
 ): number {
   return getBearing(
-    getPointAtOffset(points, fromMeters),
-    getPointAtOffset(points, toMeters),
+    getPointAtOffset(polyline, fromMeters),
+    getPointAtOffset(polyline, toMeters),
   );
 }
 
 /** The part between two offsets, reversed when `fromMeters` is the greater. */
 export function slicePolyline(
-  points: Point[],
+  polyline: MeasuredPolyline,
   fromMeters: number,
   toMeters: number,
 ): Point[] {
   if (fromMeters > toMeters) {
-    return slicePolyline(points, toMeters, fromMeters).reverse();
+    return slicePolyline(polyline, toMeters, fromMeters).reverse();
   }
 
-  const slice = [getPointAtOffset(points, fromMeters)];
-  let offsetMeters = 0;
+  const { points, offsets } = polyline;
+  const slice = [getPointAtOffset(polyline, fromMeters)];
   for (let index = 1; index < points.length - 1; index++) {
-    offsetMeters += getPointDistance(points[index - 1], points[index]);
-    if (offsetMeters > fromMeters && offsetMeters < toMeters) {
+    if (offsets[index] > fromMeters && offsets[index] < toMeters) {
       slice.push(points[index]);
     }
   }
-  slice.push(getPointAtOffset(points, toMeters));
+  slice.push(getPointAtOffset(polyline, toMeters));
   return slice;
 }
 

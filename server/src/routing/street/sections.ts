@@ -1,5 +1,5 @@
-import { getTurnAngle, type Point } from '../../geometry/planar.js';
-import { getBearingBetweenOffsets } from './polyline.js';
+import { getTurnAngle } from '../../geometry/planar.js';
+import { getBearingBetweenOffsets, type MeasuredPolyline } from './polyline.js';
 import type { WayKind } from './types.js';
 
 // Bearings are measured over this length, so that a kink at a junction is not a turn.
@@ -25,29 +25,29 @@ export function getSectionLength({ startMeters, endMeters }: Section): number {
 }
 
 export function getStartBearing(
-  points: Point[],
+  polyline: MeasuredPolyline,
   { startMeters, endMeters }: Section,
 ): number {
   const toMeters = Math.min(endMeters, startMeters + BEARING_LENGTH_METERS);
-  return getBearingBetweenOffsets(points, startMeters, toMeters);
+  return getBearingBetweenOffsets(polyline, startMeters, toMeters);
 }
 
 function getEndBearing(
-  points: Point[],
+  polyline: MeasuredPolyline,
   { startMeters, endMeters }: Section,
 ): number {
   const fromMeters = Math.max(startMeters, endMeters - BEARING_LENGTH_METERS);
-  return getBearingBetweenOffsets(points, fromMeters, endMeters);
+  return getBearingBetweenOffsets(polyline, fromMeters, endMeters);
 }
 
 export function getSectionTurnAngle(
-  points: Point[],
+  polyline: MeasuredPolyline,
   previous: Section,
   next: Section,
 ): number {
   return getTurnAngle(
-    getEndBearing(points, previous),
-    getStartBearing(points, next),
+    getEndBearing(polyline, previous),
+    getStartBearing(polyline, next),
   );
 }
 
@@ -56,7 +56,7 @@ function isAnnounced({ wayKind }: Section): boolean {
 }
 
 function isContinuation(
-  points: Point[],
+  polyline: MeasuredPolyline,
   previous: Section,
   next: Section,
 ): boolean {
@@ -74,15 +74,18 @@ function isContinuation(
     : MIN_UNNAMED_TURN_DEGREES;
   return (
     previous.streetName === next.streetName &&
-    Math.abs(getSectionTurnAngle(points, previous, next)) < minTurnDegrees
+    Math.abs(getSectionTurnAngle(polyline, previous, next)) < minTurnDegrees
   );
 }
 
-function joinContinuations(points: Point[], sections: Section[]): Section[] {
+function joinContinuations(
+  polyline: MeasuredPolyline,
+  sections: Section[],
+): Section[] {
   const joined: Section[] = [];
   for (const section of sections) {
     const previous = joined.at(-1);
-    if (previous && isContinuation(points, previous, section)) {
+    if (previous && isContinuation(polyline, previous, section)) {
       previous.streetName ??= section.streetName;
       previous.endMeters = section.endMeters;
     } else {
@@ -101,7 +104,10 @@ function dropShortSections(sections: Section[]): Section[] {
 }
 
 /** Drops a side-street crossing or a short link after which the same street goes on. */
-function dropInterruptions(points: Point[], sections: Section[]): Section[] {
+function dropInterruptions(
+  polyline: MeasuredPolyline,
+  sections: Section[],
+): Section[] {
   return sections.filter((section, index) => {
     const isInterior = index > 0 && index < sections.length - 1;
     const isLevel =
@@ -119,17 +125,17 @@ function dropInterruptions(points: Point[], sections: Section[]): Section[] {
       previous.streetName !== null &&
       previous.streetName !== section.streetName &&
       !isAnnounced(previous) &&
-      isContinuation(points, previous, sections[index + 1]);
+      isContinuation(polyline, previous, sections[index + 1]);
     return !isInterruption;
   });
 }
 
 /** Reduces one section for each edge to one for each instruction. The result may have gaps. */
 export function mergeSections(
-  points: Point[],
+  polyline: MeasuredPolyline,
   edgeSections: Section[],
 ): Section[] {
-  const streets = joinContinuations(points, edgeSections);
-  const longStreets = joinContinuations(points, dropShortSections(streets));
-  return joinContinuations(points, dropInterruptions(points, longStreets));
+  const streets = joinContinuations(polyline, edgeSections);
+  const longStreets = joinContinuations(polyline, dropShortSections(streets));
+  return joinContinuations(polyline, dropInterruptions(polyline, longStreets));
 }

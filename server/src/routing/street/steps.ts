@@ -1,4 +1,4 @@
-import type { Point } from '../../geometry/planar.js';
+import type { MeasuredPolyline } from './polyline.js';
 import {
   getSectionTurnAngle,
   getStartBearing,
@@ -38,11 +38,11 @@ function getHeading(bearing: number): Heading {
 
 /** Each step runs to the start of the next, so that their distances add up to `totalMeters`. */
 export function buildSteps(
-  points: Point[],
+  polyline: MeasuredPolyline,
   edgeSections: Section[],
   totalMeters: number,
 ): StreetStep[] {
-  const sections = mergeSections(points, edgeSections);
+  const sections = mergeSections(polyline, edgeSections);
   const turnOffsets = sections
     .slice(1)
     .map(({ startMeters }) => Math.round(startMeters));
@@ -53,9 +53,9 @@ export function buildSteps(
       index === 0
         ? 'depart'
         : getTurnDirection(
-            getSectionTurnAngle(points, sections[index - 1], section),
+            getSectionTurnAngle(polyline, sections[index - 1], section),
           ),
-    heading: getHeading(getStartBearing(points, section)),
+    heading: getHeading(getStartBearing(polyline, section)),
     streetName: section.streetName,
     wayKind: section.wayKind,
     distanceMeters: offsets[index + 1] - offsets[index],

@@ -30,13 +30,13 @@ function selectMinimum(first: number, second: number): number {
 }
 
 function listUsableRoutes(pass: SearchPass): SearchRoute[] {
-  const { routes, times, axis } = pass.network;
+  const { routes, calls, axis } = pass.network;
   const startTime = toSearchTime(axis, pass.query.timeSeconds);
 
   return routes.filter(
     route =>
       isRouteAllowed(pass, route) &&
-      times.hasRunBetween(route, startTime, NEVER),
+      calls.lastEntryTimes[route.lastCall] >= startTime,
   );
 }
 
