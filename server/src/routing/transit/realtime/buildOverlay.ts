@@ -8,7 +8,7 @@ import type { Timetable, TimetableFeed } from '../timetable/types.js';
 import { defineAddedTrip } from './addedTrip.js';
 import { createTripMatcher } from './matchTrip.js';
 import { OverlayBuilder } from './overlayBuilder.js';
-import { type CallPrediction, predictCalls } from './predictCalls.js';
+import { predictCalls } from './predictCalls.js';
 import {
   CallState,
   type RealtimeOverlay,
@@ -16,11 +16,6 @@ import {
 } from './types.js';
 
 const MAX_FEED_AGE_SECONDS = 180;
-const SKIPPED: CallPrediction = {
-  state: CallState.skipped,
-  arrivalDelay: 0,
-  departureDelay: 0,
-};
 
 export const EMPTY_OVERLAY: RealtimeOverlay = new OverlayBuilder(0).build();
 
@@ -55,20 +50,20 @@ function createUpdateApplier(
       return false;
     }
 
-    if (relationship === 'cancelled' || relationship === 'deleted') {
-      builder.updateRun(
-        run.tripIndex,
-        run.serviceDay,
-        relationship,
-        run.pattern.stops.map(() => SKIPPED),
-      );
+    const status =
+      relationship === 'cancelled' || relationship === 'deleted'
+        ? relationship
+        : 'running';
+    const calls = builder.addRun(
+      run.tripIndex,
+      run.serviceDay,
+      status,
+      run.pattern.stops.length,
+    );
+    if (status === 'running') {
+      predictCalls(timetable, feed.id, run, update, calls);
     } else {
-      builder.updateRun(
-        run.tripIndex,
-        run.serviceDay,
-        'running',
-        predictCalls(timetable, feed.id, run, update),
-      );
+      calls.callStates.fill(CallState.skipped);
     }
     return true;
   };

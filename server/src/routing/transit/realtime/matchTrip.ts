@@ -79,22 +79,25 @@ export function createTripMatcher(
       update.serviceDay === null
         ? [today - 2, today - 1, today, today + 1]
         : [update.serviceDay];
-    const referenceSeconds = findFirstPredictedTime(update) ?? nowSeconds;
 
-    const [nearestRun = null, nextRun] = listTripIndexes(update)
+    const runs = listTripIndexes(update)
       .flatMap(tripIndex =>
         serviceDays.map(serviceDay => new Run(data, tripIndex, serviceDay)),
       )
-      .filter(run => run.isInService() && run.trip.headway === null)
-      .sort(
-        (first, second) =>
-          getSecondsFromRun(first, referenceSeconds) -
-          getSecondsFromRun(second, referenceSeconds),
-      );
+      .filter(run => run.isInService() && run.trip.headway === null);
+    if (runs.length <= 1) {
+      return runs.at(0) ?? null;
+    }
+
+    const referenceSeconds = findFirstPredictedTime(update) ?? nowSeconds;
+    const [nearestRun, nextRun] = runs.sort(
+      (first, second) =>
+        getSecondsFromRun(first, referenceSeconds) -
+        getSecondsFromRun(second, referenceSeconds),
+    );
 
     // Two trips of one day can share a route, direction and start time.
-    const isAmbiguous =
-      nextRun !== undefined && nextRun.serviceDay === nearestRun?.serviceDay;
+    const isAmbiguous = nextRun.serviceDay === nearestRun.serviceDay;
     return isAmbiguous ? null : nearestRun;
   };
 }
