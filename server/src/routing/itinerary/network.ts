@@ -1,4 +1,5 @@
 import type { LineMode } from '../../feeds/gtfs/types.js';
+import { getOrCreate } from '../../utils/collections.js';
 import { createStreetRouter } from '../street/streetRouter.js';
 import type {
   StreetLocation,
@@ -21,8 +22,8 @@ export interface Network extends PlannerData {
   streetRouter: StreetRouter;
   transitRouter: TransitRouter;
   rideGeometries: RideGeometries;
-  /** Target indexes are stop indexes. */
-  stopTargets: Record<StreetProfile, TargetSet>;
+  /** Snaps the stops on the first use of `profile`. Target indexes are stop indexes. */
+  getStopTargets(profile: StreetProfile): TargetSet;
   /** Where each waypoint meets the streets, by profile, once a search has needed it. */
   streetLocations: WeakMap<Waypoint, Map<StreetProfile, StreetLocation | null>>;
   /** By stop index. */
@@ -57,17 +58,21 @@ export function createNetwork(data: PlannerData): Network {
   const streetRouter = createStreetRouter(data.streetGraph);
   const stopModes = listStopModes(data.timetable);
 
+  const stopTargets = new Map<StreetProfile, TargetSet>([
+    // Nearly every search walks, so that profile is ready from the start.
+    ['walk', streetRouter.createTargetSet(stops, 'walk')],
+  ]);
+  const getStopTargets = (profile: StreetProfile): TargetSet =>
+    getOrCreate(stopTargets, profile, () =>
+      streetRouter.createTargetSet(stops, profile),
+    );
+
   return {
     ...data,
     streetRouter,
     rideGeometries: createRideGeometries(data.timetable),
     transitRouter: createTransitRouter(data.timetable, data.transfers),
-    stopTargets: {
-      walk: streetRouter.createTargetSet(stops, 'walk'),
-      wheelchair: streetRouter.createTargetSet(stops, 'wheelchair'),
-      bike: streetRouter.createTargetSet(stops, 'bike'),
-      car: streetRouter.createTargetSet(stops, 'car'),
-    },
+    getStopTargets,
     streetLocations: new WeakMap(),
     stopWaypoints: stops.map(createStopWaypoint),
     stopModes,

@@ -19,7 +19,7 @@ export function createPlanner(data: PlannerData): Planner {
   const territory = createTerritory(data.territoryData);
   const providers: ModeProvider[] = [
     listSharedBikeServices,
-    createOwnBikeProvider(network),
+    createOwnBikeProvider(),
     createOnDemandProvider(data.flexFeeds),
     listCarshareServices,
     listTaxiServices,

@@ -89,7 +89,7 @@ export function findReachableStops(
     network,
     query,
     network.stopWaypoints,
-    network.stopTargets[query.profile],
+    network.getStopTargets(query.profile),
   );
 }
 

@@ -1,4 +1,5 @@
 import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
+import { memoizeLastCall } from '../../../utils/memoizeLastCall.js';
 import type { Network } from '../network.js';
 import { findReachableStops } from '../streets.js';
 import { createPoiWaypoint, type Waypoint } from '../waypoints.js';
@@ -29,7 +30,7 @@ function listStopParkings(network: Network): Waypoint[] {
   return [...new Set(shortestWalks.map(walk => walk.span.from))];
 }
 
-export function createOwnBikeProvider(network: Network): ModeProvider {
+function listServices(network: Network): VehicleService[] {
   const doorToDoor: VehicleService = {
     profile: 'bike',
     pickupArea: ANYWHERE,
@@ -45,6 +46,13 @@ export function createOwnBikeProvider(network: Network): ModeProvider {
     uses: ['access'],
   };
 
-  return ({ modes, hasOwnBike }) =>
-    hasOwnBike && modes.includes('bike') ? [doorToDoor, parkAndRide] : [];
+  return [doorToDoor, parkAndRide];
+}
+
+/** Finds the parkings on the first search with the rider's own bike. */
+export function createOwnBikeProvider(): ModeProvider {
+  const getServices = memoizeLastCall(listServices);
+
+  return ({ network, modes, hasOwnBike }) =>
+    hasOwnBike && modes.includes('bike') ? getServices(network) : [];
 }
