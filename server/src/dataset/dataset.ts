@@ -4,7 +4,7 @@ import type { StaticPoi } from '../modules/pois/poiService.js';
 import type { Region } from '../region/regionSchema.js';
 import type { PlannerData } from '../routing/itinerary/types.js';
 
-/** Raise it when the shape of Dataset changes, and convert the older shape in loadNewDataset. */
+/** Raise it when the shape of Dataset changes, and convert the older shape in decodeDataset. */
 export const DATASET_FORMAT_VERSION = 1;
 
 /** Everything that an import compiles. Plain data: it is serialized and sent to worker threads. */

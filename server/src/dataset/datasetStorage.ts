@@ -5,7 +5,7 @@ import type { Database } from '../db/database.js';
 import { datasetChunks, datasets } from '../db/schema/datasets.js';
 import { InputError } from '../InputError.js';
 import { DATASET_FORMAT_VERSION, type Dataset } from './dataset.js';
-import { decodeDataset, encodeDataset } from './datasetCodec.js';
+import { encodeDataset } from './datasetCodec.js';
 import { loadParts } from './loadParts.js';
 
 const compressBytes = promisify(gzip);
@@ -13,7 +13,8 @@ const compressBytes = promisify(gzip);
 export interface StoredDataset {
   id: number;
   importedAt: Date;
-  dataset: Dataset;
+  /** On shared memory, so that every thread can pass them to decodeDataset. */
+  parts: Uint8Array[];
 }
 
 /**
@@ -85,6 +86,6 @@ export async function loadNewDataset(
   return {
     id: row.id,
     importedAt: row.importedAt,
-    dataset: decodeDataset(await loadParts(database, row.id)),
+    parts: await loadParts(database, row.id),
   };
 }

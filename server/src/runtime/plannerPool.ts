@@ -8,7 +8,7 @@ import type {
   PlanService,
   ResponseFormat,
 } from '../modules/plan/planService.js';
-import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
+import type { LiveState } from '../routing/itinerary/types.js';
 import type {
   PlannerTask,
   SharedLiveState,
@@ -49,21 +49,28 @@ function createSharedValueWriter(): (value: object) => SharedValue {
   }));
 }
 
-export async function startPlannerPool(
-  data: PlannerData,
-  getLiveState: () => PoolLiveState,
+export function spawnPlannerThreads(
+  datasetParts: Uint8Array[],
   { workerUrl, threadCount }: PlannerPoolOptions,
-): Promise<PlannerPool> {
-  const pool = new Piscina({
+): Piscina {
+  return new Piscina({
     filename: workerUrl.href,
     name: 'confirmStartup',
-    workerData: data,
+    workerData: datasetParts,
     resourceLimits: { maxYoungGenerationSizeMb: WORKER_YOUNG_GENERATION_MB },
     recordTiming: false,
     minThreads: threadCount,
     maxThreads: threadCount,
     niceIncrement: process.platform === 'linux' ? WORKER_NICE_INCREMENT : 0,
   });
+}
+
+/** Resolves once `pool` can run a search. */
+export async function startPlannerPool(
+  pool: Piscina,
+  getLiveState: () => PoolLiveState,
+): Promise<PlannerPool> {
+  const threadCount = pool.maxThreads;
   const shareOverlay = createSharedValueWriter();
   const shareRentals = createSharedValueWriter();
   const shareAlerts = createSharedValueWriter();

@@ -1,5 +1,7 @@
 import { deserialize } from 'node:v8';
 import { workerData } from 'piscina';
+import type { Dataset } from '../dataset/dataset.js';
+import { decodeDataset } from '../dataset/datasetCodec.js';
 import { createAlertService } from '../modules/alerts/alertService.js';
 import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
 import {
@@ -42,7 +44,17 @@ function createSharedValueReader<Value>(): (shared: SharedValue) => Value {
   };
 }
 
-const data: PlannerData = workerData;
+/** Leaves the rest of the dataset to the garbage collector. */
+function selectPlannerData({
+  placeIndex,
+  carpoolStops,
+  staticPois,
+  ...plannerData
+}: Dataset): PlannerData {
+  return plannerData;
+}
+
+const data = selectPlannerData(decodeDataset(workerData));
 const planner = createPlanner(data);
 const readOverlay = createSharedValueReader<LiveState['overlay']>();
 const readRentals = createSharedValueReader<LiveState['rentals']>();

@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
+import type { Piscina } from 'piscina';
 import { getEpochSeconds, type Clock } from '../clock.js';
 import type { Dataset } from '../dataset/dataset.js';
+import { decodeDataset } from '../dataset/datasetCodec.js';
 import type { StoredDataset } from '../dataset/datasetStorage.js';
 import type { RentalSnapshot } from '../feeds/gbfs/types.js';
 import { createGeocoder, type Geocoder } from '../geocoding/geocoder.js';
@@ -17,9 +19,9 @@ import {
   createStopService,
   type StopService,
 } from '../modules/stops/stopService.js';
-import type { PlannerData } from '../routing/itinerary/types.js';
 import { createTerritory } from '../routing/territory/territory.js';
 import {
+  spawnPlannerThreads,
   startPlannerPool,
   type PlannerPool,
   type PlannerPoolOptions,
@@ -27,7 +29,8 @@ import {
 } from './plannerPool.js';
 
 /** A loaded dataset with the services, pollers and threads that work on it. */
-export interface RegionRuntime extends StoredDataset {
+export interface RegionRuntime extends Omit<StoredDataset, 'parts'> {
+  dataset: Dataset;
   linesById: Map<string, Line>;
   liveFeeds: LiveFeeds;
   geocoder: Geocoder;
@@ -55,20 +58,12 @@ function indexLines({ timetable, flexFeeds }: Dataset): Map<string, Line> {
   return new Map(lineHolders.map(({ line }) => [line.id, line]));
 }
 
-function selectPlannerData({
-  placeIndex,
-  carpoolStops,
-  staticPois,
-  ...plannerData
-}: Dataset): PlannerData {
-  return plannerData;
-}
-
-export async function startRegionRuntime(
-  stored: StoredDataset,
+async function createRuntime(
+  { id, importedAt, parts }: StoredDataset,
+  threads: Piscina,
   dependencies: RuntimeDependencies,
 ): Promise<RegionRuntime> {
-  const { dataset, importedAt } = stored;
+  const dataset = decodeDataset(parts);
   const { clock, holdCounts } = dependencies;
 
   const { region, timetable, carpoolStops, staticPois } = dataset;
@@ -85,14 +80,12 @@ export async function startRegionRuntime(
     rentals: getUnheldRentals(),
     alerts: listResolvedAlerts(),
   });
-  const planner = await startPlannerPool(
-    selectPlannerData(dataset),
-    getLiveState,
-    dependencies.plannerPool,
-  );
+  const planner = await startPlannerPool(threads, getLiveState);
 
   return {
-    ...stored,
+    id,
+    importedAt,
+    dataset,
     linesById: indexLines(dataset),
     liveFeeds,
     geocoder,
@@ -119,4 +112,19 @@ export async function startRegionRuntime(
       await planner.close();
     },
   };
+}
+
+export async function startRegionRuntime(
+  stored: StoredDataset,
+  dependencies: RuntimeDependencies,
+): Promise<RegionRuntime> {
+  // Spawned first, so that they decode the dataset while this thread does.
+  const threads = spawnPlannerThreads(stored.parts, dependencies.plannerPool);
+
+  try {
+    return await createRuntime(stored, threads, dependencies);
+  } catch (error) {
+    await threads.destroy();
+    throw error;
+  }
 }

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createTestDatabase } from '../../../test/testDatabase.js';
 import { datasetChunks } from '../../db/schema/datasets.js';
+import { decodeDataset } from '../datasetCodec.js';
 import { activateDataset, loadNewDataset } from '../datasetStorage.js';
 
 const { database } = await createTestDatabase();
@@ -16,7 +17,8 @@ function storeArrays(arrays) {
 }
 
 async function loadArrays() {
-  return (await loadNewDataset(database)).dataset.arrays;
+  const { parts } = await loadNewDataset(database);
+  return decodeDataset(parts).arrays;
 }
 
 describe('loadNewDataset', () => {

@@ -1,7 +1,7 @@
 import { pathToFileURL } from 'node:url';
 import { expect, it, onTestFinished } from 'vitest';
 import { writeTemporaryFile } from '../../../test/temporaryFile.js';
-import { startPlannerPool } from '../plannerPool.js';
+import { spawnPlannerThreads, startPlannerPool } from '../plannerPool.js';
 
 const ECHO_WORKER_SOURCE = `
   let preparationCount = 0;
@@ -16,9 +16,8 @@ async function startEchoPool() {
     await writeTemporaryFile('worker.mjs', ECHO_WORKER_SOURCE),
   );
   const pool = await startPlannerPool(
-    {},
+    spawnPlannerThreads([], { workerUrl, threadCount: 1 }),
     () => ({ nowSeconds: 0, overlay: {}, rentals: {}, alerts: [] }),
-    { workerUrl, threadCount: 1 },
   );
   onTestFinished(() => pool.close());
   return pool;
