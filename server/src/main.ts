@@ -5,6 +5,7 @@ import { parseServerConfig } from './config.js';
 import { checkConnection } from './db/connectivity.js';
 import { assertMigrated, createDatabase } from './db/database.js';
 import { startListener } from './http/drainableListener.js';
+import { bindMessageClasses } from './http/messageClasses.js';
 import { createAppStoreReceiptVerifier } from './modules/orders/app-store/appStoreReceiptVerifier.js';
 import { createServer } from './server.js';
 
@@ -37,7 +38,12 @@ await runUntilSignal(async registerCleanup => {
     registerCleanup(metricsListener.drainConnections);
   }
 
-  const apiListener = await startListener(server.app, config.port, config.host);
+  const apiListener = await startListener(
+    server.app,
+    config.port,
+    config.host,
+    bindMessageClasses(server.app),
+  );
   registerCleanup(apiListener.drainConnections);
   logger.info({ port: apiListener.port }, 'listening');
 });
