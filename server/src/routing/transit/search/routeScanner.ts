@@ -1,5 +1,4 @@
 import { canEnter, canExit, isRouteAllowed } from './callRules.js';
-import { CAN_EXIT } from './callTable.js';
 import type { LowerBounds } from './lowerBounds.js';
 import {
   getBoardingPenalty,
@@ -19,7 +18,10 @@ export interface RouteScanner {
   scanRoutes(pass: SearchPass, round: number): void;
 }
 
-/** Unlike textbook RAPTOR, it follows a run only as far as no rider with as few rides has been on a better one. */
+/**
+ * Unlike textbook RAPTOR, it follows a run only as far as no rider with as few rides has been on a
+ * better one.
+ */
 export function createRouteScanner(
   { calls }: SearchTables,
   bounds: LowerBounds,
@@ -122,7 +124,6 @@ export function createRouteScanner(
     const run = route.firstRun + runIndex;
     const startTime = startTimes[run] + shiftSeconds;
     const exitIndex = exitIndexes[run];
-    const exitMask = CAN_EXIT | pass.blockingFlags;
 
     // Where only time counts, a rider must catch an earlier run to do better. So a run is scored
     // by the one before it, and scanRoutes rejects most labels without looking up their run.
@@ -160,8 +161,7 @@ export function createRouteScanner(
       if (
         score < arrivals.best.getScore(node) &&
         score + arrivalSeconds[node] < target.scores[round] &&
-        (flags[call] & exitMask) === CAN_EXIT &&
-        (!route.hasOnDemandCalls || canExit(pass, route, runIndex, position))
+        canExit(pass, route, runIndex, position)
       ) {
         arrivals.setLabel(node, time, score, boarding.index, position);
         target.anticipateArrival(node, score, round);
