@@ -16,7 +16,7 @@ import type {
 } from './plannerWorker.js';
 import { copyToSharedMemory } from '../utils/sharedMemory.js';
 
-const MAX_PENDING_TASKS_PER_THREAD = 32;
+const MAX_PENDING_TASKS_PER_THREAD = 64;
 const RETRY_AFTER_SECONDS = 1;
 /** Lowers the workers' scheduling priority, so that searches do not starve the other routes. */
 const WORKER_NICE_INCREMENT = 10;

@@ -29,18 +29,18 @@ function submitSearches(pool, count: number) {
   );
 }
 
-it('refuses the 33rd pending search of a thread with 503 and a retry delay', async () => {
-  const results = await submitSearches(await startEchoPool(), 33);
+it('refuses the 65th pending search of a thread with 503 and a retry delay', async () => {
+  const results = await submitSearches(await startEchoPool(), 65);
 
-  expect(results.slice(31)).toMatchObject([
-    { value: 31 },
+  expect(results.slice(63)).toMatchObject([
+    { value: 63 },
     { reason: { status: 503, code: 'planner_busy', retryAfterSeconds: 1 } },
   ]);
 });
 
 it('accepts searches again once the queue has drained', async () => {
   const pool = await startEchoPool();
-  await submitSearches(pool, 33);
+  await submitSearches(pool, 65);
 
   expect(await pool.planTrip('query')).toBe('query');
 });
