@@ -98,7 +98,7 @@ export function createRangeRaptor(
         return;
       }
 
-      const bestTarget = target.relaxTargets(pass.targets, arrivals, round);
+      const bestTarget = target.relaxTargets(pass, arrivals, round);
       if (bestTarget) {
         paths.push(tracePath(pass, state, bestTarget));
       }

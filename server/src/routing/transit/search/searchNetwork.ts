@@ -1,4 +1,5 @@
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
+import { groupBy } from '../../../utils/collections.js';
 import type { TransitData } from '../realtime/types.js';
 import { listRuns } from '../timetable/listRuns.js';
 import { buildCallTable, type CallTable } from './callTable.js';
@@ -15,6 +16,7 @@ export interface SearchNetwork {
   axis: TimeAxis;
   routes: SearchRoute[];
   calls: CallTable;
+  callsByNode: Map<number, number[]>;
   times: RunTimes;
 }
 
@@ -34,5 +36,6 @@ export function buildSearchNetwork(
   const routes = buildSearchRoutes(timetable, runsByPattern, axis);
   const times = new RunTimes(routes, axis);
   const calls = buildCallTable(timetable, routes, times, axis);
-  return { data, axis, routes, calls, times };
+  const callsByNode = groupBy(calls.nodes.keys(), call => calls.nodes[call]);
+  return { data, axis, routes, calls, callsByNode, times };
 }

@@ -1,3 +1,4 @@
+import { findArrivalLimit } from './arrivalLimit.js';
 import { MAX_RIDE_COUNT } from './bestScores.js';
 import type { RoundLabels } from './roundLabels.js';
 import type { Endpoint, SearchPass } from './searchPass.js';
@@ -52,14 +53,14 @@ export class TargetScores {
 
   /** Returns the target, if any, through which this round improves the best score. */
   relaxTargets(
-    targets: Endpoint[],
+    pass: SearchPass,
     arrivals: RoundLabels,
     round: number,
   ): Endpoint | null {
     let bestTarget: Endpoint | null = null;
     let bestScore = this.scores[round];
 
-    for (const target of targets) {
+    for (const target of pass.targets) {
       const { node } = target;
       if (
         arrivals.scores[node] === NEVER ||
@@ -84,7 +85,10 @@ export class TargetScores {
     }
 
     if (bestTarget) {
-      this.lowerScores(round, bestScore);
+      this.lowerScores(
+        round,
+        pass.isWeighted ? bestScore : findArrivalLimit(pass, bestScore),
+      );
     }
     return bestTarget;
   }
