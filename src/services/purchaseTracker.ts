@@ -24,7 +24,9 @@ export function createPurchaseTracker(
   // The purchases of this process that have not failed.
   const activeOrderIds = new Set<string>();
 
-  async function purchase(request: PurchaseRequest): Promise<PurchaseResult> {
+  async function trackPurchase(
+    request: PurchaseRequest,
+  ): Promise<PurchaseResult> {
     const { orderId } = request;
 
     activeOrderIds.add(orderId);
@@ -58,5 +60,5 @@ export function createPurchaseTracker(
     }
   }
 
-  return { purchase, cancelAbandonedOrders };
+  return { purchase: trackPurchase, cancelAbandonedOrders };
 }
