@@ -109,15 +109,20 @@ export const AskingToCancel: Story = {
   ...Held,
   render: props => (
     <>
-      <BikeBookingScreenView {...props} />
+      <BikeBookingScreenView {...props} actionError={null} />
       <CancelBookingDialog
         isPending={false}
-        error={null}
+        error={props.actionError}
         onConfirm={action('onConfirm')}
         onDismiss={action('onDismiss')}
       />
     </>
   ),
+};
+
+export const CancellationOffline: Story = {
+  ...AskingToCancel,
+  args: StartOffline.args,
 };
 
 export const Started: Story = {
