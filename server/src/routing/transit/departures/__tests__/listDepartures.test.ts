@@ -25,7 +25,7 @@ describe('listDepartures', () => {
     L2  A 08:05  C 08:15
   `;
 
-  function listAt(data, time, limit = 2) {
+  function listDeparturesAt(data, time, limit = 2) {
     return listDepartures(data, GROUP_A, parseClockTime(time), limit);
   }
 
@@ -34,7 +34,7 @@ describe('listDepartures', () => {
       buildDelayUpdate('L1-1', 120),
     ]);
 
-    expect(listAt(data, '08:01', 1)).toEqual([
+    expect(listDeparturesAt(data, '08:01', 1)).toEqual([
       {
         id: 't:L1-1/20878/0',
         stopId: 't:A',
@@ -53,7 +53,7 @@ describe('listDepartures', () => {
   it('orders departures by their expected time', () => {
     const data = createData(twoTrips, {}, [buildDelayUpdate('L1-1', 3000)]);
 
-    expect(formatDepartures(listAt(data, '08:00'))).toEqual([
+    expect(formatDepartures(listDeparturesAt(data, '08:00'))).toEqual([
       '08:05 C',
       '08:50 B',
     ]);
@@ -62,7 +62,9 @@ describe('listDepartures', () => {
   it('lists a run that is so late that its scheduled end has passed', () => {
     const data = createData(twoTrips, {}, [buildDelayUpdate('L1-1', 3000)]);
 
-    expect(formatDepartures(listAt(data, '08:45', 1))).toEqual(['08:50 B']);
+    expect(formatDepartures(listDeparturesAt(data, '08:45', 1))).toEqual([
+      '08:50 B',
+    ]);
   });
 
   it('merges service days by instant', () => {
@@ -71,16 +73,16 @@ describe('listDepartures', () => {
       L1  A 01:20  C 01:30
     `);
 
-    expect(formatDepartures(listAt(data, '01:00'))).toEqual([
+    expect(formatDepartures(listDeparturesAt(data, '01:00'))).toEqual([
       '01:20 C',
       '01:35 B',
     ]);
   });
 
   it('looks 24 h ahead and no further', () => {
-    expect(formatDepartures(listAt(createData(twoTrips), '08:01', 50))).toEqual(
-      ['08:05 C', '08:00+1 B'],
-    );
+    expect(
+      formatDepartures(listDeparturesAt(createData(twoTrips), '08:01', 50)),
+    ).toEqual(['08:05 C', '08:00+1 B']);
   });
 
   it.each([
@@ -97,7 +99,7 @@ describe('listDepartures', () => {
     ],
   ])('shows a %s as cancelled', (_, update) => {
     expect(
-      listAt(createData(twoTrips, {}, [update]), '08:00').map(
+      listDeparturesAt(createData(twoTrips, {}, [update]), '08:00').map(
         departure => departure.cancelled,
       ),
     ).toEqual([true, false]);
@@ -108,7 +110,9 @@ describe('listDepartures', () => {
       { trip: { tripId: 'L1-1', scheduleRelationship: 'DELETED' } },
     ]);
 
-    expect(formatDepartures(listAt(data, '08:00', 1))).toEqual(['08:05 C']);
+    expect(formatDepartures(listDeparturesAt(data, '08:00', 1))).toEqual([
+      '08:05 C',
+    ]);
   });
 
   it('shows an added trip', () => {
@@ -116,11 +120,13 @@ describe('listDepartures', () => {
       buildAddedTripUpdate('L1', { A: '08:02', C: '08:12' }),
     ]);
 
-    expect(formatDepartures(listAt(data, '08:01', 1))).toEqual(['08:02 C']);
+    expect(formatDepartures(listDeparturesAt(data, '08:01', 1))).toEqual([
+      '08:02 C',
+    ]);
   });
 
   it('gives two visits of one trip different ids', () => {
-    const departures = listAt(
+    const departures = listDeparturesAt(
       createData('L1  A 08:00  B 08:10  A 08:20  C 08:30'),
       '08:00',
     );
@@ -138,7 +144,7 @@ describe('listDepartures', () => {
     `;
 
     expect(
-      listAt(
+      listDeparturesAt(
         createData(text, { stopTimes: { 'L1-1 A': { pickupType: 1 } } }),
         '07:00',
       ),
@@ -152,7 +158,10 @@ describe('listDepartures', () => {
     'at %s lists a headway line once, for its period from %s',
     (time, scheduledAt, headwayMin) => {
       expect(
-        listAt(createData('L1  A 00:00  B 00:10', HEADWAY_OPTIONS), time),
+        listDeparturesAt(
+          createData('L1  A 00:00  B 00:10', HEADWAY_OPTIONS),
+          time,
+        ),
       ).toMatchObject([{ scheduledAt, headwayMin }]);
     },
   );
@@ -180,7 +189,7 @@ describe('listNearbyDepartures', () => {
     L1  A 08:30  B 08:40
   `;
 
-  function listAt(data, time) {
+  function listDeparturesAt(data, time) {
     return formatDepartures(
       listNearbyDepartures(data, GROUP_A, parseClockTime(time)),
     );
@@ -189,17 +198,17 @@ describe('listNearbyDepartures', () => {
   it('gives the third scheduled departure when it runs ahead of the second', () => {
     const data = createData(threeTrips, {}, [buildDelayUpdate('L1-3', -660)]);
 
-    expect(listAt(data, '08:00')).toEqual(['08:10 B', '08:19 B']);
+    expect(listDeparturesAt(data, '08:00')).toEqual(['08:10 B', '08:19 B']);
   });
 
   it('leaves out a departure that is delayed past two others', () => {
     const data = createData(threeTrips, {}, [buildDelayUpdate('L1-1', 1800)]);
 
-    expect(listAt(data, '08:00')).toEqual(['08:20 B', '08:30 B']);
+    expect(listDeparturesAt(data, '08:00')).toEqual(['08:20 B', '08:30 B']);
   });
 
   it("takes a line's second departure from the next day", () => {
-    expect(listAt(createData(threeTrips), '08:25')).toEqual([
+    expect(listDeparturesAt(createData(threeTrips), '08:25')).toEqual([
       '08:30 B',
       '08:10+1 B',
     ]);
@@ -210,7 +219,7 @@ describe('listNearbyDepartures', () => {
       { length: 13 },
       (_, index) => `L${index}  A 08:${10 + index}  B 09:00`,
     ).join('\n');
-    const departures = listAt(
+    const departures = listDeparturesAt(
       createData(text, {}, [buildDelayUpdate('L0-1', 1800)]),
       '08:00',
     );
