@@ -1,6 +1,6 @@
 // V8 compiles a typed array that a closure captures to a plain memory access, but only while that
-// closure has a single instance. That doubles the speed of the search loops. So a router creates
-// them once, over these tables, and copies each query's network into the tables.
+// closure has a single instance. That makes the search loops up to twice as fast. So a router
+// creates them once, over these tables, and copies each query's network into the tables.
 import { memoizeLastCall } from '../../../utils/memoizeLastCall.js';
 import { allocateCallTable, type CallTable } from './callTable.js';
 import type { SearchContext } from './searchPass.js';
