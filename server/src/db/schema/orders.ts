@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
+  boolean,
   check,
   index,
   integer,
@@ -13,6 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Language } from '../../language.js';
+import { devices } from './devices.js';
 import { users } from './users.js';
 
 export const UNIQUE_PAYMENT_REF_CONSTRAINT = 'orders_payment_ref_unique';
@@ -28,6 +31,14 @@ export const failureReasonEnum = pgEnum('order_failure_reason', [
   'refused',
   'unavailable',
 ]);
+export const unmatchedReasonEnum = pgEnum('payment_unmatched_reason', [
+  'owner_not_found',
+  'device_not_found',
+  'product_not_found',
+  'items_mismatch',
+  'sandbox_not_allowed',
+  'refunded',
+]);
 export const productTypeEnum = pgEnum('product_type', [
   'single',
   'multi',
@@ -41,6 +52,8 @@ export const orders = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     /** Null once the account has been deleted. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The device that placed the order. */
+    deviceId: uuid().references(() => devices.id, { onDelete: 'set null' }),
     idempotencyKey: text(),
     totalCents: integer().notNull(),
     currency: text().notNull(),
@@ -57,6 +70,10 @@ export const orders = pgTable(
       table.idempotencyKey,
     ),
     index('orders_user_created_index').on(table.userId, table.createdAt),
+    index('orders_device_index').on(table.deviceId),
+    index('orders_unpaid_index')
+      .on(table.createdAt)
+      .where(sql`${table.paymentRef} is null`),
     index('orders_refunded_index')
       .on(table.id)
       .where(sql`${table.status} = 'refunded'`),
@@ -77,7 +94,7 @@ export const orderItems = pgTable(
   {
     orderId: uuid()
       .notNull()
-      .references(() => orders.id),
+      .references(() => orders.id, { onDelete: 'cascade' }),
     productId: text().notNull(),
     storeProductId: text().notNull(),
     name: jsonb().$type<Record<Language, string>>().notNull(),
@@ -88,4 +105,40 @@ export const orderItems = pgTable(
     qty: integer().notNull(),
   },
   table => [primaryKey({ columns: [table.orderId, table.productId] })],
+);
+
+/** Every verified payment. One that has settled an order is that order's `paymentRef`. */
+export const payments = pgTable(
+  'payments',
+  {
+    paymentRef: text().primaryKey(),
+    /** The order id in the receipt. Not a foreign key, because that order may not exist. */
+    receiptOrderId: uuid(),
+    /** The first user to submit the receipt. Null if none has, or after account deletion. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    items: jsonb().$type<{ storeProductId: string; qty: number }[]>().notNull(),
+    /** The total charged, in thousandths of `currency`. Null if the receipt has no price. */
+    priceMilliunits: bigint({ mode: 'number' }),
+    currency: text(),
+    isSandbox: boolean().notNull(),
+    receivedAt: timestamp({ withTimezone: true }).notNull(),
+    /** The provider's latest refund. It stands unless `refundReversedAt` is later. */
+    refundedAt: timestamp({ withTimezone: true }),
+    refundReversedAt: timestamp({ withTimezone: true }),
+    /** Why the last settlement attempt issued no tickets. */
+    unmatchedReason: unmatchedReasonEnum(),
+  },
+  table => [index('payments_user_index').on(table.userId)],
+);
+
+/** Has no user id and outlives the ticket's row, so that a refund applies after account deletion. */
+export const issuedTickets = pgTable(
+  'issued_tickets',
+  {
+    ticketId: uuid().primaryKey(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+  },
+  table => [index('issued_tickets_order_index').on(table.orderId)],
 );

@@ -12,7 +12,7 @@ interface DeviceKey {
 
 export async function findDeviceKey(
   database: Database | Transaction,
-  { userId, deviceId }: Session,
+  { userId, deviceId }: Pick<Session, 'userId' | 'deviceId'>,
 ): Promise<DeviceKey | undefined> {
   const [device] = deviceId
     ? await database.select().from(devices).where(eq(devices.id, deviceId))
@@ -42,7 +42,7 @@ export async function findDeviceKey(
 /** The public key that the session's new tickets are bound to. */
 export async function getUsableDeviceKey(
   transaction: Transaction,
-  session: Session,
+  session: Pick<Session, 'userId' | 'deviceId'>,
 ): Promise<string> {
   const deviceKey = await findDeviceKey(transaction, session);
   if (!deviceKey) {

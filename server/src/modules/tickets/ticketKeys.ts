@@ -1,12 +1,8 @@
 import type { KeyObject } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { orders } from '../../db/schema/orders.js';
-import {
-  revokedDeviceKeys,
-  ticketKeys,
-  tickets,
-} from '../../db/schema/tickets.js';
+import { issuedTickets, orders } from '../../db/schema/orders.js';
+import { revokedDeviceKeys, ticketKeys } from '../../db/schema/tickets.js';
 import { createTicketSigner, type TicketSigner } from './code/ticketSigner.js';
 import type { TicketKeyList } from './schemas.js';
 
@@ -30,9 +26,9 @@ export async function listTicketKeys(
   const keys = await database.select().from(ticketKeys);
   const revokedKeys = await database.select().from(revokedDeviceKeys);
   const refundedTickets = await database
-    .select({ id: tickets.id })
-    .from(tickets)
-    .innerJoin(orders, eq(orders.id, tickets.orderId))
+    .select({ id: issuedTickets.ticketId })
+    .from(issuedTickets)
+    .innerJoin(orders, eq(orders.id, issuedTickets.orderId))
     .where(eq(orders.status, 'refunded'));
 
   return {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
+import { issuedTickets } from '../../db/schema/orders.js';
 import { ticketActivations, tickets } from '../../db/schema/tickets.js';
 import { HttpProblem } from '../../http/problem.js';
 import type { Language } from '../../language.js';
@@ -24,7 +25,7 @@ export interface TicketDependencies extends SessionDependencies {
 export async function issueTickets(
   transaction: Transaction,
   ticketSigner: TicketSigner,
-  session: Session,
+  session: Pick<Session, 'userId' | 'deviceId'>,
   items: OrderItemRecord[],
 ): Promise<void> {
   const devicePublicKey = await getUsableDeviceKey(transaction, session);
@@ -44,6 +45,9 @@ export async function issueTickets(
     })),
   );
   await transaction.insert(tickets).values(rows);
+  await transaction
+    .insert(issuedTickets)
+    .values(rows.map(({ id, orderId }) => ({ ticketId: id, orderId })));
 }
 
 function isListed(ticket: TicketRecord, now: Date): boolean {
