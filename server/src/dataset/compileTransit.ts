@@ -5,21 +5,18 @@ import type { GtfsFeed } from '../feeds/gtfs/types.js';
 import { InputError } from '../InputError.js';
 import { readSource } from '../region/localSources.js';
 import type { TransitFeedConfig } from '../region/regionSchema.js';
-import { computeFootpaths } from '../routing/street/footpaths.js';
 import { traceHop } from '../routing/street/traceHop.js';
 import type { StreetRouter } from '../routing/street/types.js';
 import type { Territory } from '../routing/territory/territory.js';
 import { compileTimetable } from '../routing/transit/timetable/compileTimetable.js';
 import type { Timetable } from '../routing/transit/timetable/types.js';
-import { buildTransfers } from '../routing/transit/transfers/buildTransfers.js';
+import { computeTransfers } from '../routing/transit/transfers/computeTransfers.js';
 import type { Dataset } from './dataset.js';
 import {
   formatPercentage,
   type ImportProgressListener,
   type ImportReportSection,
 } from './importReport.js';
-
-const MAX_TRANSFER_DISTANCE_METERS = 500;
 
 interface SourceFeed {
   id: string;
@@ -133,20 +130,7 @@ export async function compileTransit(
   );
 
   onProgress('Computing transfers');
-  const transfers = buildTransfers(timetable, {
-    walk: computeFootpaths(
-      streetRouter,
-      timetable.stops,
-      'walk',
-      MAX_TRANSFER_DISTANCE_METERS,
-    ),
-    stepFree: computeFootpaths(
-      streetRouter,
-      timetable.stops,
-      'wheelchair',
-      MAX_TRANSFER_DISTANCE_METERS,
-    ),
-  });
+  const transfers = computeTransfers(timetable, streetRouter);
 
   return {
     timetable,

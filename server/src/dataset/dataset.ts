@@ -5,7 +5,7 @@ import type { Region } from '../region/regionSchema.js';
 import type { PlannerData } from '../routing/itinerary/types.js';
 
 /** Raise it when the shape of Dataset changes, and convert the older shape in decodeDataset. */
-export const DATASET_FORMAT_VERSION = 1;
+export const DATASET_FORMAT_VERSION = 2;
 
 /** Everything that an import compiles. Plain data: it is serialized and sent to worker threads. */
 export interface Dataset extends PlannerData {

@@ -1,7 +1,14 @@
 // A dataset is stored as parts. Part 0 is its V8 serialization, in which each typed array is
 // replaced by its type and the index of the part that holds its bytes.
 import { DefaultSerializer, Deserializer } from 'node:v8';
+import { convertVersion1 } from './convertVersion1.js';
 import type { Dataset } from './dataset.js';
+
+export interface EncodedDataset {
+  formatVersion: number;
+  /** Each must fill its buffer, which the dataset's typed arrays then use without a copy. */
+  parts: Uint8Array[];
+}
 
 /** The indexes of this list are stored, so it may only grow at its end. */
 const ARRAY_TYPES: (new (buffer: ArrayBufferLike) => NodeJS.TypedArray)[] = [
@@ -45,9 +52,13 @@ export function encodeDataset(dataset: Dataset): Uint8Array[] {
   return [serializer.releaseBuffer(), ...serializer.arrayParts];
 }
 
-/** Each of `parts` must fill its buffer, which the dataset's typed arrays then use without a copy. */
-export function decodeDataset(parts: Uint8Array[]): Dataset {
+/** Returns the dataset in the current format, whichever `formatVersion` it was stored in. */
+export function decodeDataset({
+  formatVersion,
+  parts,
+}: EncodedDataset): Dataset {
   const deserializer = new DatasetDeserializer(parts);
   deserializer.readHeader();
-  return deserializer.readValue();
+  const stored = deserializer.readValue();
+  return formatVersion === 1 ? convertVersion1(stored) : stored;
 }

@@ -5,16 +5,15 @@ import type { Database } from '../db/database.js';
 import { datasetChunks, datasets } from '../db/schema/datasets.js';
 import { InputError } from '../InputError.js';
 import { DATASET_FORMAT_VERSION, type Dataset } from './dataset.js';
-import { encodeDataset } from './datasetCodec.js';
+import { encodeDataset, type EncodedDataset } from './datasetCodec.js';
 import { loadParts } from './loadParts.js';
 
 const compressBytes = promisify(gzip);
 
-export interface StoredDataset {
+/** Its parts are on shared memory, so that every thread can decode them. */
+export interface StoredDataset extends EncodedDataset {
   id: number;
   importedAt: Date;
-  /** On shared memory, so that every thread can pass them to decodeDataset. */
-  parts: Uint8Array[];
 }
 
 /**
@@ -86,6 +85,7 @@ export async function loadNewDataset(
   return {
     id: row.id,
     importedAt: row.importedAt,
+    formatVersion: row.formatVersion,
     parts: await loadParts(database, row.id),
   };
 }

@@ -1,5 +1,6 @@
 import { serialize } from 'node:v8';
 import { Piscina } from 'piscina';
+import type { EncodedDataset } from '../dataset/datasetCodec.js';
 import { HttpProblem } from '../http/problem.js';
 import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
@@ -50,13 +51,13 @@ function createSharedValueWriter(): (value: object) => SharedValue {
 }
 
 export function spawnPlannerThreads(
-  datasetParts: Uint8Array[],
+  encodedDataset: EncodedDataset,
   { workerUrl, threadCount }: PlannerPoolOptions,
 ): Piscina {
   return new Piscina({
     filename: workerUrl.href,
     name: 'confirmStartup',
-    workerData: datasetParts,
+    workerData: encodedDataset,
     resourceLimits: { maxYoungGenerationSizeMb: WORKER_YOUNG_GENERATION_MB },
     recordTiming: false,
     minThreads: threadCount,

@@ -29,7 +29,10 @@ import {
 } from './plannerPool.js';
 
 /** A loaded dataset with the services, pollers and threads that work on it. */
-export interface RegionRuntime extends Omit<StoredDataset, 'parts'> {
+export interface RegionRuntime extends Pick<
+  StoredDataset,
+  'id' | 'importedAt'
+> {
   dataset: Dataset;
   linesById: Map<string, Line>;
   liveFeeds: LiveFeeds;
@@ -59,11 +62,11 @@ function indexLines({ timetable, flexFeeds }: Dataset): Map<string, Line> {
 }
 
 async function createRuntime(
-  { id, importedAt, parts }: StoredDataset,
+  { id, importedAt, ...encodedDataset }: StoredDataset,
   threads: Piscina,
   dependencies: RuntimeDependencies,
 ): Promise<RegionRuntime> {
-  const dataset = decodeDataset(parts);
+  const dataset = decodeDataset(encodedDataset);
   const { clock, holdCounts } = dependencies;
 
   const { region, timetable, carpoolStops, staticPois } = dataset;
@@ -119,7 +122,7 @@ export async function startRegionRuntime(
   dependencies: RuntimeDependencies,
 ): Promise<RegionRuntime> {
   // Spawned first, so that they decode the dataset while this thread does.
-  const threads = spawnPlannerThreads(stored.parts, dependencies.plannerPool);
+  const threads = spawnPlannerThreads(stored, dependencies.plannerPool);
 
   try {
     return await createRuntime(stored, threads, dependencies);

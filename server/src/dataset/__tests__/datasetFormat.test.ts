@@ -40,6 +40,9 @@ it('decodes to the dataset that was encoded', () => {
   const parts = encodeDataset(dataset).map(part => new Uint8Array(part));
 
   expect(
-    isDeepStrictEqual(decodeDataset(parts), structuredClone(dataset)),
+    isDeepStrictEqual(
+      decodeDataset({ formatVersion: DATASET_FORMAT_VERSION, parts }),
+      structuredClone(dataset),
+    ),
   ).toBe(true);
 });

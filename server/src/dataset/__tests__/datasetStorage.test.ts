@@ -17,8 +17,7 @@ function storeArrays(arrays) {
 }
 
 async function loadArrays() {
-  const { parts } = await loadNewDataset(database);
-  return decodeDataset(parts).arrays;
+  return decodeDataset(await loadNewDataset(database)).arrays;
 }
 
 describe('loadNewDataset', () => {

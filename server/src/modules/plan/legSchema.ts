@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { instantSchema } from '../../http/schemas.js';
 import {
   HEADINGS,
+  OBSTACLE_KINDS,
   STEP_DIRECTIONS,
   WAY_KINDS,
 } from '../../routing/street/types.js';
@@ -47,6 +48,18 @@ const stepSchema = z
     distanceMeters: z.int(),
   })
   .meta({ id: 'Step' });
+
+const obstacleSchema = z
+  .object({
+    kind: z.enum(OBSTACLE_KINDS).meta({
+      description:
+        '`other` is not passable in a wheelchair for a reason that the map does not give.',
+    }),
+    lengthMeters: z.int().nullable().meta({
+      description: 'Null for an obstacle at one point, such as a kerb.',
+    }),
+  })
+  .meta({ id: 'Obstacle' });
 
 const intermediateStopSchema = z
   .object({
@@ -164,6 +177,10 @@ export const legSchema = z
     steps: z
       .array(stepSchema)
       .meta({ description: 'Directions of a walk or bike leg.' }),
+    obstacles: z.array(obstacleSchema).meta({
+      description:
+        'What stops a wheelchair on a walk leg, in travel order. A step-free search has them only where the origin or the destination cannot be reached otherwise.',
+    }),
     lineId: z.string().nullable(),
     line: lineSchema.nullable(),
     delayMin: z

@@ -36,6 +36,16 @@ export const WAY_KINDS = [
   'platform',
 ] as const;
 
+/** What stops a wheelchair. `other` is an obstacle whose nature the map does not give. */
+export const OBSTACLE_KINDS = [
+  'steps',
+  'raisedKerb',
+  'steepIncline',
+  'barrier',
+  'other',
+] as const;
+
+export type ObstacleKind = (typeof OBSTACLE_KINDS)[number];
 export type StepDirection = (typeof STEP_DIRECTIONS)[number];
 export type Heading = (typeof HEADINGS)[number];
 export type WayKind = (typeof WAY_KINDS)[number];

@@ -129,6 +129,7 @@ export function describeLeg(
     distanceMeters,
     geometry,
     steps,
+    obstacles: [],
     connection: describeConnection(leg, legs.slice(0, legIndex)),
     rental: describeRental(context, leg, getDepartureSeconds(legs)),
     booking: describeBooking(context, leg),
