@@ -27,6 +27,7 @@ export function mockNearbyApi(): void {
   publicApiMock.onGet(DEPARTURES_URL).reply(200, {
     stop: busStopFixture,
     departures: busStopFixture.departures,
+    isRealtimeUnavailable: false,
   });
   publicApiMock.onGet(TIMETABLE_URL).reply(200, timetableFixture);
   publicApiMock.onGet('/alerts').reply(200, { alerts: [] });

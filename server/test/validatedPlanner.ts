@@ -17,6 +17,7 @@ export function createValidatedPlanner(dataset, defaultLive) {
   function buildLiveState(overrides) {
     const { rentals, ...live } = {
       overlay: EMPTY_OVERLAY,
+      unavailableFeedIds: [],
       ...defaultLive,
       ...overrides,
     };

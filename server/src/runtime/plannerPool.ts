@@ -79,9 +79,11 @@ export async function startPlannerPool(
   let pendingTaskCount = 0;
 
   function shareLiveState(): SharedLiveState {
-    const { nowSeconds, overlay, rentals, alerts } = getLiveState();
+    const { nowSeconds, overlay, unavailableFeedIds, rentals, alerts } =
+      getLiveState();
     return {
       nowSeconds,
+      unavailableFeedIds,
       overlay: shareOverlay(overlay),
       rentals: shareRentals(rentals),
       alerts: shareAlerts(alerts),

@@ -22,6 +22,7 @@ export interface SharedValue {
 
 export interface SharedLiveState {
   nowSeconds: number;
+  unavailableFeedIds: string[];
   overlay: SharedValue;
   rentals: SharedValue;
   alerts: SharedValue;
@@ -62,11 +63,13 @@ const readAlerts = createSharedValueReader<ResolvedAlert[]>();
 
 function readLiveState({
   nowSeconds,
+  unavailableFeedIds,
   overlay,
   rentals,
 }: SharedLiveState): LiveState {
   return {
     nowSeconds,
+    unavailableFeedIds,
     overlay: readOverlay(overlay),
     rentals: readRentals(rentals),
   };

@@ -80,6 +80,9 @@ async function createRuntime(
   const getLiveState = (): PoolLiveState => ({
     nowSeconds: getEpochSeconds(clock.getCurrentTime()),
     overlay: getOverlay(),
+    unavailableFeedIds: timetable.feeds
+      .map(feed => feed.id)
+      .filter(isRealtimeUnavailable),
     rentals: getUnheldRentals(),
     alerts: listResolvedAlerts(),
   });

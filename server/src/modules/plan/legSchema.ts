@@ -8,7 +8,11 @@ import {
 } from '../../routing/street/types.js';
 import { alertSchema } from '../alerts/schemas.js';
 import { operatorSchema, poiTypeSchema } from '../pois/schemas.js';
-import { accessibilitySchema, lineSchema } from '../stops/schemas.js';
+import {
+  accessibilitySchema,
+  lineSchema,
+  platformChangeSchema,
+} from '../stops/schemas.js';
 
 export const legModeSchema = z
   .enum([
@@ -29,6 +33,7 @@ const legEndpointSchema = z
     lon: z.number(),
     stopId: z.string().nullable(),
     platformCode: z.string().nullable(),
+    isPlatformChanged: platformChangeSchema,
     wheelchairBoarding: accessibilitySchema.nullable(),
     poiId: z.string().nullable(),
     poiType: poiTypeSchema.nullable(),

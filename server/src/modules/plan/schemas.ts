@@ -37,6 +37,9 @@ export const itinerarySchema = z
       description:
         'Every stop used is known to be accessible, and no leg has a known obstacle.',
     }),
+    isRealtimeUnavailable: z.boolean().meta({
+      description: 'The trip-update feed of a leg is failing or stale.',
+    }),
     fareEstimateCents: z.int().nullable().meta({
       description: "Null when any leg's price is unknown.",
     }),

@@ -41,6 +41,15 @@ export const stopSchema = z
     description: "A group of platforms. A platform's id resolves to its group.",
   });
 
+export const platformChangeSchema = z.boolean().meta({
+  description:
+    'Live data moved the call to another platform of its station. stopId and platformCode are those of the new one.',
+});
+
+const realtimeOutageSchema = z.boolean().meta({
+  description: "The stop's trip-update feed is failing or stale.",
+});
+
 const departureTimeShape = {
   id: z
     .string()
@@ -57,7 +66,10 @@ const departureSchema = z
     ...departureTimeShape,
     stopId: z.string(),
     lineId: z.string(),
+    tripId: z.string(),
+    serviceDate: z.string().meta({ format: 'date' }),
     platformCode: z.string().nullable(),
+    isPlatformChanged: platformChangeSchema,
     headwayMin: z.int().nullable().meta({
       description:
         'Set when the line runs on a headway from scheduledAt onwards and has no exact times.',
@@ -103,6 +115,7 @@ export const stopTimetableSchema = z
         })
         .meta({ id: 'LineTimetable' }),
     ),
+    isRealtimeUnavailable: realtimeOutageSchema,
   })
   .meta({ id: 'StopTimetable' });
 
@@ -116,7 +129,11 @@ export const nearbyStopListSchema = z
   .meta({ id: 'NearbyStopList' });
 
 export const departureListSchema = z
-  .object({ stop: stopSchema, departures: z.array(departureSchema) })
+  .object({
+    stop: stopSchema,
+    departures: z.array(departureSchema),
+    isRealtimeUnavailable: realtimeOutageSchema,
+  })
   .meta({ id: 'DepartureList' });
 
 export const stopPathSchema = z.object({ id: feedScopedIdSchema });

@@ -101,6 +101,16 @@ export function createStopService(
       : listRows({ timetable, overlay: dependencies.getOverlay() }, groupIndex);
   }
 
+  function isRealtimeUnavailableAt(stopId: string): boolean {
+    const groupIndex = timetable.stopGroupIndexById.get(stopId);
+    return (
+      groupIndex !== undefined &&
+      dependencies.isRealtimeUnavailable(
+        timetable.feeds[timetable.stopGroups[groupIndex].feedIndex].id,
+      )
+    );
+  }
+
   return {
     findStop,
     getStop,
@@ -117,13 +127,10 @@ export function createStopService(
             ),
           }),
         );
-      const nearbyFeeds = timetable.feeds.filter(feed =>
-        stops.some(stop => stop.id.startsWith(`${feed.id}:`)),
-      );
       return {
         stops,
-        isRealtimeUnavailable: nearbyFeeds.some(feed =>
-          dependencies.isRealtimeUnavailable(feed.id),
+        isRealtimeUnavailable: stops.some(stop =>
+          isRealtimeUnavailableAt(stop.id),
         ),
       };
     },
@@ -133,6 +140,7 @@ export function createStopService(
       departures: queryTimetable(id, (data, groupIndex) =>
         listDepartures(data, groupIndex, getEpochSeconds(dateTime), limit),
       ),
+      isRealtimeUnavailable: isRealtimeUnavailableAt(id),
     }),
 
     getStopTimetable(id, requestedDate) {
@@ -148,6 +156,7 @@ export function createStopService(
         lines: queryTimetable(id, (data, groupIndex) =>
           listLineTimetables(data, groupIndex, serviceDay),
         ),
+        isRealtimeUnavailable: isRealtimeUnavailableAt(id),
       };
     },
   };

@@ -27,6 +27,8 @@ export interface LiveState {
   /** Epoch seconds, an integer. */
   nowSeconds: number;
   overlay: RealtimeOverlay;
+  /** The transit feeds whose trip updates are failing or stale. */
+  unavailableFeedIds: string[];
   rentals: RentalSnapshot;
 }
 

@@ -4,7 +4,7 @@ import type { LegEndpoint } from '../../modules/plan/legSchema.js';
 import type { PoiType } from '../../modules/pois/schemas.js';
 
 /** Where one leg ends and the next starts. */
-export interface Waypoint extends LegEndpoint {
+export interface Waypoint extends Omit<LegEndpoint, 'isPlatformChanged'> {
   name: string;
 }
 

@@ -47,6 +47,18 @@ function listTickets(fares: LegFare[]): TicketRequirement[] {
   });
 }
 
+function isRealtimeUnavailable(
+  { network, live }: RequestContext,
+  leg: TimedLeg,
+): boolean {
+  return (
+    leg.kind === 'transit' &&
+    live.unavailableFeedIds.includes(
+      network.timetable.feeds[leg.run.route.feedIndex].id,
+    )
+  );
+}
+
 export function describeItinerary(
   context: RequestContext,
   timedLegs: TimedLeg[],
@@ -66,6 +78,9 @@ export function describeItinerary(
     transfers: Math.max(0, timedLegs.filter(isBoarding).length - 1),
     walkMin: sumBy(legs, leg => (leg.mode === 'walk' ? leg.durationMin : 0)),
     stepFree: isItineraryStepFree(context, timedLegs),
+    isRealtimeUnavailable: timedLegs.some(leg =>
+      isRealtimeUnavailable(context, leg),
+    ),
     fareEstimateCents: fares.some(fare => fare.cents === null)
       ? null
       : sumCents(fares),

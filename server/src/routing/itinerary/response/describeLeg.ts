@@ -7,6 +7,8 @@ import type {
 import { encodePolyline } from '../../../geometry/polyline.js';
 import type { RequestContext } from '../context.js';
 import {
+  getAlightingCall,
+  getBoardingCall,
   getDepartureSeconds,
   getEndSeconds,
   getLegMode,
@@ -18,6 +20,7 @@ import {
 } from '../legs.js';
 import { TRANSFER_SLACK_SECONDS } from '../ranking/cost.js';
 import { findStreetPath, getStreetProfile } from '../streets.js';
+import type { Waypoint } from '../waypoints.js';
 import {
   describeBooking,
   describeOperator,
@@ -61,16 +64,28 @@ function getLegPath(
   };
 }
 
-function describeEndpoint({
-  lat,
-  lon,
-  stopId,
-  platformCode,
-  wheelchairBoarding,
-  poiId,
-  poiType,
-}: LegEndpoint): LegEndpoint {
-  return { lat, lon, stopId, platformCode, wheelchairBoarding, poiId, poiType };
+function describeEndpoint(
+  {
+    lat,
+    lon,
+    stopId,
+    platformCode,
+    wheelchairBoarding,
+    poiId,
+    poiType,
+  }: Waypoint,
+  isPlatformChanged: boolean,
+): LegEndpoint {
+  return {
+    lat,
+    lon,
+    stopId,
+    platformCode,
+    isPlatformChanged,
+    wheelchairBoarding,
+    poiId,
+    poiType,
+  };
 }
 
 /** Null unless `leg` leaves at a fixed time and follows another vehicle. */
@@ -118,8 +133,14 @@ export function describeLeg(
     mode: getLegMode(leg),
     fromName: leg.from.name,
     toName: leg.to.name,
-    from: describeEndpoint(leg.from),
-    to: describeEndpoint(leg.to),
+    from: describeEndpoint(
+      leg.from,
+      leg.kind === 'transit' && getBoardingCall(leg).isPlatformChanged,
+    ),
+    to: describeEndpoint(
+      leg.to,
+      leg.kind === 'transit' && getAlightingCall(leg).isPlatformChanged,
+    ),
     startAt: formatInstant(leg.startSeconds),
     endAt: formatInstant(getEndSeconds(leg)),
     durationMin: Math.max(

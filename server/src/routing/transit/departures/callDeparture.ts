@@ -1,8 +1,9 @@
 // These are classes because a response holds thousands of them at once. V8 then allocates
 // every later object of such a literal in the old generation, which lengthens its pauses.
 import type { Departure } from '../../../modules/stops/schemas.js';
-import { formatInstant } from '../../instant.js';
+import { formatDay, formatInstant } from '../../instant.js';
 import type { Run } from '../timetable/run.js';
+import type { TransitStop } from '../timetable/types.js';
 import { type BoardingCall, toHeadwayMinutes } from './stopCalls.js';
 
 /** A departure as a stop's timetable lists it. */
@@ -31,16 +32,22 @@ export class CallDepartureTime {
 export class CallDeparture extends CallDepartureTime implements Departure {
   readonly stopId: string;
   readonly lineId: string;
+  readonly tripId: string;
+  readonly serviceDate: string;
   readonly platformCode: string | null;
+  readonly isPlatformChanged: boolean;
   readonly headwayMin: number | null;
 
-  constructor(call: BoardingCall, run: Run) {
+  constructor(call: BoardingCall, run: Run, stop: TransitStop) {
     super(call, run);
     const { headway } = run.trip;
 
-    this.stopId = call.stop.id;
+    this.stopId = stop.id;
     this.lineId = call.lineId;
-    this.platformCode = call.stop.platformCode;
+    this.tripId = run.trip.id;
+    this.serviceDate = formatDay(run.serviceDay);
+    this.platformCode = stop.platformCode;
+    this.isPlatformChanged = run.isPlatformChanged(call.position);
     this.headwayMin = headway && toHeadwayMinutes(headway.seconds);
   }
 }

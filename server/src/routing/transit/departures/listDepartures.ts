@@ -50,8 +50,15 @@ function findNextCalls(
   return nextCalls;
 }
 
-function createDeparture({ call, run }: UpcomingCall): Departure {
-  return new CallDeparture(call, run);
+function createDeparture(
+  { stops }: Timetable,
+  { call, run }: UpcomingCall,
+): Departure {
+  return new CallDeparture(
+    call,
+    run,
+    stops[run.stops[call.position].stopIndex],
+  );
 }
 
 /** The next departures of a stop group within 24 h, cancelled ones included. */
@@ -62,7 +69,7 @@ export function listDepartures(
   limit: number,
 ): Departure[] {
   return findNextCalls(data, groupIndex, fromSeconds, limit, limit).map(
-    createDeparture,
+    upcoming => createDeparture(data.timetable, upcoming),
   );
 }
 
@@ -78,7 +85,7 @@ export function listNearbyDepartures(
     fromSeconds,
     MAX_NEARBY_COUNT,
     NEARBY_COUNT_PER_DESTINATION,
-  ).map(createDeparture);
+  ).map(upcoming => createDeparture(data.timetable, upcoming));
 }
 
 /** In display order. */

@@ -1,19 +1,13 @@
 import { Interner } from '../../../utils/interner.js';
 import type { TransitData } from '../realtime/types.js';
 import type { Run } from '../timetable/run.js';
-import type {
-  Pattern,
-  Schedule,
-  Timetable,
-  TransitStop,
-} from '../timetable/types.js';
+import type { Pattern, Schedule, Timetable } from '../timetable/types.js';
 
 /** A position of a pattern at which riders can board. */
 export interface BoardingCall {
   patternIndex: number;
   pattern: Pattern;
   position: number;
-  stop: TransitStop;
   lineId: string;
   headsign: string;
   /** Equal for the calls of one line and headsign. */
@@ -44,7 +38,6 @@ export function listScheduleCalls(
             patternIndex: firstPatternIndex + index,
             pattern,
             position,
-            stop: timetable.stops[stopIndex],
             lineId: timetable.routes[pattern.routeIndex].line.id,
             headsign: patternStop.headsign,
             destinationKey,

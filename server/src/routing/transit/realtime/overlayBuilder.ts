@@ -33,6 +33,7 @@ export class OverlayBuilder {
     getOrCreate(this.updates, serviceDay, () => new Map()).set(tripIndex, {
       status,
       callIndex,
+      stops: null,
     });
 
     if (callIndex + stopCount > this.calls.callStates.length) {

@@ -1,4 +1,4 @@
-import type { Schedule, Timetable } from '../timetable/types.js';
+import type { PatternStop, Schedule, Timetable } from '../timetable/types.js';
 
 export const CallState = { scheduled: 0, predicted: 1, skipped: 2 } as const;
 
@@ -6,6 +6,8 @@ export interface RunUpdate {
   status: 'running' | 'cancelled' | 'deleted';
   /** Index of the run's first stop in the overlay's per-call arrays. */
   callIndex: number;
+  /** The pattern's stops with the run's platform changes; null without any. */
+  stops: PatternStop[] | null;
 }
 
 /** What is known beyond the timetable. Immutable plain data, replaced whole. */

@@ -7,7 +7,13 @@ import {
   type RunUpdate,
   type TransitData,
 } from '../realtime/types.js';
-import type { Pattern, Schedule, Timetable, Trip } from './types.js';
+import type {
+  Pattern,
+  PatternStop,
+  Schedule,
+  Timetable,
+  Trip,
+} from './types.js';
 
 export function getTimeZone(timetable: Timetable, pattern: Pattern): string {
   return timetable.feeds[timetable.routes[pattern.routeIndex].feedIndex]
@@ -18,6 +24,8 @@ export function getTimeZone(timetable: Timetable, pattern: Pattern): string {
 export class Run {
   readonly trip: Trip;
   readonly pattern: Pattern;
+  /** The stops served: those of `pattern`, unless a platform has changed. */
+  readonly stops: PatternStop[];
   readonly status: RunUpdate['status'];
   private readonly schedule: Schedule;
   private readonly update: RunUpdate | undefined;
@@ -36,6 +44,7 @@ export class Run {
       this.schedule.trips[addedTripIndex < 0 ? tripIndex : addedTripIndex];
     this.pattern = this.schedule.patterns[this.trip.patternIndex];
     this.update = overlay.updates.get(serviceDay)?.get(tripIndex);
+    this.stops = this.update?.stops ?? this.pattern.stops;
     this.status = this.update?.status ?? 'running';
     this.startSeconds =
       getServiceDayStart(serviceDay, getTimeZone(timetable, this.pattern)) +
@@ -84,6 +93,12 @@ export class Run {
 
   hasPrediction(position: number): boolean {
     return this.getCallState(position) === CallState.predicted;
+  }
+
+  isPlatformChanged(position: number): boolean {
+    return (
+      this.stops[position].stopIndex !== this.pattern.stops[position].stopIndex
+    );
   }
 
   /** True at every position of a cancelled or deleted run. */

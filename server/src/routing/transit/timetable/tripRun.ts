@@ -19,6 +19,7 @@ export interface TripCall extends Omit<
   departureSeconds: number;
   hasRealtime: boolean;
   isSkipped: boolean;
+  isPlatformChanged: boolean;
 }
 
 /** A trip on one service day, as it is currently expected to run. */
@@ -34,7 +35,7 @@ export interface TripRun {
 }
 
 function describeRun({ timetable }: TransitData, run: Run): TripRun {
-  const calls = run.pattern.stops.map((patternStop, position) => ({
+  const calls = run.stops.map((patternStop, position) => ({
     stop: timetable.stops[patternStop.stopIndex],
     scheduledArrivalSeconds: run.getScheduledArrival(position),
     scheduledDepartureSeconds: run.getScheduledDeparture(position),
@@ -42,6 +43,7 @@ function describeRun({ timetable }: TransitData, run: Run): TripRun {
     departureSeconds: run.getDeparture(position),
     hasRealtime: run.hasPrediction(position),
     isSkipped: run.isSkipped(position),
+    isPlatformChanged: run.isPlatformChanged(position),
     stopIndex: patternStop.stopIndex,
     headsign: patternStop.headsign,
     canBoard: patternStop.canBoard,
