@@ -5,7 +5,7 @@ import type { StoreApi } from 'zustand';
 import { queryClient } from '../../src/api/queryClient';
 import { DEFAULT_LANGUAGE } from '../../src/constants/languages';
 import { i18n } from '../../src/i18n';
-import { useServerTimeStore } from '../../src/store/serverTime';
+import { useClockStore } from '../../src/store/clock';
 import { useSessionStore } from '../../src/store/session';
 import { useSettingsStore } from '../../src/store/settings';
 import { useFakeBillingStore } from '../fakes/billing';
@@ -28,7 +28,7 @@ beforeEach(async () => {
 
   resetStore(useSessionStore);
   resetStore(useSettingsStore);
-  resetStore(useServerTimeStore);
+  resetStore(useClockStore);
   resetStore(useFakeBillingStore);
   resetStore(useFakeDeviceStore);
   resetStore(useDeviceLogStore);

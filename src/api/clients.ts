@@ -2,13 +2,12 @@ import axios, {
   isAxiosError,
   isCancel,
   type AxiosInstance,
-  type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
 import { SECOND_MS } from '../constants/time';
 import { getLanguage } from '../i18n';
-import { setServerTime } from '../store/serverTime';
 import { expireSession, useSessionStore } from '../store/session';
+import { measureClockOffset, recordSendTime } from './clockMeasurement';
 import { toApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
@@ -37,7 +36,8 @@ function createClient(): AxiosInstance {
   client.interceptors.request.use(addLanguageHeader, null, {
     synchronous: true,
   });
-  client.interceptors.response.use(recordServerTime, handleRequestError);
+  client.interceptors.request.use(recordSendTime, null, { synchronous: true });
+  client.interceptors.response.use(measureClockOffset, handleRequestError);
   return client;
 }
 
@@ -58,15 +58,6 @@ function addLanguageHeader(
 ): InternalAxiosRequestConfig {
   config.headers.set('Accept-Language', getLanguage());
   return config;
-}
-
-function recordServerTime(response: AxiosResponse): AxiosResponse {
-  const serverTimeMs = Date.parse(response.headers.date);
-
-  if (!Number.isNaN(serverTimeMs)) {
-    setServerTime(serverTimeMs);
-  }
-  return response;
 }
 
 function handleRequestError(error: unknown): never {

@@ -10,7 +10,7 @@ import { regionQueryOptions } from '../api/region';
 import { i18n, selectLanguage } from '../i18n';
 import { setTimeZone } from '../i18n/moment';
 import type { Services, Unsubscribe } from '../services';
-import { useServerTimeStore } from '../store/serverTime';
+import { useClockStore } from '../store/clock';
 import {
   clearSession,
   persistSession,
@@ -30,7 +30,7 @@ export async function initializeApp(services: Services): Promise<Unsubscribe> {
     persistSession(services.secureStorage),
     persistQueries(),
     useSettingsStore.persist.rehydrate(),
-    useServerTimeStore.persist.rehydrate(),
+    useClockStore.persist.rehydrate(),
   ]);
 
   // The iOS keychain outlives a reinstall, but a new installation starts as a guest.

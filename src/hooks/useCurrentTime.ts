@@ -1,16 +1,22 @@
 import { useEffect, useState } from 'react';
 import { focusManager } from '@tanstack/react-query';
+import {
+  getCurrentTime,
+  getCurrentTimeMs,
+  useClockStore,
+} from '../store/clock';
 import { useIsForeground } from './useIsForeground';
 
 /**
- * The device's time, updated every `intervalMs` in the foreground and at once
- * on resume. Call it in the smallest component that shows the time.
+ * The app's time, updated every `intervalMs` in the foreground, and at once on resume
+ * and when the clock offset changes. Call it in the smallest component that shows the time.
  */
 export function useCurrentTime(intervalMs: number): Date {
-  const [now, setNow] = useState(() => new Date());
+  const [now, setNow] = useState(getCurrentTime);
   const isForeground = useIsForeground();
 
-  useEffect(() => focusManager.subscribe(() => setNow(new Date())), []);
+  useEffect(() => focusManager.subscribe(() => setNow(getCurrentTime())), []);
+  useEffect(() => useClockStore.subscribe(() => setNow(getCurrentTime())), []);
 
   useEffect(() => {
     if (!isForeground) {
@@ -23,10 +29,10 @@ export function useCurrentTime(intervalMs: number): Date {
     function scheduleTick(): void {
       timeoutId = setTimeout(
         () => {
-          setNow(new Date());
+          setNow(getCurrentTime());
           scheduleTick();
         },
-        intervalMs - (Date.now() % intervalMs),
+        intervalMs - (getCurrentTimeMs() % intervalMs),
       );
     }
 

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { advanceTime } from '../../../dev/testing';
+import { useClockStore } from '../../store/clock';
 import { useCurrentTime } from '../useCurrentTime';
 
 function renderClock() {
@@ -23,6 +24,14 @@ it('does not tick in the background', async () => {
   await advanceTime(65_000);
 
   expect(result.current).toBe('2027-01-11T07:12:00.000Z');
+});
+
+it('updates at once when the clock offset changes', async () => {
+  const result = renderClock();
+
+  await act(async () => useClockStore.setState({ clockOffsetMs: 240_000 }));
+
+  expect(result.current).toBe('2027-01-11T07:08:00.000Z');
 });
 
 it('updates at once on resume', async () => {

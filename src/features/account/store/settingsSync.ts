@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { fetchSettings, patchSettings } from '../../../api/account';
 import type { Schemas } from '../../../api/types';
-import { estimateServerTime } from '../../../store/serverTime';
+import { getCurrentTimeMs } from '../../../store/clock';
 import { useSessionStore } from '../../../store/session';
 import type { Settings } from '../../../store/settings';
 import {
@@ -52,7 +52,7 @@ export function recordChangeTimes(previousSettings: Settings): void {
   );
   const changeTimesMs = { ...useSyncStore.getState().changeTimesMs };
   for (const name of Object.keys(changes)) {
-    changeTimesMs[name] = estimateServerTime().getTime();
+    changeTimesMs[name] = getCurrentTimeMs();
   }
   useSyncStore.setState({ changeTimesMs });
 }

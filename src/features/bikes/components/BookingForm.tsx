@@ -6,7 +6,6 @@ import type { Schemas } from '../../../api/types';
 import { Badge, Banner, Chip, Text } from '../../../components/ui';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { estimateServerTime } from '../../../store/serverTime';
 import { spacing } from '../../../theme';
 import {
   formatDuration,
@@ -103,7 +102,7 @@ function ProjectedHoldTimes({
 }: {
   startDelayMin: number;
 }): ReactElement {
-  const nowMs = estimateServerTime(useCurrentTime(SECOND_MS)).getTime();
+  const nowMs = useCurrentTime(SECOND_MS).getTime();
 
   return (
     <HoldTimes

@@ -8,9 +8,8 @@ import { POI_QUERY_KEY } from '../../../api/pois';
 import type { Schemas } from '../../../api/types';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { useServices } from '../../../services';
-import { estimateServerTime } from '../../../store/serverTime';
+import { getCurrentTime } from '../../../store/clock';
 import { useSessionStore } from '../../../store/session';
-import { pinClockOffset } from '../store/holdClock';
 import { buildBookingRequest } from '../utils/bookingRules';
 import { getBookingQueryKey } from './useCurrentBooking';
 
@@ -36,7 +35,6 @@ export function useBookingActions(): BookingActions {
     onSuccess: async booking => {
       const queryKey = getBookingQueryKey(booking.userId);
 
-      pinClockOffset(booking.id);
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, booking);
       haptics.play('success');
@@ -62,7 +60,7 @@ export function useBookingActions(): BookingActions {
     confirm: (stationId, startDelayMin) =>
       runTask(() =>
         createBooking(
-          buildBookingRequest(stationId, startDelayMin, estimateServerTime()),
+          buildBookingRequest(stationId, startDelayMin, getCurrentTime()),
         ),
       ),
     start: bookingId => runTask(() => startBooking(bookingId)),

@@ -4,8 +4,8 @@ import { USER_QUERY_KEY } from '../../../api/queryClient';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import type { Schemas } from '../../../api/types';
 import { useClockSnapshot } from '../../../hooks/useClockSnapshot';
+import { getCurrentTime } from '../../../store/clock';
 import { useIsSignedIn, useSessionStore } from '../../../store/session';
-import { getHoldTime } from '../store/holdClock';
 import { getBookingState } from '../utils/bookingRules';
 
 type BikeBooking = Schemas['BikeBooking'];
@@ -31,7 +31,7 @@ export function useCurrentBooking(): CurrentBooking {
     enabled: useIsSignedIn(),
   });
   const state = useClockSnapshot(
-    () => data && getBookingState(data, getHoldTime(data.id, new Date())),
+    () => data && getBookingState(data, getCurrentTime()),
     data?.state === 'held',
   );
 

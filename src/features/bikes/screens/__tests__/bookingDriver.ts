@@ -6,7 +6,6 @@ import {
 } from '../../../../../dev/testing/nearbyDriver';
 import { pressControl } from '../../../../../dev/testing/pressControl';
 import type { Schemas } from '../../../../api/types';
-import { useHoldClockStore } from '../../store/holdClock';
 
 const BOOKING_URL = `/bookings/${heldBookingFixture.id}`;
 export const HELD_CARD_LABEL =
@@ -35,7 +34,6 @@ export async function openHeldBooking() {
 }
 
 export function mockBookingApi() {
-  useHoldClockStore.setState(useHoldClockStore.getInitialState());
   mockNearbyApi();
   mockCurrentBooking(null);
   publicApiMock.onGet('/plan').reply(200, { itineraries: [] });

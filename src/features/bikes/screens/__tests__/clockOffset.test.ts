@@ -44,7 +44,10 @@ describe.each([30, -30])(
       await openForm();
       await pressControl('Confirm booking');
 
-      await advanceTime(MINUTE_MS);
+      publicApiMock.onGet('/region').reply(() => {
+        jest.setSystemTime(Date.now() + MINUTE_MS);
+        return [200, regionFixture, { date: FIXTURE_NOW.toUTCString() }];
+      });
       await publicClient.get('/region');
       await advanceTime(1000);
 

@@ -6,7 +6,7 @@ import {
 import { signInTestUser, TEST_SESSION } from '../../../../../dev/testing';
 import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
 import type { Schemas } from '../../../../api/types';
-import { useServerTimeStore } from '../../../../store/serverTime';
+import { useClockStore } from '../../../../store/clock';
 import { activateTicket } from '../activateTicket';
 import { syncWallet } from '../syncWallet';
 import { readWallet } from '../walletStore';
@@ -46,15 +46,15 @@ it('stores an unsynced activation at the current time', async () => {
   ]);
 });
 
-it('uses the last server time when the device clock is behind it', async () => {
+it('uses the server time when the device clock is behind it', async () => {
   const wallet = await createWallet([buildTicket({ id: 'a' })]);
-  const lastServerTimeMs = Date.parse('2027-01-11T10:00:00Z');
-  useServerTimeStore.setState({ lastServerTimeMs });
+  const serverTimeMs = Date.parse('2027-01-11T10:00:00Z');
+  useClockStore.setState({ clockOffsetMs: Date.now() - serverTimeMs });
 
   await wallet.activateTicket('a');
 
   expect(await wallet.listActivations()).toMatchObject([
-    { activatedAtMs: lastServerTimeMs },
+    { activatedAtMs: serverTimeMs },
   ]);
 });
 
