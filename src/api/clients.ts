@@ -6,7 +6,7 @@ import axios, {
 } from 'axios';
 import { SECOND_MS } from '../constants/time';
 import { getLanguage } from '../i18n';
-import { expireSession, useSessionStore } from '../store/session';
+import { endSession, expireSession, useSessionStore } from '../store/session';
 import { measureClockOffset, recordSendTime } from './clockMeasurement';
 import { toApiError } from './errors';
 
@@ -42,8 +42,9 @@ function createClient(): AxiosInstance {
 }
 
 function getAuthorization(): string | null {
-  const { token } = useSessionStore.getState();
-  return token === null ? null : `Bearer ${token}`;
+  const { token, endedToken } = useSessionStore.getState();
+  const bearerToken = token ?? endedToken;
+  return bearerToken ? `Bearer ${bearerToken}` : null;
 }
 
 function addAuthorizationHeader(
@@ -69,7 +70,11 @@ function handleRequestError(error: unknown): never {
   const hasCurrentToken =
     error.config?.headers.Authorization === getAuthorization();
   if (error.response?.status === 401 && hasCurrentToken) {
-    expireSession();
+    if (error.response.data?.code === 'session_ended') {
+      endSession();
+    } else {
+      expireSession();
+    }
   }
 
   throw toApiError(error);

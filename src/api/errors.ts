@@ -65,3 +65,8 @@ export function isConnectionError(error: unknown): boolean {
   const kind = getErrorKind(error);
   return kind === 'offline' || kind === 'timeout';
 }
+
+/** True when the server refused the token: the session expired or was ended, or the account was deleted. */
+export function isSessionError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}

@@ -7,6 +7,8 @@ interface Session {
   token: string | null;
   /** Outlives an expired token, so that the wallet keeps showing this user's tickets. */
   userId: string | null;
+  /** The token of a session that another device ended. The server accepts it only for ticket activations and sign-out. */
+  endedToken?: string;
 }
 
 const GUEST_SESSION: Session = { token: null, userId: null };
@@ -18,17 +20,25 @@ export function useIsSignedIn(): boolean {
 }
 
 export function startSession(session: { token: string; userId: string }): void {
-  useSessionStore.setState(session);
+  useSessionStore.setState(session, true);
 }
 
 /** For a token that the server refuses. Keeps `userId`. */
 export function expireSession(): void {
-  useSessionStore.setState({ token: null });
+  useSessionStore.setState({ token: null, endedToken: undefined });
+}
+
+/** For a session that another device ended. Keeps `userId`, and the token as `endedToken`. */
+export function endSession(): void {
+  useSessionStore.setState(({ token, endedToken }) => ({
+    token: null,
+    endedToken: token ?? endedToken,
+  }));
 }
 
 /** For sign-out and account deletion. */
 export function clearSession(): void {
-  useSessionStore.setState(GUEST_SESSION);
+  useSessionStore.setState(GUEST_SESSION, true);
 }
 
 /** Loads the stored session, then stores every change. */

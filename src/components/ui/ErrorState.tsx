@@ -1,9 +1,10 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError, getErrorKind } from '../../api/errors';
+import { ApiError, getErrorKind, isSessionError } from '../../api/errors';
 import { StateMessage } from './StateMessage';
 
 const BUSY_STATUSES = [429, 503];
@@ -11,6 +12,7 @@ const ERROR_ICONS = {
   offline: WifiOff,
   timeout: Hourglass,
   busy: Hourglass,
+  session: LockKeyhole,
   server: CloudAlert,
 };
 
@@ -20,7 +22,7 @@ interface ErrorStateProps {
   isCompact?: boolean;
 }
 
-/** A failed request: no connection, timeout, busy server or server error. */
+/** A failed request: no connection, timeout, busy server, ended session or server error. */
 export function ErrorState({
   error,
   onRetry,
@@ -42,6 +44,9 @@ export function ErrorState({
 
 /** The key of the error's title and message under `errors` in the common namespace. */
 export function categorizeError(error: unknown): keyof typeof ERROR_ICONS {
+  if (isSessionError(error)) {
+    return 'session';
+  }
   if (
     error instanceof ApiError &&
     BUSY_STATUSES.some(status => status === error.status)

@@ -10,7 +10,7 @@ import {
 
 // Every hash in this file is an HMAC keyed with AUTH_SECRET.
 
-/** Only the row with the highest id of its scope can be redeemed. */
+/** A row with isMailed replaces the rows of its scope that have a lower id. */
 export const emailCodes = pgTable(
   'email_codes',
   {
@@ -19,6 +19,8 @@ export const emailCodes = pgTable(
     scopeHash: text().notNull(),
     codeHash: text().notNull(),
     failedAttemptCount: integer().notNull().default(0),
+    /** False until the SMTP server confirms the mail, which can arrive without that confirmation. */
+    isMailed: boolean().notNull().default(true),
     isRedeemed: boolean().notNull().default(false),
     /** Of the request that redeemed the code, if it had an Idempotency-Key. */
     idempotencyKeyHash: text(),

@@ -16,6 +16,8 @@ export const sessions = pgTable(
     deviceId: uuid().references(() => devices.id, { onDelete: 'set null' }),
     /** Null until PUT /device receives a pushToken. */
     pushToken: text(),
+    /** Set when another of the user's sessions ends this one. */
+    endedAt: timestamp({ withTimezone: true }),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [

@@ -3,6 +3,7 @@ import {
   boolean,
   check,
   doublePrecision,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -10,6 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { LANGUAGES } from '../../language.js';
+import { bytea } from '../columns.js';
 
 export const UNIQUE_EMAIL_CONSTRAINT = 'users_email_unique';
 
@@ -20,6 +22,12 @@ export const users = pgTable('users', {
   displayName: text().notNull().default(''),
   phone: text(),
   createdAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+/** Lets a device tell a deletion from an expired session or a restored backup. */
+export const deletedUsers = pgTable('deleted_users', {
+  /** SHA-256 of the user's id. */
+  idHash: bytea().primaryKey(),
 });
 
 export const languageEnum = pgEnum('language', LANGUAGES);
@@ -36,6 +44,8 @@ export const userSettings = pgTable(
     alertsEnabled: boolean().notNull(),
     /** Null follows the device's language. */
     language: languageEnum(),
+    /** By setting name, when the user last changed it. Null in a row that has only updatedAt. */
+    changeTimesMs: jsonb().$type<Partial<Record<string, number>>>(),
     updatedAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [

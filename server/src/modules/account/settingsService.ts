@@ -16,8 +16,14 @@ function serializeSettings(
   { userId, pushToken }: Session,
   row: typeof userSettings.$inferSelect | undefined,
 ): Settings {
+  const { stepFreeDefault, speechRate, alertsEnabled, language } =
+    row ?? DEFAULT_PREFERENCES;
+
   return {
-    ...(row ?? DEFAULT_PREFERENCES),
+    stepFreeDefault,
+    speechRate,
+    alertsEnabled,
+    language,
     userId,
     pushToken,
     updatedAt: row?.updatedAt.toISOString() ?? null,

@@ -28,20 +28,41 @@ export function createUnauthenticatedProblem(): HttpProblem {
 }
 
 /** Route middleware that responds with 401 unless the request has a current session. */
-export function requireSession({
-  database,
-  clock,
-}: SessionDependencies): RequestHandler {
+export function requireSession(
+  dependencies: SessionDependencies,
+): RequestHandler {
+  return createSessionMiddleware(dependencies, { isEndedAllowed: false });
+}
+
+/** Also admits a session that another one ended, so that its device can report the activations that it made offline. */
+export function requireCurrentOrEndedSession(
+  dependencies: SessionDependencies,
+): RequestHandler {
+  return createSessionMiddleware(dependencies, { isEndedAllowed: true });
+}
+
+function createSessionMiddleware(
+  { database, clock }: SessionDependencies,
+  { isEndedAllowed }: { isEndedAllowed: boolean },
+): RequestHandler {
   return async (request, response, next) => {
     const now = clock.getCurrentTime();
     const token = request.get('Authorization')?.match(BEARER_PATTERN)?.[1];
     const session = token && (await findSession(database, token, now));
-    if (!session) {
+    if (!session || (session.endedAt && !isEndedAllowed)) {
       response.set('WWW-Authenticate', 'Bearer');
-      throw createUnauthenticatedProblem();
+      throw session
+        ? new HttpProblem(
+            401,
+            'session_ended',
+            "Another of the user's sessions ended this one",
+          )
+        : createUnauthenticatedProblem();
     }
 
-    await extendSession(database, session, now);
+    if (!session.endedAt) {
+      await extendSession(database, session, now);
+    }
     request.session = session;
     next();
   };

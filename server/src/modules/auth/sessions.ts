@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lte, ne } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { sessions } from '../../db/schema/sessions.js';
 
@@ -7,6 +7,7 @@ const TOKEN_BYTE_COUNT = 32;
 const SESSION_LIFETIME_MS = 90 * 24 * 60 * 60_000;
 // Bounds the writes that extension causes to one per session and day.
 const EXTENSION_INTERVAL_MS = 24 * 60 * 60_000;
+const MAX_SESSIONS_PER_USER = 20;
 
 export type Session = typeof sessions.$inferSelect;
 
@@ -64,6 +65,39 @@ export async function extendSession(
       .set({ expiresAt })
       .where(eq(sessions.id, session.id));
   }
+}
+
+/** The ended sessions keep their rows, for the routes that use requireCurrentOrEndedSession. */
+export async function endOtherSessions(
+  database: Database | Transaction,
+  { id, userId }: Session,
+  now: Date,
+): Promise<void> {
+  await database
+    .update(sessions)
+    .set({ endedAt: now })
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        ne(sessions.id, id),
+        isNull(sessions.endedAt),
+      ),
+    );
+}
+
+/** Leaves room for one new session, by deleting the ended sessions first and then the least recently used. */
+export async function deleteExcessSessions(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const excessIds = transaction
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(isNull(sessions.endedAt)), desc(sessions.expiresAt))
+    .offset(MAX_SESSIONS_PER_USER - 1);
+
+  await transaction.delete(sessions).where(inArray(sessions.id, excessIds));
 }
 
 export async function deleteSession(
