@@ -3,6 +3,7 @@ WORKDIR /app
 COPY package.json package-lock.json ./
 RUN npm ci
 COPY build.js tsconfig.json ./
+COPY proto proto
 COPY src src
 RUN npm run build && npm prune --omit=dev
 

@@ -28,7 +28,7 @@ const namedZodImport = {
 };
 
 export default defineConfig(
-  globalIgnores(['dist', '.output']),
+  globalIgnores(['proto/', 'dist', '.output']),
   js.configs.recommended,
   typescript.configs.strict,
   {

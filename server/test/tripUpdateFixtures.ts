@@ -1,9 +1,9 @@
-import bindings from 'gtfs-realtime-bindings';
+import { transit_realtime } from '#gtfs-realtime';
 import { parseTripUpdates } from '../src/feeds/gtfs-realtime/tripUpdates.js';
 import { buildRealtimeOverlay } from '../src/routing/transit/realtime/buildOverlay.js';
 import { parseClockTime, TEST_FEED_ID } from './textTimetable.js';
 
-const { FeedMessage } = bindings.transit_realtime;
+const { FeedMessage } = transit_realtime;
 
 /** Encodes TripUpdate messages, given in their JSON form, as a feed. */
 export function encodeTripUpdates(tripUpdates, header = {}) {

@@ -1,4 +1,4 @@
-import type { transit_realtime } from 'gtfs-realtime-bindings';
+import type { transit_realtime } from '#gtfs-realtime';
 import type { DateTime } from 'luxon';
 import type { Language } from '../../src/language.js';
 import { toLocalTime } from '../sample-region/transit/calendar.js';

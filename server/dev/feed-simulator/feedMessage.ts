@@ -1,8 +1,8 @@
-import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { transit_realtime } from '#gtfs-realtime';
 
 export type FeedEntity = transit_realtime.IFeedEntity;
 
-export const { Alert, TripDescriptor, TripUpdate } = bindings.transit_realtime;
+export const { Alert, TripDescriptor, TripUpdate } = transit_realtime;
 
 export function toEpochSeconds(instant: Date): number {
   return Math.floor(instant.getTime() / 1000);
@@ -11,7 +11,7 @@ export function toEpochSeconds(instant: Date): number {
 export function encodeFeedMessage(entities: FeedEntity[], now: Date): Buffer {
   const header = { gtfsRealtimeVersion: '2.0', timestamp: toEpochSeconds(now) };
   return Buffer.from(
-    bindings.transit_realtime.FeedMessage.encode({
+    transit_realtime.FeedMessage.encode({
       header,
       entity: entities,
     }).finish(),

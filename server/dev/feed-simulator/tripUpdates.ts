@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { transit_realtime } from 'gtfs-realtime-bindings';
+import type { transit_realtime } from '#gtfs-realtime';
 import type { DateTime } from 'luxon';
 import {
   formatGtfsDate,

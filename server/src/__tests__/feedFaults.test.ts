@@ -1,6 +1,7 @@
 import type { RequestListener } from 'node:http';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 import { createTestServer } from '../../test/testServer.js';
+import { activateDataset } from '../dataset/datasetStorage.js';
 import { startListener } from '../http/drainableListener.js';
 
 const DEFAULT_POSITION = { lat: 45.69, lon: 5.912 };
@@ -26,9 +27,10 @@ const feedListener = await startListener(
 );
 afterAll(feedListener.drainConnections);
 
-const { client, clock, simulator, pollFeeds } = await createTestServer({
-  feedBaseUrl: `http://127.0.0.1:${feedListener.port}`,
-});
+const { client, clock, database, dataset, simulator, pollFeeds } =
+  await createTestServer({
+    feedBaseUrl: `http://127.0.0.1:${feedListener.port}`,
+  });
 
 async function pollWithFault(listener: RequestListener | null) {
   faultListener = listener;
@@ -109,6 +111,21 @@ it('does not call an alert unknown while its feed is failing', async () => {
   const { body } = await client.get('/alerts/bus:strike');
 
   expect(body).toMatchObject({ status: 503, code: 'alerts_unavailable' });
+});
+
+it('keeps the known alerts across an import while their feed is failing', async () => {
+  await pollWithFault((_request, response) => response.writeHead(503).end());
+  const { body: previousBody } = await client.get('/alerts');
+
+  const id = await activateDataset(database, dataset, clock.getCurrentTime());
+  await expect
+    .poll(async () => (await client.get('/health')).body.dataset.id, {
+      timeout: 60_000,
+    })
+    .toBe(id);
+
+  expect(previousBody.alerts).not.toEqual([]);
+  expect((await client.get('/alerts')).body).toEqual(previousBody);
 });
 
 it('answers requests before a hanging poll ends', async () => {

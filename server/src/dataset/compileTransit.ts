@@ -38,21 +38,25 @@ interface CompiledTransit extends Pick<
 }
 
 async function readTransitFeed(
-  { id, gtfsSource, mode }: TransitFeedConfig,
+  { id, gtfsSource, requestHeaders, mode }: TransitFeedConfig,
   onProgress: ImportProgressListener,
 ): Promise<SourceFeed> {
   const step = `Reading transit feed "${id}"`;
   onProgress(step);
 
   try {
-    return await readSource(gtfsSource, async path => {
-      const gtfs = await readGtfsFeed(path, {
-        mode,
-        onProgress: ({ fileName, fraction }) =>
-          onProgress(step, `${formatPercentage(fraction)} ${fileName}`),
-      });
-      return { id, gtfs, flex: await readFlexFeed(path, id, gtfs) };
-    });
+    return await readSource(
+      gtfsSource,
+      async path => {
+        const gtfs = await readGtfsFeed(path, {
+          mode,
+          onProgress: ({ fileName, fraction }) =>
+            onProgress(step, `${formatPercentage(fraction)} ${fileName}`),
+        });
+        return { id, gtfs, flex: await readFlexFeed(path, id, gtfs) };
+      },
+      requestHeaders,
+    );
   } catch (error) {
     throw error instanceof InputError
       ? new InputError(`Transit feed "${id}": ${error.message}`)

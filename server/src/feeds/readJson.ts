@@ -12,7 +12,9 @@ export async function parseFileContent<Content>(
   schema: ZodType<Content>,
 ): Promise<Content> {
   const value = await content.catch((error: unknown) => {
-    throw new InputError(`${fileName}: ${getErrorMessage(error)}`);
+    throw new InputError(`${fileName}: ${getErrorMessage(error)}`, {
+      cause: error,
+    });
   });
 
   const result = schema.safeParse(value);

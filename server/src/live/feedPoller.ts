@@ -1,8 +1,11 @@
 import type { Logger } from 'pino';
 import type { Clock } from '../clock.js';
 import { getErrorMessage } from '../InputError.js';
+import { findRetryAfterMs } from '../utils/download.js';
 
-const RETRY_INTERVAL_MS = 15_000;
+const MIN_BACKOFF_MS = 15_000;
+const MAX_BACKOFF_MS = 120_000;
+const MAX_RETRY_AFTER_MS = 3_600_000;
 const FAILURE_THRESHOLD = 2;
 const MAX_CLOCK_SKEW_HOURS = 24;
 
@@ -26,11 +29,17 @@ export interface PollerDependencies {
   logger: Logger;
 }
 
+function computeBackoffMs(failureCount: number): number {
+  return Math.min(MIN_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+}
+
 /** Polls one feed in the background. Readers get the last good result and never wait for the network. */
 export class FeedPoller<Value> {
   private lastResult: PollResult<Value> | null = null;
   private lastError: string | null = null;
   private consecutiveFailureCount = 0;
+  /** The end of the publisher's last Retry-After. */
+  private retryAtMs = 0;
   private pollQueue = Promise.resolve();
   private timer: NodeJS.Timeout | undefined;
   private isStopped = false;
@@ -44,6 +53,24 @@ export class FeedPoller<Value> {
   pollNow(): Promise<void> {
     this.pollQueue = this.pollQueue.then(() => this.runPoll());
     return this.pollQueue;
+  }
+
+  /** Polls now, unless the publisher has asked for a delay that has not ended. */
+  async startPolling(): Promise<void> {
+    const delayMs = this.retryAtMs - Date.now();
+    if (delayMs > 0) {
+      this.schedulePoll(delayMs);
+    } else {
+      await this.pollNow();
+    }
+  }
+
+  /** Continues from the poller that served the same feed before an import. */
+  inheritState(previous: FeedPoller<Value>): void {
+    this.lastResult = previous.lastResult;
+    this.lastError = previous.lastError;
+    this.consecutiveFailureCount = previous.consecutiveFailureCount;
+    this.retryAtMs = previous.retryAtMs;
   }
 
   stopPolling(): void {
@@ -103,9 +130,14 @@ export class FeedPoller<Value> {
     }
   }
 
+  private schedulePoll(delayMs: number): void {
+    if (!this.isStopped) {
+      this.timer = setTimeout(() => this.pollNow(), delayMs).unref();
+    }
+  }
+
   private async runPoll(): Promise<void> {
     clearTimeout(this.timer);
-    let intervalMs = RETRY_INTERVAL_MS;
 
     try {
       const result = await this.loadFeed();
@@ -114,7 +146,7 @@ export class FeedPoller<Value> {
       this.lastResult = result;
       this.lastError = null;
       this.consecutiveFailureCount = 0;
-      intervalMs = result.pollIntervalMs;
+      this.schedulePoll(result.pollIntervalMs);
     } catch (error) {
       this.lastError = getErrorMessage(error);
       this.consecutiveFailureCount += 1;
@@ -122,10 +154,15 @@ export class FeedPoller<Value> {
         { reason: this.lastError },
         'feed poll failed',
       );
-    }
 
-    if (!this.isStopped) {
-      this.timer = setTimeout(() => this.pollNow(), intervalMs).unref();
+      const retryAfterMs = Math.min(
+        findRetryAfterMs(error),
+        MAX_RETRY_AFTER_MS,
+      );
+      this.retryAtMs = Date.now() + retryAfterMs;
+      this.schedulePoll(
+        Math.max(retryAfterMs, computeBackoffMs(this.consecutiveFailureCount)),
+      );
     }
   }
 }

@@ -14,7 +14,16 @@ export interface LiveFeeds {
   isAlertFeedUnavailable(): boolean;
   getRentalSnapshot(): RentalSnapshot;
   listFeedHealth(): LiveFeedHealth[];
-  /** Polls every feed now; each then keeps polling at its own interval. */
+  findPoller(
+    kind: PolledFeed['kind'],
+    id: string,
+  ): FeedPoller<unknown> | undefined;
+  /**
+   * Resolves after the first polls; each feed then keeps polling at its own interval. A feed
+   * starts with the data that it had in `previous`, so an import during an outage loses none.
+   */
+  startPolling(previous?: LiveFeeds): Promise<void>;
+  /** Polls every feed now, without waiting for its interval. */
   pollFeeds(): Promise<void>;
   stopPolling(): void;
 }
@@ -78,6 +87,19 @@ export function createLiveFeeds(
         ...poller.getHealth(),
         matchRate: kind === 'tripUpdates' ? getMatchRate(id) : null,
       })),
+
+    findPoller: (kind, id) =>
+      feeds.find(feed => feed.kind === kind && feed.id === id)?.poller,
+
+    async startPolling(previous) {
+      for (const { id, kind, poller } of feeds) {
+        const previousPoller = previous?.findPoller(kind, id);
+        if (previousPoller) {
+          poller.inheritState(previousPoller);
+        }
+      }
+      await Promise.all(feeds.map(({ poller }) => poller.startPolling()));
+    },
 
     async pollFeeds() {
       await Promise.all(feeds.map(({ poller }) => poller.pollNow()));

@@ -1,3 +1,5 @@
+import type { Clock } from '../clock.js';
+import type { JsonLoader } from '../feeds/gbfs/readGbfsFiles.js';
 import {
   readRentalSystem,
   type RentalSystem,
@@ -6,7 +8,7 @@ import type { VehicleKind } from '../feeds/gbfs/rentalStations.js';
 import type { RentalSnapshot, ServiceState } from '../feeds/gbfs/types.js';
 import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import type { GbfsFeedConfig, Region } from '../region/regionSchema.js';
-import { downloadFeedJson } from './feedDownload.js';
+import { createFeedDownloader } from './feedDownload.js';
 import {
   FeedPoller,
   type PollerDependencies,
@@ -15,6 +17,7 @@ import {
 
 /** How long past its poll interval GBFS data is still used. */
 const STALE_MARGIN_MS = 10 * 60_000;
+const STATIC_FILE_LIFETIME_MS = 10 * 60_000;
 
 export interface RentalFeeds {
   pollersByFeedId: Map<string, FeedPoller<RentalSystem>>;
@@ -22,20 +25,47 @@ export interface RentalFeeds {
   getSnapshot(): RentalSnapshot;
 }
 
-async function loadRentalSystem(
+function createRentalSystemLoader(
   feed: GbfsFeedConfig,
   operatorUrlSchemes: string[],
-): Promise<PollResult<RentalSystem>> {
-  const system = await readRentalSystem(
-    { feedId: feed.id, discoveryUrl: feed.url, operatorUrlSchemes },
-    downloadFeedJson,
-  );
-  const pollIntervalMs = system.pollIntervalSeconds * 1000;
-  return {
-    value: system,
-    updatedAtMs: system.updatedAtMs,
-    maxAgeMs: pollIntervalMs + STALE_MARGIN_MS,
-    pollIntervalMs,
+  clock: Clock,
+): () => Promise<PollResult<RentalSystem>> {
+  const downloadFeed = createFeedDownloader(feed.requestHeaders);
+  const staticFilesByUrl = new Map<string, unknown>();
+  let staticFilesExpireAtMs = 0;
+
+  const loadJson: JsonLoader = async (url, fileKind) => {
+    const content =
+      staticFilesByUrl.get(url) ??
+      JSON.parse(new TextDecoder().decode(await downloadFeed(url)));
+    if (fileKind === 'static') {
+      staticFilesByUrl.set(url, content);
+    }
+    return content;
+  };
+
+  return async () => {
+    const nowMs = clock.getCurrentTime().getTime();
+    if (nowMs >= staticFilesExpireAtMs) {
+      staticFilesByUrl.clear();
+      staticFilesExpireAtMs = nowMs + STATIC_FILE_LIFETIME_MS;
+    }
+
+    const system = await readRentalSystem(
+      { feedId: feed.id, discoveryUrl: feed.url, operatorUrlSchemes },
+      loadJson,
+    ).catch((error: unknown) => {
+      // The cause may be a cached file: an invalid one, or a gbfs.json whose URLs have changed.
+      staticFilesExpireAtMs = 0;
+      throw error;
+    });
+    const pollIntervalMs = system.pollIntervalSeconds * 1000;
+    return {
+      value: system,
+      updatedAtMs: system.updatedAtMs,
+      maxAgeMs: pollIntervalMs + STALE_MARGIN_MS,
+      pollIntervalMs,
+    };
   };
 }
 
@@ -61,10 +91,13 @@ export function createRentalFeeds(
   const pollersByFeedId = new Map(
     region.gbfsFeeds.map(feed => [
       feed.id,
-      new FeedPoller(() => loadRentalSystem(feed, region.operatorUrlSchemes), {
-        clock,
-        logger: logger.child({ feedId: feed.id, kind: 'gbfs' }),
-      }),
+      new FeedPoller(
+        createRentalSystemLoader(feed, region.operatorUrlSchemes, clock),
+        {
+          clock,
+          logger: logger.child({ feedId: feed.id, kind: 'gbfs' }),
+        },
+      ),
     ]),
   );
   const pollers = [...pollersByFeedId.values()];

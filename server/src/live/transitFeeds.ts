@@ -1,5 +1,5 @@
 import { getEpochSeconds } from '../clock.js';
-import { parseAlerts } from '../feeds/gtfs-realtime/alerts.js';
+import { parseAlerts, type FeedAlert } from '../feeds/gtfs-realtime/alerts.js';
 import {
   parseTripUpdates,
   type TripUpdateFeed,
@@ -16,7 +16,7 @@ import type {
   RealtimeOverlay,
   TripUpdateReport,
 } from '../routing/transit/realtime/types.js';
-import { downloadFeedBytes } from './feedDownload.js';
+import { createFeedDownloader } from './feedDownload.js';
 import {
   FeedPoller,
   type PollerDependencies,
@@ -34,7 +34,7 @@ export interface RealtimeState {
 
 export interface TransitFeeds {
   tripUpdatePollersByFeedId: Map<string, FeedPoller<TripUpdateFeed>>;
-  alertPollersByFeedId: Map<string, FeedPoller<ResolvedAlert[]>>;
+  alertPollersByFeedId: Map<string, FeedPoller<FeedAlert[]>>;
   /** Returns the same object until a feed delivers new data or becomes stale. */
   getRealtimeState(): RealtimeState;
   /** Returns the same array until a feed delivers new data. */
@@ -50,7 +50,7 @@ export function createTransitFeeds(
     string,
     FeedPoller<TripUpdateFeed>
   >();
-  const alertPollersByFeedId = new Map<string, FeedPoller<ResolvedAlert[]>>();
+  const alertPollersByFeedId = new Map<string, FeedPoller<FeedAlert[]>>();
 
   function getUpdatedAtMs(timestampSeconds: number | null): number {
     return timestampSeconds === null
@@ -58,10 +58,8 @@ export function createTransitFeeds(
       : timestampSeconds * 1000;
   }
 
-  async function loadTripUpdates(
-    url: string,
-  ): Promise<PollResult<TripUpdateFeed>> {
-    const feed = parseTripUpdates(await downloadFeedBytes(url));
+  function readTripUpdates(bytes: Buffer): PollResult<TripUpdateFeed> {
+    const feed = parseTripUpdates(bytes);
     return {
       value: feed,
       updatedAtMs: getUpdatedAtMs(feed.timestampSeconds),
@@ -69,21 +67,22 @@ export function createTransitFeeds(
     };
   }
 
-  async function loadAlerts(
-    feedId: string,
-    url: string,
-  ): Promise<PollResult<ResolvedAlert[]>> {
-    const { alerts, timestampSeconds } = parseAlerts(
-      await downloadFeedBytes(url),
-    );
+  function readAlerts(bytes: Buffer): PollResult<FeedAlert[]> {
+    const { alerts, timestampSeconds } = parseAlerts(bytes);
     return {
-      value: resolveAlerts(network, feedId, alerts),
+      value: alerts,
       updatedAtMs: getUpdatedAtMs(timestampSeconds),
       ...ALERTS_TIMING,
     };
   }
 
-  for (const { id: feedId, tripUpdatesUrl, alertsUrl } of feeds) {
+  for (const {
+    id: feedId,
+    tripUpdatesUrl,
+    alertsUrl,
+    requestHeaders,
+  } of feeds) {
+    const downloadFeed = createFeedDownloader(requestHeaders);
     if (tripUpdatesUrl) {
       const dependencies = {
         clock,
@@ -91,7 +90,10 @@ export function createTransitFeeds(
       };
       tripUpdatePollersByFeedId.set(
         feedId,
-        new FeedPoller(() => loadTripUpdates(tripUpdatesUrl), dependencies),
+        new FeedPoller(
+          () => downloadFeed(tripUpdatesUrl).then(readTripUpdates),
+          dependencies,
+        ),
       );
     }
     if (alertsUrl) {
@@ -101,7 +103,10 @@ export function createTransitFeeds(
       };
       alertPollersByFeedId.set(
         feedId,
-        new FeedPoller(() => loadAlerts(feedId, alertsUrl), dependencies),
+        new FeedPoller(
+          () => downloadFeed(alertsUrl).then(readAlerts),
+          dependencies,
+        ),
       );
     }
   }
@@ -122,9 +127,12 @@ export function createTransitFeeds(
     },
   );
 
+  const alertFeedIds = [...alertPollersByFeedId.keys()];
   const mergeAlerts = memoizeLastCall(
-    (...alertsByFeed: (ResolvedAlert[] | null)[]) =>
-      alertsByFeed.flatMap(alerts => alerts ?? []),
+    (...alertsByFeed: (FeedAlert[] | null)[]) =>
+      alertsByFeed.flatMap((alerts, index) =>
+        resolveAlerts(network, alertFeedIds[index], alerts ?? []),
+      ),
   );
 
   return {

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { basename, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { streamDownload, type DownloadLimits } from '../utils/download.js';
+import type { RequestHeader } from '../utils/requestHeaders.js';
 import { getErrorMessage, InputError } from '../InputError.js';
 
 const SOURCE_DOWNLOAD_LIMITS: DownloadLimits = {
@@ -34,10 +35,14 @@ export function resolveSource(
   return path;
 }
 
-async function downloadFile(url: string, outputPath: string): Promise<void> {
+async function downloadFile(
+  url: string,
+  outputPath: string,
+  requestHeaders?: RequestHeader[],
+): Promise<void> {
   try {
     await pipeline(
-      streamDownload(url, SOURCE_DOWNLOAD_LIMITS),
+      streamDownload(url, { ...SOURCE_DOWNLOAD_LIMITS, requestHeaders }),
       createWriteStream(outputPath),
     );
   } catch (error) {
@@ -49,6 +54,7 @@ async function downloadFile(url: string, outputPath: string): Promise<void> {
 export async function readSource<Result>(
   source: string,
   readPath: (localPath: string) => Promise<Result>,
+  requestHeaders?: RequestHeader[],
 ): Promise<Result> {
   if (!isUrlSource(source)) {
     return readPath(source);
@@ -59,7 +65,7 @@ export async function readSource<Result>(
   const localPath = join(temporaryDirectory, basename(pathname) || 'download');
 
   try {
-    await downloadFile(source, localPath);
+    await downloadFile(source, localPath, requestHeaders);
     return await readPath(localPath);
   } catch (error) {
     // The message names the URL, without its query string, which may contain an API key.

@@ -20,18 +20,42 @@ const fareSchema = z.union(
   'must have either productId, or baseCents and an optional centsPerKm as integers',
 );
 
+/** Names an environment variable, so that the dataset, which stores the region, holds no secret. */
+const requestHeaderSchema = z.strictObject({
+  origin: z
+    .string()
+    .refine(
+      value => /^https?:/.test(value) && URL.parse(value)?.origin === value,
+      'must be a scheme and a host without a path, such as https://api.example.org',
+    ),
+  name: z
+    .string()
+    .regex(/^[\w-]+$/, 'must be a header name, such as X-Api-Key'),
+  valueVariable: z
+    .string()
+    .regex(
+      /^[A-Z_][A-Z0-9_]*$/,
+      'must be the name of an environment variable, such as BUS_API_KEY',
+    ),
+});
+
 const transitFeedSchema = z.strictObject({
   id: idSchema,
   gtfsSource: sourceSchema,
   tripUpdatesUrl: httpUrlSchema.optional(),
   alertsUrl: httpUrlSchema.optional(),
+  requestHeaders: z.array(requestHeaderSchema).optional(),
   /** Overrides route_type for every route of the feed. */
   mode: z.literal('carpool').optional(),
   /** A product sold in the app, or the tariff of one leg. Absent when the price is unknown. */
   fare: fareSchema.optional(),
 });
 
-const gbfsFeedSchema = z.strictObject({ id: idSchema, url: httpUrlSchema });
+const gbfsFeedSchema = z.strictObject({
+  id: idSchema,
+  url: httpUrlSchema,
+  requestHeaders: z.array(requestHeaderSchema).optional(),
+});
 
 const taxiSchema = z.strictObject({
   name: z.string().min(1),

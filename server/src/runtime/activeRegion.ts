@@ -44,7 +44,7 @@ export function createActiveRegion(
     }
 
     const next = await startRegionRuntime(stored, dependencies);
-    const firstPoll = next.liveFeeds.pollFeeds();
+    const firstPoll = next.liveFeeds.startPolling(previous?.liveFeeds);
     if (previous) {
       // The previous runtime serves until the next one has live data. At startup nothing waits for a feed.
       await firstPoll;

@@ -1,4 +1,4 @@
-import bindings from 'gtfs-realtime-bindings';
+import { transit_realtime } from '#gtfs-realtime';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { readRentalSystem } from '../../../src/feeds/gbfs/readRentalSystem.js';
 import { createFakeClock } from '../../../test/fakeClock.js';
@@ -13,7 +13,7 @@ afterEach(() => simulator.close());
 
 async function fetchFeedMessage(path) {
   const response = await fetch(`${simulator.baseUrl}${path}`);
-  return bindings.transit_realtime.FeedMessage.decode(
+  return transit_realtime.FeedMessage.decode(
     new Uint8Array(await response.arrayBuffer()),
   ).toJSON();
 }

@@ -4,7 +4,17 @@ import { InputError } from '../../InputError.js';
 import { parseFileContent } from '../readJson.js';
 import * as schemas from './fileSchemas.js';
 
-export type JsonLoader = (url: string) => Promise<unknown>;
+const STATUS_FILE_NAMES = [
+  'station_status',
+  'vehicle_status',
+  'free_bike_status',
+];
+
+/** A `static` file describes the system and may come from a cache; a `status` file may not. */
+export type JsonLoader = (
+  url: string,
+  fileKind: 'static' | 'status',
+) => Promise<unknown>;
 
 export interface GbfsFiles {
   system: schemas.SystemInformation;
@@ -74,7 +84,7 @@ export async function readGbfsFiles(
   loadJson: JsonLoader,
 ): Promise<GbfsFiles> {
   const discovery = await parseFileContent(
-    loadJson(discoveryUrl),
+    loadJson(discoveryUrl, 'static'),
     'gbfs.json',
     schemas.discoverySchema,
   );
@@ -86,7 +96,11 @@ export async function readGbfsFiles(
     const feed = discovery.data.feeds.find(
       candidate => candidate.name === name,
     );
-    return feed && parseFileContent(loadJson(feed.url), `${name}.json`, schema);
+    const fileKind = STATUS_FILE_NAMES.includes(name) ? 'status' : 'static';
+    return (
+      feed &&
+      parseFileContent(loadJson(feed.url, fileKind), `${name}.json`, schema)
+    );
   }
 
   const [

@@ -1,4 +1,4 @@
-import type { transit_realtime } from 'gtfs-realtime-bindings';
+import type { transit_realtime } from '#gtfs-realtime';
 import { parseEpochSeconds } from './feedMessage.js';
 
 const MAX_BOUND_SECONDS = Date.UTC(2100, 0, 1) / 1000;

@@ -1,4 +1,4 @@
-import type { transit_realtime } from 'gtfs-realtime-bindings';
+import type { transit_realtime } from '#gtfs-realtime';
 import { compile } from 'html-to-text';
 import type { Language } from '../../language.js';
 

@@ -1,11 +1,11 @@
-import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { transit_realtime } from '#gtfs-realtime';
 import type { Alert } from '../../modules/alerts/schemas.js';
 import { formatServiceDay, parseServiceDay } from '../gtfs/serviceDay.js';
 import { readAlertPeriods, type AlertPeriod } from './alertPeriods.js';
 import { readLocalizedText, type LocalizedText } from './alertText.js';
 import { decodeFeedMessage, getOptionalNumber } from './feedMessage.js';
 
-const { Effect, SeverityLevel } = bindings.transit_realtime.Alert;
+const { Effect, SeverityLevel } = transit_realtime.Alert;
 
 const EFFECTS: Partial<Record<number, Alert['effect']>> = {
   [Effect.NO_SERVICE]: 'noService',

@@ -1,8 +1,8 @@
-import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { transit_realtime } from '#gtfs-realtime';
 import protobuf from 'protobufjs/minimal.js';
 import { getErrorMessage, InputError } from '../../InputError.js';
 
-const { FeedEntity, FeedHeader } = bindings.transit_realtime;
+const { FeedEntity, FeedHeader } = transit_realtime;
 
 // A Protocol Buffers tag is the field number, then three bits of wire type.
 const WIRE_TYPE_MASK = 0b111;

@@ -1,5 +1,5 @@
 // Ids are source ids, and '' when absent. Instants are epoch seconds.
-import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { transit_realtime } from '#gtfs-realtime';
 import { memoizeLastCall } from '../../utils/memoizeLastCall.js';
 import { parseGtfsTime, parseServiceDay } from '../gtfs/serviceDay.js';
 import {
@@ -8,10 +8,9 @@ import {
   parseEpochSeconds,
 } from './feedMessage.js';
 
-const TripRelationship =
-  bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
+const TripRelationship = transit_realtime.TripDescriptor.ScheduleRelationship;
 const StopRelationship =
-  bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
+  transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
 export interface StopTimeEvent {
   timeSeconds: number | null;

@@ -109,3 +109,19 @@ it('does not poll after stopPolling', async () => {
 
   expect(mockLoadFeed).toHaveBeenCalledOnce();
 });
+
+it('doubles the delay after each failure, up to 2 minutes', async () => {
+  useFakeTimers();
+  const { poller, mockLoadFeed } = await createLoadedPoller();
+  const startTimeMs = Date.now();
+  const pollTimesSeconds = [];
+  mockLoadFeed.mockImplementation(async () => {
+    pollTimesSeconds.push((Date.now() - startTimeMs) / 1000);
+    throw new Error('HTTP status 503');
+  });
+
+  await poller.pollNow();
+  await vi.advanceTimersByTimeAsync(350_000);
+
+  expect(pollTimesSeconds).toEqual([0, 15, 45, 105, 225, 345]);
+});

@@ -1,9 +1,9 @@
-import bindings from 'gtfs-realtime-bindings';
+import { transit_realtime } from '#gtfs-realtime';
 import { describe, expect, it } from 'vitest';
 import { decodeFeedMessage } from '../feedMessage.js';
 
 function encodeEntities(entity, header = {}) {
-  return bindings.transit_realtime.FeedMessage.encode({
+  return transit_realtime.FeedMessage.encode({
     header: { gtfsRealtimeVersion: '2.0', ...header },
     entity,
   }).finish();

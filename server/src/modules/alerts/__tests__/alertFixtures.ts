@@ -1,4 +1,4 @@
-import bindings from 'gtfs-realtime-bindings';
+import { transit_realtime } from '#gtfs-realtime';
 import { createFakeClock } from '../../../../test/fakeClock.js';
 import {
   parseTimetable,
@@ -8,7 +8,7 @@ import { parseAlerts } from '../../../feeds/gtfs-realtime/alerts.js';
 import { createAlertService } from '../alertService.js';
 import { resolveAlerts } from '../resolveAlerts.js';
 
-const { FeedMessage } = bindings.transit_realtime;
+const { FeedMessage } = transit_realtime;
 
 const timetable = parseTimetable(
   `
