@@ -52,14 +52,22 @@ function assertTimeRunsForward(
     'a connection is missed',
   );
 
-  if (query.cursor === undefined) {
-    const timeSeconds = query.dateTime
-      ? parseSeconds(query.dateTime)
-      : nowSeconds;
+  const timeSeconds = query.dateTime
+    ? parseSeconds(query.dateTime)
+    : nowSeconds;
+  if (query.arriveBy) {
+    const isHistorical = timeSeconds < nowSeconds - 86_400;
     assert.ok(
-      query.arriveBy
-        ? parseSeconds(arriveAt) <= timeSeconds
-        : parseSeconds(departAt) >= timeSeconds,
+      parseSeconds(arriveAt) <= timeSeconds,
+      'the arrive-by deadline is passed',
+    );
+    assert.ok(
+      isHistorical || parseSeconds(departAt) >= nowSeconds,
+      'the trip has already left',
+    );
+  } else if (query.cursor === undefined) {
+    assert.ok(
+      parseSeconds(departAt) >= timeSeconds,
       'the requested time is not respected',
     );
   }

@@ -42,7 +42,7 @@ function convertToProblem(error: unknown): HttpProblem {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    const { status, code, message, retryAfterSeconds } =
+    const { status, code, message, retryAfterSeconds, field } =
       convertToProblem(error);
 
     if (status === 500) {
@@ -56,9 +56,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(retryAfterSeconds));
     }
-    response
-      .status(status)
-      .type(PROBLEM_CONTENT_TYPE)
-      .json({ title: STATUS_CODES[status], status, code, detail: message });
+    response.status(status).type(PROBLEM_CONTENT_TYPE).json({
+      title: STATUS_CODES[status],
+      status,
+      code,
+      detail: message,
+      field,
+    });
   };
 }

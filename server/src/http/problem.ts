@@ -10,6 +10,10 @@ export const problemSchema = z
       .string()
       .meta({ description: 'Stable identifier that clients translate.' }),
     detail: z.string(),
+    field: z.string().optional().meta({
+      description:
+        'The input at fault: origin or destination for outside_service_area.',
+    }),
   })
   .meta({ id: 'Problem', description: 'RFC 9457 problem document.' });
 
@@ -20,6 +24,7 @@ export class HttpProblem extends Error {
     readonly code: string,
     detail: string,
     readonly retryAfterSeconds?: number,
+    readonly field?: string,
   ) {
     super(detail);
   }

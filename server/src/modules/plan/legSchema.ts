@@ -117,6 +117,10 @@ const legRentalSchema = z
       description:
         'False when a refresh finds no vehicle to take or no dock to return it to.',
     }),
+    isAvailabilityKnown: z.boolean().meta({
+      description:
+        "False for an itinerary that starts more than an hour from now, and while the operator's feed is failing.",
+    }),
     returnStationName: z
       .string()
       .nullable()

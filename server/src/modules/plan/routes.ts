@@ -48,7 +48,13 @@ function getResponseFormat(request: Request): ResponseFormat {
 function sendResult(response: Response, result: PlanResponse): void {
   if ('failure' in result) {
     const { status, detail } = PROBLEMS[result.failure];
-    throw new HttpProblem(status, result.failure, detail);
+    throw new HttpProblem(
+      status,
+      result.failure,
+      detail,
+      undefined,
+      result.field,
+    );
   }
 
   sendJsonBody(response, result);

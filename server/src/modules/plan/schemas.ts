@@ -8,7 +8,7 @@ import {
 } from '../../http/schemas.js';
 import { legModeSchema, legSchema } from './legSchema.js';
 
-const MAX_CURSOR_LENGTH = 600;
+const MAX_CURSOR_LENGTH = 4000;
 const MAX_ITINERARY_ID_LENGTH = 4000;
 
 const ticketRequirementSchema = z
@@ -58,6 +58,10 @@ export const tripPlanSchema = z
     itineraries: z.array(itinerarySchema),
     earlierCursor: z.string().nullable(),
     laterCursor: z.string().nullable(),
+    earliestArriveAt: instantSchema.nullable().meta({
+      description:
+        'Set when an arrive-by search has no itinerary because every trip that can still be made arrives after dateTime.',
+    }),
     unavailableModes: z.array(legModeSchema).meta({
       description:
         'Requested modes that were left out because their feed is failing.',
@@ -74,6 +78,10 @@ export const planQuerySchema = z.object({
   toLon: longitudeParameter,
   dateTime: instantParameter.optional(),
   arriveBy: flagParameter,
+  earliestDepartAt: instantParameter.optional().meta({
+    description:
+      'With arriveBy: when the rider will be at the origin, if later than now.',
+  }),
   modes: createListParameter(legModeSchema, legModeSchema.options.length)
     .optional()
     .meta({

@@ -5,6 +5,7 @@ import type { PlanQuery } from '../../modules/plan/schemas.js';
 import type { TripRun } from '../transit/timetable/tripRun.js';
 import type { Network } from './network.js';
 import type { Cursor } from './search/cursor.js';
+import { getMinDepartureSeconds } from './search/deadline.js';
 import type { RoutedPath } from './streets.js';
 import type { LiveState } from './types.js';
 import { createCoordinateWaypoint, type Waypoint } from './waypoints.js';
@@ -37,6 +38,8 @@ export interface SearchContext extends RequestContext {
   /** The allowed modes that the timetable has. */
   lineModes: LineMode[];
   isArriveBy: boolean;
+  /** The rider cannot make an itinerary that leaves before this. */
+  minDepartureSeconds: number;
   hasOwnBike: boolean;
   cursor: Cursor;
   /** Journeys of one search share many runs, which are read once. */
@@ -76,6 +79,7 @@ export function createSearchContext(
     modes: modes.filter(mode => mode !== 'walk'),
     lineModes: network.timetableModes.filter(mode => modes.includes(mode)),
     isArriveBy: query.arriveBy,
+    minDepartureSeconds: getMinDepartureSeconds(query, live.nowSeconds),
     hasOwnBike: query.hasOwnBike,
     cursor,
     runsByKey: new Map(),

@@ -1,6 +1,6 @@
-import type { PlanQuery } from '../../modules/plan/schemas.js';
+import type { PlanQuery, TripPlan } from '../../modules/plan/schemas.js';
 import { createTerritory } from '../territory/territory.js';
-import { createSearchContext } from './context.js';
+import { createSearchContext, type SearchContext } from './context.js';
 import { listCarshareServices } from './modes/carshare.js';
 import { createOnDemandProvider } from './modes/onDemand.js';
 import { createOwnBikeProvider } from './modes/ownBike.js';
@@ -9,9 +9,16 @@ import { listTaxiServices } from './modes/taxi.js';
 import type { ModeProvider } from './modes/types.js';
 import { createNetwork } from './network.js';
 import { refreshItinerary } from './refresh/refreshItinerary.js';
-import { getQueryCursor } from './search/cursor.js';
+import {
+  createFirstCursor,
+  getQueryCursor,
+  isFirstPage,
+} from './search/cursor.js';
+import { createSoonestQuery, findLateArrival } from './search/deadline.js';
 import { planPage } from './search/planPage.js';
 import type { LiveState, Planner, PlannerData, PlanResult } from './types.js';
+
+const ENDPOINT_FIELDS = ['origin', 'destination'] as const;
 
 /** The planner holds mutable search buffers, so each thread creates its own. */
 export function createPlanner(data: PlannerData): Planner {
@@ -25,6 +32,29 @@ export function createPlanner(data: PlannerData): Planner {
     listTaxiServices,
   ];
 
+  function searchPage(context: SearchContext): TripPlan {
+    return planPage(
+      context,
+      providers.map(listServices => listServices(context)),
+    );
+  }
+
+  function findEarliestArrival(
+    query: PlanQuery,
+    live: LiveState,
+  ): string | null {
+    const soonestQuery = createSoonestQuery(query, live.nowSeconds);
+    if (!soonestQuery) {
+      return null;
+    }
+
+    const cursor = createFirstCursor(soonestQuery, live.nowSeconds);
+    const soonestPlan = searchPage(
+      createSearchContext(network, live, soonestQuery, cursor),
+    );
+    return findLateArrival(soonestPlan, query, live.nowSeconds);
+  }
+
   function planTrip(query: PlanQuery, live: LiveState): PlanResult {
     const cursor = getQueryCursor(query, live.nowSeconds);
     if (!cursor) {
@@ -32,16 +62,19 @@ export function createPlanner(data: PlannerData): Planner {
     }
 
     const context = createSearchContext(network, live, query, cursor);
-    if (
-      ![context.origin, context.destination].every(territory.isInServiceArea)
-    ) {
-      return { failure: 'outside_service_area' };
+    const outsideField = ENDPOINT_FIELDS.find(
+      field => !territory.isInServiceArea(context[field]),
+    );
+    if (outsideField) {
+      return { failure: 'outside_service_area', field: outsideField };
     }
 
-    const servicesByProvider = providers.map(listServices =>
-      listServices(context),
-    );
-    return planPage(context, servicesByProvider);
+    const plan = searchPage(context);
+    const isDeadlineUnmet =
+      query.arriveBy && isFirstPage(cursor) && plan.itineraries.length === 0;
+    return isDeadlineUnmet
+      ? { ...plan, earliestArriveAt: findEarliestArrival(query, live) }
+      : plan;
   }
 
   return {

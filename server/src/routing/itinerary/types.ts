@@ -39,6 +39,8 @@ export interface PlannerFailure {
     | 'invalid_cursor'
     | 'invalid_itinerary_id'
     | 'itinerary_not_found';
+  /** The end of the trip that is outside the service area. */
+  field?: 'origin' | 'destination';
 }
 
 export type PlanResult = TripPlan | PlannerFailure;

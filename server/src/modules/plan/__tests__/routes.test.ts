@@ -86,12 +86,13 @@ describe('GET /plan', () => {
   it.each([
     ['origin', { from: -5100 }],
     ['destination', { to: 40_000 }],
-  ])('refuses an out-of-area %s', async (_, parameters) => {
+  ])('refuses an out-of-area %s', async (field, parameters) => {
     const response = await requestPlan(parameters);
 
     expect(response.body).toMatchObject({
       status: 422,
       code: 'outside_service_area',
+      field,
     });
   });
 

@@ -78,6 +78,7 @@ describe('shared bike', () => {
       bikesAvailable: null,
       docksAvailable: null,
       isAvailable: true,
+      isAvailabilityKnown: false,
     });
   });
 

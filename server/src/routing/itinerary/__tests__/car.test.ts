@@ -40,6 +40,23 @@ describe('car sharing', () => {
     );
   });
 
+  it.each([
+    [true, '07:00'],
+    [false, '06:59'],
+  ])(
+    'gives isAvailabilityKnown %s at %s for a trip at 08:00',
+    (expectedIsKnown, now) => {
+      const { planTrip } = createCarPlanner(
+        WESTBOUND_LINE,
+        buildCar('roundtrip_station', 0),
+      );
+
+      const [leg] = planTrip({}, { now }).itineraries[0].legs;
+
+      expect(leg.rental.isAvailabilityKnown).toBe(expectedIsKnown);
+    },
+  );
+
   it('returns a one-way car to a station near the destination', () => {
     const { planTrip } = createCarPlanner(
       WESTBOUND_LINE,

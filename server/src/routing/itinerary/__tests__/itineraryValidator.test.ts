@@ -28,6 +28,7 @@ describe('assertValidPlan', () => {
       {},
     ],
     ['the requested time', {}, { dateTime: '2027-03-01T08:11Z' }],
+    ['the arrive-by deadline', {}, { arriveBy: true, cursor: 'first' }],
     ['was not requested', {}, { modes: ['train'] }],
     ['a stop is not accessible', {}, { stepFree: true }],
   ])('reports "%s"', (expectedMessage, legOverrides, queryOverrides) => {

@@ -72,7 +72,7 @@ describe('walk, bus and train', () => {
       L1  A 07:41  C 08:01
     `);
 
-    expect(formatPlan(planTrip({ arriveBy: true }))).toEqual([
+    expect(formatPlan(planTrip({ arriveBy: true }, { now: '07:00' }))).toEqual([
       'A 07:40 L1 C 08:00',
       'A 07:20 L1 C 07:40',
     ]);
@@ -89,9 +89,9 @@ describe('walk, bus and train', () => {
   it('widens the window to the previous evening for arrive-by', () => {
     const { planTrip } = createGridPlanner('L1  A 19:00  D 19:30');
 
-    expect(formatPlan(planTrip({ to: 15_000, arriveBy: true }))).toEqual([
-      'A 19:00-1 L1 D 19:30-1',
-    ]);
+    expect(
+      formatPlan(planTrip({ to: 15_000, time: '32:00', arriveBy: true })),
+    ).toEqual(['A 19:00 L1 D 19:30']);
   });
 
   it('extends the access walk when no stop is near', () => {
@@ -161,6 +161,7 @@ describe('walk, bus and train', () => {
       itineraries: [],
       earlierCursor: null,
       laterCursor: null,
+      earliestArriveAt: null,
     });
   });
 });

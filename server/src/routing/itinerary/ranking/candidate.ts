@@ -79,6 +79,13 @@ export function isDirect(candidate: Candidate): boolean {
   return candidate.window !== null;
 }
 
+export function hasDeparted(
+  candidate: Candidate,
+  { minDepartureSeconds }: SearchContext,
+): boolean {
+  return candidate.departureSeconds < minDepartureSeconds;
+}
+
 export function isWalkOnly(candidate: Candidate): boolean {
   return candidate.modes.length === 0;
 }

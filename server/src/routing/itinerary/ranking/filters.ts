@@ -8,6 +8,7 @@ import { findDirectWalk } from '../search/streetRoutes.js';
 import {
   type Candidate,
   getDurationSeconds,
+  hasDeparted,
   isDirect,
   isWalkOnly,
 } from './candidate.js';
@@ -24,6 +25,14 @@ const MIN_TAXI_FEEDER_METERS = 1500;
 
 /** True for an itinerary that must not be offered. */
 type Filter = (candidate: Candidate, context: SearchContext) => boolean;
+
+/** A depart-at search shows past departures when it asks for them; an arrive-by search never does. */
+export function isTooLateToLeave(
+  candidate: Candidate,
+  context: SearchContext,
+): boolean {
+  return context.isArriveBy && hasDeparted(candidate, context);
+}
 
 export function hasLongWait({ legs }: Candidate): boolean {
   return legs
@@ -87,6 +96,7 @@ function isSlowerThanWalking(
 
 /** isSlowerThanWalking is last because it may run a street search. */
 const FILTERS: Filter[] = [
+  isTooLateToLeave,
   hasLongWait,
   hasUnavailableBike,
   hasMinorTransitShare,

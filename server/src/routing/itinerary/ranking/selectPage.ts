@@ -5,6 +5,7 @@ import {
   type Candidate,
   getDurationSeconds,
   getScore,
+  hasDeparted,
   isDirect,
   isTaxiFree,
 } from './candidate.js';
@@ -86,10 +87,15 @@ export function selectPage(
   };
 }
 
+/** Only an itinerary that the rider can still make is recommended. */
 export function listTags(
-  { candidates }: Page,
+  context: SearchContext,
+  page: Page,
   candidate: Candidate,
 ): Itinerary['tags'] {
+  const candidates = page.candidates.filter(
+    other => !hasDeparted(other, context),
+  );
   const tags: Itinerary['tags'] = [];
   if (candidate === candidates[0]) {
     tags.push('best');

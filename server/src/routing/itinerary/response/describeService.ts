@@ -87,6 +87,8 @@ export function describeRental(
   }
 
   const isLive = isAvailabilityLive(live, departureSeconds);
+  const { bikeState, carState } = live.rentals;
+  const feedState = leg.kind === 'sharedBike' ? bikeState : carState;
   const rental: LegRental = {
     bikesAvailable: null,
     docksAvailable: null,
@@ -94,6 +96,7 @@ export function describeRental(
     isAvailable:
       leg.startSeconds < live.nowSeconds ||
       isRentalAvailable(live.rentals, leg, isLive),
+    isAvailabilityKnown: isLive && feedState !== 'unavailable',
     returnStationName: null,
   };
 

@@ -2,8 +2,18 @@ import { hash } from 'node:crypto';
 import type { PlanQuery } from '../../../modules/plan/schemas.js';
 
 const DIGEST_LENGTH = 8;
-const MAX_DIGEST_COUNT = 48;
-const CURSOR_PATTERN = /^(earlier|later)\.\d{9,10}(\.[\w-]{8})*$/;
+/** Keeps a cursor within the length that the query schema allows. */
+const MAX_PAGE_STEP_COUNT = 50;
+const FIRST_PAGE_CURSOR = 'first';
+const CURSOR_PATTERN = /^(earlier|later)(~\d{9,10}(\.[\w-]{8})*)+$/;
+
+/** The move from one page to the next. */
+export interface PageStep {
+  /** Where the next page starts. */
+  boundarySeconds: number;
+  /** The itineraries of the previous page. For variety, it may show some that lie past its end. */
+  shownDigests: string[];
+}
 
 /**
  * Where a page starts. Itineraries are ordered by their departure or, in an arrive-by search, by
@@ -12,34 +22,43 @@ const CURSOR_PATTERN = /^(earlier|later)\.\d{9,10}(\.[\w-]{8})*$/;
 export interface Cursor {
   direction: 'earlier' | 'later';
   boundarySeconds: number;
-  /** Itineraries of previous pages. For variety, a page may show some that lie past its end. */
-  shownDigests: string[];
-  isFirstPage: boolean;
+  /** The path from the first page, so that paging back returns each page as it was. */
+  steps: PageStep[];
 }
 
 export function getDigest(candidateKey: string): string {
   return hash('sha1', candidateKey, 'base64url').slice(0, DIGEST_LENGTH);
 }
 
-export function wasShown(
-  { shownDigests }: Cursor,
-  candidateKey: string,
-): boolean {
-  return (
-    shownDigests.length > 0 && shownDigests.includes(getDigest(candidateKey))
-  );
+export function isFirstPage({ steps }: Cursor): boolean {
+  return steps.length === 0;
 }
 
-export function encodeCursor({
-  direction,
-  boundarySeconds,
-  shownDigests,
-}: Omit<Cursor, 'isFirstPage'>): string {
-  return [
-    direction,
-    boundarySeconds,
-    ...shownDigests.slice(-MAX_DIGEST_COUNT),
-  ].join('.');
+export function wasShown(cursor: Cursor, candidateKey: string): boolean {
+  if (isFirstPage(cursor)) {
+    return false;
+  }
+
+  const digest = getDigest(candidateKey);
+  return cursor.steps.some(({ shownDigests }) => shownDigests.includes(digest));
+}
+
+/** Null past the last page that a cursor can describe. */
+export function encodeCursor(
+  direction: Cursor['direction'],
+  steps: PageStep[],
+): string | null {
+  if (steps.length === 0) {
+    return FIRST_PAGE_CURSOR;
+  }
+  if (steps.length > MAX_PAGE_STEP_COUNT) {
+    return null;
+  }
+
+  const encodedSteps = steps.map(({ boundarySeconds, shownDigests }) =>
+    [boundarySeconds, ...shownDigests].join('.'),
+  );
+  return [direction, ...encodedSteps].join('~');
 }
 
 function decodeCursor(text: string): Cursor | null {
@@ -47,33 +66,56 @@ function decodeCursor(text: string): Cursor | null {
     return null;
   }
 
-  const [direction, boundary, ...shownDigests] = text.split('.');
+  const [direction, ...encodedSteps] = text.split('~');
+  const steps = encodedSteps.map(encodedStep => {
+    const [boundary, ...shownDigests] = encodedStep.split('.');
+    return { boundarySeconds: Number(boundary), shownDigests };
+  });
   return {
     direction: direction === 'earlier' ? 'earlier' : 'later',
-    boundarySeconds: Number(boundary),
-    shownDigests,
-    isFirstPage: false,
+    boundarySeconds: steps[steps.length - 1].boundarySeconds,
+    steps,
   };
 }
 
-/** Null when `query.cursor` is malformed. */
+/** The departure time of `query`, or its arrive-by deadline. */
+export function getRequestedSeconds(
+  { dateTime }: PlanQuery,
+  nowSeconds: number,
+): number {
+  return dateTime ? Math.floor(dateTime.getTime() / 1000) : nowSeconds;
+}
+
+export function createFirstCursor(
+  query: PlanQuery,
+  nowSeconds: number,
+): Cursor {
+  const timeSeconds = getRequestedSeconds(query, nowSeconds);
+
+  return query.arriveBy
+    ? { direction: 'earlier', boundarySeconds: timeSeconds + 1, steps: [] }
+    : { direction: 'later', boundarySeconds: timeSeconds, steps: [] };
+}
+
+/** Null when `query.cursor` is malformed, or reaches past an arrive-by deadline. */
 export function getQueryCursor(
-  { cursor, dateTime, arriveBy }: PlanQuery,
+  query: PlanQuery,
   nowSeconds: number,
 ): Cursor | null {
-  if (cursor !== undefined) {
-    return decodeCursor(cursor);
+  const firstCursor = createFirstCursor(query, nowSeconds);
+  if (query.cursor === undefined || query.cursor === FIRST_PAGE_CURSOR) {
+    return firstCursor;
   }
 
-  const timeSeconds = dateTime
-    ? Math.floor(dateTime.getTime() / 1000)
-    : nowSeconds;
-  return {
-    direction: arriveBy ? 'earlier' : 'later',
-    boundarySeconds: arriveBy ? timeSeconds + 1 : timeSeconds,
-    shownDigests: [],
-    isFirstPage: true,
-  };
+  const cursor = decodeCursor(query.cursor);
+  if (!cursor || !query.arriveBy) {
+    return cursor;
+  }
+
+  const isWithinDeadline =
+    cursor.direction === 'earlier' &&
+    cursor.boundarySeconds <= firstCursor.boundarySeconds;
+  return isWithinDeadline ? cursor : null;
 }
 
 /** How far into the page `timeSeconds` lies: 0 at its first second, negative before the page. */

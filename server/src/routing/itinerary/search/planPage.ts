@@ -8,13 +8,13 @@ import {
   type Candidate,
   clampToWindow,
   createCandidate,
-  isDirect,
 } from '../ranking/candidate.js';
 import { removeDominated } from '../ranking/dominance.js';
 import { removePointless } from '../ranking/filters.js';
-import { listTags, type Page, selectPage } from '../ranking/selectPage.js';
+import { listTags, selectPage } from '../ranking/selectPage.js';
 import { describeItinerary } from '../response/describeItinerary.js';
-import { encodeCursor, getBoundaryAtOffset, getDigest } from './cursor.js';
+import { isFirstPage } from './cursor.js';
+import { createPageCursors } from './pageCursors.js';
 import { searchWindow, type WindowResult } from './searchWindow.js';
 import {
   findDirectWalk,
@@ -83,7 +83,7 @@ function listOfferedDirects(
   directs: Candidate[],
   transit: WindowResult,
 ): Candidate[] {
-  if (!context.cursor.isFirstPage) {
+  if (!isFirstPage(context.cursor)) {
     return [];
   }
 
@@ -99,42 +99,6 @@ function listOfferedDirects(
     [...timelyDirects, ...listDirectCandidates(context, [walk])],
     [],
   );
-}
-
-function createCursors(
-  { cursor }: SearchContext,
-  page: Page,
-  transit: WindowResult,
-): Pick<TripPlan, 'earlierCursor' | 'laterCursor'> {
-  const pageDigests = page.candidates
-    .filter(candidate => !isDirect(candidate))
-    .map(({ key }) => getDigest(key));
-  const hasNextPage =
-    page.nextOffsetSeconds !== null ||
-    (pageDigests.length > 0 && transit.hasServiceBeyond);
-  const hasOppositePage = pageDigests.length > 0 || !cursor.isFirstPage;
-
-  const nextCursor = hasNextPage
-    ? encodeCursor({
-        direction: cursor.direction,
-        boundarySeconds: getBoundaryAtOffset(
-          cursor,
-          page.nextOffsetSeconds ?? transit.windowSeconds,
-        ),
-        shownDigests: [...cursor.shownDigests, ...pageDigests],
-      })
-    : null;
-  const oppositeCursor = hasOppositePage
-    ? encodeCursor({
-        direction: cursor.direction === 'later' ? 'earlier' : 'later',
-        boundarySeconds: cursor.boundarySeconds,
-        shownDigests: pageDigests,
-      })
-    : null;
-
-  return cursor.direction === 'later'
-    ? { earlierCursor: oppositeCursor, laterCursor: nextCursor }
-    : { earlierCursor: nextCursor, laterCursor: oppositeCursor };
 }
 
 function listUnavailableModes({
@@ -167,9 +131,10 @@ export function planPage(
   return {
     itineraries: page.candidates.map(candidate => ({
       ...describeItinerary(context, candidate.legs),
-      tags: listTags(page, candidate),
+      tags: listTags(context, page, candidate),
     })),
-    ...createCursors(context, page, transit),
+    ...createPageCursors(context, page, transit),
+    earliestArriveAt: null,
     unavailableModes: listUnavailableModes(context),
   };
 }

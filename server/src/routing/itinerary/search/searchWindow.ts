@@ -6,7 +6,11 @@ import {
   isWalkOnly,
 } from '../ranking/candidate.js';
 import { removeDominated } from '../ranking/dominance.js';
-import { hasLongWait, removePointless } from '../ranking/filters.js';
+import {
+  hasLongWait,
+  isTooLateToLeave,
+  removePointless,
+} from '../ranking/filters.js';
 import { wasShown } from './cursor.js';
 import {
   createWalkingSearch,
@@ -138,7 +142,10 @@ export function searchWindow(
       ),
       windowSeconds,
       hasServiceBeyond:
-        !isBeyondKnown(context) || slice.candidatesBeyond.length > 0,
+        !isBeyondKnown(context) ||
+        slice.candidatesBeyond.some(
+          candidate => !isTooLateToLeave(candidate, context),
+        ),
     };
     if (!isWideningUseful(context, result, slice, directCandidates)) {
       break;
