@@ -1,4 +1,4 @@
-import Papa from 'papaparse';
+import { parse } from 'csv-parse/sync';
 import { InputError } from '../../InputError.js';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -13,9 +13,11 @@ export interface CsvHeader {
 }
 
 function parseColumns(line: string, delimiter: string): string[] {
-  const [fields = []] = Papa.parse<string[]>(line.trimEnd(), {
+  const [fields = []] = parse(line.trimEnd(), {
     delimiter,
-  }).data;
+    relax_quotes: true,
+    skip_records_with_error: true,
+  });
   return fields.map(field =>
     field.replaceAll('"', '').trim().toLowerCase().replace(/\s+/g, '_'),
   );
@@ -27,7 +29,6 @@ export function findHeader(
   fileName: string,
   requiredColumns: string[],
 ): CsvHeader {
-  // The CR of a CRLF is trimmed with the last field, so a file may mix both line endings.
   const newline = head.includes('\n') ? '\n' : '\r';
   const lines = head.split(newline, MAX_HEADER_LINE_NUMBER);
   let fewestMissingColumns = requiredColumns;

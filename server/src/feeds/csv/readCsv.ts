@@ -1,9 +1,13 @@
-import { Readable } from 'node:stream';
-import Papa from 'papaparse';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { CsvError, parse } from 'csv-parse';
 import { getErrorMessage, InputError } from '../../InputError.js';
 import { recordSkippedRow, type SkippedRows } from '../skippedRows.js';
 import { decodeText } from './decodeText.js';
 import { type CsvHeader, findHeader } from './findHeader.js';
+
+/** With relax_quotes, a quoted field that has bare quotes inside keeps its enclosing ones. */
+const ENCLOSED_QUOTATION_PATTERN = /^"((?:[^"]*\s)?"\S.*)"$/;
 
 export class CsvRow {
   constructor(
@@ -16,9 +20,11 @@ export class CsvRow {
   /** The trimmed value of `column`, given in lower case; '' if the file has no such column. */
   get(column: string): string {
     const fieldIndex = this.fieldIndexByColumn.get(column);
-    return fieldIndex === undefined
-      ? ''
-      : (this.fields[fieldIndex] ?? '').trim();
+    const value =
+      fieldIndex === undefined ? '' : (this.fields[fieldIndex] ?? '').trim();
+    return value.startsWith('"')
+      ? value.replace(ENCLOSED_QUOTATION_PATTERN, '$1')
+      : value;
   }
 
   /** The value of `column`, with a decimal point or comma; null if it is blank or not a number. */
@@ -58,8 +64,19 @@ function hasExtraFields(fields: string[], { columns }: CsvHeader): boolean {
   );
 }
 
-function parseRows(
-  body: Readable,
+/** An unclosed quote that a later row's quote ends would merge the rows between them. */
+function hasMergedRows(fields: string[]): boolean {
+  return fields.some(field => field.startsWith('"') && /[\r\n]/.test(field));
+}
+
+function createQuoteError(fileName: string, lineNumber: number): InputError {
+  return new InputError(
+    `${fileName} line ${lineNumber}: unbalanced double quote`,
+  );
+}
+
+async function parseRows(
+  body: AsyncIterable<string>,
   header: CsvHeader,
   { fileName, loadRow }: CsvOptions,
 ): Promise<CsvReport> {
@@ -67,9 +84,18 @@ function parseRows(
     header.columns.map((column, index) => [column, index]),
   );
   const report: CsvReport = { rowCount: 0, skipped: [] };
-  let lineNumber = header.lineNumber;
+  const parser = parse({
+    delimiter: header.delimiter,
+    record_delimiter: ['\r\n', header.newline],
+    relax_column_count: true,
+    relax_quotes: true,
+  });
 
-  function handleRow(fields: string[]): void {
+  function handleRow(fields: string[], lineNumber: number): void {
+    if (hasMergedRows(fields)) {
+      throw createQuoteError(fileName, lineNumber);
+    }
+
     const skipReason = hasExtraFields(fields, header)
       ? `more fields than the header (quote values that contain ${JSON.stringify(header.delimiter)})`
       : loadRow(new CsvRow(lineNumber, fields, fieldIndexByColumn));
@@ -80,32 +106,22 @@ function parseRows(
     }
   }
 
-  function handleChunk({ data, errors }: Papa.ParseResult<string[]>): void {
-    // An error past the last row concerns a partial row, which the next chunk parses again.
-    const errorRowIndex = errors[0]?.row ?? data.length;
-    if (errorRowIndex < data.length) {
-      throw new InputError(
-        `${fileName} line ${lineNumber + errorRowIndex + 1}: unbalanced double quote`,
-      );
-    }
-
-    for (const fields of data) {
-      lineNumber += 1;
-      if (fields.some(field => field.trim() !== '')) {
-        handleRow(fields);
+  try {
+    await pipeline(body, parser, async (records: AsyncIterable<string[]>) => {
+      let lineNumber = header.lineNumber;
+      for await (const fields of records) {
+        lineNumber += 1;
+        if (fields.some(field => field.trim() !== '')) {
+          handleRow(fields, lineNumber);
+        }
       }
-    }
-  }
-
-  return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(body, {
-      delimiter: header.delimiter,
-      newline: header.newline,
-      chunk: handleChunk,
-      complete: () => resolve(report),
-      error: reject,
     });
-  });
+  } catch (error) {
+    throw error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED'
+      ? createQuoteError(fileName, header.lineNumber + parser.info.records + 1)
+      : error;
+  }
+  return report;
 }
 
 async function* readBody(
@@ -138,11 +154,7 @@ export async function readCsv(
     }
 
     const header = findHeader(head, fileName, requiredColumns);
-    return await parseRows(
-      Readable.from(readBody(head, header, chunks)),
-      header,
-      options,
-    );
+    return await parseRows(readBody(head, header, chunks), header, options);
   } catch (error) {
     if (error instanceof InputError) {
       throw error;

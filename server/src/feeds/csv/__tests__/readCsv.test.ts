@@ -79,6 +79,29 @@ describe('readCsv', () => {
     },
   );
 
+  it.each([
+    'Lycée "Marlioz" nord',
+    'Lycée "Marlioz"',
+    '"Marlioz" nord',
+    'Gare, quai "B"',
+  ])('reads the quoted value %s with its bare quotes', async name => {
+    const rows = await readRows(`name,lat\n"${name}",45.5\n"Plage",45.6`);
+
+    expect(rows.map(row => row.get('name'))).toEqual([name, 'Plage']);
+  });
+
+  it('keeps escaped quotes at both ends of a value', async () => {
+    const [row] = await readRows('name,lat\n"""A"" et ""B""",45.5');
+
+    expect(row.get('name')).toBe('"A" et "B"');
+  });
+
+  it('names the line of a quote that a later row would close', async () => {
+    await expect(readRows('name,lat\nA,1\n"B,2\n"C",3')).rejects.toThrow(
+      'points.csv line 3: unbalanced double quote',
+    );
+  });
+
   it('names a missing column', async () => {
     await expect(readRows('name,latitude\nA,1')).rejects.toThrow(
       'points.csv: missing required column lat',
