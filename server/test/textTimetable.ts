@@ -73,6 +73,7 @@ function createTrip(id, route, overrides) {
     headsign: '',
     directionId: 0,
     shapeId: '',
+    blockId: '',
     wheelchairAccessible: 'unknown',
     frequencies: [],
     ...overrides,

@@ -38,7 +38,13 @@ interface CompiledTransit extends Pick<
 }
 
 async function readTransitFeed(
-  { id, gtfsSource, requestHeaders, mode }: TransitFeedConfig,
+  {
+    id,
+    gtfsSource,
+    requestHeaders,
+    mode,
+    includeSchoolRoutes,
+  }: TransitFeedConfig,
   onProgress: ImportProgressListener,
 ): Promise<SourceFeed> {
   const step = `Reading transit feed "${id}"`;
@@ -50,6 +56,7 @@ async function readTransitFeed(
       async path => {
         const gtfs = await readGtfsFeed(path, {
           mode,
+          includeSchoolRoutes,
           onProgress: ({ fileName, fraction }) =>
             onProgress(step, `${formatPercentage(fraction)} ${fileName}`),
         });

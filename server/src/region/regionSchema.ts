@@ -47,6 +47,8 @@ const transitFeedSchema = z.strictObject({
   requestHeaders: z.array(requestHeaderSchema).optional(),
   /** Overrides route_type for every route of the feed. */
   mode: z.literal('carpool').optional(),
+  /** Keeps route types 712 and 713, for a network whose school services are open to all. */
+  includeSchoolRoutes: z.boolean().optional(),
   /** A product sold in the app, or the tariff of one leg. Absent when the price is unknown. */
   fare: fareSchema.optional(),
 });

@@ -10,7 +10,7 @@ import { readStopTimes } from './readStopTimes.js';
 import { readTransfers } from './readTransfers.js';
 import { readTrips } from './readTrips.js';
 import { TableReader } from './tableReader.js';
-import type { GtfsFeed, GtfsProgress, LineMode } from './types.js';
+import type { GtfsFeed, GtfsProgress, RouteOptions } from './types.js';
 
 /** A feed needs one file of each list. */
 const REQUIRED_FILES = [
@@ -22,9 +22,7 @@ const REQUIRED_FILES = [
   ['calendar.txt', 'calendar_dates.txt'],
 ];
 
-export interface GtfsOptions {
-  /** Overrides route_type for every route. */
-  mode?: LineMode;
+export interface GtfsOptions extends RouteOptions {
   onProgress?: (progress: GtfsProgress) => void;
 }
 
@@ -54,13 +52,13 @@ function assertHasTrips({ trips, flexTrips, report }: GtfsFeed): void {
 
 async function readTables(
   reader: TableReader,
-  mode?: LineMode,
+  options: RouteOptions,
 ): Promise<GtfsFeed> {
   const { agencies, timeZone } = await readAgencies(reader);
   const stops = await readStops(reader);
-  const routes = await readRoutes(reader, agencies, mode);
+  const routes = await readRoutes(reader, agencies, options);
   const services = await readServices(reader);
-  const trips = await readTrips(reader, { routes, services });
+  const trips = await readTrips(reader, { routes, services }, options);
   await readFrequencies(reader, trips);
 
   return {
@@ -78,7 +76,7 @@ async function readTables(
 /** Reads a GTFS zip file or directory. Throws InputError if the feed as a whole is unusable. */
 export async function readGtfsFeed(
   path: string,
-  { mode, onProgress }: GtfsOptions = {},
+  { onProgress, ...routeOptions }: GtfsOptions = {},
 ): Promise<GtfsFeed> {
   const archive = await openGtfsArchive(path);
 
@@ -86,7 +84,7 @@ export async function readGtfsFeed(
     const reader = new TableReader(archive, onProgress);
     assertRequiredFiles(reader);
 
-    const feed = await readTables(reader, mode);
+    const feed = await readTables(reader, routeOptions);
     assertHasTrips(feed);
     return feed;
   } finally {

@@ -1,8 +1,8 @@
 import { IANAZone } from 'luxon';
 import { InputError } from '../../InputError.js';
-import { getRouteMode } from './routeTypes.js';
+import { getRouteMode, isSchoolRouteType } from './routeTypes.js';
 import type { TableReader } from './tableReader.js';
-import type { GtfsAgency, GtfsRoute, LineMode } from './types.js';
+import type { GtfsAgency, GtfsRoute, RouteOptions } from './types.js';
 
 /** The reference requires one agency_timezone for all agencies, so the first one is used. */
 export async function readAgencies(
@@ -37,7 +37,7 @@ export async function readAgencies(
 export async function readRoutes(
   reader: TableReader,
   agencies: GtfsAgency[],
-  modeOverride?: LineMode,
+  options: RouteOptions,
 ): Promise<Map<string, GtfsRoute>> {
   const routes = new Map<string, GtfsRoute>();
 
@@ -50,7 +50,10 @@ export async function readRoutes(
     if (routeType === null) {
       return 'invalid route_type';
     }
-    const mode = modeOverride ?? getRouteMode(routeType);
+    if (isSchoolRouteType(routeType) && !options.includeSchoolRoutes) {
+      return 'school service (includeSchoolRoutes keeps it)';
+    }
+    const mode = options.mode ?? getRouteMode(routeType);
     if (!mode) {
       return 'unsupported route_type';
     }

@@ -2,6 +2,7 @@ import { getOrCreate } from '../../utils/collections.js';
 import type { CsvRow, SkipReason } from '../csv/readCsv.js';
 import { recordSkippedRow } from '../skippedRows.js';
 import { interpolateTimes } from './interpolateTimes.js';
+import { mergeRepeatedCalls } from './mergeRepeatedCalls.js';
 import { parseGtfsTime } from './serviceDay.js';
 import { BLANK, type StopTimeRow, StopTimeTable } from './stopTimeTable.js';
 import type { TableReader } from './tableReader.js';
@@ -53,8 +54,8 @@ function loadStopTime(
 }
 
 function validateTrip(rows: StopTimeRow[]): SkipReason {
-  if (rows.length < 2) {
-    return 'fewer than two stop times';
+  if (rows.every(row => row.stop === rows[0].stop)) {
+    return 'fewer than two stops';
   }
   if (
     rows[0].departureSeconds === BLANK ||
@@ -127,7 +128,8 @@ export async function readStopTimes(
 
   return {
     trips: timetabledTrips,
-    listStopTimes: trip => interpolateTimes(table.listRows(trip)),
+    listStopTimes: trip =>
+      mergeRepeatedCalls(interpolateTimes(table.listRows(trip))),
     flexTrips: [...flexRowsByTrip].map(([trip, rows]) => ({
       trip,
       rows,

@@ -7,14 +7,14 @@ import type {
   GtfsTrip,
 } from './types.js';
 
-/** By transfer_type. Type 5, which makes riders alight and board again, is an ordinary transfer. */
+/** By transfer_type. */
 const TRANSFER_TYPES: (GtfsTransfer['type'] | undefined)[] = [
   'recommended',
   'timed',
   'minimumTime',
   'forbidden',
   'inSeat',
-  'recommended',
+  'notInSeat',
 ];
 
 interface References extends Pick<GtfsFeed, 'stops' | 'routes'> {

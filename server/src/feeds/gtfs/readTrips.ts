@@ -1,8 +1,12 @@
 import { getOrCreate } from '../../utils/collections.js';
 import { parseAccessibility } from './readStops.js';
-import { getRouteMode, toModeVariantId } from './routeTypes.js';
+import {
+  getRouteMode,
+  isSchoolRouteType,
+  toModeVariantId,
+} from './routeTypes.js';
 import type { TableReader } from './tableReader.js';
-import type { GtfsFeed, GtfsRoute, GtfsTrip } from './types.js';
+import type { GtfsFeed, GtfsRoute, GtfsTrip, RouteOptions } from './types.js';
 
 /**
  * The extension trip_route_type marks the coaches that run under a rail route. A line has one
@@ -28,6 +32,7 @@ function getTripRoute(
 export async function readTrips(
   reader: TableReader,
   { routes, services }: Pick<GtfsFeed, 'routes' | 'services'>,
+  { includeSchoolRoutes }: RouteOptions,
 ): Promise<Map<string, GtfsTrip>> {
   const trips = new Map<string, GtfsTrip>();
 
@@ -47,15 +52,24 @@ export async function readTrips(
       if (!service) {
         return 'unknown or skipped service_id';
       }
+      const routeType = row.getNumber('trip_route_type');
+      if (
+        routeType !== null &&
+        isSchoolRouteType(routeType) &&
+        !includeSchoolRoutes
+      ) {
+        return 'school service (includeSchoolRoutes keeps it)';
+      }
 
       trips.set(id, {
         id,
         lineNumber: row.lineNumber,
-        route: getTripRoute(route, row.getNumber('trip_route_type'), routes),
+        route: getTripRoute(route, routeType, routes),
         service,
         headsign: row.get('trip_headsign'),
         directionId: row.getNumber('direction_id'),
         shapeId: row.get('shape_id'),
+        blockId: row.get('block_id'),
         wheelchairAccessible: parseAccessibility(
           row.getNumber('wheelchair_accessible'),
         ),

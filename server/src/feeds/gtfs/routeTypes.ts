@@ -18,6 +18,8 @@ const ROUTE_TYPE_RANGES: [first: number, last: number, mode: LineMode][] = [
   [1550, 1560, 'carpool'],
 ];
 
+const SCHOOL_ROUTE_TYPES = [712, 713];
+
 const LINE_MODES = [...new Set(ROUTE_TYPE_RANGES.map(([, , mode]) => mode))];
 
 /** Null for the types that the planner has no mode for, such as ferries. */
@@ -26,6 +28,10 @@ export function getRouteMode(routeType: number): LineMode | null {
     ([first, last]) => routeType >= first && routeType <= last,
   );
   return range?.[2] ?? null;
+}
+
+export function isSchoolRouteType(routeType: number): boolean {
+  return SCHOOL_ROUTE_TYPES.includes(routeType);
 }
 
 /** The id of the line formed by the trips of `routeId` whose trip_route_type gives another mode. */

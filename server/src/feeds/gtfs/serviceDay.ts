@@ -77,6 +77,16 @@ export function isServiceActive(
   );
 }
 
+/** The days on which `service` runs. */
+export function listServiceDays(service: GtfsService): number[] {
+  const calendarDays = Array.from(
+    { length: service.endDay - service.startDay + 1 },
+    (_, offset) => service.startDay + offset,
+  );
+  const days = new Set([...calendarDays, ...service.exceptions.keys()]);
+  return [...days].filter(day => isServiceActive(service, day));
+}
+
 /** A service that runs on `serviceDays` only. */
 export function createDatedService(serviceDays: number[]): GtfsService {
   return {

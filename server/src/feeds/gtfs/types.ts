@@ -62,16 +62,24 @@ export interface GtfsTrip {
   headsign: string;
   directionId: number | null;
   shapeId: string;
+  /** '' if the trip is in no block. */
+  blockId: string;
   wheelchairAccessible: Accessibility;
   safeDurationFactor: number | null;
   safeDurationOffset: number | null;
   frequencies: GtfsFrequency[];
 }
 
+/** Values of pickup_type and drop_off_type. */
+export const NOT_AVAILABLE = 1;
+export const MUST_PHONE = 2;
+
 /** Times are offsets from the start of the service day. */
 export interface GtfsStopTime {
   stop: GtfsStop;
   stopSequence: number;
+  /** Set when consecutive rows for one stop form this call: the stop_sequence of the last. */
+  lastStopSequence?: number;
   arrivalSeconds: number;
   departureSeconds: number;
   headsign: string;
@@ -91,7 +99,14 @@ export interface GtfsTransferEnd {
 export interface GtfsTransfer {
   from: GtfsTransferEnd;
   to: GtfsTransferEnd;
-  type: 'recommended' | 'timed' | 'minimumTime' | 'forbidden' | 'inSeat';
+  /** `notInSeat` is an ordinary transfer between two trips whose riders may not stay aboard. */
+  type:
+    | 'recommended'
+    | 'timed'
+    | 'minimumTime'
+    | 'forbidden'
+    | 'inSeat'
+    | 'notInSeat';
   minTransferSeconds: number;
 }
 
@@ -117,12 +132,18 @@ export interface GtfsFeed {
   services: Map<string, GtfsService>;
   /** Trips that have at least two timetabled stop times. */
   trips: GtfsTrip[];
-  /** The stop times of one of `trips`, in order, with blank times interpolated. */
+  /** The calls of one of `trips`, in order, with blank times interpolated. */
   listStopTimes(trip: GtfsTrip): GtfsStopTime[];
   flexTrips: GtfsFlexTrip[];
   shapes: Map<string, Coordinate[]>;
   transfers: GtfsTransfer[];
   report: GtfsReport;
+}
+
+export interface RouteOptions {
+  /** Overrides route_type for every route. */
+  mode?: LineMode;
+  includeSchoolRoutes?: boolean;
 }
 
 export interface GtfsProgress {

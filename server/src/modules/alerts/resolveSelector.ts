@@ -1,6 +1,7 @@
 import type { FlexFeed, FlexTrip } from '../../feeds/gtfs-flex/types.js';
 import type { AlertSelector } from '../../feeds/gtfs-realtime/alerts.js';
 import { toModeVariantId } from '../../feeds/gtfs/routeTypes.js';
+import { listEquivalentTrips } from '../../routing/transit/timetable/duplicateTrips.js';
 import { toScopedId } from '../../routing/transit/timetable/ids.js';
 import { hasTripHash } from '../../routing/transit/timetable/outsideTrips.js';
 import type {
@@ -38,7 +39,10 @@ function findTripIds(timetable: Timetable, tripId: string): Set<string> {
     timetable.tripIndexById.has(tripId) ||
     hasTripHash(timetable.outsideTripHashes, tripId)
   ) {
-    return new Set([tripId]);
+    const equivalentIds = listEquivalentTrips(timetable, tripId).map(
+      tripIndex => timetable.trips[tripIndex].id,
+    );
+    return new Set([tripId, ...equivalentIds]);
   }
   return new Set(
     timetable.trips

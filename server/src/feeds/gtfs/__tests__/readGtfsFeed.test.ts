@@ -170,3 +170,39 @@ describe('transfers', () => {
     expect(feed.transfers).toMatchObject([{ type, minTransferSeconds }]);
   });
 });
+
+describe.each([712, 713])('a school service of route type %i', routeType => {
+  const files = {
+    'routes.txt': `
+      route_id,route_short_name,route_type
+      L1,1,3
+      S1,Collège,${routeType}`,
+  };
+
+  it('is left out and counted in the report', async () => {
+    const feed = await readTestFeed(files);
+
+    expect([...feed.routes.keys()]).toEqual(['L1']);
+    expect(feed.report.skipped).toMatchObject([
+      { reason: 'school service (includeSchoolRoutes keeps it)', count: 1 },
+    ]);
+  });
+
+  it('is kept with includeSchoolRoutes', async () => {
+    const feed = await readTestFeed(files, { includeSchoolRoutes: true });
+
+    expect([...feed.routes.keys()]).toEqual(['L1', 'S1']);
+  });
+});
+
+it('loads a stop whose quoted name has bare quotes inside', async () => {
+  const feed = await readTestFeed({
+    'stops.txt': `
+      stop_id,stop_name,stop_lat,stop_lon
+      A,Gare,45.70,5.90
+      B,"Lycée "Marlioz" nord",45.71,5.90
+      C,Plage,45.74,5.90`,
+  });
+
+  expect(feed.stops.get('B').name).toBe('Lycée "Marlioz" nord');
+});

@@ -107,3 +107,20 @@ describe('stop_times.txt', () => {
     );
   });
 });
+
+it('merges consecutive rows for one stop into one call', async () => {
+  const feed = await readTestFeed({
+    'stop_times.txt': `
+      trip_id,arrival_time,departure_time,stop_id,stop_sequence
+      T1,08:00:00,08:00:00,A,1
+      T1,08:10:00,08:10:00,B,2
+      T1,08:12:00,08:12:00,B,3
+      T1,08:20:00,08:20:00,C,4`,
+  });
+
+  expect(feed.listStopTimes(feed.trips[0])).toMatchObject([
+    { stop: { id: 'A' } },
+    { stop: { id: 'B' }, arrivalSeconds: 29_400, departureSeconds: 29_520 },
+    { stop: { id: 'C' } },
+  ]);
+});

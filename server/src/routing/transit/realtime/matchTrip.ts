@@ -2,6 +2,7 @@ import { listLineIds } from '../../../feeds/gtfs/routeTypes.js';
 import { groupBy } from '../../../utils/collections.js';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
+import { listEquivalentTrips } from '../timetable/duplicateTrips.js';
 import { toFrequencyTripId, toScopedId } from '../timetable/ids.js';
 import { hasTripHash } from '../timetable/outsideTrips.js';
 import { Run } from '../timetable/run.js';
@@ -37,8 +38,7 @@ export function createTripMatcher(
   feedId: string,
   nowSeconds: number,
 ): (update: TripUpdate) => Run | null {
-  const { patterns, routes, trips, tripIndexById, outsideTripHashes } =
-    data.timetable;
+  const { patterns, routes, trips, outsideTripHashes } = data.timetable;
   const patternsByLineId = groupBy(
     patterns,
     pattern => routes[pattern.routeIndex].line.id,
@@ -51,11 +51,11 @@ export function createTripMatcher(
     startSeconds,
   }: TripUpdate): number[] {
     const id = toScopedId(feedId, tripId);
-    const tripIndex =
-      tripIndexById.get(id) ??
-      tripIndexById.get(toFrequencyTripId(id, startSeconds ?? -1));
-    if (tripIndex !== undefined) {
-      return [tripIndex];
+    const tripIndexes = [id, toFrequencyTripId(id, startSeconds ?? -1)].flatMap(
+      candidateId => listEquivalentTrips(data.timetable, candidateId),
+    );
+    if (tripIndexes.length > 0) {
+      return tripIndexes;
     }
     if (hasTripHash(outsideTripHashes, id)) {
       return [];

@@ -5,13 +5,10 @@ import {
   getNodePenalty,
   type SearchPass,
 } from './searchPass.js';
-import type { SearchRoute } from './searchRoute.js';
+import type { RouteRun } from './searchRoute.js';
 import type { Boarding, SearchState } from './searchState.js';
 import type { SearchTables } from './searchTables.js';
 import { NEVER } from './timeAxis.js';
-
-/** A continuation that leaves later than this is another day's vehicle. */
-const MAX_LAYOVER_SECONDS = 2 * 3600;
 
 export interface RouteScanner {
   /** Turns the ready labels of the previous round into the arrivals of `round`. */
@@ -168,8 +165,8 @@ export function createRouteScanner(
       }
     }
 
-    for (const nextRoute of route.nextRoutes) {
-      stayAboard(pass, boarding, nextRoute, round);
+    for (const nextRun of route.nextRuns.get(runIndex) ?? []) {
+      stayAboard(pass, boarding, nextRun, round);
     }
   }
 
@@ -177,30 +174,19 @@ export function createRouteScanner(
   function stayAboard(
     pass: SearchPass,
     previous: Boarding,
-    nextRoute: SearchRoute,
+    { route, runIndex }: RouteRun,
     round: number,
   ): void {
-    const { times } = pass.network;
-    const lastPosition = previous.route.stopCount - 1;
-    const endTime =
-      times.getExitTime(previous.route, previous.runIndex, lastPosition) +
-      previous.shiftSeconds;
-    const runIndex = times.findFirstRun(nextRoute, 0, endTime);
-    if (runIndex === nextRoute.runCount || !isRouteAllowed(pass, nextRoute)) {
-      return;
-    }
-
-    const layoverSeconds = times.getEntryTime(nextRoute, runIndex, 0) - endTime;
-    if (layoverSeconds <= MAX_LAYOVER_SECONDS) {
+    if (isRouteAllowed(pass, route)) {
       const boarding = state.allocateBoarding(
-        nextRoute,
+        route,
         runIndex,
-        Math.max(0, -layoverSeconds),
+        0,
         0,
         previous.penalty,
       );
       boarding.previousIndex = previous.index;
-      boarding.previousExit = lastPosition;
+      boarding.previousExit = previous.route.stopCount - 1;
       boarding.isInSeat = true;
       followRun(pass, boarding, round);
     }

@@ -1,11 +1,13 @@
 import type { LineMode } from '../../../feeds/gtfs/types.js';
+import { getOrCreate, groupBy } from '../../../utils/collections.js';
 import type { Run } from '../timetable/run.js';
 import type { Pattern, Timetable } from '../timetable/types.js';
+import { findNextRuns } from './nextRuns.js';
 import type { TimeAxis } from './timeAxis.js';
 
 /**
- * A route in RAPTOR's sense: runs of one pattern that serve the same stops and never catch up
- * with one another. Its positions and runs are in the order of the search's time axis.
+ * A route in RAPTOR's sense: runs of one pattern that serve the same stops, go on as the same
+ * patterns and never catch up with one another. Its positions and runs are in the order of the search's time axis.
  */
 export interface SearchRoute {
   index: number;
@@ -25,9 +27,15 @@ export interface SearchRoute {
   firstRun: number;
   /** The last result of findFirstRun, which is seldom far from the next. */
   runHint: number;
-  /** The routes that the vehicle serves just before and after this one, with riders aboard. */
+  /** By run index, the runs that the vehicle goes on as, with riders aboard. */
+  nextRuns: Map<number, RouteRun[]>;
+  /** The routes that have a run of this one among their nextRuns. */
   previousRoutes: SearchRoute[];
-  nextRoutes: SearchRoute[];
+}
+
+export interface RouteRun {
+  route: SearchRoute;
+  runIndex: number;
 }
 
 function canFollow(previous: Run, next: Run): boolean {
@@ -50,9 +58,9 @@ function canFollow(previous: Run, next: Run): boolean {
 }
 
 function partitionRuns(runs: Run[]): Run[][] {
-  const sortedRuns = runs
-    .filter(run => run.status === 'running')
-    .sort((first, second) => first.getDeparture(0) - second.getDeparture(0));
+  const sortedRuns = runs.toSorted(
+    (first, second) => first.getDeparture(0) - second.getDeparture(0),
+  );
   const groups: Run[][] = [];
 
   for (const run of sortedRuns) {
@@ -69,19 +77,21 @@ function partitionRuns(runs: Run[]): Run[][] {
   return groups;
 }
 
-function linkContinuations(
-  routesByPattern: SearchRoute[][],
-  { isBackward }: TimeAxis,
-): void {
-  for (const route of routesByPattern.flat()) {
-    for (const laterRoute of route.pattern.continuationPatternIndexes.flatMap(
-      index => routesByPattern[index],
-    )) {
-      const [previous, next] = isBackward
-        ? [laterRoute, route]
-        : [route, laterRoute];
-      previous.nextRoutes.push(next);
-      next.previousRoutes.push(previous);
+function linkRoutes(routes: SearchRoute[], nextRuns: Map<Run, Run[]>): void {
+  const routeRuns = new Map(
+    routes.flatMap(route =>
+      route.runs.map((run, runIndex) => [run, { route, runIndex }] as const),
+    ),
+  );
+
+  for (const [run, { route, runIndex }] of routeRuns) {
+    for (const next of nextRuns
+      .get(run)
+      ?.flatMap(nextRun => routeRuns.get(nextRun) ?? []) ?? []) {
+      getOrCreate(route.nextRuns, runIndex, () => []).push(next);
+      if (!next.route.previousRoutes.includes(route)) {
+        next.route.previousRoutes.push(route);
+      }
     }
   }
 }
@@ -113,8 +123,8 @@ export function buildSearchRoutes(
       lastCall: callCount + pattern.stops.length - 1,
       firstRun: runCount,
       runHint: 0,
+      nextRuns: new Map(),
       previousRoutes: [],
-      nextRoutes: [],
     };
 
     callCount += route.stopCount;
@@ -122,9 +132,26 @@ export function buildSearchRoutes(
     return route;
   }
 
-  const routesByPattern = runsByPattern.map(runs =>
-    partitionRuns(runs).map(createRoute),
+  const runningRunsByPattern = runsByPattern.map(runs =>
+    runs.filter(run => run.status === 'running'),
   );
-  linkContinuations(routesByPattern, axis);
-  return routesByPattern.flat();
+  const nextRuns = findNextRuns(
+    timetable.continuations,
+    runningRunsByPattern.flat(),
+    axis,
+  );
+  const getNextPatternsKey = (run: Run): string | undefined =>
+    nextRuns
+      .get(run)
+      ?.map(next => next.trip.patternIndex)
+      .join();
+
+  const routes = runningRunsByPattern
+    .flatMap(runs => [...groupBy(runs, getNextPatternsKey).values()])
+    .flatMap(partitionRuns)
+    .map(createRoute);
+  if (nextRuns.size > 0) {
+    linkRoutes(routes, nextRuns);
+  }
+  return routes;
 }

@@ -10,6 +10,8 @@ import type {
   Coordinate,
 } from '../../../geometry/coordinate.js';
 import { Interner } from '../../../utils/interner.js';
+import { listContinuations } from './continuations.js';
+import { removeDuplicateRuns } from './duplicateTrips.js';
 import {
   FeedCompiler,
   type SourceFeed,
@@ -154,15 +156,19 @@ export function compileTimetable(
     sourceStops: draft.stops.values,
     isInServiceArea,
   });
+  const stopGroupIndexById = indexStopGroups(stops, stopGroups);
   const transferRules = feeds.flatMap(feed =>
-    resolveTransferRules(feed, network, draft.patternIndexByNamedTripId),
+    resolveTransferRules(feed, network),
+  );
+  const continuations = feeds.flatMap(feed =>
+    listContinuations(feed, network, draft.patternIndexByNamedTripId),
   );
 
   return {
     ...network,
     feeds: compiledFeeds.map(feed => feed.summary),
     stopGroups,
-    stopGroupIndexById: indexStopGroups(stops, stopGroups),
+    stopGroupIndexById,
     hopPolylines: draft.hops.polylines.values,
     nodes: assignTransferNodes(
       network,
@@ -170,6 +176,8 @@ export function compileTimetable(
       draft.patternIndexByNamedTripId,
     ),
     transferRules,
+    continuations,
+    duplicateTripIndexes: removeDuplicateRuns(network),
     outsideTripHashes: hashTripIds(
       compiledFeeds.flatMap(feed => feed.outsideTripIds),
     ),

@@ -1,10 +1,12 @@
 import { getOrCreate } from '../../../utils/collections.js';
-import type {
-  GtfsFeed,
-  GtfsRoute,
-  GtfsStop,
-  GtfsStopTime,
-  GtfsTrip,
+import {
+  type GtfsFeed,
+  type GtfsRoute,
+  type GtfsStop,
+  type GtfsStopTime,
+  type GtfsTrip,
+  MUST_PHONE,
+  NOT_AVAILABLE,
 } from '../../../feeds/gtfs/types.js';
 import type { Coordinate } from '../../../geometry/coordinate.js';
 import type { Interner } from '../../../utils/interner.js';
@@ -13,10 +15,6 @@ import { listHeadsigns } from './headsigns.js';
 import type { HopBuilder } from './hopBuilder.js';
 import { toScopedId } from './ids.js';
 import type { PatternDefinition, ScheduleBuilder } from './scheduleBuilder.js';
-
-/** Values of pickup_type and drop_off_type. */
-const NOT_AVAILABLE = 1;
-const MUST_PHONE = 2;
 
 const NO_SHAPE: Coordinate[] = [];
 
@@ -105,6 +103,9 @@ export class FeedCompiler {
         stopIndex,
         nodeIndex: stopIndex,
         stopSequence: stopTime.stopSequence,
+        ...(stopTime.lastStopSequence !== undefined && {
+          lastStopSequence: stopTime.lastStopSequence,
+        }),
         headsign: headsigns[position],
         canBoard:
           stopTime.pickupType !== NOT_AVAILABLE &&
@@ -142,7 +143,7 @@ function getPatternKey({
       position > 0 && stop.headsign === stops[position - 1].headsign
         ? ''
         : stop.headsign;
-    return `${stop.stopIndex},${stop.stopSequence},${flags},${stop.bookingRuleId ?? ''},${newHeadsign}`;
+    return `${stop.stopIndex},${stop.stopSequence},${stop.lastStopSequence ?? ''},${flags},${stop.bookingRuleId ?? ''},${newHeadsign}`;
   });
   return [routeIndex, directionId, wheelchairAccessible, ...stopKeys].join(
     '\n',

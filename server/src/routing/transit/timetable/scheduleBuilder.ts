@@ -40,7 +40,6 @@ export class ScheduleBuilder {
         tripServiceIndexes: [],
         minOffsets: definition.stops.map(() => Infinity),
         maxOffsets: definition.stops.map(() => 0),
-        continuationPatternIndexes: [],
       }) - 1
     );
   }

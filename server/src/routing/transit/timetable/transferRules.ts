@@ -15,23 +15,15 @@ type Network = Pick<
   'stops' | 'stopIndexById' | 'routeIndexById' | 'patterns'
 >;
 
-/**
- * Resolves ids to indexes, and drops the rules about what the import left out.
- * An in-seat rule becomes a continuation of its first trip's pattern.
- */
+/** Resolves ids to indexes. Drops in-seat rules, and those about what the import left out. */
 export function resolveTransferRules(
   feed: SourceFeed,
   network: Network,
-  patternIndexByTripId: Map<string, number>,
 ): TransferRule[] {
   const stopIndexesByStationId = groupBy(
     network.stops.keys(),
     stopIndex => network.stops[stopIndex].stationId,
   );
-
-  function findPatternIndex(end: GtfsTransferEnd): number | undefined {
-    return patternIndexByTripId.get(toScopedId(feed.id, end.tripId));
-  }
 
   /** [null] if the end applies to every route. */
   function listRouteIndexes({
@@ -67,18 +59,9 @@ export function resolveTransferRules(
   }
 
   const rules: TransferRule[] = [];
-  for (const transfer of feed.gtfs.transfers) {
-    if (transfer.type === 'inSeat') {
-      const fromPatternIndex = findPatternIndex(transfer.from);
-      const toPatternIndex = findPatternIndex(transfer.to);
-      if (fromPatternIndex !== undefined && toPatternIndex !== undefined) {
-        network.patterns[fromPatternIndex].continuationPatternIndexes.push(
-          toPatternIndex,
-        );
-      }
-      continue;
-    }
-
+  for (const transfer of feed.gtfs.transfers.filter(
+    ({ type }) => type !== 'inSeat',
+  )) {
     for (const from of resolveEnds(transfer.from)) {
       rules.push(
         ...resolveEnds(transfer.to).map(to => ({ ...transfer, from, to })),

@@ -10,7 +10,7 @@ import type {
 /** Times are epoch seconds. arrivalSeconds and departureSeconds include realtime. */
 export interface TripCall extends Omit<
   PatternStop,
-  'nodeIndex' | 'stopSequence' | 'hopIndex'
+  'nodeIndex' | 'stopSequence' | 'lastStopSequence' | 'hopIndex'
 > {
   stop: TransitStop;
   scheduledArrivalSeconds: number;

@@ -56,6 +56,8 @@ export interface PatternStop {
   /** Index into Timetable.nodes. */
   nodeIndex: number;
   stopSequence: number;
+  /** Set when the feed writes this call as several consecutive rows. */
+  lastStopSequence?: number;
   headsign: string;
   canBoard: boolean;
   canAlight: boolean;
@@ -81,8 +83,6 @@ export interface Pattern {
   /** By position, the range of the trips' departure offsets, headway periods included. */
   minOffsets: number[];
   maxOffsets: number[];
-  /** Patterns that the vehicle continues as, with riders staying aboard. */
-  continuationPatternIndexes: number[];
 }
 
 export interface Trip {
@@ -132,6 +132,14 @@ export interface TransferRule extends Omit<GtfsTransfer, 'from' | 'to'> {
   to: TransferRuleEnd;
 }
 
+/** The vehicle of one trip goes on as another, with riders staying aboard. */
+export interface Continuation {
+  fromTripIndex: number;
+  toTripIndex: number;
+  /** 1 if the second trip belongs to the next service day, else 0. */
+  dayOffset: number;
+}
+
 export interface Timetable extends Schedule {
   feeds: TimetableFeed[];
   stops: TransitStop[];
@@ -144,6 +152,9 @@ export interface Timetable extends Schedule {
   hopPolylines: string[];
   nodes: TransferNode[];
   transferRules: TransferRule[];
+  continuations: Continuation[];
+  /** By trip id, the trips that replace it on the days when both would run with the same times. */
+  duplicateTripIndexes: Map<string, number[]>;
   /** See outsideTrips.ts. */
   outsideTripHashes: Uint32Array;
 }
