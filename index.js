@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { App } from './App';
 import { startApp } from './src/bootstrap/startApp';
+import { createPaymentGateway } from './src/features/tickets';
 import { createNativeServices } from './src/services/native';
 import { createNativeBillingClient } from './src/services/native/billing';
 
@@ -19,7 +20,7 @@ if (!API_BASE_URL?.startsWith('https://')) {
 const services = createNativeServices({
   apiBaseUrl: API_BASE_URL,
   hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY),
-  billingClient: createNativeBillingClient(),
+  paymentGateway: createPaymentGateway(createNativeBillingClient()),
 });
 const initialization = startApp(services);
 

@@ -9,6 +9,7 @@ import {
 } from 'react-native-safe-area-context';
 import { App } from '../App';
 import { startApp } from '../src/bootstrap/startApp';
+import { createPaymentGateway } from '../src/features/tickets';
 import { createNativeServices } from '../src/services/native';
 import { createDevBillingClient } from './fakes/devBilling';
 import { FakePaymentSheet } from './fakes/FakePaymentSheet';
@@ -20,8 +21,8 @@ const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL);
 const services = createNativeServices({
   apiBaseUrl: `http://${hostname}:${DEFAULT_API_PORT}`,
   hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY),
-  billingClient: createDevBillingClient(
-    `http://${hostname}:${DEFAULT_CONTROL_PORT}`,
+  paymentGateway: createPaymentGateway(
+    createDevBillingClient(`http://${hostname}:${DEFAULT_CONTROL_PORT}`),
   ),
 });
 const initialization = startApp(services);

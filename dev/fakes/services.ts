@@ -5,7 +5,7 @@ import type {
   Services,
   SpeechService,
 } from '../../src/services';
-import { createPaymentGateway } from '../../src/services/paymentGateway';
+import { createPaymentGateway } from '../../src/features/tickets/payment/paymentGateway';
 import { createFakeBillingClient } from './billing';
 import { fakeConnectivity } from './connectivity';
 import { createFakeDatabase } from './database';

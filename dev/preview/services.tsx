@@ -1,5 +1,5 @@
 import type { SecureStorage, Services, SqlDatabase } from '../../src/services';
-import { createPaymentGateway } from '../../src/services/paymentGateway';
+import { createPaymentGateway } from '../../src/features/tickets/payment/paymentGateway';
 import { createPushGateway } from '../../src/services/pushGateway';
 import { createFakeServices } from '../fakes';
 import { createFakeDatabase } from '../fakes/database';

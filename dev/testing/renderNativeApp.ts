@@ -1,3 +1,4 @@
+import { createPaymentGateway } from '../../src/features/tickets';
 import { createNativeServices } from '../../src/services/native';
 import { createFakeBillingClient } from '../fakes/billing';
 import {
@@ -13,7 +14,7 @@ export function renderNativeApp(
   const services = createNativeServices({
     apiBaseUrl: 'https://api.example.org',
     hasAndroidMapsKey: true,
-    billingClient: createFakeBillingClient(),
+    paymentGateway: createPaymentGateway(createFakeBillingClient()),
   });
 
   return renderApp({ ...options, services });

@@ -2,6 +2,7 @@ export { ActiveTicketBanner } from './components/ActiveTicketBanner';
 export { useOrders } from './hooks/useOrders';
 export { useHeldTicket, useUsableTicketCount } from './hooks/useWallet';
 export { useAutomaticWalletSync } from './hooks/useWalletSync';
+export { createPaymentGateway } from './payment/paymentGateway';
 export { BuyTicketsScreen } from './screens/BuyTicketsScreen';
 export { ExpiredTicketsScreen } from './screens/ExpiredTicketsScreen';
 export { PurchaseHistoryScreen } from './screens/PurchaseHistoryScreen';

@@ -1,8 +1,7 @@
 import { getRandomValues } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
-import type { BillingClient, Services } from '../interfaces';
-import { createPaymentGateway } from '../paymentGateway';
+import type { PaymentGateway, Services } from '../interfaces';
 import { createPushGateway } from '../pushGateway';
 import { backgroundTasks } from './backgroundTasks';
 import { createConnectivity } from './connectivity';
@@ -23,13 +22,13 @@ interface NativeServicesOptions {
   apiBaseUrl: string;
   /** Google Maps crashes when it is mounted without a key. */
   hasAndroidMapsKey: boolean;
-  billingClient: BillingClient | null;
+  paymentGateway: PaymentGateway;
 }
 
 export function createNativeServices({
   apiBaseUrl,
   hasAndroidMapsKey,
-  billingClient,
+  paymentGateway,
 }: NativeServicesOptions): Services {
   const hasMap = Platform.OS === 'ios' || hasAndroidMapsKey;
 
@@ -45,7 +44,7 @@ export function createNativeServices({
     links,
     location: createLocation(),
     notifications: createNotifications(),
-    paymentGateway: createPaymentGateway(billingClient),
+    paymentGateway,
     permissions: createPermissions(),
     pushGateway: createPushGateway(),
     screenReader: createScreenReader(),

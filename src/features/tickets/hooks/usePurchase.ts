@@ -5,7 +5,7 @@ import { useServices, type PaymentOutcome } from '../../../services';
 import {
   PaymentError,
   type PaymentErrorReason,
-} from '../../../services/paymentGateway';
+} from '../payment/paymentGateway';
 import { syncWallet } from '../wallet/syncWallet';
 import { useWalletSync } from './useWalletSync';
 

@@ -1,10 +1,11 @@
 import { describeOnPlatform } from '../../../../dev/testing/platform';
 import { createNativeServices } from '..';
+import { createPaymentGateway } from '../../../features/tickets/payment/paymentGateway';
 
 const optionsWithoutKey = {
   apiBaseUrl: 'https://api.example.org',
   hasAndroidMapsKey: false,
-  billingClient: null,
+  paymentGateway: createPaymentGateway(null),
 };
 
 describeOnPlatform('ios', () => {

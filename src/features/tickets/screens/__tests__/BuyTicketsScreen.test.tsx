@@ -9,7 +9,7 @@ import { advanceTime, privateApiMock } from '../../../../../dev/testing';
 import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
 import { Banner } from '../../../../components/ui';
 import type { Services } from '../../../../services';
-import { createPaymentGateway } from '../../../../services/paymentGateway';
+import { createPaymentGateway } from '../../payment/paymentGateway';
 import { pressButton, renderTicketsTab } from './renderTicketsTab';
 
 const pendingOrder = buildOrder({ id: 'o1', qty: 1, status: 'pending' });

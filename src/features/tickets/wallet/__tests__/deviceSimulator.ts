@@ -9,7 +9,7 @@ import { createFakeSecureStorage } from '../../../../../dev/fakes/secureStorage'
 import { privateApiMock, publicApiMock } from '../../../../../dev/testing';
 import type { RealServer } from '../../../../../dev/testing/realServer';
 import type { Schemas } from '../../../../api/types';
-import { createPaymentGateway } from '../../../../services/paymentGateway';
+import { createPaymentGateway } from '../../payment/paymentGateway';
 import { startSession } from '../../../../store/session';
 import { getTripsLeft } from '../../utils/ticketState';
 import { activateTicket } from '../activateTicket';

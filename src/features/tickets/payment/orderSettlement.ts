@@ -1,7 +1,7 @@
-import { fetchOrder, submitReceipt } from '../api/orders';
-import type { Schemas } from '../api/types';
-import { MINUTE_MS, SECOND_MS } from '../constants/time';
-import type { BillingClient, BillingTransaction } from './interfaces';
+import { fetchOrder, submitReceipt } from '../../../api/orders';
+import type { Schemas } from '../../../api/types';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import type { BillingClient, BillingTransaction } from '../../../services';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const POLL_TIMEOUT_MS = 2 * MINUTE_MS;

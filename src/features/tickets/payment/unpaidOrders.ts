@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getProblemCode } from '../api/errors';
-import { cancelOrder } from '../api/orders';
-import type { Schemas } from '../api/types';
+import { getProblemCode } from '../../../api/errors';
+import { cancelOrder } from '../../../api/orders';
+import type { Schemas } from '../../../api/types';
 
 const KEY_PREFIX = 'unpaidOrder:';
 

@@ -3,7 +3,7 @@ import type {
   PaymentGateway,
   PurchaseRequest,
   PurchaseResult,
-} from './interfaces';
+} from '../../../services';
 import {
   cancelUnpaidOrder,
   listUnpaidOrders,

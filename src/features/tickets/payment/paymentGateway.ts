@@ -1,11 +1,11 @@
-import { createOrder, fetchProducts } from '../api/orders';
-import type { Schemas } from '../api/types';
+import { createOrder, fetchProducts } from '../../../api/orders';
+import type { Schemas } from '../../../api/types';
 import type {
   BillingClient,
   PaymentGateway,
   PaymentOutcome,
   PurchaseResult,
-} from './interfaces';
+} from '../../../services';
 import {
   pollOrder,
   submitUnfinishedTransactions,

@@ -1,9 +1,12 @@
 import {
   createFakeBillingClient,
   setFakePaymentOutcome,
-} from '../../../dev/fakes/billing';
-import { buildOrder, productListFixture } from '../../../dev/fixtures/tickets';
-import { privateApiMock, publicApiMock } from '../../../dev/testing';
+} from '../../../../../dev/fakes/billing';
+import {
+  buildOrder,
+  productListFixture,
+} from '../../../../../dev/fixtures/tickets';
+import { privateApiMock, publicApiMock } from '../../../../../dev/testing';
 import { createPaymentGateway } from '../paymentGateway';
 
 const pendingOrder = buildOrder({ id: 'o1', status: 'pending' });
