@@ -4,27 +4,31 @@ import type { Database } from '../db/database.js';
 import { isDatabaseUnavailable } from '../db/errors.js';
 import type { RentalSnapshot } from '../feeds/gbfs/types.js';
 import { memoizeLastCall } from '../utils/memoizeLastCall.js';
-import { countHoldsByStation } from '../modules/bookings/bookingService.js';
+import {
+  countUnheldBikes,
+  listHoldsByStation,
+  type Hold,
+} from '../modules/bookings/holds.js';
 
-/** This process's copy of the number of held bookings at each bike station. */
+/** This process's copy of the holds at each bike station. */
 export interface HoldCounts {
   /** Keeps the previous counts while PostgreSQL is unreachable. */
   refreshCounts(): Promise<void>;
-  /** Returns the same object until `snapshot` or a count changes. */
+  /** Returns the same object until `snapshot` or a hold changes. */
   subtractHolds(snapshot: RentalSnapshot): RentalSnapshot;
 }
 
 function subtractCounts(
   snapshot: RentalSnapshot,
-  countsByStationId: Map<string, number>,
+  holdsByStationId: Map<string, Hold[]>,
 ): RentalSnapshot {
   return {
     ...snapshot,
     bikeStations: snapshot.bikeStations.map(station => ({
       ...station,
-      vehiclesAvailable: Math.max(
-        0,
-        station.vehiclesAvailable - (countsByStationId.get(station.id) ?? 0),
+      vehiclesAvailable: countUnheldBikes(
+        station.vehiclesAvailable,
+        holdsByStationId.get(station.id),
       ),
     })),
   };
@@ -32,16 +36,13 @@ function subtractCounts(
 
 export function createHoldCounts(database: Database, clock: Clock): HoldCounts {
   const subtractCountsOnce = memoizeLastCall(subtractCounts);
-  let countsByStationId = new Map<string, number>();
+  let holdsByStationId = new Map<string, Hold[]>();
 
   async function refreshCounts(): Promise<void> {
     try {
-      const counts = await countHoldsByStation(
-        database,
-        clock.getCurrentTime(),
-      );
-      if (!isDeepStrictEqual(counts, countsByStationId)) {
-        countsByStationId = counts;
+      const holds = await listHoldsByStation(database, clock.getCurrentTime());
+      if (!isDeepStrictEqual(holds, holdsByStationId)) {
+        holdsByStationId = holds;
       }
     } catch (error) {
       if (!isDatabaseUnavailable(error)) {
@@ -52,6 +53,6 @@ export function createHoldCounts(database: Database, clock: Clock): HoldCounts {
 
   return {
     refreshCounts,
-    subtractHolds: snapshot => subtractCountsOnce(snapshot, countsByStationId),
+    subtractHolds: snapshot => subtractCountsOnce(snapshot, holdsByStationId),
   };
 }

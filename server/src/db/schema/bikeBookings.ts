@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   index,
+  integer,
   jsonb,
   pgEnum,
   pgTable,
@@ -33,10 +34,25 @@ export const bikeBookings = pgTable(
     startAt: timestamp({ withTimezone: true }).notNull(),
     holdUntil: timestamp({ withTimezone: true }).notNull(),
     state: bookingStateEnum().notNull().default('held'),
+    /** The bike is subtracted from the station's count while the feed reports more bikes than this. */
+    releaseBikeCount: integer().notNull().default(0),
   },
   table => [
     index('bike_bookings_hold_index')
       .on(table.holdUntil)
-      .where(sql`${table.state} = 'held'`),
+      .where(sql`${table.state} <> 'cancelled'`),
   ],
+);
+
+/** For the booking limit. Has no station, so that it records no movements. */
+export const bikeBookingTimes = pgTable(
+  'bike_booking_times',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    bookedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  table => [index('bike_booking_times_user_index').on(table.userId)],
 );

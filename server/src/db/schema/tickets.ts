@@ -42,10 +42,14 @@ export const ticketActivations = pgTable(
     ticketId: uuid()
       .notNull()
       .references(() => tickets.id, { onDelete: 'cascade' }),
-    /** From 0 to the ticket's trips - 1. */
+    /** From 0. An index from the ticket's `trips` upwards marks an activation for which no trip was left. */
     activationIndex: integer().notNull(),
-    /** As reported by the device, which may have been offline. */
+    /** The index in the device's codes, if another device's activation has taken it. */
+    reportedIndex: integer(),
+    /** As reported by the device, clamped between the payment and the report. */
     activatedAt: timestamp({ withTimezone: true }).notNull(),
+    /** The key that made the activation. Null in a row that predates this column. */
+    devicePublicKey: text(),
   },
   table => [primaryKey({ columns: [table.ticketId, table.activationIndex] })],
 );

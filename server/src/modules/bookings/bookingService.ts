@@ -1,4 +1,4 @@
-import { and, count, eq, gt, lte, ne } from 'drizzle-orm';
+import { and, eq, gt, lte, ne } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { bikeBookings } from '../../db/schema/bikeBookings.js';
 import type { RentalStation } from '../../feeds/gbfs/types.js';
@@ -6,10 +6,22 @@ import { HttpProblem } from '../../http/problem.js';
 import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
 import { lockUser, type SessionDependencies } from '../auth/authentication.js';
 import {
+  deleteExpiredBookingTimes,
+  recordBookingTime,
+} from './bookingLimit.js';
+import {
   computeHoldPeriod,
+  computeStartedHoldUntil,
   getBookingState,
   serializeBooking,
+  type BookingRow,
 } from './bookingRules.js';
+import {
+  computeReleaseBikeCount,
+  countUnheldBikes,
+  listHoldsByStation,
+  type Hold,
+} from './holds.js';
 import type { BikeBooking, BookingRequest } from './schemas.js';
 
 // How long after holdUntil a booking stays current, so that the app can show that it expired.
@@ -22,19 +34,6 @@ export interface BookingDependencies extends SessionDependencies {
 
 function getRetentionCutoff(now: Date): Date {
   return new Date(now.getTime() - RETENTION_MS);
-}
-
-/** The number of bikes held at `now`, by station id. A station without holds is absent. */
-export async function countHoldsByStation(
-  database: Database | Transaction,
-  now: Date,
-): Promise<Map<string, number>> {
-  const rows = await database
-    .select({ stationId: bikeBookings.stationId, holdCount: count() })
-    .from(bikeBookings)
-    .where(and(eq(bikeBookings.state, 'held'), gt(bikeBookings.holdUntil, now)))
-    .groupBy(bikeBookings.stationId);
-  return new Map(rows.map(row => [row.stationId, row.holdCount]));
 }
 
 /** Throws 409 if the booking is still held, which rolls the deletion back. */
@@ -57,22 +56,15 @@ async function deletePreviousBooking(
   }
 }
 
-/** Locks the station until `transaction` ends, and throws 409 unless it has a bike that is not held. */
-async function lockAvailableStation(
+/** Locks the station until `transaction` ends, and returns its holds. */
+async function lockStationHolds(
   transaction: Transaction,
-  station: RentalStation,
+  stationId: string,
   now: Date,
-): Promise<void> {
-  await acquireAdvisoryLock(transaction, `bikeStation ${station.id}`);
+): Promise<Hold[]> {
+  await acquireAdvisoryLock(transaction, `bikeStation ${stationId}`);
 
-  const holdCounts = await countHoldsByStation(transaction, now);
-  if (station.vehiclesAvailable <= (holdCounts.get(station.id) ?? 0)) {
-    throw new HttpProblem(
-      409,
-      'no_bike_available',
-      `Station ${station.id} has no bike to hold`,
-    );
-  }
+  return (await listHoldsByStation(transaction, now)).get(stationId) ?? [];
 }
 
 export function createBooking(
@@ -86,6 +78,7 @@ export function createBooking(
   return database.transaction(async transaction => {
     await lockUser(transaction, userId);
     await deletePreviousBooking(transaction, userId, now);
+    await recordBookingTime(transaction, userId, now);
 
     const station = findBikeStation(stationId);
     if (!station?.isRenting) {
@@ -95,7 +88,15 @@ export function createBooking(
         `Station ${stationId} is unknown, is not renting or has no current status`,
       );
     }
-    await lockAvailableStation(transaction, station, now);
+
+    const holds = await lockStationHolds(transaction, stationId, now);
+    if (countUnheldBikes(station.vehiclesAvailable, holds) === 0) {
+      throw new HttpProblem(
+        409,
+        'no_bike_available',
+        `Station ${stationId} has no bike to hold`,
+      );
+    }
 
     const { name, lat, lon, operator } = station;
     const [row] = await transaction
@@ -111,9 +112,24 @@ export function createBooking(
   });
 }
 
+/** The bike stays subtracted until the feed has seen it leave. Without a feed, that is until holdUntil. */
+async function computeStartChanges(
+  transaction: Transaction,
+  { stationId, holdUntil }: BookingRow,
+  feedBikeCount: number | undefined,
+  now: Date,
+): Promise<Partial<BookingRow>> {
+  const holds = await lockStationHolds(transaction, stationId, now);
+
+  return {
+    holdUntil: computeStartedHoldUntil(holdUntil, now),
+    releaseBikeCount: computeReleaseBikeCount(feedBikeCount ?? 0, holds),
+  };
+}
+
 /** Repeating a transition that has already happened succeeds, so that clients can retry. */
 export function endHold(
-  { database, clock }: SessionDependencies,
+  { database, clock, findBikeStation }: BookingDependencies,
   userId: string,
   id: string,
   targetState: 'started' | 'cancelled',
@@ -135,7 +151,10 @@ export function endHold(
 
     const now = clock.getCurrentTime();
     const state = getBookingState(row, now);
-    if (state !== 'held' && state !== targetState) {
+    if (state === targetState) {
+      return serializeBooking(row, now);
+    }
+    if (state !== 'held') {
       throw new HttpProblem(
         409,
         'booking_not_held',
@@ -143,11 +162,17 @@ export function endHold(
       );
     }
 
-    await transaction
+    const feedBikeCount = findBikeStation(row.stationId)?.vehiclesAvailable;
+    const changes =
+      targetState === 'started'
+        ? await computeStartChanges(transaction, row, feedBikeCount, now)
+        : {};
+    const [updatedRow] = await transaction
       .update(bikeBookings)
-      .set({ state: targetState })
-      .where(eq(bikeBookings.id, id));
-    return serializeBooking({ ...row, state: targetState }, now);
+      .set({ ...changes, state: targetState })
+      .where(eq(bikeBookings.id, id))
+      .returning();
+    return serializeBooking(updatedRow, now);
   });
 }
 
@@ -176,4 +201,5 @@ export async function deleteExpiredBookings(
   await database
     .delete(bikeBookings)
     .where(lte(bikeBookings.holdUntil, getRetentionCutoff(now)));
+  await deleteExpiredBookingTimes(database, now);
 }

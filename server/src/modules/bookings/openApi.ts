@@ -22,6 +22,7 @@ export const bookingsPaths: ZodOpenApiPathsObject = {
         201: describeJsonResponse('A 15-minute hold', bikeBookingSchema),
         default: describeProblemResponse(
           'booking_already_held',
+          'booking_limit_reached',
           'no_bike_available',
           'station_unavailable',
           'start_time_out_of_range',

@@ -28,7 +28,7 @@ export const ticketsPaths: ZodOpenApiPathsObject = {
     post: {
       operationId: 'activateTicket',
       description:
-        'Records an activation that a device has made. Idempotent: the first activatedAt of an activationIndex is kept.',
+        'Records an activation that a device has made. activatedAt is clamped between the payment and the request. Idempotent for one devicePublicKey and activationIndex. Accepts the token of an ended session.',
       security: BEARER_SECURITY,
       requestParams: { path: ticketPathSchema },
       requestBody: describeJsonBody(activationRequestSchema),
@@ -37,6 +37,7 @@ export const ticketsPaths: ZodOpenApiPathsObject = {
         default: describeProblemResponse(
           'ticket_not_found',
           'activation_index_out_of_range',
+          'device_key_revoked',
         ),
       },
     },
@@ -45,7 +46,7 @@ export const ticketsPaths: ZodOpenApiPathsObject = {
     post: {
       operationId: 'transferTickets',
       description:
-        "Binds every unused or active ticket to this session's device, and revokes the keys that held them.",
+        "Binds every unused or active ticket to this session's device, revokes the keys that held them and ends the other sessions.",
       security: BEARER_SECURITY,
       responses: {
         200: describeJsonResponse("The user's tickets", walletSchema),

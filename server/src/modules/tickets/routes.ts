@@ -1,13 +1,14 @@
 import { Router } from 'express';
 import { getRequestLanguage } from '../../http/requestLanguage.js';
-import { getSession, requireSession } from '../auth/authentication.js';
+import {
+  getSession,
+  requireCurrentOrEndedSession,
+  requireSession,
+} from '../auth/authentication.js';
+import { recordActivation } from './activations.js';
 import { activationRequestSchema, ticketPathSchema } from './schemas.js';
 import { listTicketKeys } from './ticketKeys.js';
-import {
-  getWallet,
-  recordActivation,
-  type TicketDependencies,
-} from './ticketService.js';
+import { getWallet, type TicketDependencies } from './ticketService.js';
 import { serializeTicket } from './ticketState.js';
 import { transferTickets } from './transfer.js';
 
@@ -32,14 +33,19 @@ export function createTicketsRouter(dependencies: TicketDependencies): Router {
 
   router.post(
     '/tickets/:id/activate',
-    authenticate,
+    requireCurrentOrEndedSession(dependencies),
     async (request, response) => {
-      const { userId } = getSession(request);
+      const session = getSession(request);
       const { id } = ticketPathSchema.parse(request.params);
       const activation = activationRequestSchema.parse(request.body);
       const language = getRequestLanguage(request);
 
-      const ticket = await recordActivation(database, userId, id, activation);
+      const ticket = await recordActivation(
+        dependencies,
+        session,
+        id,
+        activation,
+      );
       response.json(serializeTicket(ticket, language, clock.getCurrentTime()));
     },
   );

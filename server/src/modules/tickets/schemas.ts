@@ -4,10 +4,20 @@ import { productTypeSchema } from '../products/schemas.js';
 
 export const ticketPathSchema = z.object({ id: z.guid() });
 
-export const activationRequestSchema = z.object({
-  activationIndex: z.int().min(0),
-  activatedAt: instantParameter,
-});
+export const activationRequestSchema = z
+  .object({
+    activationIndex: z.int().min(0),
+    activatedAt: instantParameter,
+    devicePublicKey: z
+      .string()
+      .regex(/^[\w-]{43}$/)
+      .optional()
+      .meta({
+        description:
+          "The key that made the activation. The default is the session's.",
+      }),
+  })
+  .meta({ id: 'ActivationRequest' });
 
 const ticketActivationSchema = z
   .object({

@@ -6,6 +6,7 @@ import type { OrderItemRecord } from '../orders/orderQueries.js';
 
 export type TicketRecord = typeof tickets.$inferSelect & {
   item: OrderItemRecord;
+  paidAt: Date | null;
   isRefunded: boolean;
   /** Oldest first. */
   activations: (typeof ticketActivations.$inferSelect)[];
@@ -20,6 +21,7 @@ export async function selectTickets(
     .select({
       ticket: tickets,
       item: orderItems,
+      paidAt: orders.paidAt,
       orderStatus: orders.status,
       activation: ticketActivations,
     })
@@ -37,10 +39,11 @@ export async function selectTickets(
     .orderBy(orders.paidAt, tickets.id, ticketActivations.activatedAt);
 
   const recordsById = new Map<string, TicketRecord>();
-  for (const { ticket, item, orderStatus, activation } of rows) {
+  for (const { ticket, item, paidAt, orderStatus, activation } of rows) {
     const record: TicketRecord = recordsById.get(ticket.id) ?? {
       ...ticket,
       item,
+      paidAt,
       isRefunded: orderStatus === 'refunded',
       activations: [],
     };

@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
-import type { Database, Transaction } from '../../db/database.js';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.js';
 import { issuedTickets } from '../../db/schema/orders.js';
-import { ticketActivations, tickets } from '../../db/schema/tickets.js';
-import { HttpProblem } from '../../http/problem.js';
+import { tickets } from '../../db/schema/tickets.js';
 import type { Language } from '../../language.js';
-import { lockUser, type SessionDependencies } from '../auth/authentication.js';
+import type { SessionDependencies } from '../auth/authentication.js';
 import type { Session } from '../auth/sessions.js';
 import type { OrderItemRecord } from '../orders/orderQueries.js';
 import type { TicketSigner } from './code/ticketSigner.js';
 import { findDeviceKey, getUsableDeviceKey } from './deviceKeys.js';
-import type { ActivationRequest, Wallet } from './schemas.js';
+import type { Wallet } from './schemas.js';
 import { selectTickets, type TicketRecord } from './ticketQueries.js';
 import { computeTicketStatus, serializeTicket } from './ticketState.js';
 import { getTransferBlockedUntil } from './transferLimit.js';
@@ -79,53 +78,4 @@ export async function getWallet(
     isDeviceKeyUsable: deviceKey?.isUsable ?? false,
     transferBlockedUntil: blockedUntil?.toISOString() ?? null,
   };
-}
-
-async function getTicket(
-  transaction: Transaction,
-  userId: string,
-  ticketId: string,
-): Promise<TicketRecord> {
-  const [ticket] = await selectTickets(
-    transaction,
-    and(eq(tickets.userId, userId), eq(tickets.id, ticketId)),
-  );
-  if (!ticket) {
-    throw new HttpProblem(
-      404,
-      'ticket_not_found',
-      `The user has no ticket with the id ${ticketId}`,
-    );
-  }
-  return ticket;
-}
-
-/**
- * The device has already shown the code, so a refusal would return the trip to the user.
- * The activation is therefore recorded even if it overlaps another or the ticket was transferred since.
- */
-export function recordActivation(
-  database: Database,
-  userId: string,
-  ticketId: string,
-  activation: ActivationRequest,
-): Promise<TicketRecord> {
-  return database.transaction(async transaction => {
-    await lockUser(transaction, userId);
-
-    const { item } = await getTicket(transaction, userId, ticketId);
-    if (activation.activationIndex >= item.trips) {
-      throw new HttpProblem(
-        422,
-        'activation_index_out_of_range',
-        `activationIndex must be less than ${item.trips}, got ${activation.activationIndex}`,
-      );
-    }
-    await transaction
-      .insert(ticketActivations)
-      .values({ ticketId, ...activation })
-      .onConflictDoNothing();
-
-    return getTicket(transaction, userId, ticketId);
-  });
 }

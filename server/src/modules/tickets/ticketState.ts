@@ -19,7 +19,7 @@ export function computeTicketStatus(
   { item, activations, isRefunded }: TicketRecord,
   now: Date,
 ): TicketStatus {
-  const tripsLeft = item.trips - activations.length;
+  const tripsLeft = Math.max(0, item.trips - activations.length);
   const activatedAt = activations.at(-1)?.activatedAt ?? null;
   const expiresAt =
     activatedAt && computeExpiresAt(activatedAt, item.validityMin);
@@ -57,10 +57,12 @@ export function serializeTicket(
     tripsLeft: status.tripsLeft,
     activatedAt: status.activatedAt?.toISOString() ?? null,
     expiresAt: status.expiresAt?.toISOString() ?? null,
-    activations: ticket.activations.map(({ activationIndex, activatedAt }) => ({
-      activationIndex,
-      activatedAt: activatedAt.toISOString(),
-    })),
+    activations: ticket.activations
+      .filter(({ activationIndex }) => activationIndex < ticket.item.trips)
+      .map(({ activationIndex, activatedAt }) => ({
+        activationIndex,
+        activatedAt: activatedAt.toISOString(),
+      })),
     devicePublicKey: ticket.devicePublicKey,
     signature: ticket.signature,
   };

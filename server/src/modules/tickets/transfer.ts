@@ -7,7 +7,7 @@ import {
 } from '../../db/schema/tickets.js';
 import { HttpProblem } from '../../http/problem.js';
 import { lockUser } from '../auth/authentication.js';
-import type { Session } from '../auth/sessions.js';
+import { endOtherSessions, type Session } from '../auth/sessions.js';
 import { getUsableDeviceKey } from './deviceKeys.js';
 import { selectTickets, type TicketRecord } from './ticketQueries.js';
 import type { TicketDependencies } from './ticketService.js';
@@ -73,6 +73,7 @@ export async function transferTickets(
     }
 
     await recordTransfer(transaction, userId, now);
+    await endOtherSessions(transaction, session, now);
     await transaction
       .insert(revokedDeviceKeys)
       .values(

@@ -3,7 +3,10 @@ import { createFakeClock } from '../../../../test/fakeClock.js';
 import { createSignedInUser } from '../../../../test/signedInUser.js';
 import { createTestClient } from '../../../../test/testClient.js';
 import type { Database } from '../../../db/database.js';
-import { bikeBookings } from '../../../db/schema/bikeBookings.js';
+import {
+  bikeBookings,
+  bikeBookingTimes,
+} from '../../../db/schema/bikeBookings.js';
 import type { RentalStation } from '../../../feeds/gbfs/types.js';
 import { createBookingsRouter } from '../routes.js';
 
@@ -13,6 +16,7 @@ export async function createBookingsApi(
   stationOverrides: Partial<RentalStation> = {},
 ) {
   await database.delete(bikeBookings);
+  await database.delete(bikeBookingTimes);
   const clock = createFakeClock();
   const station = buildBikeStation(stationOverrides);
   const client = createTestClient(

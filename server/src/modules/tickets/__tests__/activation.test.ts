@@ -28,6 +28,27 @@ describe('POST /tickets/:id/activate', () => {
     });
   });
 
+  it.each([
+    ['2001-01-01T00:00:00Z', '2027-01-11T07:00:00.000Z'],
+    ['2027-01-11T09:30:00Z', '2027-01-11T07:30:00.000Z'],
+  ])(
+    'clamps the activatedAt %s of a ticket paid at 07:00 and reported at 07:30 to %s',
+    async (activatedAt, expectedActivatedAt) => {
+      const api = await createTicketingApi(database);
+      const ticket = await api.buyTicket();
+      api.clock.setTime('2027-01-11T07:30:00Z');
+
+      await api.post(`/tickets/${ticket.id}/activate`, {
+        activationIndex: 0,
+        activatedAt,
+      });
+
+      expect(await api.listTickets()).toMatchObject([
+        { state: 'active', activatedAt: expectedActivatedAt },
+      ]);
+    },
+  );
+
   it('keeps a multi-trip ticket unused while trips remain', async () => {
     const api = await createTicketingApi(database);
     const ticket = await api.buyTicket('multi');

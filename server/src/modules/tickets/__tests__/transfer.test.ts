@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createSignedInDevice,
   createSignedInUser,
+  createTestSession,
 } from '../../../../test/signedInUser.js';
 import { createTestClient } from '../../../../test/testClient.js';
 import { createTestDatabase } from '../../../../test/testDatabase.js';
@@ -57,13 +58,29 @@ describe('POST /tickets/transfer', () => {
     });
   });
 
-  it('tells the old device to replace its key', async () => {
+  it("ends the old device's session", async () => {
     const api = await createTicketingApi(database);
     await api.buyTicket();
 
     await transferToNewDevice(api);
 
-    expect((await api.get('/tickets')).body.isDeviceKeyUsable).toBe(false);
+    expect((await api.get('/tickets')).body.code).toBe('session_ended');
+  });
+
+  it('tells the old device to replace its key when it signs in again', async () => {
+    const api = await createTicketingApi(database);
+    await api.buyTicket();
+
+    await transferToNewDevice(api);
+    const session = await createTestSession(api, api.user.userId);
+    await createTestClient(createDevicesRouter(api))
+      .put('/device')
+      .set(session.headers)
+      .send({ publicKey: api.user.publicKey });
+
+    const { body } = await api.createSessionClient(session).get('/tickets');
+
+    expect(body.isDeviceKeyUsable).toBe(false);
   });
 
   it('counts an activation that the old device syncs afterwards', async () => {
