@@ -62,6 +62,11 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
 });
 
 const appStoreEnvironmentSchema = z.object({
+  APP_STORE_SANDBOX_ACCOUNTS: z
+    .string()
+    .transform(list => list.split(','))
+    .pipe(z.array(z.string().trim().toLowerCase().pipe(z.email())))
+    .default([]),
   APP_STORE_BUNDLE_ID: z.string(),
   APP_STORE_ENVIRONMENT: z.enum(['Production', 'Sandbox']),
   APP_STORE_ROOT_CERTIFICATE_FILE: z.string().transform((path, context) => {
@@ -111,6 +116,7 @@ function parseAppStoreSettings(
     bundleId: variables.APP_STORE_BUNDLE_ID,
     environment: variables.APP_STORE_ENVIRONMENT,
     rootCertificate: variables.APP_STORE_ROOT_CERTIFICATE_FILE,
+    sandboxAccounts: variables.APP_STORE_SANDBOX_ACCOUNTS,
   };
 }
 

@@ -24,7 +24,7 @@ export function createFakeReceipt({
   storeProductId,
   qty,
 }: FakePurchase): string {
-  const payment: VerifiedPayment = {
+  const payment: z.infer<typeof paymentSchema> = {
     paymentRef: `fake:${randomUUID()}`,
     orderId,
     items: [{ storeProductId, qty }],
@@ -32,14 +32,26 @@ export function createFakeReceipt({
   return Buffer.from(JSON.stringify(payment)).toString('base64url');
 }
 
-export const fakeReceiptVerifier: ReceiptVerifier = {
-  async verifyReceipt(receipt) {
-    try {
-      return paymentSchema.parse(
+async function verifyFakeReceipt(receipt: string): Promise<VerifiedPayment> {
+  try {
+    return {
+      ...paymentSchema.parse(
         JSON.parse(Buffer.from(receipt, 'base64url').toString()),
-      );
-    } catch {
-      throw new InvalidReceiptError('it was not made by createFakeReceipt');
-    }
-  },
+      ),
+      priceMilliunits: null,
+      currency: null,
+      isSandbox: true,
+      refundedAt: null,
+      refundReversedAt: null,
+    };
+  } catch {
+    throw new InvalidReceiptError('it was not made by createFakeReceipt');
+  }
+}
+
+/** A notification of the fake provider is a receipt. */
+export const fakeReceiptVerifier: ReceiptVerifier = {
+  verifyReceipt: verifyFakeReceipt,
+  verifyNotification: verifyFakeReceipt,
+  isSandboxAllowed: () => true,
 };

@@ -18,8 +18,6 @@ import type { Language } from '../../language.js';
 import { devices } from './devices.js';
 import { users } from './users.js';
 
-export const UNIQUE_PAYMENT_REF_CONSTRAINT = 'orders_payment_ref_unique';
-
 export const orderStatusEnum = pgEnum('order_status', [
   'pending',
   'paid',
@@ -59,7 +57,7 @@ export const orders = pgTable(
     currency: text().notNull(),
     status: orderStatusEnum().notNull().default('pending'),
     failureReason: failureReasonEnum(),
-    paymentRef: text().unique(UNIQUE_PAYMENT_REF_CONSTRAINT),
+    paymentRef: text().unique('orders_payment_ref_unique'),
     createdAt: timestamp({ withTimezone: true }).notNull(),
     paidAt: timestamp({ withTimezone: true }),
     refundedAt: timestamp({ withTimezone: true }),

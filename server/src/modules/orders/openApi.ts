@@ -13,7 +13,9 @@ import {
   orderRequestSchema,
   orderSchema,
   ordersQuerySchema,
+  paymentNotificationSchema,
   paymentRequestSchema,
+  storedPaymentSchema,
 } from './schemas.js';
 
 export const ordersPaths: ZodOpenApiPathsObject = {
@@ -62,19 +64,36 @@ export const ordersPaths: ZodOpenApiPathsObject = {
     post: {
       operationId: 'submitOrderPayment',
       description:
-        'Idempotent. Issues the tickets to the device of this session, even if the order had failed.',
+        'Idempotent. Stores the payment and issues its tickets, even if the order has failed, is already paid or no longer exists. After 200 or 202 the client finishes the transaction.',
       security: BEARER_SECURITY,
       requestParams: { path: orderPathSchema },
       requestBody: describeJsonBody(paymentRequestSchema),
       responses: {
         200: describeJsonResponse('The settled order', orderSchema),
+        202: describeJsonResponse(
+          "The payment is stored, but gave this user no tickets: they went to the order's owner, or it is kept for support",
+          storedPaymentSchema,
+        ),
         default: describeProblemResponse(
-          'order_not_found',
-          'order_already_paid',
           'invalid_receipt',
           'receipt_already_used',
           'device_not_registered',
           'device_key_unusable',
+        ),
+      },
+    },
+  },
+  '/payment-notifications': {
+    post: {
+      operationId: 'receivePaymentNotification',
+      description:
+        'For App Store Server Notifications V2. Applies payments, refunds and reversed refunds, and ignores other types.',
+      requestBody: describeJsonBody(paymentNotificationSchema),
+      responses: {
+        204: { description: 'The notification is processed' },
+        default: describeProblemResponse(
+          'invalid_receipt',
+          'receipt_already_used',
         ),
       },
     },

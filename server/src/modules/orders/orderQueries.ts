@@ -1,8 +1,9 @@
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
-import { orderItems, orders } from '../../db/schema/orders.js';
+import { orderItems, orders, payments } from '../../db/schema/orders.js';
 import { HttpProblem } from '../../http/problem.js';
 import type { Language } from '../../language.js';
+import type { PaymentRecord } from './paymentRecords.js';
 import type { Order } from './schemas.js';
 
 const PAGE_SIZE = 50;
@@ -10,6 +11,7 @@ const PAGE_SIZE = 50;
 export type OrderItemRecord = typeof orderItems.$inferSelect;
 export type OrderRecord = typeof orders.$inferSelect & {
   items: OrderItemRecord[];
+  payment: PaymentRecord | null;
 };
 
 /** Newest first. */
@@ -19,20 +21,22 @@ export async function selectOrders(
   limit = 1,
 ): Promise<OrderRecord[]> {
   const orderRows = await database
-    .select()
+    .select({ order: orders, payment: payments })
     .from(orders)
+    .leftJoin(payments, eq(payments.paymentRef, orders.paymentRef))
     .where(condition)
     .orderBy(desc(orders.createdAt), desc(orders.id))
     .limit(limit);
-  const orderIds = orderRows.map(order => order.id);
+  const orderIds = orderRows.map(({ order }) => order.id);
   const itemRows = await database
     .select()
     .from(orderItems)
     .where(inArray(orderItems.orderId, orderIds))
     .orderBy(orderItems.productId);
 
-  return orderRows.map(order => ({
+  return orderRows.map(({ order, payment }) => ({
     ...order,
+    payment,
     items: itemRows.filter(item => item.orderId === order.id),
   }));
 }
@@ -77,6 +81,15 @@ export async function listOrders(
   };
 }
 
+function serializeCharge(payment: PaymentRecord | null): Order['charge'] {
+  return payment?.currency && payment.priceMilliunits !== null
+    ? {
+        totalCents: Math.round(payment.priceMilliunits / 10),
+        currency: payment.currency,
+      }
+    : undefined;
+}
+
 export function serializeOrder(order: OrderRecord, language: Language): Order {
   return {
     id: order.id,
@@ -90,6 +103,7 @@ export function serializeOrder(order: OrderRecord, language: Language): Order {
     })),
     totalCents: order.totalCents,
     currency: order.currency,
+    charge: serializeCharge(order.payment),
     status: order.status,
     failureReason: order.failureReason,
     paymentRef: order.paymentRef,

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { orderItems, orders } from '../../db/schema/orders.js';
 import { HttpProblem } from '../../http/problem.js';
+import { sumBy } from '../../utils/aggregates.js';
 import { lockUser } from '../auth/authentication.js';
 import type { Catalogue } from '../products/routes.js';
 import {
@@ -11,9 +12,11 @@ import {
   type OrderRecord,
 } from './orderQueries.js';
 import type { OrderFailureReason, RequestedItem } from './schemas.js';
+import { deleteStaleUnpaidOrders } from './unpaidOrderCleanup.js';
 
 interface OrderRequest {
   userId: string;
+  deviceId: string | null;
   idempotencyKey: string | undefined;
   items: RequestedItem[];
 }
@@ -75,6 +78,25 @@ export function hasSameQuantities<
   );
 }
 
+export async function insertOrder(
+  transaction: Transaction,
+  fields: Omit<typeof orders.$inferInsert, 'totalCents'>,
+  pricedItems: Omit<OrderItemRecord, 'orderId'>[],
+): Promise<OrderRecord> {
+  const totalCents = sumBy(pricedItems, item => item.priceCents * item.qty);
+
+  const [order] = await transaction
+    .insert(orders)
+    .values({ ...fields, totalCents })
+    .returning();
+  const items = await transaction
+    .insert(orderItems)
+    .values(pricedItems.map(item => ({ ...item, orderId: order.id })))
+    .returning();
+
+  return { ...order, items, payment: null };
+}
+
 export function createOrder(
   database: Database,
   request: OrderRequest,
@@ -89,28 +111,16 @@ export function createOrder(
       return repeatedOrder;
     }
 
-    const pricedItems = request.items.map(item => priceItem(item, catalogue));
-    const totalCents = pricedItems.reduce(
-      (sum, item) => sum + item.priceCents * item.qty,
-      0,
+    const { userId, deviceId, idempotencyKey } = request;
+    const { currency } = catalogue;
+    const order = await insertOrder(
+      transaction,
+      { userId, deviceId, idempotencyKey, currency, createdAt: now },
+      request.items.map(item => priceItem(item, catalogue)),
     );
 
-    const [order] = await transaction
-      .insert(orders)
-      .values({
-        userId: request.userId,
-        idempotencyKey: request.idempotencyKey,
-        totalCents,
-        currency: catalogue.currency,
-        createdAt: now,
-      })
-      .returning();
-    const items = await transaction
-      .insert(orderItems)
-      .values(pricedItems.map(item => ({ ...item, orderId: order.id })))
-      .returning();
-
-    return { ...order, items };
+    await deleteStaleUnpaidOrders(transaction, userId, now);
+    return order;
   });
 }
 

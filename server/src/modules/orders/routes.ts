@@ -5,33 +5,31 @@ import type { ProductDependencies } from '../products/routes.js';
 import type { TicketDependencies } from '../tickets/ticketService.js';
 import { getOrder, listOrders, serializeOrder } from './orderQueries.js';
 import { cancelOrder, createOrder } from './orderService.js';
-import { InvalidReceiptError } from './receiptVerifier.js';
+import { createPaymentsRouter } from './paymentRoutes.js';
 import {
   cancellationRequestSchema,
   orderHeadersSchema,
   orderPathSchema,
   orderRequestSchema,
   ordersQuerySchema,
-  paymentRequestSchema,
   type OrderList,
 } from './schemas.js';
-import { settleOrder } from './settlement.js';
 
 export function createOrdersRouter(
   dependencies: ProductDependencies & TicketDependencies,
 ): Router {
-  const { database, clock, getRegion, receiptVerifier } = dependencies;
+  const { database, clock, getRegion } = dependencies;
   const authenticate = requireSession(dependencies);
   const router = Router();
 
   router.post('/orders', authenticate, async (request, response) => {
-    const { userId } = getSession(request);
+    const { userId, deviceId } = getSession(request);
     const { items } = orderRequestSchema.parse(request.body);
     const headers = orderHeadersSchema.parse(request.headers);
 
     const order = await createOrder(
       database,
-      { userId, items, idempotencyKey: headers['idempotency-key'] },
+      { userId, deviceId, items, idempotencyKey: headers['idempotency-key'] },
       getRegion(),
       clock.getCurrentTime(),
     );
@@ -59,27 +57,6 @@ export function createOrdersRouter(
     response.json(serializeOrder(order, getRequestLanguage(request)));
   });
 
-  router.post(
-    '/orders/:id/payment',
-    authenticate,
-    async (request, response) => {
-      const { id } = orderPathSchema.parse(request.params);
-      const { receipt } = paymentRequestSchema.parse(request.body);
-      if (!receiptVerifier) {
-        throw new InvalidReceiptError('no payment provider is configured');
-      }
-
-      const payment = await receiptVerifier.verifyReceipt(receipt);
-      const order = await settleOrder(
-        dependencies,
-        getSession(request),
-        id,
-        payment,
-      );
-      response.json(serializeOrder(order, getRequestLanguage(request)));
-    },
-  );
-
   router.post('/orders/:id/cancel', authenticate, async (request, response) => {
     const { userId } = getSession(request);
     const { id } = orderPathSchema.parse(request.params);
@@ -89,5 +66,5 @@ export function createOrdersRouter(
     response.json(serializeOrder(order, getRequestLanguage(request)));
   });
 
-  return router;
+  return router.use(createPaymentsRouter(dependencies));
 }

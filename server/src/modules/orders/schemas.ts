@@ -49,6 +49,14 @@ export const paymentRequestSchema = z.object({
   receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH),
 });
 
+export const paymentNotificationSchema = z.object({
+  signedPayload: z.string().min(1),
+});
+
+export const storedPaymentSchema = z
+  .object({ paymentRef: z.string() })
+  .meta({ id: 'StoredPayment' });
+
 export const cancellationRequestSchema = z.object({
   reason: failureReasonSchema.default('cancelled'),
 });
@@ -68,6 +76,13 @@ export const orderSchema = z
     ),
     totalCents: z.int(),
     currency: z.string(),
+    charge: z
+      .object({ totalCents: z.int(), currency: z.string() })
+      .optional()
+      .meta({
+        description:
+          "What the provider reports having charged, in the currency of the payer's account.",
+      }),
     status: z.enum(orderStatusEnum.enumValues),
     failureReason: failureReasonSchema.nullable(),
     paymentRef: z.string().nullable(),
@@ -81,5 +96,6 @@ export const orderListSchema = z
 
 export type Order = z.infer<typeof orderSchema>;
 export type OrderList = z.infer<typeof orderListSchema>;
+export type StoredPayment = z.infer<typeof storedPaymentSchema>;
 export type OrderFailureReason = z.infer<typeof failureReasonSchema>;
 export type RequestedItem = z.infer<typeof orderRequestSchema>['items'][number];

@@ -1,89 +1,143 @@
-import { eq } from 'drizzle-orm';
-import type { Transaction } from '../../db/database.js';
-import { isUniqueViolation } from '../../db/errors.js';
-import {
-  orders,
-  UNIQUE_PAYMENT_REF_CONSTRAINT,
-} from '../../db/schema/orders.js';
-import { HttpProblem } from '../../http/problem.js';
+import { and, eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database.js';
+import { orders, payments } from '../../db/schema/orders.js';
 import { lockUser } from '../auth/authentication.js';
 import type { Session } from '../auth/sessions.js';
+import type { Catalogue } from '../products/routes.js';
+import type { TicketSigner } from '../tickets/code/ticketSigner.js';
 import {
   issueTickets,
   type TicketDependencies,
 } from '../tickets/ticketService.js';
-import { getOrder, type OrderRecord } from './orderQueries.js';
-import { hasSameQuantities } from './orderService.js';
+import { selectOrders, type OrderRecord } from './orderQueries.js';
 import {
-  InvalidReceiptError,
-  type VerifiedPayment,
-} from './receiptVerifier.js';
+  getOwnerId,
+  matchPayment,
+  type MatchContext,
+} from './paymentMatching.js';
+import { lockPayment, recordPayment } from './paymentRecords.js';
+import type { ReceiptVerifier, VerifiedPayment } from './receiptVerifier.js';
 
-function assertPaymentMatchesOrder(
-  payment: VerifiedPayment,
-  order: OrderRecord,
-): void {
-  if (payment.orderId !== order.id) {
-    throw new InvalidReceiptError('it pays for another order');
-  }
-  if (!hasSameQuantities(order.items, payment.items, 'storeProductId')) {
-    throw new InvalidReceiptError(
-      "its products or quantities differ from the order's",
-    );
-  }
-  if (order.paymentRef !== null && order.paymentRef !== payment.paymentRef) {
-    throw new HttpProblem(
-      409,
-      'order_already_paid',
-      `Order ${order.id} was settled by another payment`,
-    );
-  }
+interface SettlementDependencies extends TicketDependencies {
+  getRegion: () => Catalogue;
+  receiptVerifier: ReceiptVerifier;
 }
 
-async function markOrderPaid(
+async function findSettledOrder(
+  database: Database | Transaction,
+  paymentRef: string,
+): Promise<OrderRecord | undefined> {
+  const [order] = await selectOrders(
+    database,
+    eq(orders.paymentRef, paymentRef),
+  );
+  return order;
+}
+
+async function findReceiptOrder(
+  transaction: Transaction,
+  orderId: string | null,
+): Promise<OrderRecord | undefined> {
+  const [order] = orderId
+    ? await selectOrders(transaction, eq(orders.id, orderId))
+    : [];
+  return order;
+}
+
+/** Locks the owner, then the payment, then the order that it names. */
+async function lockSettlementRows(
   transaction: Transaction,
   { orderId, paymentRef }: VerifiedPayment,
-  paidAt: Date,
+  session: Session | null,
+): Promise<Pick<MatchContext, 'payment' | 'receiptOrder'>> {
+  const unlockedOrder = await findReceiptOrder(transaction, orderId);
+  const ownerId = getOwnerId(unlockedOrder, session);
+
+  if (ownerId) {
+    await lockUser(transaction, ownerId);
+  }
+  const payment = await lockPayment(transaction, paymentRef);
+  if (orderId) {
+    await transaction
+      .select({ id: orders.id })
+      .from(orders)
+      .where(eq(orders.id, orderId))
+      .for('update');
+  }
+
+  return {
+    payment,
+    receiptOrder: await findReceiptOrder(transaction, orderId),
+  };
+}
+
+async function applyPayment(
+  transaction: Transaction,
+  ticketSigner: TicketSigner,
+  context: MatchContext,
 ): Promise<void> {
-  try {
+  const { payment, receiptOrder, now } = context;
+  const { paymentRef } = payment;
+  const match = await matchPayment(transaction, context);
+
+  if ('order' in match) {
+    const { order, recipient } = match;
     await transaction
       .update(orders)
-      .set({ status: 'paid', failureReason: null, paymentRef, paidAt })
-      .where(eq(orders.id, orderId));
-  } catch (error) {
-    if (isUniqueViolation(error, UNIQUE_PAYMENT_REF_CONSTRAINT)) {
-      throw new HttpProblem(
-        409,
-        'receipt_already_used',
-        `Payment ${paymentRef} has settled another order`,
-      );
-    }
-    throw error;
+      .set({ status: 'paid', failureReason: null, paymentRef, paidAt: now })
+      .where(eq(orders.id, order.id));
+    await issueTickets(transaction, ticketSigner, recipient, order.items);
+  } else if (receiptOrder) {
+    // No other payment will arrive for this order.
+    await transaction
+      .update(orders)
+      .set({ status: 'failed', failureReason: 'refused' })
+      .where(and(eq(orders.id, receiptOrder.id), eq(orders.status, 'pending')));
   }
+
+  await transaction
+    .update(payments)
+    .set({ unmatchedReason: 'order' in match ? null : match.unmatchedReason })
+    .where(eq(payments.paymentRef, paymentRef));
 }
 
 /**
- * Marks the order paid and issues its tickets, in one transaction and at most once.
- * A failed order is settled too, because a verified payment means that the user was charged.
+ * Stores the payment, then marks an order paid and issues its tickets, in one transaction and at
+ * most once. A failed order is settled too, because a verified payment means a charge.
+ *
+ * @param session Null for a provider's notification.
+ * @returns The order that the payment has settled, or undefined if it is kept for support.
  */
-export function settleOrder(
-  { database, clock, ticketSigner }: TicketDependencies,
-  session: Session,
-  orderId: string,
-  payment: VerifiedPayment,
-): Promise<OrderRecord> {
-  return database.transaction(async transaction => {
-    await lockUser(transaction, session.userId);
+export async function settlePayment(
+  dependencies: SettlementDependencies,
+  verifiedPayment: VerifiedPayment,
+  session: Session | null,
+): Promise<OrderRecord | undefined> {
+  const { database, clock, ticketSigner, receiptVerifier } = dependencies;
+  const { paymentRef } = verifiedPayment;
+  const now = clock.getCurrentTime();
 
-    const order = await getOrder(transaction, session.userId, orderId);
-    assertPaymentMatchesOrder(payment, order);
-    if (order.paymentRef === payment.paymentRef) {
-      return order;
+  await recordPayment(database, verifiedPayment, session?.userId ?? null, now);
+
+  await database.transaction(async transaction => {
+    const { payment, receiptOrder } = await lockSettlementRows(
+      transaction,
+      verifiedPayment,
+      session,
+    );
+    if (await findSettledOrder(transaction, paymentRef)) {
+      return;
     }
 
-    await markOrderPaid(transaction, payment, clock.getCurrentTime());
-    await issueTickets(transaction, ticketSigner, session, order.items);
-
-    return getOrder(transaction, session.userId, orderId);
+    await applyPayment(transaction, ticketSigner, {
+      payment,
+      receiptOrder,
+      session,
+      catalogue: dependencies.getRegion(),
+      receiptVerifier,
+      now,
+    });
   });
+
+  return findSettledOrder(database, paymentRef);
 }

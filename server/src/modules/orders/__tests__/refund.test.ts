@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createTestDatabase } from '../../../../test/testDatabase.js';
 import { createTicketingApi } from '../../../../test/ticketingApi.js';
+import { users } from '../../../db/schema/users.js';
 import { refundOrder } from '../refund.js';
 
 const { database } = await createTestDatabase();
@@ -22,6 +24,18 @@ describe('refundOrder', () => {
     const ticket = await api.buyTicket();
 
     await refundOrder(database, ticket.orderId, NOW);
+
+    expect((await api.get('/ticket-keys')).body.refundedTicketIds).toContain(
+      ticket.id,
+    );
+  });
+
+  it('still lists the tickets after the account is deleted', async () => {
+    const api = await createTicketingApi(database);
+    const ticket = await api.buyTicket();
+    await refundOrder(database, ticket.orderId, NOW);
+
+    await database.delete(users).where(eq(users.id, api.user.userId));
 
     expect((await api.get('/ticket-keys')).body.refundedTicketIds).toContain(
       ticket.id,

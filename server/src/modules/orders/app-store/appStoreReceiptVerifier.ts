@@ -1,5 +1,4 @@
-import { X509Certificate } from 'node:crypto';
-import { decodeProtectedHeader, jwtVerify } from 'jose';
+import type { X509Certificate } from 'node:crypto';
 import * as z from 'zod';
 import { formatZodError } from '../../../utils/formatZodError.js';
 import { getErrorMessage } from '../../../InputError.js';
@@ -8,97 +7,115 @@ import {
   type ReceiptVerifier,
   type VerifiedPayment,
 } from '../receiptVerifier.js';
-import { assertAppStoreChain } from './certificateChain.js';
+import {
+  decodeSignedData,
+  notificationSchema,
+  transactionSchema,
+} from './signedData.js';
+
+const PAYMENT_NOTIFICATION_TYPES = [
+  'ONE_TIME_CHARGE',
+  'REFUND',
+  'REFUND_REVERSED',
+];
 
 export interface AppStoreSettings {
   bundleId: string;
   environment: 'Production' | 'Sandbox';
   rootCertificate: X509Certificate;
-}
-
-const headerSchema = z.object({
-  x5c: z.tuple([z.base64(), z.base64(), z.base64()]),
-});
-
-/** The fields that are used of Apple's JWSTransactionDecodedPayload. Dates are epoch milliseconds. */
-const transactionSchema = z.object({
-  transactionId: z.string().min(1),
-  appAccountToken: z.guid(),
-  bundleId: z.string(),
-  environment: z.string(),
-  productId: z.string(),
-  quantity: z.int(),
-  signedDate: z.number(),
-  revocationDate: z.number().optional(),
-});
-
-async function decodeSignedTransaction(
-  receipt: string,
-  root: X509Certificate,
-): Promise<z.infer<typeof transactionSchema>> {
-  // The third certificate is the sender's copy of the root, and is not trusted.
-  const [leaf, intermediate] = headerSchema
-    .parse(decodeProtectedHeader(receipt))
-    .x5c.map(base64 => new X509Certificate(Buffer.from(base64, 'base64')));
-
-  const { payload } = await jwtVerify(receipt, leaf.publicKey, {
-    algorithms: ['ES256'],
-  });
-  const transaction = transactionSchema.parse(payload);
-
-  // Checking at signedDate keeps a late receipt valid after its certificate has expired.
-  assertAppStoreChain(
-    { leaf, intermediate, root },
-    new Date(transaction.signedDate),
-  );
-  return transaction;
+  /** Lower-cased addresses of the accounts that may pay in the sandbox on a Production server. */
+  sandboxAccounts: string[];
 }
 
 async function verifySignedTransaction(
-  receipt: string,
+  signedTransaction: string,
   settings: AppStoreSettings,
 ): Promise<VerifiedPayment> {
-  const transaction = await decodeSignedTransaction(
-    receipt,
+  const transaction = await decodeSignedData(
+    signedTransaction,
+    transactionSchema,
     settings.rootCertificate,
   );
+  const isSandbox = transaction.environment === 'Sandbox';
+  const isOwnEnvironment = transaction.environment === settings.environment;
 
-  for (const field of ['bundleId', 'environment'] as const) {
-    if (transaction[field] !== settings[field]) {
-      throw new Error(
-        `${field} must be ${settings[field]}, got ${transaction[field]}`,
-      );
-    }
+  if (transaction.bundleId !== settings.bundleId) {
+    throw new Error(
+      `bundleId must be ${settings.bundleId}, got ${transaction.bundleId}`,
+    );
   }
-  if (transaction.revocationDate !== undefined) {
-    throw new Error('the transaction has a revocationDate');
+  // App Review pays in the sandbox with the production build.
+  if (!isOwnEnvironment && !isSandbox) {
+    throw new Error(
+      `environment must be ${settings.environment}, got ${transaction.environment}`,
+    );
   }
 
+  // A transactionId is unique within one environment only.
+  const prefix = isOwnEnvironment ? 'app-store' : 'app-store-sandbox';
   return {
-    paymentRef: `app-store:${transaction.transactionId}`,
-    orderId: transaction.appAccountToken.toLowerCase(),
+    paymentRef: `${prefix}:${transaction.transactionId}`,
+    orderId: transaction.appAccountToken?.toLowerCase() ?? null,
     items: [
       { storeProductId: transaction.productId, qty: transaction.quantity },
     ],
+    priceMilliunits: transaction.price ?? null,
+    currency: transaction.currency ?? null,
+    isSandbox,
+    refundedAt: transaction.revocationDate ?? null,
+    refundReversedAt: null,
   };
 }
 
-/** Verifies StoreKit 2 signed transactions (JWS) without contacting Apple. */
+async function verifySignedNotification(
+  signedPayload: string,
+  settings: AppStoreSettings,
+): Promise<VerifiedPayment | null> {
+  const { notificationType, signedDate, data } = await decodeSignedData(
+    signedPayload,
+    notificationSchema,
+    settings.rootCertificate,
+  );
+  if (
+    !PAYMENT_NOTIFICATION_TYPES.includes(notificationType) ||
+    !data?.signedTransactionInfo
+  ) {
+    return null;
+  }
+
+  const payment = await verifySignedTransaction(
+    data.signedTransactionInfo,
+    settings,
+  );
+  return notificationType === 'REFUND_REVERSED'
+    ? { ...payment, refundReversedAt: signedDate }
+    : payment;
+}
+
+/** Verification does no I/O, so the input is the cause of every failure. */
+function throwInvalidReceiptError(error: unknown): never {
+  throw new InvalidReceiptError(
+    error instanceof z.ZodError
+      ? formatZodError(error)
+      : getErrorMessage(error),
+  );
+}
+
+/** Verifies StoreKit 2 transactions and App Store Server Notifications V2 without contacting Apple. */
 export function createAppStoreReceiptVerifier(
   settings: AppStoreSettings,
 ): ReceiptVerifier {
   return {
-    async verifyReceipt(receipt) {
-      try {
-        return await verifySignedTransaction(receipt, settings);
-      } catch (error) {
-        // Verification does no I/O, so the receipt is the cause of every failure.
-        throw new InvalidReceiptError(
-          error instanceof z.ZodError
-            ? formatZodError(error)
-            : getErrorMessage(error),
-        );
-      }
-    },
+    verifyReceipt: receipt =>
+      verifySignedTransaction(receipt, settings).catch(
+        throwInvalidReceiptError,
+      ),
+    verifyNotification: signedPayload =>
+      verifySignedNotification(signedPayload, settings).catch(
+        throwInvalidReceiptError,
+      ),
+    isSandboxAllowed: email =>
+      settings.environment === 'Sandbox' ||
+      settings.sandboxAccounts.includes(email),
   };
 }

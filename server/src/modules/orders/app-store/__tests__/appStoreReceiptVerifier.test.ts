@@ -17,6 +17,8 @@ const TRANSACTION = {
   productId: 'app.rivelac.single',
   type: 'Consumable',
   quantity: 2,
+  price: 3000,
+  currency: 'EUR',
   signedDate: Date.parse('2021-06-01T00:00:00Z'),
 };
 const UNTRUSTED_CHAIN_MESSAGE =
@@ -30,6 +32,7 @@ function verifyReceipt(receipt: string, { rootCertificate } = trustedChain) {
     bundleId: 'app.rivelac',
     environment: 'Production',
     rootCertificate,
+    sandboxAccounts: [],
   });
   return verifier.verifyReceipt(receipt);
 }
@@ -46,13 +49,17 @@ describe('App Store receipt verifier', () => {
       paymentRef: 'app-store:2000000123456789',
       orderId: ORDER_ID,
       items: [{ storeProductId: 'app.rivelac.single', qty: 2 }],
+      priceMilliunits: 3000,
+      currency: 'EUR',
+      isSandbox: false,
+      refundedAt: null,
+      refundReversedAt: null,
     });
   });
 
   it.each([
     [{ bundleId: 'app.other' }, 'bundleId must be app.rivelac, got app.other'],
-    [{ environment: 'Sandbox' }, 'environment must be Production, got Sandbox'],
-    [{ revocationDate: TRANSACTION.signedDate }, 'has a revocationDate'],
+    [{ environment: 'Xcode' }, 'environment must be Production, got Xcode'],
     [{ appAccountToken: null }, 'appAccountToken: Invalid input'],
     [
       { signedDate: Date.parse('2022-01-02T00:00:00Z') },
