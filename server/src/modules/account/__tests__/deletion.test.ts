@@ -62,7 +62,7 @@ async function createPopulatedAccount() {
     user.id,
     publicKey,
     pushToken,
-    ticket.id,
+    ticket.signature,
     'rider@example.org',
     'Test Rider',
     '+33639980000',
