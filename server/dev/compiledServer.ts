@@ -25,7 +25,7 @@ export function spawnCompiledModule(
   });
 }
 
-async function readListeningPort(output: Readable): Promise<number> {
+export async function readListeningPort(output: Readable): Promise<number> {
   for await (const line of createInterface(output)) {
     const { msg, port } = JSON.parse(line);
     if (msg === 'listening') {

@@ -9,6 +9,7 @@ import { importRegion } from '../src/dataset/importRegion.js';
 import { formatImportReport } from '../src/dataset/importReport.js';
 import {
   createDatabase,
+  createRequestDatabase,
   migrateDatabase,
   type Database,
 } from '../src/db/database.js';
@@ -105,9 +106,11 @@ export async function startDevStack({
     }));
   await importWithProgress(database, regionFilePath);
 
+  const requestDatabase = createRequestDatabase(databaseUrl, logger);
+  registerCleanup(() => requestDatabase.$client.end());
   const { app, pollFeeds, close } = await createServer({
     config,
-    database,
+    database: requestDatabase,
     clock,
     logger,
     receiptVerifier: fakeReceiptVerifier,

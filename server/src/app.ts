@@ -3,7 +3,10 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock.js';
 import type { ServerConfig } from './config.js';
 import type { Database } from './db/database.js';
+import type { DatabaseMonitor } from './db/databaseMonitor.js';
+import { isPrivateAddress } from './http/clientNetwork.js';
 import { createHttpApp } from './http/httpApp.js';
+import { createWriteQueue } from './http/writeQueue.js';
 import type { HoldCounts } from './live/holdCounts.js';
 import type { Mailer } from './mail/mailer.js';
 import { createAccountRouter } from './modules/account/routes.js';
@@ -32,6 +35,7 @@ export interface AppDependencies extends Pick<
   'authSecret' | 'codeLimits' | 'trustedProxyCount'
 > {
   database: Database;
+  databaseMonitor: DatabaseMonitor;
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
@@ -47,6 +51,7 @@ export interface AppDependencies extends Pick<
 
 function createTravelRouters({
   activeRegion,
+  databaseMonitor,
   holdCounts,
 }: AppDependencies): Router[] {
   const { getRuntime } = activeRegion;
@@ -58,7 +63,11 @@ function createTravelRouters({
     createPoisRouter({
       getPoiService: () => getRuntime().pois,
       getUnheldRentals: () => getRuntime().getUnheldRentals(),
-      refreshHoldCounts: holdCounts.refreshCounts,
+      async refreshHoldCounts() {
+        if (databaseMonitor.getState() !== 'unavailable') {
+          await holdCounts.refreshCounts();
+        }
+      },
     }),
     createAlertsRouter({
       getAlertService: () => getRuntime().alerts,
@@ -110,10 +119,11 @@ export function createApp(dependencies: AppDependencies): Express {
   return createHttpApp(dependencies.logger, [
     dependencies.measureRequest,
     // A load balancer's probes are not rate limited.
-    createHealthRouter(dependencies.activeRegion),
+    createHealthRouter(dependencies.activeRegion, dependencies.databaseMonitor),
     dependencies.limitRequestRate,
     ...createTravelRouters(dependencies),
+    createWriteQueue(),
     ...createUserRouters(dependencies),
     ...createTicketingRouters(dependencies),
-  ]).set('trust proxy', dependencies.trustedProxyCount);
+  ]).set('trust proxy', dependencies.trustedProxyCount ?? isPrivateAddress);
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import * as z from 'zod';
 import { formatZodError } from './utils/formatZodError.js';
+import type { RequestLimits } from './http/rateLimiter.js';
 import { createNumberParameter } from './http/schemas.js';
 import { getErrorMessage, InputError } from './InputError.js';
 import type { CodeLimits } from './modules/auth/throttle.js';
@@ -10,6 +11,10 @@ import type { AppStoreSettings } from './modules/orders/app-store/appStoreReceip
 import { ticketSigningKeySchema } from './modules/tickets/code/ticketSigner.js';
 
 const MAX_DEFAULT_THREAD_COUNT = 4;
+const DEFAULT_REQUEST_LIMITS: RequestLimits = {
+  perNetworkPerMinute: 30_000,
+  perSessionPerMinute: 600,
+};
 
 type Environment = Record<string, string | undefined>;
 
@@ -21,8 +26,9 @@ export interface ServerConfig {
   mailFrom: string;
   authSecret: string;
   ticketSigningKey: KeyObject;
-  trustedProxyCount: number;
-  requestsPerMinute: number;
+  /** Null trusts every peer with a private address. */
+  trustedProxyCount: number | null;
+  requestLimits: RequestLimits;
   codeLimits: CodeLimits;
   plannerThreadCount: number;
   metrics: { host: string; port: number } | null;
@@ -49,8 +55,9 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   MAIL_FROM: z.string().includes('@'),
   AUTH_SECRET: z.string().min(32),
   TICKET_SIGNING_KEY: ticketSigningKeySchema,
-  TRUST_PROXY: createNumberParameter(z.int().min(0)).default(0),
-  RATE_LIMIT_PER_MINUTE: limitSchema.default(600),
+  TRUST_PROXY: createNumberParameter(z.int().min(0)).optional(),
+  RATE_LIMIT_PER_MINUTE: limitSchema.optional(),
+  RATE_LIMIT_PER_SESSION_PER_MINUTE: limitSchema.optional(),
   CODE_LIMIT_PER_ADDRESS_PER_HOUR: limitSchema.default(5),
   CODE_LIMIT_PER_ADDRESS_PER_DAY: limitSchema.default(15),
   CODE_LIMIT_PER_IP_PER_HOUR: limitSchema.default(100),
@@ -135,8 +142,16 @@ export function parseServerConfig(environment: Environment): ServerConfig {
     mailFrom: variables.MAIL_FROM,
     authSecret: variables.AUTH_SECRET,
     ticketSigningKey: variables.TICKET_SIGNING_KEY,
-    trustedProxyCount: variables.TRUST_PROXY,
-    requestsPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+    trustedProxyCount: variables.TRUST_PROXY ?? null,
+    requestLimits: {
+      perNetworkPerMinute:
+        variables.RATE_LIMIT_PER_MINUTE ??
+        DEFAULT_REQUEST_LIMITS.perNetworkPerMinute,
+      perSessionPerMinute:
+        variables.RATE_LIMIT_PER_SESSION_PER_MINUTE ??
+        variables.RATE_LIMIT_PER_MINUTE ??
+        DEFAULT_REQUEST_LIMITS.perSessionPerMinute,
+    },
     codeLimits: {
       perAddressPerHour: variables.CODE_LIMIT_PER_ADDRESS_PER_HOUR,
       perAddressPerDay: variables.CODE_LIMIT_PER_ADDRESS_PER_DAY,

@@ -3,9 +3,8 @@ import { runUntilSignal } from './cli/runUntilSignal.js';
 import { systemClock } from './clock.js';
 import { parseServerConfig } from './config.js';
 import { checkConnection } from './db/connectivity.js';
-import { assertMigrated, createDatabase } from './db/database.js';
+import { assertMigrated, createRequestDatabase } from './db/database.js';
 import { startListener } from './http/drainableListener.js';
-import { bindMessageClasses } from './http/messageClasses.js';
 import { createAppStoreReceiptVerifier } from './modules/orders/app-store/appStoreReceiptVerifier.js';
 import { createServer } from './server.js';
 
@@ -14,7 +13,7 @@ await runUntilSignal(async registerCleanup => {
   const logger = pino();
 
   await checkConnection(config.databaseUrl);
-  const database = createDatabase(config.databaseUrl, logger);
+  const database = createRequestDatabase(config.databaseUrl, logger);
   registerCleanup(() => database.$client.end());
   await assertMigrated(database);
 
@@ -38,12 +37,7 @@ await runUntilSignal(async registerCleanup => {
     registerCleanup(metricsListener.drainConnections);
   }
 
-  const apiListener = await startListener(
-    server.app,
-    config.port,
-    config.host,
-    bindMessageClasses(server.app),
-  );
+  const apiListener = await startListener(server.app, config.port, config.host);
   registerCleanup(apiListener.drainConnections);
   logger.info({ port: apiListener.port }, 'listening');
 });

@@ -1,11 +1,16 @@
 import type { Express } from 'express';
 import { createApp, type AppDependencies } from './app.js';
 import type { ServerConfig } from './config.js';
-import { createBestEffortDatabase } from './db/database.js';
+import {
+  createBackgroundDatabase,
+  createBestEffortDatabase,
+} from './db/database.js';
+import { createDatabaseMonitor } from './db/databaseMonitor.js';
 import { createRateLimiter } from './http/rateLimiter.js';
 import { createHoldCounts } from './live/holdCounts.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { createMetrics } from './metrics.js';
+import { findSession } from './modules/auth/sessions.js';
 import { registerSigningKey } from './modules/tickets/ticketKeys.js';
 import { createActiveRegion } from './runtime/activeRegion.js';
 import { deleteExpiredRows } from './runtime/expiredRows.js';
@@ -41,13 +46,22 @@ export async function createServer(
     config.databaseUrl,
     logger,
   );
+  const backgroundDatabase = createBackgroundDatabase(
+    config.databaseUrl,
+    logger,
+  );
+  const databaseMonitor = createDatabaseMonitor({
+    database,
+    probedDatabase: bestEffortDatabase,
+    logger,
+  });
   const holdCounts = createHoldCounts(bestEffortDatabase, clock);
 
   const plannerPool = {
     workerUrl: dependencies.plannerWorkerUrl,
     threadCount: config.plannerThreadCount,
   };
-  const activeRegion = createActiveRegion(database, {
+  const activeRegion = createActiveRegion(backgroundDatabase, {
     clock,
     logger,
     holdCounts,
@@ -55,12 +69,16 @@ export async function createServer(
   });
   await activeRegion.loadActiveDataset();
 
-  const { measureRequest, metricsApp } = createMetrics(activeRegion);
+  const { measureRequest, metricsApp } = createMetrics(
+    activeRegion,
+    databaseMonitor,
+  );
   const app = createApp({
     ...dependencies,
     ...config,
     ticketSigner,
     activeRegion,
+    databaseMonitor,
     holdCounts,
     measureRequest,
     mailer: createSmtpMailer({
@@ -71,11 +89,21 @@ export async function createServer(
     limitRequestRate: createRateLimiter({
       ...config,
       database: bestEffortDatabase,
+      isDatabaseWritable: () => databaseMonitor.getState() === 'ok',
+      isSessionToken: async token =>
+        Boolean(
+          await findSession(bestEffortDatabase, token, clock.getCurrentTime()),
+        ),
     }),
   });
 
   const shutdownController = new AbortController();
   const periodicRuns = [
+    {
+      name: 'probeDatabase',
+      intervalMs: 1000,
+      runTask: databaseMonitor.probeDatabase,
+    },
     {
       name: 'loadActiveDataset',
       intervalMs: 5000,
@@ -94,7 +122,8 @@ export async function createServer(
     {
       name: 'deleteExpiredRows',
       intervalMs: 10 * 60_000,
-      runTask: () => deleteExpiredRows(database, clock.getCurrentTime()),
+      runTask: () =>
+        deleteExpiredRows(backgroundDatabase, clock.getCurrentTime()),
     },
   ].map(task => runPeriodically(task, logger, shutdownController.signal));
 
@@ -108,6 +137,7 @@ export async function createServer(
       await Promise.all(periodicRuns);
       await activeRegion.findRuntime()?.close();
       await bestEffortDatabase.$client.end();
+      await backgroundDatabase.$client.end();
     },
   };
 }

@@ -19,14 +19,27 @@ it.each(Object.keys(ENVIRONMENT))('has no default for %s', name => {
   );
 });
 
-it('trusts no proxy, exposes no metrics and accepts no receipt by default', () => {
+it('sets no proxy count, exposes no metrics and accepts no receipt by default', () => {
   expect(parseServerConfig(ENVIRONMENT)).toMatchObject({
     port: 4000,
-    trustedProxyCount: 0,
+    trustedProxyCount: null,
     metrics: null,
     appStore: null,
   });
 });
+
+it.each([
+  [{}, 30_000, 600],
+  [{ RATE_LIMIT_PER_MINUTE: '900' }, 900, 900],
+  [{ RATE_LIMIT_PER_SESSION_PER_MINUTE: '90' }, 30_000, 90],
+])(
+  'with %j, admits %i requests for a network and %i for a session',
+  (variables, perNetworkPerMinute, perSessionPerMinute) => {
+    expect(
+      parseServerConfig({ ...ENVIRONMENT, ...variables }).requestLimits,
+    ).toEqual({ perNetworkPerMinute, perSessionPerMinute });
+  },
+);
 
 it('rejects a short AUTH_SECRET without printing it', () => {
   expect(() =>

@@ -1,4 +1,4 @@
-import type { RequestListener } from 'node:http';
+import { get, type RequestListener } from 'node:http';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 import { createTestServer } from '../../test/testServer.js';
 import { activateDataset } from '../dataset/datasetStorage.js';
@@ -12,16 +12,17 @@ const PLAN_QUERY = {
   toLon: 5.869,
 };
 
-// Feed requests pass through this server, which redirects them to the simulator unless a test sets a fault.
+/** Keeps the Host header, so that the URLs in gbfs.json lead through this server too. */
+const forwardRequest: RequestListener = ({ url, headers }, response) =>
+  get(simulator.baseUrl + url, { headers }, upstream =>
+    upstream.pipe(response.writeHead(upstream.statusCode, upstream.headers)),
+  );
+
+// Feed requests pass through this server, which forwards them to the simulator unless a test sets a fault.
 let faultListener: RequestListener | null = (_request, response) =>
   response.writeHead(503).end();
 const feedListener = await startListener(
-  (request, response) =>
-    faultListener
-      ? faultListener(request, response)
-      : response
-          .writeHead(307, { location: simulator.baseUrl + request.url })
-          .end(),
+  (request, response) => (faultListener ?? forwardRequest)(request, response),
   0,
   '127.0.0.1',
 );

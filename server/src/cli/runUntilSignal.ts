@@ -1,5 +1,8 @@
 import { runCommand } from './runCommand.js';
 
+/** Longer than the draining of requests. A cleanup may wait for a database that is frozen. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 type Cleanup = () => Promise<void>;
 
 export type RegisterCleanup = (cleanup: Cleanup) => void;
@@ -23,6 +26,7 @@ export async function runUntilSignal(
       await Promise.race([start(cleanup => cleanups.push(cleanup)), signal]);
       await signal;
     } finally {
+      setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
       for (const cleanup of cleanups.toReversed()) {
         await cleanup();
       }

@@ -2,6 +2,7 @@ import type { Clock } from '../clock.js';
 import type { Database } from '../db/database.js';
 import { compileDataset } from './compileDataset.js';
 import { activateDataset } from './datasetStorage.js';
+import { assertNoServiceLost } from './feedValidity.js';
 import type { ImportProgressListener, ImportReport } from './importReport.js';
 
 interface ImportOptions {
@@ -22,6 +23,8 @@ export async function importRegion({
     regionFilePath,
     onProgress,
   );
+
+  await assertNoServiceLost(database, dataset, clock.getCurrentTime());
 
   onProgress?.('Storing the dataset');
   const datasetId = await activateDataset(

@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url';
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
-import pg from 'pg';
 import type { Logger } from 'pino';
 import { InputError } from '../InputError.js';
+import { connectPool, type Database } from './pool.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -13,27 +13,56 @@ const MIGRATION_LOCK_ID = 1;
 // Resolved through package.json, because this module is bundled into files at different depths.
 const MIGRATIONS_DIRECTORY = fileURLToPath(import.meta.resolve('#migrations'));
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
+export type { Database };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
-function connectPool(poolConfig: pg.PoolConfig, logger: Logger): Database {
-  const pool = new pg.Pool(poolConfig);
-
-  // A lost connection emits 'error' on the pool while idle and on the client while checked out.
-  // Either event terminates the process unless it has a listener.
-  const logConnectionError = (error: Error): void =>
-    logger.warn({ reason: error.message }, 'database connection lost');
-  pool.on('error', logConnectionError);
-  pool.on('connect', client => client.on('error', logConnectionError));
-
-  return drizzle(pool, { casing: 'snake_case' });
-}
-
+/** For commands, whose statements may be as long as a migration or an import needs. */
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   return connectPool(
     {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    },
+    logger,
+  );
+}
+
+// PostgreSQL enforces statement_timeout. query_timeout is the client's, for when PostgreSQL is frozen.
+
+export function createRequestDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Database {
+  return connectPool(
+    {
+      connectionString: databaseUrl,
+      max: 10,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      lock_timeout: 2000,
+      statement_timeout: 4000,
+      query_timeout: 5000,
+      // Releases the locks of a server process that has frozen or lost its network.
+      idle_in_transaction_session_timeout: 15_000,
+    },
+    logger,
+  );
+}
+
+/** For loading datasets and deleting expired rows, which take longer than a request may. */
+export function createBackgroundDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Database {
+  return connectPool(
+    {
+      connectionString: databaseUrl,
+      max: 2,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      lock_timeout: 10_000,
+      statement_timeout: 60_000,
+      // pg-copy-streams never clears the timer of a query_timeout, so TCP detects a lost server.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
     },
     logger,
   );
@@ -52,6 +81,7 @@ export function createBestEffortDatabase(
       connectionString: databaseUrl,
       max: 4,
       connectionTimeoutMillis: BEST_EFFORT_TIMEOUT_MS,
+      statement_timeout: BEST_EFFORT_TIMEOUT_MS,
       query_timeout: BEST_EFFORT_TIMEOUT_MS,
       options: '-c synchronous_commit=off',
     },

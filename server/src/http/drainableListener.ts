@@ -1,9 +1,5 @@
 import { once } from 'node:events';
-import {
-  createServer,
-  type RequestListener,
-  type ServerOptions,
-} from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import { bindServer } from './bindServer.js';
 
 const DRAIN_TIMEOUT_MS = 20_000;
@@ -22,11 +18,9 @@ export async function startListener(
   handler: RequestListener,
   port: number,
   host: string | undefined,
-  serverOptions: ServerOptions = {},
 ): Promise<DrainableListener> {
   const server = createServer(
     {
-      ...serverOptions,
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
       requestTimeout: REQUEST_TIMEOUT_MS,
     },

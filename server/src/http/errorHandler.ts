@@ -3,6 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 import { getDriverError, isDatabaseUnavailable } from '../db/errors.js';
+import { getErrorMessage } from '../InputError.js';
 import { formatZodError } from '../utils/formatZodError.js';
 import { HttpProblem, PROBLEM_CONTENT_TYPE } from './problem.js';
 
@@ -33,7 +34,7 @@ function convertToProblem(error: unknown): HttpProblem {
     return new HttpProblem(
       503,
       'database_unavailable',
-      'PostgreSQL is unreachable',
+      'PostgreSQL is unreachable, read-only or too slow',
       DATABASE_RETRY_AFTER_SECONDS,
     );
   }
@@ -51,6 +52,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       logger.error(
         { stack: cause instanceof Error ? cause.stack : undefined },
         'request failed',
+      );
+    }
+    if (code === 'database_unavailable') {
+      logger.warn(
+        { reason: getErrorMessage(getDriverError(error)) },
+        'database unavailable',
       );
     }
     if (retryAfterSeconds !== undefined) {

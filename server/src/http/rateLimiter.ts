@@ -8,83 +8,48 @@ import {
 } from 'rate-limiter-flexible';
 import type { Database } from '../db/database.js';
 import { rateLimits } from '../db/schema/rateLimits.js';
-import { getClientNetwork } from './clientNetwork.js';
 import { computeKeyedHash } from '../utils/keyedHash.js';
+import { getBearerToken } from './bearerToken.js';
+import { getClientNetwork } from './clientNetwork.js';
 import { HttpProblem } from './problem.js';
 
-const MAX_LEASE_SIZE = 10;
-const MAX_LEASE_COUNT = 50_000;
+const MAX_KNOWN_TOKEN_COUNT = 50_000;
+const KNOWN_TOKEN_LIFETIME_MS = 10 * 60_000;
 
-/** Requests that this process has already counted in PostgreSQL for one client. */
-interface Lease {
-  remainingCount: number;
-  expiresAtMs: number;
-  renewal: Promise<void> | null;
+export interface RequestLimits {
+  /** For requests without a session. A mobile carrier puts thousands of devices on one address. */
+  perNetworkPerMinute: number;
+  perSessionPerMinute: number;
 }
 
 interface RateLimiterOptions {
   database: Database;
   authSecret: string;
-  requestsPerMinute: number;
+  requestLimits: RequestLimits;
+  isDatabaseWritable(): boolean;
+  isSessionToken(token: string): Promise<boolean>;
 }
 
-/**
- * Counts each client's requests in PostgreSQL, or in this process while PostgreSQL is unreachable.
- * Requests are counted in advance, a few at a time, so that most of them need no query.
- */
-export function createRateLimiter({
-  database,
-  authSecret,
-  requestsPerMinute,
-}: RateLimiterOptions): RequestHandler {
+/** Counts in PostgreSQL, or in this process while PostgreSQL takes no write. The counter throws a 429 problem. */
+function createRequestCounter(
+  requestsPerMinute: number,
+  { database, isDatabaseWritable }: RateLimiterOptions,
+): (key: string) => Promise<void> {
   const limit = { points: requestsPerMinute, duration: 60 };
-  const limiter = new RateLimiterPostgres({
+  const localLimiter = new RateLimiterMemory(limit);
+  const sharedLimiter = new RateLimiterPostgres({
     ...limit,
     storeClient: database.$client,
     storeType: 'pool',
     tableName: getTableName(rateLimits),
     tableCreated: true,
     inMemoryBlockOnConsumed: requestsPerMinute + 1,
-    insuranceLimiter: new RateLimiterMemory(limit),
+    insuranceLimiter: localLimiter,
   });
 
-  const leaseSize = Math.min(MAX_LEASE_SIZE, Math.ceil(requestsPerMinute / 60));
-  const leases = new LRUCache<string, Lease>({
-    max: MAX_LEASE_COUNT,
-    memoMethod: () => ({ remainingCount: 0, expiresAtMs: 0, renewal: null }),
-  });
-
-  async function renewLease(
-    clientNetwork: string,
-    lease: Lease,
-  ): Promise<void> {
+  return async key => {
     try {
-      const { msBeforeNext } = await limiter.consume(
-        computeKeyedHash(authSecret, 'request', clientNetwork),
-        leaseSize,
-      );
-      lease.remainingCount = leaseSize;
-      lease.expiresAtMs = Date.now() + msBeforeNext;
-    } finally {
-      lease.renewal = null;
-    }
-  }
-
-  async function countRequest(clientNetwork: string): Promise<void> {
-    const lease = leases.memo(clientNetwork);
-    if (Date.now() >= lease.expiresAtMs) {
-      lease.remainingCount = 0;
-    }
-    while (lease.remainingCount === 0) {
-      lease.renewal ??= renewLease(clientNetwork, lease);
-      await lease.renewal;
-    }
-    lease.remainingCount -= 1;
-  }
-
-  return async (request, _response, next) => {
-    try {
-      await countRequest(getClientNetwork(request.ip));
+      await (isDatabaseWritable() ? sharedLimiter : localLimiter).consume(key);
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) {
         throw rejection;
@@ -94,6 +59,44 @@ export function createRateLimiter({
         'too_many_requests',
         `The limit is ${requestsPerMinute} requests per minute`,
         Math.ceil(rejection.msBeforeNext / 1000),
+      );
+    }
+  };
+}
+
+/** Counts a request for its session if it has one, else for its network, so that guests cannot use up a user's limit. */
+export function createRateLimiter(options: RateLimiterOptions): RequestHandler {
+  const { authSecret, requestLimits } = options;
+  const countNetworkRequest = createRequestCounter(
+    requestLimits.perNetworkPerMinute,
+    options,
+  );
+  const countSessionRequest = createRequestCounter(
+    requestLimits.perSessionPerMinute,
+    options,
+  );
+  const knownTokens = new LRUCache<string, true>({
+    max: MAX_KNOWN_TOKEN_COUNT,
+    ttl: KNOWN_TOKEN_LIFETIME_MS,
+    fetchMethod: async token =>
+      (await options.isSessionToken(token)) || undefined,
+  });
+
+  /** An invented token gets no limit of its own. One that cannot be checked is presumed genuine. */
+  async function hasSession(token: string): Promise<boolean> {
+    return (
+      !options.isDatabaseWritable() ||
+      knownTokens.fetch(token).then(Boolean, () => true)
+    );
+  }
+
+  return async (request, _response, next) => {
+    const token = getBearerToken(request);
+    if (token && (await hasSession(token))) {
+      await countSessionRequest(computeKeyedHash(authSecret, 'session', token));
+    } else {
+      await countNetworkRequest(
+        computeKeyedHash(authSecret, 'request', getClientNetwork(request.ip)),
       );
     }
     next();

@@ -1,6 +1,11 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { expect, it } from 'vitest';
-import { spawnCompiledModule } from '../../dev/compiledServer.js';
+import supertest from 'supertest';
+import { expect, it, onTestFailed } from 'vitest';
+import {
+  readListeningPort,
+  spawnCompiledModule,
+} from '../../dev/compiledServer.js';
 import { datasets } from '../../src/db/schema/datasets.js';
 import {
   createProductionDeployment,
@@ -84,4 +89,29 @@ it('completes a request in progress after SIGTERM', async () => {
 
   expect(await status).toBe(201);
   expect(await exitCode).toBe(0);
+});
+
+it('stops when `npm start` receives SIGTERM', async () => {
+  const npm = spawn('npm', ['start', '--silent'], {
+    env: {
+      ...process.env,
+      ...environment,
+      LISTEN_HOST: '127.0.0.1',
+      PORT: '0',
+    },
+    // Its own process group, so that a server that outlives npm can be killed.
+    detached: true,
+  });
+  const port = await readListeningPort(npm.stdout);
+  npm.stdout.resume();
+  onTestFailed(() => {
+    process.kill(-npm.pid, 'SIGKILL');
+  });
+
+  npm.kill('SIGTERM');
+  await once(npm, 'exit');
+
+  await expect(
+    supertest(`http://127.0.0.1:${port}`).get('/health'),
+  ).rejects.toThrow('ECONNREFUSED');
 });

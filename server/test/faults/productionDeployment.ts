@@ -40,10 +40,10 @@ export async function createProductionDeployment() {
     return { ...server, client };
   }
 
-  /** Blocks every use of a table, so that a test can interrupt a process at a known point. */
-  async function lockTable(tableName: string) {
+  /** Holds the locks that `statement` takes, so that a test can interrupt a process at a known point. */
+  async function holdLocks(statement: string) {
     const connection = await database.$client.connect();
-    await connection.query(`begin; lock table ${tableName}`);
+    await connection.query(`begin; ${statement}`);
     const countWaiters = async () =>
       (
         await connection.query(
@@ -62,7 +62,8 @@ export async function createProductionDeployment() {
     ...deployment,
     startServer,
     signReceipt: store.signReceipt,
-    lockTable,
+    holdLocks,
+    lockTable: (tableName: string) => holdLocks(`lock table ${tableName}`),
     createUser: () => createSignedInUser({ database, clock }),
   };
 }

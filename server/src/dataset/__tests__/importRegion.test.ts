@@ -1,10 +1,10 @@
 import { cp, readFile, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import express from 'express';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { generateSampleRegion } from '../../../dev/sample-region/generateSampleRegion.js';
 import { createFakeClock } from '../../../test/fakeClock.js';
-import { writeGtfsDirectory } from '../../../test/gtfsFiles.js';
+import { writeGtfsDirectory, writeGtfsZip } from '../../../test/gtfsFiles.js';
 import { startHttpServer } from '../../../test/httpServer.js';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory.js';
 import { createTestDatabase } from '../../../test/testDatabase.js';
@@ -72,6 +72,61 @@ it('keeps only the active dataset and its predecessor', async () => {
     { id: previous.datasetId, isActive: false },
     { id: latest.datasetId, isActive: true },
   ]);
+});
+
+describe('a feed whose last service date has passed', () => {
+  async function importFeed(id: string, serviceDate: string) {
+    const gtfsSource = await writeGtfsDirectory({
+      'calendar.txt': '',
+      'calendar_dates.txt': `service_id,date,exception_type\nS,${serviceDate},1`,
+    });
+    return importCopy({ transitFeeds: [{ id, gtfsSource }] });
+  }
+
+  it('does not replace a timetable that still runs', async () => {
+    const { datasetId } = await importFeed('bus', '20270501');
+
+    await expect(importFeed('bus', '20261231')).rejects.toThrow(
+      'Transit feed "bus": its last service date, 2026-12-31, has passed, but the active timetable runs until 2027-05-01',
+    );
+    expect((await loadNewDataset(database)).id).toBe(datasetId);
+  });
+
+  it('replaces a timetable that has ended too', async () => {
+    await importFeed('summer', '20260830');
+
+    const { datasetId } = await importFeed('summer', '20260831');
+
+    expect((await loadNewDataset(database)).id).toBe(datasetId);
+  });
+});
+
+it("sends a feed's header to its source, and stores no secret", async () => {
+  vi.stubEnv('BUS_API_KEY', 'secret-value');
+  const zipPath = await writeGtfsZip();
+  const origin = await startHttpServer(
+    express().use((request, response) =>
+      request.get('X-Api-Key') === 'secret-value'
+        ? response.sendFile(zipPath)
+        : response.sendStatus(401),
+    ),
+  );
+
+  await importCopy({
+    transitFeeds: [
+      {
+        id: 'bus',
+        gtfsSource: `${origin}/bus.zip`,
+        requestHeaders: [
+          { origin, name: 'X-Api-Key', valueVariable: 'BUS_API_KEY' },
+        ],
+      },
+    ],
+  });
+
+  const storedBytes = Buffer.concat((await loadNewDataset(database)).parts);
+  expect(storedBytes.includes('BUS_API_KEY')).toBe(true);
+  expect(storedBytes.includes('secret-value')).toBe(false);
 });
 
 describe('invalid input', () => {

@@ -3,10 +3,9 @@ import type { Request, RequestHandler } from 'express';
 import type { Clock } from '../../clock.js';
 import type { Database, Transaction } from '../../db/database.js';
 import { users } from '../../db/schema/users.js';
+import { getBearerToken } from '../../http/bearerToken.js';
 import { HttpProblem } from '../../http/problem.js';
 import { extendSession, findSession, type Session } from './sessions.js';
-
-const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
 declare module 'express-serve-static-core' {
   interface Request {
@@ -47,7 +46,7 @@ function createSessionMiddleware(
 ): RequestHandler {
   return async (request, response, next) => {
     const now = clock.getCurrentTime();
-    const token = request.get('Authorization')?.match(BEARER_PATTERN)?.[1];
+    const token = getBearerToken(request);
     const session = token && (await findSession(database, token, now));
     if (!session || (session.endedAt && !isEndedAllowed)) {
       response.set('WWW-Authenticate', 'Bearer');

@@ -11,7 +11,7 @@ export const healthPaths: ZodOpenApiPathsObject = {
       operationId: 'getHealth',
       responses: {
         200: describeJsonResponse(
-          'The loaded dataset and the state of each feed',
+          'The loaded dataset and the state of the database and of each feed',
           healthSchema,
         ),
         default: describeProblemResponse('dataset_unavailable'),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DATABASE_STATES } from '../../db/databaseMonitor.js';
 import { instantSchema } from '../../http/schemas.js';
 
 const liveFeedHealthSchema = z.object({
@@ -12,9 +13,22 @@ const liveFeedHealthSchema = z.object({
   }),
 });
 
+const databaseHealthSchema = z.object({
+  state: z.enum(DATABASE_STATES),
+  pool: z.object({
+    maxCount: z.int(),
+    busyCount: z.int(),
+    idleCount: z.int(),
+    waitingCount: z
+      .int()
+      .meta({ description: 'Queries that wait for a connection.' }),
+  }),
+});
+
 export const healthSchema = z
   .object({
     dataset: z.object({ id: z.int(), importedAt: instantSchema }),
+    database: databaseHealthSchema,
     timetables: z.array(
       z.object({ id: z.string(), lastServiceDate: z.string().nullable() }),
     ),
