@@ -39,6 +39,8 @@ test('acceptance check 10: a booking is held, and expires after 15 minutes witho
     state: 'held',
   });
 
+  // A response would correct the app's clock, and the server's cannot be moved.
+  await device.setAirplaneMode(true);
   await device.setClockOffset(15);
 
   await expect(

@@ -1,2 +1,3 @@
 export { HeldBookingCard } from './components/HeldBookingCard';
+export { useHeldStationId } from './hooks/useCurrentBooking';
 export { BikeBookingScreen } from './screens/BikeBookingScreen';

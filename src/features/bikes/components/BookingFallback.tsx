@@ -1,4 +1,5 @@
 import Bike from 'lucide-react-native/icons/bike';
+import LogIn from 'lucide-react-native/icons/log-in';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,14 +16,16 @@ import { describeRefusal } from '../utils/bookingErrors';
 interface BookingFallbackProps {
   step: BookingStep;
   onFindStation: () => void;
+  onSignIn: () => void;
 }
 
 /** The steps that have no station to show on a map. */
 export function BookingFallback({
   step,
   onFindStation,
+  onSignIn,
 }: BookingFallbackProps): ReactElement {
-  const { t } = useTranslation('bikes');
+  const { t } = useTranslation(['bikes', 'common']);
 
   if (step.name === 'loading') {
     return (
@@ -35,6 +38,16 @@ export function BookingFallback({
   }
   if (step.name === 'error') {
     return <ErrorState error={step.error} onRetry={step.retry} />;
+  }
+  if (step.name === 'signedOut') {
+    return (
+      <StateMessage
+        icon={LogIn}
+        title={t('common:errors.session.title')}
+        message={t('common:errors.session.message')}
+        action={{ label: t('signIn'), onPress: onSignIn }}
+      />
+    );
   }
 
   const notice =

@@ -17,6 +17,7 @@ import {
   START_DELAYS_MIN,
 } from '../utils/bookingRules';
 import { BookingHeading } from './BookingHeading';
+import { HoldScopeNote } from './HoldScopeNote';
 import { HoldTimes } from './HoldTimes';
 
 interface BookingFormProps {
@@ -92,6 +93,7 @@ export function BookingForm({
           {t('form.holdRule', { holdMin: HOLD_DURATION_MIN })}
         </Text>
       )}
+      <HoldScopeNote />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { spacing } from '../../../theme';
 import { formatClockTime } from '../../../utils/dateFormat';
 import { BookingHeading } from './BookingHeading';
 import { HoldCountdownRing } from './HoldCountdownRing';
+import { HoldScopeNote } from './HoldScopeNote';
 import { HoldTimes } from './HoldTimes';
 
 const OUTCOME_ICONS = {
@@ -42,6 +43,7 @@ export function BookingStatus({
         <>
           <HoldCountdownRing booking={booking} />
           <HoldTimes startAt={startAt} holdUntil={holdUntil} />
+          <HoldScopeNote />
         </>
       ) : (
         <View style={styles.outcome}>

@@ -8,13 +8,14 @@ import { fetchPoi, POI_QUERY_KEY } from '../../../api/pois';
 import type { Schemas } from '../../../api/types';
 import { SECOND_MS } from '../../../constants/time';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { useIsSignedIn } from '../../../store/session';
 import { useCurrentBooking, type CurrentBooking } from './useCurrentBooking';
 
 const STATION_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 export type BookingStep =
   | {
-      name: 'loading' | 'noBooking' | 'stationUnavailable';
+      name: 'loading' | 'noBooking' | 'signedOut' | 'stationUnavailable';
       station?: undefined;
     }
   | { name: 'error'; station?: undefined; error: Error; retry: () => void }
@@ -28,6 +29,7 @@ export type BookingStep =
 /** The form for `stationId`, or the current booking when it is held there or `stationId` is undefined. */
 export function useBookingStep(stationId: string | undefined): BookingStep {
   const current = useCurrentBooking();
+  const isSignedIn = useIsSignedIn();
   const stationQuery = useQuery({
     ...usePollingOptions(STATION_POLL_INTERVAL_MS),
     queryKey: [POI_QUERY_KEY, 'byId', stationId],
@@ -36,6 +38,9 @@ export function useBookingStep(stationId: string | undefined): BookingStep {
   const heldStationId =
     current.booking?.state === 'held' ? current.booking.stationId : null;
 
+  if (stationId === undefined && !isSignedIn) {
+    return { name: 'signedOut' };
+  }
   return stationId === undefined || stationId === heldStationId
     ? getCurrentBookingStep(current)
     : getFormStep(stationQuery, heldStationId !== null);

@@ -3,10 +3,15 @@ import { fetchCurrentBooking } from '../../../api/bookings';
 import { USER_QUERY_KEY } from '../../../api/queryClient';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import type { Schemas } from '../../../api/types';
+import { SECOND_MS } from '../../../constants/time';
 import { useClockSnapshot } from '../../../hooks/useClockSnapshot';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { getCurrentTime } from '../../../store/clock';
 import { useIsSignedIn, useSessionStore } from '../../../store/session';
 import { getBookingState } from '../utils/bookingRules';
+
+/** Another device can start or cancel the hold. */
+const HOLD_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 type BikeBooking = Schemas['BikeBooking'];
 
@@ -24,11 +29,14 @@ export function getBookingQueryKey(userId: string | null): QueryKey {
 
 export function useCurrentBooking(): CurrentBooking {
   const userId = useSessionStore(session => session.userId);
+  const isVisible = useIsScreenVisible();
   const { data, isLoading, error, refetch } = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: getBookingQueryKey(userId),
     queryFn: fetchCurrentBooking,
     enabled: useIsSignedIn(),
+    refetchInterval: query =>
+      isVisible && query.state.data?.state === 'held' && HOLD_POLL_INTERVAL_MS,
   });
   const state = useClockSnapshot(
     () => data && getBookingState(data, getCurrentTime()),
@@ -41,4 +49,11 @@ export function useCurrentBooking(): CurrentBooking {
     error,
     refetch,
   };
+}
+
+/** The station at which the signed-in user holds a bike, or null. */
+export function useHeldStationId(): string | null {
+  const { booking } = useCurrentBooking();
+
+  return booking?.state === 'held' ? booking.stationId : null;
 }

@@ -57,6 +57,7 @@ const meta = {
     onCancel: action('onCancel'),
     onBookAgain: action('onBookAgain'),
     onOpenOperator: action('onOpenOperator'),
+    onSignIn: action('onSignIn'),
     onFindStation: action('onFindStation'),
     onBack: action('onBack'),
   },
@@ -145,6 +146,18 @@ export const Expired: Story = {
 export const Loading: Story = { args: { step: { name: 'loading' } } };
 
 export const NoBooking: Story = { args: { step: { name: 'noBooking' } } };
+
+export const SessionEnded: Story = { args: { step: { name: 'signedOut' } } };
+
+export const LimitReached: Story = {
+  args: {
+    step: formStep,
+    actionError: new ApiError('problem', {
+      status: 409,
+      code: 'booking_limit_reached',
+    }),
+  },
+};
 
 export const StationUnavailable: Story = {
   args: { step: { name: 'stationUnavailable' } },

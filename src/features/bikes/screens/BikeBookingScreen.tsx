@@ -55,6 +55,7 @@ export function BikeBookingScreen({
       onBookAgain={selectStation}
       onOpenOperator={openOperator}
       onFindStation={() => navigation.popTo('Home', { screen: 'Nearby' })}
+      onSignIn={() => navigation.navigate('SignIn')}
       onBack={navigation.goBack}
     />
   );

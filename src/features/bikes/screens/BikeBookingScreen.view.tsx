@@ -17,7 +17,7 @@ import type { BookingStep } from '../hooks/useBookingStep';
 import { useStationMap } from '../hooks/useStationMap';
 
 /** In points, so that the sheet fits its content on any phone. */
-const SHEET_HEIGHT = 380;
+const SHEET_HEIGHT = 440;
 const FOOTER_HEIGHT = 150;
 
 interface BikeBookingScreenViewProps {
@@ -35,6 +35,7 @@ interface BikeBookingScreenViewProps {
   onBookAgain: (stationId: string) => void;
   onOpenOperator: (operator: Schemas['Operator']) => void;
   onFindStation: () => void;
+  onSignIn: () => void;
   onBack: () => void;
 }
 
@@ -49,6 +50,7 @@ export function BikeBookingScreenView(
     startDelayMin,
     onSelectStartDelay,
     onFindStation,
+    onSignIn,
     onBack,
   } = props;
   const map = useStationMap(step.station, walk);
@@ -56,7 +58,11 @@ export function BikeBookingScreenView(
   if (!step.station) {
     return (
       <Screen title={t('title')} onBack={onBack}>
-        <BookingFallback step={step} onFindStation={onFindStation} />
+        <BookingFallback
+          step={step}
+          onFindStation={onFindStation}
+          onSignIn={onSignIn}
+        />
       </Screen>
     );
   }

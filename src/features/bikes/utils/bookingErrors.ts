@@ -4,6 +4,7 @@ import { i18n } from '../../../i18n';
 
 const REFUSAL_CODES = [
   'booking_already_held',
+  'booking_limit_reached',
   'booking_not_held',
   'no_bike_available',
   'start_time_out_of_range',

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../../api/types';
 import { Icon, LabelledGroup, Text } from '../../../../components/ui';
 import { radius, spacing, tones, useTheme, type Tone } from '../../../../theme';
+import { HeldBookingCard, useHeldStationId } from '../../../bikes';
 
 export function BikeAvailability({
   station,
@@ -16,24 +17,30 @@ export function BikeAvailability({
   const { t } = useTranslation('nearby');
   const bikeCount = station.bikesAvailable ?? 0;
   const dockCount = station.docksAvailable;
+  const hasOwnHold = useHeldStationId() === station.id;
 
   return (
-    <View style={styles.tiles}>
-      <CountTile
-        icon={Bike}
-        tone={bikeCount > 0 ? 'success' : 'warning'}
-        count={bikeCount}
-        unit={t('poi.availableBikeUnit', { count: bikeCount })}
-      />
-      {dockCount !== null && (
+    <>
+      {hasOwnHold && <HeldBookingCard />}
+      <View style={styles.tiles}>
         <CountTile
-          icon={SquareParking}
-          tone="neutral"
-          count={dockCount}
-          unit={t('poi.dockUnit', { count: dockCount })}
+          icon={Bike}
+          tone={bikeCount > 0 || hasOwnHold ? 'success' : 'warning'}
+          count={bikeCount}
+          unit={t(hasOwnHold ? 'poi.otherBikeUnit' : 'poi.availableBikeUnit', {
+            count: bikeCount,
+          })}
         />
-      )}
-    </View>
+        {dockCount !== null && (
+          <CountTile
+            icon={SquareParking}
+            tone="neutral"
+            count={dockCount}
+            unit={t('poi.dockUnit', { count: dockCount })}
+          />
+        )}
+      </View>
+    </>
   );
 }
 
