@@ -42,3 +42,17 @@ export function mockTicketApi(
     },
   ]);
 }
+
+/** Another device has ended the session, by a transfer if `isKeyRevoked`. */
+export function mockEndedSession({
+  isKeyRevoked,
+}: {
+  isKeyRevoked: boolean;
+}): void {
+  privateApiMock.onPut('/device').reply(401, { code: 'session_ended' });
+  publicApiMock.onGet('/ticket-keys').reply(200, {
+    keys: [],
+    revokedDeviceKeys: isKeyRevoked ? listRegisteredKeys() : [],
+    refundedTicketIds: [],
+  });
+}

@@ -1,4 +1,4 @@
-import { privateClient } from './clients';
+import { privateClient, publicClient } from './clients';
 import type { Schemas } from './types';
 
 export async function registerDeviceKey(publicKey: string): Promise<void> {
@@ -12,9 +12,15 @@ export async function fetchWallet(): Promise<Schemas['Wallet']> {
 
 export async function submitActivation(
   ticketId: string,
-  activation: Schemas['TicketActivation'],
+  activation: Schemas['ActivationRequest'],
 ): Promise<void> {
   await privateClient.post(`/tickets/${ticketId}/activate`, activation);
+}
+
+export async function fetchRevokedDeviceKeys(): Promise<string[]> {
+  const response =
+    await publicClient.get<Schemas['TicketKeyList']>('/ticket-keys');
+  return response.data.revokedDeviceKeys;
 }
 
 export async function transferTickets(): Promise<void> {

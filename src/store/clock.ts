@@ -25,9 +25,13 @@ export function getDeviceTimeMs(): number {
   return Date.now();
 }
 
+export function getClockOffsetMs(): number {
+  return useClockStore.getState().clockOffsetMs;
+}
+
 /** Converts a timestamp of the device's clock, such as a query's `dataUpdatedAt`, to the app's time. */
 export function correctDeviceTimeMs(deviceTimeMs: number): number {
-  return deviceTimeMs - useClockStore.getState().clockOffsetMs;
+  return deviceTimeMs - getClockOffsetMs();
 }
 
 /** The app's time: the device's, corrected by the last measured offset to the server. */
@@ -44,7 +48,7 @@ export function getCurrentTime(): Date {
  * offset. It moves only as far as the nearest bound, so a slow response cannot make it worse.
  */
 export function recordServerTime(serverTimeMs: number, sentAtMs: number): void {
-  const { clockOffsetMs } = useClockStore.getState();
+  const clockOffsetMs = getClockOffsetMs();
   const minOffsetMs = sentAtMs - serverTimeMs;
   const maxOffsetMs = getDeviceTimeMs() - serverTimeMs;
   const boundedOffsetMs = Math.min(

@@ -71,13 +71,15 @@ export const walletSchema = z
   })
   .meta({ id: 'Wallet' });
 
-export const ticketKeyListSchema = z.object({
-  keys: z.array(
-    z.object({ id: z.string(), publicKey: z.string().regex(/^[\w-]{43}$/) }),
-  ),
-  revokedDeviceKeys: z.array(z.string()),
-  refundedTicketIds: z.array(z.string()),
-});
+export const ticketKeyListSchema = z
+  .object({
+    keys: z.array(
+      z.object({ id: z.string(), publicKey: z.string().regex(/^[\w-]{43}$/) }),
+    ),
+    revokedDeviceKeys: z.array(z.string()),
+    refundedTicketIds: z.array(z.string()),
+  })
+  .meta({ id: 'TicketKeyList' });
 
 export type ActivationRequest = z.infer<typeof activationRequestSchema>;
 export type Ticket = z.infer<typeof ticketSchema>;

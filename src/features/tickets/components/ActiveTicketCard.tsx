@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, ScalePressable, Text } from '../../../components/ui';
+import { getCurrentTimeMs } from '../../../store/clock';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { formatLongDate } from '../../../utils/dateFormat';
 import type { ActivationDetails } from '../utils/ticketState';
@@ -31,7 +32,7 @@ export function ActiveTicketCard({
     <ScalePressable
       accessibilityLabel={t('active.cardLabel', {
         name: ticket.productName,
-        until: formatUntil(expiresAtMs, Date.now(), formatLongDate),
+        until: formatUntil(expiresAtMs, getCurrentTimeMs(), formatLongDate),
       })}
       onPress={() => onPress(ticket.id)}
       style={[styles.card, isCompact && styles.compactCard]}
@@ -47,7 +48,7 @@ export function ActiveTicketCard({
             </Text>
           </View>
           <Text variant="label" weight="medium" color="onFill" isTabular>
-            {formatUntil(expiresAtMs, Date.now())}
+            {formatUntil(expiresAtMs, getCurrentTimeMs())}
           </Text>
         </View>
       )}
@@ -57,7 +58,7 @@ export function ActiveTicketCard({
             {ticket.productName}
           </Text>
           <CountdownText
-            expiresAtMs={expiresAtMs}
+            activation={activation}
             variant={isCompact ? 'section' : 'screenTitle'}
           />
         </View>

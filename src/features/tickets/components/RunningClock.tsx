@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LabelledGroup, Text } from '../../../components/ui';
 import { SECOND_MS } from '../../../constants/time';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { moment } from '../../../i18n/moment';
 import { formatLongDate } from '../../../utils/dateFormat';
-import { useTicketTimeMs } from '../hooks/useTicketTime';
 
 /** Its label is constant, so that a screen reader does not speak every second. */
 export function RunningClock(): ReactElement {
   const { t } = useTranslation('tickets');
   const isLargeText = useIsLargeText();
-  const nowMs = useTicketTimeMs(SECOND_MS);
+  const now = useCurrentTime(SECOND_MS);
 
   return (
     <LabelledGroup accessibilityLabel={t('active.clock')}>
@@ -23,10 +23,10 @@ export function RunningClock(): ReactElement {
         isTabular
         style={!isLargeText && styles.enlargedTime}
       >
-        {moment(nowMs).format('HH:mm:ss')}
+        {moment(now).format('HH:mm:ss')}
       </Text>
       <Text variant="label" weight="medium" color="onFill" align="center">
-        {formatLongDate(nowMs)}
+        {formatLongDate(now)}
       </Text>
     </LabelledGroup>
   );

@@ -7,8 +7,8 @@ import Animated, {
   type CSSAnimationKeyframes,
 } from 'react-native-reanimated';
 import { SECOND_MS } from '../../../constants/time';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { lightTheme, radius, spacing } from '../../../theme';
-import { useTicketTimeMs } from '../hooks/useTicketTime';
 import type { ActivationDetails } from '../utils/ticketState';
 import { createTicketCode } from '../wallet/ticketCode';
 import type { DeviceKey } from '../wallet/types';
@@ -42,7 +42,7 @@ export function TicketQrCode({
   );
   const quietZone = size * QUIET_ZONE_FRACTION;
 
-  const generatedAtMs = useTicketTimeMs(RENEWAL_INTERVAL_MS);
+  const generatedAtMs = useCurrentTime(RENEWAL_INTERVAL_MS).getTime();
   const { activationIndex, activatedAtMs } = activation;
   const { signature } = activation.ticket;
   const code = useMemo(

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { WaveDisc } from '../../../components/illustrations/WaveDisc';
 import { Card, Text } from '../../../components/ui';
 import { MINUTE_MS } from '../../../constants/time';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { radius, spacing, useTheme } from '../../../theme';
-import { useTicketTimeMs } from '../hooks/useTicketTime';
 import { describeTicket } from '../utils/ticketText';
 import type { WalletTicket } from '../wallet/types';
 import { PRODUCT_ICONS } from './productIcons';
@@ -23,7 +23,7 @@ export function TicketSummaryCard({
 }: TicketSummaryCardProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { colors } = useTheme();
-  const nowMs = useTicketTimeMs(MINUTE_MS);
+  const nowMs = useCurrentTime(MINUTE_MS).getTime();
   const startMs = activatedAtMs ?? nowMs;
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LabelledGroup, Text } from '../../../components/ui';
+import { getCurrentTimeMs } from '../../../store/clock';
 import { spacing, type Theme } from '../../../theme';
 import {
   formatClockTime,
@@ -28,7 +29,7 @@ export function ValidityPeriod({
   colors,
 }: ValidityPeriodProps): ReactElement {
   const { t } = useTranslation('tickets');
-  const nowMs = Date.now();
+  const nowMs = getCurrentTimeMs();
   const columns = [
     { label: startLabel, timeMs: startMs },
     { label: t('active.expiresAt'), timeMs: endMs },

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { isConnectionError } from '../../../api/errors';
 import type { Schemas } from '../../../api/types';
 import { Banner } from '../../../components/ui';
+import type { WalletSummary } from '../utils/walletSummary';
 import { PendingOrderBanner } from './PendingOrderBanner';
 
 export interface WalletBannersProps {
+  summary: WalletSummary;
   isSessionExpired: boolean;
   syncError: Error | null;
   pendingOrders: Schemas['Order'][];
@@ -14,6 +16,7 @@ export interface WalletBannersProps {
 }
 
 export function WalletBanners({
+  summary,
   isSessionExpired,
   syncError,
   pendingOrders,
@@ -22,13 +25,15 @@ export function WalletBanners({
 }: WalletBannersProps): ReactElement {
   const { t } = useTranslation('tickets');
   const isOffline = isConnectionError(syncError);
+  const hasUsableTicket = summary.active.length + summary.unused.length > 0;
+  const detail = hasUsableTicket ? t('wallet.worksOffline') : undefined;
 
   if (isSessionExpired) {
     return (
       <Banner
         variant="warning"
         message={t('wallet.sessionExpired')}
-        detail={t('wallet.worksOffline')}
+        detail={detail}
         action={{ label: t('wallet.signIn'), onPress: onSignIn }}
       />
     );
@@ -40,7 +45,7 @@ export function WalletBanners({
         <Banner
           variant={isOffline ? 'offline' : 'warning'}
           message={t(isOffline ? 'wallet.offline' : 'wallet.syncFailed')}
-          detail={t('wallet.worksOffline')}
+          detail={detail}
         />
       )}
       <PendingOrderBanner orders={pendingOrders} onPress={onOpenHistory} />

@@ -5,10 +5,14 @@ import {
 } from '@tanstack/react-query';
 import { useClockSnapshot } from '../../../hooks/useClockSnapshot';
 import { useServices } from '../../../services';
+import { getCurrentTimeMs } from '../../../store/clock';
 import { useSessionStore } from '../../../store/session';
-import { isTicketUsable, listActiveActivations } from '../utils/ticketState';
+import {
+  isClockSetBack,
+  isTicketUsable,
+  listActiveActivations,
+} from '../utils/ticketState';
 import { findHeldTicket, type HeldTicket } from '../utils/walletSummary';
-import { getTicketTimeMs } from '../wallet/ticketTime';
 import type { Wallet, WalletTicket } from '../wallet/types';
 import { readWallet } from '../wallet/walletStore';
 import { ticketQueryKeys } from './queryKeys';
@@ -31,11 +35,20 @@ export function useWalletTickets(): { tickets: WalletTicket[]; nowMs: number } {
   const hasActivations = tickets.some(ticket => ticket.activations.length > 0);
 
   useClockSnapshot(
-    () => listActiveActivations(tickets, getTicketTimeMs()).length,
+    () => listActiveActivations(tickets, getCurrentTimeMs()).length,
     hasActivations,
   );
 
-  return { tickets, nowMs: getTicketTimeMs() };
+  return { tickets, nowMs: getCurrentTimeMs() };
+}
+
+export function useIsClockSetBack(): boolean {
+  const syncedAtMs = useWallet().data?.syncedAtMs ?? null;
+
+  return useClockSnapshot(
+    () => isClockSetBack(syncedAtMs, getCurrentTimeMs()),
+    true,
+  );
 }
 
 /** The ticket to offer instead of a purchase, for an itinerary whose last covered leg starts at `lastBoardingAt`. */

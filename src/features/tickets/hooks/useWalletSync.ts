@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { SECOND_MS } from '../../../constants/time';
 import { useLanguage } from '../../../i18n';
 import { useServices } from '../../../services';
-import { useIsSignedIn } from '../../../store/session';
+import { useSessionStore } from '../../../store/session';
 import { listActivations } from '../utils/ticketState';
 import { syncWallet } from '../wallet/syncWallet';
 import { ticketQueryKeys } from './queryKeys';
@@ -31,7 +31,7 @@ export function useWalletSync(
     // The server translates product names.
     queryKey: ticketQueryKeys.sync(useLanguage()),
     queryFn: () => syncWallet(services).then(() => null),
-    enabled: useIsSignedIn(),
+    enabled: useSessionStore(session => session.userId !== null),
     // Without data, refetch would join a running sync, which may have missed the latest change.
     initialData: null,
     initialDataUpdatedAt: 0,

@@ -16,6 +16,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { getCurrentTimeMs } from '../../../store/clock';
 import { lightTheme } from '../../../theme';
 import { formatLongDate } from '../../../utils/dateFormat';
 import { CountdownText } from '../components/Countdown';
@@ -51,7 +52,7 @@ export function ActiveTicketView({
   const tripNumber = formatTripNumber(activation);
   const spokenState = t('active.spokenState', {
     name: ticket.productName,
-    until: formatUntil(expiresAtMs, Date.now(), formatLongDate),
+    until: formatUntil(expiresAtMs, getCurrentTimeMs(), formatLongDate),
   });
 
   useAnnouncement(spokenState);
@@ -68,7 +69,7 @@ export function ActiveTicketView({
           <LabelledGroup accessibilityLabel={spokenState} style={styles.status}>
             <Icon icon={CircleCheck} color="onFill" size={22} />
             <CountdownText
-              expiresAtMs={expiresAtMs}
+              activation={activation}
               textKey="active.valid"
               variant="section"
             />

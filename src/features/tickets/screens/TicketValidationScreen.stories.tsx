@@ -46,6 +46,7 @@ const meta = {
     onBuy: action('onBuy'),
     onClose: action('onClose'),
     onOpenTicket: action('onOpenTicket'),
+    onOpenWallet: action('onOpenWallet'),
     onRetry: action('onRetry'),
   },
 } satisfies Meta<typeof TicketValidationScreenView>;
@@ -97,6 +98,12 @@ export const ActivePass: Story = {
 
 export const AnotherTicketActive: Story = {
   args: { state: buildState(unusedSingle, activeSingle) },
+};
+
+export const ActiveOnAnotherPhone: Story = {
+  args: {
+    state: buildState(unusedSingle, { ...activeSingle, isOnThisDevice: false }),
+  },
 };
 
 export const Expired: Story = { args: { state: buildState(expiredSingle) } };

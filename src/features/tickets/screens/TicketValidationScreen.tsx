@@ -1,17 +1,25 @@
 import type { ReactElement } from 'react';
+import { SECOND_MS } from '../../../constants/time';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useSessionStore } from '../../../store/session';
 import type { RootScreenProps } from '../../../types/navigation';
 import { useDeviceKey } from '../hooks/useDeviceKey';
 import { useInspectionDisplay } from '../hooks/useInspectionDisplay';
 import { useTicketActivation } from '../hooks/useTicketActivation';
-import { useIsClockWrong } from '../hooks/useTicketTime';
-import { useWallet, useWalletTickets } from '../hooks/useWallet';
+import {
+  useIsClockSetBack,
+  useWallet,
+  useWalletTickets,
+} from '../hooks/useWallet';
 import { useWalletSync } from '../hooks/useWalletSync';
 import { getValidationState } from '../utils/ticketState';
 import {
   TicketValidationScreenView,
   type ValidationScreenState,
 } from './TicketValidationScreen.view';
+
+/** A transfer or a refund must take the ticket off the screen. */
+const SYNC_INTERVAL_MS = 30 * SECOND_MS;
 
 export function TicketValidationScreen({
   navigation,
@@ -23,8 +31,8 @@ export function TicketValidationScreen({
   const deviceKey = useDeviceKey();
   const { tickets, nowMs } = useWalletTickets();
   const activation = useTicketActivation(ticketId);
-  const sync = useWalletSync();
-  const isClockWrong = useIsClockWrong();
+  const sync = useWalletSync(usePollingOptions(SYNC_INTERVAL_MS));
+  const isClockWrong = useIsClockSetBack();
 
   // The confirmation waits for the key, so that no trip is used whose code cannot be signed.
   function getScreenState(): ValidationScreenState {
@@ -57,6 +65,7 @@ export function TicketValidationScreen({
       onOpenTicket={activeTicketId =>
         navigation.setParams({ ticketId: activeTicketId })
       }
+      onOpenWallet={() => navigation.popTo('Home', { screen: 'Tickets' })}
       onRetry={() => Promise.all([wallet.refetch(), deviceKey.refetch()])}
     />
   );

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout';
@@ -13,6 +12,7 @@ import {
 } from '../../../components/ui';
 import { radius } from '../../../theme';
 import { AnnouncedBanner } from '../components/AnnouncedBanner';
+import { BlockingTicketMessage } from '../components/BlockingTicketMessage';
 import { StorageErrorState } from '../components/StorageErrorState';
 import { TicketSummaryCard } from '../components/TicketSummaryCard';
 import { WrongClockBanner } from '../components/WrongClockBanner';
@@ -33,6 +33,7 @@ interface TicketValidationScreenViewProps {
   onBuy: (productId: string) => void;
   onClose: () => void;
   onOpenTicket: (ticketId: string) => void;
+  onOpenWallet: () => void;
   onRetry: () => void;
 }
 
@@ -45,6 +46,7 @@ export function TicketValidationScreenView({
   onBuy,
   onClose,
   onOpenTicket,
+  onOpenWallet,
   onRetry,
 }: TicketValidationScreenViewProps): ReactElement {
   const { t } = useTranslation(['tickets', 'common']);
@@ -59,6 +61,7 @@ export function TicketValidationScreenView({
             <Button
               icon={Check}
               label={t('validation.confirm')}
+              isDisabled={isClockWrong}
               isLoading={isActivating}
               onPress={onActivate}
             />
@@ -101,24 +104,16 @@ export function TicketValidationScreenView({
         </Screen>
       );
     }
-    case 'blocked': {
-      const { ticket } = state.activation;
+    case 'blocked':
       return (
         <Screen {...screenProps}>
-          <StateMessage
-            icon={TicketCheck}
-            title={t('validation.blockedTitle')}
-            message={t('validation.blockedMessage', {
-              name: ticket.productName,
-            })}
-            action={{
-              label: t('validation.showActive'),
-              onPress: () => onOpenTicket(ticket.id),
-            }}
+          <BlockingTicketMessage
+            ticket={state.activation.ticket}
+            onOpenTicket={onOpenTicket}
+            onOpenWallet={onOpenWallet}
           />
         </Screen>
       );
-    }
     case 'notOnThisDevice':
       return (
         <Screen {...screenProps}>

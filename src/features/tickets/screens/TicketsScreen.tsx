@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
+import { useRunSignedIn } from '../../../hooks/useRunSignedIn';
 import { useIsSignedIn } from '../../../store/session';
 import type { HomeTabScreenProps } from '../../../types/navigation';
 import { TransferDialog } from '../components/TransferDialog';
@@ -35,6 +36,7 @@ export function TicketsScreen({
   navigation,
 }: HomeTabScreenProps<'Tickets'>): ReactElement {
   const isSignedIn = useIsSignedIn();
+  const runSignedIn = useRunSignedIn();
   const wallet = useWallet();
   const { tickets, nowMs } = useWalletTickets();
   const sync = useWalletSync({ subscribed: useIsScreenVisible() });
@@ -58,7 +60,7 @@ export function TicketsScreen({
         }
         onRefresh={() => Promise.all([wallet.refetch(), sync.refetch()])}
         onSignIn={() => navigation.navigate('SignIn')}
-        onTransfer={() => setIsTransferOpen(true)}
+        onTransfer={() => runSignedIn(() => setIsTransferOpen(true))}
       />
       {isTransferOpen && (
         <TransferDialog onClose={() => setIsTransferOpen(false)} />

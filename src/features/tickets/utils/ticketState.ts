@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '../../../constants/time';
+import { getClockOffsetMs } from '../../../store/clock';
 import type { StoredActivation, WalletTicket } from '../wallet/types';
 
-/** Covers a small correction of the clock just after an activation. */
-const START_TOLERANCE_MS = MINUTE_MS;
+/** The difference between clocks that readers accept. */
+export const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 export interface ActivationDetails extends StoredActivation {
   ticket: WalletTicket;
@@ -12,7 +13,7 @@ export interface ActivationDetails extends StoredActivation {
 export type ValidationState =
   | { status: 'notOnThisDevice' }
   | { status: 'ready'; ticket: WalletTicket }
-  /** For `blocked`, `activation` is the active one of another ticket of the same product. */
+  /** For `blocked`, `activation` is the active one of another ticket of the same product, on any device. */
   | { status: 'active' | 'blocked' | 'expired'; activation: ActivationDetails };
 
 export function getTripsLeft(ticket: WalletTicket): number {
@@ -36,13 +37,44 @@ export function listActivations(tickets: WalletTicket[]): ActivationDetails[] {
     .sort((a, b) => b.activatedAtMs - a.activatedAtMs);
 }
 
+/**
+ * By the current clock offset, or by the activation's if that leaves less. So a device clock that is
+ * set forward shortens the activation, until it is corrected. Correcting a slow clock does not.
+ */
+export function getTimeLeftMs(
+  { expiresAtMs, clockOffsetMs }: ActivationDetails,
+  nowMs: number,
+): number {
+  const clockAdvanceMs =
+    clockOffsetMs === null
+      ? 0
+      : getClockOffsetMs() - Math.max(0, clockOffsetMs);
+
+  return expiresAtMs - nowMs - Math.max(0, clockAdvanceMs);
+}
+
+export function isActivationExpired(
+  activation: ActivationDetails,
+  nowMs: number,
+): boolean {
+  return getTimeLeftMs(activation, nowMs) <= 0;
+}
+
+/** True if the device's clock was set back after the last sync, which makes the clock offset wrong. */
+export function isClockSetBack(
+  syncedAtMs: number | null,
+  nowMs: number,
+): boolean {
+  return syncedAtMs !== null && nowMs < syncedAtMs - CLOCK_TOLERANCE_MS;
+}
+
 /** Newest first. Expiry is never stored, so a clock that was ahead by accident ends no ticket. */
 export function listActiveActivations(
   tickets: WalletTicket[],
   nowMs: number,
 ): ActivationDetails[] {
   return listActivations(tickets).filter(
-    ({ expiresAtMs }) => nowMs < expiresAtMs,
+    activation => !isActivationExpired(activation, nowMs),
   );
 }
 
@@ -73,7 +105,7 @@ function findStartedActivation(
   nowMs: number,
 ): ActivationDetails | undefined {
   return listActiveActivations(tickets, nowMs).find(
-    ({ activatedAtMs }) => activatedAtMs <= nowMs + START_TOLERANCE_MS,
+    ({ activatedAtMs }) => activatedAtMs <= nowMs + CLOCK_TOLERANCE_MS,
   );
 }
 
@@ -82,9 +114,8 @@ export function getValidationState(
   ticketId: string,
   nowMs: number,
 ): ValidationState {
-  const deviceTickets = tickets.filter(({ isOnThisDevice }) => isOnThisDevice);
-  const ticket = deviceTickets.find(({ id }) => id === ticketId);
-  if (!ticket) {
+  const ticket = tickets.find(({ id }) => id === ticketId);
+  if (!ticket?.isOnThisDevice) {
     return { status: 'notOnThisDevice' };
   }
 
@@ -94,11 +125,11 @@ export function getValidationState(
   }
   if (getTripsLeft(ticket) === 0) {
     const [activation] = listActivations([ticket]);
-    const isExpired = activation.expiresAtMs <= nowMs;
+    const isExpired = isActivationExpired(activation, nowMs);
     return { status: isExpired ? 'expired' : 'active', activation };
   }
 
-  const productTickets = deviceTickets.filter(
+  const productTickets = tickets.filter(
     ({ productId }) => productId === ticket.productId,
   );
   const blockingActivation = findStartedActivation(productTickets, nowMs);

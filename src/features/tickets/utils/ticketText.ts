@@ -30,8 +30,8 @@ function formatDaysOrMinutes(
 }
 
 /** "52 min", "5 h 20" or "29 days". */
-export function formatTimeLeft(expiresAtMs: number, nowMs: number): string {
-  return formatDaysOrMinutes(Math.max(0, expiresAtMs - nowMs), formatDuration);
+export function formatTimeLeft(timeLeftMs: number): string {
+  return formatDaysOrMinutes(timeLeftMs, formatDuration);
 }
 
 /** "Until 09:04" today, else "Until Tue 12 Jan, 09:04". */

@@ -1,6 +1,7 @@
 import type { WalletTicket } from '../wallet/types';
 import {
   getTripsLeft,
+  isActivationExpired,
   isTicketUsable,
   listActivations,
   listActiveActivations,
@@ -64,8 +65,8 @@ export function summarizeWallet(
     onOtherDevices: groupTickets(
       otherTickets.filter(ticket => isTicketUsable(ticket, nowMs)),
     ),
-    expired: listActivations(tickets).filter(
-      ({ expiresAtMs }) => expiresAtMs <= nowMs,
+    expired: listActivations(tickets).filter(activation =>
+      isActivationExpired(activation, nowMs),
     ),
   };
 }

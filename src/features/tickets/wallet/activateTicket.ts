@@ -1,13 +1,13 @@
 import { SECOND_MS } from '../../../constants/time';
 import type { SqlDatabase } from '../../../services';
+import { getClockOffsetMs, getCurrentTimeMs } from '../../../store/clock';
 import {
   getNextActivationIndex,
   getValidationState,
 } from '../utils/ticketState';
 import { addToOutbox } from './outbox';
-import { getTicketTimeMs } from './ticketTime';
 import { runWalletTransaction } from './walletSchema';
-import { insertActivation, selectWallet } from './walletStore';
+import { selectWallet } from './walletStore';
 
 /** Uses one trip. Needs no connection: the activation and its outbox row are stored together. */
 export function activateTicket(
@@ -16,7 +16,7 @@ export function activateTicket(
   ticketId: string,
 ): Promise<void> {
   return runWalletTransaction(database, async connection => {
-    const nowMs = getTicketTimeMs();
+    const nowMs = getCurrentTimeMs();
     const { tickets } = await selectWallet(connection, userId);
 
     const state = getValidationState(tickets, ticketId, nowMs);
@@ -32,7 +32,17 @@ export function activateTicket(
       // The QR code holds whole seconds.
       activatedAtMs: nowMs - (nowMs % SECOND_MS),
     };
-    await insertActivation(connection, userId, activation);
+    await connection.execute(
+      `INSERT INTO activations (userId, ticketId, activationIndex, activatedAtMs, clockOffsetMs)
+       VALUES (?, ?, ?, ?, ?)`,
+      [
+        userId,
+        ticketId,
+        activation.activationIndex,
+        activation.activatedAtMs,
+        getClockOffsetMs(),
+      ],
+    );
     await addToOutbox(connection, userId, activation);
   });
 }

@@ -1,5 +1,10 @@
+import { isSessionError } from '../../../api/errors';
 import { queryClient } from '../../../api/queryClient';
-import { fetchWallet, registerDeviceKey } from '../../../api/tickets';
+import {
+  fetchRevokedDeviceKeys,
+  fetchWallet,
+  registerDeviceKey,
+} from '../../../api/tickets';
 import type { Schemas } from '../../../api/types';
 import type { Services } from '../../../services';
 import { useSessionStore } from '../../../store/session';
@@ -11,7 +16,7 @@ import {
 } from './deviceKey';
 import { flushOutbox } from './outbox';
 import type { DeviceKey } from './types';
-import { deleteWallet, storeServerWallet } from './walletStore';
+import { deleteWallet, readWallet, storeServerWallet } from './walletStore';
 
 let previousSync: Promise<unknown> = Promise.resolve();
 
@@ -40,25 +45,58 @@ async function syncWithKey(
   return serverWallet;
 }
 
+async function syncWithSession(
+  services: Services,
+  userId: string,
+  token: string,
+): Promise<void> {
+  const deviceKey = await getOrCreateDeviceKey(services, userId);
+  const { isDeviceKeyUsable } = await syncWithKey(services, userId, deviceKey);
+
+  // A session that started during the sync has no key yet, which is not a revocation.
+  if (!isDeviceKeyUsable && useSessionStore.getState().token === token) {
+    const newKey = await replaceDeviceKey(services, userId);
+    await syncWithKey(services, userId, newKey);
+  }
+}
+
+/** A transfer ends this device's session, so the device learns of it from the public key list. */
+async function syncWithoutSession(
+  services: Services,
+  userId: string,
+): Promise<void> {
+  assertCurrentUser(userId);
+  if (useSessionStore.getState().endedToken) {
+    await flushOutbox(services.database, userId);
+  }
+
+  const { tickets } = await readWallet(services.database, userId);
+  if (!tickets.some(ticket => ticket.isOnThisDevice)) {
+    return;
+  }
+
+  const { publicKey } = await getOrCreateDeviceKey(services, userId);
+  if ((await fetchRevokedDeviceKeys()).includes(publicKey)) {
+    assertCurrentUser(userId);
+    await replaceDeviceKey(services, userId);
+  }
+}
+
 async function syncCurrentUser(services: Services): Promise<void> {
   const { token, userId } = useSessionStore.getState();
-  if (token === null || userId === null) {
+  if (userId === null) {
     return;
   }
 
   try {
-    const deviceKey = await getOrCreateDeviceKey(services, userId);
-    const { isDeviceKeyUsable } = await syncWithKey(
-      services,
-      userId,
-      deviceKey,
-    );
-
-    // A session that started during the sync has no key yet, which is not a revocation.
-    if (!isDeviceKeyUsable && useSessionStore.getState().token === token) {
-      const newKey = await replaceDeviceKey(services, userId);
-      await syncWithKey(services, userId, newKey);
+    await (token === null
+      ? syncWithoutSession(services, userId)
+      : syncWithSession(services, userId, token));
+  } catch (error) {
+    if (isSessionError(error)) {
+      await syncWithoutSession(services, userId);
     }
+    throw error;
   } finally {
     queryClient.invalidateQueries({ queryKey: ticketQueryKeys.orders });
     await queryClient.invalidateQueries({

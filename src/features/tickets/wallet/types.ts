@@ -7,6 +7,8 @@ export interface TicketActivation {
 }
 
 export interface StoredActivation extends TicketActivation {
+  /** The clock offset in force when this device made the activation, or null if unknown. */
+  clockOffsetMs: number | null;
   /** False while the activation is in the outbox. */
   isSynced: boolean;
 }

@@ -35,6 +35,12 @@ const MIGRATIONS = [
     PRIMARY KEY (userId, ticketId, activationIndex)
   );
   `,
+  `
+  ALTER TABLE activations ADD COLUMN clockOffsetMs INTEGER;
+  ALTER TABLE outbox ADD COLUMN devicePublicKey TEXT;
+  UPDATE outbox SET devicePublicKey =
+    (SELECT devicePublicKey FROM wallets WHERE wallets.userId = outbox.userId);
+  `,
 ];
 
 export const WALLET_TABLES = ['wallets', 'tickets', 'activations', 'outbox'];

@@ -1,11 +1,13 @@
 import type { Schemas } from '../../../api/types';
 import type { SqlConnection, SqlDatabase } from '../../../services';
-import type { TicketActivation, TicketFields, Wallet } from './types';
+import { getCurrentTimeMs } from '../../../store/clock';
+import { CLOCK_TOLERANCE_MS } from '../utils/ticketState';
+import type { StoredActivation, TicketFields, Wallet } from './types';
 import { runWalletTransaction, WALLET_TABLES } from './walletSchema';
 
 type WalletRow = Omit<Wallet, 'tickets'> & { devicePublicKey: string };
 type TicketRow = TicketFields & { devicePublicKey: string };
-type ActivationRow = TicketActivation & { isSynced: 0 | 1 };
+type ActivationRow = Omit<StoredActivation, 'isSynced'> & { isSynced: 0 | 1 };
 
 export async function selectWallet(
   connection: SqlConnection,
@@ -20,7 +22,7 @@ export async function selectWallet(
     [userId],
   );
   const activations = await connection.execute<ActivationRow>(
-    `SELECT ticketId, activationIndex, activatedAtMs, outbox.userId IS NULL AS isSynced
+    `SELECT ticketId, activationIndex, activatedAtMs, clockOffsetMs, outbox.userId IS NULL AS isSynced
      FROM activations LEFT JOIN outbox USING (userId, ticketId, activationIndex)
      WHERE userId = ?`,
     [userId],
@@ -51,16 +53,28 @@ export function readWallet(
   );
 }
 
-/** Keeps an existing activation with the same index, whose code may be on display. */
-export async function insertActivation(
+/**
+ * The server's time replaces that of a synced activation which it has corrected. A small
+ * correction is ignored, because readers compare activatedAt between scans.
+ */
+async function mergeServerActivation(
   connection: SqlConnection,
   userId: string,
-  { ticketId, activationIndex, activatedAtMs }: TicketActivation,
+  ticketId: string,
+  { activationIndex, activatedAt }: Schemas['TicketActivation'],
 ): Promise<void> {
   await connection.execute(
-    `INSERT INTO activations (userId, ticketId, activationIndex, activatedAtMs)
-     VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING`,
-    [userId, ticketId, activationIndex, activatedAtMs],
+    `INSERT INTO activations (userId, ticketId, activationIndex, activatedAtMs) VALUES (?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET activatedAtMs = excluded.activatedAtMs, clockOffsetMs = NULL
+     WHERE abs(activatedAtMs - excluded.activatedAtMs) > ?
+       AND (userId, ticketId, activationIndex) NOT IN (SELECT userId, ticketId, activationIndex FROM outbox)`,
+    [
+      userId,
+      ticketId,
+      activationIndex,
+      Date.parse(activatedAt),
+      CLOCK_TOLERANCE_MS,
+    ],
   );
 }
 
@@ -85,12 +99,8 @@ async function insertTicket(
     ],
   );
 
-  for (const { activationIndex, activatedAt } of ticket.activations) {
-    await insertActivation(connection, userId, {
-      ticketId: ticket.id,
-      activationIndex,
-      activatedAtMs: Date.parse(activatedAt),
-    });
+  for (const activation of ticket.activations) {
+    await mergeServerActivation(connection, userId, ticket.id, activation);
   }
 }
 
@@ -111,7 +121,7 @@ export function storeServerWallet(
     );
     await connection.execute(
       'UPDATE wallets SET syncedAtMs = ?, transferBlockedUntil = ? WHERE userId = ?',
-      [Date.now(), transferBlockedUntil, userId],
+      [getCurrentTimeMs(), transferBlockedUntil, userId],
     );
   });
 }

@@ -16,7 +16,7 @@ it.each([
   [320, '5 h 20'],
   [43_199, '29 days'],
 ])('formats %d remaining minutes as "%s"', (minutes, expectedText) => {
-  expect(formatTimeLeft(minutes * MINUTE_MS, 0)).toBe(expectedText);
+  expect(formatTimeLeft(minutes * MINUTE_MS)).toBe(expectedText);
 });
 
 it('names the date of an expiry after midnight in the region', () => {

@@ -41,6 +41,7 @@ it('stores an unsynced activation at the current time', async () => {
       ticketId: 'a',
       activationIndex: 0,
       activatedAtMs: Date.parse('2027-01-11T07:12:00Z'),
+      clockOffsetMs: 0,
       isSynced: false,
     },
   ]);
@@ -79,6 +80,23 @@ it('refuses a second active ticket of the same product', async () => {
   await wallet.activateTicket('a');
 
   await expect(wallet.activateTicket('b')).rejects.toThrow('got blocked');
+});
+
+it('refuses a pass while another device has one active', async () => {
+  const product = productFixtures.day;
+  const wallet = await createWallet([
+    buildTicket({ id: 'a', product }),
+    buildTicket({
+      id: 'b',
+      product,
+      devicePublicKey: 'other',
+      activations: [
+        { activationIndex: 0, activatedAt: '2027-01-11T06:00:00Z' },
+      ],
+    }),
+  ]);
+
+  await expect(wallet.activateTicket('a')).rejects.toThrow('got blocked');
 });
 
 describe('after an activation with a clock that was a year ahead', () => {

@@ -9,6 +9,7 @@ import {
 import {
   ACTIVATION_URL_PATTERN,
   listRegisteredKeys,
+  mockEndedSession,
   mockTicketApi,
 } from '../../../../../dev/testing/ticketApiMock';
 import type { Services } from '../../../../services';
@@ -43,7 +44,11 @@ describe('with an unsynced activation', () => {
     expect(privateApiMock.history.post).toMatchObject([
       {
         url: '/tickets/a/activate',
-        data: '{"activationIndex":0,"activatedAt":"2027-01-11T07:12:00.000Z"}',
+        data: JSON.stringify({
+          activationIndex: 0,
+          activatedAt: '2027-01-11T07:12:00.000Z',
+          devicePublicKey: listRegisteredKeys()[0],
+        }),
       },
     ]);
   });
@@ -74,23 +79,73 @@ describe('with an unsynced activation', () => {
     ]);
   });
 
-  it('keeps its time when a previous device has reported the same trip', async () => {
+  function mockServerActivation(activatedAt: string) {
     mockTicketApi([
-      {
-        ...ticket,
-        activations: [
-          { activationIndex: 0, activatedAt: '2027-01-04T07:00:00Z' },
-        ],
-      },
+      { ...ticket, activations: [{ activationIndex: 0, activatedAt }] },
     ]);
+  }
+
+  async function getActivatedAt() {
+    const [{ activations }] = await listTickets();
+    return new Date(activations[0].activatedAtMs).toISOString();
+  }
+
+  it('keeps its time when a previous device has reported the same trip', async () => {
+    mockServerActivation('2027-01-04T07:00:00Z');
+    privateApiMock.onPost(ACTIVATION_URL_PATTERN).reply(503);
 
     await syncWallet(services);
 
-    expect(await listTickets()).toMatchObject([
-      { activations: [{ activatedAtMs: Date.parse('2027-01-11T07:12:00Z') }] },
+    expect(await getActivatedAt()).toBe('2027-01-11T07:12:00.000Z');
+  });
+
+  it.each([
+    ['2027-01-11T05:12:00Z', '2027-01-11T05:12:00.000Z'],
+    ['2027-01-11T07:11:58Z', '2027-01-11T07:12:00.000Z'],
+  ])(
+    'once the server has clamped its time to %s, has the time %s',
+    async (serverTime, expectedTime) => {
+      mockServerActivation(serverTime);
+
+      await syncWallet(services);
+
+      expect(await getActivatedAt()).toBe(expectedTime);
+    },
+  );
+
+  it('deletes it when its key was revoked first', async () => {
+    privateApiMock
+      .onPost(ACTIVATION_URL_PATTERN)
+      .reply(409, { code: 'device_key_revoked' });
+
+    await syncWallet(services);
+
+    expect(await listTickets()).toMatchObject([{ activations: [] }]);
+  });
+
+  it('sends it with an ended session', async () => {
+    mockEndedSession({ isKeyRevoked: true });
+
+    await Promise.allSettled([syncWallet(services)]);
+
+    expect(privateApiMock.history.post).toMatchObject([
+      { headers: { Authorization: 'Bearer test-token' } },
     ]);
   });
 });
+
+it.each([true, false])(
+  'with an ended session and isKeyRevoked %s, gives up the tickets only of a revoked key',
+  async isKeyRevoked => {
+    mockEndedSession({ isKeyRevoked });
+
+    await Promise.allSettled([syncWallet(services)]);
+
+    expect(await listTickets()).toMatchObject([
+      { isOnThisDevice: !isKeyRevoked },
+    ]);
+  },
+);
 
 it('removes a refunded ticket', async () => {
   mockTicketApi([{ ...ticket, state: 'refunded' }]);
