@@ -7,10 +7,19 @@ import {
   getDevelopmentDatabaseUrl,
   replaceDatabaseName,
 } from '../dev/databaseAdmin.js';
-import { createDatabase, migrateDatabase } from '../src/db/database.js';
+import {
+  createDatabase,
+  migrateDatabase,
+  type Database,
+} from '../src/db/database.js';
 
-/** Creates a migrated temporary database and drops it after the test file. Call it at the top level. */
-export async function createTestDatabase() {
+/**
+ * Creates a migrated temporary database and drops it after the test file. Call it at the top level.
+ * @param prepareDatabase Runs before the migrations.
+ */
+export async function createTestDatabase(
+  prepareDatabase?: (database: Database) => Promise<void>,
+) {
   const databaseName = `rivelac_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(
     getDevelopmentDatabaseUrl(),
@@ -24,6 +33,7 @@ export async function createTestDatabase() {
     await dropDatabase(databaseUrl);
   });
 
+  await prepareDatabase?.(database);
   await migrateDatabase(database);
   return { database, databaseUrl };
 }

@@ -26,6 +26,8 @@ interface DeploymentOptions {
   regionFilePath?: string;
   /** Defaults to the feed simulator. */
   feedBaseUrl?: string;
+  /** Runs before the migrations. */
+  prepareDatabase?: Parameters<typeof createTestDatabase>[0];
 }
 
 /** Everything that a server needs: a database with a dataset, feeds, an inbox and settings. Call it at the top level. */
@@ -33,7 +35,9 @@ export async function createTestDeployment(
   clock: Clock,
   options: DeploymentOptions = {},
 ) {
-  const { database, databaseUrl } = await createTestDatabase();
+  const { database, databaseUrl } = await createTestDatabase(
+    options.prepareDatabase,
+  );
   const outputDirectory = createTemporaryDirectory(afterAll);
   const simulator = await startFeedSimulator(clock);
   const inbox = await startMailInbox(clock, () => {});
