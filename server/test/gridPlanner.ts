@@ -3,6 +3,7 @@ import { computeFootpaths } from '../src/routing/street/footpaths.js';
 import { createStreetRouter } from '../src/routing/street/streetRouter.js';
 import { buildTerritoryData } from '../src/routing/territory/territory.js';
 import { buildTransfers } from '../src/routing/transit/transfers/buildTransfers.js';
+import { applyAlerts } from './closureFixtures.js';
 import { buildGridStreets, getGridCoordinate } from './streetFixtures.js';
 import {
   formatClockTime,
@@ -92,12 +93,19 @@ export function createGridPlanner(timetableText, options = {}) {
   function buildLiveState({
     now = '07:30',
     tripUpdates = [],
+    alerts = [],
+    unavailableFeedIds = [],
     rentals = options.rentals,
   }) {
-    const { overlay } = applyTripUpdates(dataset.timetable, tripUpdates, {
+    const data = applyTripUpdates(dataset.timetable, tripUpdates, {
       now,
     });
-    return { nowSeconds: parseClockTime(now), rentals, overlay };
+    return {
+      nowSeconds: parseClockTime(now),
+      rentals,
+      unavailableFeedIds,
+      ...applyAlerts(data, alerts, dataset.flexFeeds),
+    };
   }
 
   function planTrip(

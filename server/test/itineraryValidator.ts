@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { getDistanceMeters } from '../src/geometry/coordinate.js';
 import { decodePolyline } from '../src/geometry/polyline.js';
+import { assertNoClosureUsed } from './itineraryValidatorClosures.js';
 import { assertValidRide, parseSeconds } from './itineraryValidatorRides.js';
 
 const MAX_GAP_METERS = 5;
@@ -226,10 +227,11 @@ const CHECKS = [
   assertStepFree,
   assertVehiclesAvailable,
   assertRidesMatchDataset,
+  assertNoClosureUsed,
   assertFareAddsUp,
 ];
 
-/** Throws on the first fault in `plan`. `context` is `{ query, dataset, nowSeconds, rentals, overlay }`. */
+/** Throws on the first fault in `plan`. `context` is `{ query, dataset, nowSeconds, rentals, overlay, alerts }`. */
 export function assertValidPlan({ itineraries }, context) {
   try {
     assert.ok(itineraries.length <= 6, 'there are more than 6 itineraries');

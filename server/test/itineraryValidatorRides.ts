@@ -81,13 +81,32 @@ function listScheduledCalls(timetable, schedule, trip, serviceDay) {
   }));
 }
 
+/** A leg end that is marked as changed must be another platform of the call's station. */
+function isAtCall({ stops, stopIndexById }, end, call) {
+  if (!end.isPlatformChanged) {
+    return end.stopId === call.stopId;
+  }
+
+  const { stationId } = stops[stopIndexById.get(end.stopId)];
+  return (
+    end.stopId !== call.stopId &&
+    stationId !== null &&
+    stationId === stops[call.stopIndex].stationId
+  );
+}
+
 function assertValidTimetabledRide(leg, context) {
   const { timetable } = context.dataset;
-  const schedule = timetable.tripIndexById.has(leg.trip.id)
-    ? timetable
-    : context.overlay.added;
-  const trip = schedule.trips[schedule.tripIndexById.get(leg.trip.id)];
   const serviceDay = parseServiceDay(leg.trip.serviceDate);
+  const added = context.overlay?.added;
+  const addedTrip = added?.trips.find(
+    ({ id, serviceIndex }) =>
+      id === leg.trip.id &&
+      isServiceActive(added.services[serviceIndex], serviceDay),
+  );
+  const schedule = addedTrip ? added : timetable;
+  const trip =
+    addedTrip ?? timetable.trips[timetable.tripIndexById.get(leg.trip.id)];
   assert.ok(
     isServiceActive(schedule.services[trip.serviceIndex], serviceDay),
     'the trip does not run that day',
@@ -100,7 +119,7 @@ function assertValidTimetabledRide(leg, context) {
   const maxShiftSeconds = minShiftSeconds + (trip.headway?.periodSeconds ?? 0);
   const boardPosition = calls.findIndex(
     call =>
-      call.stopId === leg.from.stopId &&
+      isAtCall(timetable, leg.from, call) &&
       getShiftSeconds(call) >= minShiftSeconds &&
       getShiftSeconds(call) <= maxShiftSeconds,
   );
@@ -113,7 +132,7 @@ function assertValidTimetabledRide(leg, context) {
     'the trip cannot be boarded at that stop and time',
   );
   assert.ok(
-    alighting?.canAlight && alighting.stopId === leg.to.stopId,
+    alighting?.canAlight && isAtCall(timetable, leg.to, alighting),
     'the trip cannot be left at that stop',
   );
   assert.equal(

@@ -144,7 +144,12 @@ export function parseTimetable(text, options = {}) {
     );
   }
 
+  for (const [stopId, overrides] of Object.entries(options.stops ?? {})) {
+    getOrCreate(stops, stopId, () => createStop(stopId, stops.size, overrides));
+  }
+
   const gtfs = {
+    stops,
     timeZone: options.timeZone ?? 'UTC',
     trips: [...stopTimesByTrip.keys()],
     listStopTimes: trip => stopTimesByTrip.get(trip),

@@ -57,3 +57,35 @@ export function buildAddedTripUpdate(
     })),
   };
 }
+
+/** `timeByStopId` is as for buildAddedTripUpdate. */
+export function buildReplacementUpdate(tripId, timeByStopId) {
+  return {
+    ...buildAddedTripUpdate('', timeByStopId),
+    trip: { tripId, scheduleRelationship: 'REPLACEMENT' },
+  };
+}
+
+export function buildDuplicationUpdate(
+  tripId,
+  startTime,
+  startDate = '20270301',
+) {
+  return {
+    trip: { tripId, scheduleRelationship: 'DUPLICATED' },
+    tripProperties: { tripId: 'copy', startDate, startTime },
+  };
+}
+
+export function buildPlatformUpdate(tripId, stopSequence, assignedStopId) {
+  return {
+    trip: { tripId },
+    stopTimeUpdate: [
+      {
+        stopSequence,
+        departure: { delay: 0 },
+        stopTimeProperties: { assignedStopId },
+      },
+    ],
+  };
+}

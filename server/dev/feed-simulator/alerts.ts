@@ -1,6 +1,7 @@
 import type { transit_realtime } from '#gtfs-realtime';
 import type { DateTime } from 'luxon';
 import type { Language } from '../../src/language.js';
+import { createSlug } from '../sample-region/slug.js';
 import { toLocalTime } from '../sample-region/transit/calendar.js';
 import { Alert, toEpochSeconds, type FeedEntity } from './feedMessage.js';
 
@@ -40,9 +41,9 @@ export function buildCurrentAlert(now: Date): FeedEntity {
           end: friday.set({ hour: 18 }).toSeconds(),
         },
       ],
-      informedEntity: [{ routeId: lineId }],
+      informedEntity: [{ routeId: lineId, stopId: createSlug(stopName) }],
       cause: Alert.Cause.CONSTRUCTION,
-      effect: Alert.Effect.DETOUR,
+      effect: Alert.Effect.NO_SERVICE,
       severityLevel: Alert.SeverityLevel.WARNING,
       headerText: buildTranslatedString({
         fr: `Ligne ${lineId} déviée jusqu’à vendredi`,

@@ -106,6 +106,27 @@ it.each([true, false])(
   },
 );
 
+it.each([true, false])(
+  'sets isRealtimeUnavailable to %s on departures, timetables and itineraries',
+  async isRealtimeUnavailable => {
+    await pollWithFault(
+      isRealtimeUnavailable ? (_request, response) => response.end() : null,
+    );
+
+    const [departures, timetable, plan] = await Promise.all([
+      client.get('/stops/bus:thermes/departures'),
+      client.get('/stops/bus:thermes/timetable'),
+      client.get('/plan').query({ ...PLAN_QUERY, modes: 'bus' }),
+    ]);
+
+    expect([
+      departures.body,
+      timetable.body,
+      plan.body.itineraries[0],
+    ]).toMatchObject(Array(3).fill({ isRealtimeUnavailable }));
+  },
+);
+
 it('does not call an alert unknown while its feed is failing', async () => {
   await pollWithFault((_request, response) => response.end());
 

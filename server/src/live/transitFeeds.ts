@@ -1,6 +1,8 @@
 import { getEpochSeconds } from '../clock.js';
 import { parseAlerts, type FeedAlert } from '../feeds/gtfs-realtime/alerts.js';
 import {
+  isFeedStale,
+  MAX_FEED_AGE_SECONDS,
   parseTripUpdates,
   type TripUpdateFeed,
 } from '../feeds/gtfs-realtime/tripUpdates.js';
@@ -23,7 +25,10 @@ import {
   type PollResult,
 } from './feedPoller.js';
 
-const TRIP_UPDATES_TIMING = { pollIntervalMs: 15_000, maxAgeMs: 180_000 };
+const TRIP_UPDATES_TIMING = {
+  pollIntervalMs: 15_000,
+  maxAgeMs: MAX_FEED_AGE_SECONDS * 1000,
+};
 // Alerts carry their own periods, and publishers often renew the header only when one changes.
 const ALERTS_TIMING = { pollIntervalMs: 30_000, maxAgeMs: Infinity };
 
@@ -58,8 +63,20 @@ export function createTransitFeeds(
       : timestampSeconds * 1000;
   }
 
-  function readTripUpdates(bytes: Buffer): PollResult<TripUpdateFeed> {
-    const feed = parseTripUpdates(bytes);
+  function readTripUpdates(
+    bytes: Buffer,
+    previous: TripUpdateFeed | null,
+  ): PollResult<TripUpdateFeed> {
+    const nowSeconds = getEpochSeconds(clock.getCurrentTime());
+    const received = parseTripUpdates(bytes);
+    received.timestampSeconds ??= nowSeconds;
+    // A stale message that is no newer than the last one must not undo its cancellations.
+    const isSuperseded =
+      previous !== null &&
+      isFeedStale(received, nowSeconds) &&
+      received.timestampSeconds <= (previous.timestampSeconds ?? 0);
+    const feed = isSuperseded ? previous : received;
+
     return {
       value: feed,
       updatedAtMs: getUpdatedAtMs(feed.timestampSeconds),
@@ -88,13 +105,15 @@ export function createTransitFeeds(
         clock,
         logger: logger.child({ feedId, kind: 'tripUpdates' }),
       };
-      tripUpdatePollersByFeedId.set(
-        feedId,
-        new FeedPoller(
-          () => downloadFeed(tripUpdatesUrl).then(readTripUpdates),
-          dependencies,
-        ),
+      const poller: FeedPoller<TripUpdateFeed> = new FeedPoller(
+        async () =>
+          readTripUpdates(
+            await downloadFeed(tripUpdatesUrl),
+            poller.getLastValue(),
+          ),
+        dependencies,
       );
+      tripUpdatePollersByFeedId.set(feedId, poller);
     }
     if (alertsUrl) {
       const dependencies = {
@@ -113,19 +132,35 @@ export function createTransitFeeds(
 
   const feedIds = [...tripUpdatePollersByFeedId.keys()];
   const buildRealtimeState = memoizeLastCall(
-    (...freshFeeds: (TripUpdateFeed | null)[]): RealtimeState => {
-      const feedsById = new Map(
-        freshFeeds.flatMap((feed, index) =>
-          feed ? [[feedIds[index], feed] as const] : [],
+    (
+      _staleCount: number,
+      ...messages: (TripUpdateFeed | null)[]
+    ): RealtimeState => {
+      const messagesByFeedId = new Map(
+        messages.flatMap((message, index) =>
+          message ? [[feedIds[index], message] as const] : [],
         ),
       );
       return buildRealtimeOverlay(
         network.timetable,
-        feedsById,
+        messagesByFeedId,
         getEpochSeconds(clock.getCurrentTime()),
       );
     },
   );
+
+  function getRealtimeState(): RealtimeState {
+    const nowSeconds = getEpochSeconds(clock.getCurrentTime());
+    const messages = [...tripUpdatePollersByFeedId.values()].map(poller =>
+      poller.getLastValue(),
+    );
+    const staleMessages = messages.filter(
+      message => message && isFeedStale(message, nowSeconds),
+    );
+
+    // The count is an argument so that the state is rebuilt when a message becomes stale.
+    return buildRealtimeState(staleMessages.length, ...messages);
+  }
 
   const alertFeedIds = [...alertPollersByFeedId.keys()];
   const mergeAlerts = memoizeLastCall(
@@ -138,12 +173,7 @@ export function createTransitFeeds(
   return {
     tripUpdatePollersByFeedId,
     alertPollersByFeedId,
-    getRealtimeState: () =>
-      buildRealtimeState(
-        ...[...tripUpdatePollersByFeedId.values()].map(poller =>
-          poller.getFreshValue(),
-        ),
-      ),
+    getRealtimeState,
     listResolvedAlerts: () =>
       mergeAlerts(
         ...[...alertPollersByFeedId.values()].map(poller =>

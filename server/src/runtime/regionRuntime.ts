@@ -9,6 +9,8 @@ import { createGeocoder, type Geocoder } from '../geocoding/geocoder.js';
 import type { HoldCounts } from '../live/holdCounts.js';
 import { createLiveFeeds, type LiveFeeds } from '../live/liveFeeds.js';
 import { createAlertService } from '../modules/alerts/alertService.js';
+import { applyClosures } from '../modules/alerts/applyClosures.js';
+import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
 import type { AlertService } from '../modules/alerts/types.js';
 import {
   createPoiService,
@@ -20,6 +22,8 @@ import {
   type StopService,
 } from '../modules/stops/stopService.js';
 import { createTerritory } from '../routing/territory/territory.js';
+import type { RealtimeOverlay } from '../routing/transit/realtime/types.js';
+import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import {
   spawnPlannerThreads,
   startPlannerPool,
@@ -73,8 +77,14 @@ async function createRuntime(
   const territory = createTerritory(dataset.territoryData);
   const geocoder = createGeocoder(dataset.placeIndex, territory);
   const liveFeeds = createLiveFeeds(dataset, dependencies);
-  const { getOverlay, isRealtimeUnavailable, listResolvedAlerts } = liveFeeds;
+  const { isRealtimeUnavailable, listResolvedAlerts } = liveFeeds;
 
+  const buildOverlay = memoizeLastCall(
+    (overlay: RealtimeOverlay, alerts: ResolvedAlert[]) =>
+      applyClosures({ timetable, overlay }, alerts),
+  );
+  const getOverlay = (): RealtimeOverlay =>
+    buildOverlay(liveFeeds.getOverlay(), listResolvedAlerts());
   const getUnheldRentals = (): RentalSnapshot =>
     holdCounts.subtractHolds(liveFeeds.getRentalSnapshot());
   const getLiveState = (): PoolLiveState => ({

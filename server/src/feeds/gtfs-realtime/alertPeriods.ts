@@ -44,3 +44,15 @@ export function readAlertPeriods(
   }
   return union;
 }
+
+/** `endSeconds` is inclusive, so that an instant can be looked up. */
+export function findOverlappingPeriod(
+  periods: AlertPeriod[],
+  startSeconds: number,
+  endSeconds: number,
+): AlertPeriod | undefined {
+  return periods.find(
+    period =>
+      period.startSeconds <= endSeconds && startSeconds < period.endSeconds,
+  );
+}

@@ -1,6 +1,10 @@
 import { transit_realtime } from '#gtfs-realtime';
 import type { Alert } from '../../modules/alerts/schemas.js';
-import { formatServiceDay, parseServiceDay } from '../gtfs/serviceDay.js';
+import {
+  formatServiceDay,
+  parseGtfsTime,
+  parseServiceDay,
+} from '../gtfs/serviceDay.js';
 import { readAlertPeriods, type AlertPeriod } from './alertPeriods.js';
 import { readLocalizedText, type LocalizedText } from './alertText.js';
 import { decodeFeedMessage, getOptionalNumber } from './feedMessage.js';
@@ -32,6 +36,8 @@ export interface AlertSelector {
   tripId: string | null;
   /** YYYY-MM-DD: the start_date of the selected trip. */
   serviceDate: string | null;
+  /** The start_time of the selected trip, from the start of its service day. */
+  startSeconds: number | null;
   stopId: string | null;
 }
 
@@ -63,8 +69,8 @@ function deriveSeverity(effect: Alert['effect']): Alert['severity'] {
 
 function readSelector(entity: transit_realtime.IEntitySelector): AlertSelector {
   const trip = entity.trip ?? {};
-  const serviceDay =
-    trip.tripId || trip.routeId ? parseServiceDay(trip.startDate ?? '') : null;
+  const isTripNamed = trip.tripId || trip.routeId;
+  const serviceDay = isTripNamed ? parseServiceDay(trip.startDate ?? '') : null;
 
   return {
     agencyId: entity.agencyId || null,
@@ -75,6 +81,7 @@ function readSelector(entity: transit_realtime.IEntitySelector): AlertSelector {
       getOptionalNumber(trip, 'directionId'),
     tripId: trip.tripId || null,
     serviceDate: serviceDay === null ? null : formatServiceDay(serviceDay),
+    startSeconds: isTripNamed ? parseGtfsTime(trip.startTime ?? '') : null,
     stopId: entity.stopId || null,
   };
 }

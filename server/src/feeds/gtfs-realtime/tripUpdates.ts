@@ -12,6 +12,8 @@ const TripRelationship = transit_realtime.TripDescriptor.ScheduleRelationship;
 const StopRelationship =
   transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
+export const MAX_FEED_AGE_SECONDS = 180;
+
 export interface StopTimeEvent {
   timeSeconds: number | null;
   delaySeconds: number | null;
@@ -19,10 +21,19 @@ export interface StopTimeEvent {
 
 export interface StopTimeUpdate {
   stopId: string;
+  /** The platform that replaces the scheduled one. */
+  assignedStopId: string;
   stopSequence: number | null;
   relationship: 'scheduled' | 'skipped' | 'noData';
   arrival: StopTimeEvent;
   departure: StopTimeEvent;
+}
+
+/** The id, date and start time that a DUPLICATED update gives to its copy of a trip. */
+interface TripCopy {
+  tripId: string;
+  serviceDay: number;
+  startSeconds: number;
 }
 
 export interface TripUpdate {
@@ -32,7 +43,15 @@ export interface TripUpdate {
   /** From the start of the service day. */
   startSeconds: number | null;
   serviceDay: number | null;
-  relationship: 'scheduled' | 'added' | 'cancelled' | 'deleted' | 'unsupported';
+  relationship:
+    | 'scheduled'
+    | 'added'
+    | 'cancelled'
+    | 'deleted'
+    | 'replacement'
+    | 'duplicated'
+    | 'unsupported';
+  copy: TripCopy | null;
   /** Applies up to the first of stopTimeUpdates. */
   delaySeconds: number | null;
   stopTimeUpdates: StopTimeUpdate[];
@@ -49,6 +68,8 @@ const TRIP_RELATIONSHIPS = new Map<unknown, TripUpdate['relationship']>([
   [TripRelationship.NEW, 'added'],
   [TripRelationship.CANCELED, 'cancelled'],
   [TripRelationship.DELETED, 'deleted'],
+  [TripRelationship.REPLACEMENT, 'replacement'],
+  [TripRelationship.DUPLICATED, 'duplicated'],
 ]);
 
 const STOP_RELATIONSHIPS = new Map<unknown, StopTimeUpdate['relationship']>([
@@ -75,6 +96,7 @@ function parseStopTimeUpdate(
 ): StopTimeUpdate {
   return {
     stopId: update.stopId ?? '',
+    assignedStopId: update.stopTimeProperties?.assignedStopId ?? '',
     stopSequence: getOptionalNumber(update, 'stopSequence'),
     relationship:
       STOP_RELATIONSHIPS.get(update.scheduleRelationship) ?? 'noData',
@@ -83,8 +105,22 @@ function parseStopTimeUpdate(
   };
 }
 
+function parseTripCopy(
+  properties: transit_realtime.TripUpdate.ITripProperties,
+): TripCopy | null {
+  const { tripId } = properties;
+  const serviceDay = parseServiceDay(properties.startDate ?? '');
+  const startSeconds = parseGtfsTime(properties.startTime ?? '');
+
+  return tripId && serviceDay !== null && startSeconds !== null
+    ? { tripId, serviceDay, startSeconds }
+    : null;
+}
+
 function parseTripUpdate(update: transit_realtime.ITripUpdate): TripUpdate {
   const { trip } = update;
+  const relationship =
+    TRIP_RELATIONSHIPS.get(trip.scheduleRelationship) ?? 'unsupported';
 
   return {
     tripId: trip.tripId ?? '',
@@ -92,8 +128,11 @@ function parseTripUpdate(update: transit_realtime.ITripUpdate): TripUpdate {
     directionId: getOptionalNumber(trip, 'directionId'),
     startSeconds: parseGtfsTime(trip.startTime ?? ''),
     serviceDay: parseStartDate(trip.startDate ?? ''),
-    relationship:
-      TRIP_RELATIONSHIPS.get(trip.scheduleRelationship) ?? 'unsupported',
+    relationship,
+    copy:
+      relationship === 'duplicated'
+        ? parseTripCopy(update.tripProperties ?? {})
+        : null,
     delaySeconds: getOptionalNumber(update, 'delay'),
     stopTimeUpdates: (update.stopTimeUpdate ?? []).map(parseStopTimeUpdate),
   };
@@ -104,4 +143,11 @@ export function parseTripUpdates(bytes: Uint8Array): TripUpdateFeed {
     entity.tripUpdate ? parseTripUpdate(entity.tripUpdate) : null,
   );
   return { timestampSeconds, tripUpdates: items };
+}
+
+export function isFeedStale(
+  { timestampSeconds }: TripUpdateFeed,
+  nowSeconds: number,
+): boolean {
+  return nowSeconds - (timestampSeconds ?? nowSeconds) > MAX_FEED_AGE_SECONDS;
 }

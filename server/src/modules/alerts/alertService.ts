@@ -1,5 +1,8 @@
 import { getEpochSeconds, type Clock } from '../../clock.js';
-import type { AlertPeriod } from '../../feeds/gtfs-realtime/alertPeriods.js';
+import {
+  type AlertPeriod,
+  findOverlappingPeriod,
+} from '../../feeds/gtfs-realtime/alertPeriods.js';
 import type { Language } from '../../language.js';
 import type { Timetable } from '../../routing/transit/timetable/types.js';
 import { filterUrl } from '../../utils/urlFilter.js';
@@ -14,17 +17,6 @@ interface AlertServiceDependencies {
   timetable: Timetable;
   clock: Clock;
   listResolvedAlerts(): ResolvedAlert[];
-}
-
-function findOverlappingPeriod(
-  periods: AlertPeriod[],
-  startSeconds: number,
-  endSeconds: number,
-): AlertPeriod | undefined {
-  return periods.find(
-    period =>
-      period.startSeconds <= endSeconds && startSeconds < period.endSeconds,
-  );
 }
 
 function serializeAlert(

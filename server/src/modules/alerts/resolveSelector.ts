@@ -51,6 +51,30 @@ function findTripIds(timetable: Timetable, tripId: string): Set<string> {
   );
 }
 
+/** Null for any trip. A start time picks among the trips of a route or of a frequency, as in a trip update. */
+function selectTripIds(
+  timetable: Timetable,
+  feedId: string,
+  { tripId, startSeconds }: AlertSelector,
+): Set<string> | null {
+  const tripIds =
+    tripId === null ? null : findTripIds(timetable, toScopedId(feedId, tripId));
+  if (startSeconds === null || tripIds?.size === 1) {
+    return tripIds;
+  }
+
+  return new Set(
+    timetable.trips
+      .filter(
+        trip =>
+          (tripIds?.has(trip.id) ?? true) &&
+          startSeconds >= trip.startSeconds &&
+          startSeconds < trip.startSeconds + (trip.headway?.periodSeconds ?? 1),
+      )
+      .map(trip => trip.id),
+  );
+}
+
 function findStopIndexes(timetable: Timetable, stopId: string): number[] {
   const groupIndex = timetable.stopGroupIndexById.get(stopId);
   const candidates =
@@ -101,9 +125,8 @@ export function resolveSelector(
   feedId: string,
   selector: AlertSelector,
 ): AlertScope {
-  const { routeType, directionId, tripId, serviceDate, stopId } = selector;
-  const tripIds =
-    tripId === null ? null : findTripIds(timetable, toScopedId(feedId, tripId));
+  const { routeType, directionId, serviceDate, stopId } = selector;
+  const tripIds = selectTripIds(timetable, feedId, selector);
   const stopIndexes =
     stopId === null
       ? null

@@ -7,7 +7,7 @@ export interface LegAlertQuery {
   tripId: string;
   /** YYYY-MM-DD */
   serviceDate: string;
-  /** The boarding and alighting stops. */
+  /** The boarding and alighting stops, and the cancelled stops between them. */
   stopIds: string[];
   startAt: Date;
   endAt: Date;

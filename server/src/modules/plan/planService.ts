@@ -39,11 +39,16 @@ export function createPlanService({
       return [];
     }
 
+    const cancelledStops = leg.trip.intermediateStops.filter(
+      stop => stop.cancelled,
+    );
     return alerts.listLegAlerts(language, {
       lineId: leg.line.id,
       tripId: leg.trip.id,
       serviceDate: leg.trip.serviceDate,
-      stopIds: [leg.from.stopId, leg.to.stopId].filter(id => id !== null),
+      stopIds: [leg.from, leg.to, ...cancelledStops].flatMap(
+        ({ stopId }) => stopId ?? [],
+      ),
       startAt: new Date(leg.startAt),
       endAt: new Date(leg.endAt),
     });

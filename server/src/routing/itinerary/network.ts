@@ -38,7 +38,11 @@ function listStopModes({
   patterns,
   routes,
 }: Timetable): Set<LineMode>[] {
-  const stopModes = stops.map(() => new Set<LineMode>());
+  // Live data can move a trip to any platform of its station.
+  const modesByStation = new Map<string, Set<LineMode>>();
+  const stopModes = stops.map(({ id, stationId }) =>
+    getOrCreate(modesByStation, stationId ?? id, () => new Set<LineMode>()),
+  );
 
   for (const pattern of patterns) {
     const hasBookedStop = pattern.stops.some(stop => stop.isOnDemand);

@@ -8,6 +8,8 @@ import { drawTripQuery } from '../../../../dev/randomQueries.js';
 import { createTestServer } from '../../../../test/testServer.js';
 import { formatModes } from '../../../../test/validatedPlanner.js';
 import { readRentalSystem } from '../../../feeds/gbfs/readRentalSystem.js';
+import { parseAlerts } from '../../../feeds/gtfs-realtime/alerts.js';
+import { resolveAlerts } from '../../alerts/resolveAlerts.js';
 
 /** 08:00 on a Monday in the region. */
 const NOW = '2027-01-11T07:00:00Z';
@@ -42,6 +44,17 @@ const [bikeSystem, carSystem] = await Promise.all(
     ),
   ),
 );
+const alerts = (
+  await Promise.all(
+    dataset.region.transitFeeds
+      .filter(feed => feed.alertsUrl)
+      .map(async ({ id, alertsUrl }) => {
+        const response = await fetch(alertsUrl);
+        const feed = parseAlerts(new Uint8Array(await response.arrayBuffer()));
+        return resolveAlerts(dataset, id, feed.alerts);
+      }),
+  )
+).flat();
 const rentals = { ...carSystem, bikeStations: bikeSystem.bikeStations };
 
 async function requestPlan(query) {
@@ -53,6 +66,7 @@ async function requestPlan(query) {
     query,
     dataset,
     rentals,
+    alerts,
     nowSeconds: Date.parse(NOW) / 1000,
   });
   return body;
@@ -90,6 +104,40 @@ function drawQueries(count) {
 }
 
 describe('GET /plan in the sample region', () => {
+  it.each([
+    ['2027-01-17T08:00:00+01:00', false],
+    ['2027-01-17T14:00:00+01:00', true],
+  ])(
+    'at %s, around the track works, offers a train to Albens within two hours: %s',
+    async (dateTime, expected) => {
+      const itineraries = await listItineraries(PLACES.Aix, PLACES.Albens, {
+        dateTime,
+      });
+
+      expect(
+        itineraries.some(
+          itinerary =>
+            formatModes(itinerary).includes('train') &&
+            Date.parse(itinerary.departAt) <
+              Date.parse(dateTime) + 2 * 3_600_000,
+        ),
+      ).toBe(expected);
+    },
+  );
+
+  it('cancels the departures from the closed stop on a later day too', async () => {
+    const { body } = await client
+      .get('/stops/bus:liberte/departures')
+      .query({ dateTime: '2027-01-13T09:00:00Z', limit: 20 });
+
+    const lineDepartures = body.departures.filter(
+      ({ lineId }) => lineId === 'bus:2',
+    );
+    expect(new Set(lineDepartures.map(({ cancelled }) => cancelled))).toEqual(
+      new Set([true]),
+    );
+  });
+
   it.each([
     ['bus', 'Aix', 'Technolac'],
     ['train', 'Albens', 'Aix'],

@@ -1,8 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { createGridPlanner, formatPlan } from '../../../../test/gridPlanner.js';
+import {
+  createGridPlanner,
+  formatItinerary,
+  formatPlan,
+} from '../../../../test/gridPlanner.js';
 import {
   buildAddedTripUpdate,
   buildDelayUpdate,
+  buildDuplicationUpdate,
+  buildReplacementUpdate,
 } from '../../../../test/tripUpdateFixtures.js';
 import { buildSkippedStopUpdate, buildCancellation } from './modeFixtures.js';
 
@@ -56,6 +62,36 @@ describe('routing on realtime data', () => {
     ]);
   });
 
+  it('uses a replacement and not the trip that it replaces', () => {
+    const tripUpdates = [
+      buildReplacementUpdate('L1-1', { A: '08:02', C: '08:42' }),
+    ];
+
+    expect(formatPlan(planTrip({}, { tripUpdates }))).toEqual([
+      'A 08:02 L1 C 08:42',
+    ]);
+  });
+
+  it('uses a duplicated trip', () => {
+    const tripUpdates = [buildDuplicationUpdate('L2-1', '08:13:00')];
+
+    expect(formatPlan(planTrip({}, { tripUpdates }))).toEqual([
+      'A 08:00 L1 B 08:10 | B 08:13 L2 C 08:23',
+    ]);
+  });
+
+  it.each([
+    [['t'], true],
+    [['other'], false],
+  ])(
+    'with the feeds %o down, sets isRealtimeUnavailable to %s',
+    (unavailableFeedIds, expected) => {
+      const [itinerary] = planTrip({}, { unavailableFeedIds }).itineraries;
+
+      expect(itinerary.isRealtimeUnavailable).toBe(expected);
+    },
+  );
+
   it('gives the delay beside the scheduled time', () => {
     const tripUpdates = [buildDelayUpdate('L1-1', 120)];
 
@@ -76,5 +112,45 @@ describe('routing on realtime data', () => {
     expect(planTrip(query, { tripUpdates }).itineraries[0].id).toBe(
       planTrip(query).itineraries[0].id,
     );
+  });
+});
+
+describe('refreshing a trip that live data defines', () => {
+  const { planTrip, refreshItinerary } = createGridPlanner(
+    'L1  A 08:00  B 08:10  C 08:20',
+  );
+
+  it('follows a replacement that serves both stops', () => {
+    const [{ id }] = planTrip({ to: 10_250 }).itineraries;
+    const tripUpdates = [
+      buildReplacementUpdate('L1-1', { A: '08:05', C: '08:35' }),
+    ];
+
+    expect(formatItinerary(refreshItinerary(id, { tripUpdates }))).toBe(
+      'A 08:05 L1 C 08:35 | C 08:35 walk 08:39',
+    );
+  });
+
+  it('cancels a ride to a stop that the replacement omits', () => {
+    const [{ id }] = planTrip().itineraries;
+    const tripUpdates = [
+      buildReplacementUpdate('L1-1', { A: '08:00', B: '08:10' }),
+    ];
+
+    expect(refreshItinerary(id, { tripUpdates }).legs[0].trip.cancelled).toBe(
+      true,
+    );
+  });
+
+  it('delays an added trip whose times have changed', () => {
+    const [{ id }] = planTrip(
+      { time: '08:01' },
+      { tripUpdates: [buildAddedTripUpdate('L1', { A: '08:05', C: '08:25' })] },
+    ).itineraries;
+    const tripUpdates = [
+      buildAddedTripUpdate('L1', { A: '08:08', C: '08:28' }),
+    ];
+
+    expect(refreshItinerary(id, { tripUpdates }).legs[0].delayMin).toBe(3);
   });
 });

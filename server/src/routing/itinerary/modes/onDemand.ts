@@ -5,10 +5,13 @@ import {
   type FlexRide,
   getFlexDuration,
   listFlexRides,
+  type StartWindow,
 } from '../../../feeds/gtfs-flex/flexRides.js';
 import type { FlexFeed, FlexLocation } from '../../../feeds/gtfs-flex/types.js';
+import type { AlertPeriod } from '../../../feeds/gtfs-realtime/alertPeriods.js';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import { Interner } from '../../../utils/interner.js';
+import { listFlexClosurePeriods } from '../../transit/realtime/closures.js';
 import { getBookingTimeSeconds } from '../booking.js';
 import type { SearchContext } from '../context.js';
 import type { LegSpan } from '../legs.js';
@@ -58,7 +61,34 @@ function groupRides(feeds: FlexFeed[]): RideGroup[] {
   return [...groupsByKey.values()];
 }
 
-/** One option for each service day on which `ride` can still be booked. */
+/** The parts of `window` from which a ride of `durationSeconds` overlaps none of `periods`. */
+function subtractPeriods(
+  window: StartWindow,
+  periods: AlertPeriod[],
+  durationSeconds: number,
+): StartWindow[] {
+  return periods.reduce(
+    (windows, { startSeconds, endSeconds }) =>
+      windows
+        .flatMap(({ earliestStartSeconds, latestStartSeconds }) => [
+          {
+            earliestStartSeconds,
+            latestStartSeconds: Math.min(
+              latestStartSeconds,
+              startSeconds - durationSeconds - 1,
+            ),
+          },
+          {
+            earliestStartSeconds: Math.max(earliestStartSeconds, endSeconds),
+            latestStartSeconds,
+          },
+        ])
+        .filter(part => part.earliestStartSeconds <= part.latestStartSeconds),
+    [window],
+  );
+}
+
+/** One option for each window in which `ride` runs and can still be booked. */
 function listRideOptions(
   { cursor, live, isStepFree }: SearchContext,
   ride: FlexRide,
@@ -79,12 +109,21 @@ function listRideOptions(
       durationSeconds,
       nowSeconds,
     });
-    return window
-      ? {
-          leg: { kind: 'flex', ...span, durationSeconds, ride, serviceDay },
-          window,
-        }
-      : [];
+    if (!window) {
+      return [];
+    }
+
+    const periods = listFlexClosurePeriods(
+      live.overlay,
+      ride.trip.id,
+      serviceDay,
+    );
+    return subtractPeriods(window, periods, durationSeconds).map(
+      (openWindow): LegOption => ({
+        leg: { kind: 'flex', ...span, durationSeconds, ride, serviceDay },
+        window: openWindow,
+      }),
+    );
   });
 }
 

@@ -1,4 +1,10 @@
-import { getAlightingCall, getBoardingCall, type RouteLeg } from '../legs.js';
+import {
+  getAlightingCall,
+  getBoardingCall,
+  getEndSeconds,
+  type RouteLeg,
+  type TimedLeg,
+} from '../legs.js';
 
 /** A timetabled departure or a booked pickup does not wait for the legs before it. */
 function hasFixedStart(leg: RouteLeg): boolean {
@@ -31,4 +37,25 @@ export function getStartDelaySeconds(
   return followsArrival
     ? alighting.arrivalSeconds - alighting.scheduledArrivalSeconds
     : boarding.departureSeconds - boarding.scheduledDepartureSeconds;
+}
+
+export function applyDelays(legs: TimedLeg[]): TimedLeg[] {
+  return legs.map((leg, legIndex) => ({
+    ...leg,
+    startSeconds: leg.startSeconds + getStartDelaySeconds(legs, legIndex),
+  }));
+}
+
+/** A leg without a fixed start waits for the one before it, which may have become longer. */
+export function postponeFlexibleLegs(legs: TimedLeg[]): TimedLeg[] {
+  let readySeconds = -Infinity;
+
+  return legs.map(leg => {
+    const startSeconds = hasFixedStart(leg)
+      ? leg.startSeconds
+      : Math.max(leg.startSeconds, readySeconds);
+    const postponedLeg = { ...leg, startSeconds };
+    readySeconds = getEndSeconds(postponedLeg);
+    return postponedLeg;
+  });
 }

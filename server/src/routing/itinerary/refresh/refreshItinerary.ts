@@ -1,6 +1,5 @@
 import { listFlexRides } from '../../../feeds/gtfs-flex/flexRides.js';
 import { isServiceActive } from '../../../feeds/gtfs/serviceDay.js';
-import { findTripRun } from '../../transit/timetable/tripRun.js';
 import { createRequestContext, type RequestContext } from '../context.js';
 import type { TimedLeg } from '../legs.js';
 import { createCarshareLeg } from '../modes/carshare.js';
@@ -9,43 +8,12 @@ import type { Network } from '../network.js';
 import { describeItinerary } from '../response/describeItinerary.js';
 import { MAX_FEEDER_WALK_SECONDS } from '../search/feeders.js';
 import { findStreetPath, getStreetProfile } from '../streets.js';
-import { createTransitLeg } from '../transitLeg.js';
 import type { LiveState, RefreshResult } from '../types.js';
-import { getStartDelaySeconds } from './delays.js';
+import { applyDelays, postponeFlexibleLegs } from './delays.js';
 import { decodeItineraryId } from './itineraryId.js';
-import type {
-  FlexRecord,
-  LegRecord,
-  TransitRecord,
-} from './itineraryRecord.js';
-
-/** Null when the trip no longer runs between those stops at that scheduled time. */
-function restoreTransitLeg(
-  { network, live }: RequestContext,
-  record: TransitRecord,
-): TimedLeg | null {
-  const run = findTripRun(
-    { timetable: network.timetable, overlay: live.overlay },
-    record.tripId,
-    record.serviceDay,
-  );
-  const boarding = run?.calls.at(record.boardPosition);
-  const alighting = run?.calls.at(record.alightPosition);
-  if (
-    !run ||
-    boarding?.stop.id !== record.fromStopId ||
-    alighting?.stop.id !== record.toStopId
-  ) {
-    return null;
-  }
-
-  const isRescheduled =
-    run.headwaySeconds === null &&
-    boarding.scheduledDepartureSeconds !== record.startSeconds;
-  return isRescheduled
-    ? null
-    : createTransitLeg(network, { ...record, run }, record.startSeconds);
-}
+import type { FlexRecord, LegRecord } from './itineraryRecord.js';
+import { reconnectLegs } from './reconnectLegs.js';
+import { restoreTransitLeg } from './restoreTransitLeg.js';
 
 function restoreFlexLeg(
   { network }: RequestContext,
@@ -109,7 +77,7 @@ function hasStreetPaths(context: RequestContext, legs: TimedLeg[]): boolean {
   });
 }
 
-/** Applies the live state to the legs that `id` describes. No leg is added, removed or replaced. */
+/** Applies the live state to the legs that `id` describes. No ride is added, removed or replaced. */
 export function refreshItinerary(
   network: Network,
   live: LiveState,
@@ -126,9 +94,8 @@ export function refreshItinerary(
     return { failure: 'itinerary_not_found' };
   }
 
-  const delayedLegs = legs.map((leg, legIndex) => ({
-    ...leg,
-    startSeconds: leg.startSeconds + getStartDelaySeconds(legs, legIndex),
-  }));
-  return describeItinerary(context, delayedLegs);
+  const currentLegs = reconnectLegs(context, applyDelays(legs));
+  return currentLegs
+    ? describeItinerary(context, postponeFlexibleLegs(currentLegs))
+    : { failure: 'itinerary_not_found' };
 }

@@ -125,6 +125,7 @@ export function describeLeg(
   const leg = legs[legIndex];
   const { geometry, distanceMeters, steps } = getLegPath(context, leg);
   const { lineId, line, delayMin, trip } = describeTrip(
+    context,
     leg,
     legs.at(legIndex + 1),
   );

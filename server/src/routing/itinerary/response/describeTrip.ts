@@ -1,5 +1,8 @@
+import { findOverlappingPeriod } from '../../../feeds/gtfs-realtime/alertPeriods.js';
 import type { Leg } from '../../../modules/plan/legSchema.js';
 import { toHeadwayMinutes } from '../../transit/departures/stopCalls.js';
+import { listFlexClosurePeriods } from '../../transit/realtime/closures.js';
+import type { RequestContext } from '../context.js';
 import {
   type FlexLeg,
   getAlightingCall,
@@ -44,8 +47,8 @@ function describeTimetabledTrip(
       realtime: boarding.hasRealtime || alighting.hasRealtime,
       cancelled:
         run.isCancelled ||
-        (boarding.isSkipped && !staysAboard) ||
-        (alighting.isSkipped && isAlighting),
+        (run.isSkippedAt(leg.boardPosition, shiftSeconds) && !staysAboard) ||
+        (run.isSkippedAt(leg.alightPosition, shiftSeconds) && isAlighting),
       staysAboard,
       headwayMin:
         run.headwaySeconds === null
@@ -53,21 +56,32 @@ function describeTimetabledTrip(
           : toHeadwayMinutes(run.headwaySeconds),
       wheelchairAccessible: getVehicleAccessibility(leg),
       intermediateStops: listIntermediateCalls(leg).map(
-        ({ stop, arrivalSeconds, isSkipped }) => ({
+        ({ stop, arrivalSeconds }, index) => ({
           stopId: stop.id,
           name: stop.name,
           lat: stop.lat,
           lon: stop.lon,
           arriveAt: formatInstant(arrivalSeconds + shiftSeconds),
-          cancelled: isSkipped,
+          cancelled: run.isSkippedAt(
+            leg.boardPosition + 1 + index,
+            shiftSeconds,
+          ),
         }),
       ),
     },
   };
 }
 
-function describeFlexTrip(leg: TimedLeg<FlexLeg>): TripFields {
+function describeFlexTrip(
+  { live }: RequestContext,
+  leg: TimedLeg<FlexLeg>,
+): TripFields {
   const { id, line } = leg.ride.trip;
+  const closurePeriod = findOverlappingPeriod(
+    listFlexClosurePeriods(live.overlay, id, leg.serviceDay),
+    leg.startSeconds,
+    getEndSeconds(leg),
+  );
 
   return {
     lineId: line.id,
@@ -80,7 +94,7 @@ function describeFlexTrip(leg: TimedLeg<FlexLeg>): TripFields {
       scheduledStartAt: formatInstant(leg.startSeconds),
       scheduledEndAt: formatInstant(getEndSeconds(leg)),
       realtime: false,
-      cancelled: false,
+      cancelled: closurePeriod !== undefined,
       staysAboard: false,
       headwayMin: null,
       wheelchairAccessible: getVehicleAccessibility(leg),
@@ -90,6 +104,7 @@ function describeFlexTrip(leg: TimedLeg<FlexLeg>): TripFields {
 }
 
 export function describeTrip(
+  context: RequestContext,
   leg: TimedLeg,
   nextLeg: TimedLeg | undefined,
 ): TripFields {
@@ -97,7 +112,7 @@ export function describeTrip(
     case 'transit':
       return describeTimetabledTrip(leg, nextLeg);
     case 'flex':
-      return describeFlexTrip(leg);
+      return describeFlexTrip(context, leg);
     default:
       return { lineId: null, line: null, delayMin: null, trip: null };
   }

@@ -1,6 +1,7 @@
 import { groupBy } from '../../../utils/collections.js';
 import { formatInstant } from '../../instant.js';
 import type { StopTimetable } from '../../../modules/stops/schemas.js';
+import { splitAtClosures } from '../realtime/closures.js';
 import type { TransitData } from '../realtime/types.js';
 import { compareLines } from '../timetable/lines.js';
 import { listDayRuns } from '../timetable/listRuns.js';
@@ -37,15 +38,15 @@ function createDirection(dayCalls: DayCall[]): Direction {
   };
 
   for (const { call, run, scheduledSeconds } of dayCalls) {
-    const { headway } = run.trip;
-    if (headway) {
+    const { headway } = run;
+    if (!headway) {
+      direction.departures.push(new CallDepartureTime(call, run));
+    } else if (!run.isSkipped(call.position)) {
       direction.headwayPeriods.push({
         startAt: formatInstant(scheduledSeconds),
         endAt: formatInstant(scheduledSeconds + headway.periodSeconds),
         headwayMin: toHeadwayMinutes(headway.seconds),
       });
-    } else {
-      direction.departures.push(new CallDepartureTime(call, run));
     }
   }
 
@@ -79,11 +80,13 @@ export function listLineTimetables(
 ): LineTimetable[] {
   const dayCalls = listBoardingCalls(data, groupIndex)
     .flatMap(call =>
-      listDayRuns(data, call.patternIndex, serviceDay).map(run => ({
-        call,
-        run,
-        scheduledSeconds: run.getScheduledDeparture(call.position),
-      })),
+      listDayRuns(data, call.patternIndex, serviceDay)
+        .flatMap(splitAtClosures)
+        .map(run => ({
+          call,
+          run,
+          scheduledSeconds: run.getScheduledDeparture(call.position),
+        })),
     )
     .filter(({ run }) => run.status !== 'deleted')
     .sort((first, second) => first.scheduledSeconds - second.scheduledSeconds);

@@ -1,5 +1,6 @@
 import { getServiceDayStart } from '../../../feeds/gtfs/serviceDay.js';
 import { findLowerBound } from '../../../utils/collections.js';
+import { splitAtClosures } from '../realtime/closures.js';
 import type { TransitData } from '../realtime/types.js';
 import { Run } from '../timetable/run.js';
 import { type DepartureIndex, getDepartureIndex } from './departureIndex.js';
@@ -97,17 +98,17 @@ class CallScanner {
         earliestSeconds <
         this.endSecondsByDestination[destinationIndexes[index]]
       ) {
-        this.addIfInRange(
-          calls[index],
-          new Run(this.data, tripIndexes[index], serviceDay),
-        );
+        const run = new Run(this.data, tripIndexes[index], serviceDay);
+        for (const slice of splitAtClosures(run)) {
+          this.addIfInRange(calls[index], slice);
+        }
       }
     }
   }
 
   private addIfInRange(call: BoardingCall, run: Run): void {
     const { fromSeconds, toSeconds } = this.query;
-    const { headway } = run.trip;
+    const { headway } = run;
     const firstSeconds = getDisplayedDeparture(run, call.position);
     const lastSeconds = headway
       ? firstSeconds + headway.periodSeconds - 1

@@ -1,119 +1,66 @@
-import type {
-  TripUpdate,
-  TripUpdateFeed,
+import {
+  isFeedStale,
+  type TripUpdateFeed,
 } from '../../../feeds/gtfs-realtime/tripUpdates.js';
 import { toScopedId } from '../timetable/ids.js';
 import { hasTripHash } from '../timetable/outsideTrips.js';
 import type { Timetable, TimetableFeed } from '../timetable/types.js';
-import { defineAddedTrip } from './addedTrip.js';
-import { createTripMatcher } from './matchTrip.js';
+import { dropRepeatedCopies } from './duplicatedTrip.js';
 import { OverlayBuilder } from './overlayBuilder.js';
-import { predictCalls } from './predictCalls.js';
-import {
-  CallState,
-  type RealtimeOverlay,
-  type TripUpdateReport,
-} from './types.js';
+import type { RealtimeOverlay, TripUpdateReport } from './types.js';
+import { UpdateApplier } from './updateApplier.js';
 
-const MAX_FEED_AGE_SECONDS = 180;
+export { EMPTY_OVERLAY } from './overlayBuilder.js';
 
-export const EMPTY_OVERLAY: RealtimeOverlay = new OverlayBuilder(0).build();
-
-/** Returns a function that applies one update of `feed` and tells whether it could. */
-function createUpdateApplier(
+function applyMessage(
   timetable: Timetable,
   feed: TimetableFeed,
+  message: TripUpdateFeed,
   builder: OverlayBuilder,
   nowSeconds: number,
-): (update: TripUpdate) => boolean {
-  const matchTrip = createTripMatcher(
-    { timetable, overlay: EMPTY_OVERLAY },
-    feed.id,
-    nowSeconds,
+): TripUpdateReport {
+  const isStale = isFeedStale(message, nowSeconds);
+  // Matched to the present, an old cancellation without start_date would move on to the next day's run.
+  const referenceSeconds =
+    (isStale ? message.timestampSeconds : null) ?? nowSeconds;
+  const applier = new UpdateApplier(
+    { timetable, feed, referenceSeconds, isStale },
+    builder,
   );
+  let matchedCount = 0;
+  let unmatchedCount = 0;
 
-  return update => {
-    const { relationship } = update;
-    if (
-      relationship === 'added' &&
-      !timetable.tripIndexById.has(toScopedId(feed.id, update.tripId))
+  for (const update of dropRepeatedCopies(message.tripUpdates)) {
+    if (applier.applyUpdate(update)) {
+      matchedCount += 1;
+    } else if (
+      !hasTripHash(
+        timetable.outsideTripHashes,
+        toScopedId(feed.id, update.tripId),
+      )
     ) {
-      const addedTrip = defineAddedTrip(timetable, feed, update, nowSeconds);
-      if (addedTrip) {
-        builder.addTrip(addedTrip);
-      }
-      return addedTrip !== null;
+      unmatchedCount += 1;
     }
+  }
 
-    const run = relationship === 'unsupported' ? null : matchTrip(update);
-    if (!run) {
-      return false;
-    }
-
-    const status =
-      relationship === 'cancelled' || relationship === 'deleted'
-        ? relationship
-        : 'running';
-    const calls = builder.addRun(
-      run.tripIndex,
-      run.serviceDay,
-      status,
-      run.pattern.stops.length,
-    );
-    if (status === 'running') {
-      predictCalls(timetable, feed.id, run, update, calls);
-    } else {
-      calls.callStates.fill(CallState.skipped);
-    }
-    return true;
-  };
+  return isStale
+    ? { feedId: feed.id, isStale, matchedCount: 0, unmatchedCount: 0 }
+    : { feedId: feed.id, isStale, matchedCount, unmatchedCount };
 }
 
-/** Builds the overlay of the latest trip updates of each feed, given by feed id. */
+/** Builds the overlay of the latest trip updates of each feed, given by feed id. It has no closures. */
 export function buildRealtimeOverlay(
   timetable: Timetable,
   updatesByFeedId: Map<string, TripUpdateFeed>,
   nowSeconds: number,
 ): { overlay: RealtimeOverlay; reports: TripUpdateReport[] } {
   const builder = new OverlayBuilder(timetable.trips.length);
-  const reports: TripUpdateReport[] = [];
-
-  for (const feed of timetable.feeds) {
+  const reports = timetable.feeds.flatMap(feed => {
     const message = updatesByFeedId.get(feed.id);
-    if (!message) {
-      continue;
-    }
-
-    const isStale =
-      nowSeconds - (message.timestampSeconds ?? nowSeconds) >
-      MAX_FEED_AGE_SECONDS;
-    const report = {
-      feedId: feed.id,
-      isStale,
-      matchedCount: 0,
-      unmatchedCount: 0,
-    };
-    const applyUpdate = createUpdateApplier(
-      timetable,
-      feed,
-      builder,
-      nowSeconds,
-    );
-
-    for (const update of isStale ? [] : message.tripUpdates) {
-      if (applyUpdate(update)) {
-        report.matchedCount += 1;
-      } else if (
-        !hasTripHash(
-          timetable.outsideTripHashes,
-          toScopedId(feed.id, update.tripId),
-        )
-      ) {
-        report.unmatchedCount += 1;
-      }
-    }
-    reports.push(report);
-  }
+    return message
+      ? applyMessage(timetable, feed, message, builder, nowSeconds)
+      : [];
+  });
 
   return { overlay: builder.build(), reports };
 }

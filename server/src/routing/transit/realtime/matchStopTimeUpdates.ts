@@ -65,7 +65,7 @@ export function matchStopTimeUpdates(
       position = findStopPosition(
         timetable,
         stops,
-        toScopedId(feedId, update.stopId),
+        toScopedId(feedId, update.stopId || update.assignedStopId),
         nextPosition,
       );
     }

@@ -1,8 +1,18 @@
 import { getOrCreate } from '../../../utils/collections.js';
-import { ScheduleBuilder } from '../timetable/scheduleBuilder.js';
+import type { Run } from '../timetable/run.js';
+import {
+  type PatternDefinition,
+  ScheduleBuilder,
+} from '../timetable/scheduleBuilder.js';
 import type { AddedTrip } from './addedTrip.js';
 import type { CallPredictions } from './predictCalls.js';
 import { CallState, type RealtimeOverlay, type RunUpdate } from './types.js';
+
+interface RunIdentity {
+  tripIndex: number;
+  serviceDay: number;
+  pattern: PatternDefinition;
+}
 
 function createCallPredictions(callCount: number): CallPredictions {
   return {
@@ -22,40 +32,26 @@ export class OverlayBuilder {
   /** `nextTripIndex` is the number of trips in the timetable. */
   constructor(private nextTripIndex: number) {}
 
-  /** Returns the run's calls, scheduled and without delay. Write to them before the next run is added. */
-  addRun(
-    tripIndex: number,
-    serviceDay: number,
-    status: RunUpdate['status'],
-    stopCount: number,
-  ): CallPredictions {
-    const callIndex = this.callCount;
-    getOrCreate(this.updates, serviceDay, () => new Map()).set(tripIndex, {
-      status,
-      callIndex,
-      stops: null,
-    });
-
-    if (callIndex + stopCount > this.calls.callStates.length) {
-      this.calls = this.copyCalls(2 * (callIndex + stopCount));
-    }
-    this.callCount += stopCount;
-    return this.viewCallsFrom(callIndex);
+  removeRun(run: Run, status: 'cancelled' | 'deleted'): void {
+    this.addRun(run, status, null).callStates.fill(CallState.skipped);
   }
 
-  addTrip({ serviceDay, pattern, trip }: AddedTrip): void {
+  /** Returns the run's calls, scheduled and without delay. Write to them before the next run is added. */
+  updateRun(run: RunIdentity, stops: RunUpdate['stops']): CallPredictions {
+    return this.addRun(run, 'running', stops);
+  }
+
+  /** Returns the calls of the trip's one run, as updateRun does. */
+  addTrip(
+    { serviceDay, pattern, trip }: AddedTrip,
+    stops: RunUpdate['stops'],
+  ): CallPredictions {
     this.addedSchedule.addTrip({
       ...trip,
       patternIndex: this.addedSchedule.addPattern(pattern),
     });
-    const calls = this.addRun(
-      this.nextTripIndex,
-      serviceDay,
-      'running',
-      pattern.stops.length,
-    );
-    calls.callStates.fill(CallState.predicted);
-    this.nextTripIndex += 1;
+    const tripIndex = this.nextTripIndex++;
+    return this.updateRun({ tripIndex, serviceDay, pattern }, stops);
   }
 
   build(): RealtimeOverlay {
@@ -80,7 +76,29 @@ export class OverlayBuilder {
       minDelaySeconds,
       maxDelaySeconds,
       added: this.addedSchedule.build(),
+      closuresByPattern: new Map(),
+      closuresByFlexTripId: new Map(),
     };
+  }
+
+  private addRun(
+    { tripIndex, serviceDay, pattern }: RunIdentity,
+    status: RunUpdate['status'],
+    stops: RunUpdate['stops'],
+  ): CallPredictions {
+    const callIndex = this.callCount;
+    const stopCount = pattern.stops.length;
+    getOrCreate(this.updates, serviceDay, () => new Map()).set(tripIndex, {
+      status,
+      callIndex,
+      stops,
+    });
+
+    if (callIndex + stopCount > this.calls.callStates.length) {
+      this.calls = this.copyCalls(2 * (callIndex + stopCount));
+    }
+    this.callCount += stopCount;
+    return this.viewCallsFrom(callIndex);
   }
 
   private viewCallsFrom(callIndex: number): CallPredictions {
@@ -101,3 +119,5 @@ export class OverlayBuilder {
     return copy;
   }
 }
+
+export const EMPTY_OVERLAY: RealtimeOverlay = new OverlayBuilder(0).build();

@@ -1,19 +1,30 @@
 import type {
   StopTimeEvent,
-  TripUpdate,
+  StopTimeUpdate,
 } from '../../../feeds/gtfs-realtime/tripUpdates.js';
 import type { Run } from '../timetable/run.js';
-import type { Timetable } from '../timetable/types.js';
-import { matchStopTimeUpdates } from './matchStopTimeUpdates.js';
 import { CallState, type RealtimeOverlay } from './types.js';
 
 /** A larger deviation is a producer's fault, such as a wrong date or a time in milliseconds. */
 const MAX_DELAY_SECONDS = 12 * 3600;
+/** A longer dwell is a scheduled wait, which a late vehicle shortens and an early one extends. */
+const MAX_BOARDING_SECONDS = 120;
 
 export type CallPredictions = Pick<
   RealtimeOverlay,
   'callStates' | 'arrivalDelays' | 'departureDelays'
 >;
+
+export type ScheduledTimes = Pick<
+  Run,
+  'getScheduledArrival' | 'getScheduledDeparture'
+>;
+
+/** The delays that the feed gives at each position; null where a time must be derived. */
+interface StatedDelays {
+  arrivals: (number | null)[];
+  departures: (number | null)[];
+}
 
 function getDelay(
   { timeSeconds, delaySeconds }: StopTimeEvent,
@@ -24,47 +35,79 @@ function getDelay(
   return delay !== null && Math.abs(delay) <= MAX_DELAY_SECONDS ? delay : null;
 }
 
-/** Lowers the derived times from `firstPosition` on that would follow the stated time, which is better evidence. */
+function readStatedDelays(
+  times: ScheduledTimes,
+  updateByPosition: (StopTimeUpdate | null)[],
+): StatedDelays {
+  return {
+    arrivals: updateByPosition.map((update, position) =>
+      update?.relationship === 'scheduled'
+        ? getDelay(update.arrival, times.getScheduledArrival(position))
+        : null,
+    ),
+    departures: updateByPosition.map((update, position) =>
+      update?.relationship === 'scheduled'
+        ? getDelay(update.departure, times.getScheduledDeparture(position))
+        : null,
+    ),
+  };
+}
+
+function deriveDepartureDelay(
+  times: ScheduledTimes,
+  position: number,
+  arrivalDelay: number,
+): number {
+  const dwellSeconds =
+    times.getScheduledDeparture(position) - times.getScheduledArrival(position);
+  return dwellSeconds > MAX_BOARDING_SECONDS
+    ? Math.max(0, arrivalDelay - dwellSeconds)
+    : arrivalDelay;
+}
+
+/** Lowers each derived time that would follow a later stated one, which is better evidence. */
 function capDerivedTimes(
-  run: Run,
+  times: ScheduledTimes,
+  stated: StatedDelays,
   { arrivalDelays, departureDelays }: CallPredictions,
-  firstPosition: number,
-  statedPosition: number,
 ): void {
-  for (
-    let position = statedPosition - 1;
-    position >= firstPosition;
-    position--
-  ) {
-    const nextArrivalSeconds =
-      run.getScheduledArrival(position + 1) + arrivalDelays[position + 1];
-    departureDelays[position] = Math.min(
-      departureDelays[position],
-      nextArrivalSeconds - run.getScheduledDeparture(position),
-    );
-    arrivalDelays[position] = Math.min(
-      arrivalDelays[position],
-      nextArrivalSeconds - run.getScheduledArrival(position),
-    );
+  let maxSeconds = Infinity;
+
+  for (let position = arrivalDelays.length - 1; position >= 0; position--) {
+    const departureSeconds = times.getScheduledDeparture(position);
+    departureDelays[position] =
+      stated.departures[position] ??
+      Math.min(departureDelays[position], maxSeconds - departureSeconds);
+    if (stated.departures[position] !== null) {
+      maxSeconds = departureSeconds + departureDelays[position];
+    }
+
+    const arrivalSeconds = times.getScheduledArrival(position);
+    arrivalDelays[position] =
+      stated.arrivals[position] ??
+      Math.min(arrivalDelays[position], maxSeconds - arrivalSeconds);
+    if (stated.arrivals[position] !== null) {
+      maxSeconds = arrivalSeconds + arrivalDelays[position];
+    }
   }
 }
 
 /** Raises each time that would precede the one before it. */
 function enforceTimeOrder(
-  run: Run,
+  times: ScheduledTimes,
   { arrivalDelays, departureDelays }: CallPredictions,
 ): void {
   let timeSeconds = -Infinity;
 
   for (let position = 0; position < arrivalDelays.length; position++) {
-    const arrivalSeconds = run.getScheduledArrival(position);
+    const arrivalSeconds = times.getScheduledArrival(position);
     timeSeconds = Math.max(
       timeSeconds,
       arrivalSeconds + arrivalDelays[position],
     );
     arrivalDelays[position] = timeSeconds - arrivalSeconds;
 
-    const departureSeconds = run.getScheduledDeparture(position);
+    const departureSeconds = times.getScheduledDeparture(position);
     timeSeconds = Math.max(
       timeSeconds,
       departureSeconds + departureDelays[position],
@@ -73,57 +116,41 @@ function enforceTimeOrder(
   }
 }
 
-/** Writes the prediction at each stop of `run` to `calls`. A delay carries on until the next update changes it. */
+/**
+ * Writes the prediction at each position to `calls`. A delay carries on until the next update
+ * changes it. `tripDelaySeconds` applies from the first departure.
+ */
 export function predictCalls(
-  timetable: Timetable,
-  feedId: string,
-  run: Run,
-  tripUpdate: TripUpdate,
+  times: ScheduledTimes,
+  tripDelaySeconds: number | null,
+  updateByPosition: (StopTimeUpdate | null)[],
   calls: CallPredictions,
 ): void {
-  const { stops } = run.pattern;
-  const updateByPosition = matchStopTimeUpdates(
-    timetable,
-    feedId,
-    stops,
-    tripUpdate.stopTimeUpdates,
-  );
-  let firstDerivedPosition = 0;
+  const stated = readStatedDelays(times, updateByPosition);
   let carriedDelay = getDelay(
-    { timeSeconds: null, delaySeconds: tripUpdate.delaySeconds },
+    { timeSeconds: null, delaySeconds: tripDelaySeconds },
     0,
   );
 
-  for (let position = 0; position < stops.length; position++) {
-    const update = updateByPosition[position];
-    let arrivalDelay: number | null = null;
-    let departureDelay: number | null = null;
+  updateByPosition.forEach((update, position) => {
+    const arrivalDelay =
+      stated.arrivals[position] ??
+      stated.departures[position] ??
+      (update?.relationship === 'noData' ? null : carriedDelay);
+    const isTripDelay = position === 0 && stated.arrivals[position] === null;
 
-    if (update?.relationship === 'noData') {
-      carriedDelay = null;
-    } else if (update?.relationship === 'scheduled') {
-      arrivalDelay = getDelay(
-        update.arrival,
-        run.getScheduledArrival(position),
-      );
-      departureDelay =
-        getDelay(update.departure, run.getScheduledDeparture(position)) ??
-        arrivalDelay;
-      carriedDelay = departureDelay ?? carriedDelay;
-    }
+    carriedDelay =
+      stated.departures[position] ??
+      (arrivalDelay === null || isTripDelay
+        ? arrivalDelay
+        : deriveDepartureDelay(times, position, arrivalDelay));
 
-    const state =
-      carriedDelay === null ? CallState.scheduled : CallState.predicted;
     calls.callStates[position] =
-      update?.relationship === 'skipped' ? CallState.skipped : state;
-    calls.arrivalDelays[position] = arrivalDelay ?? carriedDelay ?? 0;
+      carriedDelay === null ? CallState.scheduled : CallState.predicted;
+    calls.arrivalDelays[position] = arrivalDelay ?? 0;
     calls.departureDelays[position] = carriedDelay ?? 0;
+  });
 
-    if (departureDelay !== null) {
-      capDerivedTimes(run, calls, firstDerivedPosition, position);
-      firstDerivedPosition = position + 1;
-    }
-  }
-
-  enforceTimeOrder(run, calls);
+  capDerivedTimes(times, stated, calls);
+  enforceTimeOrder(times, calls);
 }

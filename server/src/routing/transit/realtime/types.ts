@@ -1,3 +1,4 @@
+import type { AlertPeriod } from '../../../feeds/gtfs-realtime/alertPeriods.js';
 import type { PatternStop, Schedule, Timetable } from '../timetable/types.js';
 
 export const CallState = { scheduled: 0, predicted: 1, skipped: 2 } as const;
@@ -8,6 +9,14 @@ export interface RunUpdate {
   callIndex: number;
   /** The pattern's stops with the run's platform changes; null without any. */
   stops: PatternStop[] | null;
+}
+
+/** What one selector of a no-service alert takes out of service. A null field places no restriction. */
+export interface Closure {
+  periods: AlertPeriod[];
+  serviceDay: number | null;
+  tripIds: Set<string> | null;
+  stopIndexes: number[] | null;
 }
 
 /** What is known beyond the timetable. Immutable plain data, replaced whole. */
@@ -23,6 +32,8 @@ export interface RealtimeOverlay {
   maxDelaySeconds: number;
   /** Added trips. Their trip and pattern indexes continue after those of the timetable. */
   added: Schedule;
+  closuresByPattern: Map<number, Closure[]>;
+  closuresByFlexTripId: Map<string, Closure[]>;
 }
 
 export interface TransitData {
@@ -32,7 +43,7 @@ export interface TransitData {
 
 export interface TripUpdateReport {
   feedId: string;
-  /** The header is too old, so no update was applied or counted. */
+  /** The header is too old, so no prediction was applied and no update counted. */
   isStale: boolean;
   matchedCount: number;
   /** Excludes the trips that the import left out as outside the service area. */

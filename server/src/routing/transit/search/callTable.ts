@@ -104,13 +104,13 @@ export function buildCallTable(
   const entryCalls: number[] = [];
 
   for (const route of routes) {
-    const { pattern, runs, runCount, stopCount, firstCall } = route;
+    const { runs, runCount, stopCount, firstCall } = route;
     table.minHopSeconds.set(times.listMinHopSeconds(route), firstCall);
 
     for (let position = 0; position < stopCount; position++) {
       const call = firstCall + position;
       const patternPosition = toPatternPosition(axis, stopCount, position);
-      const stop = pattern.stops[patternPosition];
+      const stop = runs[0].stops[patternPosition];
       const stopFlags = runs[0].isSkipped(patternPosition)
         ? 0
         : getStopFlags(timetable, stop, axis);

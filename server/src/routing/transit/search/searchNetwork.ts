@@ -1,5 +1,6 @@
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import { groupBy } from '../../../utils/collections.js';
+import { splitAtClosures } from '../realtime/closures.js';
 import type { TransitData } from '../realtime/types.js';
 import { listRuns } from '../timetable/listRuns.js';
 import { buildCallTable, type CallTable } from './callTable.js';
@@ -29,8 +30,17 @@ export function buildSearchNetwork(
     ? axis.originSeconds - SPAN_SECONDS
     : axis.originSeconds;
   const runsByPattern = [...timetable.patterns, ...overlay.added.patterns].map(
-    (_, patternIndex) =>
-      listRuns(data, patternIndex, fromSeconds, fromSeconds + SPAN_SECONDS),
+    (_, patternIndex) => {
+      const runs = listRuns(
+        data,
+        patternIndex,
+        fromSeconds,
+        fromSeconds + SPAN_SECONDS,
+      );
+      return overlay.closuresByPattern.has(patternIndex)
+        ? runs.flatMap(splitAtClosures)
+        : runs;
+    },
   );
 
   const routes = buildSearchRoutes(timetable, runsByPattern, axis);

@@ -39,15 +39,17 @@ export interface RouteRun {
 }
 
 function canFollow(previous: Run, next: Run): boolean {
-  // Runs with the same timing keep the order that they have at the first stop.
+  // Runs with the same timing and no closure keep the order that they have at the first stop.
   const comparedCount =
-    next.getTimingKey() === previous.getTimingKey()
+    next.getTimingKey() === previous.getTimingKey() &&
+    next.closures.length + previous.closures.length === 0
       ? 1
       : next.pattern.stops.length;
 
   for (let position = 0; position < comparedCount; position++) {
     if (
       next.isSkipped(position) !== previous.isSkipped(position) ||
+      next.stops[position].stopIndex !== previous.stops[position].stopIndex ||
       next.getArrival(position) <= previous.getArrival(position) ||
       next.getDeparture(position) <= previous.getDeparture(position)
     ) {
@@ -106,7 +108,7 @@ export function buildSearchRoutes(
   let routeCount = 0;
 
   function createRoute(runs: Run[]): SearchRoute {
-    const { pattern, trip } = runs[0];
+    const { pattern, headway } = runs[0];
     const route: SearchRoute = {
       index: routeCount++,
       pattern,
@@ -115,9 +117,9 @@ export function buildSearchRoutes(
       stopCount: pattern.stops.length,
       runCount: runs.length,
       runs: axis.isBackward ? runs.toReversed() : runs,
-      headwaySeconds: trip.headway?.seconds ?? 0,
-      maxShiftSeconds: trip.headway
-        ? Math.max(0, trip.headway.periodSeconds - trip.headway.seconds)
+      headwaySeconds: headway?.seconds ?? 0,
+      maxShiftSeconds: headway
+        ? Math.max(0, headway.periodSeconds - headway.seconds)
         : 0,
       firstCall: callCount,
       lastCall: callCount + pattern.stops.length - 1,

@@ -72,6 +72,17 @@ function createRoute(
   return { line: createLine(feedId, route), feedIndex, agency, routeType, url };
 }
 
+/** Live data can move a trip to a platform of its station that no scheduled trip uses. */
+function addUnusedPlatforms({ gtfs }: SourceFeed, draft: TimetableDraft): void {
+  const stations = new Set(draft.stops.values.map(stop => stop.station));
+
+  for (const stop of gtfs.stops.values()) {
+    if (stop.station && stations.has(stop.station)) {
+      draft.stops.intern(stop);
+    }
+  }
+}
+
 function compileFeed(
   feed: SourceFeed,
   feedIndex: number,
@@ -94,6 +105,8 @@ function compileFeed(
       outsideTripIds.push(toScopedId(id, trip.id));
     }
   }
+
+  addUnusedPlatforms(feed, draft);
 
   const lastServiceDay = findLastServiceDay(services);
   return {

@@ -2,8 +2,10 @@ import {
   getServiceDayStart,
   isServiceActive,
 } from '../../../feeds/gtfs/serviceDay.js';
+import { isCallClosed, selectRunClosures } from '../realtime/closures.js';
 import {
   CallState,
+  type Closure,
   type RunUpdate,
   type TransitData,
 } from '../realtime/types.js';
@@ -20,6 +22,14 @@ export function getTimeZone(timetable: Timetable, pattern: Pattern): string {
     .timeZone;
 }
 
+const NO_CLOSURES: Closure[] = [];
+
+/** A part of a headway period. */
+interface HeadwaySlice {
+  offsetSeconds: number;
+  periodSeconds: number;
+}
+
 /** A scheduled or added trip on one service day, with its realtime. Times are epoch seconds. */
 export class Run {
   readonly trip: Trip;
@@ -27,6 +37,9 @@ export class Run {
   /** The stops served: those of `pattern`, unless a platform has changed. */
   readonly stops: PatternStop[];
   readonly status: RunUpdate['status'];
+  /** That of `trip`, with the period of the slice if this run is one. */
+  readonly headway: Trip['headway'];
+  readonly closures: Closure[];
   private readonly schedule: Schedule;
   private readonly update: RunUpdate | undefined;
   private readonly startSeconds: number;
@@ -35,6 +48,7 @@ export class Run {
     private readonly data: TransitData,
     readonly tripIndex: number,
     readonly serviceDay: number,
+    slice?: HeadwaySlice,
   ) {
     const { timetable, overlay } = data;
     const addedTripIndex = tripIndex - timetable.trips.length;
@@ -45,10 +59,29 @@ export class Run {
     this.pattern = this.schedule.patterns[this.trip.patternIndex];
     this.update = overlay.updates.get(serviceDay)?.get(tripIndex);
     this.stops = this.update?.stops ?? this.pattern.stops;
-    this.status = this.update?.status ?? 'running';
+    this.headway =
+      slice && this.trip.headway
+        ? { ...this.trip.headway, periodSeconds: slice.periodSeconds }
+        : this.trip.headway;
     this.startSeconds =
       getServiceDayStart(serviceDay, getTimeZone(timetable, this.pattern)) +
-      this.trip.startSeconds;
+      this.trip.startSeconds +
+      (slice?.offsetSeconds ?? 0);
+
+    const closures = overlay.closuresByPattern.get(
+      this.trip.patternIndex +
+        (addedTripIndex < 0 ? 0 : timetable.patterns.length),
+    );
+    this.closures = closures ? selectRunClosures(this, closures) : NO_CLOSURES;
+    this.status = this.findStatus();
+  }
+
+  /** The vehicles that leave in `periodSeconds` from `offsetSeconds` into the trip's headway period. */
+  sliceHeadway(offsetSeconds: number, periodSeconds: number): Run {
+    return new Run(this.data, this.tripIndex, this.serviceDay, {
+      offsetSeconds,
+      periodSeconds,
+    });
   }
 
   isInService(): boolean {
@@ -86,13 +119,28 @@ export class Run {
     return this.getScheduledDeparture(position) + delaySeconds;
   }
 
+  /** The departure or, on a headway, that of the period's last vehicle. */
+  getLatestDeparture(position: number): number {
+    return this.getDeparture(position) + (this.headway?.periodSeconds ?? 0);
+  }
+
   /** Equal for the runs of one pattern whose times differ by a constant. */
   getTimingKey(): RunUpdate | number {
     return this.update ?? this.trip.timingIndex;
   }
 
+  /** Whether the feed predicts any of its calls. */
+  isTracked(): boolean {
+    return this.stops.some(
+      (_, position) => this.getCallState(position) === CallState.predicted,
+    );
+  }
+
   hasPrediction(position: number): boolean {
-    return this.getCallState(position) === CallState.predicted;
+    return (
+      this.getCallState(position) === CallState.predicted &&
+      !this.isClosed(position)
+    );
   }
 
   isPlatformChanged(position: number): boolean {
@@ -101,9 +149,27 @@ export class Run {
     );
   }
 
-  /** True at every position of a cancelled or deleted run. */
+  /** True at a skipped or closed stop, and at every position of a cancelled or deleted run. */
   isSkipped(position: number): boolean {
-    return this.getCallState(position) === CallState.skipped;
+    return (
+      this.getCallState(position) === CallState.skipped ||
+      this.isClosed(position)
+    );
+  }
+
+  private findStatus(): RunUpdate['status'] {
+    const status = this.update?.status ?? 'running';
+    const isFullyClosed =
+      this.closures.length > 0 &&
+      this.stops.every((_, position) => this.isClosed(position));
+    return status === 'running' && isFullyClosed ? 'cancelled' : status;
+  }
+
+  private isClosed(position: number): boolean {
+    return (
+      this.closures.length > 0 &&
+      this.closures.some(closure => isCallClosed(this, position, closure))
+    );
   }
 
   private getCallState(position: number): number {

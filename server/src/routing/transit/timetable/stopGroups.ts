@@ -59,8 +59,12 @@ function getCommonAccessibility([
 }
 
 function createGroup(network: StopNetwork, stopIndexes: number[]): StopGroup {
-  const stops = stopIndexes.map(stopIndex => network.stops[stopIndex]);
-  const sourceStops = stopIndexes.map(
+  // A platform without a scheduled trip belongs to the group but does not describe it.
+  const usedIndexes = stopIndexes.filter(stopIndex =>
+    network.patternIndexesByStop.has(stopIndex),
+  );
+  const stops = usedIndexes.map(stopIndex => network.stops[stopIndex]);
+  const sourceStops = usedIndexes.map(
     stopIndex => network.sourceStops[stopIndex],
   );
   const routeIndexes = listRouteIndexes(network, stopIndexes);

@@ -31,10 +31,16 @@ export interface TripRun {
   /** If set, `calls` has the times of the first vehicle of the headway period. */
   headwaySeconds: number | null;
   isCancelled: boolean;
+  /** A trip update defines it, not the timetable. */
+  isAdded: boolean;
   calls: TripCall[];
+  /** TripCall.isSkipped for the vehicle that follows the first by `shiftSeconds`, which is 0 without a headway. */
+  isSkippedAt(position: number, shiftSeconds: number): boolean;
 }
 
 function describeRun({ timetable }: TransitData, run: Run): TripRun {
+  const isSkippedAt = (position: number, shiftSeconds: number): boolean =>
+    (run.headway ? run.sliceHeadway(shiftSeconds, 0) : run).isSkipped(position);
   const calls = run.stops.map((patternStop, position) => ({
     stop: timetable.stops[patternStop.stopIndex],
     scheduledArrivalSeconds: run.getScheduledArrival(position),
@@ -42,7 +48,7 @@ function describeRun({ timetable }: TransitData, run: Run): TripRun {
     arrivalSeconds: run.getArrival(position),
     departureSeconds: run.getDeparture(position),
     hasRealtime: run.hasPrediction(position),
-    isSkipped: run.isSkipped(position),
+    isSkipped: isSkippedAt(position, 0),
     isPlatformChanged: run.isPlatformChanged(position),
     stopIndex: patternStop.stopIndex,
     headsign: patternStop.headsign,
@@ -58,8 +64,11 @@ function describeRun({ timetable }: TransitData, run: Run): TripRun {
     route: timetable.routes[run.pattern.routeIndex],
     pattern: run.pattern,
     headwaySeconds: run.trip.headway?.seconds ?? null,
-    isCancelled: run.status !== 'running',
+    // A closure can cover some vehicles of a headway period only.
+    isCancelled: run.status !== 'running' && !run.headway,
+    isAdded: run.tripIndex >= timetable.trips.length,
     calls,
+    isSkippedAt,
   };
 }
 
@@ -72,22 +81,20 @@ export function getTripRun(
   return describeRun(data, new Run(data, tripIndex, serviceDay));
 }
 
-/** Null if the trip is unknown or does not run on `serviceDay`. A cancelled run is returned. */
-export function findTripRun(
+/** The trip's runs on `serviceDay`, cancelled ones included: the added one, then the scheduled one. A replaced trip has both. */
+export function listTripRuns(
   data: TransitData,
   tripId: string,
   serviceDay: number,
-): TripRun | null {
+): TripRun[] {
   const { timetable, overlay } = data;
-  const addedTripIndex = overlay.added.tripIndexById.get(tripId);
-  const tripIndex =
-    addedTripIndex === undefined
-      ? timetable.tripIndexById.get(tripId)
-      : timetable.trips.length + addedTripIndex;
-  if (tripIndex === undefined) {
-    return null;
-  }
+  const addedTripIndexes = overlay.added.trips.flatMap((trip, index) =>
+    trip.id === tripId ? timetable.trips.length + index : [],
+  );
 
-  const run = new Run(data, tripIndex, serviceDay);
-  return run.isInService() ? describeRun(data, run) : null;
+  return [...addedTripIndexes, timetable.tripIndexById.get(tripId)]
+    .filter(tripIndex => tripIndex !== undefined)
+    .map(tripIndex => new Run(data, tripIndex, serviceDay))
+    .filter(run => run.isInService())
+    .map(run => describeRun(data, run));
 }

@@ -8,7 +8,7 @@ import {
   buildAddedTripUpdate,
   buildDelayUpdate,
 } from '../../../../../test/tripUpdateFixtures.js';
-import { findTripRun } from '../../timetable/tripRun.js';
+import { listTripRuns } from '../../timetable/tripRun.js';
 import { formatRun, timetable } from './runFixtures.js';
 
 describe('trip matching', () => {
@@ -19,11 +19,11 @@ describe('trip matching', () => {
         { trip: { tripId: 'L1-1', scheduleRelationship } },
       ]);
 
-      expect(findTripRun(data, 't:L1-1', TEST_SERVICE_DAY).isCancelled).toBe(
-        true,
-      );
       expect(
-        findTripRun(data, 't:L1-1', TEST_SERVICE_DAY + 1).isCancelled,
+        listTripRuns(data, 't:L1-1', TEST_SERVICE_DAY)[0].isCancelled,
+      ).toBe(true);
+      expect(
+        listTripRuns(data, 't:L1-1', TEST_SERVICE_DAY + 1)[0].isCancelled,
       ).toBe(false);
     },
   );
@@ -39,9 +39,9 @@ describe('trip matching', () => {
       },
     ]);
 
-    expect(findTripRun(data, 't:L1-1', TEST_SERVICE_DAY + 1).isCancelled).toBe(
-      true,
-    );
+    expect(
+      listTripRuns(data, 't:L1-1', TEST_SERVICE_DAY + 1)[0].isCancelled,
+    ).toBe(true);
   });
 
   it("takes yesterday's run when it is nearest and start_date is absent", () => {
@@ -124,7 +124,7 @@ describe('trip matching', () => {
       });
 
       expect(
-        findTripRun(data, 't:L1-1', TEST_SERVICE_DAY).calls[0].hasRealtime,
+        listTripRuns(data, 't:L1-1', TEST_SERVICE_DAY)[0].calls[0].hasRealtime,
       ).toBe(expected);
     },
   );

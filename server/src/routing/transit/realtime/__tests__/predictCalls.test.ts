@@ -3,7 +3,10 @@ import {
   parseClockTime,
   parseTimetable,
 } from '../../../../../test/textTimetable.js';
-import { applyTripUpdates } from '../../../../../test/tripUpdateFixtures.js';
+import {
+  applyTripUpdates,
+  buildDelayUpdate,
+} from '../../../../../test/tripUpdateFixtures.js';
 import { formatRun, timetable } from './runFixtures.js';
 
 const SCHEDULED_RUN = '08:00 08:10 08:20 08:30 08:40 08:50';
@@ -107,5 +110,61 @@ describe('predictions', () => {
         ]),
       ),
     ).toBe('08:00 08:11*');
+  });
+});
+
+describe('a scheduled wait', () => {
+  const withWait = parseTimetable('L1  A 08:20  B 08:30-08:40  C 08:45');
+
+  function predictWait(...stopTimeUpdate) {
+    return formatRun(
+      applyTripUpdates(withWait, [
+        { trip: { tripId: 'L1-1' }, stopTimeUpdate },
+      ]),
+    );
+  }
+
+  function buildArrival(stopId, time) {
+    return { stopId, arrival: { time: parseClockTime(time) } };
+  }
+
+  it('never postpones the arrival given for the next stop', () => {
+    expect(
+      predictWait(buildArrival('B', '08:42'), buildArrival('C', '08:47')),
+    ).toBe('08:20 08:42* 08:47*');
+  });
+
+  it('absorbs a delay that is shorter than it', () => {
+    expect(predictWait(buildArrival('B', '08:36'))).toBe('08:20 08:40* 08:45*');
+  });
+
+  it('shortens a delay that is carried from an earlier stop', () => {
+    expect(predictWait({ stopId: 'A', departure: { delay: 720 } })).toBe(
+      '08:32* 08:42* 08:47*',
+    );
+  });
+
+  it('holds an early vehicle', () => {
+    expect(predictWait(buildArrival('B', '08:27'))).toBe('08:20 08:40* 08:45*');
+  });
+
+  it('ends by the arrival given for the next stop', () => {
+    expect(
+      predictWait(buildArrival('B', '08:30'), buildArrival('C', '08:38')),
+    ).toBe('08:20 08:38* 08:38*');
+  });
+
+  it('does not change a departure that is given', () => {
+    expect(
+      predictWait({ ...buildArrival('B', '08:36'), departure: { delay: 180 } }),
+    ).toBe('08:20 08:43* 08:48*');
+  });
+
+  it('is not assumed in a dwell of two minutes', () => {
+    const withDwell = parseTimetable('L1  A 08:20  B 08:30-08:32  C 08:45');
+
+    expect(
+      formatRun(applyTripUpdates(withDwell, [buildDelayUpdate('L1-1', 300)])),
+    ).toBe('08:25* 08:37* 08:50*');
   });
 });

@@ -3,7 +3,7 @@ import {
   parseTimetable,
   TEST_SERVICE_DAY,
 } from '../../../../../test/textTimetable.js';
-import { findTripRun } from '../../timetable/tripRun.js';
+import { listTripRuns } from '../../timetable/tripRun.js';
 
 export const timetable = parseTimetable(
   'L1  A 08:00  B 08:10  C 08:20  D 08:30  E 08:40  F 08:50',
@@ -17,7 +17,7 @@ export function formatRun(
 ) {
   const formatTime = call =>
     formatClockTime(call.departureSeconds) + (call.hasRealtime ? '*' : '');
-  const { calls } = findTripRun(data, `t:${tripId}`, serviceDay);
+  const [{ calls }] = listTripRuns(data, `t:${tripId}`, serviceDay);
   return calls
     .map(call => (call.isSkipped ? 'skipped' : formatTime(call)))
     .join(' ');

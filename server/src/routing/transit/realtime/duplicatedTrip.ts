@@ -1,0 +1,71 @@
+import {
+  createDatedService,
+  getServiceDayStart,
+} from '../../../feeds/gtfs/serviceDay.js';
+import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
+import { toScopedId } from '../timetable/ids.js';
+import type { Timetable, TimetableFeed, Trip } from '../timetable/types.js';
+import type { AddedTrip } from './addedTrip.js';
+
+/** Any of the runs that frequencies.txt generates from a trip stands for it. */
+function findOriginalTrip(
+  { trips, tripIndexById }: Timetable,
+  tripId: string,
+): Trip | undefined {
+  const tripIndex = tripIndexById.get(tripId);
+  return tripIndex === undefined
+    ? trips.find(trip => trip.id.startsWith(`${tripId}@`))
+    : trips[tripIndex];
+}
+
+/** Null unless the update copies a known trip with exact times to a new id, date and start time. */
+export function defineDuplicatedTrip(
+  timetable: Timetable,
+  feed: TimetableFeed,
+  { tripId, copy }: TripUpdate,
+): AddedTrip | null {
+  const original = findOriginalTrip(timetable, toScopedId(feed.id, tripId));
+  if (!copy || !original || original.headway) {
+    return null;
+  }
+
+  const id = toScopedId(feed.id, copy.tripId);
+  if (timetable.tripIndexById.has(id)) {
+    return null;
+  }
+
+  const { serviceDay, startSeconds } = copy;
+  const pattern = timetable.patterns[original.patternIndex];
+  const departureSeconds =
+    getServiceDayStart(serviceDay, feed.timeZone) + startSeconds;
+  const times = pattern.stops.map((_, position) => ({
+    arrivalSeconds:
+      departureSeconds +
+      timetable.arrivalOffsets[original.timingIndex + position],
+    departureSeconds:
+      departureSeconds +
+      timetable.departureOffsets[original.timingIndex + position],
+  }));
+
+  return {
+    serviceDay,
+    pattern,
+    trip: {
+      id,
+      startSeconds,
+      headway: null,
+      service: createDatedService([serviceDay]),
+      times,
+    },
+  };
+}
+
+/** Producers may repeat a DUPLICATED trip as ADDED for older consumers, under either of its ids. */
+export function dropRepeatedCopies(updates: TripUpdate[]): TripUpdate[] {
+  const tripIds = new Set(
+    updates.flatMap(({ tripId, copy }) => (copy ? [tripId, copy.tripId] : [])),
+  );
+  return updates.filter(
+    update => update.relationship !== 'added' || !tripIds.has(update.tripId),
+  );
+}
