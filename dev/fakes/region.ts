@@ -6,5 +6,5 @@ import { regionFixture } from '../fixtures/region';
 /** Puts the app in the state that follows a successful GET /region. */
 export function loadRegionFixture(): void {
   queryClient.setQueryData(regionQueryOptions.queryKey, regionFixture);
-  setTimeZone(regionFixture.timeZone);
+  setTimeZone(regionFixture);
 }

@@ -51,6 +51,7 @@ export interface AppDependencies extends Pick<
 
 function createTravelRouters({
   activeRegion,
+  clock,
   databaseMonitor,
   holdCounts,
 }: AppDependencies): Router[] {
@@ -73,7 +74,7 @@ function createTravelRouters({
       getAlertService: () => getRuntime().alerts,
       isFeedUnavailable: () => getRuntime().liveFeeds.isAlertFeedUnavailable(),
     }),
-    createRegionRouter(activeRegion),
+    createRegionRouter(activeRegion, clock),
   ];
 }
 

@@ -80,7 +80,7 @@ function syncTimeZone(): Unsubscribe {
     const region = regionObserver.getCurrentResult().data;
 
     if (region) {
-      setTimeZone(region.timeZone);
+      setTimeZone(region);
     }
   }
 

@@ -1,5 +1,5 @@
-// This build is a fifth of the full data. It has no daylight-saving rules after 2030.
-import moment from 'moment-timezone/builds/moment-timezone-with-data-1970-2030';
+// This entry has no zone data: the server sends the region's rules.
+import moment from 'moment-timezone/moment-timezone';
 import 'moment/locale/fr';
 
 let regionTimeZone: string | undefined;
@@ -7,9 +7,13 @@ let regionTimeZone: string | undefined;
 /** Formats in the app's language and the region's time zone, whatever the device's. */
 export { moment };
 
-export function setTimeZone(timeZone: string): void {
-  regionTimeZone = timeZone;
-  moment.tz.setDefault(timeZone);
+export function setTimeZone(region: {
+  timeZone: string;
+  timeZoneRules: string;
+}): void {
+  regionTimeZone = region.timeZone;
+  moment.tz.add(region.timeZoneRules);
+  moment.tz.setDefault(region.timeZone);
 }
 
 /** The region's IANA time zone; undefined until the region has loaded once. */

@@ -102,7 +102,11 @@ it("formats times in the region's time zone", async () => {
   queryClient.clear();
   publicApiMock
     .onGet('/region')
-    .reply(200, { ...regionFixture, timeZone: 'Europe/Helsinki' });
+    .reply(200, {
+      ...regionFixture,
+      timeZone: 'Etc/GMT-2',
+      timeZoneRules: 'Etc/GMT-2|+02|-20|0||',
+    });
 
   stopApp = await initializeApp(createFakeServices());
   await jest.advanceTimersByTimeAsync(0);

@@ -12,6 +12,10 @@ it("formats a clock time in the region's time zone", () => {
   expect(formatClockTime('2027-07-01T06:05:00Z')).toBe('08:05');
 });
 
+it('applies summer time after 2030', () => {
+  expect(formatClockTime('2031-07-01T06:05:00Z')).toBe('08:05');
+});
+
 it('formats a date in French', async () => {
   await i18n.changeLanguage('fr');
 

@@ -4,6 +4,7 @@ import { getRentalState } from '../pois/poiService.js';
 import { POI_TYPES, type PoiType } from '../pois/schemas.js';
 import type { Line, Stop } from '../stops/schemas.js';
 import type { RegionSettings } from './schemas.js';
+import { packTimeZoneRules } from './timeZoneRules.js';
 
 const OPENSTREETMAP_ATTRIBUTION = {
   name: '© OpenStreetMap contributors',
@@ -55,6 +56,7 @@ export function buildRegionSettings(
   dataset: Dataset,
   lines: Line[],
   rentals: RentalSnapshot,
+  now: Date,
 ): RegionSettings {
   const { region, territoryData, timetable } = dataset;
   const getLineModeState = (mode: Line['mode']): ServiceState =>
@@ -63,6 +65,7 @@ export function buildRegionSettings(
   return {
     name: region.name,
     timeZone: region.timeZone,
+    timeZoneRules: packTimeZoneRules(region.timeZone, now),
     currency: region.currency,
     center: territoryData.center,
     bounds: territoryData.bounds,

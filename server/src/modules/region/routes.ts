@@ -1,8 +1,12 @@
 import { Router } from 'express';
+import type { Clock } from '../../clock.js';
 import type { ActiveRegion } from '../../runtime/activeRegion.js';
 import { buildRegionSettings } from './regionSettings.js';
 
-export function createRegionRouter({ getRuntime }: ActiveRegion): Router {
+export function createRegionRouter(
+  { getRuntime }: ActiveRegion,
+  clock: Clock,
+): Router {
   return Router().get('/region', (_request, response) => {
     const { dataset, linesById, liveFeeds } = getRuntime();
     response.json(
@@ -10,6 +14,7 @@ export function createRegionRouter({ getRuntime }: ActiveRegion): Router {
         dataset,
         [...linesById.values()],
         liveFeeds.getRentalSnapshot(),
+        clock.getCurrentTime(),
       ),
     );
   });

@@ -12,6 +12,12 @@ export const regionSettingsSchema = z
   .object({
     name: z.string(),
     timeZone: z.string(),
+    timeZoneRules: z
+      .string()
+      .meta({
+        description:
+          "The offsets of timeZone for the next 20 years, in Moment Timezone's packed format.",
+      }),
     currency: z.string(),
     center: z.object({ lat: z.number(), lon: z.number() }),
     bounds: z.object({
