@@ -1,11 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar } from 'react-native';
 import { AppProviders } from './src/bootstrap/AppProviders';
 import { CrashScreen } from './src/bootstrap/CrashScreen';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services';
-import { useTheme } from './src/theme';
 
 interface AppProps {
   services: Services;
@@ -14,7 +12,6 @@ interface AppProps {
 }
 
 export function App({ services, initialization }: AppProps): ReactElement {
-  const { isDark } = useTheme();
   const [isInitialized, setIsInitialized] = useState(false);
   // The URL that launched the app may lead to the screen that crashed.
   const [hasCrashed, setHasCrashed] = useState(false);
@@ -25,7 +22,6 @@ export function App({ services, initialization }: AppProps): ReactElement {
 
   return (
     <AppProviders services={services}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ErrorBoundary
         FallbackComponent={CrashScreen}
         onReset={() => setHasCrashed(true)}

@@ -22,7 +22,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(onSuccess =>
-    onSuccess({ coords: { latitude: 45.69, longitude: 5.912 } }),
+    onSuccess({
+      coords: { latitude: 45.69, longitude: 5.912 },
+      timestamp: Date.now(),
+    }),
   ),
 }));
 
@@ -92,6 +95,7 @@ jest.mock('react-native-tts', () => {
     getInitStatus: jest.fn(),
     setDefaultLanguage: jest.fn(),
     setDefaultRate: jest.fn(),
+    setDucking: jest.fn(),
     setIgnoreSilentSwitch: jest.fn(),
     // Every utterance lasts one second, and its id is its text.
     speak: jest.fn(async text => {

@@ -1,13 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { PlanResultsScreen, PlanScreen } from '../features/planner';
+import { useStatusBarStyle } from '../hooks/useStatusBarStyle';
 import type { PlanStackParamList } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<PlanStackParamList>();
 
 export function PlanStack(): ReactElement {
+  const statusBarStyle = useStatusBarStyle();
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="PlanResults" component={PlanResultsScreen} />
     </Stack.Navigator>

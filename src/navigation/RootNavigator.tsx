@@ -21,6 +21,7 @@ import {
   PurchaseHistoryScreen,
   TicketValidationScreen,
 } from '../features/tickets';
+import { useStatusBarStyle } from '../hooks/useStatusBarStyle';
 import { useSettingsStore } from '../store/settings';
 import type { RootStackParamList } from '../types/navigation';
 import { FeatureEffects } from './FeatureEffects';
@@ -38,6 +39,7 @@ export function RootNavigator({
     settings => settings.hasCompletedOnboarding,
   );
   const [isReady, setIsReady] = useState(false);
+  const statusBarStyle = useStatusBarStyle();
 
   return (
     <NavigationContainer
@@ -48,7 +50,7 @@ export function RootNavigator({
       {isReady && hasCompletedOnboarding && (
         <FeatureEffects shouldOpenInitialUrl={shouldOpenInitialUrl} />
       )}
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
         {hasCompletedOnboarding ? (
           <>
             <Stack.Screen name="Home" component={HomeTabs} />

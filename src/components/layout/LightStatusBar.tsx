@@ -1,8 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { useStatusBarStyle } from '../../hooks/useStatusBarStyle';
 
-/** White status bar content while the enclosing screen, whose top is blue, is focused. */
-export function LightStatusBar(): ReactElement | null {
-  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+/** White status bar content on the enclosing native-stack screen, whose top is blue. */
+export function LightStatusBar(): null {
+  const navigation = useNavigation();
+  const themeStyle = useStatusBarStyle();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ statusBarStyle: 'light' });
+    return () => navigation.setOptions({ statusBarStyle: themeStyle });
+  }, [navigation, themeStyle]);
+
+  return null;
 }

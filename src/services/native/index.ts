@@ -8,7 +8,7 @@ import { createConnectivity } from './connectivity';
 import { createDatabase } from './database';
 import { display } from './display';
 import { haptics } from './haptics';
-import { links } from './links';
+import { createLinks } from './links';
 import { createLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
@@ -41,7 +41,7 @@ export function createNativeServices({
     database: createDatabase(),
     display,
     haptics,
-    links,
+    links: createLinks(),
     location: createLocation(),
     notifications: createNotifications(),
     paymentGateway,

@@ -1,44 +1,80 @@
 import Geolocation, {
+  type GeolocationError,
   type GeolocationOptions,
+  type GeolocationResponse,
 } from '@react-native-community/geolocation';
-import { SECOND_MS } from '../../constants/time';
-import type { Coordinate } from '../../types/geometry';
+import { Platform } from 'react-native';
+import { check, PERMISSIONS } from 'react-native-permissions';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
+import { getDeviceTimeMs } from '../../store/clock';
 import type { LocationService } from '../interfaces';
 
-const PRECISE_OPTIONS: GeolocationOptions = {
+const TIMEOUT_ERROR_CODE = 3;
+/** How long the previous fix stands in for one that times out. */
+const MAX_PREVIOUS_FIX_AGE_MS = 5 * MINUTE_MS;
+
+const GPS_OPTIONS: GeolocationOptions = {
   enableHighAccuracy: true,
   maximumAge: 15 * SECOND_MS,
   timeout: 4 * SECOND_MS,
 };
 
-const APPROXIMATE_OPTIONS: GeolocationOptions = {
+const NETWORK_OPTIONS: GeolocationOptions = {
   enableHighAccuracy: false,
   maximumAge: 60 * SECOND_MS,
   timeout: 8 * SECOND_MS,
 };
 
-function readPosition(options: GeolocationOptions): Promise<Coordinate> {
+/** With approximate permission, Android computes a fix at most every 10 minutes. */
+const APPROXIMATE_OPTIONS: GeolocationOptions = {
+  ...NETWORK_OPTIONS,
+  maximumAge: 20 * MINUTE_MS,
+};
+
+function requestFix(options: GeolocationOptions): Promise<GeolocationResponse> {
   return new Promise((resolve, reject) =>
-    Geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
-      reject,
-      options,
-    ),
+    Geolocation.getCurrentPosition(resolve, reject, options),
   );
 }
 
+async function requestBestFix(): Promise<GeolocationResponse> {
+  const isApproximate =
+    Platform.OS === 'android' &&
+    (await check(PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION)) !== 'granted';
+
+  // On Android high accuracy means GPS alone, which fails indoors.
+  return isApproximate
+    ? requestFix(APPROXIMATE_OPTIONS)
+    : requestFix(GPS_OPTIONS).catch(() => requestFix(NETWORK_OPTIONS));
+}
+
 export function createLocation(): LocationService {
+  let previousFix: GeolocationResponse | undefined;
+
   Geolocation.setRNConfiguration({
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
     skipPermissionRequests: true,
   });
 
+  function reusePreviousFix(error: GeolocationError): GeolocationResponse {
+    if (
+      error.code === TIMEOUT_ERROR_CODE &&
+      previousFix &&
+      getDeviceTimeMs() - previousFix.timestamp <= MAX_PREVIOUS_FIX_AGE_MS
+    ) {
+      return previousFix;
+    }
+    throw error;
+  }
+
   return {
-    // On Android high accuracy means GPS alone, which fails indoors and with approximate permission.
-    getCurrentPosition: () =>
-      readPosition(PRECISE_OPTIONS).catch(() =>
-        readPosition(APPROXIMATE_OPTIONS),
-      ),
+    async getCurrentPosition() {
+      previousFix = await requestBestFix().catch(reusePreviousFix);
+      return {
+        lat: previousFix.coords.latitude,
+        lon: previousFix.coords.longitude,
+      };
+    },
   };
 }

@@ -78,6 +78,8 @@ async function configureEngine({
 }: SpeechOptions): Promise<void> {
   await Tts.getInitStatus();
   await Tts.setIgnoreSilentSwitch('ignore');
+  // Lowers music while a sentence is spoken, and lets it resume afterwards.
+  await Tts.setDucking(true);
   await Tts.setDefaultLanguage(LOCALES[language]);
   await Tts.setDefaultRate(
     Platform.OS === 'ios' ? toIosRate(rate) : rate,

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LightStatusBar } from '../../../components/layout';
 import { showToast } from '../../../components/ui';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import type { PlanStackScreenProps } from '../../../types/navigation';
@@ -53,6 +54,7 @@ export function PlanScreen({
 
   return (
     <>
+      {!editedField && <LightStatusBar />}
       <PlanView
         origin={getUsableEndpoint(form.origin, hasLocation)}
         destination={getUsableEndpoint(form.destination, hasLocation)}

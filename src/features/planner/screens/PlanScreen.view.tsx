@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LakeScene } from '../../../components/illustrations/LakeScene';
-import { LightStatusBar, ScreenTitle } from '../../../components/layout';
+import { ScreenTitle } from '../../../components/layout';
 import { Banner, Button, Card } from '../../../components/ui';
 import {
   EndpointFields,
@@ -59,7 +59,6 @@ export function PlanView({
 
   return (
     <View style={styles.screen}>
-      <LightStatusBar />
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView>
         <View style={styles.overscrollBackground} />

@@ -1,7 +1,17 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
+import { SafeAreaListener } from 'react-native-safe-area-context';
+import { Platform } from 'react-native';
 import type { MapViewProps } from '../../interfaces';
 import { NativeMapView } from '../NativeMapView';
+
+const mockIsFocused = jest.fn(() => true);
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => mockIsFocused(),
+}));
+
+beforeEach(() => mockIsFocused.mockReturnValue(true));
 
 const mockFit = jest
   .spyOn(MapView.prototype, 'fitToCoordinates')
@@ -80,4 +90,38 @@ it('does not report a marker press as a map press', () => {
   fireMapEvent('press', { nativeEvent: { action: 'marker-press' } });
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+it('counts the safe area once in the padding', () => {
+  const padding = { top: 120, right: 32, bottom: 500, left: 32 };
+  renderReadyMap({ viewport: { ...buildViewport(), padding } });
+
+  fireEvent(screen.UNSAFE_getByType(SafeAreaListener), 'change', {
+    insets: { top: 59, right: 0, bottom: 34, left: 0 },
+  });
+
+  expect(screen.UNSAFE_getByType(MapView).props.mapPadding).toMatchObject(
+    Platform.select({
+      ios: { top: 61, bottom: 466 },
+      android: { top: 120, bottom: 500 },
+    }),
+  );
+});
+
+it('unmounts a map whose screen is left before it is ready', () => {
+  render(<NativeMapView viewport={buildViewport()} />);
+
+  mockIsFocused.mockReturnValue(false);
+  screen.rerender(<NativeMapView viewport={buildViewport()} />);
+
+  expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+});
+
+it('keeps a ready map when its screen is left', () => {
+  renderReadyMap();
+
+  mockIsFocused.mockReturnValue(false);
+  screen.rerender(<NativeMapView viewport={buildViewport()} />);
+
+  expect(screen.UNSAFE_queryByType(MapView)).not.toBeNull();
 });

@@ -1,3 +1,5 @@
+import { check } from 'react-native-permissions';
+import { describeOnPlatform } from '../../../../dev/testing/platform';
 import { createLocation } from '../location';
 
 const mockGeolocation = jest.requireMock('@react-native-community/geolocation');
@@ -39,4 +41,40 @@ it('rejects when neither accuracy gives a position', async () => {
   await expect(createLocation().getCurrentPosition()).rejects.toBe(
     TIMEOUT_ERROR,
   );
+});
+
+it('keeps the previous position when the next read times out', async () => {
+  const location = createLocation();
+  await location.getCurrentPosition();
+  await jest.advanceTimersByTimeAsync(2 * 60_000);
+  failNextRequest();
+  failNextRequest();
+
+  expect(await location.getCurrentPosition()).toEqual({
+    lat: 45.69,
+    lon: 5.912,
+  });
+});
+
+it('does not keep a position for more than 5 minutes', async () => {
+  const location = createLocation();
+  await location.getCurrentPosition();
+  await jest.advanceTimersByTimeAsync(6 * 60_000);
+  failNextRequest();
+  failNextRequest();
+
+  await expect(location.getCurrentPosition()).rejects.toBe(TIMEOUT_ERROR);
+});
+
+describeOnPlatform('android', () => {
+  it('accepts an old fix at once with approximate permission', async () => {
+    jest.mocked(check).mockResolvedValueOnce('denied');
+
+    await createLocation().getCurrentPosition();
+
+    expect(mockGeolocation.getCurrentPosition.mock.calls[0][2]).toMatchObject({
+      enableHighAccuracy: false,
+      maximumAge: 20 * 60_000,
+    });
+  });
 });

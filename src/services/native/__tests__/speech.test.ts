@@ -13,6 +13,13 @@ it('speaks the sentences in order and resolves after the last', async () => {
   expect(jest.mocked(Tts.speak).mock.calls).toEqual([['First'], ['Second']]);
 });
 
+it('asks other audio to duck', async () => {
+  createSpeech().speak(['First'], OPTIONS);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(Tts.setDucking).toHaveBeenCalledWith(true);
+});
+
 it('drops the remaining sentences when stopped', async () => {
   const speech = createSpeech();
   const speaking = speech.speak(['First', 'Second'], OPTIONS);

@@ -1,7 +1,7 @@
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo, Linking, Share } from 'react-native';
 import { haptics } from '../haptics';
-import { links } from '../links';
+import { createLinks } from '../links';
 import { createScreenReader } from '../screenReader';
 
 it("plays the system's success haptic", () => {
@@ -15,19 +15,28 @@ it('shares text through the system sheet', async () => {
     .spyOn(Share, 'share')
     .mockResolvedValue({ action: 'sharedAction' });
 
-  await links.shareText('Line 1 at 08:20');
+  await createLinks().shareText('Line 1 at 08:20');
 
   expect(mockShare).toHaveBeenCalledWith({ message: 'Line 1 at 08:20' });
 });
 
 it('reports an incoming link', () => {
   const listener = jest.fn();
-  links.onUrl(listener);
+  createLinks().onUrl(listener);
 
   const [, emitUrl] = jest.mocked(Linking.addEventListener).mock.calls[0];
   emitUrl({ url: 'rivelac://tickets' });
 
   expect(listener).toHaveBeenCalledWith('rivelac://tickets');
+});
+
+it('gives a link that arrived before the UI as the initial URL', async () => {
+  const links = createLinks();
+
+  const [, emitUrl] = jest.mocked(Linking.addEventListener).mock.calls[0];
+  emitUrl({ url: 'rivelac://tickets' });
+
+  expect(await links.getInitialUrl()).toBe('rivelac://tickets');
 });
 
 it('detects a screen reader that is on at launch', async () => {
