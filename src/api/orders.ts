@@ -1,3 +1,4 @@
+import { HttpStatusCode } from 'axios';
 import { privateClient, publicClient } from './clients';
 import type { Schemas } from './types';
 
@@ -35,11 +36,15 @@ export async function fetchOrders(
   return response.data;
 }
 
+/** Resolves to false if the server has stored the payment without issuing tickets to this user. */
 export async function submitReceipt(
   orderId: string,
   receipt: string,
-): Promise<void> {
-  await privateClient.post(`/orders/${orderId}/payment`, { receipt });
+): Promise<boolean> {
+  const response = await privateClient.post(`/orders/${orderId}/payment`, {
+    receipt,
+  });
+  return response.status !== HttpStatusCode.Accepted;
 }
 
 export async function cancelOrder(

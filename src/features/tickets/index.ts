@@ -1,6 +1,7 @@
 export { ActiveTicketBanner } from './components/ActiveTicketBanner';
 export { useOrders } from './hooks/useOrders';
-export { useHeldTicket, useUsableTicketCount } from './hooks/useWallet';
+export { useTicketOffer } from './hooks/useTicketOffer';
+export { useUsableTicketCount } from './hooks/useWallet';
 export { useAutomaticWalletSync } from './hooks/useWalletSync';
 export { createPaymentGateway } from './payment/paymentGateway';
 export { BuyTicketsScreen } from './screens/BuyTicketsScreen';
@@ -8,6 +9,10 @@ export { ExpiredTicketsScreen } from './screens/ExpiredTicketsScreen';
 export { PurchaseHistoryScreen } from './screens/PurchaseHistoryScreen';
 export { TicketsScreen } from './screens/TicketsScreen';
 export { TicketValidationScreen } from './screens/TicketValidationScreen';
-export type { HeldTicket } from './utils/walletSummary';
+export {
+  getTicketOffer,
+  type TicketOffer,
+  type TicketPurchase,
+} from './utils/ticketOffer';
 export { clearWallet, syncWallet } from './wallet/syncWallet';
 export type { WalletTicket } from './wallet/types';

@@ -17,7 +17,7 @@ export interface BillingTransaction {
 
 /**
  * `pending`: the store is waiting for a bank or a parent, and may complete the payment later.
- * `unavailable`: the store does not sell the product at its `priceCents`.
+ * `unavailable`: the store does not sell the product, or has another price in the same currency.
  */
 export type PurchaseResult =
   | { status: 'purchased'; transaction: BillingTransaction }
@@ -25,7 +25,7 @@ export type PurchaseResult =
 
 /** The device's side of a payment provider. */
 export interface BillingClient {
-  /** Opens the provider's payment sheet. */
+  /** Opens the provider's payment sheet, or returns the unfinished transaction of an earlier order. */
   purchase(request: PurchaseRequest): Promise<PurchaseResult>;
   listUnfinishedTransactions(): Promise<BillingTransaction[]>;
   finishTransaction(transactionId: string): Promise<void>;
@@ -47,12 +47,13 @@ export interface PaymentGateway {
     qty: number,
     onPending?: () => void,
   ): Promise<PaymentOutcome>;
-  /** A transaction that the server does not settle stays unfinished for the next call. */
+  /** A transaction that the server has not stored stays unfinished for the next call. */
   submitUnfinishedTransactions(): Promise<void>;
   /**
-   * Cancels the unpaid orders whose sheet was open when the app stopped, or whose cancellation
-   * was lost. The server still accepts a later receipt for them.
+   * Cancels the unpaid orders whose sheet was open when the app stopped, or whose creation or
+   * cancellation got no response. The server still accepts a later receipt for them.
    */
   cancelAbandonedOrders(): Promise<void>;
+  /** Calls `listener` when there is a transaction to submit: a new one, or 30 s after a failed submission. */
   onTransactionUpdate(listener: () => void): Unsubscribe;
 }

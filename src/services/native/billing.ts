@@ -52,7 +52,8 @@ export function createNativeBillingClient(): BillingClient | null {
   };
 }
 
-async function hasSameStorePrice(
+/** An account of another country pays the store's price in its own currency, which the sheet shows. */
+async function isStorePriceAcceptable(
   storeBilling: StoreBillingModule,
   product: PurchaseRequest['product'],
 ): Promise<boolean> {
@@ -63,7 +64,7 @@ async function hasSameStorePrice(
     const storePriceCents = Math.round(Number(amount) * 100);
 
     return (
-      currency === product.currency && storePriceCents === product.priceCents
+      currency !== product.currency || storePriceCents === product.priceCents
     );
   } catch {
     return false;
@@ -74,7 +75,7 @@ async function purchaseProduct(
   storeBilling: StoreBillingModule,
   { orderId, product, qty }: PurchaseRequest,
 ): Promise<PurchaseResult> {
-  if (!(await hasSameStorePrice(storeBilling, product))) {
+  if (!(await isStorePriceAcceptable(storeBilling, product))) {
     return { status: 'unavailable' };
   }
 

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react';
+import type { ComponentProps } from 'react';
 import { action } from 'storybook/actions';
 import { buildAlert } from '../../../../dev/fixtures/alerts';
 import {
@@ -18,9 +19,11 @@ import {
 } from '../../../../dev/fixtures/multimodalItineraries';
 import { toFixtureInstant } from '../../../../dev/fixtures/legs';
 import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
+import { walletTicketFixtures } from '../../../../dev/fixtures/walletTickets';
 import { ApiError } from '../../../api/errors';
 import { StarButton } from '../../../components/ui';
 import { MINUTE_MS } from '../../../constants/time';
+import { getTicketOffer, type WalletTicket } from '../../tickets';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
 import { ItineraryDetailView } from './ItineraryDetailScreen.view';
 
@@ -31,16 +34,32 @@ const placeholderHandlers = {
   onPlanAgain: action('onPlanAgain'),
 };
 
+type DetailWithWalletProps = Omit<
+  ComponentProps<typeof ItineraryDetailView>,
+  'ticketOffer'
+> & { walletTickets: WalletTicket[] };
+
+function DetailWithWallet({ walletTickets, ...props }: DetailWithWalletProps) {
+  const nowMs = FIXTURE_NOW.getTime();
+
+  return (
+    <ItineraryDetailView
+      {...props}
+      ticketOffer={getTicketOffer(walletTickets, props.itinerary, nowMs)}
+    />
+  );
+}
+
 const meta = {
   title: 'Planner/Detail',
-  component: ItineraryDetailView,
+  component: DetailWithWallet,
   args: {
     itinerary: buildBusItinerary(),
     journey: journeyFixture,
     isStepFreeRequested: false,
     updatedAt: FIXTURE_NOW.getTime(),
     refreshError: null,
-    heldTicket: null,
+    walletTickets: [],
     favouriteButton: (
       <StarButton
         variant="floating"
@@ -57,7 +76,7 @@ const meta = {
     onBuyTickets: action('onBuyTickets'),
     onOpenTicket: action('onOpenTicket'),
   },
-} satisfies Meta<typeof ItineraryDetailView>;
+} satisfies Meta<typeof DetailWithWallet>;
 
 export default meta;
 
@@ -92,17 +111,35 @@ export const Taxi: Story = { args: { itinerary: taxiItineraryFixture } };
 export const UnusedTicket: Story = {
   args: {
     itinerary: buildTransferItinerary(),
-    heldTicket: {
-      ticketId: 'ticket',
-      productName: 'Single ticket',
-      isActive: false,
-    },
+    walletTickets: [walletTicketFixtures.unusedSingle],
   },
 };
 
+export const UnusedPass: Story = {
+  args: { walletTickets: [walletTicketFixtures.unusedDayPass] },
+};
+
 export const ActiveTicket: Story = {
+  args: { walletTickets: [walletTicketFixtures.activeSingle] },
+};
+
+export const OneTicketMissing: Story = {
   args: {
-    heldTicket: { ticketId: 'ticket', productName: 'Day pass', isActive: true },
+    itinerary: buildTransferItinerary({
+      startAt: toFixtureInstant('09:30'),
+      endAt: toFixtureInstant('09:47'),
+    }),
+    walletTickets: [walletTicketFixtures.unusedSingle],
+  },
+};
+
+export const TicketForLater: Story = {
+  args: {
+    itinerary: buildTransferItinerary({
+      startAt: toFixtureInstant('09:20'),
+      endAt: toFixtureInstant('09:37'),
+    }),
+    walletTickets: [walletTicketFixtures.unusedSingle],
   },
 };
 

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useLinks } from '../../../hooks/useLinks';
 import type { RootScreenProps } from '../../../types/navigation';
 import { buildJourneyDraft, FavouriteStar } from '../../favourites';
-import { useHeldTicket } from '../../tickets';
+import { useTicketOffer } from '../../tickets';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
 import { removeCachedPlans, useLiveItinerary } from '../hooks/queries';
 import { useTripOptions } from '../hooks/useTripOptions';
 import { updatePlanForm } from '../store/planForm';
-import { getLastCoveredBoardingTime } from '../utils/fares';
 import { toJourneyQuery } from '../utils/favouriteJourneys';
 import { buildShareText } from '../utils/itineraryText';
 import { expireOnTimeStatus } from '../utils/staleRealtime';
@@ -24,9 +23,7 @@ export function ItineraryDetailScreen({
   const query = useLiveItinerary(itineraryId);
   const { dataUpdatedAt, error, refetch } = query;
   const itinerary = query.data && expireOnTimeStatus(query.data, query);
-  const heldTicket = useHeldTicket(
-    itinerary && getLastCoveredBoardingTime(itinerary),
-  );
+  const ticketOffer = useTicketOffer(itinerary);
 
   function planAgain(): void {
     removeCachedPlans();
@@ -65,7 +62,7 @@ export function ItineraryDetailScreen({
           draft={buildJourneyDraft(toJourneyQuery(journey, options))}
         />
       }
-      heldTicket={heldTicket}
+      ticketOffer={ticketOffer}
       onBuyTickets={({ productId, qty }) =>
         navigation.navigate('BuyTickets', { productId, quantity: qty })
       }

@@ -47,7 +47,7 @@ export function ItineraryDetailView({
   updatedAt,
   refreshError,
   favouriteButton,
-  heldTicket,
+  ticketOffer,
   onBuyTickets,
   onOpenTicket,
   onBack,
@@ -76,10 +76,10 @@ export function ItineraryDetailView({
       return <Button icon={RotateCw} {...planAgainAction} />;
     }
     return (
-      itinerary.tickets.length > 0 && (
+      (ticketOffer.heldTicket || ticketOffer.purchases.length > 0) && (
         <TicketActions
           itinerary={itinerary}
-          heldTicket={heldTicket}
+          ticketOffer={ticketOffer}
           onBuyTickets={onBuyTickets}
           onOpenTicket={onOpenTicket}
         />

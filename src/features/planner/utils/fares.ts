@@ -43,18 +43,6 @@ export function describeUncoveredLegs({
     : null;
 }
 
-/** The time until which a ticket must stay valid to cover the itinerary. */
-export function getLastCoveredBoardingTime({
-  legs,
-  tickets,
-}: Itinerary): string | undefined {
-  const coveredLegIndexes = tickets.flatMap(ticket => ticket.legIndexes);
-
-  return coveredLegIndexes.length > 0
-    ? legs[Math.max(...coveredLegIndexes)].startAt
-    : undefined;
-}
-
 function describeFare(
   cents: number | null,
   isEstimate: boolean,

@@ -13,7 +13,7 @@ import {
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 import { formatPrice } from '../../../utils/quantityFormat';
-import type { PurchaseState } from '../hooks/usePurchase';
+import type { PurchaseState } from '../utils/purchaseState';
 import { formatItems } from '../utils/ticketText';
 import { AnnouncedBanner } from './AnnouncedBanner';
 

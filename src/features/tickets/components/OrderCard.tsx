@@ -30,7 +30,8 @@ export function OrderCard({ order, onPress }: OrderCardProps): ReactElement {
     order.failureReason === 'cancelled' ? 'cancelled' : order.status;
   const statusLabel = t(`history.status.${status}`);
   const items = formatItems(order.items);
-  const price = formatPrice(order.totalCents, order.currency);
+  const { totalCents, currency } = order.charge ?? order;
+  const price = formatPrice(totalCents, currency);
   const createdAt = moment(order.createdAt);
 
   const payment = (

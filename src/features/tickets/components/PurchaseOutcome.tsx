@@ -1,25 +1,33 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import LogIn from 'lucide-react-native/icons/log-in';
 import Store from 'lucide-react-native/icons/store';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/ui';
 import type { DiscTone } from '../../../theme';
+import type { PaymentErrorReason } from '../payment/paymentError';
 
 export type OutcomeStatus =
   | 'paid'
   | 'failed'
   | 'pending'
-  | 'stillPending'
-  | 'unavailable'
-  | 'unsupported';
+  | 'notDownloaded'
+  | 'unsupported'
+  | PaymentErrorReason;
 
 const OUTCOME_TONES: Partial<Record<OutcomeStatus, DiscTone>> = {
   paid: 'success',
   failed: 'error',
   pending: 'warning',
   stillPending: 'warning',
+  notDownloaded: 'warning',
+  earlierPayment: 'warning',
+  sessionEnded: 'warning',
+  unmatched: 'error',
 };
 
 interface PurchaseOutcomeProps {
@@ -28,6 +36,9 @@ interface PurchaseOutcomeProps {
   items?: string;
   onClose: () => void;
   onFindOutlet: () => void;
+  onOpenHistory: () => void;
+  onRefreshWallet: () => void;
+  onSignIn: () => void;
   onTryAgain: () => void;
 }
 
@@ -36,12 +47,16 @@ export function PurchaseOutcome({
   items,
   onClose,
   onFindOutlet,
+  onOpenHistory,
+  onRefreshWallet,
+  onSignIn,
   onTryAgain,
 }: PurchaseOutcomeProps): ReactElement {
   const { t } = useTranslation(['tickets', 'common']);
   const doneAction = { label: t('common:actions.done'), onPress: onClose };
   const retryAction = { label: t('common:actions.retry'), onPress: onTryAgain };
   const outletAction = { label: t('buy.findOutlet'), onPress: onFindOutlet };
+  const historyAction = { label: t('history.title'), onPress: onOpenHistory };
 
   const propsByStatus = {
     paid: { icon: TicketCheck, action: doneAction },
@@ -52,6 +67,21 @@ export function PurchaseOutcome({
     },
     pending: { icon: Hourglass },
     stillPending: { icon: Hourglass, action: doneAction },
+    notDownloaded: {
+      icon: CloudDownload,
+      action: { label: t('buy.download'), onPress: onRefreshWallet },
+      secondaryAction: doneAction,
+    },
+    earlierPayment: {
+      icon: Hourglass,
+      action: doneAction,
+      secondaryAction: historyAction,
+    },
+    sessionEnded: {
+      icon: LogIn,
+      action: { label: t('wallet.signIn'), onPress: onSignIn },
+    },
+    unmatched: { icon: CircleAlert, action: historyAction },
     unavailable: {
       icon: Store,
       action: outletAction,

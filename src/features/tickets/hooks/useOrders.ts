@@ -7,6 +7,7 @@ import { fetchOrders } from '../../../api/orders';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import type { Schemas } from '../../../api/types';
 import { DAY_MS } from '../../../constants/time';
+import { getCurrentTimeMs } from '../../../store/clock';
 import { useIsSignedIn } from '../../../store/session';
 import { ticketQueryKeys } from './queryKeys';
 
@@ -38,6 +39,6 @@ export function useRecentPendingOrders(): Order[] {
   return orders.filter(
     order =>
       order.status === 'pending' &&
-      Date.now() - Date.parse(order.createdAt) < DAY_MS,
+      getCurrentTimeMs() - Date.parse(order.createdAt) < DAY_MS,
   );
 }

@@ -1,33 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
-import { useServices, type PaymentOutcome } from '../../../services';
+import { useServices } from '../../../services';
+import { useIsSignedIn, useSessionStore } from '../../../store/session';
+import { PaymentError } from '../payment/paymentError';
 import {
-  PaymentError,
-  type PaymentErrorReason,
-} from '../payment/paymentGateway';
+  countNewTickets,
+  resolvePurchaseState,
+  type PurchaseBaseline,
+  type PurchaseState,
+} from '../utils/purchaseState';
 import { syncWallet } from '../wallet/syncWallet';
+import { useWallet } from './useWallet';
 import { useWalletSync } from './useWalletSync';
-
-export type PurchaseState =
-  | {
-      status:
-        'idle' | 'paying' | 'pending' | PaymentOutcome | PaymentErrorReason;
-    }
-  /** A request failed before any payment. */
-  | { status: 'error'; error: unknown };
 
 interface Purchase {
   state: PurchaseState;
   buyProduct: (productId: string, quantity: number) => Promise<void>;
+  refreshWallet: () => void;
   resetState: () => void;
 }
 
 export function usePurchase(): Purchase {
   const navigation = useNavigation();
   const services = useServices();
+  const isSignedIn = useIsSignedIn();
+  const userId = useSessionStore(session => session.userId);
+  const { data: wallet, refetch: rereadWallet } = useWallet();
   const { refetch: refreshWallet } = useWalletSync();
   const [state, setState] = useState<PurchaseState>({ status: 'idle' });
+  const [baseline, setBaseline] = useState<PurchaseBaseline | null>(null);
 
   async function runPayment(
     productId: string,
@@ -42,6 +44,12 @@ export function usePurchase(): Purchase {
         return { status: 'idle' };
       }
 
+      setBaseline({
+        userId: useSessionStore.getState().userId,
+        productId,
+        quantity,
+        tickets: (await rereadWallet()).data?.tickets ?? [],
+      });
       const status = await services.paymentGateway.buy(
         productId,
         quantity,
@@ -72,5 +80,14 @@ export function usePurchase(): Purchase {
     },
   );
 
-  return { state, buyProduct, resetState: () => setState({ status: 'idle' }) };
+  const hasTickets =
+    baseline?.userId === userId &&
+    countNewTickets(wallet?.tickets ?? [], baseline) >= baseline.quantity;
+
+  return {
+    state: resolvePurchaseState(state, { hasTickets, isSignedIn }),
+    buyProduct,
+    refreshWallet: () => refreshWallet(),
+    resetState: () => setState({ status: 'idle' }),
+  };
 }

@@ -12,7 +12,6 @@ import {
   isTicketUsable,
   listActiveActivations,
 } from '../utils/ticketState';
-import { findHeldTicket, type HeldTicket } from '../utils/walletSummary';
 import type { Wallet, WalletTicket } from '../wallet/types';
 import { readWallet } from '../wallet/walletStore';
 import { ticketQueryKeys } from './queryKeys';
@@ -49,17 +48,6 @@ export function useIsClockSetBack(): boolean {
     () => isClockSetBack(syncedAtMs, getCurrentTimeMs()),
     true,
   );
-}
-
-/** The ticket to offer instead of a purchase, for an itinerary whose last covered leg starts at `lastBoardingAt`. */
-export function useHeldTicket(
-  lastBoardingAt: string | undefined,
-): HeldTicket | null {
-  const { tickets, nowMs } = useWalletTickets();
-
-  return lastBoardingAt
-    ? findHeldTicket(tickets, Date.parse(lastBoardingAt), nowMs)
-    : null;
 }
 
 /** The number of unused and active tickets, on any device. */

@@ -1,61 +1,92 @@
-import { fetchOrder, submitReceipt } from '../../../api/orders';
+import { isSessionError } from '../../../api/errors';
+import { fetchOrder } from '../../../api/orders';
 import type { Schemas } from '../../../api/types';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
-import type { BillingClient, BillingTransaction } from '../../../services';
+import type { PaymentOutcome, PurchaseResult } from '../../../services';
+import { getCurrentTimeMs } from '../../../store/clock';
+import { PaymentError } from './paymentError';
+import type {
+  SubmissionResult,
+  TransactionSubmitter,
+} from './transactionSubmitter';
+import { cancelUnpaidOrder } from './unpaidOrders';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const POLL_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** Finishing discards the receipt, so it happens only after the server has issued the tickets. */
-export async function trySubmitTransaction(
-  billingClient: BillingClient,
-  { id, orderId, receipt }: BillingTransaction,
-): Promise<boolean> {
-  try {
-    await submitReceipt(orderId, receipt);
-    await billingClient.finishTransaction(id);
-    return true;
-  } catch {
-    return false;
-  }
-}
+type SettlementStatus = SubmissionResult | 'failed';
 
-export async function submitUnfinishedTransactions(
-  billingClient: BillingClient,
-): Promise<void> {
-  for (const transaction of await billingClient.listUnfinishedTransactions()) {
-    await trySubmitTransaction(billingClient, transaction);
-  }
-}
-
-/** The user may have been charged, so an error counts as pending and never as failed. */
+/** The user may have been charged, so an error never counts as failed. */
 async function checkOrderStatus(
-  billingClient: BillingClient,
+  submitter: TransactionSubmitter,
   orderId: string,
-): Promise<Schemas['Order']['status']> {
+): Promise<SettlementStatus> {
   try {
-    await submitUnfinishedTransactions(billingClient);
-    const order = await fetchOrder(orderId);
-    return order.status;
-  } catch {
-    return 'pending';
+    await submitter.submitUnfinishedTransactions();
+    const { status } = await fetchOrder(orderId);
+    return status === 'refunded' ? 'failed' : status;
+  } catch (error) {
+    return isSessionError(error) ? 'sessionEnded' : 'pending';
   }
 }
 
 /** Resolves to `pending` after POLL_TIMEOUT_MS without an outcome. */
-export async function pollOrder(
-  billingClient: BillingClient,
+async function pollOrder(
+  submitter: TransactionSubmitter,
   orderId: string,
-): Promise<'paid' | 'failed' | 'pending'> {
-  const deadlineMs = Date.now() + POLL_TIMEOUT_MS;
+): Promise<SettlementStatus> {
+  const deadlineMs = getCurrentTimeMs() + POLL_TIMEOUT_MS;
 
-  while (Date.now() < deadlineMs) {
+  while (getCurrentTimeMs() < deadlineMs) {
     await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
 
-    const status = await checkOrderStatus(billingClient, orderId);
+    const status = await checkOrderStatus(submitter, orderId);
     if (status !== 'pending') {
-      return status === 'paid' ? 'paid' : 'failed';
+      return status;
     }
   }
   return 'pending';
+}
+
+async function failOrder(
+  orderId: string,
+  reason: Schemas['OrderFailureReason'],
+): Promise<PaymentOutcome> {
+  await cancelUnpaidOrder({ orderId, reason });
+
+  if (reason === 'unavailable') {
+    throw new PaymentError('unavailable');
+  }
+  return reason === 'cancelled' ? 'cancelled' : 'failed';
+}
+
+/** Takes an order from the result of its payment sheet to its outcome. */
+export async function settleOrder(
+  submitter: TransactionSubmitter,
+  orderId: string,
+  result: PurchaseResult,
+  onPending?: () => void,
+): Promise<PaymentOutcome> {
+  let status: SettlementStatus = 'pending';
+
+  if (result.status === 'purchased') {
+    status = await submitter.submitTransaction(result.transaction);
+
+    if (result.transaction.orderId !== orderId) {
+      await cancelUnpaidOrder({ orderId, reason: 'cancelled' });
+      throw new PaymentError('earlierPayment');
+    }
+  } else if (result.status !== 'pending') {
+    return failOrder(orderId, result.status);
+  }
+
+  if (status === 'pending') {
+    onPending?.();
+    status = await pollOrder(submitter, orderId);
+  }
+
+  if (status === 'paid' || status === 'failed') {
+    return status;
+  }
+  throw new PaymentError(status === 'pending' ? 'stillPending' : status);
 }

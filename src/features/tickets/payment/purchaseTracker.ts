@@ -1,3 +1,4 @@
+import type { Schemas } from '../../../api/types';
 import type {
   BillingClient,
   PaymentGateway,
@@ -13,6 +14,17 @@ import {
 
 type PurchaseTracker = Pick<BillingClient, 'purchase'> &
   Pick<PaymentGateway, 'cancelAbandonedOrders'>;
+
+/** Null if the store has charged for `orderId`, or may do so later. */
+function getFailureReason(
+  result: PurchaseResult,
+  orderId: string,
+): Schemas['OrderFailureReason'] | null {
+  if (result.status === 'purchased') {
+    return result.transaction.orderId === orderId ? null : 'cancelled';
+  }
+  return result.status === 'pending' ? null : result.status;
+}
 
 /**
  * After a restart the store lists neither an abandoned payment nor a deferred one. To tell them
@@ -33,11 +45,12 @@ export function createPurchaseTracker(
     await storeUnpaidOrder({ orderId, reason: 'cancelled' });
     const result = await billingClient.purchase(request);
 
-    if (result.status === 'purchased' || result.status === 'pending') {
-      await removeUnpaidOrder(orderId);
-    } else {
-      await storeUnpaidOrder({ orderId, reason: result.status });
+    const reason = getFailureReason(result, orderId);
+    if (reason) {
+      await storeUnpaidOrder({ orderId, reason });
       activeOrderIds.delete(orderId);
+    } else {
+      await removeUnpaidOrder(orderId);
     }
     return result;
   }
@@ -48,10 +61,7 @@ export function createPurchaseTracker(
   }
 
   async function cancelAbandonedOrders(): Promise<void> {
-    // Unreadable storage must not fail the wallet's sync.
-    const unpaidOrders = await listUnpaidOrders().catch(() => []);
-
-    for (const order of unpaidOrders) {
+    for (const order of await listUnpaidOrders()) {
       const { orderId } = order;
 
       if (!activeOrderIds.has(orderId) && !(await hasTransaction(orderId))) {

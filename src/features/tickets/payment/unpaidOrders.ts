@@ -1,9 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getProblemCode } from '../../../api/errors';
 import { cancelOrder } from '../../../api/orders';
 import type { Schemas } from '../../../api/types';
-
-const KEY_PREFIX = 'unpaidOrder:';
+import { createRecordStorage } from './recordStorage';
 
 /** An order for which the store has reported neither a payment nor a deferred one. */
 interface UnpaidOrder {
@@ -11,27 +9,13 @@ interface UnpaidOrder {
   reason: Schemas['OrderFailureReason'];
 }
 
-/** Never rejects, because a storage error must not interrupt a payment. */
-export async function storeUnpaidOrder(order: UnpaidOrder): Promise<void> {
-  await Promise.allSettled([
-    AsyncStorage.setItem(KEY_PREFIX + order.orderId, JSON.stringify(order)),
-  ]);
-}
+const orderStorage = createRecordStorage<UnpaidOrder>('unpaidOrder:');
 
-/** Never rejects, like storeUnpaidOrder. */
-export async function removeUnpaidOrder(orderId: string): Promise<void> {
-  await Promise.allSettled([AsyncStorage.removeItem(KEY_PREFIX + orderId)]);
-}
+export const listUnpaidOrders = orderStorage.listRecords;
+export const removeUnpaidOrder = orderStorage.removeRecord;
 
-export async function listUnpaidOrders(): Promise<UnpaidOrder[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  const values = await Promise.all(
-    keys
-      .filter(key => key.startsWith(KEY_PREFIX))
-      .map(key => AsyncStorage.getItem(key)),
-  );
-
-  return values.flatMap(json => (json === null ? [] : JSON.parse(json)));
+export function storeUnpaidOrder(order: UnpaidOrder): Promise<void> {
+  return orderStorage.storeRecord(order.orderId, order);
 }
 
 /** Never rejects. If the request fails, the order stays stored for another attempt. */

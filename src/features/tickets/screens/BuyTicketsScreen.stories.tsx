@@ -24,7 +24,9 @@ const meta = {
     onFindOutlet: action('onFindOutlet'),
     onOpenHistory: action('onOpenHistory'),
     onPay: action('onPay'),
+    onRefreshWallet: action('onRefreshWallet'),
     onSelectProduct: action('onSelectProduct'),
+    onSignIn: action('onSignIn'),
     onTryAgain: action('onTryAgain'),
   },
 } satisfies Meta<typeof BuyTicketsScreenView>;
@@ -58,6 +60,31 @@ export const Pending: Story = { args: { purchase: { status: 'pending' } } };
 
 export const StillPending: Story = {
   args: { purchase: { status: 'stillPending' } },
+};
+
+export const PaidButNotDownloaded: Story = {
+  args: { purchase: { status: 'notDownloaded' } },
+};
+
+export const PaidWithoutTickets: Story = {
+  args: { purchase: { status: 'unmatched' } },
+};
+
+export const EarlierPaymentFound: Story = {
+  args: { purchase: { status: 'earlierPayment' } },
+};
+
+export const SessionEndedAfterPayment: Story = {
+  args: { purchase: { status: 'sessionEnded' } },
+};
+
+export const SessionEndedBeforePayment: Story = {
+  args: {
+    purchase: {
+      status: 'error',
+      error: new ApiError('problem', { status: 401 }),
+    },
+  },
 };
 
 export const OfflineAtPayment: Story = {

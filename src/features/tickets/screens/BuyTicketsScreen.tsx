@@ -59,7 +59,9 @@ export function BuyTicketsScreen({
       onPay={productId =>
         runSignedIn(() => purchase.buyProduct(productId, selection.quantity))
       }
+      onRefreshWallet={purchase.refreshWallet}
       onSelectProduct={productId => updateSelection({ productId })}
+      onSignIn={() => navigation.navigate('SignIn')}
       onTryAgain={returnToForm}
     />
   );

@@ -20,7 +20,7 @@ import {
   PurchaseOutcome,
   type OutcomeStatus,
 } from '../components/PurchaseOutcome';
-import type { PurchaseState } from '../hooks/usePurchase';
+import type { PurchaseState } from '../utils/purchaseState';
 import { formatItems } from '../utils/ticketText';
 import { styles } from './BuyTicketsScreen.styles';
 
@@ -39,7 +39,9 @@ interface BuyTicketsScreenViewProps {
   onFindOutlet: () => void;
   onOpenHistory: () => void;
   onPay: (productId: string) => void;
+  onRefreshWallet: () => void;
   onSelectProduct: (productId: string) => void;
+  onSignIn: () => void;
   onTryAgain: () => void;
 }
 
@@ -91,6 +93,9 @@ export function BuyTicketsScreenView(
           }
           onClose={props.onClose}
           onFindOutlet={props.onFindOutlet}
+          onOpenHistory={props.onOpenHistory}
+          onRefreshWallet={props.onRefreshWallet}
+          onSignIn={props.onSignIn}
           onTryAgain={props.onTryAgain}
         />
       </Screen>

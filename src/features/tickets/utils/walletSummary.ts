@@ -21,12 +21,6 @@ export interface WalletSummary {
   expired: ActivationDetails[];
 }
 
-export interface HeldTicket {
-  ticketId: string;
-  productName: string;
-  isActive: boolean;
-}
-
 function groupTickets(tickets: WalletTicket[]): TicketGroup[] {
   const groups = new Map<string, TicketGroup>();
 
@@ -69,31 +63,4 @@ export function summarizeWallet(
       isActivationExpired(activation, nowMs),
     ),
   };
-}
-
-/**
- * An activation that lasts beyond `lastBoardingAtMs`. Otherwise the unused ticket with the
- * shortest validity, so that no pass is spent while a single trip would do.
- */
-export function findHeldTicket(
-  tickets: WalletTicket[],
-  lastBoardingAtMs: number,
-  nowMs: number,
-): HeldTicket | null {
-  const { active, unused } = summarizeWallet(tickets, nowMs);
-  const activeTicket = active.find(
-    ({ expiresAtMs }) => lastBoardingAtMs < expiresAtMs,
-  )?.ticket;
-  const [unusedTicket] = unused
-    .map(group => group.ticket)
-    .sort((a, b) => a.validityMin - b.validityMin);
-
-  const ticket = activeTicket ?? unusedTicket;
-  return ticket
-    ? {
-        ticketId: ticket.id,
-        productName: ticket.productName,
-        isActive: ticket === activeTicket,
-      }
-    : null;
 }

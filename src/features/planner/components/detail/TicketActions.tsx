@@ -1,61 +1,71 @@
 import Info from 'lucide-react-native/icons/info';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Ticket from 'lucide-react-native/icons/ticket';
+import TicketCheck from 'lucide-react-native/icons/ticket-check';
+import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '../../../../api/types';
 import { Button, IconText } from '../../../../components/ui';
 import { useCurrency } from '../../../../hooks/useCurrency';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { formatPrice } from '../../../../utils/quantityFormat';
-import type { HeldTicket } from '../../../tickets';
+import type { TicketOffer, TicketPurchase } from '../../../tickets';
 import type { Itinerary } from '../../types';
 import { describeUncoveredLegs } from '../../utils/fares';
 
 export interface TicketActionsProps {
   itinerary: Itinerary;
-  heldTicket: HeldTicket | null;
-  onBuyTickets: (requirement: Schemas['TicketRequirement']) => void;
+  ticketOffer: TicketOffer;
+  onBuyTickets: (purchase: TicketPurchase) => void;
   onOpenTicket: (ticketId: string) => void;
 }
 
-/** Offers a ticket that the user holds, else the purchase of those that the itinerary needs. */
+/** Offers a ticket that the user holds, and the purchase of those that are missing. */
 export function TicketActions({
   itinerary,
-  heldTicket,
+  ticketOffer: { heldTicket, purchases },
   onBuyTickets,
   onOpenTicket,
 }: TicketActionsProps): ReactElement {
   const { t } = useTranslation('planner');
   const currency = useCurrency();
   const isLargeText = useIsLargeText();
+  const canOpenTicket =
+    heldTicket !== null && heldTicket.action !== 'validateLater';
 
   return (
     <>
       {!isLargeText && <UncoveredLegsNote itinerary={itinerary} />}
-      {heldTicket ? (
+      {heldTicket?.action === 'validateLater' && (
+        <IconText
+          icon={TicketCheck}
+          color="foregroundSecondary"
+          text={t('ticket.validateLater', { name: heldTicket.productName })}
+        />
+      )}
+      {canOpenTicket && (
         <Button
-          icon={heldTicket.isActive ? QrCode : Ticket}
+          icon={heldTicket.action === 'show' ? QrCode : Ticket}
           label={
-            heldTicket.isActive
+            heldTicket.action === 'show'
               ? t('ticket.show')
               : t('ticket.use', { name: heldTicket.productName })
           }
           onPress={() => onOpenTicket(heldTicket.ticketId)}
         />
-      ) : (
-        itinerary.tickets.map(requirement => (
-          <Button
-            key={requirement.productId}
-            icon={Ticket}
-            label={t('ticket.buy', {
-              count: requirement.qty,
-              price: formatPrice(requirement.totalCents, currency),
-            })}
-            onPress={() => onBuyTickets(requirement)}
-          />
-        ))
       )}
+      {purchases.map(purchase => (
+        <Button
+          key={purchase.productId}
+          variant={canOpenTicket ? 'tinted' : 'filled'}
+          icon={purchase.isAdditional ? TicketPlus : Ticket}
+          label={t(purchase.isAdditional ? 'ticket.buyMore' : 'ticket.buy', {
+            count: purchase.qty,
+            price: formatPrice(purchase.totalCents, currency),
+          })}
+          onPress={() => onBuyTickets(purchase)}
+        />
+      ))}
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   productListFixture,
 } from '../../../../../dev/fixtures/tickets';
 import { privateApiMock, publicApiMock } from '../../../../../dev/testing';
+import { startSession } from '../../../../store/session';
 import { createPaymentGateway } from '../paymentGateway';
 
 const pendingOrder = buildOrder({ id: 'o1', status: 'pending' });
@@ -94,6 +95,46 @@ describe('buy', () => {
 
     expect(mockOnRejected.mock.calls[0][0].reason).toBe('stillPending');
     expect(await billingClient.listUnfinishedTransactions()).toHaveLength(1);
+  });
+
+  it('finishes a transaction that the server keeps for support', async () => {
+    const { gateway, billingClient, server } = createGateway();
+    server.paymentHttpStatus = 202;
+
+    await expect(gateway.buy('single', 2)).rejects.toMatchObject({
+      reason: 'unmatched',
+    });
+
+    expect(await billingClient.listUnfinishedTransactions()).toEqual([]);
+  });
+
+  it('submits an unfinished transaction before it creates the order', async () => {
+    const { gateway, billingClient } = createGateway();
+    const [product] = productListFixture.products;
+    await billingClient.purchase({ orderId: 'o0', product, qty: 1 });
+
+    await gateway.buy('single', 2);
+
+    expect(privateApiMock.history.post.map(({ url }) => url)).toEqual([
+      '/orders/o0/payment',
+      '/orders',
+      '/orders/o1/payment',
+    ]);
+  });
+
+  it("cancels the order when the store returns an earlier order's transaction", async () => {
+    const { gateway, mockPurchase } = createGateway();
+    privateApiMock.onPost('/orders/o0/payment').reply(200);
+    mockPurchase.mockResolvedValue({
+      status: 'purchased',
+      transaction: { id: 't0', orderId: 'o0', receipt: 'receipt-o0' },
+    });
+
+    await expect(gateway.buy('single', 2)).rejects.toMatchObject({
+      reason: 'earlierPayment',
+    });
+
+    expect(listPostedBodies('/orders/o1/cancel')).toHaveLength(1);
   });
 
   it('takes no payment when the server cannot verify receipts', async () => {
@@ -193,6 +234,28 @@ describe('cancelAbandonedOrders', () => {
     await createPaymentGateway(billingClient).cancelAbandonedOrders();
 
     expect(listCancellations()).toEqual([]);
+  });
+
+  it('cancels, after a restart, an order whose response was lost', async () => {
+    const { gateway, billingClient } = createGateway();
+    privateApiMock.onPost('/orders').timeout();
+    await expect(gateway.buy('single', 2)).rejects.toThrow('timeout');
+    privateApiMock.onPost('/orders').reply(201, pendingOrder);
+
+    await createPaymentGateway(billingClient).cancelAbandonedOrders();
+
+    expect(listCancellations()).toEqual([{ reason: 'cancelled' }]);
+  });
+
+  it("does not repeat another user's lost order request", async () => {
+    const { gateway } = createGateway();
+    privateApiMock.onPost('/orders').timeout();
+    await expect(gateway.buy('single', 2)).rejects.toThrow('timeout');
+    startSession({ token: 'other-token', userId: 'other-user' });
+
+    await gateway.cancelAbandonedOrders();
+
+    expect(listPostedBodies('/orders')).toHaveLength(1);
   });
 
   it('repeats a lost cancellation with its reason', async () => {

@@ -4,15 +4,10 @@ import {
   walletTicketFixtures,
 } from '../../../../../dev/fixtures/walletTickets';
 import type { WalletTicket } from '../../wallet/types';
-import { findHeldTicket, summarizeWallet } from '../walletSummary';
+import { summarizeWallet } from '../walletSummary';
 
-const {
-  activeSingle,
-  unusedSingle,
-  secondUnusedSingle,
-  unusedDayPass,
-  startedMulti,
-} = walletTicketFixtures;
+const { activeSingle, unusedSingle, secondUnusedSingle, startedMulti } =
+  walletTicketFixtures;
 
 function parseTime(clockTime: string) {
   return Date.parse(`2027-01-11T${clockTime}+01:00`);
@@ -66,37 +61,5 @@ describe('summarizeWallet', () => {
       ['ticket-single', 2],
       ['new-multi', 1],
     ]);
-  });
-});
-
-describe('findHeldTicket', () => {
-  const nowMs = parseTime('08:12');
-
-  it('offers an active ticket that lasts until the last boarding', () => {
-    expect(
-      findHeldTicket([startedMulti, activeSingle], parseTime('09:00'), nowMs),
-    ).toEqual({
-      ticketId: 'active-single',
-      productName: 'Single ticket',
-      isActive: true,
-    });
-  });
-
-  it('does not offer an active ticket that expires before the last boarding', () => {
-    expect(
-      findHeldTicket([activeSingle], parseTime('09:10'), nowMs),
-    ).toBeNull();
-  });
-
-  it('offers a single trip before a pass', () => {
-    expect(
-      findHeldTicket([unusedDayPass, unusedSingle], parseTime('09:00'), nowMs),
-    ).toMatchObject({ ticketId: 'ticket-single', isActive: false });
-  });
-
-  it('offers an unused ticket, not a purchase, for a boarding after the active one expires', () => {
-    expect(
-      findHeldTicket([activeSingle, unusedSingle], parseTime('17:00'), nowMs),
-    ).toMatchObject({ ticketId: 'ticket-single' });
   });
 });

@@ -1,0 +1,54 @@
+import type { PaymentOutcome } from '../../../services';
+import type { PaymentErrorReason } from '../payment/paymentError';
+import type { WalletTicket } from '../wallet/types';
+
+export type PurchaseState =
+  | {
+      /** `notDownloaded`: the order is paid, but its tickets are not in this device's wallet. */
+      status:
+        | 'idle'
+        | 'paying'
+        | 'pending'
+        | 'notDownloaded'
+        | PaymentOutcome
+        | PaymentErrorReason;
+    }
+  /** A request failed before any payment. */
+  | { status: 'error'; error: unknown };
+
+/** What is being bought, and the wallet's tickets just before the payment. */
+export interface PurchaseBaseline {
+  userId: string | null;
+  productId: string;
+  quantity: number;
+  tickets: WalletTicket[];
+}
+
+export function countNewTickets(
+  tickets: WalletTicket[],
+  baseline: PurchaseBaseline,
+): number {
+  return tickets.filter(
+    ({ id, productId, isOnThisDevice }) =>
+      isOnThisDevice &&
+      productId === baseline.productId &&
+      !baseline.tickets.some(ticket => ticket.id === id),
+  ).length;
+}
+
+/** Updates the gateway's result with what has happened since: it is `paid` only once the wallet has the tickets. */
+export function resolvePurchaseState(
+  state: PurchaseState,
+  { hasTickets, isSignedIn }: { hasTickets: boolean; isSignedIn: boolean },
+): PurchaseState {
+  if (!['paid', 'stillPending', 'sessionEnded'].includes(state.status)) {
+    return state;
+  }
+  if (hasTickets) {
+    return { status: 'paid' };
+  }
+  if (!isSignedIn) {
+    return { status: 'sessionEnded' };
+  }
+  return { status: state.status === 'paid' ? 'notDownloaded' : 'stillPending' };
+}
