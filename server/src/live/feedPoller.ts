@@ -83,11 +83,6 @@ export class FeedPoller<Value> {
     return this.lastResult?.value ?? null;
   }
 
-  /** The last value that was loaded, unless it is stale. */
-  getFreshValue(): Value | null {
-    return this.isStale() ? null : this.getLastValue();
-  }
-
   getHealth(): FeedHealth {
     return {
       state: this.getState(),

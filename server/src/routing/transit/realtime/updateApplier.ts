@@ -1,9 +1,7 @@
-import type {
-  StopTimeUpdate,
-  TripUpdate,
-} from '../../../feeds/gtfs-realtime/tripUpdates.js';
+import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
 import { toScopedId } from '../timetable/ids.js';
 import type { Run } from '../timetable/run.js';
+import type { PatternDefinition } from '../timetable/scheduleBuilder.js';
 import type { Timetable, TimetableFeed } from '../timetable/types.js';
 import {
   type AddedTrip,
@@ -21,7 +19,7 @@ import {
   predictCalls,
   type ScheduledTimes,
 } from './predictCalls.js';
-import { CallState } from './types.js';
+import { CallState, type RunUpdate } from './types.js';
 
 export interface MessageContext {
   timetable: Timetable;
@@ -77,7 +75,7 @@ export class UpdateApplier {
   }
 
   private updateRun(run: Run, update: TripUpdate): void {
-    const { timetable, feed, referenceSeconds } = this.context;
+    const { timetable, referenceSeconds } = this.context;
     const { relationship } = update;
     if (relationship === 'cancelled' || relationship === 'deleted') {
       this.builder.removeRun(run, relationship);
@@ -93,17 +91,9 @@ export class UpdateApplier {
       return;
     }
 
-    const updateByPosition = matchStopTimeUpdates(
-      timetable,
-      feed.id,
-      run.pattern.stops,
-      update.stopTimeUpdates,
+    this.writeCalls(run.pattern, run, update, stops =>
+      this.builder.updateRun(run, stops),
     );
-    const calls = this.builder.updateRun(
-      run,
-      changePlatforms(timetable, feed.id, run.pattern, updateByPosition),
-    );
-    this.writeCalls(run, update, updateByPosition, calls);
   }
 
   /** Adds a trip whose stops and times `update` lists in full. */
@@ -128,35 +118,38 @@ export class UpdateApplier {
       return false;
     }
 
-    const updateByPosition = matchStopTimeUpdates(
-      timetable,
-      feed.id,
-      copy.pattern.stops,
-      update.stopTimeUpdates,
-    );
-    const calls = this.builder.addTrip(
-      copy,
-      changePlatforms(timetable, feed.id, copy.pattern, updateByPosition),
-    );
     const { times } = copy.trip;
     const scheduledTimes: ScheduledTimes = {
       getScheduledArrival: position => times[position].arrivalSeconds,
       getScheduledDeparture: position => times[position].departureSeconds,
     };
-    this.writeCalls(scheduledTimes, update, updateByPosition, calls);
+    this.writeCalls(copy.pattern, scheduledTimes, update, stops =>
+      this.builder.addTrip(copy, stops),
+    );
     return true;
   }
 
+  /** `addRun` adds the run to the overlay, given its stops after platform changes. */
   private writeCalls(
+    pattern: PatternDefinition,
     times: ScheduledTimes,
-    { delaySeconds }: TripUpdate,
-    updateByPosition: (StopTimeUpdate | null)[],
-    calls: CallPredictions,
+    { delaySeconds, stopTimeUpdates }: TripUpdate,
+    addRun: (stops: RunUpdate['stops']) => CallPredictions,
   ): void {
-    if (!this.context.isStale) {
+    const { timetable, feed, isStale } = this.context;
+    const updateByPosition = matchStopTimeUpdates(
+      timetable,
+      feed.id,
+      pattern.stops,
+      stopTimeUpdates,
+    );
+    const calls = addRun(
+      changePlatforms(timetable, feed.id, pattern, updateByPosition),
+    );
+
+    if (!isStale) {
       predictCalls(times, delaySeconds, updateByPosition, calls);
     }
-
     updateByPosition.forEach((update, position) => {
       if (update?.relationship === 'skipped') {
         calls.callStates[position] = CallState.skipped;
