@@ -52,7 +52,7 @@ export async function createServer(
   );
   const databaseMonitor = createDatabaseMonitor({
     database,
-    probedDatabase: bestEffortDatabase,
+    databaseUrl: config.databaseUrl,
     logger,
   });
   const holdCounts = createHoldCounts(bestEffortDatabase, clock);
@@ -136,6 +136,7 @@ export async function createServer(
       shutdownController.abort();
       await Promise.all(periodicRuns);
       await activeRegion.findRuntime()?.close();
+      await databaseMonitor.close();
       await bestEffortDatabase.$client.end();
       await backgroundDatabase.$client.end();
     },

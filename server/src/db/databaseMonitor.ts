@@ -1,9 +1,12 @@
 import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { getErrorMessage } from '../InputError.js';
-import type { Database } from './database.js';
+import { CONNECTION_TIMEOUT_MS, type Database } from './database.js';
 import { getDriverError, isReadOnlyViolation } from './errors.js';
+import { connectPool } from './pool.js';
 import { rateLimits } from './schema/rateLimits.js';
+
+const PROBE_TIMEOUT_MS = 2000;
 
 export const DATABASE_STATES = ['ok', 'readOnly', 'unavailable'] as const;
 
@@ -22,21 +25,32 @@ export interface DatabaseMonitor {
   getState(): DatabaseState;
   getPoolUsage(): PoolUsage;
   probeDatabase(): Promise<void>;
+  close(): Promise<void>;
 }
 
 interface MonitorDependencies {
   /** The pool whose usage is reported. */
   database: Database;
-  /** The pool through which probes go. It must time out quickly. */
-  probedDatabase: Database;
+  databaseUrl: string;
   logger: Logger;
 }
 
 export function createDatabaseMonitor({
   database: { $client: pool },
-  probedDatabase,
+  databaseUrl,
   logger,
 }: MonitorDependencies): DatabaseMonitor {
+  // Probes have their own connection, so that a busy pool is not taken for an outage.
+  const probedDatabase = connectPool(
+    {
+      connectionString: databaseUrl,
+      max: 1,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      statement_timeout: PROBE_TIMEOUT_MS,
+      query_timeout: PROBE_TIMEOUT_MS,
+    },
+    logger,
+  );
   let state: DatabaseState = 'ok';
 
   function setState(nextState: DatabaseState, reason?: string): void {
@@ -48,6 +62,7 @@ export function createDatabaseMonitor({
 
   return {
     getState: () => state,
+    close: () => probedDatabase.$client.end(),
 
     getPoolUsage: () => ({
       maxCount: pool.options.max,
