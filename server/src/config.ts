@@ -60,7 +60,7 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   RATE_LIMIT_PER_SESSION_PER_MINUTE: limitSchema.optional(),
   CODE_LIMIT_PER_ADDRESS_PER_HOUR: limitSchema.default(5),
   CODE_LIMIT_PER_ADDRESS_PER_DAY: limitSchema.default(15),
-  CODE_LIMIT_PER_IP_PER_HOUR: limitSchema.default(100),
+  CODE_LIMIT_PER_IP_PER_HOUR: limitSchema.default(5000),
   PLANNER_THREAD_COUNT: limitSchema.default(
     Math.min(availableParallelism(), MAX_DEFAULT_THREAD_COUNT),
   ),

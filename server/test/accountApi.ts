@@ -13,6 +13,7 @@ const DEFAULT_EMAIL = 'rider@example.org';
 export function createAccountApi(
   database: Database,
   codeLimits: Partial<CodeLimits> = {},
+  mailTimeoutMs?: number,
 ) {
   const sentMails: Mail[] = [];
   const dependencies = {
@@ -25,6 +26,7 @@ export function createAccountApi(
       perIpPerHour: 100,
       ...codeLimits,
     },
+    mailTimeoutMs,
     mailer: {
       async sendMail(mail: Mail) {
         sentMails.push(mail);

@@ -9,7 +9,7 @@ import { createSignedInUser } from '../../test/signedInUser.js';
 import { createTestServer } from '../../test/testServer.js';
 
 const PUBLIC_PATH_PATTERN =
-  /^\/(health|region|plan|itineraries|places|stops|pois|alerts|products|payment-notifications|ticket-keys|auth\/(code|verify))/;
+  /^\/(health|region|plan|itineraries|places|stops|pois|alerts|products|payment-notifications|ticket-keys|auth\/(code|verify)|account\/deletion-status)/;
 
 const server = await createTestServer();
 const { client } = server;

@@ -5,7 +5,10 @@ export interface Mail {
   html: string;
 }
 
+/** The SMTP exchange ended without an answer, so the mail may still be delivered. */
+export class UnconfirmedMailError extends Error {}
+
 export interface Mailer {
-  /** Resolves once the mail server has accepted `mail`, and rejects otherwise. */
+  /** Resolves once the mail server has accepted `mail`. Any rejection but an UnconfirmedMailError means that it was not sent. */
   sendMail(mail: Mail): Promise<void>;
 }

@@ -1,6 +1,6 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type NodemailerError } from 'nodemailer';
 import type { Logger } from 'pino';
-import type { Mailer } from './mailer.js';
+import { UnconfirmedMailError, type Mailer } from './mailer.js';
 
 // Below the app's 10 s request timeout, so that it learns of an unreachable server before it retries.
 const CONNECTION_TIMEOUT_MS = 8000;
@@ -12,6 +12,16 @@ interface SmtpMailerOptions {
   logger: Logger;
 }
 
+/** True if an open connection timed out or broke without an SMTP reply. */
+function isInterruptedExchange(error: NodemailerError): boolean {
+  return (
+    error.responseCode === undefined &&
+    (error.timeoutType === 'SOCKET_TIMEOUT' ||
+      error.code === 'ECONNECTION' ||
+      error.syscall === 'read')
+  );
+}
+
 export function createSmtpMailer({
   smtpUrl,
   from,
@@ -19,6 +29,8 @@ export function createSmtpMailer({
 }: SmtpMailerOptions): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    // Without it, an smtp:// server that offers no STARTTLS receives the password in clear text.
+    requireTLS: new URL(smtpUrl).username !== '',
     dnsTimeout: CONNECTION_TIMEOUT_MS,
     connectionTimeout: CONNECTION_TIMEOUT_MS,
     greetingTimeout: CONNECTION_TIMEOUT_MS,
@@ -27,20 +39,20 @@ export function createSmtpMailer({
 
   return {
     async sendMail(mail) {
-      try {
-        await transport.sendMail({
+      await transport
+        .sendMail({
           ...mail,
           from,
           // RFC 3834: suppresses out-of-office replies.
           headers: { 'Auto-Submitted': 'auto-generated' },
+        })
+        .catch((error: NodemailerError) => {
+          // Only the code is logged: an SMTP reply often quotes the recipient.
+          logger.error({ errorCode: error.code }, 'mail delivery failed');
+          throw isInterruptedExchange(error)
+            ? new UnconfirmedMailError(error.message)
+            : error;
         });
-      } catch (error) {
-        // Only the code is logged: an SMTP reply often quotes the recipient.
-        const errorCode =
-          error instanceof Error && 'code' in error ? error.code : undefined;
-        logger.error({ errorCode }, 'mail delivery failed');
-        throw error;
-      }
     },
   };
 }

@@ -13,12 +13,10 @@ import {
 import { LANGUAGES } from '../../language.js';
 import { bytea } from '../columns.js';
 
-export const UNIQUE_EMAIL_CONSTRAINT = 'users_email_unique';
-
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   /** Trimmed and lower-cased. */
-  email: text().notNull().unique(UNIQUE_EMAIL_CONSTRAINT),
+  email: text().notNull().unique('users_email_unique'),
   displayName: text().notNull().default(''),
   phone: text(),
   createdAt: timestamp({ withTimezone: true }).notNull(),

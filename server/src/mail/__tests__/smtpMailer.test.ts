@@ -3,7 +3,8 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { pino } from 'pino';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { UnconfirmedMailError } from '../mailer.js';
 import { createSmtpMailer } from '../smtpMailer.js';
 
 const mailFixture = {
@@ -14,7 +15,10 @@ const mailFixture = {
 };
 
 /** A mailer connected to a loopback SMTP server that runs until the current test ends. */
-async function createConnectedMailer(options: SMTPServerOptions) {
+async function createConnectedMailer(
+  options: SMTPServerOptions,
+  credentials = '',
+) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -26,7 +30,7 @@ async function createConnectedMailer(options: SMTPServerOptions) {
 
   const logLines: string[] = [];
   const mailer = createSmtpMailer({
-    smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://${credentials}127.0.0.1:${(listener.address() as AddressInfo).port}`,
     from: 'Rivelac <no-reply@example.org>',
     logger: pino({}, { write: line => logLines.push(line) }),
   });
@@ -60,6 +64,34 @@ describe('createSmtpMailer', () => {
     await once(listener.close(), 'close');
 
     await expect(mailer.sendMail(mailFixture)).rejects.toThrow('ECONNREFUSED');
+  });
+
+  it('sends no password to a server without STARTTLS', async () => {
+    const mockOnAuth = vi.fn((_auth, _session, callback) =>
+      callback(null, { user: 'user' }),
+    );
+    const { mailer } = await createConnectedMailer(
+      {
+        disabledCommands: ['STARTTLS'],
+        allowInsecureAuth: true,
+        onAuth: mockOnAuth,
+      },
+      'user:password@',
+    );
+
+    await expect(mailer.sendMail(mailFixture)).rejects.toThrow('STARTTLS');
+
+    expect(mockOnAuth).not.toHaveBeenCalled();
+  });
+
+  it('reports a mail as unconfirmed when the connection closes after its content', async () => {
+    const { mailer, listener } = await createConnectedMailer({
+      onData: stream => stream.resume().on('end', () => socket.destroy()),
+    });
+    const delivery = mailer.sendMail(mailFixture);
+    const [socket] = await once(listener, 'connection');
+
+    await expect(delivery).rejects.toBeInstanceOf(UnconfirmedMailError);
   });
 
   it("logs a refusal without the recipient's address", async () => {

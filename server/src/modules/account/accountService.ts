@@ -1,9 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
 import type { Database, Transaction } from '../../db/database.js';
-import { isUniqueViolation } from '../../db/errors.js';
-import { UNIQUE_EMAIL_CONSTRAINT, users } from '../../db/schema/users.js';
+import { users } from '../../db/schema/users.js';
 import { HttpProblem } from '../../http/problem.js';
-import { createUnauthenticatedProblem } from '../auth/authentication.js';
+import {
+  createUnauthenticatedProblem,
+  lockUser,
+} from '../auth/authentication.js';
 import type { User, UserUpdate } from './schemas.js';
 
 /** `row` is undefined if the account was deleted after the request was authenticated. */
@@ -16,11 +19,18 @@ function serializeUser(row: typeof users.$inferSelect | undefined): User {
   return { id, email, displayName, phone, createdAt: createdAt.toISOString() };
 }
 
+/** Serializes the writes of `email`. PostgreSQL logs the value that violates a unique constraint, so none may. */
+function lockEmail(transaction: Transaction, email: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, `email:${email}`);
+}
+
 export async function upsertUser(
   transaction: Transaction,
   email: string,
   now: Date,
 ): Promise<User> {
+  await lockEmail(transaction, email);
+
   const [row] = await transaction
     .insert(users)
     .values({ email, createdAt: now })
@@ -31,7 +41,7 @@ export async function upsertUser(
 }
 
 export async function getUser(
-  database: Database,
+  database: Database | Transaction,
   userId: string,
 ): Promise<User> {
   const [row] = await database.select().from(users).where(eq(users.id, userId));
@@ -56,25 +66,26 @@ export async function changeEmail(
   transaction: Transaction,
   userId: string,
   email: string,
-): Promise<User> {
-  try {
-    return await updateUser(transaction, userId, { email });
-  } catch (error) {
-    if (isUniqueViolation(error, UNIQUE_EMAIL_CONSTRAINT)) {
-      throw new HttpProblem(
-        409,
-        'email_taken',
-        'email belongs to another account',
-      );
-    }
-    throw error;
-  }
-}
+): Promise<{ user: User; previousEmail: string }> {
+  // In the order of upsertUser, which locks the address and then the user's row.
+  await lockEmail(transaction, email);
+  await lockUser(transaction, userId);
 
-/** One statement: foreign keys delete the user's other rows and set orders.user_id to null. */
-export async function deleteUser(
-  database: Database,
-  userId: string,
-): Promise<void> {
-  await database.delete(users).where(eq(users.id, userId));
+  const otherUserCount = await transaction.$count(
+    users,
+    and(eq(users.email, email), ne(users.id, userId)),
+  );
+  if (otherUserCount > 0) {
+    throw new HttpProblem(
+      409,
+      'email_taken',
+      'email belongs to another account',
+    );
+  }
+
+  const { email: previousEmail } = await getUser(transaction, userId);
+  return {
+    user: await updateUser(transaction, userId, { email }),
+    previousEmail,
+  };
 }

@@ -11,6 +11,8 @@ import {
   verificationHeadersSchema,
 } from '../auth/schemas.js';
 import {
+  deletionStatusRequestSchema,
+  deletionStatusSchema,
   settingsSchema,
   settingsUpdateSchema,
   userSchema,
@@ -45,6 +47,21 @@ export const accountPaths: ZodOpenApiPathsObject = {
       },
     },
   },
+  '/account/deletion-status': {
+    post: {
+      operationId: 'getDeletionStatus',
+      description:
+        'For a device whose token is refused. A POST keeps the user id out of access logs.',
+      requestBody: describeJsonBody(deletionStatusRequestSchema),
+      responses: {
+        200: describeJsonResponse(
+          'isDeleted is false for an unknown id',
+          deletionStatusSchema,
+        ),
+        default: describeProblemResponse(),
+      },
+    },
+  },
   '/account/email/code': {
     post: {
       operationId: 'requestEmailChangeCode',
@@ -52,7 +69,11 @@ export const accountPaths: ZodOpenApiPathsObject = {
       requestBody: describeJsonBody(codeRequestSchema),
       responses: {
         204: { description: 'A code was mailed to the new address' },
-        default: describeProblemResponse('too_many_codes', 'mail_unavailable'),
+        default: describeProblemResponse(
+          'too_many_codes',
+          'mail_unavailable',
+          'mail_delayed',
+        ),
       },
     },
   },
@@ -64,7 +85,12 @@ export const accountPaths: ZodOpenApiPathsObject = {
       requestBody: describeJsonBody(codeVerificationSchema),
       responses: {
         200: describeJsonResponse('The updated user', userSchema),
-        default: describeProblemResponse('invalid_code', 'email_taken'),
+        default: describeProblemResponse(
+          'invalid_code',
+          'code_attempts_exhausted',
+          'too_many_codes',
+          'email_taken',
+        ),
       },
     },
   },

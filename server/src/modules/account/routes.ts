@@ -9,19 +9,20 @@ import {
   verificationHeadersSchema,
 } from '../auth/schemas.js';
 import { sendCode } from '../auth/sendCode.js';
+import { changeEmail, getUser, updateUser } from './accountService.js';
+import { deleteUser, isUserDeleted } from './deletion.js';
+import { buildEmailChangeMail } from './emailChangeMail.js';
 import {
-  changeEmail,
-  deleteUser,
-  getUser,
-  updateUser,
-} from './accountService.js';
-import { settingsUpdateSchema, userUpdateSchema } from './schemas.js';
+  deletionStatusRequestSchema,
+  settingsUpdateSchema,
+  userUpdateSchema,
+} from './schemas.js';
 import { getSettings, updateSettings } from './settingsService.js';
 
 export function createAccountRouter(
   dependencies: EmailCodeDependencies,
 ): Router {
-  const { database, clock } = dependencies;
+  const { database, clock, mailer } = dependencies;
   const router = Router();
   const authenticate = requireSession(dependencies);
 
@@ -38,6 +39,11 @@ export function createAccountRouter(
   router.delete('/account', authenticate, async (request, response) => {
     await deleteUser(database, getSession(request).userId);
     response.status(204).end();
+  });
+
+  router.post('/account/deletion-status', async (request, response) => {
+    const { userId } = deletionStatusRequestSchema.parse(request.body);
+    response.json({ isDeleted: await isUserDeleted(database, userId) });
   });
 
   router.post(
@@ -59,15 +65,24 @@ export function createAccountRouter(
     const { userId } = getSession(request);
     const { email, code } = codeVerificationSchema.parse(request.body);
     const headers = verificationHeadersSchema.parse(request.headers);
-    const user = await redeemCode(
+    const { user, previousEmail } = await redeemCode(
       dependencies,
       {
         scope: { purpose: 'emailChange', email, userId },
         code,
         idempotencyKey: headers['idempotency-key'],
+        ip: request.ip,
       },
       transaction => changeEmail(transaction, userId, email),
     );
+
+    if (previousEmail !== email) {
+      // The previous mailbox may no longer exist. The mailer logs a failure.
+      const language = getRequestLanguage(request);
+      await Promise.allSettled([
+        mailer.sendMail(buildEmailChangeMail(previousEmail, language)),
+      ]);
+    }
     response.json(user);
   });
 

@@ -38,7 +38,15 @@ export const userUpdateSchema = z
   )
   .meta({ id: 'UserUpdate', minProperties: 1 });
 
-const preferencesSchema = z.object({
+export const deletionStatusRequestSchema = z
+  .object({ userId: z.uuid().toLowerCase() })
+  .meta({ id: 'DeletionStatusRequest' });
+
+export const deletionStatusSchema = z
+  .object({ isDeleted: z.boolean() })
+  .meta({ id: 'DeletionStatus' });
+
+export const preferencesSchema = z.object({
   stepFreeDefault: z.boolean(),
   speechRate: z.number().min(0.5).max(2),
   alertsEnabled: z.boolean(),
@@ -64,9 +72,22 @@ export const settingsSchema = z
 
 export const settingsUpdateSchema = preferencesSchema
   .partial()
+  .extend({
+    changedAt: z
+      .partialRecord(
+        preferencesSchema.keyof(),
+        z.iso.datetime({ offset: true }).nullable(),
+      )
+      .optional()
+      .meta({
+        description:
+          'When the user changed each setting; now by default. A setting that was changed later is kept. Null marks the choice of a guest, which applies only if the account has never set it.',
+      }),
+  })
   .meta({ id: 'SettingsUpdate' });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
+export type SettingsUpdate = z.infer<typeof settingsUpdateSchema>;
 export type User = z.infer<typeof userSchema>;
 export type UserUpdate = z.infer<typeof userUpdateSchema>;

@@ -8,12 +8,14 @@ import { computeKeyedHash } from '../../utils/keyedHash.js';
 import type { CodeLimits } from './throttle.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPT_COUNT = 5;
+export const MAX_ATTEMPT_COUNT = 5;
 
 export interface EmailCodeDependencies extends SessionDependencies {
   mailer: Mailer;
   authSecret: string;
   codeLimits: CodeLimits;
+  /** How long a request waits for the SMTP server. Defaults to DEFAULT_MAIL_TIMEOUT_MS. */
+  mailTimeoutMs?: number;
 }
 
 /** What a code proves. It is refused in any other scope. */
@@ -35,22 +37,25 @@ export function canAttemptCode(emailCode: EmailCode, now: Date): boolean {
   );
 }
 
-/** Locks the scope and its newest code until `transaction` ends, and returns that code. */
-export async function lockLatestCode(
+/**
+ * Locks the scope until `transaction` ends, and returns the codes that the user may hold,
+ * newest first: the latest one that was mailed, and any later one whose mail is unconfirmed.
+ */
+export async function lockCurrentCodes(
   transaction: Transaction,
   scopeHash: string,
-): Promise<EmailCode | undefined> {
-  // A row lock alone would not serialize the requests for a scope's first code.
+): Promise<EmailCode[]> {
+  // Row locks alone would not serialize the requests for a scope's first code.
   await acquireAdvisoryLock(transaction, scopeHash);
 
-  const [emailCode] = await transaction
+  const codes = await transaction
     .select()
     .from(emailCodes)
     .where(eq(emailCodes.scopeHash, scopeHash))
     .orderBy(desc(emailCodes.id))
-    .limit(1)
     .for('update');
-  return emailCode;
+  const mailedIndex = codes.findIndex(({ isMailed }) => isMailed);
+  return mailedIndex === -1 ? codes : codes.slice(0, mailedIndex + 1);
 }
 
 export async function deleteExpiredCodes(

@@ -21,7 +21,11 @@ export const authPaths: ZodOpenApiPathsObject = {
       requestBody: describeJsonBody(codeRequestSchema),
       responses: {
         204: { description: 'The same whether or not the account exists' },
-        default: describeProblemResponse('too_many_codes', 'mail_unavailable'),
+        default: describeProblemResponse(
+          'too_many_codes',
+          'mail_unavailable',
+          'mail_delayed',
+        ),
       },
     },
   },
@@ -35,7 +39,24 @@ export const authPaths: ZodOpenApiPathsObject = {
           'A new session. The first sign-in creates the account',
           signInResultSchema,
         ),
-        default: describeProblemResponse('invalid_code'),
+        default: describeProblemResponse(
+          'invalid_code',
+          'code_attempts_exhausted',
+          'too_many_codes',
+        ),
+      },
+    },
+  },
+  '/auth/other-sessions': {
+    delete: {
+      operationId: 'endOtherSessions',
+      security: BEARER_SECURITY,
+      responses: {
+        204: {
+          description:
+            "The user's other tokens get 401 session_ended, except to report a ticket activation or to sign out",
+        },
+        default: describeProblemResponse(),
       },
     },
   },

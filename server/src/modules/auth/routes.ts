@@ -2,7 +2,11 @@ import { Router } from 'express';
 import type { Transaction } from '../../db/database.js';
 import { getRequestLanguage } from '../../http/requestLanguage.js';
 import { upsertUser } from '../account/accountService.js';
-import { getSession, requireSession } from './authentication.js';
+import {
+  getSession,
+  requireCurrentOrEndedSession,
+  requireSession,
+} from './authentication.js';
 import type { EmailCodeDependencies } from './emailCodes.js';
 import { redeemCode } from './redeemCode.js';
 import {
@@ -12,7 +16,12 @@ import {
   type SignInResult,
 } from './schemas.js';
 import { sendCode } from './sendCode.js';
-import { createSession, deleteSession } from './sessions.js';
+import {
+  createSession,
+  deleteExcessSessions,
+  deleteSession,
+  endOtherSessions,
+} from './sessions.js';
 
 async function signInUser(
   transaction: Transaction,
@@ -20,6 +29,7 @@ async function signInUser(
   now: Date,
 ): Promise<SignInResult> {
   const user = await upsertUser(transaction, email, now);
+  await deleteExcessSessions(transaction, user.id);
   return { token: await createSession(transaction, user.id, now), user };
 }
 
@@ -47,16 +57,34 @@ export function createAuthRouter(dependencies: EmailCodeDependencies): Router {
         scope: { purpose: 'signIn', email },
         code,
         idempotencyKey: headers['idempotency-key'],
+        ip: request.ip,
       },
       transaction => signInUser(transaction, email, clock.getCurrentTime()),
     );
     response.json(result);
   });
 
-  router.delete('/auth/session', authenticate, async (request, response) => {
-    await deleteSession(database, getSession(request).id);
-    response.status(204).end();
-  });
+  router.delete(
+    '/auth/session',
+    requireCurrentOrEndedSession(dependencies),
+    async (request, response) => {
+      await deleteSession(database, getSession(request).id);
+      response.status(204).end();
+    },
+  );
+
+  router.delete(
+    '/auth/other-sessions',
+    authenticate,
+    async (request, response) => {
+      await endOtherSessions(
+        database,
+        getSession(request),
+        clock.getCurrentTime(),
+      );
+      response.status(204).end();
+    },
+  );
 
   return router;
 }

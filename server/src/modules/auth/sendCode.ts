@@ -1,26 +1,25 @@
 import { randomInt } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import type { Database } from '../../db/database.js';
 import { emailCodes } from '../../db/schema/emailCodes.js';
 import { HttpProblem } from '../../http/problem.js';
 import type { Language } from '../../language.js';
 import { getClientNetwork } from '../../http/clientNetwork.js';
+import {
+  deliverCode,
+  waitForDelivery,
+  type IssuedCode,
+} from './codeDelivery.js';
 import { buildCodeMail } from './codeMail.js';
 import {
   canAttemptCode,
   CODE_LIFETIME_MINUTES,
   hashScope,
-  lockLatestCode,
+  lockCurrentCodes,
   type CodeScope,
   type EmailCode,
   type EmailCodeDependencies,
 } from './emailCodes.js';
 import { computeKeyedHash } from '../../utils/keyedHash.js';
-import {
-  buildThrottleRules,
-  deleteThrottleEvents,
-  recordThrottleEvents,
-} from './throttle.js';
+import { buildThrottleRules, recordThrottleEvents } from './throttle.js';
 
 const CODE_DIGIT_COUNT = 6;
 // Longer than the app's automatic retry, and no longer than its resend countdown.
@@ -30,12 +29,6 @@ interface CodeRequest {
   scope: CodeScope;
   language: Language;
   ip: string | undefined;
-}
-
-interface IssuedCode {
-  id: number;
-  code: string;
-  throttleEventIds: number[];
 }
 
 function generateCode(): string {
@@ -54,11 +47,11 @@ function isRetry(latestCode: EmailCode, now: Date): boolean {
   );
 }
 
-/** @returns null if the request repeats the one that issued the latest code. */
+/** Returns only `repeatedCodeId` if the request repeats the one that issued the latest code. */
 function issueCode(
   { database, clock, authSecret, codeLimits }: EmailCodeDependencies,
-  { scope, ip }: CodeRequest,
-): Promise<IssuedCode | null> {
+  { scope, language, ip }: CodeRequest,
+): Promise<IssuedCode | { repeatedCodeId: number }> {
   const now = clock.getCurrentTime();
   const scopeHash = hashScope(authSecret, scope);
   const rules = buildThrottleRules(
@@ -69,9 +62,9 @@ function issueCode(
   );
 
   return database.transaction(async transaction => {
-    const latestCode = await lockLatestCode(transaction, scopeHash);
+    const [latestCode] = await lockCurrentCodes(transaction, scopeHash);
     if (latestCode && isRetry(latestCode, now)) {
-      return null;
+      return { repeatedCodeId: latestCode.id };
     }
 
     const throttleEventIds = await recordThrottleEvents(
@@ -86,49 +79,38 @@ function issueCode(
       .values({
         scopeHash,
         codeHash: computeKeyedHash(authSecret, scopeHash, code),
+        isMailed: false,
         createdAt: now,
         expiresAt: new Date(now.getTime() + CODE_LIFETIME_MINUTES * 60_000),
       })
       .returning({ id: emailCodes.id });
-    return { id, code, throttleEventIds };
+    return { id, mail: buildCodeMail(scope, code, language), throttleEventIds };
   });
 }
 
-/** Deletes a code that was not mailed, which makes the previous code of its scope valid again. */
-async function revokeCode(
-  database: Database,
-  { id, throttleEventIds }: IssuedCode,
-): Promise<void> {
-  const [revokedCode] = await database
-    .delete(emailCodes)
-    .where(eq(emailCodes.id, id))
-    .returning();
-
-  // An attempted code stays counted; otherwise an SMTP outage would allow unlimited attempts.
-  if (revokedCode?.failedAttemptCount === 0) {
-    await deleteThrottleEvents(database, throttleEventIds);
-  }
-}
-
-/** Mails a new code, unless the request is a retry. No transaction is open during the SMTP exchange. */
+/** Resolves once the SMTP server has accepted the code's mail. A retry mails nothing and shares the first request's result. */
 export async function sendCode(
   dependencies: EmailCodeDependencies,
   request: CodeRequest,
 ): Promise<void> {
-  const issuedCode = await issueCode(dependencies, request);
-  if (!issuedCode) {
-    return;
-  }
+  const result = await issueCode(dependencies, request);
+  const status =
+    'repeatedCodeId' in result
+      ? await waitForDelivery(dependencies, result.repeatedCodeId)
+      : await deliverCode(dependencies, result);
 
-  const mail = buildCodeMail(request.scope, issuedCode.code, request.language);
-  try {
-    await dependencies.mailer.sendMail(mail);
-  } catch {
-    await revokeCode(dependencies.database, issuedCode);
+  if (status === 'failed') {
     throw new HttpProblem(
       503,
       'mail_unavailable',
       'The SMTP server did not accept the message',
+    );
+  }
+  if (status === 'unconfirmed') {
+    throw new HttpProblem(
+      503,
+      'mail_delayed',
+      'The SMTP server has not confirmed the message. Its code is valid if it arrives',
     );
   }
 }

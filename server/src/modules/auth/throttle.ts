@@ -7,6 +7,8 @@ import { computeKeyedHash } from '../../utils/keyedHash.js';
 
 const HOUR_MS = 60 * 60_000;
 const DAY_MS = 24 * HOUR_MS;
+// Bounds guessing across addresses, which a perIpPerHour sized for a mobile carrier does not.
+const MAX_FAILED_ATTEMPTS_PER_IP_PER_HOUR = 1000;
 
 /** The most codes that may be mailed in each sliding window. Each is at least 1. */
 export interface CodeLimits {
@@ -47,7 +49,18 @@ export function buildThrottleRules(
   ];
 }
 
-async function assertBelowLimit(
+export function buildFailedAttemptRule(
+  authSecret: string,
+  clientNetwork: string,
+): ThrottleRule {
+  return {
+    keyHash: computeKeyedHash(authSecret, 'failedAttempts', clientNetwork),
+    limit: MAX_FAILED_ATTEMPTS_PER_IP_PER_HOUR,
+    windowMs: HOUR_MS,
+  };
+}
+
+export async function assertBelowLimit(
   transaction: Transaction,
   { keyHash, limit }: ThrottleRule,
   now: Date,
@@ -70,7 +83,7 @@ async function assertBelowLimit(
     throw new HttpProblem(
       429,
       'too_many_codes',
-      'Too many codes were requested for this address or from this IP address',
+      'Too many codes were requested or attempted for this address or from this IP address',
       Math.ceil((blockingEvent.expiresAt.getTime() - now.getTime()) / 1000),
     );
   }

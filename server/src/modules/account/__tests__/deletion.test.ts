@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAccountApi } from '../../../../test/accountApi.js';
 import { buildBikeStation } from '../../../../test/bikeStationFixture.js';
@@ -124,5 +125,29 @@ describe('DELETE /account', () => {
         label: 'Line 2',
       }),
     ).rejects.toMatchObject({ status: 401 });
+  });
+});
+
+describe('POST /account/deletion-status', () => {
+  function requestStatus(userId: string) {
+    return client.post('/account/deletion-status').send({ userId });
+  }
+
+  it('reports a deleted account without a token', async () => {
+    const { userId, headers } = await createSignedInUser(api);
+
+    await client.delete('/account').set(headers).expect(204);
+
+    await requestStatus(userId).expect(200, { isDeleted: true });
+  });
+
+  it('does not report an existing account', async () => {
+    const { userId } = await createSignedInUser(api);
+
+    await requestStatus(userId).expect(200, { isDeleted: false });
+  });
+
+  it('does not report an account that a restored backup lacks', async () => {
+    await requestStatus(randomUUID()).expect(200, { isDeleted: false });
   });
 });

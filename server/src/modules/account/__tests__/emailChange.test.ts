@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createAccountApi } from '../../../../test/accountApi.js';
 import { createSignedInUser } from '../../../../test/signedInUser.js';
 import { createTestDatabase } from '../../../../test/testDatabase.js';
@@ -49,6 +50,47 @@ describe('address change', () => {
     const { body } = await changeEmail(user, email, code).expect(409);
 
     expect(body.code).toBe('email_taken');
+  });
+
+  it('tells the previous address, once for a repeated request', async () => {
+    const user = await createSignedInUser(api);
+    const code = await receiveChangeCode(user, 'notified@example.org');
+    const headers = { ...user.headers, 'Idempotency-Key': user.userId };
+
+    await changeEmail({ headers }, 'notified@example.org', code).expect(200);
+    await changeEmail({ headers }, 'notified@example.org', code).expect(200);
+
+    expect(api.sentMails.filter(({ to }) => to === user.email)).toMatchObject([
+      { subject: 'Your Rivelac e-mail address was changed' },
+    ]);
+  });
+
+  it('succeeds when the previous mailbox no longer exists', async () => {
+    const user = await createSignedInUser(api);
+    const code = await receiveChangeCode(user, 'replacement@example.org');
+    vi.spyOn(api.mailer, 'sendMail').mockRejectedValueOnce(new Error('550'));
+
+    await changeEmail(user, 'replacement@example.org', code).expect(200);
+  });
+
+  it('fails no statement, which PostgreSQL would log, when two users claim one address', async () => {
+    const email = 'contested@example.org';
+    const firstUser = await createSignedInUser(api);
+    const secondUser = await createSignedInUser(api);
+    const firstCode = await receiveChangeCode(firstUser, email);
+    const secondCode = await receiveChangeCode(secondUser, email);
+    const mockQuery = vi.spyOn(pg.Client.prototype, 'query');
+    onTestFinished(() => mockQuery.mockRestore());
+
+    const responses = await Promise.all([
+      changeEmail(firstUser, email, firstCode),
+      changeEmail(secondUser, email, secondCode),
+    ]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect(mockQuery.mock.settledResults.map(({ type }) => type)).not.toContain(
+      'rejected',
+    );
   });
 
   it("does not reveal another account's address without its code", async () => {

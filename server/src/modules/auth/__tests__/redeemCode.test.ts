@@ -5,7 +5,8 @@ import {
 } from '../../../../test/accountApi.js';
 import { sendConcurrentRequests } from '../../../../test/concurrentRequests.js';
 import { createTestDatabase } from '../../../../test/testDatabase.js';
-import { emailCodes } from '../../../db/schema/emailCodes.js';
+import { emailCodes, throttleEvents } from '../../../db/schema/emailCodes.js';
+import { buildFailedAttemptRule } from '../throttle.js';
 
 const { database } = await createTestDatabase();
 
@@ -102,6 +103,44 @@ describe('attempt limit', () => {
       await api.verifyCode(code).expect(expectedStatus);
     },
   );
+
+  it('reports from the fifth failure on that a new code is needed', async () => {
+    const api = createAccountApi(database);
+    const incorrectCode = getIncorrectCode(await api.receiveCode());
+    await sendConcurrentRequests(database, 3, () =>
+      api.verifyCode(incorrectCode),
+    );
+
+    const responses = [
+      await api.verifyCode(incorrectCode),
+      await api.verifyCode(incorrectCode),
+      await api.verifyCode(incorrectCode),
+    ];
+
+    expect(responses.map(({ body }) => body.code)).toEqual([
+      'invalid_code',
+      'code_attempts_exhausted',
+      'code_attempts_exhausted',
+    ]);
+  });
+
+  it('refuses an IP address after 1,000 failed attempts in an hour', async () => {
+    const api = createAccountApi(database);
+    const code = await api.receiveCode();
+    const { keyHash } = buildFailedAttemptRule(api.authSecret, '127.0.0.1');
+    await database
+      .insert(throttleEvents)
+      .values(
+        Array(999).fill({
+          keyHash,
+          expiresAt: new Date('2027-01-11T08:00:00Z'),
+        }),
+      );
+
+    await api.verifyCode(getIncorrectCode(code)).expect(422);
+
+    await api.verifyCode(code).expect(429);
+  });
 
   it('compares only 5 of 20 concurrent incorrect codes', async () => {
     await database.delete(emailCodes);

@@ -1,6 +1,10 @@
 import { createHash } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAccountApi } from '../../../../test/accountApi.js';
+import {
+  createSignedInUser,
+  createTestSession,
+} from '../../../../test/signedInUser.js';
 import { createTestDatabase } from '../../../../test/testDatabase.js';
 import { sessions } from '../../../db/schema/sessions.js';
 import { deleteExpiredSessions } from '../sessions.js';
@@ -74,6 +78,20 @@ describe('sessions', () => {
     await api.client.get('/account').set(secondSession.headers).expect(200);
   });
 
+  it('replaces the least recently used of 20 sessions at sign-in', async () => {
+    const api = createAccountApi(database);
+    const { userId, email, headers } = await createSignedInUser(api);
+    api.clock.advanceTime(DAY_MS);
+    await Promise.all(
+      Array.from({ length: 19 }, () => createTestSession(api, userId)),
+    );
+
+    await api.signIn(email);
+
+    await api.client.get('/account').set(headers).expect(401);
+    expect(await database.$count(sessions)).toBe(20);
+  });
+
   it('deletes only the expired sessions in cleanup', async () => {
     const api = createAccountApi(database);
     await api.signIn('expired@example.org');
@@ -85,5 +103,56 @@ describe('sessions', () => {
     expect(await database.select().from(sessions)).toMatchObject([
       { userId: user.id },
     ]);
+  });
+});
+
+describe('DELETE /auth/other-sessions', () => {
+  const api = createAccountApi(database);
+
+  async function endOtherSession() {
+    const currentSession = await createSignedInUser(api);
+    const endedSession = await createTestSession(api, currentSession.userId);
+
+    await api.client
+      .delete('/auth/other-sessions')
+      .set(currentSession.headers)
+      .expect(204);
+    return { currentSession, endedSession };
+  }
+
+  it.each([
+    ['get', '/account'],
+    ['delete', '/account'],
+    ['post', '/account/email/code'],
+    ['delete', '/auth/other-sessions'],
+  ])('makes %s %s refuse the other session', async (method, path) => {
+    const { endedSession } = await endOtherSession();
+
+    const { body } = await api.client[method](path).set(endedSession.headers);
+
+    expect(body).toMatchObject({ status: 401, code: 'session_ended' });
+  });
+
+  it('keeps the calling session', async () => {
+    const { currentSession } = await endOtherSession();
+
+    await api.client.get('/account').set(currentSession.headers).expect(200);
+  });
+
+  it("keeps another user's session", async () => {
+    const otherUser = await createSignedInUser(api);
+
+    await endOtherSession();
+
+    await api.client.get('/account').set(otherUser.headers).expect(200);
+  });
+
+  it('lets the other session sign out', async () => {
+    const { endedSession } = await endOtherSession();
+
+    await api.client
+      .delete('/auth/session')
+      .set(endedSession.headers)
+      .expect(204);
   });
 });
