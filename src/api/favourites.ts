@@ -1,8 +1,21 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
 import { privateClient } from './clients';
 import { getProblemCode } from './errors';
+import { USER_QUERY_KEY } from './queryClient';
+import { PERSISTED_QUERY_OPTIONS } from './queryPersistence';
 import type { Schemas } from './types';
 
-export async function fetchFavourites(): Promise<Schemas['Favourite'][]> {
+export function getFavouritesQueryOptions(
+  userId: string | null,
+): UseQueryOptions<Schemas['Favourite'][]> {
+  return {
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: [USER_QUERY_KEY, 'favourites', userId],
+    queryFn: fetchFavourites,
+  };
+}
+
+async function fetchFavourites(): Promise<Schemas['Favourite'][]> {
   const response =
     await privateClient.get<Schemas['FavouriteList']>('/favourites');
   return response.data.favourites;

@@ -8,9 +8,8 @@ import {
   PrivacyScreen,
   SignInScreen,
 } from '../features/account';
-import { AlertDetailScreen } from '../features/alerts';
+import { AlertDetailScreen, AlertsScreen } from '../features/alerts';
 import { BikeBookingScreen } from '../features/bikes';
-import { AlertsScreen } from '../features/favourites';
 import { OnboardingScreen } from '../features/onboarding';
 import { AddFavouritePlaceScreen } from '../features/places';
 import { ItineraryDetailScreen } from '../features/planner';

@@ -1,10 +1,9 @@
 export { AlertBanner } from './components/AlertBanner';
-export { AlertList } from './components/AlertList';
 export { AlertSummaryCard } from './components/AlertSummaryCard';
-export { AlertsUnavailableState } from './components/AlertsUnavailableState';
 export { StopAlertBanner } from './components/StopAlertBanner';
 export { useAlertNotifications } from './hooks/useAlertNotifications';
-export { useAlertsQuery } from './hooks/useAlertsQuery';
+export { useFavouriteAlerts } from './hooks/useFavouriteAlerts';
 export { AlertDetailScreen } from './screens/AlertDetailScreen';
+export { AlertsScreen } from './screens/AlertsScreen';
 export { syncAlertNotifications } from './utils/alertNotifications';
-export { filterAlertsByLines, groupAlerts } from './utils/alertRules';
+export { groupAlerts } from './utils/alertRules';

@@ -2,7 +2,6 @@ export { FavouriteAlertBanner } from './components/FavouriteAlertBanner';
 export { FavouriteStar } from './components/FavouriteStar';
 export { useFavourites } from './hooks/queries';
 export { useFavouriteToggle } from './hooks/useFavouriteToggle';
-export { AlertsScreen } from './screens/AlertsScreen';
 export { FavouritesScreen } from './screens/FavouritesScreen';
 export type { FavouriteDraft } from './types';
 export {

@@ -11,12 +11,11 @@ import { getErrorKind } from '../../../api/errors';
 import {
   createFavourite,
   deleteFavourite,
-  fetchFavourites,
+  getFavouritesQueryOptions,
   reorderFavourites,
   updateFavourite,
 } from '../../../api/favourites';
-import { queryClient, USER_QUERY_KEY } from '../../../api/queryClient';
-import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
+import { queryClient } from '../../../api/queryClient';
 import { showToast } from '../../../components/ui';
 import { useIsSignedIn, useSessionStore } from '../../../store/session';
 import type { Favourite, FavouriteChange } from '../types';
@@ -41,7 +40,7 @@ interface FavouritesResult {
 }
 
 function getQueryKey(userId: string | null): QueryKey {
-  return [USER_QUERY_KEY, 'favourites', userId];
+  return getFavouritesQueryOptions(userId).queryKey;
 }
 
 /**
@@ -51,10 +50,8 @@ function getQueryKey(userId: string | null): QueryKey {
 export function useFavouritesQuery(): FavouritesResult {
   const userId = useSessionStore(session => session.userId);
   const { data, error, dataUpdatedAt, refetch } = useQuery({
-    queryKey: getQueryKey(userId),
-    queryFn: fetchFavourites,
+    ...getFavouritesQueryOptions(userId),
     enabled: useIsSignedIn(),
-    ...PERSISTED_QUERY_OPTIONS,
   });
   const pendingRequests = useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },

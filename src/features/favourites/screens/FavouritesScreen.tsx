@@ -6,12 +6,12 @@ import type {
   HomeTabScreenProps,
   PlanStackParamList,
 } from '../../../types/navigation';
+import { useFavouriteAlerts } from '../../alerts';
 import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
 import { LiveStopCard } from '../../stops';
 import { RenameDialog } from '../components/edit/RenameDialog';
 import type { TripFavourite } from '../components/list/TripSections';
 import { useFavouritesQuery, useSubmitChange } from '../hooks/queries';
-import { useFavouriteAlerts } from '../hooks/useFavouriteAlerts';
 import { useFavouriteRemoval } from '../hooks/useFavouriteRemoval';
 import { useNotificationSetup } from '../hooks/useNotificationSetup';
 import type { Favourite } from '../types';
@@ -21,8 +21,10 @@ export function FavouritesScreen({
   navigation,
 }: HomeTabScreenProps<'Favourites'>): ReactElement {
   const isSignedIn = useIsSignedIn();
-  const { favourites, error, updatedAtMs } = useFavouritesQuery();
-  const { alerts, isFeedUnavailable, refetch } = useFavouriteAlerts();
+  const favouritesQuery = useFavouritesQuery();
+  const { favourites, error, updatedAtMs } = favouritesQuery;
+  const { alerts, isFeedUnavailable, refetch } =
+    useFavouriteAlerts(favouritesQuery);
   const submitChange = useSubmitChange();
   const removeFavourite = useFavouriteRemoval();
   const notificationSetup = useNotificationSetup();

@@ -14,8 +14,10 @@ import {
 } from '../../../components/ui';
 import { MINUTE_MS } from '../../../constants/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { AlertList, AlertsUnavailableState, groupAlerts } from '../../alerts';
 import { StaleDataBanner } from '../../stops';
+import { AlertList } from '../components/AlertList';
+import { AlertsUnavailableState } from '../components/AlertsUnavailableState';
+import { groupAlerts } from '../utils/alertRules';
 
 interface AlertsViewProps {
   isSignedIn: boolean;

@@ -1,5 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useIsSignedIn } from '../../../store/session';
+import { getFavouritesQueryOptions } from '../../../api/favourites';
+import { useIsSignedIn, useSessionStore } from '../../../store/session';
 import type { RootScreenProps } from '../../../types/navigation';
 import { useFavouriteAlerts } from '../hooks/useFavouriteAlerts';
 import { AlertsView } from './AlertsScreen.view';
@@ -8,7 +10,16 @@ export function AlertsScreen({
   navigation,
 }: RootScreenProps<'Alerts'>): ReactElement {
   const isSignedIn = useIsSignedIn();
-  const { refetch, ...alertState } = useFavouriteAlerts();
+  const userId = useSessionStore(session => session.userId);
+  const favouritesQuery = useQuery({
+    ...getFavouritesQueryOptions(userId),
+    enabled: isSignedIn,
+  });
+  const { refetch, ...alertState } = useFavouriteAlerts({
+    favourites: favouritesQuery.data,
+    error: favouritesQuery.error,
+    refetch: favouritesQuery.refetch,
+  });
 
   return (
     <AlertsView

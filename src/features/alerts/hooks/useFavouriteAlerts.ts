@@ -1,9 +1,15 @@
 import { useMemo } from 'react';
 import type { Schemas } from '../../../api/types';
-import { filterAlertsByLines, useAlertsQuery } from '../../alerts';
-import { useFavouritesQuery } from './queries';
+import { filterAlertsByLines } from '../utils/alertRules';
+import { useAlertsQuery } from './useAlertsQuery';
 
 type Alert = Schemas['Alert'];
+
+interface FavouritesQuery {
+  favourites: Schemas['Favourite'][] | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
 
 interface FavouriteAlerts {
   /** Undefined until the favourites have loaded. */
@@ -19,8 +25,9 @@ interface FavouriteAlerts {
 }
 
 /** The alerts on the user's favourite lines, whether or not their `alertOn` is set. */
-export function useFavouriteAlerts(): FavouriteAlerts {
-  const favouritesQuery = useFavouritesQuery();
+export function useFavouriteAlerts(
+  favouritesQuery: FavouritesQuery,
+): FavouriteAlerts {
   const { favourites } = favouritesQuery;
   const lineIds = useMemo(
     () =>
