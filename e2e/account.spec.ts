@@ -1,6 +1,6 @@
-import { findStoredValues, openAccount } from './support/account';
+import { findStoredValues, openAccount, signOut } from './support/account';
 import { expect, test } from './support/fixtures';
-import { completeSignIn } from './support/signIn';
+import { completeSignIn, openSignIn } from './support/signIn';
 import { buySingleTicket } from './support/tickets';
 import { createEmailAddress } from './support/users';
 
@@ -71,4 +71,47 @@ test('deletes the account after a warning about its unused ticket', async ({
   await expect
     .poll(() => findStoredValues(page, [user.email, user.token, user.id]))
     .toEqual([]);
+});
+
+test('clears the phone and says so when the account is deleted elsewhere', async ({
+  app,
+  page,
+  user,
+}) => {
+  await buySingleTicket(app);
+  await user.api.delete('/account');
+
+  await openAccount(app);
+
+  await expect(
+    app.getByRole('heading', { name: 'Your account has been deleted' }),
+  ).toBeVisible();
+  await expect
+    .poll(() => findStoredValues(page, [user.email, user.token, user.id]))
+    .toEqual([]);
+});
+
+test('sends an offline sign-out and its settings once the connection returns', async ({
+  app,
+  device,
+  user,
+}) => {
+  await openAccount(app);
+  await device.setAirplaneMode(true);
+  await app.getByRole('switch', { name: 'Step-free by default' }).click();
+  await signOut(app);
+
+  await device.setAirplaneMode(false);
+
+  await expect
+    .poll(
+      async () =>
+        (await user.api.get('/account', { validateStatus: null })).status,
+    )
+    .toBe(401);
+  await openSignIn(device);
+  await completeSignIn(device, user.email);
+  await expect(
+    app.getByRole('switch', { name: 'Step-free by default' }),
+  ).toBeChecked();
 });

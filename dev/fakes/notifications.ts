@@ -26,6 +26,7 @@ export const fakeNotifications: NotificationService = {
       useFakeNotificationStore.setState({ latestNotification: notification });
     }
   },
+  dismissAll: async () => dismissLatestNotification(),
   getInitialUrl: async () => useFakeNotificationStore.getState().initialUrl,
   onPress(listener) {
     pressListeners.add(listener);

@@ -6,7 +6,7 @@ export async function openAccount(app: FrameLocator) {
 
 export async function signOut(app: FrameLocator) {
   await openAccount(app);
-  await app.getByRole('button', { name: 'Sign out' }).click();
+  await app.getByRole('button', { name: 'Sign out', exact: true }).click();
   await app
     .getByRole('dialog')
     .getByRole('button', { name: 'Sign out' })

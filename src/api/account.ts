@@ -1,4 +1,4 @@
-import { privateClient } from './clients';
+import { authorizeWith, privateClient, publicClient } from './clients';
 import type { Schemas } from './types';
 
 type User = Schemas['User'];
@@ -16,6 +16,14 @@ export async function patchUser(update: Schemas['UserUpdate']): Promise<User> {
 
 export async function deleteUser(): Promise<void> {
   await privateClient.delete('/account');
+}
+
+export async function fetchIsUserDeleted(userId: string): Promise<boolean> {
+  const response = await publicClient.post<Schemas['DeletionStatus']>(
+    '/account/deletion-status',
+    { userId },
+  );
+  return response.data.isDeleted;
 }
 
 export async function requestEmailChangeCode(email: string): Promise<void> {
@@ -41,10 +49,12 @@ export async function fetchSettings(): Promise<Settings> {
 
 export async function patchSettings(
   update: Schemas['SettingsUpdate'],
+  token: string,
 ): Promise<Settings> {
   const response = await privateClient.patch<Settings>(
     '/account/settings',
     update,
+    authorizeWith(token),
   );
   return response.data;
 }

@@ -1,4 +1,4 @@
-import { privateClient, publicClient } from './clients';
+import { authorizeWith, privateClient, publicClient } from './clients';
 import type { Schemas } from './types';
 
 export async function requestSignInCode(email: string): Promise<void> {
@@ -17,6 +17,10 @@ export async function verifySignInCode(
   return response.data;
 }
 
-export async function revokeSession(): Promise<void> {
-  await privateClient.delete('/auth/session');
+export async function revokeSession(token: string): Promise<void> {
+  await privateClient.delete('/auth/session', authorizeWith(token));
+}
+
+export async function endOtherSessions(): Promise<void> {
+  await privateClient.delete('/auth/other-sessions');
 }

@@ -25,6 +25,13 @@ export function setApiBaseUrl(baseUrl: string): void {
   privateClient.defaults.baseURL = baseUrl;
 }
 
+/** Request options for a `token` that is not the current session's. */
+export function authorizeWith(token: string): {
+  headers: { Authorization: string };
+} {
+  return { headers: { Authorization: `Bearer ${token}` } };
+}
+
 function createClient(): AxiosInstance {
   // React Native sends cookies by default, which a proxy could use to link the two clients.
   const client = axios.create({
@@ -50,7 +57,8 @@ function getAuthorization(): string | null {
 function addAuthorizationHeader(
   config: InternalAxiosRequestConfig,
 ): InternalAxiosRequestConfig {
-  config.headers.set('Authorization', getAuthorization());
+  // A request may name the token of an earlier session.
+  config.headers.set('Authorization', getAuthorization(), false);
   return config;
 }
 

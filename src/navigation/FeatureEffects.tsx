@@ -1,4 +1,9 @@
-import { useSettingsSync } from '../features/account';
+import type { ReactElement } from 'react';
+import {
+  DeletionNotice,
+  useSessionSync,
+  useSettingsSync,
+} from '../features/account';
 import { useAlertNotifications } from '../features/alerts';
 import { usePlannerResets } from '../features/planner';
 import { useAutomaticWalletSync } from '../features/tickets';
@@ -9,12 +14,13 @@ export function FeatureEffects({
   shouldOpenInitialUrl,
 }: {
   shouldOpenInitialUrl: boolean;
-}): null {
+}): ReactElement {
   useDeepLinks(shouldOpenInitialUrl);
   usePlannerResets();
   useAutomaticWalletSync();
+  useSessionSync();
   useSettingsSync();
   useAlertNotifications();
 
-  return null;
+  return <DeletionNotice />;
 }

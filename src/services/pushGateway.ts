@@ -8,7 +8,8 @@ import type { Schemas } from '../api/types';
 import { useSessionStore } from '../store/session';
 import type { AlertHandler, PushGateway } from './interfaces';
 
-const STORAGE_KEY = 'deliveredAlertIds';
+/** Without a user id, it is the key of a list that an earlier release shared between users. */
+const STORAGE_KEY_PREFIX = 'deliveredAlertIds';
 
 // The server filters acknowledged ids, so the device only needs the latest ones.
 const MAX_STORED_ID_COUNT = 500;
@@ -52,9 +53,9 @@ function getSessionToken(): string | null {
 }
 
 async function deliverPendingAlerts(handler: AlertHandler): Promise<void> {
-  const sessionToken = getSessionToken();
+  const { token, userId } = useSessionStore.getState();
   const alerts = await fetchPendingAlerts();
-  if (getSessionToken() !== sessionToken) {
+  if (userId === null || getSessionToken() !== token) {
     return;
   }
 
@@ -62,7 +63,7 @@ async function deliverPendingAlerts(handler: AlertHandler): Promise<void> {
   const deliveredIds: string[] = [];
   for (const alert of alerts) {
     const [delivery] = await Promise.allSettled([
-      deliverAlertOnce(alert, handler),
+      deliverAlertOnce(userId, alert, handler),
     ]);
     if (delivery.status === 'fulfilled') {
       deliveredIds.push(alert.id);
@@ -76,19 +77,40 @@ async function deliverPendingAlerts(handler: AlertHandler): Promise<void> {
 
 /** The stored ids prevent a duplicate when an acknowledgement does not reach the server. */
 async function deliverAlertOnce(
+  userId: string,
   alert: Schemas['Alert'],
   handler: AlertHandler,
 ): Promise<void> {
-  const storedIds: string[] = JSON.parse(
-    (await AsyncStorage.getItem(STORAGE_KEY)) ?? '[]',
-  );
+  const storedIds = await readDeliveredAlertIds(userId);
   if (storedIds.includes(alert.id)) {
     return;
   }
 
   await handler(alert);
   await AsyncStorage.setItem(
-    STORAGE_KEY,
+    getStorageKey(userId),
     JSON.stringify([...storedIds, alert.id].slice(-MAX_STORED_ID_COUNT)),
   );
+}
+
+function getStorageKey(userId: string): string {
+  return `${STORAGE_KEY_PREFIX}.${userId}`;
+}
+
+/** The shared list passes to the first user who reads it. */
+async function readDeliveredAlertIds(userId: string): Promise<string[]> {
+  const sharedJson = await AsyncStorage.getItem(STORAGE_KEY_PREFIX);
+  if (sharedJson !== null) {
+    await AsyncStorage.setItem(getStorageKey(userId), sharedJson);
+    await AsyncStorage.removeItem(STORAGE_KEY_PREFIX);
+  }
+
+  return JSON.parse(
+    (await AsyncStorage.getItem(getStorageKey(userId))) ?? '[]',
+  );
+}
+
+export async function deleteDeliveredAlertIds(userId: string): Promise<void> {
+  await AsyncStorage.removeItem(getStorageKey(userId));
+  await AsyncStorage.removeItem(STORAGE_KEY_PREFIX);
 }

@@ -1,7 +1,11 @@
+export { useSessionSync } from './hooks/useSessionSync';
 export { useSettingsSync } from './hooks/useSettingsSync';
 export { AccountScreen } from './screens/AccountScreen';
 export { AttributionsScreen } from './screens/AttributionsScreen';
 export { ChangeEmailScreen } from './screens/ChangeEmailScreen';
 export { ContactDetailsScreen } from './screens/ContactDetailsScreen';
+export { DeletionNotice } from './screens/DeletionNotice';
 export { PrivacyScreen } from './screens/PrivacyScreen';
 export { SignInScreen } from './screens/SignInScreen';
+export { sendPendingSignOuts } from './store/pendingSignOuts';
+export { detectAccountDeletion } from './utils/accountDeletion';

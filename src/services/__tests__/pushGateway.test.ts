@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildAlert } from '../../../dev/fixtures/alerts';
 import { privateApiMock, signInTestUser } from '../../../dev/testing';
 import { mockPendingAlerts } from '../../../dev/testing/notificationsApiMock';
@@ -88,6 +89,26 @@ describe('poll', () => {
     await gateway.poll();
 
     expect(mockHandler).toHaveBeenCalledTimes(1);
+  });
+
+  it('delivers an alert to a second user of the device', async () => {
+    const { gateway, mockHandler } = createGatewayWithHandler();
+    await gateway.poll();
+
+    startSession({ token: 'second-token', userId: 'second-user' });
+    mockPendingAlerts([floodAlert]);
+    await gateway.poll();
+
+    expect(mockHandler).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not repeat an alert whose id was stored without a user', async () => {
+    await AsyncStorage.setItem('deliveredAlertIds', '["bus:flood"]');
+    const { gateway, mockHandler } = createGatewayWithHandler();
+
+    await gateway.poll();
+
+    expect(mockHandler).not.toHaveBeenCalled();
   });
 
   it('delivers once during concurrent polls', async () => {

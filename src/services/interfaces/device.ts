@@ -45,6 +45,8 @@ export interface LocalNotification {
 
 export interface NotificationService {
   display(notification: LocalNotification): Promise<void>;
+  /** Removes the notifications that are on display. */
+  dismissAll(): Promise<void>;
   /** The URL of the notification whose press launched the app, if any. */
   getInitialUrl(): Promise<string | null>;
   onPress(listener: (url: string) => void): Unsubscribe;

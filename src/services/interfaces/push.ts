@@ -6,7 +6,7 @@ export interface PushGateway {
   /** Registers this installation's `token` for the current session. Idempotent. */
   register(token: string): Promise<void>;
   /**
-   * Replaces the handler. It receives each alert id once per installation,
+   * Replaces the handler. It receives each alert id once per user and installation,
    * and again only if it rejects.
    */
   onAlert(handler: AlertHandler): void;

@@ -38,6 +38,7 @@ export function createNotifications(): NotificationService {
 
   return {
     display: Platform.OS === 'ios' ? displayOnIos : displayOnAndroid,
+    dismissAll: () => notifee.cancelDisplayedNotifications(),
     getInitialUrl,
     onPress(listener) {
       pressListeners.add(listener);

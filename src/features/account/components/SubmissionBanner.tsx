@@ -7,8 +7,8 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { joinSentences } from '../../../utils/textJoin';
 import type { SubmissionStatus } from '../hooks/useSubmission';
 import {
+  describeCodeError,
   describeRequestError,
-  isInvalidCodeError,
   type ErrorText,
 } from '../utils/requestErrors';
 
@@ -34,7 +34,7 @@ export function SubmissionBanner({
       />
     );
   }
-  if (!error || isInvalidCodeError(error)) {
+  if (!error || describeCodeError(error) !== null) {
     return null;
   }
 

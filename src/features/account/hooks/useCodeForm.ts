@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services';
 import { createUuid } from '../../../utils/uuid';
 import { CODE_LENGTH, normalizeCode } from '../utils/fieldRules';
-import { isInvalidCodeError } from '../utils/requestErrors';
+import { describeCodeError } from '../utils/requestErrors';
 import { useSubmission, type SubmissionStatus } from './useSubmission';
 
 export interface CodeForm {
@@ -18,7 +17,6 @@ export interface CodeForm {
 export function useCodeForm(
   verifyCode: (code: string, idempotencyKey: string) => Promise<void>,
 ): CodeForm & { isVerified: boolean; resetForm: () => void } {
-  const { t } = useTranslation('account');
   const { getRandomBytes } = useServices();
   const [idempotencyKey] = useState(() => createUuid(getRandomBytes));
   const form = useForm({
@@ -30,9 +28,10 @@ export function useCodeForm(
     (code: string) => verifyCode(code, idempotencyKey),
     {
       onError(error) {
-        if (isInvalidCodeError(error)) {
+        const message = describeCodeError(error);
+        if (message !== null) {
           form.setValue('code', '');
-          form.setError('code', { message: t('code.invalid') });
+          form.setError('code', { message });
         }
       },
     },

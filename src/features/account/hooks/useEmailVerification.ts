@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
+import { getProblemCode } from '../../../api/errors';
 import type { Schemas } from '../../../api/types';
 import { SECOND_MS } from '../../../constants/time';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { getCurrentTimeMs } from '../../../store/clock';
 import { normalizeEmail } from '../utils/fieldRules';
 import { useCodeForm, type CodeForm } from './useCodeForm';
 import { useSubmission, type SubmissionStatus } from './useSubmission';
@@ -20,6 +22,8 @@ export interface SentCode {
   email: string;
   resendAtMs: number;
   isResent: boolean;
+  /** The server could not confirm the mail. Its code is valid if it arrives. */
+  isDelayed: boolean;
 }
 
 export interface EmailVerification {
@@ -57,18 +61,22 @@ export function useEmailVerification({
   const codeForm = useCodeForm((code, idempotencyKey) =>
     verifyCode({ email: getEmail(), code }, idempotencyKey),
   );
-  const codeRequest = useSubmission(requestCode, {
-    onSuccess(_result, email) {
-      // The field can be edited while the request is pending.
-      setValue('email', email);
-      codeForm.resetForm();
-      setSentCode({
-        email,
-        resendAtMs: Date.now() + RESEND_DELAY_MS,
-        isResent: sentCode !== null,
-      });
+  const codeRequest = useSubmission(
+    (email: string) => requestMail(requestCode, email),
+    {
+      onSuccess({ isDelayed }, email) {
+        // The field can be edited while the request is pending.
+        setValue('email', email);
+        codeForm.resetForm();
+        setSentCode({
+          email,
+          resendAtMs: getCurrentTimeMs() + RESEND_DELAY_MS,
+          isResent: sentCode !== null,
+          isDelayed,
+        });
+      },
     },
-  });
+  );
 
   function onEditEmail(): void {
     codeRequest.clearError();
@@ -92,4 +100,19 @@ export function useEmailVerification({
     isDirty: formState.isDirty,
     isVerified: codeForm.isVerified,
   };
+}
+
+async function requestMail(
+  requestCode: VerificationRequests['requestCode'],
+  email: string,
+): Promise<{ isDelayed: boolean }> {
+  try {
+    await requestCode(email);
+    return { isDelayed: false };
+  } catch (error) {
+    if (getProblemCode(error) === 'mail_delayed') {
+      return { isDelayed: true };
+    }
+    throw error;
+  }
 }

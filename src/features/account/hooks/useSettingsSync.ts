@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { USER_QUERY_KEY } from '../../../api/queryClient';
-import { SECOND_MS } from '../../../constants/time';
 import { useIsSignedIn } from '../../../store/session';
 import { useSettingsStore } from '../../../store/settings';
 import {
@@ -9,19 +8,17 @@ import {
   recordChangeTimes,
   syncSettings,
 } from '../store/settingsSync';
-
-const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+import { SYNC_QUERY_OPTIONS } from '../utils/syncQueryOptions';
 
 /** Syncs at launch, sign-in, reconnection and resume, after each change, and until a sync succeeds. */
 export function useSettingsSync(): void {
   const isSignedIn = useIsSignedIn();
 
   const { refetch } = useQuery({
+    ...SYNC_QUERY_OPTIONS,
     queryKey: [USER_QUERY_KEY, 'settingsSync'],
     queryFn: () => syncSettings().then(() => null),
     enabled: isSignedIn,
-    staleTime: 0,
-    refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : false),
   });
 
   useEffect(

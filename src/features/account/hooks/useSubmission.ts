@@ -1,6 +1,7 @@
 import { useMutation, type MutateOptions } from '@tanstack/react-query';
-import { getErrorKind } from '../../../api/errors';
+import { getErrorKind, isSessionError } from '../../../api/errors';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
+import { useIsSignedIn } from '../../../store/session';
 
 export interface SubmissionStatus {
   isPending: boolean;
@@ -35,6 +36,9 @@ export function useSubmission<Result, Variables = void>(
     Promise.allSettled([mutateAsync(variables, callbacks)]),
   );
 
+  // A new sign-in resolves the error of a refused token.
+  const isErrorResolved = useIsSignedIn() && isSessionError(error);
+
   function clearError(): void {
     if (error) {
       reset();
@@ -42,7 +46,11 @@ export function useSubmission<Result, Variables = void>(
   }
 
   return {
-    status: { isPending, isRetrying: isPending && failureCount > 0, error },
+    status: {
+      isPending,
+      isRetrying: isPending && failureCount > 0,
+      error: isErrorResolved ? null : error,
+    },
     isSuccess,
     submit: runTask,
     clearError,

@@ -4,8 +4,10 @@ import { action } from 'storybook/actions';
 import { userFixture } from '../../../../dev/fixtures/account';
 import { ApiError } from '../../../api/errors';
 import { DEFAULT_SETTINGS } from '../../../store/settings';
+import { DeletedAccountDialog } from '../components/settings/DeletedAccountDialog';
 import { DeletionDialog } from '../components/settings/DeletionDialog';
 import { LanguageSheet } from '../components/settings/LanguageSheet';
+import { OtherDevicesDialog } from '../components/settings/OtherDevicesDialog';
 import { SignOutDialog } from '../components/settings/SignOutDialog';
 import { AccountScreenView } from './AccountScreen.view';
 
@@ -56,6 +58,10 @@ export const SessionExpired: Story = {
   args: { sessionStatus: 'expired', user: undefined },
 };
 
+export const SessionEnded: Story = {
+  args: { sessionStatus: 'ended', user: undefined },
+};
+
 export const UserNotLoaded: Story = { args: { user: undefined } };
 
 export const LongContactDetails: Story = {
@@ -94,6 +100,17 @@ export const SignOutWithTickets = createModalStory(
   <SignOutDialog usableTicketCount={1} isPending={false} {...dialogActions} />,
 );
 
+export const OtherDevices = createModalStory(
+  <OtherDevicesDialog status={idleStatus} {...dialogActions} />,
+);
+
+export const OtherDevicesFailed = createModalStory(
+  <OtherDevicesDialog
+    status={{ ...idleStatus, error: new ApiError('offline') }}
+    {...dialogActions}
+  />,
+);
+
 export const DeletionWithTickets = createModalStory(
   <DeletionDialog
     usableTicketCount={3}
@@ -126,3 +143,22 @@ export const DeletionFailed = createModalStory(
     {...dialogActions}
   />,
 );
+
+export const DeletionCheckFailed = createModalStory(
+  <DeletionDialog
+    usableTicketCount={0}
+    hasCheckFailed
+    status={idleStatus}
+    {...dialogActions}
+  />,
+);
+
+export const DeletedElsewhere: Story = {
+  ...Guest,
+  ...createModalStory(
+    <DeletedAccountDialog
+      onSignIn={action('onSignIn')}
+      onClose={action('onClose')}
+    />,
+  ),
+};

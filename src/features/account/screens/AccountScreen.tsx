@@ -1,12 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../hooks/usePermission';
+import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import { useSpeech } from '../../../hooks/useSpeech';
 import { useSessionStore } from '../../../store/session';
 import { updateSettings, useSettingsStore } from '../../../store/settings';
 import type { HomeTabScreenProps } from '../../../types/navigation';
 import { useUser } from '../hooks/useUser';
-import { DeletionModal, LanguageModal, SignOutModal } from './AccountModals';
+import {
+  DeletionModal,
+  LanguageModal,
+  OtherDevicesModal,
+  SignOutModal,
+} from './AccountModals';
 import {
   AccountScreenView,
   type AccountModalName,
@@ -28,6 +34,8 @@ export function AccountScreen({
     setOpenModal(null);
   }
 
+  useSignOutEffect(closeModal);
+
   return (
     <>
       <AccountScreenView
@@ -44,15 +52,21 @@ export function AccountScreen({
       />
       {openModal === 'language' && <LanguageModal onClose={closeModal} />}
       {openModal === 'signOut' && <SignOutModal onClose={closeModal} />}
+      {openModal === 'otherDevices' && (
+        <OtherDevicesModal onClose={closeModal} />
+      )}
       {openModal === 'deletion' && <DeletionModal onClose={closeModal} />}
     </>
   );
 }
 
 function useSessionStatus(): SessionStatus {
-  return useSessionStore(({ token, userId }) => {
+  return useSessionStore(({ token, userId, endedToken }) => {
     if (token !== null) {
       return 'signedIn';
+    }
+    if (endedToken) {
+      return 'ended';
     }
     return userId === null ? 'guest' : 'expired';
   });

@@ -4,6 +4,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,8 +28,9 @@ import { SignInCard } from '../components/settings/SignInCard';
 import { SpeechRateRow } from '../components/settings/SpeechRateRow';
 import { styles } from './AccountScreen.styles';
 
-export type SessionStatus = 'guest' | 'signedIn' | 'expired';
-export type AccountModalName = 'language' | 'signOut' | 'deletion';
+export type SessionStatus = 'guest' | 'signedIn' | 'expired' | 'ended';
+export type AccountModalName =
+  'language' | 'signOut' | 'otherDevices' | 'deletion';
 
 interface AccountScreenViewProps {
   sessionStatus: SessionStatus;
@@ -60,8 +62,11 @@ export function AccountScreenView(props: AccountScreenViewProps): ReactElement {
       {sessionStatus === 'guest' && (
         <SignInCard onSignIn={() => onNavigate('SignIn')} />
       )}
-      {sessionStatus === 'expired' && (
-        <ExpiredSessionCard onSignIn={() => onNavigate('SignIn')} />
+      {(sessionStatus === 'expired' || sessionStatus === 'ended') && (
+        <ExpiredSessionCard
+          reason={sessionStatus}
+          onSignIn={() => onNavigate('SignIn')}
+        />
       )}
       {sessionStatus === 'signedIn' && (
         <ContactCard user={user} onPress={() => onNavigate('ContactDetails')} />
@@ -177,6 +182,14 @@ function SessionActions({
         trailing={null}
         onPress={() => onOpenModal('signOut')}
       />
+      {sessionStatus === 'signedIn' && (
+        <ListRow
+          icon={Smartphone}
+          title={t('otherDevices.action')}
+          trailing={null}
+          onPress={() => onOpenModal('otherDevices')}
+        />
+      )}
       {sessionStatus === 'signedIn' && (
         <ListRow
           icon={Trash}

@@ -34,13 +34,17 @@ function ContactDetailsEditor({ navigation }: ScreenProps): ReactElement {
     values: user && { displayName: user.displayName, phone: user.phone ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
-  const isDirty = Object.keys(formState.dirtyFields).length > 0;
+  const { dirtyFields } = formState;
+  const isDirty = Object.keys(dirtyFields).length > 0;
 
   const { status, isSuccess, submit } = useSubmission(
     async ({ displayName, phone }: ContactFormValues) => {
+      // An untouched field may have been changed on another device.
       const updatedUser = await patchUser({
-        displayName: normalizeName(displayName),
-        phone: normalizePhone(phone),
+        displayName: dirtyFields.displayName
+          ? normalizeName(displayName)
+          : undefined,
+        phone: dirtyFields.phone ? normalizePhone(phone) : undefined,
       });
       cacheUser(updatedUser);
       showToast({ message: t('contact.saved') });

@@ -1,12 +1,12 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { action } from 'storybook/actions';
 import { userFixture } from '../../../../dev/fixtures/account';
 import { ApiError } from '../../../api/errors';
 import { SECOND_MS } from '../../../constants/time';
-import { isInvalidCodeError } from '../utils/requestErrors';
+import { getCurrentTimeMs } from '../../../store/clock';
+import { describeCodeError } from '../utils/requestErrors';
 import { EmailVerificationView } from './EmailVerification.view';
 
 interface StoryProps {
@@ -16,6 +16,7 @@ interface StoryProps {
   code?: string;
   resendInSeconds: number;
   isResent: boolean;
+  isDelayed: boolean;
   isValidated: boolean;
   isPending: boolean;
   isRetrying: boolean;
@@ -28,23 +29,24 @@ function VerificationWithForms({
   code,
   resendInSeconds,
   isResent,
+  isDelayed,
   isValidated,
   ...status
 }: StoryProps): ReactElement {
-  const { t } = useTranslation('account');
   const emailForm = useForm({ defaultValues: { email } });
   const codeForm = useForm({ defaultValues: { code: code ?? '' } });
   const isCodeStep = code !== undefined;
-  const resendAtMs = Date.now() + resendInSeconds * SECOND_MS;
+  const resendAtMs = getCurrentTimeMs() + resendInSeconds * SECOND_MS;
 
   useEffect(() => {
     if (isValidated) {
       emailForm.trigger();
     }
-    if (isInvalidCodeError(status.error)) {
-      codeForm.setError('code', { message: t('code.invalid') });
+    const message = describeCodeError(status.error);
+    if (message !== null) {
+      codeForm.setError('code', { message });
     }
-  }, [codeForm, emailForm, isValidated, status.error, t]);
+  }, [codeForm, emailForm, isValidated, status.error]);
 
   return (
     <EmailVerificationView
@@ -60,7 +62,7 @@ function VerificationWithForms({
         onChangeText: action('onChangeCode'),
         onSubmit: action('onSubmitCode'),
       }}
-      sentCode={isCodeStep ? { email, resendAtMs, isResent } : null}
+      sentCode={isCodeStep ? { email, resendAtMs, isResent, isDelayed } : null}
       onResend={action('onResend')}
       onEditEmail={action('onEditEmail')}
       onClose={action('onClose')}
@@ -78,6 +80,7 @@ const meta = {
     email: userFixture.email,
     resendInSeconds: 24,
     isResent: false,
+    isDelayed: false,
     isValidated: false,
     ...idleStatus,
   },
@@ -124,6 +127,15 @@ export const CodeInvalid: Story = {
     error: new ApiError('problem', { code: 'invalid_code' }),
   },
 };
+
+export const CodeExhausted: Story = {
+  args: {
+    code: '',
+    error: new ApiError('problem', { code: 'code_attempts_exhausted' }),
+  },
+};
+
+export const CodeDelayed: Story = { args: { code: '', isDelayed: true } };
 
 export const CodeResent: Story = {
   args: { code: '', isResent: true, resendInSeconds: 30 },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { requestSignInCode } from '../../../api/auth';
+import { useServices } from '../../../services';
 import type { RootScreenProps } from '../../../types/navigation';
 import { useEmailVerification } from '../hooks/useEmailVerification';
 import { useGoBackWhen } from '../hooks/useGoBackWhen';
@@ -9,9 +10,11 @@ import { EmailVerificationView } from './EmailVerification.view';
 export function SignInScreen({
   navigation,
 }: RootScreenProps<'SignIn'>): ReactElement {
+  const services = useServices();
   const { verification, isVerified } = useEmailVerification({
     requestCode: requestSignInCode,
-    verifyCode: signIn,
+    verifyCode: (codeVerification, idempotencyKey) =>
+      signIn(services, codeVerification, idempotencyKey),
   });
 
   useGoBackWhen(isVerified);

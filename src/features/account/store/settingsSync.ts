@@ -18,7 +18,7 @@ import {
 interface SyncState {
   /**
    * The values that the server last confirmed; a local value that differs from them is unsynced.
-   * A guest's baseline is the defaults, so signing in sends only what the guest changed.
+   * A guest's baseline is the defaults, so signing in offers only what the guest changed.
    */
   baseline: Partial<Preferences>;
   /** By setting name, the server time of the last change on this device. A guest's changes have none. */
@@ -38,7 +38,21 @@ export const useSyncStore = create<SyncState>()(
 );
 
 export function hasUnsyncedSettings(): boolean {
-  return Object.keys(getUnsyncedChanges()).length > 0;
+  return getSettingsUpdate() !== null;
+}
+
+/** The unsynced settings and their change times, from which the server resolves conflicts. Null if there are none. */
+export function getSettingsUpdate(): Schemas['SettingsUpdate'] | null {
+  const { baseline, changeTimesMs } = useSyncStore.getState();
+  const changes = diffPreferences(readPreferences(), baseline);
+  const changeTimes = Object.keys(changes).map(name => {
+    const timeMs = changeTimesMs[name];
+    return [name, timeMs === undefined ? null : new Date(timeMs).toISOString()];
+  });
+
+  return changeTimes.length > 0
+    ? { ...changes, changedAt: Object.fromEntries(changeTimes) }
+    : null;
 }
 
 export function recordChangeTimes(previousSettings: Settings): void {
@@ -46,39 +60,39 @@ export function recordChangeTimes(previousSettings: Settings): void {
     return;
   }
 
+  // A value that was adopted from the server equals the baseline, and is not the user's change.
+  const { baseline, changeTimesMs } = useSyncStore.getState();
   const changes = diffPreferences(
-    readPreferences(),
-    toPreferences(previousSettings),
+    diffPreferences(readPreferences(), toPreferences(previousSettings)),
+    baseline,
   );
-  const changeTimesMs = { ...useSyncStore.getState().changeTimesMs };
-  for (const name of Object.keys(changes)) {
-    changeTimesMs[name] = getCurrentTimeMs();
-  }
-  useSyncStore.setState({ changeTimesMs });
+  const newTimesMs = Object.fromEntries(
+    Object.keys(changes).map(name => [name, getCurrentTimeMs()]),
+  );
+
+  useSyncStore.setState({ changeTimesMs: { ...changeTimesMs, ...newTimesMs } });
+  removeFromBaseline(changes);
 }
 
-/** Sends the unsynced settings that no later change has superseded, and adopts the server's value for the others. */
+/** Sends the unsynced settings and adopts the server's values, until none is unsynced. */
 export async function syncSettings(): Promise<void> {
   const { token } = useSessionStore.getState();
-
-  const serverSettings = await fetchSettings();
-  if (useSessionStore.getState().token !== token) {
+  if (token === null) {
     return;
   }
-  adoptSettings(serverSettings, getChangesToKeep(serverSettings));
 
-  while (hasUnsyncedSettings()) {
+  do {
     const sentPreferences = readPreferences();
 
-    const updatedSettings = await sendChanges();
+    const serverSettings = await exchangeSettings(token);
     if (useSessionStore.getState().token !== token) {
       return;
     }
     adoptSettings(
-      updatedSettings,
+      serverSettings,
       diffPreferences(readPreferences(), sentPreferences),
     );
-  }
+  } while (hasUnsyncedSettings());
 }
 
 export function resetAccountSettings(): void {
@@ -86,30 +100,15 @@ export function resetAccountSettings(): void {
   writePreferences(DEFAULT_PREFERENCES);
 }
 
-/** Omits a change when the server's value has left the baseline and `updatedAt` is after that change. */
-function getChangesToKeep(
-  serverSettings: Schemas['Settings'],
-): Partial<Preferences> {
-  const { baseline, changeTimesMs } = useSyncStore.getState();
-  const { updatedAt } = serverSettings;
-  const outdatedBaseline = diffPreferences(baseline, serverSettings);
-
-  function isSuperseded(name: string): boolean {
-    const changeTimeMs = changeTimesMs[name];
-
-    return (
-      name in outdatedBaseline &&
-      changeTimeMs !== undefined &&
-      updatedAt !== null &&
-      Date.parse(updatedAt) > changeTimeMs
-    );
+function exchangeSettings(token: string): Promise<Schemas['Settings']> {
+  const update = getSettingsUpdate();
+  if (!update) {
+    return fetchSettings();
   }
 
-  return Object.fromEntries(
-    Object.entries(getUnsyncedChanges()).filter(
-      ([name]) => !isSuperseded(name),
-    ),
-  );
+  // If the response is lost, the server's values are unknown.
+  removeFromBaseline(update);
+  return patchSettings(update, token);
 }
 
 function adoptSettings(
@@ -122,20 +121,11 @@ function adoptSettings(
   writePreferences({ ...baseline, ...localChanges });
 }
 
-function sendChanges(): Promise<Schemas['Settings']> {
-  const changes = getUnsyncedChanges();
-
-  // If the response is lost, the server's value is unknown. Without a baseline
-  // value a setting stays unsynced, even if the user changes it back.
+/** Without a baseline value a setting stays unsynced, even if the user changes it back. */
+function removeFromBaseline(changes: Partial<Preferences>): void {
   useSyncStore.setState(({ baseline }) => ({
     baseline: Object.fromEntries(
       Object.entries(baseline).filter(([name]) => !(name in changes)),
     ),
   }));
-
-  return patchSettings(changes);
-}
-
-function getUnsyncedChanges(): Partial<Preferences> {
-  return diffPreferences(readPreferences(), useSyncStore.getState().baseline);
 }

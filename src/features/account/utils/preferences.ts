@@ -7,7 +7,9 @@ import {
 } from '../../../store/settings';
 
 /** The settings that belong to an account, in the API's format. */
-export type Preferences = Required<Schemas['SettingsUpdate']>;
+export type Preferences = Required<
+  Omit<Schemas['SettingsUpdate'], 'changedAt'>
+>;
 
 export const DEFAULT_PREFERENCES = toPreferences(DEFAULT_SETTINGS);
 

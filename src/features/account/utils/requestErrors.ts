@@ -9,8 +9,18 @@ export interface ErrorText {
   message: string;
 }
 
-export function isInvalidCodeError(error: unknown): boolean {
-  return getProblemCode(error) === 'invalid_code';
+export function isExhaustedCodeError(error: unknown): boolean {
+  return getProblemCode(error) === 'code_attempts_exhausted';
+}
+
+/** The text to show beside the code field, or null if `error` is not about the code. */
+export function describeCodeError(error: unknown): string | null {
+  if (isExhaustedCodeError(error)) {
+    return i18n.t('account:code.exhausted');
+  }
+  return getProblemCode(error) === 'invalid_code'
+    ? i18n.t('account:code.invalid')
+    : null;
 }
 
 export function describeRequestError(error: Error): ErrorText {

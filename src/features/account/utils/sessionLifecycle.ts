@@ -1,6 +1,5 @@
 import { matchQuery } from '@tanstack/react-query';
-import { deleteUser } from '../../../api/account';
-import { revokeSession, verifySignInCode } from '../../../api/auth';
+import { verifySignInCode } from '../../../api/auth';
 import { queryClient } from '../../../api/queryClient';
 import { regionQueryOptions } from '../../../api/region';
 import type { Schemas } from '../../../api/types';
@@ -11,13 +10,18 @@ import {
   startSession,
   useSessionStore,
 } from '../../../store/session';
-import { clearWallet, syncWallet } from '../../tickets';
+import { syncWallet } from '../../tickets';
 import { cacheUser } from '../hooks/useUser';
-import { resetAccountSettings } from '../store/settingsSync';
+import {
+  addPendingSignOut,
+  PENDING_SIGN_OUTS_QUERY_KEY,
+} from '../store/pendingSignOuts';
+import { getSettingsUpdate, resetAccountSettings } from '../store/settingsSync';
 
 const WALLET_SYNC_TIMEOUT_MS = 3 * SECOND_MS;
 
 export async function signIn(
+  services: Services,
   verification: Schemas['CodeVerification'],
   idempotencyKey: string,
 ): Promise<void> {
@@ -26,7 +30,7 @@ export async function signIn(
   // An expired session leaves its user's data on the device.
   const previousUserId = useSessionStore.getState().userId;
   if (previousUserId !== null && previousUserId !== user.id) {
-    clearUserData();
+    clearUserData(services);
   }
 
   startSession({ token, userId: user.id });
@@ -40,25 +44,26 @@ export async function signOut(services: Services): Promise<void> {
     new Promise<void>(resolve => setTimeout(resolve, WALLET_SYNC_TIMEOUT_MS)),
   ]);
 
-  // Not awaited: if it fails, the only copy of the token is erased all the same.
-  Promise.allSettled([revokeSession()]);
-  clearUserData();
-}
-
-/** Erases nothing on the device unless the server confirms the deletion. */
-export async function deleteAccount(services: Services): Promise<void> {
-  const { userId } = useSessionStore.getState();
-
-  await deleteUser();
-  clearUserData();
-  if (userId !== null) {
-    await clearWallet(services, userId);
+  const { token, endedToken } = useSessionStore.getState();
+  const tokenToRevoke = token ?? endedToken;
+  if (tokenToRevoke) {
+    // A keychain failure must not keep the user signed in.
+    await Promise.allSettled([
+      addPendingSignOut(services.secureStorage, {
+        token: tokenToRevoke,
+        settingsUpdate: getSettingsUpdate(),
+      }),
+    ]);
   }
+
+  clearUserData(services);
+  queryClient.invalidateQueries({ queryKey: PENDING_SIGN_OUTS_QUERY_KEY });
 }
 
 /** Private queries and search history are erased by subscribers to the session. */
-function clearUserData(): void {
+export function clearUserData({ notifications }: Services): void {
   clearSession();
+  Promise.allSettled([notifications.dismissAll()]);
   resetAccountSettings();
 
   // Stored public responses reveal the user's positions, stops and lines.

@@ -128,14 +128,12 @@ describe('attempt limit', () => {
     const api = createAccountApi(database);
     const code = await api.receiveCode();
     const { keyHash } = buildFailedAttemptRule(api.authSecret, '127.0.0.1');
-    await database
-      .insert(throttleEvents)
-      .values(
-        Array(999).fill({
-          keyHash,
-          expiresAt: new Date('2027-01-11T08:00:00Z'),
-        }),
-      );
+    await database.insert(throttleEvents).values(
+      Array(999).fill({
+        keyHash,
+        expiresAt: new Date('2027-01-11T08:00:00Z'),
+      }),
+    );
 
     await api.verifyCode(getIncorrectCode(code)).expect(422);
 

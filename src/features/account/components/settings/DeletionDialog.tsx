@@ -5,14 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../../components/modals';
 import { Banner } from '../../../../components/ui';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
+import { joinSentences } from '../../../../utils/textJoin';
 import type { SubmissionStatus } from '../../hooks/useSubmission';
 import { SubmissionBanner } from '../SubmissionBanner';
 
 interface DeletionDialogProps {
   usableTicketCount: number;
   hasPendingOrder?: boolean;
-  /** Blocks the confirmation, because `hasPendingOrder` may be out of date. */
-  isLoadingOrders?: boolean;
+  /** Blocks the confirmation, because the warnings may be out of date. */
+  isChecking?: boolean;
+  hasCheckFailed?: boolean;
   status: SubmissionStatus;
   onConfirm: () => void;
   onCancel: () => void;
@@ -21,15 +23,25 @@ interface DeletionDialogProps {
 export function DeletionDialog({
   usableTicketCount,
   hasPendingOrder,
-  isLoadingOrders,
+  isChecking,
+  hasCheckFailed,
   status,
   onConfirm,
   onCancel,
 }: DeletionDialogProps): ReactElement {
   const { t } = useTranslation('account');
 
-  // The warning can appear after the screen reader has read past it.
-  useAnnouncement(hasPendingOrder ? t('deletion.pendingOrder') : null);
+  // The warnings can appear after the screen reader has read past them.
+  useAnnouncement(
+    isChecking
+      ? null
+      : joinSentences([
+          usableTicketCount > 0 &&
+            t('usableTickets', { count: usableTicketCount }),
+          hasPendingOrder && t('deletion.pendingOrder'),
+          hasCheckFailed && t('deletion.checkFailed'),
+        ]),
+  );
 
   function cancelUnlessPending(): void {
     if (!status.isPending) {
@@ -44,7 +56,7 @@ export function DeletionDialog({
       confirmLabel={t('deletion.confirm')}
       cancelLabel={t('deletion.cancel')}
       isDestructive
-      isLoading={status.isPending || isLoadingOrders}
+      isLoading={status.isPending || isChecking}
       onConfirm={onConfirm}
       onCancel={cancelUnlessPending}
     >
@@ -62,6 +74,13 @@ export function DeletionDialog({
           icon={Hourglass}
           message={t('deletion.pendingOrder')}
           detail={t('deletion.pendingOrderWarning')}
+        />
+      )}
+      {hasCheckFailed && (
+        <Banner
+          variant="warning"
+          message={t('deletion.checkFailed')}
+          detail={t('deletion.checkFailedWarning')}
         />
       )}
       <SubmissionBanner status={status} />

@@ -6,8 +6,11 @@ import { Button, Card, ListRow } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
 
 export function ExpiredSessionCard({
+  reason,
   onSignIn,
 }: {
+  /** `ended`: by another device. */
+  reason: 'expired' | 'ended';
   onSignIn: () => void;
 }): ReactElement {
   const { t } = useTranslation('account');
@@ -17,8 +20,8 @@ export function ExpiredSessionCard({
       <ListRow
         icon={LockKeyhole}
         tone="warning"
-        title={t('expired.title')}
-        subtitle={t('expired.message')}
+        title={t(`${reason}.title`)}
+        subtitle={t(`${reason}.message`)}
       />
       <Button
         label={t('signIn.action')}

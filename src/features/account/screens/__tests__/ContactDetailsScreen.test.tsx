@@ -17,6 +17,13 @@ beforeEach(async () => {
   await pressControl(/^Contact details/);
 });
 
+async function signInAgain() {
+  await pressControl('Sign in');
+  await enterText('E-mail address', userFixture.email);
+  await pressControl('Send code');
+  await enterText('6-digit code', '123456');
+}
+
 it('closes without a question when nothing was typed', async () => {
   await pressControl('Back');
 
@@ -41,7 +48,7 @@ describe('with a typed name', () => {
 
   it('shows the saved name on Account', async () => {
     privateApiMock
-      .onPatch('/account', { displayName: 'Example Rider', phone: null })
+      .onPatch('/account', { displayName: 'Example Rider' })
       .reply(200, { ...userFixture, displayName: 'Example Rider' });
 
     await pressControl('Save');
@@ -51,6 +58,24 @@ describe('with a typed name', () => {
         name: /^Contact details, Example Rider/,
       }),
     ).toBeOnTheScreen();
+  });
+
+  it('does not send the untouched phone number', async () => {
+    await pressControl('Save');
+
+    expect(privateApiMock.history.patch[0].data).toBe(
+      '{"displayName":"Example Rider"}',
+    );
+  });
+
+  it('reports no failure after a refused save and a new sign-in', async () => {
+    privateApiMock.onPatch('/account').reply(401, { code: 'unauthenticated' });
+    await pressControl('Save');
+
+    await signInAgain();
+
+    await screen.findByLabelText(NAME_LABEL);
+    expect(screen.queryByText(/went wrong|session has/)).not.toBeOnTheScreen();
   });
 
   it('keeps the text when saving fails', async () => {
@@ -89,10 +114,7 @@ describe('with a typed name', () => {
   it('keeps the text through an expired session', async () => {
     act(expireSession);
 
-    await pressControl('Sign in');
-    await enterText('E-mail address', userFixture.email);
-    await pressControl('Send code');
-    await enterText('6-digit code', '123456');
+    await signInAgain();
 
     expect(await screen.findByLabelText(NAME_LABEL)).toHaveDisplayValue(
       'Example Rider',

@@ -96,6 +96,15 @@ describe('address step', () => {
     );
   });
 
+  it('accepts a code without claiming that a delayed mail was sent', async () => {
+    publicApiMock.onPost('/auth/code').reply(503, { code: 'mail_delayed' });
+
+    await pressControl('Send code');
+
+    expect(screen.getByText('The e-mail is delayed')).toBeOnTheScreen();
+    expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
+  });
+
   it('says when the mail could not be sent', async () => {
     publicApiMock.onPost('/auth/code').reply(503, { code: 'mail_unavailable' });
 
@@ -137,6 +146,21 @@ describe('code step', () => {
 
     expect(screen.getByText('Enter all 6 digits')).toBeOnTheScreen();
     expect(listRequests('/auth/verify')).toHaveLength(0);
+  });
+
+  it('offers a new code at once after five wrong ones', async () => {
+    publicApiMock
+      .onPost('/auth/verify')
+      .reply(422, { code: 'code_attempts_exhausted' });
+
+    await enterText('6-digit code', '000000');
+
+    expect(
+      await screen.findByText('Too many wrong codes. Ask for a new one.'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Send a new code' }),
+    ).toBeEnabled();
   });
 
   it('shows "Code not valid" and empties the field for a refused code', async () => {

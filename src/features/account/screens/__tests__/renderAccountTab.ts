@@ -11,6 +11,7 @@ import {
 } from '../../../../../dev/testing';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
+import { setDeletionNoticeVisible } from '../../store/deletionNotice';
 import { resetAccountSettings } from '../../store/settingsSync';
 
 export function mockAccountApi() {
@@ -21,6 +22,10 @@ export function mockAccountApi() {
   publicApiMock
     .onPost('/auth/verify')
     .reply(200, { token: TEST_SESSION.token, user: userFixture });
+  publicApiMock
+    .onPost('/account/deletion-status')
+    .reply(200, { isDeleted: false });
+  privateApiMock.onDelete('/auth/session').reply(204);
   privateApiMock.onGet('/account').reply(200, userFixture);
   privateApiMock.onAny('/account/settings').reply(({ data = '{}' }) => {
     settings = { ...settings, ...JSON.parse(data) };
@@ -35,6 +40,7 @@ async function openAccountTab() {
 
 export async function renderAccountTab({ isSignedIn = true } = {}) {
   resetAccountSettings();
+  setDeletionNoticeVisible(false);
   const app = await renderApp({ isSignedIn });
 
   await openAccountTab();
