@@ -126,6 +126,17 @@ describe('Grand Dole', async () => {
     expect(data.report).toMatchObject({ matchedCount: 24, unmatchedCount: 0 });
   });
 
+  it('stays aboard at Grandes Epenottes, where the way back differs', () => {
+    const { continuations, trips } = data.timetable;
+
+    expect(
+      continuations.map(
+        ({ fromTripIndex, toTripIndex }) =>
+          `${trips[fromTripIndex].id} ${trips[toTripIndex].id}`,
+      ),
+    ).toContain('feed:10103 feed:10104');
+  });
+
   it('shows the predictions at Dole Gare', () => {
     expect(
       listStopDepartures(data, 'DOLGARE1', '2026-10-07T12:55:00Z', 2).map(

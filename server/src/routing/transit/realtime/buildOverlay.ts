@@ -5,6 +5,7 @@ import {
 import { toScopedId } from '../timetable/ids.js';
 import { hasTripHash } from '../timetable/outsideTrips.js';
 import type { Timetable, TimetableFeed } from '../timetable/types.js';
+import { carryDelays } from './carryDelays.js';
 import { dropRepeatedCopies } from './duplicatedTrip.js';
 import { OverlayBuilder } from './overlayBuilder.js';
 import type { RealtimeOverlay, TripUpdateReport } from './types.js';
@@ -61,6 +62,7 @@ export function buildRealtimeOverlay(
       ? applyMessage(timetable, feed, message, builder, nowSeconds)
       : [];
   });
+  carryDelays(timetable, builder);
 
   return { overlay: builder.build(), reports };
 }

@@ -1,6 +1,11 @@
-import type { StopTimeUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
+import type {
+  StopTimeEvent,
+  StopTimeUpdate,
+} from '../../../feeds/gtfs-realtime/tripUpdates.js';
 import { toScopedId } from '../timetable/ids.js';
 import type { PatternStop, Timetable } from '../timetable/types.js';
+
+const NO_EVENT: StopTimeEvent = { timeSeconds: null, delaySeconds: null };
 
 /** A station's id, or that of another of its platforms, matches too: platforms change. */
 function findStopPosition(
@@ -40,7 +45,43 @@ function findSequencePosition(
   }
   return stops.at(expectedPosition)?.stopSequence === stopSequence
     ? expectedPosition
-    : stops.findIndex(stop => stop.stopSequence === stopSequence);
+    : stops.findIndex(
+        stop =>
+          stopSequence >= stop.stopSequence &&
+          stopSequence <= (stop.lastStopSequence ?? stop.stopSequence),
+      );
+}
+
+function selectStatedEvent(...events: StopTimeEvent[]): StopTimeEvent {
+  return (
+    events.find(
+      event => event.timeSeconds !== null || event.delaySeconds !== null,
+    ) ?? NO_EVENT
+  );
+}
+
+/** Of the rows that the import merged into `stop`, the first gives the arrival and the last the departure. */
+function mergeRowUpdate(
+  stop: PatternStop,
+  previous: StopTimeUpdate | null,
+  update: StopTimeUpdate,
+): StopTimeUpdate {
+  const isFirstRow =
+    update.stopSequence === null
+      ? previous === null
+      : update.stopSequence === stop.stopSequence;
+
+  return isFirstRow
+    ? {
+        ...update,
+        arrival: selectStatedEvent(update.arrival, update.departure),
+        departure: NO_EVENT,
+      }
+    : {
+        ...update,
+        arrival: previous?.arrival ?? NO_EVENT,
+        departure: selectStatedEvent(update.departure, update.arrival),
+      };
 }
 
 /** The update at each position of `stops`. */
@@ -69,9 +110,21 @@ export function matchStopTimeUpdates(
         nextPosition,
       );
     }
-    if (position >= 0) {
+    if (position < 0) {
+      continue;
+    }
+
+    const stop = stops[position];
+    if (stop.lastStopSequence === undefined) {
       updateByPosition[position] = update;
       nextPosition = position + 1;
+    } else {
+      updateByPosition[position] = mergeRowUpdate(
+        stop,
+        updateByPosition[position],
+        update,
+      );
+      nextPosition = position;
     }
   }
 

@@ -32,6 +32,10 @@ export class OverlayBuilder {
   /** `nextTripIndex` is the number of trips in the timetable. */
   constructor(private nextTripIndex: number) {}
 
+  hasUpdate({ tripIndex, serviceDay }: RunIdentity): boolean {
+    return this.updates.get(serviceDay)?.has(tripIndex) ?? false;
+  }
+
   removeRun(run: Run, status: 'cancelled' | 'deleted'): void {
     this.addRun(run, status, null).callStates.fill(CallState.skipped);
   }

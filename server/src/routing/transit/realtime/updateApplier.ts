@@ -75,7 +75,7 @@ export class UpdateApplier {
   }
 
   private updateRun(run: Run, update: TripUpdate): void {
-    const { timetable, referenceSeconds } = this.context;
+    const { timetable, feed, referenceSeconds } = this.context;
     const { relationship } = update;
     if (relationship === 'cancelled' || relationship === 'deleted') {
       this.builder.removeRun(run, relationship);
@@ -91,7 +91,12 @@ export class UpdateApplier {
       return;
     }
 
-    this.writeCalls(run.pattern, run, update, stops =>
+    // The run may stand in for the named trip, its duplicate, whose stop_sequence values can differ.
+    const namedTripIndex = timetable.tripIndexById.get(
+      toScopedId(feed.id, update.tripId),
+    );
+    const { patternIndex } = timetable.trips[namedTripIndex ?? run.tripIndex];
+    this.writeCalls(timetable.patterns[patternIndex], run, update, stops =>
       this.builder.updateRun(run, stops),
     );
   }
