@@ -10,6 +10,7 @@ export type ApiErrorKind = 'offline' | 'timeout' | 'problem' | 'server';
 interface ApiErrorDetails {
   status?: number;
   code?: string;
+  field?: string;
   retryAfterSeconds?: number;
 }
 
@@ -18,6 +19,8 @@ export class ApiError extends Error {
   readonly kind: ApiErrorKind;
   readonly status: number | null;
   readonly code: string | null;
+  /** The input at fault, for a code that has several. */
+  readonly field: string | null;
   readonly retryAfterSeconds: number | null;
 
   constructor(kind: ApiErrorKind, details: ApiErrorDetails = {}) {
@@ -26,6 +29,7 @@ export class ApiError extends Error {
     this.kind = kind;
     this.status = details.status ?? null;
     this.code = details.code ?? null;
+    this.field = details.field ?? null;
     this.retryAfterSeconds = details.retryAfterSeconds ?? null;
   }
 }
@@ -47,6 +51,7 @@ export function toApiError({
   return new ApiError(isProblem ? 'problem' : 'server', {
     status,
     code: data?.code,
+    field: data?.field,
     retryAfterSeconds: Number(headers['retry-after']) || undefined,
   });
 }

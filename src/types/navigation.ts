@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Endpoint } from './geometry';
+import type { OpenedTrip } from './trip';
 
 export type PlanStackParamList = {
   /** Each given endpoint replaces that field of the form; the search runs once both are set. */
@@ -25,11 +26,7 @@ export type HomeTabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
-  ItineraryDetail: {
-    itineraryId: string;
-    origin: Endpoint;
-    destination: Endpoint;
-  };
+  ItineraryDetail: OpenedTrip;
   StopTimetable: { stopId: string; lineId?: string };
   /** Without stationId the screen shows the current booking. */
   BikeBooking: { stationId?: string } | undefined;

@@ -1,5 +1,6 @@
 import { i18n } from '../i18n';
 import type { Coordinate, Endpoint, NamedCoordinate } from '../types/geometry';
+import type { Journey } from '../types/trip';
 
 export const CURRENT_POSITION: Endpoint = { kind: 'currentPosition' };
 
@@ -27,4 +28,11 @@ export function isSameEndpoint(first: Endpoint, second: Endpoint): boolean {
   return first.kind === 'place' && second.kind === 'place'
     ? isSameCoordinate(first, second)
     : first.kind === second.kind;
+}
+
+export function isSameJourney(first: Journey, second: Journey): boolean {
+  return (
+    isSameEndpoint(first.origin, second.origin) &&
+    isSameEndpoint(first.destination, second.destination)
+  );
 }

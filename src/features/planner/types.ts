@@ -1,34 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { Schemas } from '../../api/types';
-import type { Endpoint } from '../../types/geometry';
+import type { ColorName } from '../../theme';
+import type { Journey } from '../../types/trip';
+
+export type {
+  Journey,
+  OpenedTrip,
+  TripOptions,
+  TripSearch,
+  TripTime,
+  VehicleMode,
+} from '../../types/trip';
 
 export type Itinerary = Schemas['Itinerary'];
 export type Leg = Schemas['Leg'];
-export type VehicleMode = Exclude<Schemas['LegMode'], 'walk'>;
-
-export interface Journey {
-  origin: Endpoint;
-  destination: Endpoint;
-}
 
 export type EndpointField = keyof Journey;
 
-export type TripTime =
-  { kind: 'now' } | { kind: 'departAt' | 'arriveBy'; dateTime: string };
-
-export interface TripOptions {
-  /** Only the modes that the user has switched. The others follow `isModeEnabled`. */
-  modeChoices: Partial<Record<VehicleMode, boolean>>;
-  stepFree: boolean;
-  hasOwnBike: boolean;
-}
-
-export interface TripSearch extends Journey {
-  time: TripTime;
-  options: TripOptions;
+/** A short fact under a leg or on a card. */
+export interface Note {
+  icon: LucideIcon;
+  text: string;
+  color?: ColorName;
 }
 
 export type ResultsState =
-  | { status: 'searching' | 'samePlace' | 'outsideServiceArea' }
+  | { status: 'searching' | 'samePlace' }
+  | { status: 'outsideServiceArea'; field: EndpointField }
   | { status: 'locationUnavailable'; field: EndpointField }
   | { status: 'error'; error: Error }
   | {

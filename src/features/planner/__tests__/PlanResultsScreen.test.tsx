@@ -4,11 +4,14 @@ import {
   buildBusItinerary,
   buildTripPlan,
 } from '../../../../dev/fixtures/itineraries';
+import { toFixtureInstant } from '../../../../dev/fixtures/legs';
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { queryClient } from '../../../api/queryClient';
 import { MINUTE_MS } from '../../../constants/time';
+import { useClockStore } from '../../../store/clock';
+import { updatePlanForm } from '../store/planForm';
 import {
   getLastPlanParameters,
   listRequests,
@@ -144,4 +147,58 @@ it('shows "No connection" offline, then the results on reconnection', async () =
 
   act(() => updateFakeDevice({ isAirplaneMode: false }));
   expect(await screen.findByText('08:16 – 08:43')).toBeOnTheScreen();
+});
+
+it('counts down on the corrected clock when the phone is 4 minutes fast', async () => {
+  jest.setSystemTime(new Date(toFixtureInstant('08:16')));
+  await renderApp();
+  await act(async () =>
+    useClockStore.setState({ clockOffsetMs: 4 * MINUTE_MS }),
+  );
+
+  await searchTrips();
+
+  expect(screen.getByText(/Leave in 4 min/)).toBeOnTheScreen();
+});
+
+it('offers to change the origin when it is the end that is outside', async () => {
+  publicApiMock
+    .onGet('/plan')
+    .reply(422, { code: 'outside_service_area', field: 'origin' });
+  await renderApp();
+  await searchTrips();
+
+  await pressControl('Change starting point');
+
+  expect(
+    screen.getByRole('heading', { name: 'Starting point' }),
+  ).toBeOnTheScreen();
+});
+
+describe('with a deadline that no trip can make', () => {
+  beforeEach(async () => {
+    const earliestArriveAt = toFixtureInstant('08:43');
+    publicApiMock
+      .onGet('/plan')
+      .reply(200, buildTripPlan([], { earliestArriveAt }));
+    updatePlanForm({
+      time: { kind: 'arriveBy', dateTime: toFixtureInstant('08:30') },
+    });
+    await renderApp();
+    await searchTrips();
+  });
+
+  it('says so and gives the earliest arrival', () => {
+    expect(screen.getByText('Too late to arrive by 08:30')).toBeOnTheScreen();
+    expect(
+      screen.getByText('The earliest arrival is 08:43.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the trips that leave now on request', async () => {
+    await pressControl('Show the next trips');
+
+    expect(getLastPlanParameters().arriveBy).toBe(false);
+    expect(getLastPlanParameters().dateTime).toBeUndefined();
+  });
 });

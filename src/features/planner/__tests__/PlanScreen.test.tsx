@@ -69,6 +69,28 @@ it('plans to arrive by a time on a picked date', async () => {
   });
 });
 
+it('offers no past date in the picker', async () => {
+  await renderApp();
+  await pressControl('Time: Now');
+
+  await pressControl(/^Choose a date/);
+
+  expect(screen.UNSAFE_getByProps({ mode: 'date' }).props.minimumDate).toEqual(
+    new Date('2027-01-11T00:00:00+01:00'),
+  );
+});
+
+it('refuses a deadline that has passed', async () => {
+  await renderApp();
+  await pressControl('Time: Now');
+  await pressControl('Arrive by', 'tab');
+
+  await pressControl('15 minutes earlier');
+
+  expect(screen.getByText('This time has passed')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+});
+
 describe('with a departure at 08:15, chosen at 08:12', () => {
   async function resumeAt(time: string) {
     act(() => focusManager.setFocused(false));

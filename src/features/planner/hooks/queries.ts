@@ -14,6 +14,7 @@ import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import type { Schemas } from '../../../api/types';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { getDeviceTimeMs } from '../../../store/clock';
 import { useSearchHistoryStore } from '../store/searchHistory';
 import type { Itinerary, TripSearch } from '../types';
 
@@ -26,7 +27,7 @@ const ITINERARY_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 queryClient.setQueryDefaults([ITINERARY_KEY], PERSISTED_QUERY_OPTIONS);
 
 /** Carries its own timestamp, because a query's `dataUpdatedAt` is 0 for placeholder data. */
-type TimestampedPlan = Schemas['TripPlan'] & { updatedAt: number };
+type TimestampedPlan = Schemas['TripPlan'] & { deviceUpdatedAt: number };
 
 /** Idle while `parameters` is null. A new position for the same search keeps the previous results meanwhile. */
 export function useTripPlan(
@@ -41,7 +42,7 @@ export function useTripPlan(
     queryFn: parameters
       ? async ({ signal }) => ({
           ...(await fetchTripPlan(parameters, signal)),
-          updatedAt: Date.now(),
+          deviceUpdatedAt: getDeviceTimeMs(),
         })
       : skipToken,
     placeholderData: (previousPlan, previousQuery) =>
@@ -59,15 +60,16 @@ export function useLiveItinerary(
   });
 }
 
+/** Fetches only an itinerary that is missing, as after an app update, which empties the cache. */
 export function useCachedItinerary(itineraryId: string): Itinerary | undefined {
   return useQuery({
     queryKey: [ITINERARY_KEY, itineraryId],
     queryFn: () => fetchItinerary(itineraryId),
-    enabled: false,
+    enabled: query => query.state.data === undefined,
   }).data;
 }
 
-/** Lets the detail of a result open at once, and offline. */
+/** Lets the detail of a result open at once, and offline. `updatedAt` is on the device's clock. */
 export function cacheItinerary(itinerary: Itinerary, updatedAt: number): void {
   const queryKey = [ITINERARY_KEY, itinerary.id];
   const cachedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;

@@ -3,6 +3,7 @@ import type { PlanStackScreenProps } from '../../../types/navigation';
 import { useFavourites } from '../../favourites';
 import type { PlanForm } from '../store/planForm';
 import { toPlanForm } from '../utils/favouriteJourneys';
+import { useStepFreeDefault } from './useTripOptions';
 
 /** Submits the search that another screen passes to Plan, once. */
 export function usePlanRouteParams(
@@ -10,6 +11,7 @@ export function usePlanRouteParams(
   submitForm: (changes: Partial<PlanForm>) => void,
 ): void {
   const { origin, destination, favouriteJourneyId } = route.params ?? {};
+  const stepFreeDefault = useStepFreeDefault();
   const favourite = useFavourites().find(({ id }) => id === favouriteJourneyId);
   const journeyQuery =
     favourite?.kind === 'journey' ? favourite.journeyQuery : undefined;
@@ -22,7 +24,7 @@ export function usePlanRouteParams(
     navigation.replaceParams({});
     submitForm(
       journeyQuery
-        ? toPlanForm(journeyQuery)
+        ? toPlanForm(journeyQuery, stepFreeDefault)
         : {
             ...(origin && { origin }),
             ...(destination && { destination }),
@@ -30,5 +32,12 @@ export function usePlanRouteParams(
             journeyOptions: null,
           },
     );
-  }, [journeyQuery, origin, destination, navigation, submitForm]);
+  }, [
+    journeyQuery,
+    origin,
+    destination,
+    stepFreeDefault,
+    navigation,
+    submitForm,
+  ]);
 }

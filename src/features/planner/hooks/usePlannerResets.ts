@@ -7,6 +7,7 @@ import { resetExpiredTime, resetPlanForm } from '../store/planForm';
 import { useRememberedOptionsStore } from '../store/rememberedOptions';
 import { clearSearchHistory } from '../store/searchHistory';
 import { pruneCachedItineraries, removeCachedPlans } from './queries';
+import { updateTripOptions } from './useTripOptions';
 
 /**
  * Erases searches when their user signs out, resets a past search time on resume,
@@ -21,6 +22,7 @@ export function usePlannerResets(): void {
     () =>
       useSettingsStore.subscribe((settings, previousSettings) => {
         if (settings.stepFreeDefault !== previousSettings.stepFreeDefault) {
+          updateTripOptions({ stepFree: settings.stepFreeDefault });
           useRememberedOptionsStore.setState({ stepFree: null });
         }
       }),

@@ -3,12 +3,14 @@ import { updatePlanForm, usePlanFormStore } from '../store/planForm';
 import { useRememberedOptionsStore } from '../store/rememberedOptions';
 import type { TripOptions } from '../types';
 
+export function useStepFreeDefault(): boolean {
+  return useSettingsStore(settings => settings.stepFreeDefault);
+}
+
 export function useTripOptions(): TripOptions {
   const journeyOptions = usePlanFormStore(form => form.journeyOptions);
   const rememberedOptions = useRememberedOptionsStore();
-  const stepFreeDefault = useSettingsStore(
-    settings => settings.stepFreeDefault,
-  );
+  const stepFreeDefault = useStepFreeDefault();
 
   return (
     journeyOptions ?? {

@@ -1,13 +1,14 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
-import { getProblemCode } from '../../../api/errors';
+import { ApiError } from '../../../api/errors';
 import type { PlanParameters } from '../../../api/plan';
 import { useFreshPosition } from '../../../hooks/useFreshPosition';
+import { correctDeviceTimeMs } from '../../../store/clock';
 import { getDistanceMeters } from '../../../utils/geometry';
-import type { ResultsState, TripSearch } from '../types';
+import type { Itinerary, ResultsState, TripSearch } from '../types';
 import { buildPlanParameters } from '../utils/planParameters';
 import { expireOnTimeStatus } from '../utils/staleRealtime';
-import { useTripPlan } from './queries';
+import { cacheItinerary, useTripPlan } from './queries';
 
 /** Endpoints closer than this are the same place, given the accuracy of a position. */
 const SAME_PLACE_DISTANCE_METERS = 25;
@@ -16,6 +17,8 @@ interface TripResults {
   state: ResultsState;
   refresh: () => Promise<unknown>;
   showPage: (cursor: string) => void;
+  /** Stores one of the results for its detail screen. */
+  cacheResult: (itinerary: Itinerary) => void;
 }
 
 /** A cursor is valid only with the parameters of its search, so a page keeps them. */
@@ -58,12 +61,18 @@ export function useTripResults(search: TripSearch): TripResults {
       return {
         status: 'success',
         plan: { ...query.data, itineraries },
-        updatedAt: query.data.updatedAt,
+        updatedAt: correctDeviceTimeMs(query.data.deviceUpdatedAt),
         refreshError: query.error,
       };
     }
-    if (getProblemCode(query.error) === 'outside_service_area') {
-      return { status: 'outsideServiceArea' };
+    if (
+      query.error instanceof ApiError &&
+      query.error.code === 'outside_service_area'
+    ) {
+      return {
+        status: 'outsideServiceArea',
+        field: query.error.field === 'origin' ? 'origin' : 'destination',
+      };
     }
     return query.error
       ? { status: 'error', error: query.error }
@@ -85,6 +94,8 @@ export function useTripResults(search: TripSearch): TripResults {
   return {
     state: getState(),
     refresh: refreshResults,
+    cacheResult: itinerary =>
+      cacheItinerary(itinerary, query.data?.deviceUpdatedAt ?? 0),
     showPage: cursor =>
       setPage(
         parameters && { searchKey, parameters: { ...parameters, cursor } },

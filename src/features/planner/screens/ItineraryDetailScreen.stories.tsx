@@ -3,13 +3,19 @@ import type { ComponentProps } from 'react';
 import { action } from 'storybook/actions';
 import { buildAlert } from '../../../../dev/fixtures/alerts';
 import {
+  barrierItineraryFixture,
   buildBusItinerary,
+  buildItinerary,
+  buildLegLine,
   buildTransferItinerary,
   journeyFixture,
+  platformChangeItineraryFixture,
+  staysAboardItineraryFixture,
 } from '../../../../dev/fixtures/itineraries';
 import {
   carpoolItineraryFixture,
   carshareItineraryFixture,
+  laterCarshareItineraryFixture,
   onDemandItineraryFixture,
   ownBikeItineraryFixture,
   sharedBikeItineraryFixture,
@@ -17,7 +23,7 @@ import {
   trainItineraryFixture,
   walkItineraryFixture,
 } from '../../../../dev/fixtures/multimodalItineraries';
-import { toFixtureInstant } from '../../../../dev/fixtures/legs';
+import { buildRideLeg, toFixtureInstant } from '../../../../dev/fixtures/legs';
 import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import { walletTicketFixtures } from '../../../../dev/fixtures/walletTickets';
 import { ApiError } from '../../../api/errors';
@@ -56,7 +62,9 @@ const meta = {
   args: {
     itinerary: buildBusItinerary(),
     journey: journeyFixture,
+    time: { kind: 'now' },
     isStepFreeRequested: false,
+    isReplanning: false,
     updatedAt: FIXTURE_NOW.getTime(),
     refreshError: null,
     walletTickets: [],
@@ -173,6 +181,58 @@ export const Disrupted: Story = {
 
 export const Cancelled: Story = {
   args: { itinerary: buildBusItinerary({ trip: { cancelled: true } }) },
+};
+
+export const Departed: Story = {
+  args: {
+    itinerary: buildItinerary([
+      buildRideLeg(
+        buildLegLine('bus', '1', '#D6246E'),
+        ['Thermes', '08:10'],
+        ['Technolac', '08:30'],
+      ),
+    ]),
+  },
+};
+
+export const AfterDeadline: Story = {
+  args: { time: { kind: 'arriveBy', dateTime: toFixtureInstant('08:40') } },
+};
+
+export const BookingClosed: Story = {
+  args: {
+    itinerary: buildItinerary(
+      onDemandItineraryFixture.legs.map(leg => ({
+        ...leg,
+        booking: leg.booking && {
+          ...leg.booking,
+          deadlineAt: toFixtureInstant('08:10'),
+        },
+      })),
+    ),
+  },
+};
+
+export const Barriers: Story = {
+  args: { itinerary: barrierItineraryFixture },
+};
+
+export const PlatformChanged: Story = {
+  args: { itinerary: platformChangeItineraryFixture },
+};
+
+export const StaysAboard: Story = {
+  args: { itinerary: staysAboardItineraryFixture },
+};
+
+export const LaterCarshare: Story = {
+  args: { itinerary: laterCarshareItineraryFixture },
+};
+
+export const RealtimeUnavailable: Story = {
+  args: {
+    itinerary: { ...buildTransferItinerary(), isRealtimeUnavailable: true },
+  },
 };
 
 export const Offline: Story = {

@@ -1,41 +1,42 @@
 import type { ReactElement } from 'react';
 import { useLinks } from '../../../hooks/useLinks';
+import { correctDeviceTimeMs } from '../../../store/clock';
 import type { RootScreenProps } from '../../../types/navigation';
-import { buildJourneyDraft, FavouriteStar } from '../../favourites';
+import {
+  buildJourneyDraft,
+  FavouriteStar,
+  useFavourites,
+} from '../../favourites';
 import { useTicketOffer } from '../../tickets';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
-import { removeCachedPlans, useLiveItinerary } from '../hooks/queries';
-import { useTripOptions } from '../hooks/useTripOptions';
-import { updatePlanForm } from '../store/planForm';
-import { toJourneyQuery } from '../utils/favouriteJourneys';
+import { useLiveItinerary } from '../hooks/queries';
+import { useReplanning } from '../hooks/useReplanning';
+import { useStepFreeDefault, useTripOptions } from '../hooks/useTripOptions';
+import type { TripSearch } from '../types';
+import { getJourneyQuery } from '../utils/favouriteJourneys';
 import { buildShareText } from '../utils/itineraryText';
 import { expireOnTimeStatus } from '../utils/staleRealtime';
-import { getReplanningTime } from '../utils/tripTime';
 import { ItineraryDetailView } from './ItineraryDetailScreen.view';
 
 export function ItineraryDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'ItineraryDetail'>): ReactElement {
-  const { itineraryId, ...journey } = route.params;
+  const { itineraryId, time, options, ...journey } = route.params;
   const { shareText } = useLinks();
-  const options = useTripOptions();
+  const favourites = useFavourites();
+  const stepFreeDefault = useStepFreeDefault();
+  const formOptions = useTripOptions();
+  const search: TripSearch = {
+    ...journey,
+    time: time ?? { kind: 'now' },
+    options: options ?? formOptions,
+  };
   const query = useLiveItinerary(itineraryId);
   const { dataUpdatedAt, error, refetch } = query;
   const itinerary = query.data && expireOnTimeStatus(query.data, query);
   const ticketOffer = useTicketOffer(itinerary);
-
-  function planAgain(): void {
-    removeCachedPlans();
-    updatePlanForm({
-      ...journey,
-      time: getReplanningTime(itinerary?.departAt, new Date()),
-    });
-    navigation.popTo('Home', {
-      screen: 'PlanTab',
-      params: { screen: 'PlanResults', initial: false },
-    });
-  }
+  const { planAgain, isReplanning } = useReplanning(search, itinerary);
 
   if (!itinerary) {
     return (
@@ -52,14 +53,18 @@ export function ItineraryDetailScreen({
     <ItineraryDetailView
       itinerary={itinerary}
       journey={journey}
-      isStepFreeRequested={options.stepFree}
-      updatedAt={dataUpdatedAt}
+      time={search.time}
+      isStepFreeRequested={search.options.stepFree}
+      isReplanning={isReplanning}
+      updatedAt={correctDeviceTimeMs(dataUpdatedAt)}
       refreshError={error}
       onBack={navigation.goBack}
       favouriteButton={
         <FavouriteStar
           variant="floating"
-          draft={buildJourneyDraft(toJourneyQuery(journey, options))}
+          draft={buildJourneyDraft(
+            getJourneyQuery(search, favourites, stepFreeDefault),
+          )}
         />
       }
       ticketOffer={ticketOffer}

@@ -14,6 +14,7 @@ import {
   IconButton,
 } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../theme';
 import { StaleDataBanner } from '../../stops';
@@ -26,15 +27,21 @@ import {
 } from '../components/detail/TicketActions';
 import { Timeline, type TimelineProps } from '../components/detail/Timeline';
 import { ItineraryFacts } from '../components/ItineraryFacts';
+import type { TripTime } from '../types';
+import { COUNTDOWN_INTERVAL_MS } from '../utils/departureText';
 import {
   findItineraryWarning,
   isOutdatedItineraryError,
+  restrictTicketOffer,
 } from '../utils/warnings';
 import { styles } from './ItineraryDetailScreen.styles';
 
 const SHEET_HEIGHT_RATIO = 0.6;
 
 interface ItineraryDetailViewProps extends TimelineProps, TicketActionsProps {
+  /** The time of the search that found the itinerary. */
+  time: TripTime;
+  isReplanning: boolean;
   updatedAt: number;
   refreshError: Error | null;
   favouriteButton?: ReactNode;
@@ -44,6 +51,8 @@ interface ItineraryDetailViewProps extends TimelineProps, TicketActionsProps {
 }
 
 export function ItineraryDetailView({
+  time,
+  isReplanning,
   updatedAt,
   refreshError,
   favouriteButton,
@@ -63,7 +72,12 @@ export function ItineraryDetailView({
     () => buildItineraryMap(itinerary.legs, theme),
     [itinerary.legs, theme],
   );
-  const warning = findItineraryWarning(itinerary, refreshError);
+  const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
+  const tripState = { now, time, refreshError };
+  const warning = findItineraryWarning(itinerary, tripState);
+  const usableOffer = restrictTicketOffer(ticketOffer, itinerary, tripState);
+  const hasTicketActions =
+    usableOffer.heldTicket !== null || usableOffer.purchases.length > 0;
   const planAgainAction = {
     label: t('warnings.planAgain'),
     onPress: onPlanAgain,
@@ -72,17 +86,19 @@ export function ItineraryDetailView({
   useAnnouncement(warning?.message);
 
   function renderFooter(): ReactNode {
-    if (warning?.severity === 'error') {
-      return <Button icon={RotateCw} {...planAgainAction} />;
-    }
-    return (
-      (ticketOffer.heldTicket || ticketOffer.purchases.length > 0) && (
+    if (hasTicketActions) {
+      return (
         <TicketActions
           itinerary={itinerary}
-          ticketOffer={ticketOffer}
+          ticketOffer={usableOffer}
           onBuyTickets={onBuyTickets}
           onOpenTicket={onOpenTicket}
         />
+      );
+    }
+    return (
+      warning && (
+        <Button icon={RotateCw} isLoading={isReplanning} {...planAgainAction} />
       )
     );
   }
@@ -110,13 +126,14 @@ export function ItineraryDetailView({
           <Banner
             variant={warning.severity}
             message={warning.message}
-            action={
-              warning.severity === 'warning' ? planAgainAction : undefined
-            }
+            action={hasTicketActions ? planAgainAction : undefined}
           />
         )}
         {!isOutdatedItineraryError(refreshError) && (
           <StaleDataBanner error={refreshError} updatedAtMs={updatedAt} />
+        )}
+        {itinerary.isRealtimeUnavailable && (
+          <Banner variant="warning" message={t('realtime.unavailable')} />
         )}
         <Timeline {...timelineProps} />
         {isLargeText && <ItineraryFacts itinerary={itinerary} />}

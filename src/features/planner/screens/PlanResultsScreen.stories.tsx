@@ -1,14 +1,19 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
 import {
+  barrierItineraryFixture,
   buildBusItinerary,
   buildTransferItinerary,
   buildTripPlan,
-  journeyFixture,
+  platformChangeItineraryFixture,
+  searchFixture,
+  staysAboardItineraryFixture,
 } from '../../../../dev/fixtures/itineraries';
+import { toFixtureInstant } from '../../../../dev/fixtures/legs';
 import {
   carpoolItineraryFixture,
   carshareItineraryFixture,
+  laterCarshareItineraryFixture,
   onDemandItineraryFixture,
   ownBikeItineraryFixture,
   sharedBikeItineraryFixture,
@@ -37,16 +42,14 @@ const meta = {
   title: 'Planner/Results',
   component: PlanResultsView,
   args: {
-    search: {
-      ...journeyFixture,
-      time: { kind: 'now' },
-      options: { modeChoices: {}, stepFree: false, hasOwnBike: false },
-    },
+    search: searchFixture,
+    stepFreeDefault: false,
     state: successState,
     onBack: action('onBack'),
     onSwap: action('onSwap'),
     onChangeStepFree: action('onChangeStepFree'),
     onShowPage: action('onShowPage'),
+    onShowSoonestTrips: action('onShowSoonestTrips'),
     onOpenItinerary: action('onOpenItinerary'),
     onEditEndpoint: action('onEditEndpoint'),
     onOpenSheet: action('onOpenSheet'),
@@ -71,6 +74,33 @@ export const OtherModes: Story = {
         { ...carshareItineraryFixture, fareEstimateCents: null },
         walkItineraryFixture,
         ownBikeItineraryFixture,
+      ]),
+    },
+  },
+};
+
+export const WithNotes: Story = {
+  args: {
+    stepFreeDefault: true,
+    state: {
+      ...successState,
+      plan: buildTripPlan([
+        platformChangeItineraryFixture,
+        barrierItineraryFixture,
+        laterCarshareItineraryFixture,
+        staysAboardItineraryFixture,
+      ]),
+    },
+  },
+};
+
+export const RealtimeUnavailable: Story = {
+  args: {
+    state: {
+      ...successState,
+      plan: buildTripPlan([
+        { ...buildTransferItinerary(), isRealtimeUnavailable: true },
+        sharedBikeItineraryFixture,
       ]),
     },
   },
@@ -109,7 +139,28 @@ export const NoTrip: Story = {
 export const SamePlace: Story = { args: { state: { status: 'samePlace' } } };
 
 export const OutsideServiceArea: Story = {
-  args: { state: { status: 'outsideServiceArea' } },
+  args: { state: { status: 'outsideServiceArea', field: 'destination' } },
+};
+
+export const OriginOutsideServiceArea: Story = {
+  args: { state: { status: 'outsideServiceArea', field: 'origin' } },
+};
+
+export const TooLate: Story = {
+  args: {
+    search: {
+      ...searchFixture,
+      time: { kind: 'arriveBy', dateTime: toFixtureInstant('08:30') },
+    },
+    state: {
+      ...successState,
+      plan: buildTripPlan([], {
+        earlierCursor: null,
+        laterCursor: null,
+        earliestArriveAt: toFixtureInstant('08:43'),
+      }),
+    },
+  },
 };
 
 export const LocationDenied: Story = {

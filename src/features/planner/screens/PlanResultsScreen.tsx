@@ -1,14 +1,19 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import { getCurrentTime } from '../../../store/clock';
 import type { PlanStackScreenProps } from '../../../types/navigation';
 import { EndpointSearchModal } from '../components/form/EndpointSearchModal';
 import {
   OptionSheet,
   type OptionSheetName,
 } from '../components/form/OptionSheet';
-import { cacheItinerary, pruneCachedItineraries } from '../hooks/queries';
-import { updateTripOptions, useTripOptions } from '../hooks/useTripOptions';
+import { pruneCachedItineraries } from '../hooks/queries';
+import {
+  updateTripOptions,
+  useStepFreeDefault,
+  useTripOptions,
+} from '../hooks/useTripOptions';
 import { useTripResults } from '../hooks/useTripResults';
 import {
   swapEndpoints,
@@ -17,12 +22,13 @@ import {
 } from '../store/planForm';
 import { addOpenedTrip, addRecentSearch } from '../store/searchHistory';
 import type { EndpointField, Itinerary, Journey } from '../types';
+import { getSoonestTime } from '../utils/replanning';
 import { PlanResultsView } from './PlanResultsScreen.view';
 
 export function PlanResultsScreen({
   navigation,
 }: PlanStackScreenProps<'PlanResults'>): ReactElement | null {
-  const { origin, destination } = usePlanFormStore();
+  const { origin, destination, searchRevision } = usePlanFormStore();
   const isComplete = origin !== null && destination !== null;
 
   // Signing out on another tab empties the form while this screen stays mounted.
@@ -43,7 +49,11 @@ export function PlanResultsScreen({
   );
 
   return isComplete ? (
-    <JourneyResults origin={origin} destination={destination} />
+    <JourneyResults
+      key={searchRevision}
+      origin={origin}
+      destination={destination}
+    />
   ) : null;
 }
 
@@ -52,7 +62,8 @@ function JourneyResults({ origin, destination }: Journey): ReactElement {
   const position = useCurrentPosition();
   const time = usePlanFormStore(form => form.time);
   const search = { origin, destination, time, options: useTripOptions() };
-  const { state, refresh, showPage } = useTripResults(search);
+  const stepFreeDefault = useStepFreeDefault();
+  const { state, refresh, showPage, cacheResult } = useTripResults(search);
   const [editedField, setEditedField] = useState<EndpointField | null>(null);
   const [sheetName, setSheetName] = useState<OptionSheetName | null>(null);
   const isSuccess = state.status === 'success';
@@ -64,14 +75,19 @@ function JourneyResults({ origin, destination }: Journey): ReactElement {
   }, [isSuccess, origin, destination]);
 
   function openItinerary(itinerary: Itinerary): void {
-    const trip = { itineraryId: itinerary.id, origin, destination };
+    const trip = { itineraryId: itinerary.id, ...search };
 
-    if (isSuccess) {
-      cacheItinerary(itinerary, state.updatedAt);
-    }
+    cacheResult(itinerary);
     addOpenedTrip(trip);
     pruneCachedItineraries();
     navigation.navigate('ItineraryDetail', trip);
+  }
+
+  function showSoonestTrips(): void {
+    const readyAt =
+      time.kind === 'arriveBy' ? time.earliestDepartAt : undefined;
+
+    updatePlanForm({ time: getSoonestTime(readyAt, getCurrentTime()) });
   }
 
   return (
@@ -79,6 +95,8 @@ function JourneyResults({ origin, destination }: Journey): ReactElement {
       <PlanResultsView
         search={search}
         state={state}
+        stepFreeDefault={stepFreeDefault}
+        onShowSoonestTrips={showSoonestTrips}
         onBack={navigation.goBack}
         onSwap={swapEndpoints}
         onChangeStepFree={stepFree => updateTripOptions({ stepFree })}

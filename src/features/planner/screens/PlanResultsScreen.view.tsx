@@ -10,14 +10,9 @@ import {
 } from '../components/results/ResultsContent';
 import { ResultsHeader } from '../components/results/ResultsHeader';
 import { ResultsPager } from '../components/results/ResultsPager';
-import type { TripSearch } from '../types';
 import { useStyles } from './PlanResultsScreen.styles';
 
-interface PlanResultsViewProps extends Omit<
-  ResultsContentProps,
-  'isStepFreeRequested'
-> {
-  search: TripSearch;
+interface PlanResultsViewProps extends ResultsContentProps {
   onBack: () => void;
   onSwap: () => void;
   onChangeStepFree: (stepFree: boolean) => void;
@@ -25,7 +20,6 @@ interface PlanResultsViewProps extends Omit<
 }
 
 export function PlanResultsView({
-  search,
   onBack,
   onSwap,
   onChangeStepFree,
@@ -33,7 +27,7 @@ export function PlanResultsView({
   ...contentProps
 }: PlanResultsViewProps): ReactElement {
   const styles = useStyles();
-  const { state, onOpenSheet, onRefresh } = contentProps;
+  const { search, state, onOpenSheet, onRefresh } = contentProps;
   const { time, options } = search;
   const { earlierCursor = null, laterCursor = null } =
     state.status === 'success' ? state.plan : {};
@@ -67,15 +61,12 @@ export function PlanResultsView({
               updatedAtMs={state.updatedAt}
             />
             <CoverageBanners
-              unavailableModes={state.plan.unavailableModes}
+              plan={state.plan}
               searchTime={time.kind === 'now' ? state.updatedAt : time.dateTime}
             />
           </>
         )}
-        <ResultsContent
-          {...contentProps}
-          isStepFreeRequested={options.stepFree}
-        />
+        <ResultsContent {...contentProps} />
       </ScreenScrollView>
     </View>
   );

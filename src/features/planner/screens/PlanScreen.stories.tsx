@@ -9,6 +9,7 @@ import {
   buildTripPlan,
   journeyFixture,
 } from '../../../../dev/fixtures/itineraries';
+import { toFixtureInstant } from '../../../../dev/fixtures/legs';
 import { placeFixtures } from '../../../../dev/fixtures/places';
 import { regionFixture } from '../../../../dev/fixtures/region';
 import { ListCard } from '../../../components/ui';
@@ -17,6 +18,7 @@ import { ModeSheet } from '../components/form/ModeSheet';
 import { TimeSheet } from '../components/form/TimeSheet';
 import { JourneysHeader } from '../components/home/FavouriteJourneys';
 import { JourneyRow } from '../components/home/JourneyRow';
+import { TripCardView } from '../components/home/OpenedTripCard';
 import type { Itinerary, ResultsState } from '../types';
 import { PlanView } from './PlanScreen.view';
 
@@ -150,6 +152,32 @@ export const ChoosingRestrictedModes: Story = {
           },
         }}
         {...sheetHandlers}
+      />
+    ),
+  },
+};
+
+export const PastDeadline: Story = {
+  args: {
+    children: (
+      <TimeSheet
+        initialTime={{ kind: 'arriveBy', dateTime: toFixtureInstant('08:00') }}
+        {...sheetHandlers}
+      />
+    ),
+  },
+};
+
+export const WithCancelledTrip: Story = {
+  args: {
+    recentSearches,
+    children: (
+      <TripCardView
+        trip={{ itineraryId: 'bus', ...journeyFixture }}
+        itinerary={buildBusItinerary({ trip: { cancelled: true } })}
+        refreshError={null}
+        isStepFreeNeeded={false}
+        onPress={action('onPress')}
       />
     ),
   },

@@ -16,7 +16,11 @@ import {
   getUsableEndpoint,
   usePlanSubmission,
 } from '../hooks/usePlanSubmission';
-import { updateTripOptions, useTripOptions } from '../hooks/useTripOptions';
+import {
+  updateTripOptions,
+  useStepFreeDefault,
+  useTripOptions,
+} from '../hooks/useTripOptions';
 import { swapEndpoints, usePlanFormStore } from '../store/planForm';
 import {
   clearSearchHistory,
@@ -32,6 +36,7 @@ export function PlanScreen({
   const { t } = useTranslation(['planner', 'common']);
   const form = usePlanFormStore();
   const options = useTripOptions();
+  const stepFreeDefault = useStepFreeDefault();
   const history = useSearchHistoryStore();
   const position = useCurrentPosition();
   const hasLocation = position.status !== 'unavailable';
@@ -74,7 +79,9 @@ export function PlanScreen({
       >
         <PlanActivity />
         <FavouriteJourneys
-          onSelect={({ journeyQuery }) => submitForm(toPlanForm(journeyQuery))}
+          onSelect={({ journeyQuery }) =>
+            submitForm(toPlanForm(journeyQuery, stepFreeDefault))
+          }
           onSeeAll={() => navigation.navigate('Favourites')}
         />
       </PlanView>

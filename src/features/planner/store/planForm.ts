@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 import { MINUTE_MS } from '../../../constants/time';
+import { getCurrentTimeMs } from '../../../store/clock';
 import type { Endpoint } from '../../../types/geometry';
 import { CURRENT_POSITION } from '../../../utils/endpoints';
-import type { TripOptions, TripTime } from '../types';
+import type { TripOptions, TripSearch, TripTime } from '../types';
 
 /** Keeps a past time that the user has chosen deliberately. */
 const MIN_TIME_RETENTION_MS = 30 * MINUTE_MS;
@@ -11,12 +12,14 @@ export interface PlanForm {
   origin: Endpoint | null;
   destination: Endpoint | null;
   time: TripTime;
-  /** Replaces the remembered options while a favourite journey's results are open. */
+  /** Replaces the remembered options while the results of a favourite journey or of Plan again are open. */
   journeyOptions: TripOptions | null;
 }
 
 interface PlanFormState extends PlanForm {
   timeUpdatedAtMs: number;
+  /** Changes when a search must start from its first page, even if it is the same search. */
+  searchRevision: number;
 }
 
 export const usePlanFormStore = create<PlanFormState>(() => ({
@@ -25,18 +28,28 @@ export const usePlanFormStore = create<PlanFormState>(() => ({
   time: { kind: 'now' },
   journeyOptions: null,
   timeUpdatedAtMs: 0,
+  searchRevision: 0,
 }));
 
 export function updatePlanForm(changes: Partial<PlanForm>): void {
-  usePlanFormStore.setState(
-    changes.time ? { ...changes, timeUpdatedAtMs: Date.now() } : changes,
-  );
+  usePlanFormStore.setState(({ time }) => ({
+    ...(changes.origin && { time: omitEarliestDeparture(time) }),
+    ...changes,
+    ...(changes.time && { timeUpdatedAtMs: getCurrentTimeMs() }),
+  }));
+}
+
+export function restartSearch({ options, ...form }: TripSearch): void {
+  updatePlanForm({ ...form, journeyOptions: options });
+  usePlanFormStore.setState(({ searchRevision }) => ({
+    searchRevision: searchRevision + 1,
+  }));
 }
 
 /** Returns to "now" once the chosen time has passed, because the form can stay in memory for days. */
 export function resetExpiredTime(): void {
   const { time, timeUpdatedAtMs } = usePlanFormStore.getState();
-  const nowMs = Date.now();
+  const nowMs = getCurrentTimeMs();
   const hasPassed = time.kind !== 'now' && Date.parse(time.dateTime) < nowMs;
 
   if (hasPassed && nowMs - timeUpdatedAtMs > MIN_TIME_RETENTION_MS) {
@@ -45,12 +58,18 @@ export function resetExpiredTime(): void {
 }
 
 export function swapEndpoints(): void {
-  usePlanFormStore.setState(({ origin, destination }) => ({
-    origin: destination,
-    destination: origin,
-  }));
+  const { origin, destination } = usePlanFormStore.getState();
+
+  updatePlanForm({ origin: destination, destination: origin });
 }
 
 export function resetPlanForm(): void {
   usePlanFormStore.setState(usePlanFormStore.getInitialState());
+}
+
+/** `earliestDepartAt` holds for one origin only. */
+function omitEarliestDeparture(time: TripTime): TripTime {
+  return time.kind === 'arriveBy'
+    ? { kind: 'arriveBy', dateTime: time.dateTime }
+    : time;
 }

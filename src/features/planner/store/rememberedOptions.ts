@@ -3,21 +3,37 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { TripOptions } from '../types';
 
-interface RememberedOptions extends Omit<TripOptions, 'stepFree'> {
-  /** Null follows the `stepFreeDefault` setting. */
+type StoredOptions = Omit<TripOptions, 'stepFree'>;
+
+interface RememberedOptions extends StoredOptions {
+  /** Null follows the `stepFreeDefault` setting. It is not stored, so that the setting decides every launch. */
   stepFree: boolean | null;
 }
 
 export const useRememberedOptionsStore = create<RememberedOptions>()(
-  persist(
-    (): RememberedOptions => ({
-      modeChoices: {},
-      hasOwnBike: false,
-      stepFree: null,
-    }),
+  persist<RememberedOptions, [], [], StoredOptions>(
+    () => ({ modeChoices: {}, hasOwnBike: false, stepFree: null }),
     {
       name: 'tripOptions',
       storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ modeChoices, hasOwnBike }) => ({
+        modeChoices,
+        hasOwnBike,
+      }),
+      version: 1,
+      migrate: stored => convertVersion0(stored as StoredOptions),
     },
   ),
 );
+
+/** Version 0 also stored `stepFree`, and `true` for a mode that was only switched back on. */
+function convertVersion0({
+  modeChoices,
+  hasOwnBike,
+}: StoredOptions): StoredOptions {
+  const exclusions = Object.entries(modeChoices).filter(
+    ([, isEnabled]) => !isEnabled,
+  );
+
+  return { modeChoices: Object.fromEntries(exclusions), hasOwnBike };
+}

@@ -1,16 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { isSameEndpoint } from '../../../utils/endpoints';
-import type { Journey } from '../types';
+import { isSameJourney } from '../../../utils/endpoints';
+import type { Journey, OpenedTrip } from '../types';
 
 const MAX_SEARCH_COUNT = 5;
 /** An outward trip and its return. */
 const MAX_OPENED_TRIP_COUNT = 2;
-
-export interface OpenedTrip extends Journey {
-  itineraryId: string;
-}
 
 /** Both lists have one entry per journey, most recent first. */
 interface SearchHistory {
@@ -48,11 +44,4 @@ function moveToFront<Entry extends Journey>(
   entry: Entry,
 ): Entry[] {
   return [entry, ...entries.filter(other => !isSameJourney(other, entry))];
-}
-
-function isSameJourney(first: Journey, second: Journey): boolean {
-  return (
-    isSameEndpoint(first.origin, second.origin) &&
-    isSameEndpoint(first.destination, second.destination)
-  );
 }

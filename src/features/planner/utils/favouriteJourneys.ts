@@ -1,11 +1,17 @@
+import { hashKey } from '@tanstack/react-query';
 import type { Schemas } from '../../../api/types';
+import { isSameJourney } from '../../../utils/endpoints';
 import type { PlanForm } from '../store/planForm';
-import type { Journey, TripOptions } from '../types';
-import { listRequestedModes, VEHICLE_MODES } from './tripOptions';
+import type { Journey, TripOptions, TripSearch } from '../types';
+import {
+  listRequestedModes,
+  setModeEnabled,
+  VEHICLE_MODES,
+} from './tripOptions';
 
 type JourneyQuery = Schemas['JourneyFavourite']['journeyQuery'];
 
-export function toJourneyQuery(
+function toJourneyQuery(
   { origin, destination }: Journey,
   options: TripOptions,
 ): JourneyQuery {
@@ -18,25 +24,48 @@ export function toJourneyQuery(
   };
 }
 
-export function toTripOptions({
-  modes,
-  stepFree,
-  hasOwnBike,
-}: JourneyQuery): TripOptions {
-  const modeChoices = modes
-    ? Object.fromEntries(
-        VEHICLE_MODES.map(mode => [mode, modes.includes(mode)]),
-      )
-    : {};
+/** The options of a saved journey. `stepFreeDefault` also applies to one that was saved without it. */
+export function toTripOptions(
+  { modes, stepFree, hasOwnBike }: JourneyQuery,
+  stepFreeDefault: boolean,
+): TripOptions {
+  let options: TripOptions = { modeChoices: {}, stepFree, hasOwnBike };
 
-  return { modeChoices, stepFree, hasOwnBike };
+  if (modes) {
+    for (const mode of VEHICLE_MODES) {
+      options = setModeEnabled(options, mode, modes.includes(mode));
+    }
+  }
+  return { ...options, stepFree: stepFree || stepFreeDefault };
 }
 
-export function toPlanForm(query: JourneyQuery): PlanForm {
+export function toPlanForm(
+  query: JourneyQuery,
+  stepFreeDefault: boolean,
+): PlanForm {
   return {
     origin: query.origin,
     destination: query.destination,
     time: { kind: 'now' },
-    journeyOptions: toTripOptions(query),
+    journeyOptions: toTripOptions(query, stepFreeDefault),
   };
+}
+
+/** The query of the favourite that runs `search`, so that its star shows; else a new query. */
+export function getJourneyQuery(
+  search: TripSearch,
+  favourites: Schemas['Favourite'][],
+  stepFreeDefault: boolean,
+): JourneyQuery {
+  const savedQuery = favourites
+    .filter(favourite => favourite.kind === 'journey')
+    .map(favourite => favourite.journeyQuery)
+    .find(
+      query =>
+        isSameJourney(query, search) &&
+        hashKey([toTripOptions(query, stepFreeDefault)]) ===
+          hashKey([search.options]),
+    );
+
+  return savedQuery ?? toJourneyQuery(search, search.options);
 }

@@ -14,7 +14,8 @@ import {
   findBoardingLeg,
 } from './departureText';
 import { describeItineraryFare } from './fares';
-import { isVehicleLeg, listNamedLegs } from './legs';
+import { listItineraryNotes } from './itineraryNotes';
+import { isArrivalKnown, isVehicleLeg, listNamedLegs } from './legs';
 import {
   describeLegLength,
   describeRealtimeStatus,
@@ -23,21 +24,26 @@ import {
 } from './legText';
 import { SPOKEN, t, VISIBLE, type TextFormat } from './translate';
 
-/** "08:16 – 08:43" */
-export function formatTimeRange({ departAt, arriveAt }: Itinerary): string {
-  return `${formatClockTime(departAt)} – ${formatClockTime(arriveAt)}`;
+/** "08:16 – 08:43", or "08:16 · Arrival unknown" once a leg cannot be taken. */
+export function formatTimeRange(itinerary: Itinerary): string {
+  const departure = formatClockTime(itinerary.departAt);
+
+  return isArrivalKnown(itinerary)
+    ? `${departure} – ${formatClockTime(itinerary.arriveAt)}`
+    : joinDetails([departure, t('summary.arrivalUnknown')]);
 }
 
 /** "Leave at 08:16, arrive at 08:43, 27 minutes" */
-export function describeTimes({
-  departAt,
-  arriveAt,
-  durationMin,
-}: Itinerary): string {
+export function describeTimes(itinerary: Itinerary): string {
+  const departure = formatClockTime(itinerary.departAt);
+
+  if (!isArrivalKnown(itinerary)) {
+    return t('summary.timesWithoutArrival', { departure });
+  }
   return t('summary.times', {
-    departure: formatClockTime(departAt),
-    arrival: formatClockTime(arriveAt),
-    duration: SPOKEN.formatDuration(durationMin),
+    departure,
+    arrival: formatClockTime(itinerary.arriveAt),
+    duration: SPOKEN.formatDuration(itinerary.durationMin),
   });
 }
 
@@ -52,6 +58,7 @@ export function describeItineraryFacts(
     transfers === 0
       ? t('summary.direct')
       : t('summary.transfers', { count: transfers }),
+    legs.some(leg => leg.trip?.staysAboard) && t('summary.staysAboard'),
     walkMin > 0 &&
       t('summary.walk', { duration: format.formatDuration(walkMin) }),
     bikeCount > 0 && t('summary.bikes', { count: bikeCount }),
@@ -71,7 +78,9 @@ export function buildItineraryLabel(
   itinerary: Itinerary,
   now: Date,
   currency: string | undefined,
+  isStepFreeNeeded = false,
 ): string {
+  const notes = listItineraryNotes(itinerary, isStepFreeNeeded, SPOKEN);
   const boardingLeg = findBoardingLeg(itinerary);
   const booking = findBooking(itinerary);
 
@@ -84,6 +93,8 @@ export function buildItineraryLabel(
       describeBoarding(boardingLeg, SPOKEN),
       describeRealtimeStatus(boardingLeg),
     ]),
+    itinerary.isRealtimeUnavailable && t('realtime.unavailable'),
+    ...notes.map(note => note.text),
     booking && describeBookingDeadline(booking, now, SPOKEN),
     hasDisruption(itinerary) && t('summary.disruption'),
     describeItineraryFacts(itinerary, SPOKEN),
@@ -94,6 +105,7 @@ export function buildItineraryLabel(
 
 export function buildShareText(itinerary: Itinerary, journey: Journey): string {
   const destination = getEndpointName(journey.destination);
+  const arrival = `${formatClockTime(itinerary.arriveAt)} ${t('leg.arrive', { name: destination })}`;
 
   return [
     t('detail.shareTitle', {
@@ -101,10 +113,12 @@ export function buildShareText(itinerary: Itinerary, journey: Journey): string {
       destination,
       date: formatLongDate(itinerary.departAt),
     }),
-    `${formatTimeRange(itinerary)} (${VISIBLE.formatDuration(itinerary.durationMin)})`,
+    isArrivalKnown(itinerary)
+      ? `${formatTimeRange(itinerary)} (${VISIBLE.formatDuration(itinerary.durationMin)})`
+      : formatTimeRange(itinerary),
     '',
     ...listNamedLegs(itinerary, journey).map(formatSharedLeg),
-    `${formatClockTime(itinerary.arriveAt)} ${t('leg.arrive', { name: destination })}`,
+    ...(isArrivalKnown(itinerary) ? [arrival] : []),
   ].join('\n');
 }
 
@@ -112,6 +126,7 @@ function formatSharedLeg(leg: Leg): string {
   return joinDetails([
     `${formatClockTime(leg.startAt)} ${leg.fromName}`,
     isVehicleLeg(leg) && describeVehicle(leg),
+    leg.trip?.staysAboard && t('summary.staysAboard'),
     describeLegLength(leg, VISIBLE),
     leg.trip?.cancelled && t('realtime.cancelled'),
   ]);

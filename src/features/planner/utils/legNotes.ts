@@ -1,36 +1,24 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Accessibility from 'lucide-react-native/icons/accessibility';
 import Bike from 'lucide-react-native/icons/bike';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Signpost from 'lucide-react-native/icons/signpost';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { Schemas } from '../../../api/types';
-import type { ColorName } from '../../../theme';
-import type { Leg } from '../types';
+import type { Leg, Note } from '../types';
+import { listRideAccessibilityNotes } from './accessibilityNotes';
 import { isOwnBikeLeg } from './legs';
 import { t, type TextFormat } from './translate';
 import { findLegWarning } from './warnings';
 
-interface LegNote {
-  icon: LucideIcon;
-  text: string;
-  color?: ColorName;
-}
-
-const ACCESSIBILITY_COLORS: Record<Schemas['Accessibility'], ColorName> = {
-  no: 'warning',
-  unknown: 'foregroundMuted',
-  yes: 'success',
-};
-
 /** The short facts listed under a vehicle leg. */
 export function listLegNotes(
   leg: Leg,
+  nextLeg: Leg | undefined,
   isStepFreeRequested: boolean,
   format: TextFormat,
-): LegNote[] {
+): Note[] {
   const warning = findLegWarning(leg);
 
   return [
@@ -43,19 +31,25 @@ export function listLegNotes(
           },
         ]
       : []),
+    ...listPlatformChangeNotes(leg, nextLeg),
     ...listBoardingNotes(leg, format),
     ...listParkingNotes(leg),
-    ...listAccessibilityNotes(leg, isStepFreeRequested),
+    ...listRentalCaveats(leg),
+    ...listRideAccessibilityNotes(leg, nextLeg, isStepFreeRequested),
   ];
 }
 
 function listBoardingNotes(
   { mode, from, trip }: Leg,
   format: TextFormat,
-): LegNote[] {
-  const notes: LegNote[] = [];
+): Note[] {
+  if (trip?.staysAboard) {
+    return [];
+  }
 
-  if (from.platformCode && trip) {
+  const notes: Note[] = [];
+
+  if (from.platformCode && !from.isPlatformChanged && trip) {
     notes.push({
       icon: Signpost,
       text: t('leg.platform', { code: from.platformCode }),
@@ -72,7 +66,7 @@ function listBoardingNotes(
   return notes;
 }
 
-function listParkingNotes(leg: Leg): LegNote[] {
+function listParkingNotes(leg: Leg): Note[] {
   const { rental, toName: name } = leg;
 
   if (!rental) {
@@ -81,7 +75,7 @@ function listParkingNotes(leg: Leg): LegNote[] {
       : [];
   }
 
-  const notes: LegNote[] = [];
+  const notes: Note[] = [];
 
   if (rental.bikesAvailable !== null) {
     notes.push({
@@ -104,38 +98,39 @@ function listParkingNotes(leg: Leg): LegNote[] {
   return notes;
 }
 
-/** Known obstacles are always listed; accessible and unknown parts only for a step-free search. */
-function listAccessibilityNotes(
+/** The changed platforms where the user gets on or off. */
+export function listPlatformChangeNotes(
   leg: Leg,
-  isStepFreeRequested: boolean,
-): LegNote[] {
-  if (!leg.trip) {
-    return leg.mode === 'taxi' && isStepFreeRequested
-      ? [{ icon: Accessibility, text: t('accessibility.askOperator') }]
-      : [];
-  }
-
-  const parts = [
-    { name: t('accessibility.vehicle'), state: leg.trip.wheelchairAccessible },
-    { name: leg.fromName, state: leg.from.wheelchairBoarding },
-    { name: leg.toName, state: leg.to.wheelchairBoarding },
+  nextLeg: Leg | undefined,
+): Note[] {
+  const calls = [
+    { ...leg.from, name: leg.fromName, isUsed: !leg.trip?.staysAboard },
+    { ...leg.to, name: leg.toName, isUsed: !nextLeg?.trip?.staysAboard },
   ];
-  const listedStates: Schemas['Accessibility'][] = isStepFreeRequested
-    ? ['no', 'unknown', 'yes']
-    : ['no'];
 
-  return listedStates.flatMap(state => {
-    const names = parts
-      .filter(part => part.state === state)
-      .map(part => part.name)
-      .join(', ');
+  return calls
+    .filter(call => call.isUsed && call.isPlatformChanged)
+    .map(({ name, platformCode: code }) => ({
+      icon: Signpost,
+      text: code
+        ? t('leg.platformChanged', { name, code })
+        : t('leg.platformChangedWithoutCode', { name }),
+      color: 'warning',
+    }));
+}
 
-    return names
-      ? {
-          icon: Accessibility,
-          text: t(`accessibility.${state}`, { names }),
-          color: ACCESSIBILITY_COLORS[state],
-        }
-      : [];
-  });
+/** What the availability and the price of a shared bike or car do not tell. */
+export function listRentalCaveats({ rental }: Leg): Note[] {
+  const notes: Note[] = [];
+
+  if (rental && !rental.isAvailabilityKnown) {
+    notes.push({
+      icon: CircleQuestionMark,
+      text: t('leg.availabilityUnknown'),
+    });
+  }
+  if (rental && rental.returnStationName !== null) {
+    notes.push({ icon: Info, text: t('leg.roundTripPrice') });
+  }
+  return notes;
 }

@@ -44,14 +44,14 @@ export function describeLegLength(leg: Leg, format: TextFormat): string {
   ]);
 }
 
-/** "Change · 5 min" or "Stay on board", between two vehicle legs. */
+/** "Change · 5 min" or "Stay on board: it continues as Bus 12", between two vehicle legs. */
 export function describeTransfer(
   previousLeg: Leg,
   leg: Leg,
   format: TextFormat,
 ): string {
   if (leg.trip?.staysAboard) {
-    return t('leg.staysAboard');
+    return t('leg.staysAboard', { name: getLegName(leg) });
   }
 
   const waitMin = moment(leg.startAt).diff(

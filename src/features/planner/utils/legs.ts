@@ -19,6 +19,19 @@ export function isTimetabledLeg({ mode, trip }: Leg): boolean {
   return trip !== null && trip.headwayMin === null && mode !== 'ondemand';
 }
 
+/** True for a leg that can no longer be taken, which also voids the times after it. */
+export function isBrokenLeg({ trip, connection, rental }: Leg): boolean {
+  return (
+    trip?.cancelled === true ||
+    connection?.state === 'missed' ||
+    rental?.isAvailable === false
+  );
+}
+
+export function isArrivalKnown({ legs }: Itinerary): boolean {
+  return !legs.some(isBrokenLeg);
+}
+
 export function isStepFreeRide({ from, to, trip }: Leg): boolean {
   return [
     from.wheelchairBoarding,

@@ -22,6 +22,8 @@ export function buildPlanParameters(
     toLon: to.lon,
     dateTime: time.kind === 'now' ? undefined : time.dateTime,
     arriveBy: time.kind === 'arriveBy',
+    earliestDepartAt:
+      time.kind === 'arriveBy' ? time.earliestDepartAt : undefined,
     modes: listRequestedModes(options)?.join(','),
     stepFree: options.stepFree,
     hasOwnBike: options.hasOwnBike,

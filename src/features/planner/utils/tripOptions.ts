@@ -21,6 +21,10 @@ export function listOfferedModes(
   return VEHICLE_MODES.filter(mode => region?.modes[mode] !== 'absent');
 }
 
+function isEnabledByDefault(mode: VehicleMode, stepFree: boolean): boolean {
+  return !(stepFree && MODES_OFF_WITH_STEP_FREE.includes(mode));
+}
+
 export function isModeEnabled(
   mode: VehicleMode,
   { modeChoices, stepFree, hasOwnBike }: TripOptions,
@@ -28,19 +32,23 @@ export function isModeEnabled(
   if (mode === 'bike' && hasOwnBike) {
     return true;
   }
-  return (
-    modeChoices[mode] ?? !(stepFree && MODES_OFF_WITH_STEP_FREE.includes(mode))
-  );
+  return modeChoices[mode] ?? isEnabledByDefault(mode, stepFree);
 }
 
+/** A mode that returns to its default keeps no choice, so that it follows a later change of `stepFree`. */
 export function setModeEnabled(
   options: TripOptions,
   mode: VehicleMode,
   isEnabled: boolean,
 ): TripOptions {
+  const modeChoices = { ...options.modeChoices, [mode]: isEnabled };
+
+  if (isEnabled === isEnabledByDefault(mode, options.stepFree)) {
+    delete modeChoices[mode];
+  }
   return {
     ...options,
-    modeChoices: { ...options.modeChoices, [mode]: isEnabled },
+    modeChoices,
     hasOwnBike: options.hasOwnBike && (mode !== 'bike' || isEnabled),
   };
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../../constants/time';
+import { MINUTE_MS } from '../../../constants/time';
 import { moment } from '../../../i18n/moment';
 import {
   formatDayAndTime,
@@ -56,12 +56,12 @@ export function describeTripTime(
       });
 }
 
-/** A trip more than an hour away is planned again for its own departure time, any other for now. */
-export function getReplanningTime(
-  departAt: string | undefined,
-  now: Date,
-): TripTime {
-  return departAt && Date.parse(departAt) > now.getTime() + HOUR_MS
-    ? { kind: 'departAt', dateTime: departAt }
-    : { kind: 'now' };
+/** A departure earlier today is a timetable lookup; a past deadline or a past day is a mistake. */
+export function isPastTripTime(time: TripTime, now: Date): boolean {
+  if (time.kind === 'now') {
+    return false;
+  }
+  return time.kind === 'arriveBy'
+    ? Date.parse(time.dateTime) <= now.getTime()
+    : getDayOffset(time.dateTime, now) < 0;
 }

@@ -1,12 +1,24 @@
 import { getProblemCode } from '../../../api/errors';
-import type { Itinerary, Leg } from '../types';
+import { moment } from '../../../i18n/moment';
+import { formatClockTime } from '../../../utils/dateFormat';
+import type { TicketOffer } from '../../tickets';
+import type { Itinerary, Leg, TripTime } from '../types';
+import { findBoardingLeg, hasDeparted, isBookingClosed } from './departureText';
+import { isBrokenLeg } from './legs';
 import { getLegName } from './legText';
 import { t } from './translate';
 
-interface TripWarning {
+export interface TripWarning {
   /** `error` means that the trip can no longer be made. */
   severity: 'error' | 'warning';
   message: string;
+}
+
+interface TripState {
+  now: Date;
+  /** The time of the search that found the itinerary. */
+  time?: TripTime;
+  refreshError: unknown;
 }
 
 export function findLegWarning(leg: Leg): TripWarning | null {
@@ -42,20 +54,109 @@ export function isOutdatedItineraryError(error: unknown): boolean {
   return code === 'itinerary_not_found' || code === 'invalid_itinerary_id';
 }
 
-/** A changed timetable, else the first error of any leg, else the first warning. */
+/** The most serious thing that is wrong with `itinerary`. */
 export function findItineraryWarning(
-  { legs }: Itinerary,
-  refreshError: unknown,
+  itinerary: Itinerary,
+  { now, time, refreshError }: TripState,
 ): TripWarning | null {
   if (isOutdatedItineraryError(refreshError)) {
     return { severity: 'error', message: t('warnings.outdated') };
   }
 
-  const warnings = legs.flatMap(leg => findLegWarning(leg) ?? []);
+  const legWarnings = itinerary.legs.flatMap(leg => findLegWarning(leg) ?? []);
 
   return (
-    warnings.find(warning => warning.severity === 'error') ??
-    warnings[0] ??
-    null
+    legWarnings.find(warning => warning.severity === 'error') ??
+    findDeadlineWarning(itinerary, time) ??
+    findBookingWarning(itinerary, now) ??
+    legWarnings.at(0) ??
+    findDepartureWarning(itinerary, now)
   );
+}
+
+/**
+ * Removes from `offer` what would be wasted. A purchase needs a trip that can be made, with a
+ * covered ride ahead. An active ticket always stays, because the user may be on board.
+ */
+export function restrictTicketOffer(
+  { heldTicket, purchases }: TicketOffer,
+  itinerary: Itinerary,
+  { now, refreshError }: TripState,
+): TicketOffer {
+  const { legs, tickets } = itinerary;
+  const isFeasible =
+    !isOutdatedItineraryError(refreshError) && !legs.some(isBrokenLeg);
+  const hasRideAhead = tickets
+    .flatMap(ticket => ticket.legIndexes)
+    .some(legIndex => Date.parse(legs[legIndex].startAt) >= now.getTime());
+  const canBuy =
+    isFeasible && hasRideAhead && !findClosedBookingLeg(itinerary, now);
+
+  return {
+    heldTicket: isFeasible || heldTicket?.action === 'show' ? heldTicket : null,
+    purchases: canBuy ? purchases : [],
+  };
+}
+
+function findDeadlineWarning(
+  { arriveAt }: Itinerary,
+  time: TripTime | undefined,
+): TripWarning | null {
+  // Within the deadline's minute, the two times on screen would be the same.
+  if (
+    time?.kind !== 'arriveBy' ||
+    !moment(arriveAt).isAfter(time.dateTime, 'minute')
+  ) {
+    return null;
+  }
+  return {
+    severity: 'warning',
+    message: t('warnings.late', {
+      arrival: formatClockTime(arriveAt),
+      deadline: formatClockTime(time.dateTime),
+    }),
+  };
+}
+
+/** A ride that has ended needs no booking any more. */
+function findClosedBookingLeg({ legs }: Itinerary, now: Date): Leg | undefined {
+  return legs.find(
+    ({ booking, endAt }) =>
+      booking !== null &&
+      isBookingClosed(booking, now) &&
+      Date.parse(endAt) > now.getTime(),
+  );
+}
+
+/** Not an error, because the user may have booked in time. */
+function findBookingWarning(
+  itinerary: Itinerary,
+  now: Date,
+): TripWarning | null {
+  const leg = findClosedBookingLeg(itinerary, now);
+
+  return leg
+    ? {
+        severity: 'warning',
+        message: t('warnings.bookingClosed', { name: getLegName(leg) }),
+      }
+    : null;
+}
+
+/** Not an error, because the user may be on board. */
+function findDepartureWarning(
+  itinerary: Itinerary,
+  now: Date,
+): TripWarning | null {
+  const leg = findBoardingLeg(itinerary);
+
+  return hasDeparted(itinerary, now)
+    ? {
+        severity: 'warning',
+        message: t('warnings.departed', {
+          name: getLegName(leg),
+          time: formatClockTime(leg.startAt),
+        }),
+      }
+    : null;
 }

@@ -18,7 +18,7 @@ import {
 import { VISIBLE } from '../../utils/translate';
 import { formatInlineTime } from '../../utils/tripTime';
 
-/** The booking deadline of an on-demand ride, and the ways to book it. */
+/** The booking deadline of an on-demand ride, and the ways to book it until then. */
 export function BookingPanel({
   booking,
 }: {
@@ -32,10 +32,20 @@ export function BookingPanel({
     opensAt &&
     t('booking.opens', { time: formatInlineTime(opensAt, now, VISIBLE) });
 
+  if (isBookingClosed(booking, now)) {
+    return (
+      <Banner
+        variant="error"
+        icon={CalendarClock}
+        message={describeBookingDeadline(booking, now, VISIBLE)}
+      />
+    );
+  }
+
   return (
     <>
       <Banner
-        variant={isBookingClosed(booking, now) ? 'error' : 'warning'}
+        variant="warning"
         icon={CalendarClock}
         message={describeBookingDeadline(booking, now, VISIBLE)}
         detail={[opening, message].filter(Boolean).join('\n')}

@@ -21,6 +21,7 @@ import {
   describeItineraryFacts,
   formatTimeRange,
 } from '../../utils/itineraryText';
+import { isArrivalKnown } from '../../utils/legs';
 import { SPOKEN } from '../../utils/translate';
 import { ItineraryFacts } from '../ItineraryFacts';
 import { TripDuration } from '../TripDuration';
@@ -70,10 +71,12 @@ export function ItineraryHeader({
         >
           {formatTimeRange(itinerary)}
         </Text>
-        <TripDuration
-          variant={isLargeText ? 'rowTitle' : 'screenTitle'}
-          durationMin={itinerary.durationMin}
-        />
+        {isArrivalKnown(itinerary) && (
+          <TripDuration
+            variant={isLargeText ? 'rowTitle' : 'screenTitle'}
+            durationMin={itinerary.durationMin}
+          />
+        )}
       </View>
       {!isLargeText && <ItineraryFacts itinerary={itinerary} />}
     </View>

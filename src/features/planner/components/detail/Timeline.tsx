@@ -1,19 +1,30 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import Clock from 'lucide-react-native/icons/clock';
 import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconText, LabelledGroup, Text } from '../../../../components/ui';
 import { sizes, spacing, useTheme } from '../../../../theme';
 import { getEndpointName } from '../../../../utils/endpoints';
 import type { Itinerary, Journey, Leg } from '../../types';
-import { getLegColor, isVehicleLeg, listNamedLegs } from '../../utils/legs';
+import { listObstacleNotes } from '../../utils/accessibilityNotes';
+import {
+  getLegColor,
+  isArrivalKnown,
+  isVehicleLeg,
+  listNamedLegs,
+} from '../../utils/legs';
 import { describeTransfer } from '../../utils/legText';
 import { SPOKEN, VISIBLE } from '../../utils/translate';
+import { NoteList } from '../NoteList';
 import { LegDisclosure } from './LegDisclosure';
 import { TimelineRow } from './TimelineRow';
 import { VehicleLeg, type VehicleLegProps } from './VehicleLeg';
 
-export interface TimelineProps extends Omit<VehicleLegProps, 'leg'> {
+export interface TimelineProps extends Omit<
+  VehicleLegProps,
+  'leg' | 'nextLeg'
+> {
   itinerary: Itinerary;
   journey: Journey;
 }
@@ -23,9 +34,11 @@ export function Timeline({
   journey,
   ...vehicleLegProps
 }: TimelineProps): ReactElement {
+  const { t } = useTranslation('planner');
   const { colors } = useTheme();
   const legs = listNamedLegs(itinerary, journey);
   const { destination } = journey;
+  const isArrivalVoid = !isArrivalKnown(itinerary);
 
   return (
     <View>
@@ -41,14 +54,20 @@ export function Timeline({
             {previousLeg && isVehicleLeg(previousLeg) && (
               <Transfer previousLeg={previousLeg} leg={leg} />
             )}
-            <VehicleLeg leg={leg} {...vehicleLegProps} />
+            <VehicleLeg
+              leg={leg}
+              nextLeg={legs[legIndex + 1]}
+              {...vehicleLegProps}
+            />
           </Fragment>
         );
       })}
       <TimelineRow
         time={itinerary.arriveAt}
         scheduledTime={legs[legs.length - 1].trip?.scheduledEndAt}
+        isTimeVoid={isArrivalVoid}
         name={getEndpointName(destination)}
+        spokenStatus={isArrivalVoid ? t('summary.arrivalUnknown') : null}
         ringColor={colors.foreground}
         rail="none"
       >
@@ -71,6 +90,7 @@ function WalkLeg({
   previousLeg?: Leg;
 }): ReactElement {
   const theme = useTheme();
+  const spokenObstacleNote = listObstacleNotes(leg, SPOKEN).at(0);
 
   return (
     <TimelineRow
@@ -82,6 +102,14 @@ function WalkLeg({
       }
       rail="dotted"
     >
+      {spokenObstacleNote && (
+        <LabelledGroup
+          accessibilityLabel={spokenObstacleNote.text}
+          style={styles.obstacles}
+        >
+          <NoteList notes={listObstacleNotes(leg, VISIBLE)} />
+        </LabelledGroup>
+      )}
       <LegDisclosure leg={leg} />
     </TimelineRow>
   );
@@ -119,5 +147,6 @@ function Transfer({
 }
 
 const styles = StyleSheet.create({
+  obstacles: { marginTop: spacing.sm },
   transfer: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 });

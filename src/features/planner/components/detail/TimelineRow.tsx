@@ -19,6 +19,8 @@ interface TimelineRowProps {
   time: string;
   /** Struck through when its minute differs from that of `time`. */
   scheduledTime?: string;
+  /** Strikes `time` through, for a point that the trip no longer reaches then. */
+  isTimeVoid?: boolean;
   name: string;
   badge?: ReactNode;
   /** The meaning of `badge` in words. */
@@ -33,6 +35,7 @@ interface TimelineRowProps {
 export function TimelineRow({
   time,
   scheduledTime = time,
+  isTimeVoid = false,
   name,
   badge,
   spokenStatus,
@@ -44,7 +47,7 @@ export function TimelineRow({
   const isLargeText = useIsLargeText();
   const clockTime = formatClockTime(time);
   const scheduledClockTime = formatClockTime(scheduledTime);
-  const isRescheduled = clockTime !== scheduledClockTime;
+  const isRescheduled = !isTimeVoid && clockTime !== scheduledClockTime;
 
   const times = (
     <View
@@ -56,6 +59,7 @@ export function TimelineRow({
         weight="bold"
         color={isRescheduled ? 'warning' : 'foreground'}
         isTabular
+        isStruckThrough={isTimeVoid}
       >
         {clockTime}
       </Text>
@@ -84,7 +88,11 @@ export function TimelineRow({
       </View>
       <View style={styles.content}>
         <LabelledGroup
-          accessibilityLabel={joinPhrases([clockTime, name, spokenStatus])}
+          accessibilityLabel={joinPhrases([
+            !isTimeVoid && clockTime,
+            name,
+            spokenStatus,
+          ])}
           style={styles.heading}
         >
           {isLargeText && times}

@@ -11,7 +11,6 @@ import {
   Badge,
   Banner,
   Icon,
-  IconText,
   LabelledGroup,
   Text,
 } from '../../../../components/ui';
@@ -33,6 +32,7 @@ import {
   getLegName,
 } from '../../utils/legText';
 import { SPOKEN, VISIBLE } from '../../utils/translate';
+import { NoteList } from '../NoteList';
 import { BookingPanel } from './BookingPanel';
 import { LegAction } from './LegAction';
 import { LegDisclosure } from './LegDisclosure';
@@ -46,6 +46,7 @@ const ALERT_VARIANTS = {
 
 export interface VehicleLegProps {
   leg: Leg;
+  nextLeg: Leg | undefined;
   isStepFreeRequested: boolean;
   onOpenAlert: (alertId: string) => void;
   onBookBike: (stationId: string) => void;
@@ -53,6 +54,7 @@ export interface VehicleLegProps {
 
 export function VehicleLeg({
   leg,
+  nextLeg,
   isStepFreeRequested,
   onOpenAlert,
   onBookBike,
@@ -60,9 +62,12 @@ export function VehicleLeg({
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
-  const spokenNotes = listLegNotes(leg, isStepFreeRequested, SPOKEN).map(
-    note => note.text,
-  );
+  const spokenNotes = listLegNotes(
+    leg,
+    nextLeg,
+    isStepFreeRequested,
+    SPOKEN,
+  ).map(note => note.text);
 
   return (
     <TimelineRow
@@ -84,9 +89,9 @@ export function VehicleLeg({
           style={styles.description}
         >
           <VehicleSign leg={leg} />
-          {listLegNotes(leg, isStepFreeRequested, VISIBLE).map(note => (
-            <IconText key={note.text} color="foregroundSecondary" {...note} />
-          ))}
+          <NoteList
+            notes={listLegNotes(leg, nextLeg, isStepFreeRequested, VISIBLE)}
+          />
         </LabelledGroup>
         {leg.alerts.map(alert => (
           <Banner

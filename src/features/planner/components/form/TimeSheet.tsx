@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ModalSheet } from '../../../../components/modals';
 import {
+  Banner,
   Button,
   Chip,
   Divider,
@@ -14,7 +15,10 @@ import {
   Tabs,
   Text,
 } from '../../../../components/ui';
+import { MINUTE_MS } from '../../../../constants/time';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
+import { useCurrentTime } from '../../../../hooks/useCurrentTime';
+import { moment } from '../../../../i18n/moment';
 import { useServices } from '../../../../services';
 import { createThemedStyles, radius, spacing } from '../../../../theme';
 import {
@@ -23,10 +27,12 @@ import {
   formatShortDate,
   getDayOffset,
 } from '../../../../utils/dateFormat';
+import { joinSentences } from '../../../../utils/textJoin';
 import type { TripTime } from '../../types';
 import {
   getNextTimeStep,
   getPreviousTimeStep,
+  isPastTripTime,
   moveToDay,
   TIME_STEP_MIN,
 } from '../../utils/tripTime';
@@ -49,7 +55,7 @@ export function TimeSheet({
   const { t } = useTranslation(['planner', 'common']);
   const styles = useStyles();
   const { DateTimePicker } = useServices();
-  const [now] = useState(() => new Date());
+  const now = useCurrentTime(MINUTE_MS);
   const [kind, setKind] = useState(
     initialTime.kind === 'now' ? 'departAt' : initialTime.kind,
   );
@@ -62,8 +68,12 @@ export function TimeSheet({
 
   const selectedDayOffset = getDayOffset(date, now);
   const isOtherDay = QUICK_DAYS[selectedDayOffset] === undefined;
+  const time = { kind, dateTime: date.toISOString() };
+  const isPast = isPastTripTime(time, now);
 
-  useAnnouncement(formatClockTime(date));
+  useAnnouncement(
+    joinSentences([formatClockTime(date), isPast && t('time.passed')]),
+  );
 
   function confirmPicker(pickedDate: Date): void {
     setDate(pickedDate);
@@ -129,10 +139,12 @@ export function TimeSheet({
           onPress={() => setDate(getNextTimeStep(date))}
         />
       </View>
+      {isPast && <Banner variant="error" message={t('time.passed')} />}
       <View>
         <Button
           label={t('common:actions.done')}
-          onPress={() => onApply({ kind, dateTime: date.toISOString() })}
+          isDisabled={isPast}
+          onPress={() => onApply(time)}
         />
         <Button
           label={t('time.leaveNow')}
@@ -147,6 +159,11 @@ export function TimeSheet({
             pickerMode === 'date' ? 'time.chooseDate' : 'time.chooseTime',
           )}
           value={date}
+          minimumDate={
+            pickerMode === 'date'
+              ? moment(now).startOf('day').toDate()
+              : undefined
+          }
           onConfirm={confirmPicker}
           onCancel={() => setPickerMode(null)}
         />

@@ -7,6 +7,7 @@ import { ListCard, SectionHeader } from '../../../../components/ui';
 import type { Endpoint } from '../../../../types/geometry';
 import { isSameCoordinate } from '../../../../utils/endpoints';
 import { getPlaceIcon, useFavourites } from '../../../favourites';
+import { useStepFreeDefault } from '../../hooks/useTripOptions';
 import { useTripResults } from '../../hooks/useTripResults';
 import { toTripOptions } from '../../utils/favouriteJourneys';
 import { JourneyRow } from './JourneyRow';
@@ -76,14 +77,22 @@ function LiveJourneyRow({
   ...rowProps
 }: LiveJourneyRowProps): ReactElement {
   const { origin, destination } = journeyQuery;
+  const options = toTripOptions(journeyQuery, useStepFreeDefault());
   const { state } = useTripResults({
     origin,
     destination,
     time: { kind: 'now' },
-    options: toTripOptions(journeyQuery),
+    options,
   });
 
-  return <JourneyRow title={label} state={state} {...rowProps} />;
+  return (
+    <JourneyRow
+      title={label}
+      state={state}
+      isStepFreeNeeded={options.stepFree}
+      {...rowProps}
+    />
+  );
 }
 
 /** A journey to the user's home or work takes that place's icon. */

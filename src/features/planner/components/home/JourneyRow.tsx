@@ -25,14 +25,18 @@ import {
   getMinutesUntilDeparture,
   hasDeparted,
 } from '../../utils/departureText';
+import { listItineraryNotes } from '../../utils/itineraryNotes';
 import { buildItineraryLabel } from '../../utils/itineraryText';
 import { isTimetabledLeg, isVehicleLeg } from '../../utils/legs';
 import { describeMissingResults } from '../../utils/resultsText';
+import { VISIBLE } from '../../utils/translate';
+import { NoteList } from '../NoteList';
 
 interface JourneyRowProps {
   title: string;
   icon: LucideIcon;
   state: ResultsState;
+  isStepFreeNeeded?: boolean;
   onPress: () => void;
 }
 
@@ -41,6 +45,7 @@ const MemoizedLinesAndArrival = memo(LinesAndArrival);
 /** A favourite journey with its best itinerary that has not departed. */
 export function JourneyRow({
   state,
+  isStepFreeNeeded = false,
   ...rowProps
 }: JourneyRowProps): ReactElement {
   const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
@@ -71,11 +76,14 @@ export function JourneyRow({
       tone="accent"
       accessibilityLabel={joinSentences([
         rowProps.title,
-        buildItineraryLabel(itinerary, now, currency),
+        buildItineraryLabel(itinerary, now, currency, isStepFreeNeeded),
       ])}
       trailing={isLargeText ? null : departure}
     >
       <MemoizedLinesAndArrival itinerary={itinerary} />
+      <NoteList
+        notes={listItineraryNotes(itinerary, isStepFreeNeeded, VISIBLE)}
+      />
       {isLargeText && <View style={styles.row}>{departure}</View>}
     </ListRow>
   );

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,9 +9,14 @@ import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { spacing } from '../../../../theme';
 import { formatDay, formatLongDate } from '../../../../utils/dateFormat';
 import { getEndpointName } from '../../../../utils/endpoints';
-import { useCachedItinerary } from '../../hooks/queries';
-import type { OpenedTrip } from '../../store/searchHistory';
+import { joinSentences } from '../../../../utils/textJoin';
+import { useCachedItinerary, useLiveItinerary } from '../../hooks/queries';
+import type { Itinerary, Note, OpenedTrip } from '../../types';
+import { listItineraryNotes } from '../../utils/itineraryNotes';
 import { describeTimes, formatTimeRange } from '../../utils/itineraryText';
+import { SPOKEN, VISIBLE, type TextFormat } from '../../utils/translate';
+import { findItineraryWarning } from '../../utils/warnings';
+import { NoteList } from '../NoteList';
 import { SegmentBar } from '../SegmentBar';
 
 /** How long the card outlasts the arrival time, for a trip that runs late. */
@@ -18,33 +24,76 @@ const GRACE_PERIOD_MS = HOUR_MS;
 
 interface OpenedTripCardProps {
   trip: OpenedTrip;
+  isStepFreeNeeded: boolean;
   onPress: () => void;
 }
 
+interface TripCardViewProps extends OpenedTripCardProps {
+  itinerary: Itinerary;
+  refreshError: Error | null;
+}
+
 /** Leads back to an itinerary that was opened, without a connection or a new search. */
-export function OpenedTripCard({
+export function OpenedTripCard(
+  props: OpenedTripCardProps,
+): ReactElement | null {
+  const now = useCurrentTime(MINUTE_MS);
+  const itinerary = useCachedItinerary(props.trip.itineraryId);
+
+  return itinerary &&
+    now.getTime() <= Date.parse(itinerary.arriveAt) + GRACE_PERIOD_MS ? (
+    <RefreshedTripCard {...props} itinerary={itinerary} />
+  ) : null;
+}
+
+/** A component of its own, so that only a trip on display is polled. */
+function RefreshedTripCard(
+  props: Omit<TripCardViewProps, 'refreshError'>,
+): ReactElement {
+  const { error } = useLiveItinerary(props.trip.itineraryId);
+
+  return <TripCardView {...props} refreshError={error} />;
+}
+
+export function TripCardView({
   trip,
+  itinerary,
+  refreshError,
+  isStepFreeNeeded,
   onPress,
-}: OpenedTripCardProps): ReactElement | null {
+}: TripCardViewProps): ReactElement {
   const { t } = useTranslation('planner');
   const now = useCurrentTime(MINUTE_MS);
-  const itinerary = useCachedItinerary(trip.itineraryId);
+  const warning = findItineraryWarning(itinerary, {
+    now,
+    time: trip.time,
+    refreshError,
+  });
 
-  if (
-    !itinerary ||
-    now.getTime() > Date.parse(itinerary.arriveAt) + GRACE_PERIOD_MS
-  ) {
-    return null;
+  function listNotes(format: TextFormat): Note[] {
+    const notes = listItineraryNotes(itinerary, isStepFreeNeeded, format);
+
+    return warning
+      ? [
+          {
+            icon: TriangleAlert,
+            text: warning.message,
+            color: warning.severity,
+          },
+          ...notes,
+        ]
+      : notes;
   }
 
   const title = t('recent.openedTrip', {
     name: getEndpointName(trip.destination),
   });
-  const label = [
+  const label = joinSentences([
     title,
+    ...listNotes(SPOKEN).map(note => note.text),
     formatDay(itinerary.departAt, now, formatLongDate),
     describeTimes(itinerary),
-  ].join('. ');
+  ]);
 
   return (
     <Card accessibilityLabel={label} onPress={onPress} style={styles.card}>
@@ -58,6 +107,7 @@ export function OpenedTripCard({
         <Icon icon={ChevronRight} color="foregroundMuted" size={18} />
       </View>
       <SegmentBar legs={itinerary.legs} />
+      <NoteList notes={listNotes(VISIBLE)} />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { HeldBookingCard } from '../../../bikes';
 import { FavouriteAlertBanner } from '../../../favourites';
 import { ActiveTicketBanner } from '../../../tickets';
+import { useStepFreeDefault } from '../../hooks/useTripOptions';
 import { useSearchHistoryStore } from '../../store/searchHistory';
 import { OpenedTripCard } from './OpenedTripCard';
 
@@ -10,6 +11,7 @@ import { OpenedTripCard } from './OpenedTripCard';
 export function PlanActivity(): ReactElement {
   const navigation = useNavigation();
   const openedTrips = useSearchHistoryStore(history => history.openedTrips);
+  const stepFreeDefault = useStepFreeDefault();
 
   return (
     <>
@@ -24,6 +26,7 @@ export function PlanActivity(): ReactElement {
         <OpenedTripCard
           key={tripIndex}
           trip={trip}
+          isStepFreeNeeded={trip.options?.stepFree || stepFreeDefault}
           onPress={() => navigation.navigate('ItineraryDetail', trip)}
         />
       ))}

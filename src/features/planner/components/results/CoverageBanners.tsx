@@ -7,13 +7,13 @@ import { moment } from '../../../../i18n/moment';
 import { getDayOffset, type Instant } from '../../../../utils/dateFormat';
 
 interface CoverageBannersProps {
-  unavailableModes: Schemas['LegMode'][];
+  plan: Schemas['TripPlan'];
   searchTime: Instant;
 }
 
 /** Explains what a search could not include: failing feeds, and dates after the timetable's end. */
 export function CoverageBanners({
-  unavailableModes,
+  plan: { itineraries, unavailableModes },
   searchTime,
 }: CoverageBannersProps): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
@@ -24,6 +24,9 @@ export function CoverageBanners({
 
   return (
     <>
+      {itineraries.some(itinerary => itinerary.isRealtimeUnavailable) && (
+        <Banner variant="warning" message={t('realtime.unavailable')} />
+      )}
       {unavailableModes.length > 0 && (
         <Banner
           variant="warning"

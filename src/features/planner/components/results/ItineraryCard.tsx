@@ -7,23 +7,28 @@ import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { spacing } from '../../../../theme';
 import type { Itinerary } from '../../types';
 import { COUNTDOWN_INTERVAL_MS } from '../../utils/departureText';
+import { listItineraryNotes } from '../../utils/itineraryNotes';
 import {
   buildItineraryLabel,
   formatTimeRange,
 } from '../../utils/itineraryText';
+import { VISIBLE } from '../../utils/translate';
 import { ItineraryFacts } from '../ItineraryFacts';
+import { NoteList } from '../NoteList';
 import { SegmentBar } from '../SegmentBar';
 import { TripDuration } from '../TripDuration';
 import { DepartureSummary } from './DepartureSummary';
 
 interface ItineraryCardProps {
   itinerary: Itinerary;
+  isStepFreeNeeded?: boolean;
   onPress: (itinerary: Itinerary) => void;
 }
 
 /** The label and `DepartureSummary` share one clock. The other parts are memoised, so a tick skips them. */
 export function ItineraryCard({
   itinerary,
+  isStepFreeNeeded = false,
   onPress,
 }: ItineraryCardProps): ReactElement {
   const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
@@ -31,7 +36,12 @@ export function ItineraryCard({
 
   return (
     <Card
-      accessibilityLabel={buildItineraryLabel(itinerary, now, currency)}
+      accessibilityLabel={buildItineraryLabel(
+        itinerary,
+        now,
+        currency,
+        isStepFreeNeeded,
+      )}
       onPress={() => onPress(itinerary)}
       style={styles.card}
     >
@@ -39,6 +49,9 @@ export function ItineraryCard({
       <View style={styles.details}>
         <DepartureSummary itinerary={itinerary} now={now} />
         <ItineraryFacts itinerary={itinerary} />
+        <NoteList
+          notes={listItineraryNotes(itinerary, isStepFreeNeeded, VISIBLE)}
+        />
       </View>
     </Card>
   );

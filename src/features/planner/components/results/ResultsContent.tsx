@@ -1,3 +1,4 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -6,14 +7,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Entrance, ErrorState, StateMessage } from '../../../../components/ui';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
-import type { EndpointField, Itinerary, ResultsState } from '../../types';
+import { getCurrentTime } from '../../../../store/clock';
+import type {
+  EndpointField,
+  Itinerary,
+  ResultsState,
+  TripSearch,
+} from '../../types';
+import { VISIBLE } from '../../utils/translate';
+import { formatInlineTime } from '../../utils/tripTime';
 import type { OptionSheetName } from '../form/OptionSheet';
 import { ItineraryCard } from './ItineraryCard';
 import { ResultsSkeleton } from './ResultsSkeleton';
 
 export interface ResultsContentProps {
+  search: TripSearch;
   state: ResultsState;
-  isStepFreeRequested: boolean;
+  stepFreeDefault: boolean;
+  onShowSoonestTrips: () => void;
   onOpenItinerary: (itinerary: Itinerary) => void;
   onEditEndpoint: (field: EndpointField) => void;
   onOpenSheet: (name: OptionSheetName) => void;
@@ -23,8 +34,10 @@ export interface ResultsContentProps {
 
 /** The itineraries, or the reason why there are none. */
 export function ResultsContent({
+  search: { time, options },
   state,
-  isStepFreeRequested,
+  stepFreeDefault,
+  onShowSoonestTrips,
   onOpenItinerary,
   onEditEndpoint,
   onOpenSheet,
@@ -33,15 +46,17 @@ export function ResultsContent({
 }: ResultsContentProps): ReactElement {
   const { t } = useTranslation('planner');
   const itineraries = state.status === 'success' ? state.plan.itineraries : [];
-  const endpointActions = {
-    action: {
-      label: t('results.changeDestination'),
-      onPress: () => onEditEndpoint('destination'),
-    },
-    secondaryAction: {
-      label: t('results.changeOrigin'),
-      onPress: () => onEditEndpoint('origin'),
-    },
+  const changeOrigin = {
+    label: t('results.changeOrigin'),
+    onPress: () => onEditEndpoint('origin'),
+  };
+  const changeDestination = {
+    label: t('results.changeDestination'),
+    onPress: () => onEditEndpoint('destination'),
+  };
+  const changeTime = {
+    label: t('results.empty.changeTime'),
+    onPress: () => onOpenSheet('time'),
   };
 
   useAnnouncement(
@@ -61,7 +76,8 @@ export function ResultsContent({
           icon={Flag}
           title={t('results.samePlace.title')}
           message={t('results.samePlace.message')}
-          {...endpointActions}
+          action={changeDestination}
+          secondaryAction={changeOrigin}
         />
       );
     case 'outsideServiceArea':
@@ -69,8 +85,8 @@ export function ResultsContent({
         <StateMessage
           icon={MapPinOff}
           title={t('results.outside.title')}
-          message={t('results.outside.message')}
-          {...endpointActions}
+          message={t(`results.outside.${state.field}`)}
+          action={state.field === 'origin' ? changeOrigin : changeDestination}
         />
       );
     case 'locationUnavailable':
@@ -91,20 +107,40 @@ export function ResultsContent({
       );
   }
 
+  const { earliestArriveAt } = state.plan;
+
+  if (earliestArriveAt && time.kind === 'arriveBy') {
+    const now = getCurrentTime();
+
+    return (
+      <StateMessage
+        icon={ClockAlert}
+        title={t('results.tooLate.title', {
+          time: formatInlineTime(time.dateTime, now, VISIBLE),
+        })}
+        message={t('results.tooLate.message', {
+          time: formatInlineTime(earliestArriveAt, now, VISIBLE),
+        })}
+        action={{
+          label: t('results.tooLate.showSoonest'),
+          onPress: onShowSoonestTrips,
+        }}
+        secondaryAction={changeTime}
+      />
+    );
+  }
+
   if (itineraries.length === 0) {
     return (
       <StateMessage
         icon={RouteOff}
         title={t('results.empty.title')}
         message={t(
-          isStepFreeRequested
+          options.stepFree
             ? 'results.empty.stepFreeMessage'
             : 'results.empty.message',
         )}
-        action={{
-          label: t('results.empty.changeTime'),
-          onPress: () => onOpenSheet('time'),
-        }}
+        action={changeTime}
         secondaryAction={{
           label: t('results.empty.changeModes'),
           onPress: () => onOpenSheet('modes'),
@@ -118,7 +154,11 @@ export function ResultsContent({
       {itineraries.map((itinerary, index) => (
         // Keyed by index, so that a refresh updates the cards without replaying their entrance.
         <Entrance key={index} index={index}>
-          <ItineraryCard itinerary={itinerary} onPress={onOpenItinerary} />
+          <ItineraryCard
+            itinerary={itinerary}
+            isStepFreeNeeded={options.stepFree || stepFreeDefault}
+            onPress={onOpenItinerary}
+          />
         </Entrance>
       ))}
     </>

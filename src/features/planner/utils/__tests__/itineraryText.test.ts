@@ -2,6 +2,7 @@ import {
   buildBusItinerary,
   buildTransferItinerary,
   journeyFixture,
+  staysAboardItineraryFixture,
 } from '../../../../../dev/fixtures/itineraries';
 import { FIXTURE_NOW } from '../../../../../dev/fixtures/time';
 import { i18n } from '../../../../i18n';
@@ -26,6 +27,20 @@ it('labels a time without realtime as scheduled', () => {
   expect(
     buildItineraryLabel(buildTransferItinerary(), FIXTURE_NOW, 'EUR'),
   ).toContain('08:26 from Casino, scheduled');
+});
+
+it('says that two lines are one vehicle', () => {
+  expect(
+    buildItineraryLabel(staysAboardItineraryFixture, FIXTURE_NOW, 'EUR'),
+  ).toContain('Direct, stay on board');
+});
+
+it('says that live times are unavailable', () => {
+  const itinerary = { ...buildBusItinerary(), isRealtimeUnavailable: true };
+
+  expect(buildItineraryLabel(itinerary, FIXTURE_NOW, 'EUR')).toContain(
+    'Live times are unavailable right now',
+  );
 });
 
 it('labels a result in French', async () => {

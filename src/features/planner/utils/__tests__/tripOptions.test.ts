@@ -2,6 +2,7 @@ import { regionFixture } from '../../../../../dev/fixtures/region';
 import type { TripOptions } from '../../types';
 import {
   describeModes,
+  isModeEnabled,
   listOfferedModes,
   listRequestedModes,
   setModeEnabled,
@@ -51,6 +52,14 @@ it("switches the user's own bike off with the bike mode", () => {
     setModeEnabled(buildOptions({ hasOwnBike: true }), 'bike', false)
       .hasOwnBike,
   ).toBe(false);
+});
+
+it('offers no bike step-free after Bike was switched off and on again', () => {
+  const withoutBike = setModeEnabled(buildOptions(), 'bike', false);
+
+  const options = setModeEnabled(withoutBike, 'bike', true);
+
+  expect(isModeEnabled('bike', { ...options, stepFree: true })).toBe(false);
 });
 
 it('offers an unavailable mode but not an absent one', () => {

@@ -2,7 +2,7 @@ import { FIXTURE_NOW } from '../../../../../dev/fixtures/time';
 import {
   getNextTimeStep,
   getPreviousTimeStep,
-  getReplanningTime,
+  isPastTripTime,
   moveToDay,
 } from '../tripTime';
 
@@ -31,17 +31,16 @@ it('keeps the clock time when tomorrow is after a daylight saving change', () =>
   );
 });
 
-it('plans an imminent trip again for now', () => {
-  expect(getReplanningTime('2027-01-11T08:16:00+01:00', FIXTURE_NOW)).toEqual({
-    kind: 'now',
-  });
-});
-
-it('plans a later trip again for its own departure time', () => {
-  const dateTime = '2027-01-12T08:16:00+01:00';
-
-  expect(getReplanningTime(dateTime, FIXTURE_NOW)).toEqual({
-    kind: 'departAt',
-    dateTime,
-  });
-});
+it.each([
+  ['arriveBy', '2027-01-11T08:00:00+01:00', true],
+  ['arriveBy', '2027-01-11T08:15:00+01:00', false],
+  ['departAt', '2027-01-11T08:00:00+01:00', false],
+  ['departAt', '2027-01-10T23:45:00+01:00', true],
+] as const)(
+  'at 08:12, finds %s %s past: %s',
+  (kind, dateTime, expectedIsPast) => {
+    expect(isPastTripTime({ kind, dateTime }, FIXTURE_NOW)).toBe(
+      expectedIsPast,
+    );
+  },
+);
