@@ -86,6 +86,15 @@ const LARGE_ENTRY_POINTS = [
   })),
 ];
 
+const DEVICE_CLOCK_READS = [
+  'MemberExpression[object.name="Date"][property.name="now"]',
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+  'CallExpression[callee.name="moment"][arguments.length=0]',
+].map(selector => ({
+  selector,
+  message: "The device's clock can be wrong. Use src/store/clock.",
+}));
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -137,6 +146,11 @@ module.exports = {
           { paths: LARGE_ENTRY_POINTS, patterns: [NATIVE_LIBRARIES] },
         ],
       },
+    },
+    {
+      files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+      excludedFiles: [...TESTS_AND_STORIES, 'src/store/clock.ts'],
+      rules: { 'no-restricted-syntax': ['error', ...DEVICE_CLOCK_READS] },
     },
   ],
 };
