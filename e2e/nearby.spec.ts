@@ -101,7 +101,7 @@ test('shows the other layers while the bike feed is down', async ({
   await expect(getStopCard(app, 'Thermes')).toBeVisible();
   await app.getByRole('checkbox', { name: 'Stops' }).click();
   await expect(
-    app.getByRole('button', { name: /^Shared car,/ }).first(),
+    app.getByRole('button', { name: /^Shared cars?,/ }).first(),
   ).toBeVisible();
 });
 

@@ -1,6 +1,11 @@
 import { publicClient } from './clients';
 import type { QueryParameters, Schemas } from './types';
 
+/** First element of the query keys of GET /stops/nearby. */
+export const NEARBY_STOPS_QUERY_KEY = 'nearbyStops';
+/** First element of the query keys of GET /stops/:id/departures. */
+export const DEPARTURES_QUERY_KEY = 'departures';
+
 export async function fetchNearbyStops(
   params: QueryParameters<'listNearbyStops'>,
 ): Promise<Schemas['NearbyStopList']> {

@@ -3,11 +3,14 @@ export { NextDepartures } from './components/NextDepartures';
 export { StaleDataBanner } from './components/StaleDataBanner';
 export { StopCard } from './components/StopCard';
 export { StopSubtitle } from './components/StopSubtitle';
-export { useDepartureBoard } from './hooks/useDepartureBoard';
-export { StopTimetableScreen } from './screens/StopTimetableScreen';
-export { buildDepartureSpeech } from './utils/departureLabels';
 export {
-  DEPARTURE_POLL_INTERVAL_MS,
-  type DepartureBoard,
-} from './utils/departureRules';
+  useDepartureBoard,
+  type DepartureBoardQuery,
+} from './hooks/useDepartureBoard';
+export { StopTimetableScreen } from './screens/StopTimetableScreen';
+export { buildDepartureSpeech } from './utils/boardLabels';
+export type { DepartureBoard } from './utils/departureBoard';
+export { DEPARTURE_POLL_INTERVAL_MS } from './utils/departureRules';
+export { formatLineName } from './utils/lineNames';
 export { buildStopLabel } from './utils/stopLabels';
+export { createNearbyBoard, readStoredBoard } from './utils/storedBoards';

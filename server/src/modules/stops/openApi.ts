@@ -57,7 +57,7 @@ export const stopsPaths: ZodOpenApiPathsObject = {
       requestParams: { path: stopPathSchema, query: timetableQuerySchema },
       responses: {
         200: describeJsonResponse(
-          'One service date by line and direction',
+          'The trips of that service date, and those of earlier ones that leave after its midnight, by line and direction',
           stopTimetableSchema,
         ),
         default: describeProblemResponse('stop_not_found'),

@@ -81,7 +81,13 @@ const nearbyStopSchema = z
   .object({
     ...stopSchema.shape,
     distanceMeters: z.int(),
-    departures: z.array(departureSchema),
+    departures: z.array(departureSchema).meta({
+      description:
+        'The next 2 of each line and headsign within 24 hours, and at most 12 in all.',
+    }),
+    isRealtimeUnavailable: z
+      .boolean()
+      .meta({ description: "This stop's trip-update feed is failing." }),
   })
   .meta({ id: 'NearbyStop' });
 

@@ -125,13 +125,12 @@ export function createStopService(
             departures: queryTimetable(stop.id, (data, groupIndex) =>
               listNearbyDepartures(data, groupIndex, fromSeconds),
             ),
+            isRealtimeUnavailable: isRealtimeUnavailableAt(stop.id),
           }),
         );
       return {
         stops,
-        isRealtimeUnavailable: stops.some(stop =>
-          isRealtimeUnavailableAt(stop.id),
-        ),
+        isRealtimeUnavailable: stops.some(stop => stop.isRealtimeUnavailable),
       };
     },
 

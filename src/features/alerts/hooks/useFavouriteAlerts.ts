@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { Schemas } from '../../../api/types';
+import { correctDeviceTimeMs } from '../../../store/clock';
 import { filterAlertsByLines } from '../utils/alertRules';
 import { useAlertsQuery } from './useAlertsQuery';
 
@@ -55,7 +56,7 @@ export function useFavouriteAlerts(
     alerts,
     isFeedUnavailable: data?.isFeedUnavailable ?? false,
     error: favourites ? error : favouritesQuery.error,
-    updatedAtMs: dataUpdatedAt,
+    updatedAtMs: correctDeviceTimeMs(dataUpdatedAt),
     refetch: () => Promise.all([favouritesQuery.refetch(), refetch()]),
   };
 }

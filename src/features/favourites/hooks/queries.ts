@@ -17,6 +17,7 @@ import {
 } from '../../../api/favourites';
 import { queryClient } from '../../../api/queryClient';
 import { showToast } from '../../../components/ui';
+import { correctDeviceTimeMs } from '../../../store/clock';
 import { useIsSignedIn, useSessionStore } from '../../../store/session';
 import type { Favourite, FavouriteChange } from '../types';
 import { applyChange } from '../utils/changes';
@@ -66,7 +67,12 @@ export function useFavouritesQuery(): FavouritesResult {
     return data && pendingChanges.reduce(applyChange, data);
   }, [data, pendingRequests, userId]);
 
-  return { favourites, error, updatedAtMs: dataUpdatedAt, refetch };
+  return {
+    favourites,
+    error,
+    updatedAtMs: correctDeviceTimeMs(dataUpdatedAt),
+    refetch,
+  };
 }
 
 /** In the user's order. Empty for a guest and until first loaded. */

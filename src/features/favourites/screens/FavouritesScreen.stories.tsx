@@ -5,6 +5,7 @@ import {
   festivalAlertFixture,
   trackWorksAlertFixture,
 } from '../../../../dev/fixtures/alerts';
+import { buildBoard } from '../../../../dev/fixtures/boards';
 import {
   buildLineFavourite,
   homeFavouriteFixture,
@@ -12,7 +13,7 @@ import {
   stopFavouriteFixture,
   workFavouriteFixture,
 } from '../../../../dev/fixtures/favourites';
-import { busStopFixture, lineFixtures } from '../../../../dev/fixtures/stops';
+import { lineFixtures } from '../../../../dev/fixtures/stops';
 import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import { ApiError } from '../../../api/errors';
 import { MINUTE_MS } from '../../../constants/time';
@@ -24,10 +25,8 @@ const NOW_MS = FIXTURE_NOW.getTime();
 const STALE_TIME_MS = NOW_MS - 6 * MINUTE_MS;
 
 function createStopCard(updatedAtMs: number): FavouriteListProps['StopCard'] {
-  const { departures } = busStopFixture;
-
   return ({ stop, ...headerProps }) => (
-    <StopCard {...headerProps} board={{ stop, departures, updatedAtMs }} />
+    <StopCard {...headerProps} board={buildBoard({ stop, updatedAtMs })} />
   );
 }
 

@@ -8,9 +8,11 @@ import { useState } from 'react';
 import { evictOldestQueries } from '../../../api/queryEviction';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { getCurrentTimeMs } from '../../../store/clock';
 import type { Coordinate } from '../../../types/geometry';
 import { DEPARTURE_POLL_INTERVAL_MS } from '../../stops';
 import {
+  findCoveringSnapshot,
   findLatestSnapshot,
   roundArea,
   type AreaSnapshot,
@@ -19,7 +21,7 @@ import {
 
 const MAX_CACHED_AREA_COUNT = 4;
 
-interface AreaQuery<Data> {
+export interface AreaQuery<Data> {
   snapshot: AreaSnapshot<Data> | undefined;
   /** True while a request is running for an area that has had no response, retries included. */
   isPending: boolean;
@@ -52,7 +54,11 @@ export function useAreaQuery<Data>(
     const data = await fetchData({ ...center, radiusMeters });
 
     evictOldestQueries(keyPrefix, MAX_CACHED_AREA_COUNT);
-    return { area: { center, radiusMeters }, data, updatedAtMs: Date.now() };
+    return {
+      area: { center, radiusMeters },
+      data,
+      updatedAtMs: getCurrentTimeMs(),
+    };
   }
 
   const {
@@ -81,8 +87,15 @@ export function useAreaQuery<Data>(
     snapshot => snapshot !== undefined,
   );
 
+  const latestSnapshot = area
+    ? findLatestSnapshot(snapshots, area.center)
+    : undefined;
+  // When no response is coming, complete results are worth more than recent ones.
+  const coveringSnapshot =
+    area && lastError ? findCoveringSnapshot(snapshots, area) : undefined;
+
   return {
-    snapshot: area ? findLatestSnapshot(snapshots, area.center) : undefined,
+    snapshot: coveringSnapshot ?? latestSnapshot,
     isPending,
     isFetched,
     error: lastError,

@@ -1,23 +1,29 @@
 import { useMemo } from 'react';
 import { fetchNearbyPois, POI_QUERY_KEY } from '../../../api/pois';
-import { fetchNearbyStops } from '../../../api/stops';
+import { fetchNearbyStops, NEARBY_STOPS_QUERY_KEY } from '../../../api/stops';
+import { getCurrentTimeMs } from '../../../store/clock';
 import {
   listNearbyItems,
-  promoteNearestTransport,
+  rankTransportFirst,
   type NearbyItem,
 } from '../utils/nearbyItems';
 import { isStopType, type NearbyType } from '../utils/nearbyTypes';
-import type { SearchArea } from '../utils/searchArea';
-import { useAreaQuery } from './useAreaQuery';
+import { getPartialRadiusMeters, type SearchArea } from '../utils/searchArea';
+import { useAreaQuery, type AreaQuery } from './useAreaQuery';
 
 export interface NearbyResults {
   items: NearbyItem[];
+  /** True while there are no `items` and a response is awaited. */
   isLoading: boolean;
   /** Why the latest request failed, unless `unavailableTypes` accounts for it. */
   error: Error | null;
   /** When the oldest of the data in `items` was received. */
   updatedAtMs: number;
+  /** The types that have had neither a response nor a failure yet. */
+  pendingTypes: NearbyType[];
   unavailableTypes: NearbyType[];
+  /** How far `items` are complete, when they come from a smaller area than the requested one. */
+  partialRadiusMeters: number | null;
   isRealtimeUnavailable: boolean;
   refetch: () => Promise<unknown>;
 }
@@ -27,26 +33,39 @@ export function useNearbyResults(
   area: SearchArea | null,
   types: NearbyType[],
 ): NearbyResults {
-  const stopsQuery = useAreaQuery(['nearbyStops'], area, fetchNearbyStops);
+  const stopsQuery = useAreaQuery(
+    [NEARBY_STOPS_QUERY_KEY],
+    area,
+    fetchNearbyStops,
+  );
   const poisQuery = useAreaQuery(
     [POI_QUERY_KEY, 'nearby'],
     area,
     fetchNearbyPois,
   );
-  const queries = [stopsQuery, poisQuery];
   const stops = stopsQuery.snapshot;
   const pois = poisQuery.snapshot;
 
   const items = useMemo(
     () =>
       area
-        ? promoteNearestTransport(listNearbyItems({ stops, pois }, area, types))
+        ? rankTransportFirst(listNearbyItems({ stops, pois }, area, types))
         : [],
     [area, pois, stops, types],
   );
 
+  function getQuery(type: NearbyType): AreaQuery<unknown> {
+    return isStopType(type) ? stopsQuery : poisQuery;
+  }
+
+  function isPending(type: NearbyType): boolean {
+    const { snapshot, isFetched } = getQuery(type);
+
+    return !isFetched && !snapshot;
+  }
+
   function isUnavailable(type: NearbyType): boolean {
-    const { snapshot, isFetched } = isStopType(type) ? stopsQuery : poisQuery;
+    const { snapshot, isFetched } = getQuery(type);
     const isFeedDown = pois?.data.unavailableTypes.some(
       poiType => poiType === type,
     );
@@ -54,22 +73,26 @@ export function useNearbyResults(
     return isFeedDown || (isFetched && !snapshot);
   }
 
+  // A request whose types are all filtered out says nothing about the list.
+  const queries = [...new Set(types.map(getQuery))];
+  const snapshots = queries.flatMap(({ snapshot }) => snapshot ?? []);
+
   return {
     items,
-    isLoading: queries.some(({ isPending, isFetched, snapshot }) =>
-      items.length === 0 ? isPending : !isFetched && !snapshot,
-    ),
+    isLoading: items.length === 0 && queries.some(query => query.isPending),
     error:
       queries.find(
         ({ error, snapshot }) => error && (snapshot || items.length === 0),
       )?.error ?? null,
     updatedAtMs: Math.min(
-      Date.now(),
-      ...queries.flatMap(({ snapshot }) => snapshot?.updatedAtMs ?? []),
+      getCurrentTimeMs(),
+      ...snapshots.map(({ updatedAtMs }) => updatedAtMs),
     ),
+    pendingTypes: types.filter(isPending),
     unavailableTypes: types.filter(isUnavailable),
+    partialRadiusMeters: area && getPartialRadiusMeters(snapshots, area),
     isRealtimeUnavailable:
       types.includes('stop') && stops?.data.isRealtimeUnavailable === true,
-    refetch: () => Promise.all(queries.map(query => query.refetch())),
+    refetch: () => Promise.all([stopsQuery.refetch(), poisQuery.refetch()]),
   };
 }

@@ -2,27 +2,22 @@ import { useCallback, useState } from 'react';
 import type { Schemas } from '../../../api/types';
 import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import type { HomeTabScreenProps } from '../../../types/navigation';
-import {
-  DEPARTURE_POLL_INTERVAL_MS,
-  useDepartureBoard,
-  type DepartureBoard,
-} from '../../stops';
-import type { NearbyItem } from '../utils/nearbyItems';
+import { useDepartureBoard, type DepartureBoardQuery } from '../../stops';
+import type { NearbyItem, PoiItem } from '../utils/nearbyItems';
 import { isWithinArea, type SearchArea } from '../utils/searchArea';
+import type { NearbyResults } from './useNearbyResults';
 
-export interface StopSelection {
+export interface StopSelection extends DepartureBoardQuery {
   kind: 'stop';
-  /** Undefined until a stop that is not in the list has loaded. */
-  board: DepartureBoard | undefined;
-  error: Error | null;
-  refetch: () => void;
 }
 
 export interface PoiSelection {
   kind: 'poi';
   poi: Schemas['Poi'];
-  /** False once it has left the results, as a car does when it is taken. */
-  isAvailable: boolean;
+  /** Every car at the station of `poi`. Empty for another type. */
+  cars: Schemas['Poi'][];
+  /** `removed`: it has left the results, as a car does when it is taken. `unknown`: its feed is down. */
+  availability: 'available' | 'removed' | 'unknown';
 }
 
 export type Selection = StopSelection | PoiSelection;
@@ -37,16 +32,16 @@ interface SelectionState {
 export function useSelection(
   { route, navigation }: HomeTabScreenProps<'Nearby'>,
   area: SearchArea | null,
-  items: NearbyItem[],
+  results: NearbyResults,
 ): SelectionState {
   const stopId = route.params?.stopId;
-  const [selectedPoi, setSelectedPoi] = useState<Schemas['Poi'] | null>(null);
-  const { data: fetchedBoard, error, refetch } = useDepartureBoard(stopId);
+  const [poiItem, setPoiItem] = useState<PoiItem | null>(null);
+  const boardQuery = useDepartureBoard(stopId);
 
   const selectItem = useCallback(
     (item: NearbyItem | null) => {
       navigation.setParams({ stopId: item?.board?.stop.id });
-      setSelectedPoi(item && !item.board ? item.point : null);
+      setPoiItem(item && !item.board ? item : null);
     },
     [navigation],
   );
@@ -54,43 +49,34 @@ export function useSelection(
   useSignOutEffect(() => selectItem(null));
 
   if (stopId) {
-    const board = chooseBoard(stopId, fetchedBoard, items);
-    return { selection: { kind: 'stop', board, error, refetch }, selectItem };
+    return { selection: { kind: 'stop', ...boardQuery }, selectItem };
   }
-  if (selectedPoi && area && isWithinArea(area, selectedPoi)) {
-    return { selection: buildPoiSelection(selectedPoi, items), selectItem };
+  if (poiItem && area && isWithinArea(area, poiItem.point)) {
+    return { selection: buildPoiSelection(poiItem, results), selectItem };
   }
   return { selection: null, selectItem };
 }
 
-/** The list has fewer departures, so its board is used only when the stop's own is missing or has missed a poll. */
-function chooseBoard(
-  stopId: string,
-  fetchedBoard: DepartureBoard | undefined,
-  items: NearbyItem[],
-): DepartureBoard | undefined {
-  const listedBoard = items.find(
-    ({ board }) => board?.stop.id === stopId,
-  )?.board;
-  const nextPollAtMs =
-    (fetchedBoard?.updatedAtMs ?? 0) + DEPARTURE_POLL_INTERVAL_MS;
-
-  return listedBoard && listedBoard.updatedAtMs > nextPollAtMs
-    ? listedBoard
-    : fetchedBoard;
-}
-
 function buildPoiSelection(
-  selectedPoi: Schemas['Poi'],
-  items: NearbyItem[],
+  { key, type, point, cars }: PoiItem,
+  { items, pendingTypes, unavailableTypes }: NearbyResults,
 ): PoiSelection {
-  const listedPoi = items
-    .flatMap(item => (item.board ? [] : item.point))
-    .find(({ id }) => id === selectedPoi.id);
+  const listedItem = items.find(item => item.key === key);
 
+  if (listedItem && !listedItem.board) {
+    return {
+      kind: 'poi',
+      poi: listedItem.point,
+      cars: listedItem.cars,
+      availability: 'available',
+    };
+  }
+
+  const isUnknown = [...pendingTypes, ...unavailableTypes].includes(type);
   return {
     kind: 'poi',
-    poi: listedPoi ?? selectedPoi,
-    isAvailable: listedPoi !== undefined,
+    poi: point,
+    cars,
+    availability: isUnknown ? 'unknown' : 'removed',
   };
 }

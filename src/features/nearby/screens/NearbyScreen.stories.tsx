@@ -4,7 +4,11 @@ import {
   buildNearbyItems,
   nearbyScreenArgs,
 } from '../../../../dev/fixtures/nearbyScreen';
-import { buildRacks, poiFixtures } from '../../../../dev/fixtures/pois';
+import {
+  buildRacks,
+  poiFixtures,
+  stationCarFixtures,
+} from '../../../../dev/fixtures/pois';
 import {
   busStopFixture,
   carpoolStopFixture,
@@ -14,6 +18,7 @@ import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import { ApiError } from '../../../api/errors';
 import { MINUTE_MS } from '../../../constants/time';
 import type { NearbyResults } from '../hooks/useNearbyResults';
+import { rankTransportFirst } from '../utils/nearbyItems';
 import { NearbyScreenView } from './NearbyScreen.view';
 
 const { search, filter, results } = nearbyScreenArgs;
@@ -59,7 +64,7 @@ export const TrainAndCarpool = buildStory({
 });
 
 export const DenseRacks = buildStory({
-  items: buildNearbyItems({ pois: buildRacks(24) }),
+  items: rankTransportFirst(buildNearbyItems({ pois: buildRacks(24) })),
 });
 
 export const SearchedPlace = buildStory(
@@ -119,6 +124,28 @@ export const OfflineWithoutData = buildStory({
 export const LayerUnavailable = buildStory({
   items: buildNearbyItems({ pois: [poiFixtures.sharedCar] }),
   unavailableTypes: ['bikeStation'],
+});
+
+export const OnlyLayerUnavailable = buildStory(
+  { items: [], unavailableTypes: ['bikeStation'] },
+  { filter: { ...filter, selectedTypes: ['bikeStation'] } },
+);
+
+export const LayerLoading = buildStory({
+  items: buildNearbyItems({ stops: [trainStopFixture], pois: [] }),
+  pendingTypes: ['bikeStation'],
+});
+
+export const OfflineAtWiderRadius = buildStory(
+  { ...staleResults, error: new ApiError('offline'), partialRadiusMeters: 500 },
+  NothingAtWidestRadius.args,
+);
+
+export const CarStation = buildStory({
+  items: buildNearbyItems({
+    stops: [],
+    pois: [...stationCarFixtures, poiFixtures.rack],
+  }),
 });
 
 export const RealtimeUnavailable = buildStory({

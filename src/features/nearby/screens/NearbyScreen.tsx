@@ -26,7 +26,7 @@ export function NearbyScreen({
   const { selection, selectItem } = useSelection(
     { route, navigation },
     search.area,
-    results.items,
+    results,
   );
 
   function centerOnEndpoint(endpoint: Endpoint): void {

@@ -9,6 +9,7 @@ import {
 } from '../../../components/layout';
 import { IconButton } from '../../../components/ui';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsScreenReaderEnabled } from '../../../hooks/useIsScreenReaderEnabled';
 import type { NamedCoordinate } from '../../../types/geometry';
 import { ListHeader } from '../components/list/ListHeader';
 import { NearbyList } from '../components/list/NearbyList';
@@ -54,6 +55,7 @@ export function NearbyScreenView({
 }: NearbyScreenViewProps): ReactElement {
   const { t } = useTranslation('nearby');
   const isLargeText = useIsLargeText();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const selectedPoint =
     selection?.kind === 'stop' ? selection.board?.stop : selection?.poi;
   const map = useNearbyMap({
@@ -75,6 +77,8 @@ export function NearbyScreenView({
   }
 
   const isEmpty = results.items.length === 0 && !results.isLoading;
+  // A screen reader reaches the heading first, so the filters then follow it.
+  const filterBar = <TypeFilterBar filter={filter} onToggle={onToggleType} />;
   const sheetProps = {
     ...sheetCallbacks,
     area: search.area,
@@ -107,7 +111,7 @@ export function NearbyScreenView({
         isLargeText,
       )}
       background="screenBackground"
-      topBar={<TypeFilterBar filter={filter} onToggle={onToggleType} />}
+      topBar={!isScreenReaderEnabled && filterBar}
       mapAction={
         <IconButton
           icon={LocateFixed}
@@ -119,11 +123,8 @@ export function NearbyScreenView({
     >
       {hasList && (
         <>
-          <ListHeader
-            search={search}
-            items={results.items}
-            onSearch={onSearch}
-          />
+          <ListHeader search={search} results={results} onSearch={onSearch} />
+          {isScreenReaderEnabled && filterBar}
           <NearbyList
             search={search}
             filter={filter}

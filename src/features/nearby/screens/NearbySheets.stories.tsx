@@ -1,8 +1,14 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
-import { nearbyScreenArgs } from '../../../../dev/fixtures/nearbyScreen';
-import { poiFixtures } from '../../../../dev/fixtures/pois';
 import {
+  buildBoard,
+  OUTDATED_STOP_TIME_MS,
+  outdatedStopFixture,
+} from '../../../../dev/fixtures/boards';
+import { nearbyScreenArgs } from '../../../../dev/fixtures/nearbyScreen';
+import { poiFixtures, stationCarFixtures } from '../../../../dev/fixtures/pois';
+import {
+  buildDeparture,
   busStopFixture,
   carpoolStopFixture,
   trainStopFixture,
@@ -11,6 +17,8 @@ import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import { ApiError } from '../../../api/errors';
 import type { Schemas } from '../../../api/types';
 import { MINUTE_MS } from '../../../constants/time';
+import { createNearbyBoard, type DepartureBoard } from '../../stops';
+import type { PoiSelection } from '../hooks/useSelection';
 import { NearbyScreenView } from './NearbyScreen.view';
 
 const meta = {
@@ -22,23 +30,46 @@ const meta = {
 export default meta;
 type Story = StoryObj<typeof meta>;
 
-function buildStopStory(
-  stop: Schemas['NearbyStop'] | undefined,
+function buildBoardStory(
+  board: DepartureBoard | undefined,
   error: Error | null = null,
-  ageMin = 0,
 ): Story {
-  const updatedAtMs = FIXTURE_NOW.getTime() - ageMin * MINUTE_MS;
-  const board = stop && { stop, departures: stop.departures, updatedAtMs };
-
   return {
     args: {
-      selection: { kind: 'stop', board, error, refetch: action('refetch') },
+      selection: {
+        kind: 'stop',
+        board,
+        error,
+        isFetching: false,
+        refetch: action('refetch'),
+      },
     },
   };
 }
 
-function buildPoiStory(poi: Schemas['Poi'], isAvailable = true): Story {
-  return { args: { selection: { kind: 'poi', poi, isAvailable } } };
+function buildStopStory(stop: Schemas['NearbyStop']): Story {
+  const { departures, isRealtimeUnavailable } = stop;
+
+  return buildBoardStory(
+    buildBoard({ stop, departures, isRealtimeUnavailable }),
+  );
+}
+
+function buildPoiStory(
+  poi: Schemas['Poi'],
+  overrides: Partial<PoiSelection> = {},
+): Story {
+  return {
+    args: {
+      selection: {
+        kind: 'poi',
+        poi,
+        cars: [],
+        availability: 'available',
+        ...overrides,
+      },
+    },
+  };
 }
 
 export const BusStop = buildStopStory(busStopFixture);
@@ -59,17 +90,42 @@ export const StopWithoutService = buildStopStory({
   departures: [],
 });
 
-export const StopOffline = buildStopStory(
-  busStopFixture,
+export const PlatformChanged = buildStopStory({
+  ...trainStopFixture,
+  departures: [
+    buildDeparture('TER', 'Albens', '08:24', {
+      expectedTime: '08:24',
+      platformCode: 'B',
+      isPlatformChanged: true,
+    }),
+    ...trainStopFixture.departures.slice(1),
+  ],
+});
+
+export const RealtimeUnavailable = buildStopStory({
+  ...busStopFixture,
+  isRealtimeUnavailable: true,
+  departures: busStopFixture.departures.map(departure => ({
+    ...departure,
+    realtime: false,
+  })),
+});
+
+export const StopOffline = buildBoardStory(
+  buildBoard({ updatedAtMs: FIXTURE_NOW.getTime() - 6 * MINUTE_MS }),
   new ApiError('offline'),
-  6,
 );
 
-export const StopLoading = buildStopStory(undefined);
+export const StopPartlyKnown = buildBoardStory(
+  createNearbyBoard(outdatedStopFixture, OUTDATED_STOP_TIME_MS),
+  new ApiError('offline'),
+);
 
-export const StopError = buildStopStory(undefined, new ApiError('server'));
+export const StopLoading = buildBoardStory(undefined);
 
-export const StopRemoved = buildStopStory(
+export const StopError = buildBoardStory(undefined, new ApiError('server'));
+
+export const StopRemoved = buildBoardStory(
   undefined,
   new ApiError('problem', { code: 'stop_not_found' }),
 );
@@ -80,7 +136,17 @@ export const EmptyBikeStation = buildPoiStory(poiFixtures.emptyBikeStation);
 
 export const SharedCar = buildPoiStory(poiFixtures.sharedCar);
 
-export const SharedCarTaken = buildPoiStory(poiFixtures.sharedCar, false);
+export const SharedCarTaken = buildPoiStory(poiFixtures.sharedCar, {
+  availability: 'removed',
+});
+
+export const CarStation = buildPoiStory(poiFixtures.sharedCar, {
+  cars: stationCarFixtures,
+});
+
+export const BikeFeedDown = buildPoiStory(poiFixtures.bikeStation, {
+  availability: 'unknown',
+});
 
 export const Rack = buildPoiStory(poiFixtures.rack);
 

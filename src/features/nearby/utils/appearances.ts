@@ -1,5 +1,5 @@
+import Bike from 'lucide-react-native/icons/bike';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import SquareParking from 'lucide-react-native/icons/square-parking';
 import Store from 'lucide-react-native/icons/store';
 import { MODE_APPEARANCES } from '../../../components/transit';
 import type { NearbyPoint } from './nearbyItems';
@@ -12,7 +12,7 @@ export const TYPE_APPEARANCES: Record<NearbyType, Appearance> = {
   carpoolStop: MODE_APPEARANCES.carpool,
   bikeStation: MODE_APPEARANCES.bike,
   sharedCar: MODE_APPEARANCES.carshare,
-  rack: { icon: SquareParking, tone: 'neutral', fill: 'neutralFill' },
+  rack: { icon: Bike, tone: 'neutral', fill: 'neutralFill' },
   box: { icon: LockKeyhole, tone: 'neutral', fill: 'neutralFill' },
   outlet: { icon: Store, tone: 'neutral', fill: 'destinationFill' },
 };

@@ -1,6 +1,10 @@
 import type { Schemas } from '../../../api/types';
 import { getDistanceMeters } from '../../../utils/geometry';
-import type { DepartureBoard } from '../../stops';
+import {
+  createNearbyBoard,
+  readStoredBoard,
+  type DepartureBoard,
+} from '../../stops';
 import { getStopType, type NearbyType } from './nearbyTypes';
 import type { AreaSnapshot, SearchArea } from './searchArea';
 
@@ -9,14 +13,25 @@ const FACILITY_TYPES: NearbyType[] = ['rack', 'box', 'outlet'];
 
 export type NearbyPoint = Schemas['Stop'] | Schemas['Poi'];
 
-export type NearbyItem = {
+interface LocatedItem {
   key: string;
   type: NearbyType;
   distanceMeters: number;
-} & (
-  | { point: Schemas['Stop']; board: DepartureBoard }
-  | { point: Schemas['Poi']; board: null }
-);
+}
+
+interface StopItem extends LocatedItem {
+  point: Schemas['Stop'];
+  board: DepartureBoard;
+}
+
+export interface PoiItem extends LocatedItem {
+  point: Schemas['Poi'];
+  /** Every car at the station of `point`, itself included. Empty for another type. */
+  cars: Schemas['Poi'][];
+  board: null;
+}
+
+export type NearbyItem = StopItem | PoiItem;
 
 interface NearbySnapshots {
   stops: AreaSnapshot<Schemas['NearbyStopList']> | undefined;
@@ -29,33 +44,27 @@ export function listNearbyItems(
   area: SearchArea,
   types: NearbyType[],
 ): NearbyItem[] {
-  function locatePoint(
-    point: NearbyPoint,
-    type: NearbyType,
-  ): Omit<NearbyItem, 'point' | 'board'> {
-    return {
-      key: `${type} ${point.id}`,
-      type,
-      distanceMeters: getDistanceMeters(area.center, point),
-    };
-  }
-
   const stopItems = stops?.data.stops.map(stop => ({
-    ...locatePoint(stop, getStopType(stop.kind)),
+    key: `stop ${stop.id}`,
+    type: getStopType(stop.kind),
+    distanceMeters: getDistanceMeters(area.center, stop),
     point: stop,
-    board: {
-      stop,
-      departures: stop.departures,
-      updatedAtMs: stops.updatedAtMs,
-    },
+    board: createNearbyBoard(stop, stops.updatedAtMs),
   }));
-  const poiItems = pois?.data.pois.map(poi => ({
-    ...locatePoint(poi, poi.type),
-    point: poi,
-    board: null,
-  }));
+  const poiItems = groupPois(pois?.data.pois ?? []).map(([key, group]) => {
+    const [point] = group;
 
-  return [...(stopItems ?? []), ...(poiItems ?? [])]
+    return {
+      key,
+      type: point.type,
+      distanceMeters: getDistanceMeters(area.center, point),
+      point,
+      cars: point.type === 'sharedCar' ? group : [],
+      board: null,
+    };
+  });
+
+  return [...(stopItems ?? []), ...poiItems]
     .filter(
       ({ type, distanceMeters }) =>
         types.includes(type) && distanceMeters <= area.radiusMeters,
@@ -73,13 +82,39 @@ export function collapseRacks(items: NearbyItem[]): NearbyItem[] {
     : items.filter(item => !distantRacks.has(item));
 }
 
-/** Moves the nearest stop or vehicle above any facility that is nearer, so that the list opens on a way to travel. */
-export function promoteNearestTransport(items: NearbyItem[]): NearbyItem[] {
-  const transportItem = items.find(
-    ({ type }) => !FACILITY_TYPES.includes(type),
-  );
+/** Stops and vehicles, then facilities, each in the order of `items`. */
+export function rankTransportFirst(items: NearbyItem[]): NearbyItem[] {
+  return [
+    ...items.filter(({ type }) => !FACILITY_TYPES.includes(type)),
+    ...items.filter(({ type }) => FACILITY_TYPES.includes(type)),
+  ];
+}
 
-  return transportItem
-    ? [transportItem, ...items.filter(item => item !== transportItem)]
-    : items;
+/** The listed `board`, extended by whatever else is stored about its stop. */
+export function readMergedBoard(board: DepartureBoard): DepartureBoard {
+  return readStoredBoard(board.stop.id) ?? board;
+}
+
+/** The cars of one station form a group. Any other point is alone in its own. */
+function groupPois(pois: Schemas['Poi'][]): [string, Schemas['Poi'][]][] {
+  const groupsByKey = new Map<string, Schemas['Poi'][]>();
+
+  for (const poi of pois) {
+    const key = getGroupKey(poi);
+    groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), poi]);
+  }
+  return [...groupsByKey];
+}
+
+function getGroupKey({
+  type,
+  id,
+  lat,
+  lon,
+  operator,
+  returnStationName,
+}: Schemas['Poi']): string {
+  return type === 'sharedCar'
+    ? `${type} ${operator?.name} ${returnStationName ?? `${lat},${lon}`}`
+    : `${type} ${id}`;
 }

@@ -8,7 +8,12 @@ import {
 } from '../../../utils/quantityFormat';
 import { joinDetails, joinPhrases } from '../../../utils/textJoin';
 import { buildDepartureSpeech, buildStopLabel } from '../../stops';
-import { collapseRacks, type NearbyItem } from './nearbyItems';
+import {
+  collapseRacks,
+  readMergedBoard,
+  type NearbyItem,
+  type PoiItem,
+} from './nearbyItems';
 import { getOpeningStatus } from './openingHours';
 import { parseOpeningHours } from './parseOpeningHours';
 
@@ -49,10 +54,20 @@ export function formatSpokenWalk(distanceMeters: number): string {
 }
 
 /** A car's name is its model, which says less in a list than its type. */
-export function getPoiTitle({ type, name }: Poi): string {
+export function getPoiTitle({ type, name }: Poi, cars: Poi[]): string {
+  if (cars.length > 1) {
+    return i18n.t('nearby:poi.sharedCars');
+  }
   return name && type !== 'sharedCar'
     ? name
     : i18n.t(`nearby:poiTypes.${type}`);
+}
+
+/** Null when the title is the type's name already. */
+export function getPoiTypeName({ type, name }: Poi): string | null {
+  return name && type !== 'sharedCar'
+    ? i18n.t(`nearby:poiTypes.${type}`)
+    : null;
 }
 
 /** The most useful fact about `poi` after its name and distance. */
@@ -69,38 +84,63 @@ export function describePoi(poi: Poi, now: Date): string | null {
   return hours ? getOpeningStatus(hours, now).text : address;
 }
 
+/** The bikes of a station, or its cars when there are several. */
+export function getVehicleCount({
+  point: { bikesAvailable },
+  cars,
+}: PoiItem): { count: number; unit: string } | null {
+  if (bikesAvailable !== null) {
+    return {
+      count: bikesAvailable,
+      unit: i18n.t('nearby:poi.bikeUnit', { count: bikesAvailable }),
+    };
+  }
+  return cars.length > 1
+    ? { count: cars.length, unit: i18n.t('nearby:poi.carUnit') }
+    : null;
+}
+
 /** "Hôtel de Ville, Bike station, 3 minutes walk, 190 metres, 3 bikes, 9 free docks" */
-export function buildPoiLabel(
-  poi: Poi,
-  distanceMeters: number,
-  now: Date,
-): string {
-  const title = getPoiTitle(poi);
-  const typeName = i18n.t(`nearby:poiTypes.${poi.type}`);
+export function buildPoiLabel(item: PoiItem, now: Date): string {
+  const { point, cars, distanceMeters } = item;
+  const vehicleCount = getVehicleCount(item);
 
   return joinPhrases([
-    title,
-    title !== typeName && typeName,
+    getPoiTitle(point, cars),
+    getPoiTypeName(point),
     formatSpokenWalk(distanceMeters),
-    poi.bikesAvailable !== null &&
-      `${poi.bikesAvailable} ${i18n.t('nearby:poi.bikeUnit', { count: poi.bikesAvailable })}`,
-    describePoi(poi, now),
+    vehicleCount && `${vehicleCount.count} ${vehicleCount.unit}`,
+    describePoi(point, now),
   ]);
+}
+
+/** "Results beyond 500 m are missing" */
+export function describePartialRadius(
+  radiusMeters: number,
+  formatMeters = formatDistance,
+): string {
+  return i18n.t('nearby:radius.partial', {
+    distance: formatMeters(radiusMeters),
+  });
 }
 
 /** The nearest items, each stop followed by its next departures. */
 export function buildNearbySpeech(items: NearbyItem[], now: Date): string[] {
   return collapseRacks(items)
     .slice(0, SPOKEN_ITEM_COUNT)
-    .flatMap(({ point, board, distanceMeters }) =>
-      board
+    .flatMap(item =>
+      item.board
         ? [
             joinPhrases([
-              buildStopLabel(point),
-              formatSpokenWalk(distanceMeters),
+              buildStopLabel(item.point),
+              formatSpokenWalk(item.distanceMeters),
             ]),
-            ...buildDepartureSpeech(board, now, SPOKEN_DEPARTURE_COUNT),
+            ...buildDepartureSpeech(
+              readMergedBoard(item.board),
+              now,
+              SPOKEN_DEPARTURE_COUNT,
+            ),
           ]
-        : [buildPoiLabel(point, distanceMeters, now)],
+        : [buildPoiLabel(item, now)],
     );
 }

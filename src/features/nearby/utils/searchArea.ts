@@ -3,6 +3,8 @@ import { getDistanceMeters } from '../../../utils/geometry';
 
 export const DEFAULT_RADIUS_METERS = 500;
 const MAX_RADIUS_METERS = 2000;
+/** A covered radius is rounded to this, so that the drift of a position does not count as missing results. */
+const COVERED_RADIUS_STEP_METERS = 100;
 
 export interface SearchArea {
   center: Coordinate;
@@ -45,13 +47,52 @@ export function findLatestSnapshot<Data>(
   coordinate: Coordinate,
 ): AreaSnapshot<Data> | undefined {
   return snapshots
-    .filter(({ area }) => isWithinArea(area, coordinate))
+    .filter(({ area }) => getCoveredRadiusMeters(area, coordinate) > 0)
     .sort(
       (a, b) =>
         b.updatedAtMs - a.updatedAtMs ||
         b.area.radiusMeters - a.area.radiusMeters,
     )
     .at(0);
+}
+
+/** The most recent of the snapshots that cover all of `area`. */
+export function findCoveringSnapshot<Data>(
+  snapshots: AreaSnapshot<Data>[],
+  area: SearchArea,
+): AreaSnapshot<Data> | undefined {
+  return findLatestSnapshot(
+    snapshots.filter(
+      snapshot =>
+        getCoveredRadiusMeters(snapshot.area, area.center) >= area.radiusMeters,
+    ),
+    area.center,
+  );
+}
+
+/** How far from the centre of `area` all of `snapshots` are complete. Null when they cover `area`. */
+export function getPartialRadiusMeters(
+  snapshots: AreaSnapshot<unknown>[],
+  { center, radiusMeters }: SearchArea,
+): number | null {
+  const coveredRadiusMeters = Math.min(
+    ...snapshots.map(({ area }) => getCoveredRadiusMeters(area, center)),
+  );
+
+  return coveredRadiusMeters < radiusMeters ? coveredRadiusMeters : null;
+}
+
+/** The radius of the largest circle around `coordinate` that lies in `area`. */
+function getCoveredRadiusMeters(
+  { center, radiusMeters }: SearchArea,
+  coordinate: Coordinate,
+): number {
+  const marginMeters = radiusMeters - getDistanceMeters(center, coordinate);
+
+  return (
+    Math.round(marginMeters / COVERED_RADIUS_STEP_METERS) *
+    COVERED_RADIUS_STEP_METERS
+  );
 }
 
 /** Null without an area, or beyond the widest radius. */

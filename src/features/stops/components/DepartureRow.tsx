@@ -1,5 +1,4 @@
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineBadge } from '../../../components/transit';
 import { LabelledGroup, Text } from '../../../components/ui';
@@ -13,12 +12,7 @@ import {
 import { DelayText } from './DelayText';
 import { DepartureLayout } from './DepartureLayout';
 import { DepartureTime } from './DepartureTime';
-
-interface DepartureRowProps {
-  departure: UpcomingDeparture;
-  /** A control at the end of the row, which takes its own accessibility focus. */
-  renderAccessory: (line: UpcomingDeparture['line']) => ReactNode;
-}
+import { PlatformText } from './PlatformText';
 
 /** Omits `now`, so that a clock tick does not change these props. */
 interface DepartureDetailsProps extends Omit<UpcomingDeparture, 'now'> {
@@ -29,31 +23,24 @@ const MemoizedDepartureDetails = memo(DepartureDetails);
 
 export function DepartureRow({
   departure,
-  renderAccessory,
-}: DepartureRowProps): ReactElement {
+}: {
+  departure: UpcomingDeparture;
+}): ReactElement {
   const { now, ...details } = departure;
   const hasCountdown = getCountdownMin({ ...details, now }) !== null;
-  const { line } = departure;
-  const accessory = useMemo(
-    () => renderAccessory(line),
-    [line, renderAccessory],
-  );
 
   return (
-    <View style={styles.row}>
-      <LabelledGroup
-        accessibilityLabel={buildDepartureLabel(departure)}
-        style={styles.content}
+    <LabelledGroup
+      accessibilityLabel={buildDepartureLabel(departure)}
+      style={styles.row}
+    >
+      <DepartureLayout
+        badge={<LineBadge line={departure.line} size="large" />}
+        time={<DepartureTime departure={departure} />}
       >
-        <DepartureLayout
-          badge={<LineBadge line={line} size="large" />}
-          time={<DepartureTime departure={departure} />}
-        >
-          <MemoizedDepartureDetails {...details} hasCountdown={hasCountdown} />
-        </DepartureLayout>
-      </LabelledGroup>
-      <View style={styles.accessory}>{accessory}</View>
-    </View>
+        <MemoizedDepartureDetails {...details} hasCountdown={hasCountdown} />
+      </DepartureLayout>
+    </LabelledGroup>
   );
 }
 
@@ -62,8 +49,7 @@ function DepartureDetails({
   hasCountdown,
   ...departure
 }: DepartureDetailsProps): ReactElement {
-  const { t } = useTranslation('stops');
-  const { scheduledAtMs, delayMin, isCancelled, platformCode } = departure;
+  const { scheduledAtMs, delayMin, isCancelled } = departure;
   const isRescheduled = delayMin !== 0 && !isCancelled;
   const isScheduleObsolete = isRescheduled || isCancelled;
 
@@ -88,29 +74,17 @@ function DepartureDetails({
           </Text>
         )}
         {isRescheduled && <DelayText timing={departure} />}
-        {platformCode ? (
-          <Text
-            variant="secondary"
-            weight="semibold"
-            color="foregroundSecondary"
-          >
-            {t('departure.platform', { platformCode })}
-          </Text>
-        ) : null}
+        <PlatformText departure={departure} />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  content: {
-    flex: 1,
+  row: {
     minHeight: sizes.row,
     justifyContent: 'center',
     paddingVertical: spacing.sm,
   },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  // Aligns the icon, not its touch target, with the gutter.
-  accessory: { marginRight: -spacing.md },
 });

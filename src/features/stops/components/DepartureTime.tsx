@@ -18,7 +18,7 @@ import {
 
 interface DepartureTimeProps {
   departure: UpcomingDeparture;
-  /** Minutes to a later departure, shown small after this one. */
+  /** Minutes to a later departure, shown small under this one. */
   followingMin?: number | null;
 }
 
@@ -27,14 +27,16 @@ export function DepartureTime({
   departure,
   followingMin,
 }: DepartureTimeProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['stops', 'common']);
 
   if (departure.isCancelled) {
     return (
-      <View style={styles.value}>
-        <Badge tone="error" label={t('realtime.cancelled')} />
+      <View style={styles.time}>
+        <Badge tone="error" label={t('common:realtime.cancelled')} />
         {followingMin ? (
-          <FollowingTime text={formatDuration(followingMin)} />
+          <Text variant="caption" color="foregroundMuted" isTabular>
+            {t('departure.following', { time: formatDuration(followingMin) })}
+          </Text>
         ) : null}
       </View>
     );
@@ -74,18 +76,18 @@ function ExactTime({
             color={color}
           />
         )}
-        {followingMin ? (
-          <FollowingTime
-            text={
-              countdownMin ? String(followingMin) : formatDuration(followingMin)
-            }
-          />
-        ) : null}
       </View>
       <Caption
         text={joinDetails([
           countdownMin === null && formatOtherDay(departure),
           !isRealtime && t('common:realtime.scheduled'),
+          followingMin
+            ? t('departure.following', {
+                time: countdownMin
+                  ? followingMin
+                  : formatDuration(followingMin),
+              })
+            : null,
         ])}
       />
     </View>
@@ -119,20 +121,6 @@ function Headway({
   );
 }
 
-function FollowingTime({ text }: { text: string }): ReactElement {
-  return (
-    <Text
-      variant="secondary"
-      color="foregroundMuted"
-      align="right"
-      isTabular
-      style={styles.following}
-    >
-      {text}
-    </Text>
-  );
-}
-
 function Caption({ text }: { text: string }): ReactElement | null {
   return text ? (
     <Text
@@ -155,6 +143,5 @@ function formatOtherDay({ departAtMs, now }: UpcomingDeparture): string | null {
 const styles = StyleSheet.create({
   time: { maxWidth: '100%', alignItems: 'flex-end' },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  following: { minWidth: spacing.lg, marginLeft: spacing.xs },
   caption: { marginTop: -spacing.xxs },
 });

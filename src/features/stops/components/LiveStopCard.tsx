@@ -16,7 +16,8 @@ export function LiveStopCard({
   ...headerProps
 }: LiveStopCardProps): ReactElement {
   const { t } = useTranslation(['stops', 'common']);
-  const { data: board, isError } = useDepartureBoard(stop.id);
+  const { board, error } = useDepartureBoard(stop.id);
+  const isError = error !== null;
 
   if (board) {
     return <StopCard {...headerProps} board={board} hasAgeCaption={isError} />;

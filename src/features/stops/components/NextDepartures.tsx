@@ -1,97 +1,61 @@
-import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Schemas } from '../../../api/types';
-import { LineBadge } from '../../../components/transit';
-import {
-  Banner,
-  DataAgeCaption,
-  Divider,
-  ListCard,
-  ListRow,
-  SectionHeader,
-} from '../../../components/ui';
-import { areDeeplyEqual } from '../../../utils/deepEquality';
+import { Banner, Divider, SkeletonBlock } from '../../../components/ui';
 import { useDepartureClock } from '../hooks/useDepartureClock';
-import { describeEmptyBoard } from '../utils/departureLabels';
-import {
-  listUpcomingDepartures,
-  NEXT_DEPARTURE_COUNT,
-  type DepartureBoard,
-} from '../utils/departureRules';
-import { listOtherLines } from '../utils/departureSummary';
+import { describeEmptyBoard, describeGap } from '../utils/boardLabels';
+import type { DepartureBoard } from '../utils/departureBoard';
+import type { UpcomingDeparture } from '../utils/departureRules';
+import { listNextDepartures } from '../utils/nextDepartures';
 import { DepartureRow } from './DepartureRow';
 
-interface LineControls {
-  renderLineAccessory: (line: Schemas['Line']) => ReactNode;
-  onOpenTimetable: (lineId: string) => void;
+const GAP_PLACEHOLDER_HEIGHT = 44;
+
+interface NextDeparturesProps {
+  board: DepartureBoard;
+  /** While true, a placeholder stands for the departures that `board` lacks. */
+  isFetching: boolean;
 }
 
-const MemoizedOtherLines = memo(OtherLines, areDeeplyEqual);
-
-/** The next departures, then the stop's other lines, so that every line has its accessory at any hour. */
+/** The next departures, with a notice at the point from which some may be missing. */
 export function NextDepartures({
   board,
-  ...controls
-}: LineControls & { board: DepartureBoard }): ReactElement {
+  isFetching,
+}: NextDeparturesProps): ReactElement {
   const now = useDepartureClock();
-  const departures = listUpcomingDepartures(board, now).slice(
-    0,
-    NEXT_DEPARTURE_COUNT,
-  );
-  const otherLines = listOtherLines(board.stop, departures);
+  const { departures, gap } = listNextDepartures(board, now);
 
+  if (departures.length === 0) {
+    return <Banner variant="info" message={describeEmptyBoard(board, now)} />;
+  }
+  if (!gap) {
+    return <DepartureRows departures={departures} />;
+  }
   return (
-    <>
-      <View>
-        {departures.length === 0 && (
-          <Banner variant="info" message={describeEmptyBoard(board)} />
-        )}
-        {departures.map((departure, index) => (
-          <Fragment key={departure.id}>
-            {index > 0 && <Divider />}
-            <DepartureRow
-              departure={departure}
-              renderAccessory={controls.renderLineAccessory}
-            />
-          </Fragment>
-        ))}
-      </View>
-      <DataAgeCaption updatedAt={board.updatedAtMs} />
-      {otherLines.length > 0 && (
-        <MemoizedOtherLines lines={otherLines} {...controls} />
+    <View>
+      <DepartureRows departures={departures.slice(0, gap.index)} />
+      {isFetching && gap.index > 0 ? (
+        <SkeletonBlock height={GAP_PLACEHOLDER_HEIGHT} />
+      ) : (
+        <Banner variant="info" message={describeGap(gap, board.stop)} />
       )}
-    </>
+      <DepartureRows departures={departures.slice(gap.index)} />
+    </View>
   );
 }
 
-function OtherLines({
-  lines,
-  renderLineAccessory,
-  onOpenTimetable,
-}: LineControls & { lines: Schemas['Line'][] }): ReactElement {
-  const { t } = useTranslation('stops');
-
+function DepartureRows({
+  departures,
+}: {
+  departures: UpcomingDeparture[];
+}): ReactElement {
   return (
-    <>
-      <SectionHeader title={t('otherLinesTitle')} />
-      <ListCard>
-        {lines.map(line => (
-          <ListRow
-            key={line.id}
-            leading={<LineBadge line={line} size="large" />}
-            title={
-              line.longName || t('timetable.line', { line: line.shortName })
-            }
-            subtitle={t('timetable.open')}
-            accessibilityLabel={t('timetable.spoken.open', {
-              line: line.shortName,
-            })}
-            accessory={renderLineAccessory(line)}
-            onPress={() => onOpenTimetable(line.id)}
-          />
-        ))}
-      </ListCard>
-    </>
+    <View>
+      {departures.map((departure, index) => (
+        <Fragment key={departure.id}>
+          {index > 0 && <Divider />}
+          <DepartureRow departure={departure} />
+        </Fragment>
+      ))}
+    </View>
   );
 }

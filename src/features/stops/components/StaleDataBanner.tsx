@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isConnectionError } from '../../../api/errors';
 import { Banner, OfflineBanner } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { getCurrentTime } from '../../../store/clock';
 import { formatDayAndTime } from '../../../utils/dateFormat';
 
 interface StaleDataBannerProps {
@@ -27,7 +28,7 @@ export function StaleDataBanner({
       <Banner
         variant="warning"
         message={t('refreshFailed', {
-          time: formatDayAndTime(updatedAtMs, Date.now()),
+          time: formatDayAndTime(updatedAtMs, getCurrentTime()),
         })}
       />
     );

@@ -1,23 +1,23 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
+import {
+  buildBoard,
+  OUTDATED_STOP_TIME_MS,
+  outdatedStopFixture,
+} from '../../../../dev/fixtures/boards';
 import { busStopFixture } from '../../../../dev/fixtures/stops';
 import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import { ScreenScrollView } from '../../../components/layout';
 import { MINUTE_MS } from '../../../constants/time';
+import { createNearbyBoard } from '../utils/storedBoards';
 import { LiveStopCard } from './LiveStopCard';
 import { StopCard } from './StopCard';
-
-const board = {
-  stop: busStopFixture,
-  departures: busStopFixture.departures,
-  updatedAtMs: FIXTURE_NOW.getTime(),
-};
 
 const meta = {
   title: 'Stops/Card',
   component: StopCard,
   args: {
-    board,
+    board: buildBoard(),
     subtitle: busStopFixture.locality,
     onPress: action('onPress'),
   },
@@ -37,13 +37,20 @@ export const Realtime: StopCardStory = {};
 
 export const Cached: StopCardStory = {
   args: {
-    board: { ...board, updatedAtMs: board.updatedAtMs - 6 * MINUTE_MS },
+    board: buildBoard({ updatedAtMs: FIXTURE_NOW.getTime() - 6 * MINUTE_MS }),
+    hasAgeCaption: true,
+  },
+};
+
+export const PartlyKnown: StopCardStory = {
+  args: {
+    board: createNearbyBoard(outdatedStopFixture, OUTDATED_STOP_TIME_MS),
     hasAgeCaption: true,
   },
 };
 
 export const NoService: StopCardStory = {
-  args: { board: { ...board, departures: [] } },
+  args: { board: buildBoard({ departures: [] }) },
 };
 
 /** Stories have no server, so the card's request fails. */

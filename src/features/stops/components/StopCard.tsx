@@ -9,11 +9,8 @@ import { formatAge } from '../../../utils/dateFormat';
 import { formatSpokenDuration } from '../../../utils/quantityFormat';
 import { joinSentences } from '../../../utils/textJoin';
 import { useDepartureClock } from '../hooks/useDepartureClock';
-import { describeEmptyBoard } from '../utils/departureLabels';
-import {
-  listUpcomingDepartures,
-  type DepartureBoard,
-} from '../utils/departureRules';
+import { describeEmptyBoard } from '../utils/boardLabels';
+import type { DepartureBoard } from '../utils/departureBoard';
 import { summarizeDepartures } from '../utils/departureSummary';
 import { buildSummaryLabel } from '../utils/stopLabels';
 import { DestinationRow } from './DestinationRow';
@@ -25,7 +22,7 @@ interface StopCardProps extends StopCardHeaderProps {
   hasAgeCaption?: boolean;
 }
 
-/** A stop with its soonest departures by line and headsign. */
+/** A stop with its next departures by line and headsign. */
 export function StopCard({
   board,
   hasAgeCaption,
@@ -33,13 +30,10 @@ export function StopCard({
 }: StopCardProps): ReactElement {
   const { t } = useTranslation();
   const now = useDepartureClock();
-  const summary = summarizeDepartures(
-    board.stop,
-    listUpcomingDepartures(board, now),
-  );
+  const summary = summarizeDepartures(board, now);
   const { destinations, otherLines } = summary;
   const contentLabel = joinSentences([
-    buildSummaryLabel(board, summary),
+    buildSummaryLabel(board, summary, now),
     hasAgeCaption &&
       t('age.updated', {
         age: formatAge(board.updatedAtMs, now, formatSpokenDuration),
@@ -53,11 +47,14 @@ export function StopCard({
       contentLabel={contentLabel}
     >
       {destinations.map(destination => (
-        <DestinationRow key={destination.next.id} {...destination} />
+        <DestinationRow
+          key={`${destination.line.id} ${destination.headsign}`}
+          {...destination}
+        />
       ))}
       {destinations.length === 0 && (
         <Text variant="secondary" color="foregroundMuted">
-          {describeEmptyBoard(board)}
+          {describeEmptyBoard(board, now)}
         </Text>
       )}
       {destinations.length > 0 && otherLines.length > 0 && (

@@ -1,37 +1,51 @@
-import {
-  skipToken,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { evictOldestQueries } from '../../../api/queryEviction';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
-import { fetchDepartures } from '../../../api/stops';
+import { DEPARTURES_QUERY_KEY, fetchDepartures } from '../../../api/stops';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { getCurrentTimeMs } from '../../../store/clock';
 import {
-  DEPARTURE_POLL_INTERVAL_MS,
+  STOP_LIMITS,
   type DepartureBoard,
-} from '../utils/departureRules';
+  type DepartureSnapshot,
+} from '../utils/departureBoard';
+import { DEPARTURE_POLL_INTERVAL_MS } from '../utils/departureRules';
+import { readStoredBoard } from '../utils/storedBoards';
 
-const QUERY_KEY_PREFIX = ['departures'];
 const MAX_CACHED_STOP_COUNT = 20;
-/** More than any screen shows, so that a cached board outlasts its first departures. */
-const FETCHED_DEPARTURE_COUNT = 30;
 
-async function fetchDepartureBoard(stopId: string): Promise<DepartureBoard> {
-  const departureList = await fetchDepartures(stopId, FETCHED_DEPARTURE_COUNT);
+export interface DepartureBoardQuery {
+  /** Undefined while nothing is stored about the stop. */
+  board: DepartureBoard | undefined;
+  isFetching: boolean;
+  error: Error | null;
+  refetch: () => void;
+}
 
-  evictOldestQueries(QUERY_KEY_PREFIX, MAX_CACHED_STOP_COUNT);
-  return { ...departureList, updatedAtMs: Date.now() };
+async function fetchSnapshot(stopId: string): Promise<DepartureSnapshot> {
+  const departureList = await fetchDepartures(stopId, STOP_LIMITS.maxCount);
+
+  evictOldestQueries([DEPARTURES_QUERY_KEY], MAX_CACHED_STOP_COUNT);
+  return { ...departureList, updatedAtMs: getCurrentTimeMs() };
 }
 
 /** Polled while the screen is visible, and kept across restarts. Idle without `stopId`. */
 export function useDepartureBoard(
   stopId: string | undefined,
-): UseQueryResult<DepartureBoard> {
-  return useQuery({
+): DepartureBoardQuery {
+  const { isFetching, error, refetch } = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     ...usePollingOptions(DEPARTURE_POLL_INTERVAL_MS),
-    queryKey: [...QUERY_KEY_PREFIX, stopId],
-    queryFn: stopId ? () => fetchDepartureBoard(stopId) : skipToken,
+    queryKey: [DEPARTURES_QUERY_KEY, stopId],
+    queryFn: stopId ? () => fetchSnapshot(stopId) : skipToken,
+    // The data is read from the cache, with the stop's other sources.
+    notifyOnChangeProps: ['data', 'isFetching', 'error'],
   });
+
+  return {
+    board: stopId ? readStoredBoard(stopId) : undefined,
+    isFetching,
+    error,
+    refetch,
+  };
 }

@@ -1,5 +1,10 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
+import {
+  buildDeparture,
+  lineFixtures,
+  trainStopFixture,
+} from '../../../../dev/fixtures/stops';
 import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import {
   buildTimetableDirection,
@@ -30,6 +35,7 @@ const meta: Meta<typeof StopTimetableScreenView> = {
     selection: resolveSelection(timetableFixture, undefined, undefined),
     timetable,
     isLoading: false,
+    isRealtimeUnavailable: false,
     error: null,
     isSpeaking: false,
     onSelectDate: action('onSelectDate'),
@@ -80,6 +86,51 @@ export const OtherDate: Story = {
       },
     },
   },
+};
+
+export const PastMidnight: Story = {
+  args: {
+    timetable: {
+      ...timetable,
+      direction: {
+        ...directions[0],
+        departures: [
+          '11T00:45',
+          '11T08:18',
+          '11T23:15',
+          '11T23:45',
+          '12T00:15',
+          '12T00:45',
+        ].map(dayAndTime =>
+          buildDeparture(1, 'Plage du Bourget', '00:00', {
+            id: dayAndTime,
+            scheduledAt: `2027-01-${dayAndTime}:00+01:00`,
+          }),
+        ),
+      },
+    },
+  },
+};
+
+export const LinesWithOneName: Story = {
+  args: {
+    stop: {
+      ...trainStopFixture,
+      lines: [
+        lineFixtures.TER,
+        {
+          ...lineFixtures.TER,
+          id: 'train:culoz',
+          longName: 'Aix-les-Bains – Culoz',
+        },
+      ],
+    },
+    selection: { line: lineFixtures.TER, directions, direction: directions[0] },
+  },
+};
+
+export const RealtimeUnavailable: Story = {
+  args: { isRealtimeUnavailable: true },
 };
 
 export const ReadingAloud: Story = { args: { isSpeaking: true } };

@@ -1,11 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useRegion } from '../../../api/region';
 import { useSpeech } from '../../../hooks/useSpeech';
+import { correctDeviceTimeMs, getCurrentTime } from '../../../store/clock';
 import type { RootScreenProps } from '../../../types/navigation';
-import {
-  useInitialServiceDate,
-  useStopTimetable,
-} from '../hooks/useStopTimetable';
+import { useStopTimetable } from '../hooks/useStopTimetable';
+import { toServiceDate } from '../utils/serviceDate';
 import { resolveSelection } from '../utils/timetable';
 import { buildTimetableSpeech } from '../utils/timetableLabels';
 import { StopTimetableScreenView } from './StopTimetableScreen.view';
@@ -14,14 +13,14 @@ export function StopTimetableScreen({
   route: { params },
   navigation,
 }: RootScreenProps<'StopTimetable'>): ReactElement {
-  const [selectedDate, setSelectedDate] = useState<string>();
+  const [serviceDate, setServiceDate] = useState(() =>
+    toServiceDate(getCurrentTime()),
+  );
   const [lineId, setLineId] = useState(params.lineId);
   const [headsign, setHeadsign] = useState<string>();
   const { isSpeaking, speak, stop: stopSpeech } = useSpeech();
   const lastServiceDate = useRegion().data?.lastServiceDate ?? null;
 
-  const initialDate = useInitialServiceDate(params.stopId, lineId);
-  const serviceDate = selectedDate ?? initialDate;
   const { data, dataUpdatedAt, error, isPending, isPlaceholderData, refetch } =
     useStopTimetable(params.stopId, serviceDate);
   const selection = data && resolveSelection(data, lineId, headsign);
@@ -31,7 +30,7 @@ export function StopTimetableScreen({
           serviceDate,
           line: selection.line,
           direction: selection.direction,
-          updatedAtMs: dataUpdatedAt,
+          updatedAtMs: correctDeviceTimeMs(dataUpdatedAt),
         }
       : undefined;
 
@@ -40,13 +39,14 @@ export function StopTimetableScreen({
 
   function readAloud(): void {
     if (data && timetable) {
-      speak(buildTimetableSpeech(data.stop.name, timetable, new Date()));
+      speak(buildTimetableSpeech(data.stop, timetable, getCurrentTime()));
     }
   }
 
   return (
     <StopTimetableScreenView
       stop={data?.stop}
+      isRealtimeUnavailable={data?.isRealtimeUnavailable ?? false}
       serviceDate={serviceDate}
       lastServiceDate={lastServiceDate}
       selection={selection}
@@ -54,7 +54,7 @@ export function StopTimetableScreen({
       isLoading={isPending || isPlaceholderData}
       error={error}
       isSpeaking={isSpeaking}
-      onSelectDate={setSelectedDate}
+      onSelectDate={setServiceDate}
       onSelectLine={setLineId}
       onSelectDirection={setHeadsign}
       onToggleSpeech={isSpeaking ? stopSpeech : readAloud}

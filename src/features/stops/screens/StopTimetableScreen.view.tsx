@@ -7,12 +7,14 @@ import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { Screen } from '../../../components/layout';
 import {
+  Banner,
   Button,
   ErrorState,
   ListSkeleton,
   StateMessage,
   Tabs,
 } from '../../../components/ui';
+import { getCurrentTime } from '../../../store/clock';
 import { formatLongDate } from '../../../utils/dateFormat';
 import { StaleDataBanner } from '../components/StaleDataBanner';
 import { DateChips } from '../components/timetable/DateChips';
@@ -33,6 +35,7 @@ interface StopTimetableScreenViewProps {
   /** Undefined while loading, after a failure and when the line does not run that day. */
   timetable: DirectionTimetable | undefined;
   isLoading: boolean;
+  isRealtimeUnavailable: boolean;
   error: Error | null;
   isSpeaking: boolean;
   onSelectDate: (serviceDate: string) => void;
@@ -119,6 +122,7 @@ function Content({
   timetable,
   serviceDate,
   isLoading,
+  isRealtimeUnavailable,
   error,
   onSelectDate,
   onRetry,
@@ -126,6 +130,8 @@ function Content({
   const { t } = useTranslation('stops');
 
   if (timetable) {
+    const isToday = serviceDate === toServiceDate(getCurrentTime());
+
     return (
       <>
         {error && (
@@ -134,6 +140,11 @@ function Content({
               error={error}
               updatedAtMs={timetable.updatedAtMs}
             />
+          </View>
+        )}
+        {!error && isToday && isRealtimeUnavailable && (
+          <View style={styles.banner}>
+            <Banner variant="warning" message={t('realtimeUnavailable')} />
           </View>
         )}
         {/* A new key scrolls each selection to its own next departure. */}

@@ -11,9 +11,7 @@ import { joinPhrases } from '../../../utils/textJoin';
 import {
   getCountdownMin,
   isScheduledOnly,
-  listUpcomingDepartures,
-  NEXT_DEPARTURE_COUNT,
-  type DepartureBoard,
+  type DeparturePlatform,
   type UpcomingDeparture,
 } from './departureRules';
 
@@ -28,7 +26,7 @@ export function buildDepartureSentence(departure: UpcomingDeparture): string {
 
 /** The spoken sentence, followed by what the row conveys with marks and colours. */
 export function buildDepartureLabel(departure: UpcomingDeparture): string {
-  const { isRealtime, isCancelled, delayMin, platformCode } = departure;
+  const { isRealtime, isCancelled, delayMin } = departure;
   const isLive = isRealtime && !isCancelled;
 
   return joinPhrases([
@@ -36,44 +34,23 @@ export function buildDepartureLabel(departure: UpcomingDeparture): string {
     isLive && i18n.t('stops:spoken.realtime'),
     isLive && formatSpokenDelay(delayMin),
     isScheduledOnly(departure) && i18n.t('realtime.scheduled'),
-    platformCode && i18n.t('stops:departure.platform', { platformCode }),
+    formatPlatform(departure),
   ]);
 }
 
-/** One sentence for each of the next departures, then one if any time is not realtime. */
-export function buildDepartureSpeech(
-  board: DepartureBoard,
-  now: Date,
-  departureCount = NEXT_DEPARTURE_COUNT,
-): string[] {
-  const departures = listUpcomingDepartures(board, now).slice(
-    0,
-    departureCount,
-  );
-  if (departures.length === 0) {
-    return [describeEmptyBoard(board)];
-  }
-
-  const sentences = departures.map(buildDepartureSentence);
-  if (departures.every(isScheduledOnly)) {
-    return [...sentences, i18n.t('stops:spoken.allScheduled')];
-  }
-  if (departures.some(isScheduledOnly)) {
-    return [...sentences, i18n.t('stops:spoken.someScheduled')];
-  }
-  return sentences;
-}
-
-/** Why `board` has no upcoming departure. */
-export function describeEmptyBoard({
-  stop,
-  departures,
-}: DepartureBoard): string {
-  if (stop.kind === 'carpool' && stop.lines.length === 0) {
-    return i18n.t('stops:empty.meetingPoint');
+/** "Platform B" or "Changed to platform B"; null when there is nothing to say. */
+export function formatPlatform({
+  platformCode,
+  isPlatformChanged,
+}: DeparturePlatform): string | null {
+  if (!platformCode) {
+    return isPlatformChanged ? i18n.t('stops:departure.platformChanged') : null;
   }
   return i18n.t(
-    departures.length === 0 ? 'stops:empty.noService' : 'stops:empty.outdated',
+    isPlatformChanged
+      ? 'stops:departure.newPlatform'
+      : 'stops:departure.platform',
+    { platformCode },
   );
 }
 
@@ -89,14 +66,14 @@ export function formatSpokenTime(departure: UpcomingDeparture): string {
       formatHeadway(line, formatSpokenDuration(headwayMin)),
       departAtMs > now.getTime() &&
         i18n.t('stops:spoken.serviceStart', {
-          time: formatSpokenClockTime(departure),
+          time: formatSpokenClockTime(departAtMs, now),
         }),
     ]);
   }
 
   const countdownMin = getCountdownMin(departure);
   if (countdownMin === null) {
-    return formatSpokenClockTime(departure);
+    return formatSpokenClockTime(departAtMs, now);
   }
   return countdownMin === 0
     ? i18n.t('stops:spoken.now')
@@ -128,7 +105,8 @@ export function formatHeadway(line: Schemas['Line'], duration: string): string {
   );
 }
 
-function formatSpokenClockTime({ departAtMs, now }: UpcomingDeparture): string {
+/** "at 14:05" or "tomorrow at 06:05" */
+export function formatSpokenClockTime(departAtMs: number, now: Date): string {
   const time = formatClockTime(departAtMs);
 
   return getDayOffset(departAtMs, now) === 0

@@ -1,21 +1,16 @@
 import type { Schemas } from '../../../api/types';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import { getHeadwayExpiryMs, type DepartureBoard } from './departureBoard';
 
 export const DEPARTURE_POLL_INTERVAL_MS = 30 * SECOND_MS;
-/** How many departures a stop's sheet shows and speaks. */
-export const NEXT_DEPARTURE_COUNT = 5;
 
 const REALTIME_MAX_AGE_MS = 3 * MINUTE_MS;
 const COUNTDOWN_LIMIT_MIN = 60;
-/** The API does not give the end of a headway period, so a cached one is assumed to last this long. */
-const HEADWAY_VALIDITY_MS = HOUR_MS;
 
-/** A stop and its departures as they were at `updatedAtMs`. */
-export interface DepartureBoard {
-  stop: Schemas['Stop'];
-  departures: Schemas['Departure'][];
-  updatedAtMs: number;
-}
+export type DeparturePlatform = Pick<
+  Schemas['Departure'],
+  'platformCode' | 'isPlatformChanged'
+>;
 
 export interface DepartureTiming {
   scheduledAtMs: number;
@@ -28,11 +23,11 @@ export interface DepartureTiming {
 }
 
 /** A departure as it is shown at `now`. */
-export interface UpcomingDeparture extends DepartureTiming {
+export interface UpcomingDeparture extends DepartureTiming, DeparturePlatform {
   id: string;
+  lineId: string;
   line: Schemas['Line'];
   headsign: string;
-  platformCode: string | null;
   /** Set when the line has no exact times. `departAtMs` is then the start of its service. */
   headwayMin: number | null;
   now: Date;
@@ -67,20 +62,38 @@ export function getDepartureTiming(
 
 /** The departures that have not left at `now`, the soonest first. */
 export function listUpcomingDepartures(
-  { stop, departures, updatedAtMs }: DepartureBoard,
+  { stop, departures }: DepartureBoard,
   now: Date,
 ): UpcomingDeparture[] {
   return departures
     .flatMap(departure => {
-      const { id, lineId, headsign, platformCode, headwayMin } = departure;
+      const {
+        id,
+        lineId,
+        headsign,
+        platformCode,
+        isPlatformChanged,
+        headwayMin,
+      } = departure;
       const line = stop.lines.find(candidate => candidate.id === lineId);
-      const timing = getDepartureTiming(departure, updatedAtMs, now);
+      const timing = getDepartureTiming(departure, departure.updatedAtMs, now);
+      const expiryMs =
+        headwayMin === null ? timing.departAtMs : getHeadwayExpiryMs(departure);
 
-      return line
-        ? { ...timing, id, line, headsign, platformCode, headwayMin, now }
+      return line && expiryMs >= now.getTime()
+        ? {
+            ...timing,
+            id,
+            lineId,
+            line,
+            headsign,
+            platformCode,
+            isPlatformChanged,
+            headwayMin,
+            now,
+          }
         : [];
     })
-    .filter(departure => getExpiryMs(departure, updatedAtMs) >= now.getTime())
     .sort((a, b) => a.departAtMs - b.departAtMs);
 }
 
@@ -104,13 +117,4 @@ export function isScheduledOnly({
   headwayMin,
 }: UpcomingDeparture): boolean {
   return !isRealtime && !isCancelled && headwayMin === null;
-}
-
-function getExpiryMs(
-  { departAtMs, headwayMin }: UpcomingDeparture,
-  updatedAtMs: number,
-): number {
-  return headwayMin === null
-    ? departAtMs
-    : Math.max(departAtMs, updatedAtMs) + HEADWAY_VALIDITY_MS;
 }

@@ -1,13 +1,11 @@
 import type { Schemas } from '../../../api/types';
 import { i18n } from '../../../i18n';
 import { joinPhrases, joinSentences } from '../../../utils/textJoin';
-import {
-  buildDepartureLabel,
-  describeEmptyBoard,
-  formatSpokenTime,
-} from './departureLabels';
-import type { DepartureBoard } from './departureRules';
+import { describeEmptyBoard } from './boardLabels';
+import type { DepartureBoard } from './departureBoard';
+import { buildDepartureLabel, formatSpokenTime } from './departureLabels';
 import type { DepartureSummary, Destination } from './departureSummary';
+import { formatLineName } from './lineNames';
 
 /** "Thermes, bus stop" */
 export function buildStopLabel({
@@ -20,9 +18,10 @@ export function buildStopLabel({
 export function buildSummaryLabel(
   board: DepartureBoard,
   { destinations, otherLines }: DepartureSummary,
+  now: Date,
 ): string {
   if (destinations.length === 0) {
-    return describeEmptyBoard(board);
+    return describeEmptyBoard(board, now);
   }
 
   return joinSentences([
@@ -30,12 +29,27 @@ export function buildSummaryLabel(
     otherLines.length > 0 &&
       i18n.t('stops:spoken.otherLines', {
         count: otherLines.length,
-        lines: joinPhrases(otherLines.map(line => line.shortName)),
+        lines: joinPhrases(
+          otherLines.map(line => formatLineName(line, board.stop.lines)),
+        ),
       }),
   ]);
 }
 
-function buildDestinationLabel({ next, following }: Destination): string {
+function buildDestinationLabel({
+  line,
+  headsign,
+  next,
+  following,
+}: Destination): string {
+  if (!next) {
+    return i18n.t('stops:spoken.departure', {
+      line: line.shortName,
+      headsign,
+      time: i18n.t('stops:spoken.unknown'),
+    });
+  }
+
   return joinPhrases([
     buildDepartureLabel(next),
     following &&

@@ -5,7 +5,7 @@ import { toServiceDate } from './serviceDate';
 
 const FOOTNOTE_MARKS = 'abcdefghijklmnopqrstuvwxyz';
 
-/** One service day of one line in one direction, as it was at `updatedAtMs`. */
+/** What leaves on one date, and that date's trips past midnight, for one line in one direction, as it was at `updatedAtMs`. */
 export interface DirectionTimetable {
   serviceDate: string;
   line: Schemas['Line'];
@@ -29,6 +29,8 @@ interface Footnote {
 export interface TimetableEntry extends DepartureTiming {
   id: string;
   footnote: Footnote | undefined;
+  /** True when it is scheduled on another calendar date than the timetable's. */
+  isOtherDay: boolean;
   isPast: boolean;
   isNext: boolean;
 }
@@ -51,18 +53,6 @@ export function resolveSelection(
     directions.at(0);
 
   return { line, directions, direction };
-}
-
-export function hasServiceAfter(
-  { departures, headwayPeriods }: Schemas['TimetableDirection'],
-  instant: Date,
-): boolean {
-  return [
-    ...departures.map(
-      ({ expectedAt, scheduledAt }) => expectedAt ?? scheduledAt,
-    ),
-    ...headwayPeriods.map(({ endAt }) => endAt),
-  ].some(time => new Date(time) >= instant);
 }
 
 export function listFootnotes(
@@ -94,14 +84,16 @@ export function listTimetableEntries(
       footnote: footnotes.find(
         ({ headsign }) => headsign === departure.headsign,
       ),
+      isOtherDay: toServiceDate(timing.scheduledAtMs) !== serviceDate,
       isPast: timing.departAtMs < now.getTime(),
     };
   });
 
   const hasServiceDayBegun = serviceDate <= toServiceDate(now);
-  const nextEntry = entries.find(
-    ({ isPast, isCancelled }) => !isPast && !isCancelled,
-  );
+  const nextEntry = entries
+    .filter(({ isPast, isCancelled }) => !isPast && !isCancelled)
+    .sort((a, b) => a.departAtMs - b.departAtMs)
+    .at(0);
 
   return entries.map(entry => ({
     ...entry,

@@ -1,9 +1,16 @@
 import type { Schemas } from '../../../api/types';
 import { i18n } from '../../../i18n';
-import { formatClockTime, formatLongDate } from '../../../utils/dateFormat';
+import { moment } from '../../../i18n/moment';
+import {
+  formatClockTime,
+  formatLongDate,
+  type Instant,
+} from '../../../utils/dateFormat';
 import { formatSpokenDuration } from '../../../utils/quantityFormat';
 import { joinPhrases, joinSentences } from '../../../utils/textJoin';
 import { formatHeadway, formatSpokenDelay } from './departureLabels';
+import { formatLineName } from './lineNames';
+import { toServiceDate } from './serviceDate';
 import {
   groupEntriesByHour,
   listTimetableEntries,
@@ -11,26 +18,41 @@ import {
   type TimetableEntry,
 } from './timetable';
 
-/** "08:18, next departure, delayed by 2 minutes. 08:33, cancelled" */
+/** "08:18, next departure, delayed by 2 minutes. 08:33, cancelled". `entries` share one hour. */
 export function buildEntriesLabel(entries: TimetableEntry[]): string {
-  return joinSentences(entries.map(buildEntryLabel));
+  const [{ isOtherDay, scheduledAtMs }] = entries;
+
+  return joinPhrases([
+    isOtherDay && formatWeekday(scheduledAtMs),
+    joinSentences(entries.map(buildEntryLabel)),
+  ]);
+}
+
+/** "06:00", or "Tuesday 00:30" when `instant` is not on `serviceDate`. */
+export function formatTimetableTime(
+  instant: Instant,
+  serviceDate: string,
+): string {
+  return toServiceDate(instant) === serviceDate
+    ? formatClockTime(instant)
+    : `${formatWeekday(instant)} ${formatClockTime(instant)}`;
 }
 
 /** "From 06:00 to 09:00, about every 6 minutes" */
 export function buildHeadwayPeriodLabel(
-  line: Schemas['Line'],
+  { line, serviceDate }: DirectionTimetable,
   { startAt, endAt, headwayMin }: Schemas['HeadwayPeriod'],
 ): string {
   return i18n.t('stops:timetable.spoken.period', {
-    start: formatClockTime(startAt),
-    end: formatClockTime(endAt),
+    start: formatTimetableTime(startAt, serviceDate),
+    end: formatTimetableTime(endAt, serviceDate),
     headway: formatHeadway(line, formatSpokenDuration(headwayMin)),
   });
 }
 
 /** An introduction, then one sentence an hour from the next departure on. A day that is over is read whole. */
 export function buildTimetableSpeech(
-  stopName: string,
+  stop: Schemas['Stop'],
   timetable: DirectionTimetable,
   now: Date,
 ): string[] {
@@ -40,18 +62,22 @@ export function buildTimetableSpeech(
 
   return [
     i18n.t('stops:timetable.spoken.introduction', {
-      line: line.shortName,
+      line: formatLineName(line, stop.lines),
       headsign: direction.headsign,
-      stop: stopName,
+      stop: stop.name,
       date: formatLongDate(serviceDate),
     }),
     ...direction.headwayPeriods.map(period =>
-      buildHeadwayPeriodLabel(line, period),
+      buildHeadwayPeriodLabel(timetable, period),
     ),
     ...groupEntriesByHour(
       upcomingEntries.length > 0 ? upcomingEntries : entries,
     ).map(buildEntriesLabel),
   ];
+}
+
+function formatWeekday(instant: Instant): string {
+  return moment(instant).format('dddd');
 }
 
 function buildEntryLabel({

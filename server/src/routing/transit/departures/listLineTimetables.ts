@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+import { formatServiceDay } from '../../../feeds/gtfs/serviceDay.js';
 import { groupBy } from '../../../utils/collections.js';
 import { formatInstant } from '../../instant.js';
 import type { StopTimetable } from '../../../modules/stops/schemas.js';
@@ -7,8 +9,10 @@ import { compareLines } from '../timetable/lines.js';
 import { listDayRuns } from '../timetable/listRuns.js';
 import type { Run } from '../timetable/run.js';
 import { CallDepartureTime } from './callDeparture.js';
+import { getDepartureIndex } from './departureIndex.js';
 import {
   type BoardingCall,
+  getDisplayedDeparture,
   listBoardingCalls,
   toHeadwayMinutes,
 } from './stopCalls.js';
@@ -72,22 +76,57 @@ function listDirections(dayCalls: DayCall[]): Direction[] {
     .sort((first, second) => first.headsign.localeCompare(second.headsign));
 }
 
-/** All departures of a stop group on one service day, by line and direction. */
+function listDayCalls(
+  data: TransitData,
+  calls: BoardingCall[],
+  serviceDay: number,
+): DayCall[] {
+  return calls.flatMap(call =>
+    listDayRuns(data, call.patternIndex, serviceDay)
+      .flatMap(splitAtClosures)
+      .map(run => ({
+        call,
+        run,
+        scheduledSeconds: run.getScheduledDeparture(call.position),
+      })),
+  );
+}
+
+function isLeavingFrom({ call, run }: DayCall, fromSeconds: number): boolean {
+  const { headway } = run;
+  const firstSeconds = getDisplayedDeparture(run, call.position);
+
+  return headway
+    ? firstSeconds + headway.periodSeconds > fromSeconds
+    : firstSeconds >= fromSeconds;
+}
+
+/**
+ * All departures of a stop group on one service day, by line and direction, with those of earlier
+ * service days that leave after its calendar date has begun.
+ */
 export function listLineTimetables(
   data: TransitData,
   groupIndex: number,
   serviceDay: number,
 ): LineTimetable[] {
-  const dayCalls = listBoardingCalls(data, groupIndex)
-    .flatMap(call =>
-      listDayRuns(data, call.patternIndex, serviceDay)
-        .flatMap(splitAtClosures)
-        .map(run => ({
-          call,
-          run,
-          scheduledSeconds: run.getScheduledDeparture(call.position),
-        })),
-    )
+  const calls = listBoardingCalls(data, groupIndex);
+  const departureIndex = getDepartureIndex(data, data.timetable, groupIndex);
+  const midnightSeconds = DateTime.fromISO(formatServiceDay(serviceDay), {
+    zone: departureIndex.timeZone,
+  }).toSeconds();
+  // A delayed or added trip of the previous day can pass midnight where no scheduled one does.
+  const firstDay = Math.min(
+    serviceDay - 1,
+    departureIndex.findFirstDay(midnightSeconds),
+  );
+  const overnightCalls = Array.from(
+    { length: serviceDay - firstDay },
+    (_, index) => firstDay + index,
+  )
+    .flatMap(earlierDay => listDayCalls(data, calls, earlierDay))
+    .filter(dayCall => isLeavingFrom(dayCall, midnightSeconds));
+  const dayCalls = [...overnightCalls, ...listDayCalls(data, calls, serviceDay)]
     .filter(({ run }) => run.status !== 'deleted')
     .sort((first, second) => first.scheduledSeconds - second.scheduledSeconds);
 

@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { StateMessage } from '../../../../components/ui';
 import { formatDistance } from '../../../../utils/quantityFormat';
 import type { AreaSearch } from '../../hooks/useAreaSearch';
 import type { TypeFilter } from '../../hooks/useTypeFilter';
+import type { NearbyType } from '../../utils/nearbyTypes';
 import { getWiderRadius } from '../../utils/searchArea';
 
 export interface EmptyResultsProps {
@@ -20,10 +22,13 @@ export function EmptyResults({
   filter,
   onShowAllTypes,
   onSearch,
-}: EmptyResultsProps): ReactElement {
+  unavailableTypes,
+}: EmptyResultsProps & { unavailableTypes: NearbyType[] }): ReactElement {
   const { t } = useTranslation('nearby');
   const { offeredTypes, selectedTypes } = filter;
   const showAllAction = { label: t('empty.showAll'), onPress: onShowAllTypes };
+  const secondaryAction =
+    selectedTypes.length < offeredTypes.length ? showAllAction : undefined;
 
   if (selectedTypes.length === 0) {
     return (
@@ -33,6 +38,17 @@ export function EmptyResults({
         title={t('empty.noFilterTitle')}
         message={t('empty.noFilterMessage')}
         action={showAllAction}
+      />
+    );
+  }
+  if (unavailableTypes.length === selectedTypes.length) {
+    return (
+      <StateMessage
+        isCompact
+        icon={CloudOff}
+        title={t('empty.unavailableTitle')}
+        message={t('empty.unavailableMessage')}
+        action={secondaryAction}
       />
     );
   }
@@ -58,9 +74,7 @@ export function EmptyResults({
         widerRadiusMeters ? 'empty.widenMessage' : 'empty.searchMessage',
       )}
       action={action}
-      secondaryAction={
-        selectedTypes.length < offeredTypes.length ? showAllAction : undefined
-      }
+      secondaryAction={secondaryAction}
     />
   );
 }

@@ -4,15 +4,18 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import type { Schemas } from '../../../../api/types';
 import { Card, ListRow, Quantity } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
+import { getCurrentTime } from '../../../../store/clock';
 import { joinDetails } from '../../../../utils/textJoin';
 import { StopCard } from '../../../stops';
 import { getAppearance } from '../../utils/appearances';
-import type { NearbyItem } from '../../utils/nearbyItems';
+import {
+  readMergedBoard,
+  type NearbyItem,
+  type PoiItem,
+} from '../../utils/nearbyItems';
 import {
   buildPoiLabel,
   describePoi,
@@ -20,6 +23,7 @@ import {
   formatWalk,
   formatWalkDuration,
   getPoiTitle,
+  getVehicleCount,
 } from '../../utils/nearbyLabels';
 
 interface ItemCardProps {
@@ -30,16 +34,16 @@ interface ItemCardProps {
 
 export function ItemCard({ ref, item, onPress }: ItemCardProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const { point, board, distanceMeters } = item;
+  const { distanceMeters } = item;
   const cardRef = useRef<View>(null);
 
   // An animated component sets its ref only at mount, and `ref` can change later.
   useImperativeHandle<View | null, View | null>(ref, () => cardRef.current);
 
-  return board ? (
+  return item.board ? (
     <StopCard
       ref={cardRef}
-      board={board}
+      board={readMergedBoard(item.board)}
       subtitle={
         isLargeText
           ? formatWalkDuration(distanceMeters)
@@ -49,43 +53,31 @@ export function ItemCard({ ref, item, onPress }: ItemCardProps): ReactElement {
       onPress={onPress}
     />
   ) : (
-    <PoiCard
-      ref={cardRef}
-      poi={point}
-      distanceMeters={distanceMeters}
-      onPress={onPress}
-    />
+    <PoiCard ref={cardRef} item={item} onPress={onPress} />
   );
 }
 
 interface PoiCardProps {
   ref?: Ref<View>;
-  poi: Schemas['Poi'];
-  distanceMeters: number;
+  item: PoiItem;
   onPress: () => void;
 }
 
-function PoiCard({
-  ref,
-  poi,
-  distanceMeters,
-  onPress,
-}: PoiCardProps): ReactElement {
-  const { t } = useTranslation('nearby');
+function PoiCard({ ref, item, onPress }: PoiCardProps): ReactElement {
+  const { point: poi, cars, distanceMeters } = item;
   const isLargeText = useIsLargeText();
   const { icon, tone } = getAppearance(poi);
-  const { bikesAvailable } = poi;
+  const vehicleCount = getVehicleCount(item);
   // Every poll renders the card again, which keeps an outlet's status current without a timer.
-  const now = new Date();
+  const now = getCurrentTime();
 
-  const bikeCount =
-    bikesAvailable === null ? undefined : (
-      <Quantity
-        value={bikesAvailable}
-        unit={t('poi.bikeUnit', { count: bikesAvailable })}
-        color={bikesAvailable > 0 ? 'foreground' : 'foregroundMuted'}
-      />
-    );
+  const quantity = vehicleCount ? (
+    <Quantity
+      value={vehicleCount.count}
+      unit={vehicleCount.unit}
+      color={vehicleCount.count > 0 ? 'foreground' : 'foregroundMuted'}
+    />
+  ) : undefined;
 
   return (
     <Card hasPadding={false}>
@@ -93,16 +85,16 @@ function PoiCard({
         ref={ref}
         icon={icon}
         tone={tone}
-        title={getPoiTitle(poi)}
+        title={getPoiTitle(poi, cars)}
         subtitle={joinDetails([
           formatWalkDuration(distanceMeters),
           describePoi(poi, now),
         ])}
-        trailing={isLargeText ? undefined : bikeCount}
-        accessibilityLabel={buildPoiLabel(poi, distanceMeters, now)}
+        trailing={isLargeText ? undefined : quantity}
+        accessibilityLabel={buildPoiLabel(item, now)}
         onPress={onPress}
       >
-        {isLargeText && bikeCount}
+        {isLargeText && quantity}
       </ListRow>
     </Card>
   );

@@ -15,25 +15,29 @@ import {
   LinkButton,
 } from '../../../../components/ui';
 import { useSpeech } from '../../../../hooks/useSpeech';
+import { getCurrentTime } from '../../../../store/clock';
 import { sizes, spacing } from '../../../../theme';
 import {
   formatDistance,
   formatSpokenDistance,
 } from '../../../../utils/quantityFormat';
 import type { AreaSearch } from '../../hooks/useAreaSearch';
-import type { NearbyItem } from '../../utils/nearbyItems';
-import { buildNearbySpeech } from '../../utils/nearbyLabels';
+import type { NearbyResults } from '../../hooks/useNearbyResults';
+import {
+  buildNearbySpeech,
+  describePartialRadius,
+} from '../../utils/nearbyLabels';
 import { DEFAULT_RADIUS_METERS, getWiderRadius } from '../../utils/searchArea';
 
 interface ListHeaderProps {
   search: AreaSearch;
-  items: NearbyItem[];
+  results: NearbyResults;
   onSearch: () => void;
 }
 
 export function ListHeader({
   search,
-  items,
+  results,
   onSearch,
 }: ListHeaderProps): ReactElement {
   const { t } = useTranslation(['nearby', 'common']);
@@ -47,7 +51,7 @@ export function ListHeader({
       <View style={styles.row}>
         <ScreenTitle title={t('common:tabs.nearby')} variant="sheetTitle" />
         <View style={styles.actions}>
-          <SpeechButton items={items} />
+          <SpeechButton results={results} />
           <IconButton
             icon={Search}
             iconSize={sizes.icon}
@@ -88,9 +92,24 @@ export function ListHeader({
   );
 }
 
-function SpeechButton({ items }: { items: NearbyItem[] }): ReactElement {
+function SpeechButton({
+  results: { items, partialRadiusMeters },
+}: {
+  results: NearbyResults;
+}): ReactElement {
   const { t } = useTranslation('nearby');
   const { isSpeaking, speak, stop } = useSpeech();
+
+  function speakResults(): void {
+    const sentences = buildNearbySpeech(items, getCurrentTime());
+
+    if (partialRadiusMeters !== null) {
+      sentences.push(
+        describePartialRadius(partialRadiusMeters, formatSpokenDistance),
+      );
+    }
+    speak(sentences);
+  }
 
   return (
     <IconButton
@@ -99,9 +118,7 @@ function SpeechButton({ items }: { items: NearbyItem[] }): ReactElement {
       color={isSpeaking ? 'accent' : 'foregroundSecondary'}
       accessibilityLabel={t(isSpeaking ? 'stopSpeaking' : 'speakNearby')}
       isDisabled={items.length === 0 && !isSpeaking}
-      onPress={() =>
-        isSpeaking ? stop() : speak(buildNearbySpeech(items, new Date()))
-      }
+      onPress={isSpeaking ? stop : speakResults}
     />
   );
 }

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, LinkButton, ListRow } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
+import { formatSpokenDistance } from '../../../../utils/quantityFormat';
 import { joinPhrases } from '../../../../utils/textJoin';
 import { StaleDataBanner } from '../../../stops';
 import type { NearbyResults } from '../../hooks/useNearbyResults';
 import { TYPE_APPEARANCES } from '../../utils/appearances';
+import { describePartialRadius } from '../../utils/nearbyLabels';
 
 /** What is outdated or missing in `results`. */
 export function ListNotices({
@@ -14,7 +16,8 @@ export function ListNotices({
 }: {
   results: NearbyResults;
 }): ReactElement {
-  const { t } = useTranslation('nearby');
+  const { t } = useTranslation(['nearby', 'stops']);
+  const { partialRadiusMeters } = results;
 
   return (
     <>
@@ -22,8 +25,18 @@ export function ListNotices({
         error={results.error}
         updatedAtMs={results.updatedAtMs}
       />
+      {partialRadiusMeters !== null && (
+        <Banner
+          variant="info"
+          message={describePartialRadius(partialRadiusMeters)}
+          accessibilityLabel={describePartialRadius(
+            partialRadiusMeters,
+            formatSpokenDistance,
+          )}
+        />
+      )}
       {results.isRealtimeUnavailable && (
-        <Banner variant="warning" message={t('realtimeUnavailable')} />
+        <Banner variant="warning" message={t('stops:realtimeUnavailable')} />
       )}
       {results.unavailableTypes.length > 0 && (
         <UnavailableTypesCard results={results} />

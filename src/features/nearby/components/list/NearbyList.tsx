@@ -31,7 +31,7 @@ export function NearbyList({
   onSelectItem,
   ...emptyProps
 }: ItemListProps & EmptyResultsProps): ReactElement {
-  if (results.items.length > 0 && !results.isLoading) {
+  if (results.items.length > 0) {
     // A new key starts the list of another place at its top.
     return (
       <ItemList
@@ -78,7 +78,10 @@ function ListPlaceholder({
   return (
     <>
       <ListNotices results={results} />
-      <EmptyResults {...emptyProps} />
+      <EmptyResults
+        {...emptyProps}
+        unavailableTypes={results.unavailableTypes}
+      />
     </>
   );
 }
@@ -97,7 +100,11 @@ function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
     .filter(({ type }) => type === 'rack')
     .at(-1);
 
-  useAnnouncement(t('resultCount', { count: results.items.length }));
+  useAnnouncement(
+    results.pendingTypes.length === 0
+      ? t('resultCount', { count: results.items.length })
+      : null,
+  );
 
   function pressItem(item: NearbyItem): void {
     setPressedKey(item.key);
@@ -120,7 +127,13 @@ function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
           <View />
         </View>
       }
-      ListFooterComponent={<DataAgeCaption updatedAt={results.updatedAtMs} />}
+      ListFooterComponent={
+        results.pendingTypes.length > 0 ? (
+          <ListSkeleton rowCount={2} />
+        ) : (
+          <DataAgeCaption updatedAt={results.updatedAtMs} />
+        )
+      }
       renderItem={({ item }) => (
         <View style={styles.item}>
           <ItemCard

@@ -9,12 +9,17 @@ import type { Schemas } from '../../../../api/types';
 import { ListCard, ListRow } from '../../../../components/ui';
 import { formatDistance } from '../../../../utils/quantityFormat';
 
+interface PoiFactsProps {
+  poi: Schemas['Poi'];
+  /** False when the sheet lists several cars, each with its own model and range. */
+  hasVehicleFacts: boolean;
+}
+
 /** One row for each field that the source of `poi` provides. */
 export function PoiFacts({
   poi,
-}: {
-  poi: Schemas['Poi'];
-}): ReactElement | null {
+  hasVehicleFacts,
+}: PoiFactsProps): ReactElement | null {
   const { t } = useTranslation('nearby');
   const {
     type,
@@ -31,12 +36,13 @@ export function PoiFacts({
     {
       icon: CarFront,
       label: t('facts.vehicle'),
-      value: type === 'sharedCar' && name,
+      value: hasVehicleFacts && type === 'sharedCar' && name,
     },
     {
       icon: Gauge,
       label: t('facts.range'),
-      value: rangeMeters !== null && formatDistance(rangeMeters),
+      value:
+        hasVehicleFacts && rangeMeters !== null && formatDistance(rangeMeters),
     },
     {
       icon: Undo2,

@@ -14,6 +14,7 @@ import {
   formatSpokenWalk,
   formatWalk,
   getPoiTitle,
+  getPoiTypeName,
 } from '../../utils/nearbyLabels';
 import {
   getWalkableDistanceMeters,
@@ -24,6 +25,7 @@ import { OpeningHoursCard } from './OpeningHoursCard';
 import { PoiFacts } from './PoiFacts';
 import { SheetAction, SheetActions } from './SheetActions';
 import { SheetHeader } from './SheetHeader';
+import { StationCars } from './StationCars';
 
 interface PoiSheetProps {
   selection: PoiSelection;
@@ -36,7 +38,7 @@ interface PoiSheetProps {
 }
 
 export function PoiSheet({
-  selection: { poi, isAvailable },
+  selection: { poi, cars, availability },
   area,
   results,
   onBook,
@@ -46,8 +48,10 @@ export function PoiSheet({
 }: PoiSheetProps): ReactElement {
   const { t } = useTranslation('nearby');
   const { id, type, lat, lon, address, operator } = poi;
-  const title = getPoiTitle(poi);
-  const typeName = title !== t(`poiTypes.${type}`) && t(`poiTypes.${type}`);
+  const title = getPoiTitle(poi, cars);
+  const typeName = getPoiTypeName(poi);
+  const isAvailable = availability === 'available';
+  const isCarStation = cars.length > 1;
   const distanceMeters = getWalkableDistanceMeters(area, poi);
 
   function renderMainAction(): ReactElement | null {
@@ -61,7 +65,7 @@ export function PoiSheet({
         />
       );
     }
-    if (operator && getOperatorUrl(operator)) {
+    if (!isCarStation && operator && getOperatorUrl(operator)) {
       return (
         <SheetAction
           icon={ExternalLink}
@@ -100,13 +104,19 @@ export function PoiSheet({
         updatedAtMs={results.updatedAtMs}
       />
       {!isAvailable && (
-        <Banner variant="warning" message={t('sheet.noLongerAvailable')} />
+        <Banner
+          variant="warning"
+          message={t(`sheet.availability.${availability}`)}
+        />
       )}
       {type === 'bikeStation' && isAvailable && (
         <BikeAvailability station={poi} />
       )}
       {type === 'outlet' && <OpeningHoursCard source={poi.openingHours} />}
-      <PoiFacts poi={poi} />
+      {isCarStation && isAvailable && (
+        <StationCars cars={cars} onOpenOperator={onOpenOperator} />
+      )}
+      <PoiFacts poi={poi} hasVehicleFacts={!isCarStation} />
     </>
   );
 }

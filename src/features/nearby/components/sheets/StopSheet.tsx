@@ -2,17 +2,20 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getProblemCode } from '../../../../api/errors';
 import type { Schemas } from '../../../../api/types';
 import {
+  Banner,
+  DataAgeCaption,
   ErrorState,
   ListSkeleton,
-  StarButton,
+  SectionHeader,
   StateMessage,
 } from '../../../../components/ui';
 import { useSpeech } from '../../../../hooks/useSpeech';
+import { getCurrentTime } from '../../../../store/clock';
 import { StopAlertBanner } from '../../../alerts';
 import {
   buildLineDraft,
@@ -35,6 +38,7 @@ import {
 } from '../../utils/searchArea';
 import { SheetAction, SheetActions } from './SheetActions';
 import { SheetHeader } from './SheetHeader';
+import { StopLines } from './StopLines';
 
 interface StopSheetProps {
   selection: StopSelection;
@@ -51,8 +55,9 @@ export function StopSheet({
   onGo,
   onClose,
 }: StopSheetProps): ReactElement {
-  const { t } = useTranslation('nearby');
-  const { board, error } = selection;
+  const { t } = useTranslation(['nearby', 'stops']);
+  const { isFavourite } = useFavouriteToggle();
+  const { board, error, isFetching } = selection;
 
   if (!board || isStopRemoved(error)) {
     return (
@@ -68,6 +73,10 @@ export function StopSheet({
 
   const { stop, updatedAtMs } = board;
   const distanceMeters = getWalkableDistanceMeters(area, stop);
+  const hasLines = stop.lines.length > 0;
+  const favouriteLine = stop.lines.find(line =>
+    isFavourite(buildLineDraft(line)),
+  );
 
   return (
     <>
@@ -87,63 +96,51 @@ export function StopSheet({
           }
         />
       </SheetHeader>
+      <StaleDataBanner error={error} updatedAtMs={updatedAtMs} />
+      {board.isRealtimeUnavailable && !error && (
+        <Banner variant="warning" message={t('stops:realtimeUnavailable')} />
+      )}
+      <StopAlertBanner stop={stop} />
+      {hasLines && <DeparturesHeader board={board} />}
+      <NextDepartures board={board} isFetching={isFetching && !error} />
       <SheetActions onGo={() => onGo(stop)}>
-        {stop.lines.length > 0 && (
-          <>
-            <SpeechAction board={board} />
-            <SheetAction
-              icon={CalendarClock}
-              variant="tinted"
-              label={t('sheet.timetable')}
-              onPress={() => onOpenTimetable(stop.id)}
-            />
-          </>
+        {hasLines && (
+          <SheetAction
+            icon={CalendarClock}
+            variant="tinted"
+            label={t('sheet.timetable')}
+            onPress={() => onOpenTimetable(stop.id, favouriteLine?.id)}
+          />
         )}
       </SheetActions>
-      <StaleDataBanner error={error} updatedAtMs={updatedAtMs} />
-      <StopAlertBanner stop={stop} />
-      <StarredDepartures
-        board={board}
-        onOpenTimetable={lineId => onOpenTimetable(stop.id, lineId)}
-      />
+      {hasLines && (
+        <StopLines
+          lines={stop.lines}
+          onOpenTimetable={lineId => onOpenTimetable(stop.id, lineId)}
+        />
+      )}
+      <DataAgeCaption updatedAt={updatedAtMs} />
     </>
   );
 }
 
-/** One toggle serves every row, because a row can leave the board while a guest signs in. */
-function StarredDepartures(
-  props: Omit<ComponentProps<typeof NextDepartures>, 'renderLineAccessory'>,
-): ReactElement {
-  const { getStarProps } = useFavouriteToggle();
-
-  return (
-    <NextDepartures
-      {...props}
-      renderLineAccessory={line => (
-        <StarButton {...getStarProps(buildLineDraft(line))} />
-      )}
-    />
-  );
-}
-
-function SpeechAction({ board }: { board: DepartureBoard }): ReactElement {
+function DeparturesHeader({ board }: { board: DepartureBoard }): ReactElement {
   const { t } = useTranslation('nearby');
   const { isSpeaking, speak, stop } = useSpeech();
+  const action = isSpeaking
+    ? {
+        icon: CircleStop,
+        label: t('sheet.stopSpeech'),
+        accessibilityLabel: t('stopSpeaking'),
+        onPress: stop,
+      }
+    : {
+        icon: Volume2,
+        label: t('sheet.speak'),
+        onPress: () => speak(buildDepartureSpeech(board, getCurrentTime())),
+      };
 
-  return isSpeaking ? (
-    <SheetAction
-      icon={CircleStop}
-      label={t('sheet.stopSpeech')}
-      accessibilityLabel={t('stopSpeaking')}
-      onPress={stop}
-    />
-  ) : (
-    <SheetAction
-      icon={Volume2}
-      label={t('sheet.speak')}
-      onPress={() => speak(buildDepartureSpeech(board, new Date()))}
-    />
-  );
+  return <SectionHeader title={t('sheet.stopTitle')} action={action} />;
 }
 
 function BoardPlaceholder({

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { updateFakeDevice } from '../../../../../dev/fakes';
+import { listDeviceEvents, updateFakeDevice } from '../../../../../dev/fakes';
 import { poiFixtures } from '../../../../../dev/fixtures/pois';
 import { busStopFixture } from '../../../../../dev/fixtures/stops';
 import { advanceTime, publicApiMock } from '../../../../../dev/testing';
@@ -9,6 +9,8 @@ import {
 } from '../../../../../dev/testing/nearbyDriver';
 import { pressControl } from '../../../../../dev/testing/pressControl';
 import type { Coordinate } from '../../../../types/geometry';
+import { showAllTypes, toggleType } from '../../store/filters';
+import { NEARBY_TYPES } from '../../utils/nearbyTypes';
 
 const RETRY_DELAY_MS = 1500;
 const DRIFTED_POSITION = { lat: 45.6902, lon: 5.9118 };
@@ -24,7 +26,10 @@ async function restartOffline(position: Coordinate) {
   await pressControl('Nearby', 'tab');
 }
 
-beforeEach(mockNearbyApi);
+beforeEach(() => {
+  showAllTypes();
+  mockNearbyApi();
+});
 
 describe('after a cold start offline', () => {
   it('states the age of the last results, although the position has drifted', async () => {
@@ -73,6 +78,67 @@ describe('after a cold start offline', () => {
       await screen.findByRole('heading', { name: 'No connection' }),
     ).toBeOnTheScreen();
   });
+});
+
+describe('after widening the radius', () => {
+  it('says offline how far the results go', async () => {
+    await restartOffline(DRIFTED_POSITION);
+
+    await pressControl(/^Within 500 metres/);
+
+    expect(
+      screen.getByText('Results beyond 500 m have not loaded'),
+    ).toBeOnTheScreen();
+  });
+
+  it('speaks on a slow server how far the results go', async () => {
+    await openNearby();
+    publicApiMock.onGet('/stops/nearby').reply(() => new Promise(() => {}));
+    await pressControl(/^Within 500 metres/);
+
+    await pressControl('Speak what is nearby');
+    await advanceTime(60_000);
+
+    expect(listDeviceEvents('speech').at(-1)).toBe(
+      'Results beyond 500 metres have not loaded',
+    );
+  });
+
+  it('prefers offline an older result that covers the radius', async () => {
+    await openNearby();
+    await pressControl(/^Within 500 metres/);
+    await pressControl(/^Within 1 kilometre/);
+    await advanceTime(15_000);
+    await pressControl(/^Within 2 kilometres/);
+    await advanceTime(15_000);
+    act(() => updateFakeDevice({ isAirplaneMode: true }));
+
+    await pressControl(/^Within 500 metres/);
+    await advanceTime(100);
+
+    expect(screen.getByText('Thermes')).toBeOnTheScreen();
+    expect(screen.queryByText(/have not loaded/)).not.toBeOnTheScreen();
+  });
+});
+
+it('shows the stops while the request for points of interest hangs', async () => {
+  publicApiMock.onGet('/pois').reply(() => new Promise(() => {}));
+
+  await openNearby();
+
+  expect(screen.getByText('Thermes')).toBeOnTheScreen();
+});
+
+it('does not suggest a wider radius when the only layer has failed', async () => {
+  NEARBY_TYPES.filter(type => type !== 'bikeStation').forEach(toggleType);
+  publicApiMock
+    .onGet('/pois')
+    .reply(200, { pois: [], unavailableTypes: ['bikeStation'] });
+
+  await openNearby();
+
+  expect(screen.getByText('Not known right now')).toBeOnTheScreen();
+  expect(screen.queryByText('Widen to 1 km')).not.toBeOnTheScreen();
 });
 
 it('marks the layer of a failed feed and shows the others', async () => {

@@ -136,6 +136,16 @@ describe('filters', () => {
     expect(screen.queryByText('Hôtel de Ville')).not.toBeOnTheScreen();
   });
 
+  it('follows the heading for a screen reader', async () => {
+    updateFakeDevice({ isScreenReaderEnabled: true });
+
+    await openNearby();
+
+    expect(screen.getAllByRole(/^(heading|checkbox)$/)[0]).toHaveTextContent(
+      'Nearby',
+    );
+  });
+
   it('stores the choice for the next start', async () => {
     await openNearby();
 

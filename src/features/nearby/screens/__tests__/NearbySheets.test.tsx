@@ -4,6 +4,8 @@ import {
   listDeviceEvents,
   setFakePermission,
 } from '../../../../../dev/fakes';
+import { stationCarFixtures } from '../../../../../dev/fixtures/pois';
+import { busStopFixture } from '../../../../../dev/fixtures/stops';
 import { advanceTime, publicApiMock } from '../../../../../dev/testing';
 import { mockFavouritesApi } from '../../../../../dev/testing/favouritesApiMock';
 import {
@@ -38,6 +40,29 @@ describe('stop', () => {
     await openSheet('Thermes');
 
     expect(screen.getAllByLabelText(/^Line \d+ to/)).toHaveLength(5);
+  });
+
+  it('has one star for a line with several departures', async () => {
+    await openSheet('Thermes');
+
+    expect(screen.getAllByLabelText('Add Line 2 to favourites')).toHaveLength(
+      1,
+    );
+  });
+
+  it('says when realtime is unavailable', async () => {
+    await openNearby();
+    publicApiMock.onGet(DEPARTURES_URL).reply(200, {
+      stop: busStopFixture,
+      departures: [],
+      isRealtimeUnavailable: true,
+    });
+
+    await pressControl(/^Thermes,/);
+
+    expect(
+      await screen.findByText('Live times are unavailable right now'),
+    ).toBeOnTheScreen();
   });
 
   it('closes when its user signs out', async () => {
@@ -87,7 +112,7 @@ describe('stop', () => {
     ).toMatchObject({ fromLat: 45.69, toLat: 45.69081 });
   });
 
-  it('saves the line of a departure with its star', async () => {
+  it('saves a line with its star', async () => {
     const listSavedFavourites = mockFavouritesApi([]);
     await openNearby({ isSignedIn: true });
     await pressControl(/^Thermes,/);
@@ -136,6 +161,19 @@ describe('bike station', () => {
     expect(screen.getByLabelText('9 free docks')).toBeOnTheScreen();
   });
 
+  it('says that its availability is not known when its feed fails', async () => {
+    await openSheet('Hôtel de Ville');
+    publicApiMock
+      .onGet('/pois')
+      .reply(200, { pois: [], unavailableTypes: ['bikeStation'] });
+
+    await advanceTime(30_000);
+
+    expect(
+      screen.getByText('Availability is not known right now'),
+    ).toBeOnTheScreen();
+  });
+
   it('disables Book when it has no bike', async () => {
     await openSheet('Parc de Verdure');
 
@@ -159,6 +197,41 @@ describe('shared car', () => {
     await advanceTime(30_000);
 
     expect(screen.getByText('Not available any more')).toBeOnTheScreen();
+  });
+});
+
+describe('station with two cars', () => {
+  beforeEach(() => {
+    publicApiMock
+      .onGet('/pois')
+      .reply(200, { pois: stationCarFixtures, unavailableTypes: [] });
+  });
+
+  it('is one row', async () => {
+    await openNearby();
+
+    expect(
+      screen.getByRole('button', { name: /^Shared car/ }),
+    ).toHaveTextContent(/2 cars/);
+  });
+
+  it('opens the link of the chosen car', async () => {
+    await openSheet('Shared cars');
+
+    await pressControl(/^Family estate,/);
+
+    expect(listDeviceEvents('link')).toEqual(['https://cars.example.org/2']);
+  });
+
+  it('stays available when its first car is taken', async () => {
+    await openSheet('Shared cars');
+    publicApiMock
+      .onGet('/pois')
+      .reply(200, { pois: stationCarFixtures.slice(1), unavailableTypes: [] });
+
+    await advanceTime(30_000);
+
+    expect(screen.getByLabelText('Vehicle, Family estate')).toBeOnTheScreen();
   });
 });
 

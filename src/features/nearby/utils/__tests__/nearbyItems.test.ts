@@ -9,7 +9,7 @@ import { createClusterIndex, listClusters } from '../clustering';
 import {
   collapseRacks,
   listNearbyItems,
-  promoteNearestTransport,
+  rankTransportFirst,
 } from '../nearbyItems';
 import { buildNearbySpeech } from '../nearbyLabels';
 import { listOfferedTypes, NEARBY_TYPES } from '../nearbyTypes';
@@ -101,17 +101,17 @@ describe('collapseRacks', () => {
   });
 });
 
-describe('promoteNearestTransport', () => {
-  it('moves only the nearest stop or vehicle above a nearer rack', () => {
+describe('rankTransportFirst', () => {
+  it('puts every stop and vehicle above a nearer rack', () => {
     const items = buildNearbyItems({
       stops: [busStopFixture],
       pois: [...buildRacks(1), poiFixtures.bikeStation],
     });
 
-    expect(promoteNearestTransport(items).map(({ type }) => type)).toEqual([
+    expect(rankTransportFirst(items).map(({ type }) => type)).toEqual([
       'stop',
-      'rack',
       'bikeStation',
+      'rack',
     ]);
   });
 });

@@ -1,18 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { busStopFixture } from '../../../../../dev/fixtures/stops';
-import { FIXTURE_NOW } from '../../../../../dev/fixtures/time';
+import { buildBoard } from '../../../../../dev/fixtures/boards';
 import { advanceTime, renderWithProviders } from '../../../../../dev/testing';
 import { MINUTE_MS } from '../../../../constants/time';
 import { StopCard } from '../StopCard';
 
-const board = {
-  stop: busStopFixture,
-  departures: busStopFixture.departures,
-  updatedAtMs: FIXTURE_NOW.getTime(),
-};
-
 beforeEach(() => {
-  renderWithProviders(<StopCard board={board} onPress={jest.fn()} />);
+  renderWithProviders(<StopCard board={buildBoard()} onPress={jest.fn()} />);
+});
+
+it('names the following departure', () => {
+  expect(screen.getByText('then 18')).toBeOnTheScreen();
 });
 
 it('counts down on the card and in its label', async () => {

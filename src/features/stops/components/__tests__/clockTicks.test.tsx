@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildBoard } from '../../../../../dev/fixtures/boards';
 import { busStopFixture } from '../../../../../dev/fixtures/stops';
 import { FIXTURE_NOW } from '../../../../../dev/fixtures/time';
 import { advanceTime, renderWithProviders } from '../../../../../dev/testing';
@@ -12,11 +13,7 @@ const updatedAtMs = FIXTURE_NOW.getTime();
 describe('NextDepartures', () => {
   beforeEach(() => {
     renderWithProviders(
-      <NextDepartures
-        board={{ stop: busStopFixture, departures, updatedAtMs }}
-        renderLineAccessory={() => null}
-        onOpenTimetable={jest.fn()}
-      />,
+      <NextDepartures board={buildBoard()} isFetching={false} />,
     );
   });
 
@@ -27,7 +24,7 @@ describe('NextDepartures', () => {
   });
 
   // Every render gives an element a new props object.
-  it.each(['Grésy Cascade', 'Other lines'])(
+  it.each(['Grésy Cascade', '08:15'])(
     'does not re-render "%s" on a tick',
     async text => {
       const initialProps = screen.getByText(text).props;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../../components/ui';
 import { moment } from '../../../../i18n/moment';
 import { useServices } from '../../../../services';
+import { getCurrentTime } from '../../../../store/clock';
 import {
   formatDay,
   formatLongDate,
@@ -30,7 +31,7 @@ export function DateChips({
   const { DateTimePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const now = new Date();
+  const now = getCurrentTime();
   const shortcutDates = SHORTCUT_DAY_OFFSETS.map(dayOffset =>
     toServiceDate(now, dayOffset),
   );
@@ -74,7 +75,7 @@ export function DateChips({
           mode="date"
           title={t('timetable.chooseDate')}
           value={moment(serviceDate).toDate()}
-          // Departures after midnight belong to the previous service date.
+          // Offline after midnight, only the previous date's timetable may be stored.
           minimumDate={moment(toServiceDate(now, -1)).toDate()}
           maximumDate={
             lastServiceDate && lastServiceDate >= serviceDate

@@ -3,15 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Text } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
-import { formatClockTime } from '../../../../utils/dateFormat';
+import { formatClockTime, formatShortDate } from '../../../../utils/dateFormat';
 import type { TimetableEntry } from '../../utils/timetable';
 import { DelayText } from '../DelayText';
 
 /** One departure of the list that replaces the grid. */
 export function EntryRow({ entry }: { entry: TimetableEntry }): ReactElement {
   const { t } = useTranslation(['stops', 'common']);
-  const { scheduledAtMs, delayMin, footnote, isNext, isPast, isCancelled } =
-    entry;
+  const {
+    scheduledAtMs,
+    delayMin,
+    footnote,
+    isOtherDay,
+    isNext,
+    isPast,
+    isCancelled,
+  } = entry;
   const isBoardable = !isPast && !isCancelled;
   const isRescheduled = isBoardable && delayMin !== 0;
 
@@ -26,6 +33,9 @@ export function EntryRow({ entry }: { entry: TimetableEntry }): ReactElement {
       >
         {formatClockTime(scheduledAtMs)}
       </Text>
+      {isOtherDay && (
+        <Badge tone="neutral" label={formatShortDate(scheduledAtMs)} />
+      )}
       {isNext && <Badge tone="accent" label={t('timetable.next')} />}
       {isCancelled && (
         <Badge tone="error" label={t('common:realtime.cancelled')} />

@@ -3,18 +3,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard, ListRow } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
-import { formatClockTime } from '../../../../utils/dateFormat';
 import { formatDuration } from '../../../../utils/quantityFormat';
 import { formatHeadway } from '../../utils/departureLabels';
 import type { DirectionTimetable } from '../../utils/timetable';
-import { buildHeadwayPeriodLabel } from '../../utils/timetableLabels';
+import {
+  buildHeadwayPeriodLabel,
+  formatTimetableTime,
+} from '../../utils/timetableLabels';
 
 /** The parts of the day in which the line has no exact times. */
 export function HeadwayPeriods({
-  timetable: { line, direction },
+  timetable,
 }: {
   timetable: DirectionTimetable;
 }): ReactElement | null {
+  const { line, direction, serviceDate } = timetable;
+
   if (direction.headwayPeriods.length === 0) {
     return null;
   }
@@ -26,9 +30,9 @@ export function HeadwayPeriods({
           <ListRow
             key={index}
             icon={Timer}
-            title={`${formatClockTime(period.startAt)} – ${formatClockTime(period.endAt)}`}
+            title={`${formatTimetableTime(period.startAt, serviceDate)} – ${formatTimetableTime(period.endAt, serviceDate)}`}
             subtitle={formatHeadway(line, formatDuration(period.headwayMin))}
-            accessibilityLabel={buildHeadwayPeriodLabel(line, period)}
+            accessibilityLabel={buildHeadwayPeriodLabel(timetable, period)}
           />
         ))}
       </ListCard>

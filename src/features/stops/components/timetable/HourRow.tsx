@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../../components/ui';
 import { moment } from '../../../../i18n/moment';
 import { createThemedStyles, spacing, type ColorName } from '../../../../theme';
+import { formatClockTime } from '../../../../utils/dateFormat';
 import type { TimetableEntry } from '../../utils/timetable';
 
 const CELL_HEIGHT = 32;
@@ -14,6 +15,7 @@ export function HourRow({
   entries: TimetableEntry[];
 }): ReactElement {
   const styles = useStyles();
+  const [{ scheduledAtMs, isOtherDay }] = entries;
 
   return (
     <View style={styles.row}>
@@ -24,8 +26,13 @@ export function HourRow({
           color={getHourColor(entries)}
           isTabular
         >
-          {moment(entries[0].scheduledAtMs).format('HH')}
+          {moment(scheduledAtMs).format('HH')}
         </Text>
+        {isOtherDay && (
+          <Text variant="caption" weight="semibold" color="foregroundSecondary">
+            {moment(scheduledAtMs).format('ddd')}
+          </Text>
+        )}
       </View>
       <View style={styles.cells}>
         {entries.map(entry => (
@@ -38,34 +45,45 @@ export function HourRow({
 
 function MinuteCell({ entry }: { entry: TimetableEntry }): ReactElement {
   const styles = useStyles();
-  const { scheduledAtMs, delayMin, footnote, isNext, isPast, isCancelled } =
-    entry;
+  const {
+    scheduledAtMs,
+    departAtMs,
+    delayMin,
+    footnote,
+    isNext,
+    isPast,
+    isCancelled,
+  } = entry;
   const isBoardable = !isPast && !isCancelled;
+  const isRescheduled = isBoardable && delayMin !== 0;
   const color = getMinuteColor(entry);
 
   return (
     <View style={[styles.cell, isNext && styles.nextCell]}>
-      <Text
-        variant="rowTitle"
-        weight={isBoardable ? 'semibold' : 'regular'}
-        color={color}
-        isTabular
-        isStruckThrough={isCancelled}
-      >
-        {moment(scheduledAtMs).format('mm')}
-      </Text>
-      {footnote && (
-        <Text variant="caption" color={color}>
-          {footnote.mark}
+      <View style={styles.minute}>
+        <Text
+          variant="rowTitle"
+          weight={isBoardable ? 'semibold' : 'regular'}
+          color={color}
+          isTabular
+          isStruckThrough={isCancelled || isRescheduled}
+        >
+          {moment(scheduledAtMs).format('mm')}
         </Text>
-      )}
-      {isBoardable && delayMin !== 0 && (
+        {footnote && (
+          <Text variant="caption" color={color}>
+            {footnote.mark}
+          </Text>
+        )}
+      </View>
+      {isRescheduled && (
         <Text
           variant="caption"
           weight="bold"
           color={isNext ? color : 'warning'}
+          isTabular
         >
-          {delayMin > 0 ? `+${delayMin}` : `−${-delayMin}`}
+          {formatClockTime(departAtMs)}
         </Text>
       )}
     </View>
@@ -97,18 +115,22 @@ function getMinuteColor({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
-  hour: { minWidth: 38, height: CELL_HEIGHT, justifyContent: 'center' },
+  hour: {
+    minWidth: 38,
+    minHeight: CELL_HEIGHT,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+  },
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
     // Six cells, a departure every ten minutes, fill one line.
     minWidth: '16.6%',
     minHeight: CELL_HEIGHT,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 1,
     paddingHorizontal: spacing.xxs,
     borderRadius: 10,
   },
+  minute: { flexDirection: 'row', alignItems: 'center', gap: 1 },
   nextCell: { backgroundColor: colors.accentFill },
 }));

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Schemas } from '../../../../api/types';
 import { LineBadge } from '../../../../components/transit';
-import { ScalePressable } from '../../../../components/ui';
+import { ScalePressable, Text } from '../../../../components/ui';
 import { createThemedStyles, radius, sizes, spacing } from '../../../../theme';
 import { joinPhrases } from '../../../../utils/textJoin';
+import { hasAmbiguousName } from '../../utils/lineNames';
 
 interface LineSelectorProps {
   lines: Schemas['Line'][];
@@ -47,6 +48,11 @@ export function LineSelector({
             ]}
           >
             <LineBadge line={line} size="large" />
+            {hasAmbiguousName(line, lines) && (
+              <Text variant="secondary" weight="medium" style={styles.longName}>
+                {line.longName}
+              </Text>
+            )}
           </View>
         </ScalePressable>
       ))}
@@ -58,10 +64,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   lines: { paddingHorizontal: spacing.md },
   touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   ring: {
+    flexDirection: 'row',
+    alignItems: 'center',
     padding: 2,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radius.badge + 4,
   },
+  longName: { paddingHorizontal: spacing.sm },
   selectedRing: { borderColor: colors.foreground },
 }));

@@ -1,3 +1,4 @@
+import { buildBoard } from '../../../../../dev/fixtures/boards';
 import {
   buildDeparture,
   busStopFixture,
@@ -6,24 +7,24 @@ import {
 import { FIXTURE_NOW } from '../../../../../dev/fixtures/time';
 import type { Schemas } from '../../../../api/types';
 import { i18n } from '../../../../i18n';
+import { buildDepartureSpeech } from '../boardLabels';
 import {
   buildDepartureLabel,
   buildDepartureSentence,
-  buildDepartureSpeech,
 } from '../departureLabels';
 import { listUpcomingDepartures } from '../departureRules';
 
-function buildBoard(departures: Schemas['Departure'][]) {
+function buildStopBoard(departures: Schemas['Departure'][]) {
   const stop = { ...busStopFixture, lines: Object.values(lineFixtures) };
 
-  return { stop, departures, updatedAtMs: FIXTURE_NOW.getTime() };
+  return buildBoard({ stop, departures });
 }
 
 function buildUpcomingDeparture(
   ...parameters: Parameters<typeof buildDeparture>
 ) {
   return listUpcomingDepartures(
-    buildBoard([buildDeparture(...parameters)]),
+    buildStopBoard([buildDeparture(...parameters)]),
     FIXTURE_NOW,
   )[0];
 }
@@ -97,6 +98,10 @@ describe('buildDepartureLabel', () => {
       { platformCode: 'B' },
       'Line 2 to Grand Port, in 8 minutes, scheduled, Platform B',
     ],
+    [
+      { platformCode: 'B', isPlatformChanged: true },
+      'Line 2 to Grand Port, in 8 minutes, scheduled, Changed to platform B',
+    ],
   ])('describes %j as "%s"', (overrides, expectedLabel) => {
     expect(
       buildDepartureLabel(
@@ -109,7 +114,10 @@ describe('buildDepartureLabel', () => {
 describe('buildDepartureSpeech', () => {
   it('reads five departures and says once that some are not realtime', () => {
     expect(
-      buildDepartureSpeech(buildBoard(busStopFixture.departures), FIXTURE_NOW),
+      buildDepartureSpeech(
+        buildStopBoard(busStopFixture.departures),
+        FIXTURE_NOW,
+      ),
     ).toEqual([
       'Line 2 to Grand Port, in 3 minutes',
       'Line 1 to Plage du Bourget, in 8 minutes',
@@ -121,7 +129,7 @@ describe('buildDepartureSpeech', () => {
   });
 
   it('has no closing sentence when every time is realtime', () => {
-    const board = buildBoard([
+    const board = buildStopBoard([
       buildDeparture(2, 'Grand Port', '08:15', { expectedTime: '08:15' }),
     ]);
 
@@ -131,16 +139,46 @@ describe('buildDepartureSpeech', () => {
   });
 
   it('says when a stop has no service', () => {
-    expect(buildDepartureSpeech(buildBoard([]), FIXTURE_NOW)).toEqual([
+    expect(buildDepartureSpeech(buildStopBoard([]), FIXTURE_NOW)).toEqual([
       'No departures in the next 24 hours',
     ]);
   });
 
   it('does not mistake an exhausted cache for a stop without service', () => {
-    const board = buildBoard([buildDeparture(2, 'Grand Port', '07:50')]);
+    const board = buildStopBoard(
+      Array.from({ length: 30 }, (_, index) =>
+        buildDeparture(2, 'Grand Port', `08:${20 + index}`),
+      ),
+    );
+
+    expect(
+      buildDepartureSpeech(board, new Date('2027-01-11T09:00:00+01:00')),
+    ).toEqual(['The next departures are not known']);
+  });
+
+  it('follows a departure with its platform change', () => {
+    const board = buildStopBoard([
+      buildDeparture('TER', 'Albens', '08:15', {
+        expectedTime: '08:15',
+        platformCode: 'B',
+        isPlatformChanged: true,
+      }),
+    ]);
 
     expect(buildDepartureSpeech(board, FIXTURE_NOW)).toEqual([
-      'The last known departures have left',
+      'Line TER to Albens, in 3 minutes',
+      'Changed to platform B',
     ]);
+  });
+
+  it('closes by saying that realtime is unavailable', () => {
+    const board = buildBoard({
+      departures: [buildDeparture(2, 'Grand Port', '08:15')],
+      isRealtimeUnavailable: true,
+    });
+
+    expect(buildDepartureSpeech(board, FIXTURE_NOW).at(-1)).toBe(
+      'Live times are unavailable right now. These times are scheduled, not live',
+    );
   });
 });

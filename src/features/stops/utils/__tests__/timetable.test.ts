@@ -1,5 +1,7 @@
 import {
   buildDeparture,
+  busStopFixture,
+  carpoolStopFixture,
   lineFixtures,
 } from '../../../../../dev/fixtures/stops';
 import { FIXTURE_NOW } from '../../../../../dev/fixtures/time';
@@ -128,18 +130,47 @@ describe('buildTimetableSpeech', () => {
       buildTrip('09:00', { headsign: 'Marlioz' }),
     ]);
 
-    expect(buildTimetableSpeech('Thermes', timetable, FIXTURE_NOW)).toEqual([
+    expect(
+      buildTimetableSpeech(busStopFixture, timetable, FIXTURE_NOW),
+    ).toEqual([
       'Line 1 to Technolac, from Thermes, Monday 11 January',
       '08:30, next departure. 08:45, cancelled',
       '09:00, to Marlioz',
     ]);
   });
 
+  it('names the day of an hour after midnight', () => {
+    const timetable = buildTimetable([
+      buildTrip('23:40'),
+      buildTrip('24:10', { scheduledAt: '2027-01-12T00:10:00+01:00' }),
+    ]);
+
+    expect(
+      buildTimetableSpeech(busStopFixture, timetable, FIXTURE_NOW).at(-1),
+    ).toBe('Tuesday, 00:10');
+  });
+
+  it('tells two lines with the same short name apart', () => {
+    const line = lineFixtures.TER;
+    const stop = {
+      ...busStopFixture,
+      lines: [line, { ...line, id: 'train:culoz' }],
+    };
+
+    expect(
+      buildTimetableSpeech(
+        stop,
+        { ...buildTimetable([]), line },
+        FIXTURE_NOW,
+      )[0],
+    ).toMatch(/^Line TER Viviers-du-Lac – Albens to/);
+  });
+
   it('reads the whole of a day that is over', () => {
     const timetable = buildTimetable([buildTrip('06:00'), buildTrip('07:00')]);
 
     expect(
-      buildTimetableSpeech('Thermes', timetable, FIXTURE_NOW).slice(1),
+      buildTimetableSpeech(busStopFixture, timetable, FIXTURE_NOW).slice(1),
     ).toEqual(['06:00', '07:00']);
   });
 
@@ -148,7 +179,7 @@ describe('buildTimetableSpeech', () => {
     const timetable = { ...buildTimetable([]), line, direction: directions[0] };
 
     expect(
-      buildTimetableSpeech('Marché', timetable, FIXTURE_NOW).slice(1),
+      buildTimetableSpeech(carpoolStopFixture, timetable, FIXTURE_NOW).slice(1),
     ).toEqual([
       'From 06:00 to 09:00, usual wait about 6 minutes',
       'From 09:00 to 22:00, usual wait about 12 minutes',

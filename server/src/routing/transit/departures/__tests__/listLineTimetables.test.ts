@@ -30,8 +30,29 @@ describe('listLineTimetables', () => {
         formatDepartures(departures),
       ]),
     ).toEqual([
-      ['C', ['08:00 C', '09:00 B', '00:30+1 C']],
+      ['C', ['00:30 C', '08:00 C', '09:00 B', '00:30+1 C']],
       ['Z', ['10:00 Z']],
+    ]);
+  });
+
+  it('starts a date with the trips of the previous service day that leave after midnight', () => {
+    const data = createData(`
+      L1  A 05:06  B 05:16
+      L1  A 23:50  B 24:05
+      L1  A 26:51  B 27:01
+    `);
+
+    const [{ directions }] = listLineTimetables(
+      data,
+      GROUP_A,
+      TEST_SERVICE_DAY + 1,
+    );
+
+    expect(formatDepartures(directions[0].departures)).toEqual([
+      '02:51+1 B',
+      '05:06+1 B',
+      '23:50+1 B',
+      '02:51+2 B',
     ]);
   });
 
