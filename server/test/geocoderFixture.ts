@@ -1,4 +1,7 @@
-import { buildPlaceIndex } from '../src/geocoding/buildPlaceIndex.js';
+import {
+  addDistantPlaces,
+  buildPlaceIndex,
+} from '../src/geocoding/buildPlaceIndex.js';
 import { createGeocoder } from '../src/geocoding/geocoder.js';
 import {
   buildTerritoryData,
@@ -73,6 +76,7 @@ export function createFixtureGeocoder() {
     buildWay('Route de la Mare', 2000, 4000),
     buildWay('Place des Thermes', 3000, 4000),
     buildWay('Łęczycka', 4000, 4000),
+    buildWay('Route de Grenoble', 2000, 200),
     buildWay('Rue du Stade', 11_000, 1000),
   ];
   const addresses = [
@@ -93,11 +97,18 @@ export function createFixtureGeocoder() {
     buildLandmark('Cusy', 'town', 12_000, 1000),
   ];
 
-  const placeIndex = buildPlaceIndex({
-    stops,
-    osmData: { ways, addresses, landmarks },
-    territoryData,
-  });
+  const placeIndex = addDistantPlaces(
+    buildPlaceIndex({
+      stops,
+      osmData: { ways, addresses, landmarks },
+      territoryData,
+    }),
+    [buildStop('bus:2', 'Lyon Part-Dieu', 'bus', -80_000, 7000)],
+    [
+      buildLandmark('Grenoble', 'town', -14_000, -55_000),
+      buildLandmark('Simiane', 'town', -40_000, 60_000),
+    ],
+  );
   return createGeocoder(
     structuredClone(placeIndex),
     createTerritory(territoryData),

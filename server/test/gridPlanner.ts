@@ -1,8 +1,7 @@
 import { buildStreetGraph } from '../src/routing/street/buildStreetGraph.js';
-import { computeFootpaths } from '../src/routing/street/footpaths.js';
 import { createStreetRouter } from '../src/routing/street/streetRouter.js';
 import { buildTerritoryData } from '../src/routing/territory/territory.js';
-import { buildTransfers } from '../src/routing/transit/transfers/buildTransfers.js';
+import { computeTransfers } from '../src/routing/transit/transfers/computeTransfers.js';
 import { applyAlerts } from './closureFixtures.js';
 import { buildGridStreets, getGridCoordinate } from './streetFixtures.js';
 import {
@@ -69,10 +68,7 @@ function buildDataset(timetableText, options) {
     },
     timetable,
     streetGraph,
-    transfers: buildTransfers(timetable, {
-      walk: computeFootpaths(router, timetable.stops, 'walk', 500),
-      stepFree: computeFootpaths(router, timetable.stops, 'wheelchair', 500),
-    }),
+    transfers: computeTransfers(timetable, router),
     territoryData: buildTerritoryData([{ name: 'Grid', geometry }]),
     flexFeeds: options.flexFeeds ?? [],
     bikeParkings: options.bikeParkings ?? [],

@@ -1,7 +1,10 @@
 import { readBoundaryFile } from '../feeds/boundary/readBoundaryFile.js';
 import { readOsmFile } from '../feeds/osm/readOsmFile.js';
 import type { OsmData } from '../feeds/osm/types.js';
-import { buildPlaceIndex } from '../geocoding/buildPlaceIndex.js';
+import {
+  addDistantPlaces,
+  buildPlaceIndex,
+} from '../geocoding/buildPlaceIndex.js';
 import { createGeocoder } from '../geocoding/geocoder.js';
 import { readSource } from '../region/localSources.js';
 import { readRegionFile } from '../region/readRegionFile.js';
@@ -92,11 +95,11 @@ export async function compileDataset(
   const stopGroups = transit.timetable.stopGroups.filter(
     group => group.isInServiceArea,
   );
-  const placeIndex = buildPlaceIndex({
-    stops: stopGroups,
-    osmData,
-    territoryData,
-  });
+  const placeIndex = addDistantPlaces(
+    buildPlaceIndex({ stops: stopGroups, osmData, territoryData }),
+    transit.timetable.stopGroups.filter(group => !group.isInServiceArea),
+    osmData.distantTowns,
+  );
   const { section: pointSection, ...points } = compilePoints(pointFiles, {
     osmFeatures: osmData,
     stopGroups,

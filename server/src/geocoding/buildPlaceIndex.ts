@@ -1,9 +1,21 @@
 import KDBush from 'kdbush';
+import type { OsmLandmark } from '../feeds/osm/types.js';
+import type { AreaPredicate } from '../geometry/coordinate.js';
+import { createTerritory } from '../routing/territory/territory.js';
 import { Interner } from '../utils/interner.js';
 import { buildOffsets } from '../utils/offsets.js';
 import type { PlaceIndex } from './placeIndex.js';
-import { listPlaceRecords, type PlaceSources } from './placeRecords.js';
-import type { Anchor, PlaceCategory, PlaceRecord } from './types.js';
+import {
+  listDistantRecords,
+  listPlaceRecords,
+  type PlaceSources,
+} from './placeRecords.js';
+import type {
+  Anchor,
+  GeocodingStop,
+  PlaceCategory,
+  PlaceRecord,
+} from './types.js';
 import { splitWords } from './words.js';
 
 /** Riders type these beside a stop's name, which seldom contains them. */
@@ -13,21 +25,31 @@ const CATEGORY_KEYWORDS: Partial<Record<PlaceCategory, string>> = {
   carpoolStop: 'arrêt covoiturage carpool stop',
 };
 
-function buildNameIndex(
+type NameIndex = Pick<
+  PlaceIndex,
+  'places' | 'words' | 'nameEntries' | 'entryIndexesByWord'
+>;
+
+/** `index` with `records` after its own places. */
+function extendNameIndex(
+  index: Omit<NameIndex, 'entryIndexesByWord'>,
   records: PlaceRecord[],
-): Pick<PlaceIndex, 'words' | 'nameEntries' | 'entryIndexesByWord'> {
+  isInServiceArea: AreaPredicate,
+): NameIndex {
   const words = new Interner<string>();
+  index.words.forEach(word => words.intern(word));
   const internWords = (text: string): number[] =>
     splitWords(text).map(word => words.intern(word));
 
-  const nameEntries = records.flatMap(
-    ({ name, aliases, category, locality }, placeIndex) =>
+  const nameEntries = index.nameEntries.concat(
+    records.flatMap(({ name, aliases, category, locality }, recordIndex) =>
       [name, ...aliases].map(text => ({
-        placeIndex,
+        placeIndex: index.places.length + recordIndex,
         nameWords: [...new Set(internWords(text))],
         categoryWords: internWords(CATEGORY_KEYWORDS[category] ?? ''),
         localityWords: internWords(locality ?? ''),
       })),
+    ),
   );
 
   const entryIndexesByWord = words.values.map((): number[] => []);
@@ -36,7 +58,21 @@ function buildNameIndex(
       entryIndexesByWord[wordIndex].push(entryIndex);
     }
   });
-  return { words: words.values, nameEntries, entryIndexesByWord };
+
+  const places = index.places.concat(
+    records.map(({ id, kind, category, name, locality, lat, lon, stopId }) => ({
+      id,
+      kind,
+      category,
+      name,
+      locality,
+      lat,
+      lon,
+      stopId,
+      isInServiceArea: isInServiceArea({ lat, lon }),
+    })),
+  );
+  return { places, words: words.values, nameEntries, entryIndexesByWord };
 }
 
 function buildAnchorTree(anchors: Anchor[]): Uint8Array {
@@ -48,23 +84,16 @@ function buildAnchorTree(anchors: Anchor[]): Uint8Array {
 }
 
 export function buildPlaceIndex(sources: PlaceSources): PlaceIndex {
+  const { isInServiceArea } = createTerritory(sources.territoryData);
   const records = listPlaceRecords(sources);
   const anchors = records.flatMap(record => record.anchors);
 
   return {
-    places: records.map(
-      ({ id, kind, category, name, locality, lat, lon, stopId }) => ({
-        id,
-        kind,
-        category,
-        name,
-        locality,
-        lat,
-        lon,
-        stopId,
-      }),
+    ...extendNameIndex(
+      { places: [], words: [], nameEntries: [] },
+      records,
+      isInServiceArea,
     ),
-    ...buildNameIndex(records),
     anchorOffsets: buildOffsets(records.map(record => record.anchors)),
     anchorPlaceIndexes: Int32Array.from(
       records.flatMap((record, placeIndex) =>
@@ -75,5 +104,24 @@ export function buildPlaceIndex(sources: PlaceSources): PlaceIndex {
     anchorLons: Float64Array.from(anchors, ({ lon }) => lon),
     anchorHouseNumbers: anchors.map(({ houseNumber }) => houseNumber),
     anchorTreeBytes: buildAnchorTree(anchors),
+  };
+}
+
+/** Adds stops and towns outside the service area, so that a search for one can say where it is. */
+export function addDistantPlaces(
+  index: PlaceIndex,
+  stops: GeocodingStop[],
+  towns: OsmLandmark[],
+): PlaceIndex {
+  const records = listDistantRecords(stops, towns);
+  const anchorCount = index.anchorLats.length;
+
+  return {
+    ...index,
+    ...extendNameIndex(index, records, () => false),
+    anchorOffsets: Int32Array.from([
+      ...index.anchorOffsets,
+      ...records.map(() => anchorCount),
+    ]),
   };
 }

@@ -38,6 +38,11 @@ export function createGeocoder(
     ({ kind }) => kind === 'municipality',
   );
 
+  /** An address can lie on the other side of the limit from its street's indexed coordinate. */
+  function markServiceArea(place: Place): Place {
+    return { ...place, isInServiceArea: territory.isInServiceArea(place) };
+  }
+
   function findNearestPlaces(
     coordinate: Coordinate,
     radiusKm: number,
@@ -83,12 +88,12 @@ export function createGeocoder(
     return [
       ...findNearestPlaces(coordinate, REVERSE_RADIUS_KM),
       ...municipalities.filter(({ name }) => name === municipalityName),
-    ];
+    ].map(markServiceArea);
   }
 
   return {
     searchPlaces: ({ query, ...options }) =>
-      searchPlaces(index, parseQuery(query), options),
+      searchPlaces(index, parseQuery(query), options).map(markServiceArea),
     reverseGeocode,
     findAddress,
   };

@@ -25,7 +25,7 @@ const STOP_CATEGORIES: Record<GeocodingStop['kind'], PlaceCategory> = {
 };
 
 export interface PlaceSources {
-  /** One for each group of platforms. */
+  /** One for each group of platforms in the service area. */
   stops: GeocodingStop[];
   osmData: Pick<OsmData, 'ways' | 'addresses' | 'landmarks'>;
   territoryData: TerritoryData;
@@ -59,7 +59,7 @@ function createLocalityFinder({
 }
 
 function listStopRecords(
-  { stops }: PlaceSources,
+  stops: GeocodingStop[],
   findLocality: LocalityFinder,
 ): PlaceRecord[] {
   return stops.map(({ id, name, kind, lat, lon }) => ({
@@ -138,6 +138,26 @@ function locateMunicipality(
   return { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
 }
 
+/** Places beyond the streets of the dataset. Having no anchor, they are found only by name. */
+export function listDistantRecords(
+  stops: GeocodingStop[],
+  towns: OsmLandmark[],
+): PlaceRecord[] {
+  return [
+    ...towns.map((town): PlaceRecord => ({
+      ...town,
+      kind: 'landmark',
+      locality: null,
+      stopId: null,
+      anchors: [],
+    })),
+    ...listStopRecords(stops, () => null).map(stop => ({
+      ...stop,
+      anchors: [],
+    })),
+  ];
+}
+
 export function listPlaceRecords(sources: PlaceSources): PlaceRecord[] {
   const { municipalities } = sources.territoryData;
   const findLocality = createLocalityFinder(sources);
@@ -160,7 +180,7 @@ export function listPlaceRecords(sources: PlaceSources): PlaceRecord[] {
 
   return [
     ...removeNearDuplicates(municipalityRecords, ({ id }) => id),
-    ...listStopRecords(sources, findLocality),
+    ...listStopRecords(sources.stops, findLocality),
     ...landmarks.filter(
       landmark =>
         !municipalities.some(municipality =>

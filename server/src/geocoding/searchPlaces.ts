@@ -12,6 +12,8 @@ const MAX_STREET_COUNT = 40;
 const DISTANCE_SCALE_METERS = 2000;
 const DISTANCE_PENALTY_FACTOR = 0.5;
 const MAX_DISTANCE_PENALTY = 1.5;
+/** An unfinished name then finds local stops first, and a town's full name still finds the town. */
+const OUTSIDE_PENALTY = 1.5;
 
 /** Orders equally good matches by how likely they are to be a rider's destination. */
 const CATEGORY_PENALTIES: Record<PlaceCategory, number> = {
@@ -50,7 +52,7 @@ function getDistancePenalty(
   );
 }
 
-/** The name matches, best first, with the penalties for their category and distance added. */
+/** The name matches, best first, with the penalties for their category and position added. */
 function rankNames(
   index: PlaceIndex,
   terms: QueryTerm[],
@@ -60,7 +62,9 @@ function rankNames(
   for (const match of matches) {
     const place = index.places[match.placeIndex];
     match.penalty +=
-      CATEGORY_PENALTIES[place.category] + getDistancePenalty(place, near);
+      CATEGORY_PENALTIES[place.category] +
+      getDistancePenalty(place, near) +
+      (place.isInServiceArea ? 0 : OUTSIDE_PENALTY);
   }
   return matches.sort((a, b) => a.penalty - b.penalty);
 }

@@ -45,7 +45,7 @@ export interface Anchor extends Coordinate {
 }
 
 /** A place before it is indexed. */
-export interface PlaceRecord extends Place {
+export interface PlaceRecord extends Omit<Place, 'isInServiceArea'> {
   aliases: string[];
   anchors: Anchor[];
 }

@@ -2,6 +2,12 @@ import type { Point } from '../geometry/point.js';
 
 type Landmark = [name: string, osmKey: string, osmValue: string, point: Point];
 
+/** The foot and the top of the only way to the Belvédère des Côtes. */
+export const VIEWPOINT_STEPS: [foot: Point, top: Point] = [
+  [362, -279],
+  [442, -279],
+];
+
 export const LANDMARKS: Landmark[] = [
   ['Centre hospitalier', 'amenity', 'hospital', [680, 170]],
   ['Thermes nationaux', 'tourism', 'attraction', [170, 150]],
@@ -25,6 +31,17 @@ export const LANDMARKS: Landmark[] = [
   ['Prieuré du Bourget', 'tourism', 'attraction', [-4480, -4060]],
   ['Cascade de Grésy', 'tourism', 'attraction', [1320, 4220]],
   ['Belvédère de la Chambotte', 'tourism', 'viewpoint', [-590, 9220]],
+  ['Belvédère des Côtes', 'tourism', 'viewpoint', VIEWPOINT_STEPS[1]],
+];
+
+/** Towns beyond the 28 municipalities. */
+export const NEIGHBOURING_TOWNS: [name: string, point: Point][] = [
+  ['Albertville', [37_400, -1600]],
+  ['Annecy', [16_900, 23_200]],
+  ['Chambéry', [700, -13_800]],
+  ['Genève', [18_000, 57_100]],
+  ['Grenoble', [-14_600, -55_800]],
+  ['Lyon', [-83_900, 8200]],
 ];
 
 type TicketOutlet = [name: string, point: Point, openingHours: string];

@@ -13,7 +13,11 @@ import {
   buildWaterfront,
 } from './landscape.js';
 import { growStreets } from './localStreets.js';
-import { addStationPaths, buildMainRoads } from './mainRoutes.js';
+import {
+  addStationPaths,
+  addViewpointSteps,
+  buildMainRoads,
+} from './mainRoutes.js';
 import type { TaggedNode, TaggedWay } from './mapFeature.js';
 import { buildNamedNodes } from './namedNodes.js';
 import { addParks } from './parks.js';
@@ -61,6 +65,7 @@ export function buildTown(): Town {
   growStreets(context, COUNTRY_LANE_TIER);
   const buildings = addBuildings(context);
   addStationPaths(network, stopSites);
+  addViewpointSteps(network);
 
   const streets = network.streets.map(toTaggedWay);
   return {

@@ -1,10 +1,12 @@
 import { COUNTRY_ROADS } from '../description/countryRoads.js';
 import { RAILWAY_PATHS } from '../description/landscape.js';
+import { VIEWPOINT_STEPS } from '../description/places.js';
 import { TOWN_ROADS } from '../description/townRoads.js';
 import { addBends, sampleCurve } from '../geometry/curve.js';
 import { parseWaypoints } from '../geometry/path.js';
 import {
   findNearestIndex,
+  getDistance,
   getTangentHeading,
   type Point,
 } from '../geometry/point.js';
@@ -98,6 +100,21 @@ export function addStationPaths(
       nodes: [roadNodes[findNearestIndex(roadNodes, node)], node],
     });
   }
+}
+
+/** Call it after the last street is added, so that none gives the viewpoint a second way in. */
+export function addViewpointSteps(network: StreetNetwork): void {
+  const [foot, top] = VIEWPOINT_STEPS;
+  const streetNodes = network.streets.flatMap(street => street.nodes);
+  const footNode = streetNodes.reduce((nearest, node) =>
+    getDistance(node, foot) < getDistance(nearest, foot) ? node : nearest,
+  );
+
+  addStreet(network, {
+    name: 'Escalier du Belvédère',
+    highway: 'steps',
+    nodes: [footNode, top],
+  });
 }
 
 export function getStopSite(stopSites: StopSite[], name: string): StopSite {

@@ -3,6 +3,7 @@ import {
   BIKE_BOX_STOP_NAMES,
   BIKE_RACK_STOP_NAMES,
   LANDMARKS,
+  NEIGHBOURING_TOWNS,
 } from '../description/places.js';
 import { movePoint } from '../geometry/point.js';
 import { getStopSite, type StopSite } from './mainRoutes.js';
@@ -55,5 +56,9 @@ export function buildNamedNodes(stopSites: StopSite[]): TaggedNode[] {
     ...BIKE_BOX_STOP_NAMES.map(name =>
       buildBikeParking(getStopSite(stopSites, name), 'lockers'),
     ),
+    ...NEIGHBOURING_TOWNS.map(([name, point]) => ({
+      point,
+      tags: { place: 'city', name },
+    })),
   ];
 }

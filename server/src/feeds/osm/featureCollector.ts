@@ -5,6 +5,7 @@ import type {
   OsmElement,
   OsmFeature,
   OsmFeatures,
+  OsmLandmark,
   OsmRelation,
   OsmTags,
 } from './types.js';
@@ -33,6 +34,36 @@ function isPrivate({ access }: OsmTags): boolean {
   return access === 'private' || access === 'no';
 }
 
+function locateFeature(
+  element: OsmElement,
+  geometry: GeometryStore,
+): OsmFeature {
+  return {
+    id: formatFeatureId(element.type, element.id),
+    ...geometry.locateElement(element),
+  };
+}
+
+export function readLandmark(
+  element: OsmElement,
+  tags: OsmTags,
+  geometry: GeometryStore,
+): OsmLandmark | null {
+  if (!tags.name) {
+    return null;
+  }
+
+  const category = findLandmarkCategory(tags);
+  return (
+    category && {
+      ...locateFeature(element, geometry),
+      name: tags.name,
+      aliases: ALIAS_KEYS.flatMap(key => splitValues(tags[key])),
+      category,
+    }
+  );
+}
+
 export function createFeatureCollector(
   geometry: GeometryStore,
 ): FeatureCollector {
@@ -48,20 +79,13 @@ export function createFeatureCollector(
     Coordinate & { houseNumber: string }
   >();
 
-  function locateFeature(element: OsmElement): OsmFeature {
-    return {
-      id: formatFeatureId(element.type, element.id),
-      ...geometry.locateElement(element),
-    };
-  }
-
   function addAddress(element: OsmElement, tags: OsmTags): void {
     const houseNumber = tags['addr:housenumber'];
     if (!houseNumber) {
       return;
     }
 
-    const { id, lat, lon } = locateFeature(element);
+    const { id, lat, lon } = locateFeature(element, geometry);
     const streetName = tags['addr:street'] ?? tags['addr:place'];
     if (streetName) {
       features.addresses.push({ houseNumber, streetName, lat, lon });
@@ -83,18 +107,9 @@ export function createFeatureCollector(
   }
 
   function addLandmark(element: OsmElement, tags: OsmTags): void {
-    if (!tags.name) {
-      return;
-    }
-
-    const category = findLandmarkCategory(tags);
-    if (category) {
-      features.landmarks.push({
-        ...locateFeature(element),
-        name: tags.name,
-        aliases: ALIAS_KEYS.flatMap(key => splitValues(tags[key])),
-        category,
-      });
+    const landmark = readLandmark(element, tags, geometry);
+    if (landmark) {
+      features.landmarks.push(landmark);
     }
   }
 
@@ -104,7 +119,7 @@ export function createFeatureCollector(
     }
     if (tags.amenity === 'bicycle_parking') {
       features.bikeParkings.push({
-        ...locateFeature(element),
+        ...locateFeature(element, geometry),
         type: BOX_TYPES.has(tags.bicycle_parking ?? '') ? 'box' : 'rack',
         name: tags.name ?? null,
         capacity: parseCapacity(tags),
@@ -112,7 +127,7 @@ export function createFeatureCollector(
     }
     if (splitValues(tags.vending).includes('public_transport_tickets')) {
       features.ticketOutlets.push({
-        ...locateFeature(element),
+        ...locateFeature(element, geometry),
         name: tags.name ?? tags.operator ?? null,
         openingHours: tags.opening_hours ?? null,
       });

@@ -9,7 +9,7 @@ export interface GeometryStore {
   addElement(element: OsmElement): boolean;
   /** The runs of consecutive stored nodes, so that a clipped way never bridges its gap. */
   listNodeRuns(way: OsmWay): WayNode[][];
-  /** The centroid of the distinct nodes of an element that `addElement` accepted. */
+  /** A node's coordinate, or the centroid of the distinct nodes of an element that `addElement` accepted. */
   locateElement(element: OsmElement): Coordinate;
 }
 

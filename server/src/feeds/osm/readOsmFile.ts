@@ -1,19 +1,20 @@
 import { InputError } from '../../InputError.js';
 import type { Bounds } from '../boundary/types.js';
-import { createFeatureCollector } from './featureCollector.js';
+import { createFeatureCollector, readLandmark } from './featureCollector.js';
 import { createGeometryStore } from './geometryStore.js';
 import { getHighwayType } from './highwayType.js';
 import { readOsmElements } from './readOsmElements.js';
 import type {
   OsmData,
   OsmElement,
+  OsmLandmark,
   OsmProgressCallback,
   OsmTags,
   RoutableWay,
 } from './types.js';
 
 interface ReadOptions {
-  /** Nodes outside the bounds are dropped, and ways are clipped to the rest. */
+  /** Nodes outside the bounds are dropped, except towns, and ways are clipped to the rest. */
   bounds?: Bounds;
   onProgress?: OsmProgressCallback;
 }
@@ -31,6 +32,7 @@ export async function readOsmFile(
   const collector = createFeatureCollector(geometry);
   const ways: RoutableWay[] = [];
   const barrierTagsByNodeId = new Map<number, OsmTags>();
+  const distantTowns: OsmLandmark[] = [];
   const elementCounts = { node: 0, way: 0, relation: 0 };
 
   function addTaggedElement(element: OsmElement, tags: OsmTags): void {
@@ -45,11 +47,23 @@ export async function readOsmFile(
     }
   }
 
+  function addDistantElement(element: OsmElement, tags: OsmTags): void {
+    if (element.type === 'node' && tags.place) {
+      const landmark = readLandmark(element, tags, geometry);
+      if (landmark?.category === 'town') {
+        distantTowns.push(landmark);
+      }
+    }
+  }
+
   for await (const batch of readOsmElements(filePath, onProgress)) {
     for (const element of batch) {
       elementCounts[element.type] += 1;
-      if (geometry.addElement(element) && element.tags) {
+      const isWithinBounds = geometry.addElement(element);
+      if (element.tags && isWithinBounds) {
         addTaggedElement(element, element.tags);
+      } else if (element.tags) {
+        addDistantElement(element, element.tags);
       }
     }
   }
@@ -59,5 +73,11 @@ export async function readOsmFile(
       `${filePath}: no street in the service area among ${elementCounts.way} ways and ${elementCounts.node} nodes`,
     );
   }
-  return { ways, barrierTagsByNodeId, ...collector.features, elementCounts };
+  return {
+    ways,
+    barrierTagsByNodeId,
+    ...collector.features,
+    distantTowns,
+    elementCounts,
+  };
 }

@@ -80,6 +80,8 @@ export interface OsmFeatures {
 }
 
 export interface OsmData extends OsmStreets, OsmFeatures {
+  /** The towns and villages beyond the bounds that the file was read with. */
+  distantTowns: OsmLandmark[];
   /** Elements in the file by type, including those that were not kept. */
   elementCounts: Record<OsmElement['type'], number>;
 }

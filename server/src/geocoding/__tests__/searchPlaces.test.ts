@@ -99,6 +99,11 @@ describe('ranking', () => {
     ]);
   });
 
+  it('puts an exact match before a match with a typo', () => {
+    expect(searchNames('mare')[0]).toBe('Route de la Mare');
+    expect(searchNames('gare')).toEqual(['Aix-les-Bains', 'Route de la Mare']);
+  });
+
   it('puts an exactly matching bar before a town that needs a typo', () => {
     expect(searchNames('cosy')).toEqual(['Le Cosy Bar', 'Cusy']);
   });
@@ -145,5 +150,27 @@ describe('places', () => {
       name: 'Rue du Stade',
       locality: 'Cusy',
     });
+  });
+});
+
+describe('outside the service area', () => {
+  it('finds a town, before the local street that is named after it', () => {
+    expect(searchPlaces('grenoble')).toMatchObject([
+      { name: 'Grenoble', isInServiceArea: false },
+      { name: 'Route de Grenoble', isInServiceArea: true },
+    ]);
+  });
+
+  it('finds a stop', () => {
+    expect(searchPlaces('part dieu')).toMatchObject([
+      { stopId: 'bus:2', isInServiceArea: false },
+    ]);
+  });
+
+  it('ranks a town after a local stop for an unfinished name', () => {
+    expect(searchPlaces('sim', getGridCoordinate(3000, 2000))).toMatchObject([
+      { name: 'St-Simond' },
+      { name: 'Simiane' },
+    ]);
   });
 });

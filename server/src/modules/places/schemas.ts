@@ -24,6 +24,9 @@ const placeSchema = z
       .string()
       .nullable()
       .meta({ description: 'Set when kind is stop.' }),
+    isInServiceArea: z.boolean().meta({
+      description: 'False for a place that no trip can be planned from or to.',
+    }),
   })
   .meta({ id: 'Place' });
 

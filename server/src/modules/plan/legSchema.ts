@@ -188,7 +188,7 @@ export const legSchema = z
       .meta({ description: 'Directions of a walk or bike leg.' }),
     obstacles: z.array(obstacleSchema).meta({
       description:
-        'What stops a wheelchair on a walk leg, in travel order. A step-free search has them only where the origin or the destination cannot be reached otherwise.',
+        'What stops a wheelchair on a walk, or between a taxi, car or zone vehicle and the ends of its leg, in travel order. A step-free search has them only where the origin or the destination cannot be reached otherwise.',
     }),
     lineId: z.string().nullable(),
     line: lineSchema.nullable(),

@@ -2,6 +2,7 @@ import type { LineMode } from '../../feeds/gtfs/types.js';
 import { getOrCreate } from '../../utils/collections.js';
 import { createStreetRouter } from '../street/streetRouter.js';
 import type {
+  Obstacle,
   StreetLocation,
   StreetProfile,
   StreetRouter,
@@ -26,6 +27,8 @@ export interface Network extends PlannerData {
   getStopTargets(profile: StreetProfile): TargetSet;
   /** Where each waypoint meets the streets, by profile, once a search has needed it. */
   streetLocations: WeakMap<Waypoint, Map<StreetProfile, StreetLocation | null>>;
+  /** The results of listRoadsideObstacles. */
+  roadsideObstacles: WeakMap<Waypoint, Obstacle[]>;
   /** By stop index. */
   stopWaypoints: Waypoint[];
   /** By stop index. */
@@ -78,6 +81,7 @@ export function createNetwork(data: PlannerData): Network {
     transitRouter: createTransitRouter(data.timetable, data.transfers),
     getStopTargets,
     streetLocations: new WeakMap(),
+    roadsideObstacles: new WeakMap(),
     stopWaypoints: stops.map(createStopWaypoint),
     stopModes,
     timetableModes: [...new Set(stopModes.flatMap(modes => [...modes]))],

@@ -8,7 +8,7 @@ import type {
 import type { RequestContext } from './context.js';
 import type { LegSpan, RouteLeg } from './legs.js';
 import type { Network } from './network.js';
-import type { Waypoint } from './waypoints.js';
+import { isTripEnd, type Waypoint } from './waypoints.js';
 
 /** `access` leads away from the origin; `egress` leads to the destination. */
 export type Side = 'access' | 'egress';
@@ -35,7 +35,7 @@ export interface RoutedPath {
   path: StreetPath;
 }
 
-function snapWaypoint(
+export function snapWaypoint(
   { streetRouter, streetLocations }: Network,
   waypoint: Waypoint,
   profile: StreetProfile,
@@ -58,17 +58,25 @@ function findTargets(
     return [];
   }
 
+  // Only the origin and the destination may lie behind an obstacle.
+  const { streetRouter } = network;
+  const roots = isTripEnd(root)
+    ? streetRouter.listComponentEntries(rootLocation)
+    : [rootLocation];
   const isAccess = query.side === 'access';
-  const reachedTargets = network.streetRouter.findTargets({
-    root: rootLocation,
-    targetSet,
-    direction: isAccess ? 'forward' : 'reverse',
-    maxDurationSeconds,
-    maxTargetCount,
-  });
+  const reachedTargets = roots.flatMap(location =>
+    streetRouter.findTargets({
+      root: location,
+      targetSet,
+      direction: isAccess ? 'forward' : 'reverse',
+      maxDurationSeconds,
+      maxTargetCount,
+    }),
+  );
 
-  return reachedTargets.map(
-    ({ targetIndex, durationSeconds, distanceMeters }) => {
+  return reachedTargets
+    .slice(0, maxTargetCount)
+    .map(({ targetIndex, durationSeconds, distanceMeters }) => {
       const target = targets[targetIndex];
       const [from, to] = isAccess ? [root, target] : [target, root];
       return {
@@ -76,11 +84,13 @@ function findTargets(
         target,
         span: { from, to, durationSeconds, distanceMeters },
       };
-    },
-  );
+    });
 }
 
-/** The timetable's stops within reach, nearest first. `targetIndex` is the stop index. */
+/**
+ * The timetable's stops within reach: those behind fewer obstacles first, then the nearest.
+ * `targetIndex` is the stop index.
+ */
 export function findReachableStops(
   network: Network,
   query: ReachQuery,
@@ -93,7 +103,7 @@ export function findReachableStops(
   );
 }
 
-/** Those of `waypoints` that are within reach, nearest first. */
+/** Those of `waypoints` that are within reach, in the order of findReachableStops. */
 export function findReachableWaypoints(
   network: Network,
   query: ReachQuery,

@@ -42,3 +42,8 @@ export function createPoiWaypoint(
     poiType,
   };
 }
+
+/** Whether `waypoint` is the origin or the destination. */
+export function isTripEnd({ stopId, poiId }: Waypoint): boolean {
+  return stopId === null && poiId === null;
+}

@@ -5,6 +5,7 @@ import {
   getArcStartOffset,
   getBackwardArc,
   getForwardArc,
+  NO_COMPONENT,
 } from './streetGraph.js';
 import type { StreetLocation } from './types.js';
 
@@ -15,11 +16,26 @@ export function isSamePosition(a: StreetLocation, b: StreetLocation): boolean {
   return getDistanceMeters(a.coordinate, b.coordinate) < SAME_POSITION_METERS;
 }
 
-export function getLinkSeconds({
-  snapDistanceMeters,
-  profile,
-}: StreetLocation): number {
-  return snapDistanceMeters / getLinkSpeedMps(profile);
+/** Whether a path without an obstacle joins two wheelchair locations. True for other profiles. */
+export function isSameComponent(a: StreetLocation, b: StreetLocation): boolean {
+  return a.component === b.component && a.component !== NO_COMPONENT;
+}
+
+/** False when either location is off the map, where no obstacle is known. */
+export function isSeparated(
+  a: StreetLocation | null,
+  b: StreetLocation | null,
+): boolean {
+  return a !== null && b !== null && !isSameComponent(a, b);
+}
+
+/** The distance between the coordinate of `location` and its position on the edge. */
+export function getLinkMeters(location: StreetLocation): number {
+  return location.snapDistanceMeters + location.exitMeters;
+}
+
+export function getLinkSeconds(location: StreetLocation): number {
+  return getLinkMeters(location) / getLinkSpeedMps(location.profile);
 }
 
 /** The cost of extending the search along part of an edge; Infinity against a one-way edge. */
@@ -46,7 +62,7 @@ function completeArrival(
   const extraSeconds =
     getPartialEdgeSeconds(search, location.edgeIndex, offsetDelta) +
     getLinkSeconds(location);
-  const extraMeters = Math.abs(offsetDelta) + location.snapDistanceMeters;
+  const extraMeters = Math.abs(offsetDelta) + getLinkMeters(location);
 
   return {
     approach,
@@ -62,7 +78,7 @@ export function listRootEdgeArrivals(search: Search): Arrival[] {
   const startNode = search.graph.arcStartNodes[rootArc];
   const approaches = targetSet.approachesByNode.get(startNode) ?? [];
   const seconds = getLinkSeconds(root);
-  const meters = root.snapDistanceMeters;
+  const meters = getLinkMeters(root);
 
   return approaches
     .filter(({ arc }) => arc === rootArc)

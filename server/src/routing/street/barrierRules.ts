@@ -1,16 +1,9 @@
 import type { OsmTags } from '../../feeds/osm/types.js';
-import { hasWheelchairObstacle, isAccessAllowed } from './accessTags.js';
+import { isAccessAllowed } from './accessTags.js';
+import { findObstacleKind, FOOT_ONLY_BARRIERS } from './obstacles.js';
 import type { StreetProfile } from './types.js';
 
 const SOLID_BARRIERS = ['wall', 'fence', 'hedge', 'retaining_wall', 'ditch'];
-
-const FOOT_ONLY_BARRIERS = [
-  'stile',
-  'step',
-  'turnstile',
-  'full-height_turnstile',
-  'kissing_gate',
-];
 
 const CAR_BARRIERS = [
   'bollard',
@@ -33,18 +26,11 @@ const BLOCKING_BARRIERS: Record<StreetProfile, string[]> = {
   car: [...SOLID_BARRIERS, ...FOOT_ONLY_BARRIERS, ...CAR_BARRIERS],
 };
 
-function isWheelchairBarrier(tags: OsmTags): boolean {
-  const isFootOnly = FOOT_ONLY_BARRIERS.includes(tags.barrier ?? '');
-  return (
-    hasWheelchairObstacle(tags) || (isFootOnly && tags.wheelchair !== 'yes')
-  );
-}
-
 export function isBarrierPassable(
   tags: OsmTags,
   profile: StreetProfile,
 ): boolean {
-  if (profile === 'wheelchair' && isWheelchairBarrier(tags)) {
+  if (profile === 'wheelchair' && findObstacleKind(tags)) {
     return false;
   }
 

@@ -6,35 +6,32 @@ import {
   unprojectPoint,
 } from '../../geometry/planar.js';
 import { encodePolyline } from '../../geometry/polyline.js';
+import { sumBy } from '../../utils/aggregates.js';
 import { isSamePosition } from './arrivals.js';
+import { listSpanObstacles, mergeObstacles } from './listObstacles.js';
 import { measurePolyline, slicePolyline } from './polyline.js';
 import type { Arrival } from './searchTypes.js';
 import { getSectionLength, type Section } from './sections.js';
+import { getLinkSpeedMps } from './speeds.js';
 import { buildSteps } from './steps.js';
 import {
-  getArcEdge,
-  getArcEndOffset,
-  getArcStartOffset,
+  getArcSpan,
   getEdgeKind,
   getEdgeName,
+  getSpanLength,
   listEdgePoints,
+  POSITION_TOLERANCE_METERS,
+  reverseSpans,
   type StreetGraph,
 } from './streetGraph.js';
 import type {
+  EdgeSpan,
+  Obstacle,
   StreetCost,
   StreetLocation,
   StreetPath,
   StreetStep,
 } from './types.js';
-
-const MIN_POINT_SPACING_METERS = 0.1;
-
-/** The travelled part of an edge, as offsets from its start node. */
-interface EdgeSpan {
-  edgeIndex: number;
-  fromMeters: number;
-  toMeters: number;
-}
 
 /** A path in travel order. */
 interface Route {
@@ -43,7 +40,10 @@ interface Route {
   spans: EdgeSpan[];
 }
 
-export function getArrivalCost({ seconds, meters }: Arrival): StreetCost {
+export function getArrivalCost({
+  seconds,
+  meters,
+}: Pick<Arrival, 'seconds' | 'meters'>): StreetCost {
   return {
     durationSeconds: Math.round(seconds),
     distanceMeters: Math.round(meters),
@@ -56,15 +56,16 @@ function traceRoute(
   treeArcs: number[],
   { approach }: Arrival,
 ): Route {
-  const spans = [...treeArcs, approach.arc].map(arc => ({
-    edgeIndex: getArcEdge(arc),
-    fromMeters: getArcStartOffset(graph, arc),
-    toMeters: getArcEndOffset(graph, arc),
-  }));
+  const to = approach.location;
+  const spans = [...treeArcs, approach.arc].map(arc => getArcSpan(graph, arc));
   spans[0].fromMeters = root.offsetMeters;
-  spans[spans.length - 1].toMeters = approach.location.offsetMeters;
+  spans[spans.length - 1].toMeters = to.offsetMeters;
 
-  return { from: root, to: approach.location, spans };
+  return {
+    from: root,
+    to,
+    spans: [...root.exitSpans, ...spans, ...reverseSpans(to.exitSpans)],
+  };
 }
 
 function listRoutePoints(
@@ -74,7 +75,7 @@ function listRoutePoints(
   const points = [projectCoordinate(graph.projection, from.coordinate)];
   const isDistinct = (point: Point): boolean =>
     getPointDistance(points[points.length - 1], point) >=
-    MIN_POINT_SPACING_METERS;
+    POSITION_TOLERANCE_METERS;
 
   for (const { edgeIndex, fromMeters, toMeters } of spans) {
     const edge = measurePolyline(listEdgePoints(graph, edgeIndex));
@@ -109,7 +110,7 @@ function listSections(graph: StreetGraph, { from, spans }: Route): Section[] {
 
   // An end that snaps to a junction yields an empty span on an edge that is not travelled.
   const travelled = sections.filter(
-    section => getSectionLength(section) >= MIN_POINT_SPACING_METERS,
+    section => getSectionLength(section) >= POSITION_TOLERANCE_METERS,
   );
   return travelled.length > 0 ? travelled : sections.slice(0, 1);
 }
@@ -155,6 +156,17 @@ class TracedPath implements StreetPath {
     return this.knownSteps;
   }
 
+  get obstacles(): Obstacle[] {
+    const { from, to, spans } = this.route;
+    return isSamePosition(from, to)
+      ? []
+      : mergeObstacles([
+          ...from.linkObstacles,
+          ...listSpanObstacles(this.graph, spans),
+          ...to.linkObstacles.toReversed(),
+        ]);
+  }
+
   private get points(): Point[] {
     this.knownPoints ??= listRoutePoints(this.graph, this.route);
     return this.knownPoints;
@@ -169,4 +181,16 @@ export function buildPath(
 ): StreetPath {
   const route = traceRoute(graph, root, treeArcs, arrival);
   return new TracedPath(graph, route, getArrivalCost(arrival));
+}
+
+/** A path that no search found, travelled at the speed of a link. */
+export function buildSpanPath(graph: StreetGraph, route: Route): StreetPath {
+  const { from, to, spans } = route;
+  const meters = isSamePosition(from, to)
+    ? 0
+    : from.snapDistanceMeters +
+      sumBy(spans, getSpanLength) +
+      to.snapDistanceMeters;
+  const seconds = meters / getLinkSpeedMps(from.profile);
+  return new TracedPath(graph, route, getArrivalCost({ seconds, meters }));
 }

@@ -41,7 +41,7 @@ function buildAdjacency(
   return adjacency;
 }
 
-function buildAdjacencies(
+export function buildAdjacencies(
   geometry: StreetGeometry,
   arcSpeeds: Float32Array,
   isNodeIncluded: (node: number) => boolean,

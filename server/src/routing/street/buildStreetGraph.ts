@@ -3,7 +3,13 @@ import { InputError } from '../../InputError.js';
 import { isBarrierPassable } from './barrierRules.js';
 import { buildProfileNetwork } from './buildProfileNetwork.js';
 import { buildStreetGeometry, listArcStarts } from './buildStreetGeometry.js';
+import { buildWheelchairNetwork } from './buildWheelchairNetwork.js';
 import { inferEdgeNames } from './inferEdgeNames.js';
+import {
+  encodeObstacleKind,
+  findObstacleKind,
+  NO_OBSTACLE,
+} from './obstacles.js';
 import { splitWays } from './splitWays.js';
 import {
   getBackwardArc,
@@ -41,20 +47,40 @@ export function buildStreetGraph(streets: OsmStreets): StreetGraph {
     return tags ? [{ node: geometry.arcStartNodes[arc], tags }] : [];
   });
 
-  function buildNetwork(profile: StreetProfile): ProfileNetwork {
-    const blockedNodes = barriers
-      .filter(({ tags }) => !isBarrierPassable(tags, profile))
-      .map(({ node }) => node);
-    const arcSpeeds = buildArcSpeeds(edges, profile);
-    return buildProfileNetwork(geometry, arcSpeeds, new Set(blockedNodes));
+  const listBlockedNodes = (profile: StreetProfile): Set<number> =>
+    new Set(
+      barriers
+        .filter(({ tags }) => !isBarrierPassable(tags, profile))
+        .map(({ node }) => node),
+    );
+  const buildNetwork = (profile: StreetProfile): ProfileNetwork =>
+    buildProfileNetwork(
+      geometry,
+      buildArcSpeeds(edges, profile),
+      listBlockedNodes(profile),
+    );
+
+  const nodeObstacles = new Int8Array(geometry.nodeXs.length).fill(NO_OBSTACLE);
+  for (const { node, tags } of barriers) {
+    nodeObstacles[node] = encodeObstacleKind(findObstacleKind(tags));
   }
+  const walk = buildNetwork('walk');
 
   return {
     ...geometry,
     edgeNameIndexes: inferEdgeNames(geometry),
+    edgeObstacles: Int8Array.from(edges, ({ tags }) =>
+      encodeObstacleKind(findObstacleKind(tags)),
+    ),
+    nodeObstacles,
     networks: {
-      walk: buildNetwork('walk'),
-      wheelchair: buildNetwork('wheelchair'),
+      walk,
+      wheelchair: buildWheelchairNetwork(
+        geometry,
+        buildArcSpeeds(edges, 'wheelchair'),
+        listBlockedNodes('wheelchair'),
+        walk,
+      ),
       bike: buildNetwork('bike'),
       car: buildNetwork('car'),
     },

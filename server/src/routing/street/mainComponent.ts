@@ -1,6 +1,6 @@
 import type { Adjacency } from './streetGraph.js';
 
-function findReachableNodes(
+export function findReachableNodes(
   { offsets, endNodes }: Adjacency,
   startNode: number,
   isAllowed: (node: number) => boolean,

@@ -8,6 +8,7 @@ import {
 import { findLowerBound } from '../../utils/collections.js';
 
 interface PolylinePosition {
+  point: Point;
   /** Distance along the polyline from its first point. */
   offsetMeters: number;
   /** Distance between the polyline and the located point. */
@@ -89,7 +90,11 @@ export function findNearestPosition(
   points: Point[],
   point: Point,
 ): PolylinePosition {
-  const nearest = { offsetMeters: 0, distanceMeters: Infinity };
+  const nearest = {
+    point: points[0],
+    offsetMeters: 0,
+    distanceMeters: Infinity,
+  };
   let startOffsetMeters = 0;
 
   for (let index = 1; index < points.length; index++) {
@@ -97,6 +102,7 @@ export function findNearestPosition(
     const candidate = findNearestSegmentPoint(point, start, points[index]);
     const distanceMeters = getPointDistance(point, candidate);
     if (distanceMeters < nearest.distanceMeters) {
+      nearest.point = candidate;
       nearest.distanceMeters = distanceMeters;
       nearest.offsetMeters =
         startOffsetMeters + getPointDistance(start, candidate);

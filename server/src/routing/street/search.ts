@@ -1,13 +1,16 @@
 import FlatQueue from 'flatqueue';
 import { getVectorLength } from '../../geometry/planar.js';
 import {
+  getLinkMeters,
   getLinkSeconds,
   getPartialEdgeSeconds,
+  isSameComponent,
   listNodeArrivals,
   listRootEdgeArrivals,
 } from './arrivals.js';
 import { type Arrival, NO_NODE, type Search } from './searchTypes.js';
 import {
+  countNodeArcs,
   getArcEdge,
   getArcEndNode,
   getArcEndOffset,
@@ -113,7 +116,10 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
 
   function queueArrivals(search: Search, arrivals: Arrival[]): void {
     for (const arrival of arrivals) {
-      if (isWithinLimit(search, arrival.seconds)) {
+      if (
+        isSameComponent(search.query.root, arrival.approach.location) &&
+        isWithinLimit(search, arrival.seconds)
+      ) {
         queue.push(nodeCount + queuedArrivals.length, arrival.seconds);
         queuedArrivals.push(arrival);
       }
@@ -121,7 +127,6 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
   }
 
   function queueRootEdgeNodes(search: Search): void {
-    const { offsets } = search.adjacency;
     const { root } = search.query;
 
     for (const arc of listEdgeArcs(root.edgeIndex)) {
@@ -130,9 +135,9 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
       const seconds =
         getLinkSeconds(root) +
         getPartialEdgeSeconds(search, root.edgeIndex, offsetDelta);
-      const meters = root.snapDistanceMeters + Math.abs(offsetDelta);
+      const meters = getLinkMeters(root) + Math.abs(offsetDelta);
       // A barrier has no arcs, and must not connect the edges on its two sides.
-      const isPassable = offsets[node] < offsets[node + 1];
+      const isPassable = countNodeArcs(search.adjacency, node) > 0;
 
       if (isPassable && isImprovement(node, seconds)) {
         queueNode(search, node, NO_NODE, arc, seconds, meters);

@@ -1,7 +1,11 @@
 import type { Point, Projection } from '../../geometry/planar.js';
-import { type StreetProfile, WAY_KINDS, type WayKind } from './types.js';
+import { type EdgeSpan, WAY_KINDS, type WayKind } from './types.js';
 
 export const NO_NAME = -1;
+export const MAIN_COMPONENT = 0;
+export const NO_COMPONENT = -1;
+/** Two positions that are closer than this count as one. */
+export const POSITION_TOLERANCE_METERS = 0.1;
 
 /**
  * The streets that all profiles share. A node is a junction, a barrier or a dead end; an edge is
@@ -40,7 +44,7 @@ export interface Adjacency {
   durations: Float32Array;
 }
 
-/** The largest strongly connected component of the arcs that one profile may use. */
+/** The arcs that one profile may use, within their largest strongly connected component. */
 export interface ProfileNetwork {
   /** By arc, in meters per second; 0 when it is closed or outside the component. */
   arcSpeeds: Float32Array;
@@ -50,8 +54,28 @@ export interface ProfileNetwork {
   reverse: Adjacency;
 }
 
+/** The walk network less its obstacles. Unlike the others, it keeps all of its components. */
+export interface WheelchairNetwork extends ProfileNetwork {
+  /** By edge. The longest is MAIN_COMPONENT; an obstacle or a closed edge has NO_COMPONENT. */
+  edgeComponents: Int32Array;
+}
+
 export interface StreetGraph extends StreetGeometry {
-  networks: Record<StreetProfile, ProfileNetwork>;
+  /** By edge: an index into OBSTACLE_KINDS, or NO_OBSTACLE. */
+  edgeObstacles: Int8Array;
+  /** By node, likewise. */
+  nodeObstacles: Int8Array;
+  networks: {
+    walk: ProfileNetwork;
+    wheelchair: WheelchairNetwork;
+    bike: ProfileNetwork;
+    car: ProfileNetwork;
+  };
+}
+
+/** 0 for a barrier that stops the profile. */
+export function countNodeArcs({ offsets }: Adjacency, node: number): number {
+  return offsets[node + 1] - offsets[node];
 }
 
 export function getForwardArc(edgeIndex: number): number {
@@ -89,6 +113,26 @@ export function getArcStartOffset(graph: StreetGeometry, arc: number): number {
 
 export function getArcEndOffset(graph: StreetGeometry, arc: number): number {
   return getArcStartOffset(graph, getOppositeArc(arc));
+}
+
+export function getArcSpan(graph: StreetGeometry, arc: number): EdgeSpan {
+  return {
+    edgeIndex: getArcEdge(arc),
+    fromMeters: getArcStartOffset(graph, arc),
+    toMeters: getArcEndOffset(graph, arc),
+  };
+}
+
+export function getSpanLength({ fromMeters, toMeters }: EdgeSpan): number {
+  return Math.abs(toMeters - fromMeters);
+}
+
+export function reverseSpans(spans: EdgeSpan[]): EdgeSpan[] {
+  return spans.toReversed().map(({ edgeIndex, fromMeters, toMeters }) => ({
+    edgeIndex,
+    fromMeters: toMeters,
+    toMeters: fromMeters,
+  }));
 }
 
 export function getEdgeKind(graph: StreetGeometry, edgeIndex: number): WayKind {

@@ -1,9 +1,12 @@
 import { type Point, projectCoordinate } from '../../geometry/planar.js';
-import { buildPath, getArrivalCost } from './buildPath.js';
+import { getOrCreate } from '../../utils/collections.js';
+import { isSameComponent } from './arrivals.js';
+import { buildPath, buildSpanPath, getArrivalCost } from './buildPath.js';
+import { joinExitPaths, listComponentEntries } from './exits.js';
 import { createGraphSearch } from './search.js';
 import type { Arrival } from './searchTypes.js';
 import { createSnapper } from './snapping.js';
-import type { StreetGraph } from './streetGraph.js';
+import { MAIN_COMPONENT, type StreetGraph } from './streetGraph.js';
 import { buildTargetSet } from './targetSet.js';
 import type {
   ReachedTarget,
@@ -16,6 +19,15 @@ import type {
 /** The router holds mutable search buffers, so each thread creates its own. */
 export function createStreetRouter(graph: StreetGraph): StreetRouter {
   const search = createGraphSearch(graph);
+  const entriesByLocation = new WeakMap<StreetLocation, StreetLocation[]>();
+
+  function listEntries(location: StreetLocation): StreetLocation[] {
+    return location.component === MAIN_COMPONENT
+      ? [location]
+      : getOrCreate(entriesByLocation, location, () =>
+          listComponentEntries(graph, location),
+        );
+  }
 
   function findArrivals(
     query: TreeQuery,
@@ -33,10 +45,10 @@ export function createStreetRouter(graph: StreetGraph): StreetRouter {
     }));
   }
 
-  function findPath(
+  function findComponentPath(
     from: StreetLocation,
     to: StreetLocation,
-    maxDurationSeconds = Infinity,
+    maxDurationSeconds: number,
   ): StreetPath | null {
     const query: TreeQuery = {
       root: from,
@@ -53,5 +65,31 @@ export function createStreetRouter(graph: StreetGraph): StreetRouter {
       : null;
   }
 
-  return { ...createSnapper(graph), findTargets, findPath };
+  function findPath(
+    start: StreetLocation,
+    end: StreetLocation,
+    maxDurationSeconds = Infinity,
+  ): StreetPath | null {
+    for (const from of listEntries(start)) {
+      const to = listEntries(end).find(entry => isSameComponent(from, entry));
+      if (!to) {
+        continue;
+      }
+
+      const spans = joinExitPaths(from, to);
+      if (!spans) {
+        return findComponentPath(from, to, maxDurationSeconds);
+      }
+      const path = buildSpanPath(graph, { from, to, spans });
+      return path.durationSeconds <= maxDurationSeconds ? path : null;
+    }
+    return null;
+  }
+
+  return {
+    ...createSnapper(graph),
+    listComponentEntries: listEntries,
+    findTargets,
+    findPath,
+  };
 }

@@ -1,4 +1,5 @@
 import type { Coordinate } from '../../geometry/coordinate.js';
+import type { Point } from '../../geometry/planar.js';
 
 export type StreetProfile = 'walk' | 'wheelchair' | 'bike' | 'car';
 
@@ -61,6 +62,12 @@ export interface StreetStep {
   distanceMeters: number;
 }
 
+export interface Obstacle {
+  kind: ObstacleKind;
+  /** Null for an obstacle at a node. */
+  lengthMeters: number | null;
+}
+
 /** Integers that include the straight link between each end and its edge. */
 export interface StreetCost {
   durationSeconds: number;
@@ -73,17 +80,40 @@ export interface StreetPath extends StreetCost {
   /** `coordinates` as an encoded polyline. */
   readonly polyline: string;
   readonly steps: StreetStep[];
+  /** What stops a wheelchair, in travel order, the two links included. */
+  readonly obstacles: Obstacle[];
 }
 
-/** A coordinate snapped to an edge of the main component of `profile`. */
-export interface StreetLocation {
-  profile: StreetProfile;
-  coordinate: Coordinate;
+/** The travelled part of an edge, as offsets from its start node. */
+export interface EdgeSpan {
+  edgeIndex: number;
+  fromMeters: number;
+  toMeters: number;
+}
+
+/** Where a coordinate meets an edge. */
+export interface EdgePosition {
   edgeIndex: number;
   /** Distance along the edge from its start node. */
   offsetMeters: number;
-  /** Straight-line distance between `coordinate` and the edge. */
+  /** The end of the straight link from the coordinate. */
+  edgePoint: Point;
+  /** The length of that link. */
   snapDistanceMeters: number;
+}
+
+/** A coordinate joined to the network of `profile`: by a straight link, then by `exitSpans`. */
+export interface StreetLocation extends EdgePosition {
+  profile: StreetProfile;
+  coordinate: Coordinate;
+  /** In order from the coordinate. Empty for a bike or a car. */
+  linkObstacles: Obstacle[];
+  /** See WheelchairNetwork. MAIN_COMPONENT for the other profiles. */
+  component: number;
+  /** From `edgePoint` to `offsetMeters` on the edge. Empty unless listComponentEntries made it. */
+  exitSpans: EdgeSpan[];
+  /** The length of `exitSpans`. */
+  exitMeters: number;
 }
 
 /** One of the two arcs along which a search can reach a target. */
@@ -129,9 +159,17 @@ export interface StreetRouter {
     coordinates: readonly Coordinate[],
     profile: StreetProfile,
   ): TargetSet;
-  /** In ascending order of duration. */
+  /**
+   * The roots from which searches reach all that `location` leads to: its own component, if it has
+   * one, then those beyond each obstacle on the way to the main component.
+   */
+  listComponentEntries(location: StreetLocation): StreetLocation[];
+  /** The targets in the root's component, in ascending order of duration. */
   findTargets(query: TreeQuery): ReachedTarget[];
-  /** The fastest path, or null when it exceeds `maxDurationSeconds`.  */
+  /**
+   * The fastest path, or null when it exceeds `maxDurationSeconds`. A wheelchair path has obstacles
+   * only when its ends share no component.
+   */
   findPath(
     from: StreetLocation,
     to: StreetLocation,

@@ -1,6 +1,7 @@
 import { getHighwayType } from '../../feeds/osm/highwayType.js';
 import type { OsmTags } from '../../feeds/osm/types.js';
-import { hasWheelchairObstacle, isAccessAllowed } from './accessTags.js';
+import { isAccessAllowed } from './accessTags.js';
+import { findObstacleKind } from './obstacles.js';
 import {
   DEFAULT_SPEED_LIMITS_KPH,
   getCarSpeedMps,
@@ -114,7 +115,7 @@ export function getWaySpeeds(tags: OsmTags, profile: StreetProfile): WaySpeeds {
     case 'walk':
       return createSpeeds(PROFILE_SPEEDS_MPS.walk);
     case 'wheelchair':
-      return hasWheelchairObstacle(tags)
+      return findObstacleKind(tags)
         ? CLOSED
         : createSpeeds(PROFILE_SPEEDS_MPS.wheelchair);
     case 'bike':

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   listDeviceEvents,
@@ -5,7 +6,10 @@ import {
   updateFakeDevice,
 } from '../../../../dev/fakes';
 import { homeFavouriteFixture } from '../../../../dev/fixtures/favourites';
-import { buildPlace } from '../../../../dev/fixtures/places';
+import {
+  buildPlace,
+  outsidePlaceFixture,
+} from '../../../../dev/fixtures/places';
 import {
   advanceTime,
   publicApiMock,
@@ -15,7 +19,11 @@ import {
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { mockFavouritesApi } from '../../../../dev/testing/favouritesApiMock';
 import { PlaceSearchModal } from '../screens/PlaceSearchModal';
-import { addRecentPlace, clearRecentPlaces } from '../store/recentPlaces';
+import {
+  addRecentPlace,
+  clearRecentPlaces,
+  useRecentPlacesStore,
+} from '../store/recentPlaces';
 
 const PLACE_LABEL = 'Technolac, Place, Le Bourget-du-Lac';
 
@@ -68,6 +76,32 @@ it('sends a rounded position and no token', async () => {
   const [request] = listPlaceRequests();
   expect(request.params).toEqual({ query: 'tech', lat: 45.69, lon: 5.91 });
   expect(request.headers?.Authorization).toBeUndefined();
+});
+
+it('marks a match outside the service area', async () => {
+  publicApiMock.onGet('/places').reply(200, { places: [outsidePlaceFixture] });
+  await renderSearch();
+
+  await typeText('grenoble');
+
+  expect(
+    screen.getByRole('button', {
+      name: 'Grenoble, Town, Outside the service area',
+    }),
+  ).toHaveTextContent(/Outside the service area/);
+});
+
+it('lists the recent places of storage version 0 unmarked', async () => {
+  const places = [buildPlace({ isInServiceArea: undefined })];
+  await AsyncStorage.setItem(
+    'recentPlaces',
+    JSON.stringify({ state: { places }, version: 0 }),
+  );
+  await useRecentPlacesStore.persist.rehydrate();
+
+  await renderSearch();
+
+  expect(screen.getByRole('button', { name: PLACE_LABEL })).toBeVisible();
 });
 
 it('announces the number of matches', async () => {

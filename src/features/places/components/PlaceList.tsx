@@ -20,7 +20,7 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import { ListCard, ListRow } from '../../../components/ui';
+import { ListCard, ListRow, Text } from '../../../components/ui';
 import { joinDetails, joinPhrases } from '../../../utils/textJoin';
 
 const CATEGORY_ICONS: Record<Schemas['PlaceCategory'], LucideIcon> = {
@@ -48,6 +48,7 @@ const CATEGORY_ICONS: Record<Schemas['PlaceCategory'], LucideIcon> = {
 export interface PlaceListProps {
   places: Schemas['Place'][];
   onSelectPlace: (place: Schemas['Place']) => void;
+  /** Not called for a place outside the service area. */
   renderAccessory?: (place: Schemas['Place']) => ReactNode;
 }
 
@@ -62,18 +63,27 @@ export function PlaceList({
     <ListCard>
       {places.map(place => {
         const details = [t(`categories.${place.category}`), place.locality];
+        const warning = place.isInServiceArea ? null : t('outside');
 
         return (
           <ListRow
             key={place.id}
             icon={CATEGORY_ICONS[place.category]}
-            tone={place.kind === 'stop' ? 'accent' : 'neutral'}
+            tone={place.kind === 'stop' && !warning ? 'accent' : 'neutral'}
             title={place.name}
             subtitle={joinDetails(details)}
-            accessibilityLabel={joinPhrases([place.name, ...details])}
-            accessory={renderAccessory?.(place)}
+            accessibilityLabel={joinPhrases([place.name, ...details, warning])}
+            accessory={
+              place.isInServiceArea ? renderAccessory?.(place) : undefined
+            }
             onPress={() => onSelectPlace(place)}
-          />
+          >
+            {warning && (
+              <Text variant="secondary" color="warning">
+                {warning}
+              </Text>
+            )}
+          </ListRow>
         );
       })}
     </ListCard>

@@ -4,7 +4,11 @@ import {
   homeFavouriteFixture,
   workFavouriteFixture,
 } from '../../../../dev/fixtures/favourites';
-import { placeFixtures } from '../../../../dev/fixtures/places';
+import {
+  buildPlace,
+  outsidePlaceFixture,
+  placeFixtures,
+} from '../../../../dev/fixtures/places';
 import { ApiError } from '../../../api/errors';
 import { StarButton } from '../../../components/ui';
 import { i18n } from '../../../i18n';
@@ -71,6 +75,31 @@ export const Matches: Story = {
   args: {
     text: 'port',
     matches: { status: 'success', query: 'port', places: placeFixtures },
+  },
+};
+
+export const OutsideServiceArea: Story = {
+  args: {
+    text: 'grenoble',
+    matches: {
+      status: 'success',
+      query: 'grenoble',
+      places: [
+        outsidePlaceFixture,
+        {
+          ...outsidePlaceFixture,
+          id: 'stop:train:grenoble',
+          kind: 'stop',
+          category: 'trainStation',
+          stopId: 'train:grenoble',
+        },
+        buildPlace({
+          kind: 'street',
+          category: 'street',
+          name: 'Route de Grenoble',
+        }),
+      ],
+    },
   },
 };
 

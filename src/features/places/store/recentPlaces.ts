@@ -15,6 +15,14 @@ export const useRecentPlacesStore = create<RecentPlaces>()(
   persist((): RecentPlaces => ({ places: [] }), {
     name: 'recentPlaces',
     storage: createJSONStorage(() => AsyncStorage),
+    version: 1,
+    // Version 0 has no isInServiceArea, so its places stay unmarked.
+    migrate: stored => ({
+      places: (stored as RecentPlaces).places.map(place => ({
+        ...place,
+        isInServiceArea: true,
+      })),
+    }),
   }),
 );
 

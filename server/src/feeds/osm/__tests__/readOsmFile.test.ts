@@ -79,6 +79,30 @@ describe('ways', () => {
     expect(listNodeIds(osmData)).toEqual([[2, 3]]);
   });
 
+  it('keeps only the towns among the places beyond the bounds', async () => {
+    const bounds = { minLat: 44, minLon: 5.5, maxLat: 47, maxLon: 7 };
+    const places = [
+      { place: 'city', name: 'Lyon' },
+      { place: 'suburb', name: 'Perrache' },
+    ].map((tags, index) => ({
+      type: 'node',
+      id: 10 + index,
+      lat: 45.76,
+      lon: 4.83,
+      tags,
+    }));
+
+    const osmData = await readElements(
+      [...NODES, ...places, { ...STREET, nodes: [2, 3] }],
+      { bounds },
+    );
+
+    expect(osmData).toMatchObject({
+      landmarks: [],
+      distantTowns: [{ name: 'Lyon', lat: 45.76, lon: 4.83 }],
+    });
+  });
+
   it('keeps the tags of a barrier that is repeated without them', async () => {
     const osmData = await readWithStreet(
       buildNode({ kerb: 'raised' }),

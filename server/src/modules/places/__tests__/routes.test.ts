@@ -23,6 +23,7 @@ describe('GET /places', () => {
           locality: 'Aix-les-Bains',
           ...getGridCoordinate(3000, 3000),
           stopId: 'bus:1',
+          isInServiceArea: true,
         },
       ],
     });

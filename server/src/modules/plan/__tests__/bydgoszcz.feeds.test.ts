@@ -74,14 +74,14 @@ describe("GET /plan on Bydgoszcz's 300 queries", () => {
     expect(ratios[ratios.length / 2]).toBeLessThanOrEqual(1.05);
   });
 
-  // Only an upper bound is checked: some of the reference walks ride a river ferry, and are far longer.
-  it('walks no more than 15 percent farther than Valhalla', async () => {
+  it("walks within 15 percent of Valhalla's distance", async () => {
     const results = await planAllQueries({ modes: 'walk' });
 
     const ratios = results.map(
       ({ itineraries, peerWalkMeters }) =>
         itineraries[0].legs[0].distanceMeters / peerWalkMeters,
     );
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(0.85);
     expect(Math.max(...ratios)).toBeLessThanOrEqual(1.15);
   });
 

@@ -263,3 +263,23 @@ describe('GET /itineraries/:id in the sample region', () => {
     }
   });
 });
+
+it('names the steps to the viewpoint that has no other way in', async () => {
+  const { body } = await client
+    .get('/places')
+    .query({ query: 'Belvédère des Côtes' });
+  const [viewpoint] = body.places;
+
+  const { itineraries } = await requestPlan({
+    fromLat: PLACES.Aix.lat,
+    fromLon: PLACES.Aix.lon,
+    toLat: viewpoint.lat,
+    toLon: viewpoint.lon,
+    stepFree: true,
+  });
+
+  expect(itineraries[0].stepFree).toBe(false);
+  expect(itineraries[0].legs.at(-1).obstacles).toEqual([
+    { kind: 'steps', lengthMeters: 80 },
+  ]);
+});

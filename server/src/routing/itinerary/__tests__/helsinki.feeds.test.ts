@@ -126,7 +126,7 @@ describe('500 seeded step-free searches in Helsinki', () => {
     expect(stepFreeLegs.find(usesSuchTrip)).toBeUndefined();
   });
 
-  it('never follow a way tagged highway=steps', async () => {
+  it('follow a way tagged highway=steps only at an end of the trip, and name it', async () => {
     const stepSegments = await readStepSegments();
     const takesSteps = leg =>
       leg.mode === 'walk' &&
@@ -135,6 +135,9 @@ describe('500 seeded step-free searches in Helsinki', () => {
       );
 
     expect(ordinaryLegs.some(takesSteps)).toBe(true);
-    expect(stepFreeLegs.find(takesSteps)).toBeUndefined();
+    for (const { from, to, obstacles } of stepFreeLegs.filter(takesSteps)) {
+      expect([from.stopId, to.stopId]).toContain(null);
+      expect(obstacles.map(({ kind }) => kind)).toContain('steps');
+    }
   });
 });

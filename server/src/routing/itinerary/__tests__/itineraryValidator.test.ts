@@ -4,6 +4,7 @@ import {
   toCoordinate,
 } from '../../../../test/gridPlanner.js';
 import { assertValidPlan } from '../../../../test/itineraryValidator.js';
+import { buildWay, WESTBOUND_LINE } from './modeFixtures.js';
 
 const { dataset, planTrip } = createGridPlanner('L1  A 08:10  C 08:30', {
   stops: { C: { wheelchairBoarding: 'no' } },
@@ -41,6 +42,43 @@ describe('assertValidPlan', () => {
         dataset,
         query: { ...query, ...queryOverrides },
       }),
+    ).toThrow(expectedMessage);
+  });
+});
+
+describe('assertValidPlan on a walk up steps', () => {
+  const planner = createGridPlanner(WESTBOUND_LINE, {
+    streets: {
+      ways: [
+        buildWay('residential', [
+          [0, 0],
+          [250, 0],
+        ]),
+        buildWay('steps', [
+          [250, 0],
+          [250, 80],
+        ]),
+      ],
+      barrierTagsByNodeId: new Map(),
+    },
+  });
+  const [walk] = planner.planTrip({ to: [250, 80] }).itineraries;
+  const { to } = walk.legs[0];
+
+  it.each([
+    ['an obstacle that it does not name', { obstacles: [], steps: [] }],
+    ['a step-free itinerary has an obstacle', {}],
+  ])('reports "%s"', (expectedMessage, legOverrides) => {
+    const legs = [{ ...walk.legs[0], ...legOverrides }];
+
+    expect(() =>
+      assertValidPlan(
+        { itineraries: [{ ...walk, stepFree: true, legs }] },
+        {
+          dataset: planner.dataset,
+          query: { ...query, toLat: to.lat, toLon: to.lon },
+        },
+      ),
     ).toThrow(expectedMessage);
   });
 });

@@ -8,6 +8,7 @@ import {
   isOnLine,
   type RouteLeg,
 } from '../legs.js';
+import { hasUnavoidableObstacle } from '../obstacles.js';
 
 export const TRANSFER_SLACK_SECONDS = 120;
 
@@ -23,6 +24,8 @@ const BOARDING_COST_SECONDS: Record<LegMode, number> = {
   ondemand: 1500,
 };
 const UNKNOWN_ACCESSIBILITY_COST_SECONDS = 600;
+/** High enough that a step-free search prefers any practical itinerary without the obstacle. */
+const OBSTACLE_COST_SECONDS = 3 * 3600;
 /** An hour is worth 12 units of the currency. */
 const COST_SECONDS_PER_CENT = 3;
 /** What one second counts for; 1 for other modes. */
@@ -49,20 +52,22 @@ function countUnknownAccessibility(leg: RouteLeg): number {
   return values.filter(value => value === 'unknown').length;
 }
 
+function getAccessibilityCost(context: RequestContext, leg: RouteLeg): number {
+  return (
+    countUnknownAccessibility(leg) * UNKNOWN_ACCESSIBILITY_COST_SECONDS +
+    (hasUnavoidableObstacle(context, leg) ? OBSTACLE_COST_SECONDS : 0)
+  );
+}
+
 /** The cost of `leg` beyond its duration and price. */
-export function getEffortCost(
-  { isStepFree }: RequestContext,
-  leg: RouteLeg,
-): number {
+export function getEffortCost(context: RequestContext, leg: RouteLeg): number {
   const mode = getLegMode(leg);
   const weight = DURATION_WEIGHTS[mode] ?? 1;
 
   return (
     Math.round((weight - 1) * leg.durationSeconds) +
     (isBoarding(leg) ? BOARDING_COST_SECONDS[mode] : 0) +
-    (isStepFree
-      ? countUnknownAccessibility(leg) * UNKNOWN_ACCESSIBILITY_COST_SECONDS
-      : 0)
+    (context.isStepFree ? getAccessibilityCost(context, leg) : 0)
   );
 }
 

@@ -1,9 +1,16 @@
 import type { SearchContext } from '../context.js';
-import { getEndSeconds, isOnLine, isWalk, sumDistances } from '../legs.js';
+import {
+  getEndSeconds,
+  isOnLine,
+  isWalk,
+  type RouteLeg,
+  sumDistances,
+} from '../legs.js';
 import {
   isAvailabilityLive,
   isRentalAvailable,
 } from '../modes/availability.js';
+import { hasUnavoidableObstacle } from '../obstacles.js';
 import { findDirectWalk } from '../search/streetRoutes.js';
 import {
   type Candidate,
@@ -88,9 +95,15 @@ function isSlowerThanWalking(
   candidate: Candidate,
   context: SearchContext,
 ): boolean {
+  const walk = isWalkOnly(candidate)
+    ? null
+    : findDirectWalk(context, getDurationSeconds(candidate));
+  const hasObstacle = (legs: RouteLeg[]): boolean =>
+    context.isStepFree &&
+    legs.some(leg => hasUnavoidableObstacle(context, leg));
+
   return (
-    !isWalkOnly(candidate) &&
-    findDirectWalk(context, getDurationSeconds(candidate)) !== null
+    walk !== null && (!hasObstacle(walk.legs) || hasObstacle(candidate.legs))
   );
 }
 

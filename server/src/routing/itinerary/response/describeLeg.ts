@@ -18,6 +18,7 @@ import {
   sumDurations,
   type TimedLeg,
 } from '../legs.js';
+import { listLegObstacles } from '../obstacles.js';
 import { TRANSFER_SLACK_SECONDS } from '../ranking/cost.js';
 import { findStreetPath, getStreetProfile } from '../streets.js';
 import type { Waypoint } from '../waypoints.js';
@@ -151,7 +152,7 @@ export function describeLeg(
     distanceMeters,
     geometry,
     steps,
-    obstacles: [],
+    obstacles: listLegObstacles(context, leg),
     connection: describeConnection(leg, legs.slice(0, legIndex)),
     rental: describeRental(context, leg, getDepartureSeconds(legs)),
     booking: describeBooking(context, leg),

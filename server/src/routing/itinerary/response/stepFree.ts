@@ -6,7 +6,7 @@ import {
   isWalk,
   type RouteLeg,
 } from '../legs.js';
-import { findStreetPath } from '../streets.js';
+import { listLegObstacles } from '../obstacles.js';
 
 function isRideStepFree(leg: RouteLeg): boolean {
   return (
@@ -19,24 +19,13 @@ function isRideStepFree(leg: RouteLeg): boolean {
   );
 }
 
-/** A path of the walk profile has no obstacle when a wheelchair needs no detour from it. */
-function isWalkStepFree(context: RequestContext, leg: RouteLeg): boolean {
-  const path = findStreetPath(context, leg, context.walkProfile);
-
-  return (
-    path !== null &&
-    path.steps.every(step => step.wayKind !== 'steps') &&
-    findStreetPath(context, leg, 'wheelchair')?.distanceMeters ===
-      path.distanceMeters
-  );
-}
-
 export function isItineraryStepFree(
   context: RequestContext,
   legs: RouteLeg[],
 ): boolean {
-  return (
-    legs.every(leg => isWalk(leg) || isRideStepFree(leg)) &&
-    legs.every(leg => leg.kind !== 'walk' || isWalkStepFree(context, leg))
+  return legs.every(
+    leg =>
+      (isWalk(leg) || isRideStepFree(leg)) &&
+      listLegObstacles(context, leg).length === 0,
   );
 }

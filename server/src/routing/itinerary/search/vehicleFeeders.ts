@@ -4,6 +4,7 @@ import { isStopUsable, type SearchContext } from '../context.js';
 import { getLegPriceCents } from '../fares.js';
 import { type LegSpan, type RouteLeg, sumDurations } from '../legs.js';
 import type { VehicleService } from '../modes/types.js';
+import { listRoadsideObstacles } from '../obstacles.js';
 import { getEffortCost, getPriceCost } from '../ranking/cost.js';
 import {
   findReachableWaypoints,
@@ -58,6 +59,11 @@ function listHandovers(
   if (area.kind === 'zone') {
     return findUsableStops(context, rideQuery)
       .filter(({ target }) => isInRange(target) && area.contains(target))
+      .filter(
+        ({ target }) =>
+          !context.isStepFree ||
+          listRoadsideObstacles(context.network, target).length === 0,
+      )
       .map(({ targetIndex, span }) => ({
         stopIndex: targetIndex,
         rideSpan: span,

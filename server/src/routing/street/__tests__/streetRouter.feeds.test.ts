@@ -2,8 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { readOsmFile } from '../../../feeds/osm/readOsmFile.js';
+import { getOrCreate } from '../../../utils/collections.js';
+import { isBarrierPassable } from '../barrierRules.js';
 import { buildStreetGraph } from '../buildStreetGraph.js';
 import { createStreetRouter } from '../streetRouter.js';
+import { getWaySpeeds } from '../wayRules.js';
 
 async function loadStreets(city) {
   const osmData = await readOsmFile(getFeedDataPath(`${city}/streets.osm.pbf`));
@@ -34,14 +37,14 @@ describe('Bydgoszcz', () => {
     }));
   });
 
-  // The check is one-sided because some reference walks ride a ferry, which makes them far longer.
-  it('finds no walk more than 15 % longer than peerWalkMeters', () => {
+  it('finds every walk within 15 % of peerWalkMeters', () => {
     const ratios = queries.map(
       query =>
         findPath(router, query, 'walk').distanceMeters / query.peerWalkMeters,
     );
 
     expect(ratios).toHaveLength(300);
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(0.85);
     expect(Math.max(...ratios)).toBeLessThanOrEqual(1.15);
   });
 
@@ -84,57 +87,116 @@ describe('Bydgoszcz', () => {
 
 describe('Helsinki', () => {
   const QUERY_COUNT = 500;
-  let router;
-  let queries;
+  let walkPaths;
+  let wheelchairPaths;
   let stepsSegmentKeys;
+  let stepFreeNodeKeys;
 
   // OpenStreetMap stores 7 decimals, which the graph's points preserve.
+  function getNodeKey({ lat, lon }) {
+    return `${lat.toFixed(7)},${lon.toFixed(7)}`;
+  }
+
   function listSegmentKeys(coordinates) {
-    const keys = coordinates.map(
-      ({ lat, lon }) => `${lat.toFixed(7)},${lon.toFixed(7)}`,
-    );
+    const keys = coordinates.map(getNodeKey);
     return keys
       .slice(1)
       .map((key, index) => [keys[index], key].sort().join(' '));
   }
 
-  // Many addresses are a door at the top of its own steps, which no route to it can avoid, so the
-  // link between each address and the street is left out.
-  function countPathsWithSteps(profile) {
-    return queries.filter(query => {
-      const coordinates = findPath(router, query, profile).coordinates.slice(
-        1,
-        -1,
-      );
-      return listSegmentKeys(coordinates).some(key =>
-        stepsSegmentKeys.has(key),
-      );
-    }).length;
+  /** Follows the raw ways, so that it depends on neither the graph nor snapping. */
+  function listStepFreeNodeKeys(
+    { ways, barrierTagsByNodeId },
+    startCoordinates,
+  ) {
+    const neighboursByKey = new Map();
+    const isPassable = ({ id }) =>
+      isBarrierPassable(barrierTagsByNodeId.get(id) ?? {}, 'wheelchair');
+
+    for (const { tags, nodes } of ways) {
+      listSegmentKeys(nodes).forEach((segmentKey, index) => {
+        if (
+          getWaySpeeds(tags, 'wheelchair').forward > 0 &&
+          !stepsSegmentKeys.has(segmentKey) &&
+          nodes.slice(index, index + 2).every(isPassable)
+        ) {
+          const [first, second] = segmentKey.split(' ');
+          getOrCreate(neighboursByKey, first, () => []).push(second);
+          getOrCreate(neighboursByKey, second, () => []).push(first);
+        }
+      });
+    }
+
+    const keys = new Set(startCoordinates.map(getNodeKey));
+    for (const key of keys) {
+      neighboursByKey.get(key)?.forEach(neighbour => keys.add(neighbour));
+    }
+    return keys;
+  }
+
+  function takesSteps({ coordinates }) {
+    return listSegmentKeys(coordinates).some(key => stepsSegmentKeys.has(key));
+  }
+
+  function isStepFreeNode(coordinate) {
+    return stepFreeNodeKeys.has(getNodeKey(coordinate));
   }
 
   beforeAll(async () => {
-    const streets = await loadStreets('helsinki');
-    router = streets.router;
+    const { osmData, router } = await loadStreets('helsinki');
     stepsSegmentKeys = new Set(
-      streets.osmData.ways
+      osmData.ways
         .filter(({ tags }) => tags.highway === 'steps')
         .flatMap(({ nodes }) => listSegmentKeys(nodes)),
     );
+    stepFreeNodeKeys = listStepFreeNodeKeys(
+      osmData,
+      osmData.ways.find(({ tags }) => tags.name === 'Aleksanterinkatu').nodes,
+    );
 
-    const addresses = streets.osmData.addresses.filter(address =>
+    const addresses = osmData.addresses.filter(address =>
       router.snapCoordinate(address, 'wheelchair'),
     );
-    queries = Array.from({ length: QUERY_COUNT }, (_, index) => ({
+    const queries = Array.from({ length: QUERY_COUNT }, (_, index) => ({
       from: addresses[(index * 7919) % addresses.length],
       to: addresses[(index * 104_729 + 1) % addresses.length],
     }));
+    walkPaths = queries.map(query => findPath(router, query, 'walk'));
+    wheelchairPaths = queries.map(query =>
+      findPath(router, query, 'wheelchair'),
+    );
   });
 
   it('takes steps on many walks', () => {
-    expect(countPathsWithSteps('walk')).toBeGreaterThan(100);
+    expect(walkPaths.filter(takesSteps).length).toBeGreaterThan(100);
   });
 
-  it('takes no steps between the snapped ends of a wheelchair path', () => {
-    expect(countPathsWithSteps('wheelchair')).toBe(0);
+  it('never takes steps without naming them, from door to door', () => {
+    const paths = [...walkPaths, ...wheelchairPaths].filter(
+      ({ obstacles }) => !obstacles.some(({ kind }) => kind === 'steps'),
+    );
+
+    expect(paths.filter(takesSteps)).toHaveLength(0);
+  });
+
+  it('never takes steps with a wheelchair between doors that can be reached without', () => {
+    const paths = wheelchairPaths.filter(({ coordinates }) =>
+      [coordinates[0], coordinates.at(-1)].every(isStepFreeNode),
+    );
+
+    expect(paths.length).toBeGreaterThan(20);
+    expect(paths.flatMap(path => path.obstacles)).toEqual([]);
+    expect(paths.filter(takesSteps)).toHaveLength(0);
+  });
+
+  it('takes steps with a wheelchair only to join or leave the step-free streets', () => {
+    const middleParts = wheelchairPaths.map(({ coordinates }) => ({
+      coordinates: coordinates.slice(
+        coordinates.findIndex(isStepFreeNode),
+        coordinates.findLastIndex(isStepFreeNode) + 1,
+      ),
+    }));
+
+    expect(middleParts.filter(takesSteps)).toHaveLength(0);
   });
 });

@@ -87,9 +87,10 @@ function findWalk(
     };
   }
 
-  // A street path without a step-free variant shows that the way has steps.
-  const hasSteps = link.walk !== undefined;
-  return (link.isSameStation || rule) && !hasSteps
+  // A street path without a step-free variant shows that the way has an obstacle.
+  const hasObstacle =
+    isStepFree && (link.walk !== undefined || link.isSeparated);
+  return (link.isSameStation || rule) && !hasObstacle
     ? estimateWalk(timetable, link, rule, isStepFree)
     : null;
 }

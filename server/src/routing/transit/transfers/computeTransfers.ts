@@ -1,3 +1,4 @@
+import { isSeparated } from '../../street/arrivals.js';
 import { computeFootpaths } from '../../street/footpaths.js';
 import type { Footpath, StreetRouter } from '../../street/types.js';
 import type { Timetable } from '../timetable/types.js';
@@ -18,9 +19,15 @@ export function computeTransfers(
       profile,
       MAX_TRANSFER_DISTANCE_METERS,
     );
+  const { locations } = streetRouter.createTargetSet(
+    timetable.stops,
+    'wheelchair',
+  );
 
   return buildTransfers(timetable, {
     walk: listFootpaths('walk'),
     stepFree: listFootpaths('wheelchair'),
+    isSeparated: (fromStopIndex, toStopIndex) =>
+      isSeparated(locations[fromStopIndex], locations[toStopIndex]),
   });
 }

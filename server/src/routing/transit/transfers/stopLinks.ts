@@ -10,6 +10,8 @@ import type {
 export interface Footpaths {
   walk: Footpath[];
   stepFree: Footpath[];
+  /** Whether the map shows that every way between two stops has an obstacle. */
+  isSeparated?(fromStopIndex: number, toStopIndex: number): boolean;
 }
 
 /** All that is known about the way from one stop to another, or to itself. */
@@ -19,6 +21,7 @@ export interface StopLink {
   walk?: Footpath;
   stepFree?: Footpath;
   isSameStation: boolean;
+  isSeparated: boolean;
   /** The most specific first. */
   rules: TransferRule[];
 }
@@ -44,6 +47,7 @@ export function listStopLinks(
       fromStopIndex,
       toStopIndex,
       isSameStation: false,
+      isSeparated: footpaths.isSeparated?.(fromStopIndex, toStopIndex) ?? false,
       rules: [],
     }));
   }
