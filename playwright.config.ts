@@ -7,6 +7,7 @@ import {
   PREVIEW_URL,
   RUNNING_METRO_PORT,
 } from './e2e/support/addresses';
+import { START_TIME } from './e2e/support/clock';
 import { getChromiumLaunchOptions } from './scripts/chromium';
 import { METRO_ENVIRONMENT } from './scripts/metro';
 
@@ -16,10 +17,8 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: `.output/e2e-${API_PORT}`,
   globalSetup: './e2e/support/buildBundles.ts',
-  // The tests share one server, whose feeds and bike stations they change.
+  // The tests share one server, whose clock, feeds and bike stations they change.
   workers: 1,
-  // Departures follow the real clock. A test that passes only on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -40,6 +39,7 @@ export default defineConfig({
       env: {
         PORT: `${API_PORT}`,
         DEV_CONTROL_PORT: `${CONTROL_PORT}`,
+        DEV_START_TIME: START_TIME,
         PREVIEW_PORT,
       },
       url: `${CONTROL_URL}/feeds`,

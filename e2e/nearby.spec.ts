@@ -74,7 +74,7 @@ test('shows the last departures and their age after a cold start in airplane mod
 
   await device.setAirplaneMode(true);
   await device.setPosition({ lat: 45.6902, lon: 5.9123 });
-  await device.setClockOffset(4);
+  await device.advanceTime(4);
   await device.restart();
   await openNearby(app);
 

@@ -71,7 +71,7 @@ test('acceptance check 9: a ticket expires when the clock passes expiresAt', asy
   await app.getByRole('button', { name: 'Close' }).click();
   await expect(app.getByRole('button', ACTIVE_TICKET)).toBeVisible();
 
-  await device.setClockOffset(61);
+  await device.advanceTime(61);
 
   await expect(app.getByRole('heading', { name: 'Expired' })).toBeVisible();
   await expect(

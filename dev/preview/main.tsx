@@ -17,7 +17,11 @@ import { installClock } from './clock';
 import { loadFonts } from './fonts';
 import { NotificationBanner } from './NotificationBanner';
 import { createPreviewServices } from './services';
-import { connectSharedState, usePreviewStore } from './sharedState';
+import {
+  connectSharedState,
+  usePreviewStore,
+  useServerClockStore,
+} from './sharedState';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -31,7 +35,9 @@ connectSharedState();
 installAirplaneMode();
 installClock(
   realTimeMs =>
-    realTimeMs + usePreviewStore.getState().clockOffsetMin * MINUTE_MS,
+    realTimeMs +
+    useServerClockStore.getState().offsetMs +
+    usePreviewStore.getState().clockOffsetMin * MINUTE_MS,
 );
 usePreviewStore.subscribe(applySettings);
 useFakeDeviceStore.subscribe(applySettings);

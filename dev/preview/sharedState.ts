@@ -4,6 +4,7 @@ import { updateFakeDevice, useFakeDeviceStore } from '../fakes/device';
 import { useDeviceLogStore } from '../fakes/deviceLog';
 
 interface PreviewSettings {
+  /** The phone's time minus the server's. */
   clockOffsetMin: number;
   paymentOutcome: FakePaymentOutcome;
   /** Incremented to resume the app without changing another setting. */
@@ -15,6 +16,9 @@ export const usePreviewStore = create<PreviewSettings>(() => ({
   paymentOutcome: 'succeed',
   resumeCount: 0,
 }));
+
+/** `offsetMs` is the server's time minus the real time. */
+export const useServerClockStore = create(() => ({ offsetMs: 0 }));
 
 export function resumeApp(): void {
   usePreviewStore.setState(({ resumeCount }) => ({
@@ -28,6 +32,7 @@ export function connectSharedState(): void {
     permissions: { location: 'requestable', notifications: 'requestable' },
   });
 
+  syncWithLocalStorage('preview.clock', useServerClockStore);
   syncWithLocalStorage('preview.device', useFakeDeviceStore);
   syncWithLocalStorage('preview.log', useDeviceLogStore);
   syncWithLocalStorage('preview.settings', usePreviewStore);

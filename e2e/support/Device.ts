@@ -1,8 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import type { FakePaymentOutcome } from '../../dev/fakes/billing';
+import { MINUTE_MS } from '../../src/constants/time';
 import type { PermissionName, PermissionStatus } from '../../src/services';
 import type { Coordinate } from '../../src/types/geometry';
 import { CONTROL_URL } from './addresses';
+import { fetchServerTimeMs } from './clock';
 import { SIGN_IN_CODE, type TestUser } from './users';
 
 const LAUNCH_TIMEOUT_MS = 90_000;
@@ -33,6 +35,11 @@ export class Device {
     return this.getLogItems('Notifications');
   }
 
+  /** The server's time in the region, once the phone has it too. */
+  get clock() {
+    return this.getControl('region', 'Clock').getByRole('timer');
+  }
+
   /** Starts the app for the first time, with the state that earlier use would have stored. */
   async launch({ hasCompletedOnboarding = true, user }: LaunchOptions = {}) {
     await this.storeItem('settings', {
@@ -49,6 +56,7 @@ export class Device {
   }
 
   async restart() {
+    await this.clock.waitFor();
     await this.getControl('button', 'Restart').click();
     await this.app
       .getByRole('button')
@@ -91,6 +99,26 @@ export class Device {
     await this.getControl('checkbox', 'Airplane mode').setChecked(isEnabled);
   }
 
+  /** Moves the server's clock and the phone's to `time`, in ISO 8601, then resumes the app. */
+  async setTime(time: string) {
+    await this.getControl('textbox', 'Time (ISO 8601)').fill(time);
+
+    const response = this.page.waitForResponse(
+      candidate =>
+        candidate.url().endsWith('/clock') &&
+        candidate.request().method() === 'PUT',
+    );
+    await this.getControl('button', 'Set time').click();
+    expect((await response).ok()).toBe(true);
+    await expect(this.clock).toHaveAttribute('aria-busy', 'false');
+  }
+
+  async advanceTime(durationMin: number) {
+    const timeMs = (await fetchServerTimeMs()) + durationMin * MINUTE_MS;
+    await this.setTime(new Date(timeMs).toISOString());
+  }
+
+  /** Makes the phone's clock wrong by `offsetMin`. The app corrects it at the next response. */
   async setClockOffset(offsetMin: number) {
     await this.getControl('spinbutton', 'Clock offset').fill(`${offsetMin}`);
   }

@@ -2,10 +2,13 @@ import { test as baseTest, expect, type FrameLocator } from '@playwright/test';
 import axios from 'axios';
 import { onConsoleProblem } from '../../scripts/consoleProblems';
 import { API_PORT, CONTROL_PORT, CONTROL_URL } from './addresses';
+import { START_TIME } from './clock';
 import { Device } from './Device';
 import { createUser, type TestUser } from './users';
 
 interface Fixtures {
+  /** Runs before every test: working feeds, no injected alert, and the clock at START_TIME. */
+  serverReset: void;
   /** A new device with both permissions granted, on which the app is not yet running. */
   device: Device;
   app: FrameLocator;
@@ -13,6 +16,11 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  serverReset: [
+    async ({}, provide) => provide(await resetServer()),
+    { auto: true },
+  ],
+
   async page({ page }, provide) {
     const consoleProblems: string[] = [];
     onConsoleProblem(page, text => consoleProblems.push(text));
@@ -35,7 +43,6 @@ export const test = baseTest.extend<Fixtures>({
     await device.setPermission('notifications', 'granted');
 
     await provide(device);
-    await restoreFeeds();
   },
 
   app: ({ device }, provide) => provide(device.app),
@@ -44,6 +51,12 @@ export const test = baseTest.extend<Fixtures>({
 });
 
 export { expect };
+
+async function resetServer() {
+  await restoreFeeds();
+  await axios.delete(`${CONTROL_URL}/alerts`);
+  await axios.put(`${CONTROL_URL}/clock`, { time: START_TIME });
+}
 
 async function restoreFeeds() {
   const { data } = await axios.get<{

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { spawnTestServer } from '../../scripts/spawnTestServer';
 import { CONTROL_PORT, PREVIEW_PORT } from './addresses';
+import { START_TIME } from './clock';
 
 const apiPort = CONTROL_PORT + 1;
 const controlPort = CONTROL_PORT + 2;
@@ -9,6 +10,7 @@ const controlPort = CONTROL_PORT + 2;
 /** Starts a second server with its own database, because Playwright cannot restart its webServer. */
 export async function startRestartableServer() {
   const environment = {
+    DEV_START_TIME: START_TIME,
     E2E_RUN_ID: randomBytes(6).toString('hex'),
     PREVIEW_PORT,
   };

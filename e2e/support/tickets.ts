@@ -5,6 +5,7 @@ import { spawnSync } from 'node:child_process';
 import { generateKeyPairSync, sign } from 'node:crypto';
 import { PNG } from 'pngjs';
 import { API_URL } from './addresses';
+import { fetchServerTimeMs } from './clock';
 import type { TestUser } from './users';
 
 export async function openWallet(app: FrameLocator) {
@@ -49,7 +50,7 @@ export async function scanQrCode(app: FrameLocator) {
     animations: 'disabled',
   });
   const { data, width, height } = PNG.sync.read(screenshot);
-  const scannedAtMs = Date.now();
+  const scannedAtMs = await fetchServerTimeMs();
 
   const code = decodeQrCode(new Uint8ClampedArray(data), width, height)?.data;
   if (!code) {

@@ -56,6 +56,12 @@ export function createControlRouter({
     response.sendStatus(204);
   });
 
+  router.delete('/alerts', async (_request, response) => {
+    simulator.removeAddedAlerts();
+    await pollFeeds();
+    response.sendStatus(204);
+  });
+
   router.get('/feeds', (_request, response) => {
     response.json({ feeds: simulator.listFeeds() });
   });

@@ -12,6 +12,7 @@ const devSettingsSchema = z
     PORT: portSchema.default(4000),
     DEV_CONTROL_PORT: portSchema.default(4001),
     PREVIEW_PORT: portSchema.default(8081),
+    DEV_START_TIME: z.iso.datetime({ offset: true }).optional(),
     REGION_FILE: z.string().optional(),
   })
   .transform(variables => ({
@@ -20,6 +21,9 @@ const devSettingsSchema = z
     apiPort: variables.PORT,
     controlPort: variables.DEV_CONTROL_PORT,
     previewPort: variables.PREVIEW_PORT,
+    startTime: variables.DEV_START_TIME
+      ? new Date(variables.DEV_START_TIME)
+      : null,
     regionFilePath: variables.REGION_FILE
       ? resolveUserPath(variables.REGION_FILE)
       : undefined,

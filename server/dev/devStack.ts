@@ -3,7 +3,7 @@ import type { Express } from 'express';
 import { pino } from 'pino';
 import { createProgressDisplay } from '../src/cli/progressDisplay.js';
 import type { RegisterCleanup } from '../src/cli/runUntilSignal.js';
-import { systemClock as clock } from '../src/clock.js';
+import type { Clock } from '../src/clock.js';
 import { parseServerConfig } from '../src/config.js';
 import { importRegion } from '../src/dataset/importRegion.js';
 import { formatImportReport } from '../src/dataset/importReport.js';
@@ -16,7 +16,9 @@ import {
 import { createHttpApp } from '../src/http/httpApp.js';
 import { readRegionFile } from '../src/region/readRegionFile.js';
 import { createServer } from '../src/server.js';
+import { addDateHeader, createAdjustableClock } from './adjustableClock.js';
 import { fakeReceiptVerifier } from './billing/fakeReceipts.js';
+import { createClockRouter } from './clockRoutes.js';
 import { createControlRouter } from './controlRoutes.js';
 import { parseDevSettings } from './devSettings.js';
 import { DEVELOPMENT_ENVIRONMENT } from './environments.js';
@@ -38,6 +40,7 @@ interface DevStackOptions {
 
 async function importWithProgress(
   database: Database,
+  clock: Clock,
   regionFilePath: string,
 ): Promise<void> {
   const { onProgress, clearLine } = createProgressDisplay();
@@ -59,6 +62,8 @@ export async function startDevStack({
 }: DevStackOptions): Promise<void> {
   const settings = parseDevSettings(environment);
   const logger = pino({ level: 'warn' });
+  const clock = createAdjustableClock();
+  clock.setTime(settings.startTime);
 
   async function serveApp(
     name: string,
@@ -104,7 +109,7 @@ export async function startDevStack({
       today: clock.getCurrentTime(),
       feedBaseUrl: simulator.baseUrl,
     }));
-  await importWithProgress(database, regionFilePath);
+  await importWithProgress(database, clock, regionFilePath);
 
   const requestDatabase = createRequestDatabase(databaseUrl, logger);
   registerCleanup(() => requestDatabase.$client.end());
@@ -118,7 +123,7 @@ export async function startDevStack({
   });
   registerCleanup(close);
   await pollFeeds();
-  await serveApp('API', app, settings.apiPort);
+  await serveApp('API', addDateHeader(app, clock), settings.apiPort);
 
   const region = await readRegionFile(regionFilePath);
   const controlRouter = createControlRouter({
@@ -127,9 +132,14 @@ export async function startDevStack({
     simulator,
     pollFeeds,
   });
+  const clockRouter = createClockRouter({
+    clock,
+    timeZone: region.timeZone,
+    pollFeeds,
+  });
   await serveApp(
     'Control API',
-    createHttpApp(logger, [controlRouter]),
+    createHttpApp(logger, [controlRouter, clockRouter]),
     settings.controlPort,
   );
 }

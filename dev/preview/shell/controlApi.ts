@@ -20,6 +20,12 @@ interface InjectedAlert {
   title: string;
 }
 
+interface ClockState {
+  time: string;
+  offsetMs: number;
+  nextWeekdayMorning: string;
+}
+
 const controlClient = axios.create({ baseURL: controlApiUrl });
 
 export async function fetchMail(): Promise<MailMessage[]> {
@@ -43,6 +49,16 @@ export async function updateFeed({
 
 export async function injectAlert(alert: InjectedAlert): Promise<void> {
   await controlClient.post('/alerts', alert);
+}
+
+export async function fetchClock(): Promise<ClockState> {
+  const response = await controlClient.get<ClockState>('/clock');
+  return response.data;
+}
+
+/** Null returns to the real time. */
+export async function updateClock(time: string | null): Promise<void> {
+  await controlClient.put('/clock', { time });
 }
 
 export async function fetchRegionCenter(): Promise<Coordinate> {

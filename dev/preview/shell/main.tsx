@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { loadFonts } from '../fonts';
 import { connectSharedState, resumeApp } from '../sharedState';
+import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
 import { Section, SelectField } from './fields';
 import { DeviceLogSection, InboxSection } from './logSections';
@@ -58,6 +59,7 @@ function Shell(): ReactElement {
               onChange={setColorScheme}
             />
           </Section>
+          <ClockSection />
           <DeviceSection />
           <PositionSection />
           <InboxSection />

@@ -100,6 +100,19 @@ describe('POST /alerts', () => {
   });
 });
 
+describe('DELETE /alerts', () => {
+  it('withdraws the published alerts', async () => {
+    await client
+      .post('/alerts')
+      .send({ id: 'strike', lineIds: ['bus:1'], title: 'Strike today' });
+
+    await client.delete('/alerts').expect(204);
+
+    const response = await fetch(`${simulator.baseUrl}/bus/alerts`);
+    expect(await response.text()).not.toContain('Strike today');
+  });
+});
+
 describe('PUT /feeds/:id', () => {
   it('switches one feed off', async () => {
     await client.put('/feeds/bikes').send({ isAvailable: false }).expect(204);

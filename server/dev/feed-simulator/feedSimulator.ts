@@ -29,6 +29,7 @@ const ALERT_BUILDERS = { bus: buildCurrentAlert, train: buildUpcomingAlert };
 export interface FeedSimulator extends HttpListener {
   /** `lineIds` are API ids, such as `bus:2`. Replaces the feed's alert with the same `id`. */
   addAlert(alert: { id: string; lineIds: string[]; title: string }): void;
+  removeAddedAlerts(): void;
   listFeeds(): { id: SimulatedFeedId; isAvailable: boolean }[];
   /** An unavailable feed answers 503. */
   setFeedAvailability(feedId: SimulatedFeedId, isAvailable: boolean): void;
@@ -108,6 +109,10 @@ export async function startFeedSimulator(clock: Clock): Promise<FeedSimulator> {
           );
         }
       }
+    },
+
+    removeAddedAlerts() {
+      Object.values(state.injectedAlerts).forEach(alerts => alerts.clear());
     },
 
     listFeeds: () =>
