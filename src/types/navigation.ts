@@ -27,6 +27,8 @@ export type RootStackParamList = {
   Onboarding: undefined;
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   ItineraryDetail: OpenedTrip;
+  /** Shows the trip of `useGuidedTripStore`. */
+  Guidance: undefined;
   StopTimetable: { stopId: string; lineId?: string };
   /** Without stationId the screen shows the current booking. */
   BikeBooking: { stationId?: string } | undefined;
