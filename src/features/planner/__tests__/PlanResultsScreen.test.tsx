@@ -155,10 +155,11 @@ it('counts down on the corrected clock when the phone is 4 minutes fast', async 
   await act(async () =>
     useClockStore.setState({ clockOffsetMs: 4 * MINUTE_MS }),
   );
-
   await searchTrips();
 
-  expect(screen.getByText(/Leave in 4 min/)).toBeOnTheScreen();
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByText(/Leave in 3 min/)).toBeOnTheScreen();
 });
 
 it('offers to change the origin when it is the end that is outside', async () => {
