@@ -1,14 +1,15 @@
 import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
+import { constants, gunzip, gzip } from 'node:zlib';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database.js';
 import { datasetChunks, datasets } from '../db/schema/datasets.js';
 import { InputError } from '../InputError.js';
+import { copyToSharedMemory } from '../utils/sharedMemory.js';
 import { DATASET_FORMAT_VERSION, type Dataset } from './dataset.js';
 import { encodeDataset, type EncodedDataset } from './datasetCodec.js';
-import { loadParts } from './loadParts.js';
 
 const compressBytes = promisify(gzip);
+const decompressBytes = promisify(gunzip);
 
 /** Its parts are on shared memory, so that every thread can decode them. */
 export interface StoredDataset extends EncodedDataset {
@@ -62,6 +63,25 @@ export async function activateDataset(
     }
     return id;
   });
+}
+
+/** Reads one chunk at a time, which keeps the peak memory near the dataset's own size. */
+async function loadParts(
+  database: Database,
+  datasetId: number,
+): Promise<Uint8Array[]> {
+  const isInDataset = eq(datasetChunks.datasetId, datasetId);
+  const chunkCount = await database.$count(datasetChunks, isInDataset);
+  const parts: Uint8Array[] = [];
+
+  for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
+    const [{ content }] = await database
+      .select()
+      .from(datasetChunks)
+      .where(and(isInDataset, eq(datasetChunks.chunkIndex, chunkIndex)));
+    parts.push(copyToSharedMemory(await decompressBytes(content)));
+  }
+  return parts;
 }
 
 /** The active dataset, or null when there is none or its id is `loadedId`. */

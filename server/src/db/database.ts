@@ -60,16 +60,14 @@ export function createBackgroundDatabase(
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       lock_timeout: 10_000,
       statement_timeout: 60_000,
-      // pg-copy-streams never clears the timer of a query_timeout, so TCP detects a lost server.
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10_000,
+      query_timeout: 65_000,
     },
     logger,
   );
 }
 
 /**
- * A separate pool for queries that public routes can do without, such as request counting. It
+ * A separate pool for queries that public routes can do without, such as counting a session's requests. It
  * times out quickly, so a slow PostgreSQL does not stall them, and its commits are not flushed.
  */
 export function createBestEffortDatabase(
