@@ -2,6 +2,7 @@ import { getTableName } from 'drizzle-orm';
 import type { RequestHandler } from 'express';
 import { LRUCache } from 'lru-cache';
 import {
+  type RateLimiterAbstract,
   RateLimiterMemory,
   RateLimiterPostgres,
   RateLimiterRes,
@@ -30,51 +31,51 @@ interface RateLimiterOptions {
   isSessionToken(token: string): Promise<boolean>;
 }
 
-/** Counts in PostgreSQL, or in this process while PostgreSQL takes no write. The counter throws a 429 problem. */
-function createRequestCounter(
-  requestsPerMinute: number,
-  { database, isDatabaseWritable }: RateLimiterOptions,
-): (key: string) => Promise<void> {
-  const limit = { points: requestsPerMinute, duration: 60 };
-  const localLimiter = new RateLimiterMemory(limit);
-  const sharedLimiter = new RateLimiterPostgres({
-    ...limit,
+/** Throws a 429 problem once `key` has used up its limit. */
+async function countRequest(
+  limiter: RateLimiterAbstract,
+  key: string,
+): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) {
+      throw rejection;
+    }
+    throw new HttpProblem(
+      429,
+      'too_many_requests',
+      `The limit is ${limiter.points} requests per minute`,
+      Math.ceil(rejection.msBeforeNext / 1000),
+    );
+  }
+}
+
+/**
+ * Counts a request for its session if it has one, else for its network, so that guests cannot use
+ * up a user's limit. A network is counted in this process, which spares each guest request a query.
+ * A session is counted in PostgreSQL, or in this process while PostgreSQL takes no write.
+ */
+export function createRateLimiter(options: RateLimiterOptions): RequestHandler {
+  const { database, authSecret, requestLimits } = options;
+  const networkLimiter = new RateLimiterMemory({
+    points: requestLimits.perNetworkPerMinute,
+    duration: 60,
+  });
+  const sessionLimit = {
+    points: requestLimits.perSessionPerMinute,
+    duration: 60,
+  };
+  const localSessionLimiter = new RateLimiterMemory(sessionLimit);
+  const sharedSessionLimiter = new RateLimiterPostgres({
+    ...sessionLimit,
     storeClient: database.$client,
     storeType: 'pool',
     tableName: getTableName(rateLimits),
     tableCreated: true,
-    inMemoryBlockOnConsumed: requestsPerMinute + 1,
-    insuranceLimiter: localLimiter,
+    inMemoryBlockOnConsumed: sessionLimit.points + 1,
+    insuranceLimiter: localSessionLimiter,
   });
-
-  return async key => {
-    try {
-      await (isDatabaseWritable() ? sharedLimiter : localLimiter).consume(key);
-    } catch (rejection) {
-      if (!(rejection instanceof RateLimiterRes)) {
-        throw rejection;
-      }
-      throw new HttpProblem(
-        429,
-        'too_many_requests',
-        `The limit is ${requestsPerMinute} requests per minute`,
-        Math.ceil(rejection.msBeforeNext / 1000),
-      );
-    }
-  };
-}
-
-/** Counts a request for its session if it has one, else for its network, so that guests cannot use up a user's limit. */
-export function createRateLimiter(options: RateLimiterOptions): RequestHandler {
-  const { authSecret, requestLimits } = options;
-  const countNetworkRequest = createRequestCounter(
-    requestLimits.perNetworkPerMinute,
-    options,
-  );
-  const countSessionRequest = createRequestCounter(
-    requestLimits.perSessionPerMinute,
-    options,
-  );
   const knownTokens = new LRUCache<string, true>({
     max: MAX_KNOWN_TOKEN_COUNT,
     ttl: KNOWN_TOKEN_LIFETIME_MS,
@@ -93,11 +94,14 @@ export function createRateLimiter(options: RateLimiterOptions): RequestHandler {
   return async (request, _response, next) => {
     const token = getBearerToken(request);
     if (token && (await hasSession(token))) {
-      await countSessionRequest(computeKeyedHash(authSecret, 'session', token));
-    } else {
-      await countNetworkRequest(
-        computeKeyedHash(authSecret, 'request', getClientNetwork(request.ip)),
+      await countRequest(
+        options.isDatabaseWritable()
+          ? sharedSessionLimiter
+          : localSessionLimiter,
+        computeKeyedHash(authSecret, 'session', token),
       );
+    } else {
+      await countRequest(networkLimiter, getClientNetwork(request.ip));
     }
     next();
   };

@@ -33,15 +33,15 @@ it('accepts on each process the code and the token of the other', async () => {
   ).toBe(email);
 });
 
-it('shares the request limit', async () => {
+it('shares the request limit of a session', async () => {
   const [first, second] = await startTwoClients({
-    RATE_LIMIT_PER_MINUTE: '3',
-    AUTH_SECRET: 'a-secret-that-gives-this-test-its-own-counter',
+    RATE_LIMIT_PER_SESSION_PER_MINUTE: '3',
   });
+  const { headers } = await createUser();
 
   const statuses = [];
   for (const client of [first, second, first, second, first]) {
-    statuses.push((await client.get(DEPARTURES_PATH)).status);
+    statuses.push((await client.get(DEPARTURES_PATH).set(headers)).status);
   }
 
   expect(statuses).toEqual([200, 200, 200, 429, 429]);

@@ -66,6 +66,16 @@ it('does not count a token for its network when its lookup fails', async () => {
   expect(await listStatuses(client, [null, 'session1'])).toEqual([200, 200]);
 });
 
+it('counts a guest without a query', async () => {
+  const mockQuery = vi.fn();
+  const client = createLimitedClient({
+    database: { $client: { query: mockQuery } },
+  });
+
+  expect(await listStatuses(client, [null, null])).toEqual([200, 429]);
+  expect(mockQuery).not.toHaveBeenCalled();
+});
+
 it('counts without a query while the database takes no write', async () => {
   const mockQuery = vi.fn();
   const client = createLimitedClient({
