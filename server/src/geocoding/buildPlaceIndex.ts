@@ -37,9 +37,9 @@ function extendNameIndex(
   isInServiceArea: AreaPredicate,
 ): NameIndex {
   const words = new Interner<string>();
-  index.words.forEach(word => words.intern(word));
+  index.words.forEach(word => words.getIndex(word));
   const internWords = (text: string): number[] =>
-    splitWords(text).map(word => words.intern(word));
+    splitWords(text).map(word => words.getIndex(word));
 
   const nameEntries = index.nameEntries.concat(
     records.flatMap(({ name, aliases, category, locality }, recordIndex) =>

@@ -4,7 +4,7 @@ export class Interner<Value> {
   private readonly indexByValue = new Map<Value, number>();
 
   /** The index of `value` in `values`, to which it is appended if it is new. */
-  intern(value: Value): number {
+  getIndex(value: Value): number {
     let index = this.indexByValue.get(value);
     if (index === undefined) {
       index = this.values.push(value) - 1;

@@ -37,7 +37,7 @@ interface FlexSource {
   bookingRules: Map<string, BookingRule>;
   zones: Map<string, FlexLocation>;
   groups: Map<string, FlexLocation>;
-  /** Rows at one stop share one location object, so that the planner can group their rides. */
+  /** Rows at one stop share one location object, so that the planner can group their segments. */
   locationsByStop: Map<GtfsStop, FlexLocation>;
 }
 

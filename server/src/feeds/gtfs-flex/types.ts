@@ -5,7 +5,7 @@ import type { Line } from '../../modules/stops/schemas.js';
 import type { Accessibility, GtfsAgency, GtfsService } from '../gtfs/types.js';
 import type { SkippedRows } from '../skippedRows.js';
 
-/** A time of day, `dayCount` days before the service day of a ride. */
+/** A time of day, `dayCount` days before the service day of a segment. */
 export interface PriorDayTime {
   dayCount: number;
   timeSeconds: number;

@@ -1,22 +1,7 @@
 import { transit_realtime } from '#gtfs-realtime';
-import protobuf from 'protobufjs/minimal.js';
 import { getErrorMessage, InputError } from '../../InputError.js';
 
-const { FeedEntity, FeedHeader } = transit_realtime;
-
-// A Protocol Buffers tag is the field number, then three bits of wire type.
-const WIRE_TYPE_MASK = 0b111;
-const WIRE_TYPE_LENGTH_DELIMITED = 2;
-const HEADER_TAG = (1 << 3) | WIRE_TYPE_LENGTH_DELIMITED;
-const ENTITY_TAG = (2 << 3) | WIRE_TYPE_LENGTH_DELIMITED;
-
-/** Returns null to leave the entity out. */
-type EntityParser<Item> = (entity: transit_realtime.IFeedEntity) => Item | null;
-
-interface MessageFields<Item> {
-  header: transit_realtime.FeedHeader;
-  items: Item[];
-}
+const { FeedHeader, FeedMessage } = transit_realtime;
 
 export interface DecodedFeedMessage<Item> {
   /** Epoch seconds. */
@@ -39,45 +24,9 @@ export function parseEpochSeconds(
   return (typeof time === 'number' ? time : time?.toNumber()) || null;
 }
 
-/**
- * Parses each entity as soon as it is decoded. FeedMessage.decode would keep all of them alive
- * at once, and the garbage collector would copy them before it could free them.
- */
-function readFields<Item>(
-  bytes: Uint8Array,
-  parseEntity: EntityParser<Item>,
-): MessageFields<Item> {
-  const reader = protobuf.Reader.create(bytes);
-  const items: Item[] = [];
-  let header: transit_realtime.FeedHeader | undefined;
-
-  while (reader.pos < reader.len) {
-    const tag = reader.tag();
-    if (tag === HEADER_TAG) {
-      header = FeedHeader.decodeDelimited(reader);
-    } else if (tag === ENTITY_TAG) {
-      const entity = FeedEntity.decodeDelimited(reader);
-      const item = entity.isDeleted ? null : parseEntity(entity);
-      if (item !== null) {
-        items.push(item);
-      }
-    } else {
-      reader.skipType(tag & WIRE_TYPE_MASK);
-    }
-  }
-
-  if (!header) {
-    throw new Error('header is missing');
-  }
-  return { header, items };
-}
-
-function decodeBytes<Item>(
-  bytes: Uint8Array,
-  parseEntity: EntityParser<Item>,
-): MessageFields<Item> {
+function decodeBytes(bytes: Uint8Array): transit_realtime.FeedMessage {
   try {
-    return readFields(bytes, parseEntity);
+    return FeedMessage.decode(bytes);
   } catch (error) {
     throw new InputError(
       `the body is not a GTFS-Realtime FeedMessage: ${getErrorMessage(error)}`,
@@ -86,16 +35,23 @@ function decodeBytes<Item>(
   }
 }
 
+/** Leaves out deleted entities, and those for which `parseEntity` returns null. */
 export function decodeFeedMessage<Item>(
   bytes: Uint8Array,
-  parseEntity: EntityParser<Item>,
+  parseEntity: (entity: transit_realtime.IFeedEntity) => Item | null,
 ): DecodedFeedMessage<Item> {
-  const { header, items } = decodeBytes(bytes, parseEntity);
+  const { header, entity: entities } = decodeBytes(bytes);
   if (header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
     throw new InputError(
       'incrementality must be FULL_DATASET, got DIFFERENTIAL',
     );
   }
 
-  return { timestampSeconds: parseEpochSeconds(header.timestamp), items };
+  return {
+    timestampSeconds: parseEpochSeconds(header.timestamp),
+    items: entities
+      .filter(entity => !entity.isDeleted)
+      .map(parseEntity)
+      .filter(item => item !== null),
+  };
 }

@@ -52,14 +52,14 @@ export class StopTimeTable {
     const { integers, floats } = this.pages[this.pages.length - 1];
     integers[offset + Field.previousRowIndex] =
       this.lastRowIndexByTrip.get(trip) ?? NO_ROW;
-    integers[offset + Field.stop] = this.stops.intern(row.stop);
+    integers[offset + Field.stop] = this.stops.getIndex(row.stop);
     integers[offset + Field.stopSequence] = row.stopSequence;
     integers[offset + Field.arrivalSeconds] = row.arrivalSeconds;
     integers[offset + Field.departureSeconds] = row.departureSeconds;
-    integers[offset + Field.headsign] = this.texts.intern(row.headsign);
+    integers[offset + Field.headsign] = this.texts.getIndex(row.headsign);
     integers[offset + Field.pickupType] = row.pickupType;
     integers[offset + Field.dropOffType] = row.dropOffType;
-    integers[offset + Field.bookingRuleId] = this.texts.intern(
+    integers[offset + Field.bookingRuleId] = this.texts.getIndex(
       row.bookingRuleId,
     );
     floats[offset + Field.shapeDistance] = row.shapeDistance;

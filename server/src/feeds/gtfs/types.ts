@@ -99,7 +99,7 @@ export interface GtfsTransferEnd {
 export interface GtfsTransfer {
   from: GtfsTransferEnd;
   to: GtfsTransferEnd;
-  /** `notInSeat` is an ordinary transfer between two trips whose riders may not stay aboard. */
+  /** `notInSeat` is an ordinary transfer between two trips whose users may not stay aboard. */
   type:
     | 'recommended'
     | 'timed'

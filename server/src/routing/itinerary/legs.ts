@@ -2,7 +2,7 @@
 // itineraries that are kept. Instants are epoch seconds.
 import { sumBy } from '../../utils/aggregates.js';
 import type { RentalStation, SharedCar } from '../../feeds/gbfs/types.js';
-import type { FlexRide } from '../../feeds/gtfs-flex/flexRides.js';
+import type { FlexSegment } from '../../feeds/gtfs-flex/flexSegments.js';
 import type { Accessibility } from '../../feeds/gtfs/types.js';
 import type { LegMode } from '../../modules/plan/legSchema.js';
 import type { StreetCost } from '../street/types.js';
@@ -34,7 +34,7 @@ export interface CarshareLeg extends LegSpan {
 
 export interface FlexLeg extends LegSpan {
   kind: 'flex';
-  ride: FlexRide;
+  ride: FlexSegment;
   serviceDay: number;
 }
 

@@ -11,9 +11,9 @@ import type {
 import { createTransitRouter } from '../transit/search/transitRouter.js';
 import type { TransitRouter } from '../transit/search/types.js';
 import {
-  createRideGeometries,
-  type RideGeometries,
-} from '../transit/timetable/rideGeometry.js';
+  createLegGeometries,
+  type LegGeometries,
+} from '../transit/timetable/legGeometry.js';
 import type { Timetable } from '../transit/timetable/types.js';
 import type { PlannerData } from './types.js';
 import { createStopWaypoint, type Waypoint } from './waypoints.js';
@@ -22,7 +22,7 @@ import { createStopWaypoint, type Waypoint } from './waypoints.js';
 export interface Network extends PlannerData {
   streetRouter: StreetRouter;
   transitRouter: TransitRouter;
-  rideGeometries: RideGeometries;
+  legGeometries: LegGeometries;
   /** Snaps the stops on the first use of `profile`. Target indexes are stop indexes. */
   getStopTargets(profile: StreetProfile): TargetSet;
   /** Where each waypoint meets the streets, by profile, once a search has needed it. */
@@ -77,7 +77,7 @@ export function createNetwork(data: PlannerData): Network {
   return {
     ...data,
     streetRouter,
-    rideGeometries: createRideGeometries(data.timetable),
+    legGeometries: createLegGeometries(data.timetable),
     transitRouter: createTransitRouter(data.timetable, data.transfers),
     getStopTargets,
     streetLocations: new WeakMap(),

@@ -53,7 +53,7 @@ export function buildStreetGeometry(edges: RoutableWay[]): StreetGeometry {
   const nodePoints: Point[] = [];
   const arcStartNodes = new Int32Array(arcStarts.length);
   arcStarts.forEach((wayNode, arc) => {
-    const node = nodeIds.intern(wayNode.id);
+    const node = nodeIds.getIndex(wayNode.id);
     arcStartNodes[arc] = node;
     nodePoints[node] = projectCoordinate(projection, wayNode);
   });
@@ -61,7 +61,7 @@ export function buildStreetGeometry(edges: RoutableWay[]): StreetGeometry {
   const names = new Interner<string>();
   const edgeNameIndexes = Int32Array.from(edges, ({ tags }) => {
     const name = tags.name ?? tags.ref;
-    return name ? names.intern(name) : NO_NAME;
+    return name ? names.getIndex(name) : NO_NAME;
   });
 
   return {

@@ -4,7 +4,7 @@ import {
   getBookingOpening,
   isBookable,
 } from '../bookingPeriod.js';
-import { buildPickup, formatInstant, readZoneRides } from './flexFixture.js';
+import { buildPickup, formatInstant, readZoneSegments } from './flexFixture.js';
 
 const PRIOR_DAY_RULE = {
   booking_type: 2,
@@ -14,10 +14,10 @@ const PRIOR_DAY_RULE = {
 
 /** A pickup at 10:00 on Monday 2027-03-01, under a booking rule with these columns. */
 async function readPickup(columns) {
-  const [ride] = await readZoneRides({
+  const [segment] = await readZoneSegments({
     'booking_rules.txt': `booking_rule_id,${Object.keys(columns)}\nrule,${Object.values(columns)}`,
   });
-  return buildPickup(ride, '2027-03-01T10:00Z');
+  return buildPickup(segment, '2027-03-01T10:00Z');
 }
 
 describe('getBookingDeadline', () => {

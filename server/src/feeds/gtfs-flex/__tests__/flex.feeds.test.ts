@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { getBookingDeadline, getBookingOpening } from '../bookingPeriod.js';
-import { getFlexDuration, listFlexRides } from '../flexRides.js';
+import { getFlexDuration, listFlexSegments } from '../flexSegments.js';
 import {
   buildPickup,
   formatInstant,
@@ -13,83 +13,81 @@ import {
 
 describe('Auburn Transit', async () => {
   const feed = await readFeedAtPath(getFeedDataPath('flex/auburn'));
-  const rides = feed.trips.flatMap(listFlexRides);
-  const [ride] = rides;
+  const segments = feed.trips.flatMap(listFlexSegments);
+  const [segment] = segments;
 
-  it('has one ride among the stops of its location group', () => {
-    expect(rides).toHaveLength(1);
-    expect(ride.pickup.location.stops).toHaveLength(30);
-    expect(ride.dropOff.location.stops[0]).toMatchObject({
+  it('has one segment among the stops of its location group', () => {
+    expect(segments).toHaveLength(1);
+    expect(segment.pickup.location.stops).toHaveLength(30);
+    expect(segment.dropOff.location.stops[0]).toMatchObject({
       id: 'flex:2583236',
       name: 'East Street',
     });
   });
 
   it('runs from 09:00 to 17:00 on a Wednesday', () => {
-    expect(listPickupBounds(ride, '2024-03-06', '2024-03-06T00:00Z')).toEqual([
-      '2024-03-06T17:00Z',
-      '2024-03-07T00:40Z',
-    ]);
+    expect(
+      listPickupBounds(segment, '2024-03-06', '2024-03-06T00:00Z'),
+    ).toEqual(['2024-03-06T17:00Z', '2024-03-07T00:40Z']);
   });
 
   it('does not run on Sunday', () => {
     expect(
-      listPickupBounds(ride, '2024-03-03', '2024-03-01T00:00Z'),
+      listPickupBounds(segment, '2024-03-03', '2024-03-01T00:00Z'),
     ).toBeNull();
   });
 
   it('is booked by phone, with no deadline', () => {
-    expect(ride.bookingRule).toMatchObject({
+    expect(segment.bookingRule).toMatchObject({
       phone: '530-906-3171',
       url: 'https://www.auburn.ca.gov/584/Auburn-Loop',
     });
     expect(
-      getBookingDeadline(buildPickup(ride, '2024-03-06T10:00-08:00')),
+      getBookingDeadline(buildPickup(segment, '2024-03-06T10:00-08:00')),
     ).toBeNull();
   });
 
   it('takes its safe duration from stop_times.txt', () => {
-    expect(getFlexDuration(ride.trip, 600)).toBe(610);
+    expect(getFlexDuration(segment.trip, 600)).toBe(610);
   });
 });
 
 describe('C-TRAN', async () => {
   const feed = await readFeedAtPath(getFeedDataPath('flex/ctran.zip'));
-  const rides = feed.trips.flatMap(listFlexRides);
-  const [ride] = rides;
+  const segments = feed.trips.flatMap(listFlexSegments);
+  const [segment] = segments;
 
-  it('has one ride for each trip, and skips no row', () => {
-    expect(rides).toHaveLength(1389);
+  it('has one segment for each trip, and skips no row', () => {
+    expect(segments).toHaveLength(1389);
     expect(feed.skipped).toEqual([]);
   });
 
-  it('offers the weekday rides on a Wednesday', () => {
-    const runningRides = rides.filter(candidate =>
+  it('offers the weekday segments on a Wednesday', () => {
+    const runningSegments = segments.filter(candidate =>
       listPickupBounds(candidate, '2026-03-04', '2026-03-04T00:00Z'),
     );
 
-    expect(runningRides).toHaveLength(60);
+    expect(runningSegments).toHaveLength(60);
     expect(
-      runningRides.filter(({ pickup }) => pickup.location.kind === 'zone'),
+      runningSegments.filter(({ pickup }) => pickup.location.kind === 'zone'),
     ).toHaveLength(26);
   });
 
   it('serves Rose Village from 05:30 to 19:00', () => {
-    expect(ride.trip.line.longName).toBe('Rose Village');
-    expect(listPickupBounds(ride, '2026-03-04', '2026-03-04T00:00Z')).toEqual([
-      '2026-03-04T13:30Z',
-      '2026-03-05T02:40Z',
-    ]);
+    expect(segment.trip.line.longName).toBe('Rose Village');
+    expect(
+      listPickupBounds(segment, '2026-03-04', '2026-03-04T00:00Z'),
+    ).toEqual(['2026-03-04T13:30Z', '2026-03-05T02:40Z']);
   });
 
   it('is booked from midnight two days before, until the pickup', () => {
-    const pickup = buildPickup(ride, '2026-03-04T10:00-08:00');
+    const pickup = buildPickup(segment, '2026-03-04T10:00-08:00');
 
     expect(formatInstant(getBookingOpening(pickup))).toBe('2026-03-02T08:00Z');
     expect(formatInstant(getBookingDeadline(pickup))).toBe('2026-03-04T18:00Z');
   });
 
   it('uses the safe duration, not the mean duration', () => {
-    expect(getFlexDuration(ride.trip, 600)).toBe(600);
+    expect(getFlexDuration(segment.trip, 600)).toBe(600);
   });
 });

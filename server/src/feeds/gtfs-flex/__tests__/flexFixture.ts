@@ -1,7 +1,7 @@
 import { writeGtfsDirectory } from '../../../../test/gtfsFiles.js';
 import { readGtfsFeed } from '../../gtfs/readGtfsFeed.js';
 import { parseServiceDay } from '../../gtfs/serviceDay.js';
-import { findPickupWindow, listFlexRides } from '../flexRides.js';
+import { findPickupWindow, listFlexSegments } from '../flexSegments.js';
 import { readFlexFeed } from '../readFlexFeed.js';
 
 export const STOP_TIMES_HEADER =
@@ -51,8 +51,8 @@ export async function readZoneFeed(files = {}) {
   );
 }
 
-export async function readZoneRides(files = {}) {
-  return (await readZoneFeed(files)).trips.flatMap(listFlexRides);
+export async function readZoneSegments(files = {}) {
+  return (await readZoneFeed(files)).trips.flatMap(listFlexSegments);
 }
 
 /** Such as "2027-03-01T08:00Z". */
@@ -62,9 +62,9 @@ export function formatInstant(epochSeconds) {
     : `${new Date(epochSeconds * 1000).toISOString().slice(0, 16)}Z`;
 }
 
-/** The first and last pickup of a 20 min ride; null when there is none. */
-export function listPickupBounds(ride, serviceDate, now) {
-  const window = findPickupWindow(ride, {
+/** The first and last pickup of a 20 min segment; null when there is none. */
+export function listPickupBounds(segment, serviceDate, now) {
+  const window = findPickupWindow(segment, {
     serviceDay: parseServiceDay(serviceDate),
     durationSeconds: 1200,
     nowSeconds: Date.parse(now) / 1000,

@@ -2,11 +2,11 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { getOrCreate } from '../../../utils/collections.js';
 import {
   findPickupWindow,
-  type FlexRide,
+  type FlexSegment,
   getFlexDuration,
-  listFlexRides,
+  listFlexSegments,
   type StartWindow,
-} from '../../../feeds/gtfs-flex/flexRides.js';
+} from '../../../feeds/gtfs-flex/flexSegments.js';
 import type { FlexFeed, FlexLocation } from '../../../feeds/gtfs-flex/types.js';
 import type { AlertPeriod } from '../../../feeds/gtfs-realtime/alertPeriods.js';
 import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
@@ -25,7 +25,7 @@ const SERVICE_DAY_OFFSETS = [-2, -1, 0, 1, 2];
 interface RideGroup {
   pickupArea: VehicleArea;
   dropOffArea: VehicleArea;
-  rides: FlexRide[];
+  rides: FlexSegment[];
 }
 
 function createArea(location: FlexLocation): VehicleArea {
@@ -47,9 +47,11 @@ function groupRides(feeds: FlexFeed[]): RideGroup[] {
   const locations = new Interner<FlexLocation>();
   const groupsByKey = new Map<string, RideGroup>();
 
-  for (const ride of feeds.flatMap(feed => feed.trips).flatMap(listFlexRides)) {
+  for (const ride of feeds
+    .flatMap(feed => feed.trips)
+    .flatMap(listFlexSegments)) {
     const { pickup, dropOff } = ride;
-    const key = `${locations.intern(pickup.location)},${locations.intern(dropOff.location)}`;
+    const key = `${locations.getIndex(pickup.location)},${locations.getIndex(dropOff.location)}`;
     const group = getOrCreate(groupsByKey, key, () => ({
       pickupArea: createArea(pickup.location),
       dropOffArea: createArea(dropOff.location),
@@ -91,7 +93,7 @@ function subtractPeriods(
 /** One option for each window in which `ride` runs and can still be booked. */
 function listRideOptions(
   { cursor, live, isStepFree }: SearchContext,
-  ride: FlexRide,
+  ride: FlexSegment,
   span: LegSpan,
 ): LegOption[] {
   if (isStepFree && ride.trip.wheelchairAccessible === 'no') {

@@ -1,4 +1,4 @@
-import type { StartWindow } from '../../../feeds/gtfs-flex/flexRides.js';
+import type { StartWindow } from '../../../feeds/gtfs-flex/flexSegments.js';
 import type { Coordinate } from '../../../geometry/coordinate.js';
 import type { SearchContext } from '../context.js';
 import type { LegSpan, RouteLeg } from '../legs.js';

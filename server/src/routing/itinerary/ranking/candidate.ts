@@ -1,5 +1,5 @@
 import { sumBy } from '../../../utils/aggregates.js';
-import type { StartWindow } from '../../../feeds/gtfs-flex/flexRides.js';
+import type { StartWindow } from '../../../feeds/gtfs-flex/flexSegments.js';
 import type { LegMode } from '../../../modules/plan/legSchema.js';
 import type { SearchContext } from '../context.js';
 import { listLegFares } from '../fares.js';

@@ -1,4 +1,4 @@
-import { listFlexRides } from '../../../feeds/gtfs-flex/flexRides.js';
+import { listFlexSegments } from '../../../feeds/gtfs-flex/flexSegments.js';
 import { isServiceActive } from '../../../feeds/gtfs/serviceDay.js';
 import { createRequestContext, type RequestContext } from '../context.js';
 import type { TimedLeg } from '../legs.js';
@@ -26,7 +26,7 @@ function restoreFlexLeg(
       trip =>
         trip.id === record.tripId && isServiceActive(trip.service, serviceDay),
     )
-    .flatMap(listFlexRides)
+    .flatMap(listFlexSegments)
     .find(
       ({ pickup, dropOff }) =>
         pickup.stopSequence === record.pickupSequence &&

@@ -37,7 +37,7 @@ function getLegPath(
 ): Pick<Leg, 'geometry' | 'distanceMeters' | 'steps'> {
   if (leg.kind === 'transit') {
     const { geometry, distanceMeters } =
-      context.network.rideGeometries.getRideGeometry(
+      context.network.legGeometries.getLegGeometry(
         leg.run.pattern,
         leg.boardPosition,
         leg.alightPosition,

@@ -1,5 +1,5 @@
 import { getOrCreate } from '../../../utils/collections.js';
-import type { Journey, Ride } from '../../transit/search/types.js';
+import type { Journey, JourneyLeg } from '../../transit/search/types.js';
 import { getTripRun } from '../../transit/timetable/tripRun.js';
 import type { SearchContext } from '../context.js';
 import {
@@ -10,11 +10,11 @@ import {
 } from '../legs.js';
 import { createTransitLeg } from '../transitLeg.js';
 
-function createRideLeg(
+function toTransitLeg(
   { network, live, runsByKey }: SearchContext,
-  ride: Ride,
+  leg: JourneyLeg,
 ): TimedLeg {
-  const { tripIndex, serviceDay, boardPosition, alightPosition } = ride;
+  const { tripIndex, serviceDay, boardPosition, alightPosition } = leg;
   const run = getOrCreate(runsByKey, `${tripIndex},${serviceDay}`, () =>
     getTripRun(
       { timetable: network.timetable, overlay: live.overlay },
@@ -22,31 +22,31 @@ function createRideLeg(
       serviceDay,
     ),
   );
-  const staysAboard = ride.transfer?.kind === 'inSeat';
+  const staysAboard = leg.transfer?.kind === 'inSeat';
 
   return createTransitLeg(
     network,
     { run, boardPosition, alightPosition, staysAboard },
-    ride.departureSeconds,
+    leg.departureSeconds,
   );
 }
 
 function listTransferLegs(
   { network }: SearchContext,
-  previousRide: Ride,
-  ride: Ride,
+  previousLeg: JourneyLeg,
+  leg: JourneyLeg,
 ): TimedLeg[] {
-  const { transfer } = ride;
+  const { transfer } = leg;
   if (!transfer || transfer.distanceMeters === 0) {
     return [];
   }
 
   return [
     {
-      startSeconds: previousRide.arrivalSeconds,
+      startSeconds: previousLeg.arrivalSeconds,
       kind: transfer.kind === 'street' ? 'walk' : 'link',
-      from: network.stopWaypoints[previousRide.toStopIndex],
-      to: network.stopWaypoints[ride.fromStopIndex],
+      from: network.stopWaypoints[previousLeg.toStopIndex],
+      to: network.stopWaypoints[leg.fromStopIndex],
       durationSeconds: transfer.walkSeconds,
       distanceMeters: transfer.distanceMeters,
     },
@@ -55,17 +55,17 @@ function listTransferLegs(
 
 export function listJourneyLegs(
   context: SearchContext,
-  { rides, departureSeconds, arrivalSeconds }: Journey,
+  { legs: journeyLegs, departureSeconds, arrivalSeconds }: Journey,
   accessLegs: RouteLeg[],
   egressLegs: RouteLeg[],
 ): TimedLeg[] {
   const legs = scheduleLegs(accessLegs, departureSeconds);
 
-  for (const [rideIndex, ride] of rides.entries()) {
-    if (rideIndex > 0) {
-      legs.push(...listTransferLegs(context, rides[rideIndex - 1], ride));
+  for (const [legIndex, leg] of journeyLegs.entries()) {
+    if (legIndex > 0) {
+      legs.push(...listTransferLegs(context, journeyLegs[legIndex - 1], leg));
     }
-    legs.push(createRideLeg(context, ride));
+    legs.push(toTransitLeg(context, leg));
   }
 
   return [

@@ -1,4 +1,4 @@
-import type { StartWindow } from '../../../feeds/gtfs-flex/flexRides.js';
+import type { StartWindow } from '../../../feeds/gtfs-flex/flexSegments.js';
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { PROFILE_SPEEDS_MPS } from '../../street/speeds.js';
 import { isStopUsable, type SearchContext } from '../context.js';

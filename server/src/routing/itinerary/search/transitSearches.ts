@@ -101,7 +101,7 @@ function runSearch(
       isArriveBy,
       windowSeconds: slice.endOffsetSeconds - slice.startOffsetSeconds,
       transferSlackSeconds: TRANSFER_SLACK_SECONDS,
-      maxRideCount: MAX_RIDE_COUNT,
+      maxBoardingCount: MAX_RIDE_COUNT,
       isStepFree,
       overlay: live.overlay,
       isBookable: boarding =>

@@ -1,53 +1,46 @@
-// These are classes because a response holds thousands of them at once. V8 then allocates
-// every later object of such a literal in the old generation, which lengthens its pauses.
 import type { Departure } from '../../../modules/stops/schemas.js';
 import { formatDay, formatInstant } from '../../instant.js';
 import type { Run } from '../timetable/run.js';
-import type { TransitStop } from '../timetable/types.js';
+import type { Timetable } from '../timetable/types.js';
 import { type BoardingCall, toHeadwayMinutes } from './stopCalls.js';
 
 /** A departure as a stop's timetable lists it. */
-export class CallDepartureTime {
-  readonly id: string;
-  readonly headsign: string;
-  readonly scheduledAt: string;
-  readonly expectedAt: string | null;
-  readonly realtime: boolean;
-  readonly cancelled: boolean;
+export function createDepartureTime(
+  { position, headsign }: BoardingCall,
+  run: Run,
+): Pick<
+  Departure,
+  'id' | 'headsign' | 'scheduledAt' | 'expectedAt' | 'realtime' | 'cancelled'
+> {
+  const hasPrediction = run.hasPrediction(position);
 
-  constructor({ position, headsign }: BoardingCall, run: Run) {
-    const hasPrediction = run.hasPrediction(position);
-
-    this.id = `${run.trip.id}/${run.serviceDay}/${position}`;
-    this.headsign = headsign;
-    this.scheduledAt = formatInstant(run.getScheduledDeparture(position));
-    this.expectedAt = hasPrediction
+  return {
+    id: `${run.trip.id}/${run.serviceDay}/${position}`,
+    headsign,
+    scheduledAt: formatInstant(run.getScheduledDeparture(position)),
+    expectedAt: hasPrediction
       ? formatInstant(run.getDeparture(position))
-      : null;
-    this.realtime = hasPrediction;
-    this.cancelled = run.isSkipped(position);
-  }
+      : null,
+    realtime: hasPrediction,
+    cancelled: run.isSkipped(position),
+  };
 }
 
-export class CallDeparture extends CallDepartureTime implements Departure {
-  readonly stopId: string;
-  readonly lineId: string;
-  readonly tripId: string;
-  readonly serviceDate: string;
-  readonly platformCode: string | null;
-  readonly isPlatformChanged: boolean;
-  readonly headwayMin: number | null;
+export function createDeparture(
+  { stops }: Timetable,
+  call: BoardingCall,
+  run: Run,
+): Departure {
+  const stop = stops[run.stops[call.position].stopIndex];
+  const { headway } = run.trip;
 
-  constructor(call: BoardingCall, run: Run, stop: TransitStop) {
-    super(call, run);
-    const { headway } = run.trip;
-
-    this.stopId = stop.id;
-    this.lineId = call.lineId;
-    this.tripId = run.trip.id;
-    this.serviceDate = formatDay(run.serviceDay);
-    this.platformCode = stop.platformCode;
-    this.isPlatformChanged = run.isPlatformChanged(call.position);
-    this.headwayMin = headway && toHeadwayMinutes(headway.seconds);
-  }
+  return Object.assign(createDepartureTime(call, run), {
+    stopId: stop.id,
+    lineId: call.lineId,
+    tripId: run.trip.id,
+    serviceDate: formatDay(run.serviceDay),
+    platformCode: stop.platformCode,
+    isPlatformChanged: run.isPlatformChanged(call.position),
+    headwayMin: headway && toHeadwayMinutes(headway.seconds),
+  });
 }

@@ -2,33 +2,33 @@ import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
 import type { Departure, Line } from '../../../modules/stops/schemas.js';
 import type { TransitData } from '../realtime/types.js';
 import type { Timetable } from '../timetable/types.js';
-import { CallDeparture } from './callDeparture.js';
-import { listUpcomingCalls, type UpcomingCall } from './upcomingCalls.js';
+import { createDeparture } from './callDeparture.js';
+import { listUpcomingCalls } from './upcomingCalls.js';
 
 const NEARBY_COUNT_PER_DESTINATION = 2;
 const MAX_NEARBY_COUNT = 12;
 
-function findNextCalls(
+function listNextDepartures(
   data: TransitData,
   groupIndex: number,
   fromSeconds: number,
   limit: number,
   limitPerDestination: number,
-): UpcomingCall[] {
+): Departure[] {
   const upcomingCalls = listUpcomingCalls(data, groupIndex, {
     fromSeconds,
     toSeconds: fromSeconds + SECONDS_PER_DAY,
     limit,
     limitPerDestination,
   });
-  const nextCalls: UpcomingCall[] = [];
+  const departures: Departure[] = [];
   const countByDestination = new Map<string, number>();
   // A headway line is one entry, for its current or next period.
   const headwayDestinations = new Set<string>();
 
-  for (const upcoming of upcomingCalls) {
-    const { destinationKey } = upcoming.call;
-    const { headway } = upcoming.run.trip;
+  for (const { call, run } of upcomingCalls) {
+    const { destinationKey } = call;
+    const { headway } = run.trip;
     const count = countByDestination.get(destinationKey) ?? 0;
     if (
       count === limitPerDestination ||
@@ -37,8 +37,8 @@ function findNextCalls(
       continue;
     }
 
-    nextCalls.push(upcoming);
-    if (nextCalls.length === limit) {
+    departures.push(createDeparture(data.timetable, call, run));
+    if (departures.length === limit) {
       break;
     }
     countByDestination.set(destinationKey, count + 1);
@@ -47,18 +47,7 @@ function findNextCalls(
     }
   }
 
-  return nextCalls;
-}
-
-function createDeparture(
-  { stops }: Timetable,
-  { call, run }: UpcomingCall,
-): Departure {
-  return new CallDeparture(
-    call,
-    run,
-    stops[run.stops[call.position].stopIndex],
-  );
+  return departures;
 }
 
 /** The next departures of a stop group within 24 h, cancelled ones included. */
@@ -68,9 +57,7 @@ export function listDepartures(
   fromSeconds: number,
   limit: number,
 ): Departure[] {
-  return findNextCalls(data, groupIndex, fromSeconds, limit, limit).map(
-    upcoming => createDeparture(data.timetable, upcoming),
-  );
+  return listNextDepartures(data, groupIndex, fromSeconds, limit, limit);
 }
 
 /** The next two departures of each line and headsign, the soonest first. */
@@ -79,13 +66,13 @@ export function listNearbyDepartures(
   groupIndex: number,
   fromSeconds: number,
 ): Departure[] {
-  return findNextCalls(
+  return listNextDepartures(
     data,
     groupIndex,
     fromSeconds,
     MAX_NEARBY_COUNT,
     NEARBY_COUNT_PER_DESTINATION,
-  ).map(upcoming => createDeparture(data.timetable, upcoming));
+  );
 }
 
 /** In display order. */

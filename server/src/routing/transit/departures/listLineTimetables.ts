@@ -8,7 +8,7 @@ import type { TransitData } from '../realtime/types.js';
 import { compareLines } from '../timetable/lines.js';
 import { listDayRuns } from '../timetable/listRuns.js';
 import type { Run } from '../timetable/run.js';
-import { CallDepartureTime } from './callDeparture.js';
+import { createDepartureTime } from './callDeparture.js';
 import { getDepartureIndex } from './departureIndex.js';
 import {
   type BoardingCall,
@@ -44,7 +44,7 @@ function createDirection(dayCalls: DayCall[]): Direction {
   for (const { call, run, scheduledSeconds } of dayCalls) {
     const { headway } = run;
     if (!headway) {
-      direction.departures.push(new CallDepartureTime(call, run));
+      direction.departures.push(createDepartureTime(call, run));
     } else if (!run.isSkipped(call.position)) {
       direction.headwayPeriods.push({
         startAt: formatInstant(scheduledSeconds),

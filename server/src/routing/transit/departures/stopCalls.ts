@@ -3,7 +3,7 @@ import type { TransitData } from '../realtime/types.js';
 import type { Run } from '../timetable/run.js';
 import type { Pattern, Schedule, Timetable } from '../timetable/types.js';
 
-/** A position of a pattern at which riders can board. */
+/** A position of a pattern at which users can board. */
 export interface BoardingCall {
   patternIndex: number;
   pattern: Pattern;
@@ -41,7 +41,7 @@ export function listScheduleCalls(
             lineId: timetable.routes[pattern.routeIndex].line.id,
             headsign: patternStop.headsign,
             destinationKey,
-            destinationIndex: destinationKeys.intern(destinationKey),
+            destinationIndex: destinationKeys.getIndex(destinationKey),
           });
         }
       });
@@ -64,7 +64,7 @@ export function toHeadwayMinutes(headwaySeconds: number): number {
   return Math.max(1, Math.round(headwaySeconds / 60));
 }
 
-/** The time that the rider sees: the prediction if there is one, else the timetable's. */
+/** The time that the user sees: the prediction if there is one, else the timetable's. */
 export function getDisplayedDeparture(run: Run, position: number): number {
   return run.hasPrediction(position)
     ? run.getDeparture(position)

@@ -64,5 +64,5 @@ export function buildRealtimeOverlay(
   });
   carryDelays(timetable, builder);
 
-  return { overlay: builder.build(), reports };
+  return { overlay: builder.buildOverlay(), reports };
 }

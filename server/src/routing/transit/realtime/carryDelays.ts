@@ -14,7 +14,7 @@ function listPredictedEnds(
   timetable: Timetable,
   builder: OverlayBuilder,
 ): RunEnd[] {
-  const data = { timetable, overlay: builder.build() };
+  const data = { timetable, overlay: builder.buildOverlay() };
 
   return [...data.overlay.updates].flatMap(([serviceDay, updates]) =>
     [...updates.keys()].flatMap(tripIndex => {

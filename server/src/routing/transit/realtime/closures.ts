@@ -42,7 +42,7 @@ export function isCallClosed(
     return isInPeriod && stopIndexes.includes(run.stops[position].stopIndex);
   }
 
-  // A vehicle that is under way when its line closes does not resume, so no ride spans the period.
+  // A vehicle that is under way when its line closes does not resume, so no leg spans the period.
   return (
     isInPeriod ||
     periods.some(

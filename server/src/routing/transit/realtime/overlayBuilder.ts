@@ -58,7 +58,7 @@ export class OverlayBuilder {
     return this.updateRun({ tripIndex, serviceDay, pattern }, stops);
   }
 
-  build(): RealtimeOverlay {
+  buildOverlay(): RealtimeOverlay {
     const { callStates, arrivalDelays, departureDelays } = this.copyCalls(
       this.callCount,
     );
@@ -79,7 +79,7 @@ export class OverlayBuilder {
       departureDelays,
       minDelaySeconds,
       maxDelaySeconds,
-      added: this.addedSchedule.build(),
+      added: this.addedSchedule.buildSchedule(),
       closuresByPattern: new Map(),
       closuresByFlexTripId: new Map(),
     };
@@ -124,4 +124,6 @@ export class OverlayBuilder {
   }
 }
 
-export const EMPTY_OVERLAY: RealtimeOverlay = new OverlayBuilder(0).build();
+export const EMPTY_OVERLAY: RealtimeOverlay = new OverlayBuilder(
+  0,
+).buildOverlay();

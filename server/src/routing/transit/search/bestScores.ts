@@ -1,9 +1,9 @@
 import { NEVER } from './timeAxis.js';
 
-export const MAX_RIDE_COUNT = 8;
+export const MAX_BOARDING_COUNT = 8;
 
 /**
- * For each key and round, the best score with at most that many rides. Range RAPTOR keeps
+ * For each key and round, the best score with at most that many legs. Range RAPTOR keeps
  * these from one departure to the next, earlier one.
  */
 export class BestScores {
@@ -15,14 +15,14 @@ export class BestScores {
   private usedLength = 0;
 
   constructor(maxKeyCount: number) {
-    this.scores = new Int32Array(maxKeyCount * (MAX_RIDE_COUNT + 1));
+    this.scores = new Int32Array(maxKeyCount * (MAX_BOARDING_COUNT + 1));
   }
 
   /** With a single departure no round is visited twice, so all of them share one row. */
   reset(keyCount: number, isSingleDeparture: boolean): void {
     this.scores.fill(NEVER, 0, keyCount);
     this.keyCount = keyCount;
-    this.lastRound = isSingleDeparture ? 0 : MAX_RIDE_COUNT;
+    this.lastRound = isSingleDeparture ? 0 : MAX_BOARDING_COUNT;
     this.usedLength = keyCount;
   }
 

@@ -1,32 +1,32 @@
 import { chooseTransfer } from './chooseTransfer.js';
 import type { SearchPass } from './searchPass.js';
-import type { PathRide, SearchPath } from './searchPath.js';
+import type { PathLeg, SearchPath } from './searchPath.js';
 import { type TimeAxis, toPatternPosition } from './timeAxis.js';
-import type { Journey, Ride, Transfer } from './types.js';
+import type { Journey, JourneyLeg, Transfer } from './types.js';
 
-function createRide(
+function createLeg(
   axis: TimeAxis,
-  ride: PathRide,
+  leg: PathLeg,
   transfer: Transfer | null,
-): Ride {
-  const run = ride.route.runs[ride.runIndex];
+): JourneyLeg {
+  const run = leg.route.runs[leg.runIndex];
   const entryPosition = toPatternPosition(
     axis,
-    ride.route.stopCount,
-    ride.entryPosition,
+    leg.route.stopCount,
+    leg.entryPosition,
   );
   const exitPosition = toPatternPosition(
     axis,
-    ride.route.stopCount,
-    ride.exitPosition,
+    leg.route.stopCount,
+    leg.exitPosition,
   );
   const boardPosition = Math.min(entryPosition, exitPosition);
   const alightPosition = Math.max(entryPosition, exitPosition);
 
   const headwaySeconds = run.trip.headway?.seconds ?? null;
   const shiftSeconds = axis.isBackward
-    ? ride.route.maxShiftSeconds - ride.shiftSeconds
-    : ride.shiftSeconds;
+    ? leg.route.maxShiftSeconds - leg.shiftSeconds
+    : leg.shiftSeconds;
   const offsetSeconds = shiftSeconds + (headwaySeconds ?? 0);
 
   return {
@@ -46,19 +46,19 @@ function createRide(
 /** Puts a path in travel order and epoch seconds, with its transfers at their best stops. */
 export function buildJourney(
   pass: SearchPass,
-  { source, rides: pathRides, target }: SearchPath,
+  { source, legs: pathLegs, target }: SearchPath,
 ): Journey {
   const { query, network } = pass;
-  const transfers = pathRides
+  const transfers = pathLegs
     .slice(1)
-    .map((ride, index) => chooseTransfer(pass, pathRides[index], ride));
+    .map((leg, index) => chooseTransfer(pass, pathLegs[index], leg));
   if (query.isArriveBy) {
-    pathRides.reverse();
+    pathLegs.reverse();
     transfers.reverse();
   }
 
-  const rides = pathRides.map((ride, index) =>
-    createRide(network.axis, ride, index > 0 ? transfers[index - 1] : null),
+  const legs = pathLegs.map((leg, index) =>
+    createLeg(network.axis, leg, index > 0 ? transfers[index - 1] : null),
   );
   const accessIndex = (query.isArriveBy ? target : source).entryIndex;
   const egressIndex = (query.isArriveBy ? source : target).entryIndex;
@@ -66,9 +66,9 @@ export function buildJourney(
   const egress = query.egresses[egressIndex];
 
   const accessEndSeconds =
-    rides[0].departureSeconds - (rides[0].headwaySeconds ?? 0);
+    legs[0].departureSeconds - (legs[0].headwaySeconds ?? 0);
   const egressStartSeconds = Math.max(
-    rides[rides.length - 1].arrivalSeconds,
+    legs[legs.length - 1].arrivalSeconds,
     egress.window?.earliestStartSeconds ?? -Infinity,
   );
 
@@ -80,6 +80,6 @@ export function buildJourney(
       access.window?.latestStartSeconds ?? Infinity,
     ),
     arrivalSeconds: egressStartSeconds + egress.durationSeconds,
-    rides,
+    legs,
   };
 }

@@ -1,11 +1,11 @@
 import { TRANSFER_KINDS } from '../transfers/types.js';
 import { canEnter, canExit } from './callRules.js';
 import { getNodePenalty, type SearchPass } from './searchPass.js';
-import type { PathRide } from './searchPath.js';
+import type { PathLeg } from './searchPath.js';
 import type { Transfer } from './types.js';
 
 const WALK_WEIGHT = 2;
-/** Spare time makes a transfer safer, and is better spent than on riding further and back. */
+/** Spare time makes a transfer safer, and is better spent than on travelling further and back. */
 const SPARE_TIME_WEIGHT = 0.25;
 
 const IN_SEAT_TRANSFER: Transfer = {
@@ -24,7 +24,7 @@ interface TransferOption {
 /** Of two visits to a node, the later one is kept. */
 function indexEntryPositions(
   pass: SearchPass,
-  { route, runIndex, exitPosition }: PathRide,
+  { route, runIndex, exitPosition }: PathLeg,
 ): Map<number, number> {
   const positionByNode = new Map<number, number>();
   for (let position = 0; position < exitPosition; position++) {
@@ -40,8 +40,8 @@ function indexEntryPositions(
 
 function listOptionsAtExit(
   pass: SearchPass,
-  previous: PathRide,
-  next: PathRide,
+  previous: PathLeg,
+  next: PathLeg,
   exitPosition: number,
   entryPositionByNode: Map<number, number>,
 ): TransferOption[] {
@@ -89,8 +89,8 @@ function listOptionsAtExit(
  */
 export function chooseTransfer(
   pass: SearchPass,
-  previous: PathRide,
-  next: PathRide,
+  previous: PathLeg,
+  next: PathLeg,
 ): Transfer {
   if (next.isInSeat) {
     return IN_SEAT_TRANSFER;

@@ -4,7 +4,7 @@ import { createRangeRaptor } from './rangeRaptor.js';
 import {
   createSearchPass,
   getAccessPenalty,
-  type SearchContext,
+  type SearchInput,
   type SearchPass,
 } from './searchPass.js';
 import { createSearchTables, type TableCapacity } from './searchTables.js';
@@ -14,8 +14,8 @@ import type { Journey, TransitQuery, TransitResult } from './types.js';
 
 export interface JourneySearch {
   capacity: TableCapacity;
-  /** The network and the transfers of `context` must fit `capacity`. */
-  findJourneys(context: SearchContext): TransitResult;
+  /** The network and the transfers of `input` must fit `capacity`. */
+  findJourneys(input: SearchInput): TransitResult;
 }
 
 /** False when the caller prices nothing but time. */
@@ -59,24 +59,24 @@ export function createJourneySearch(capacity: TableCapacity): JourneySearch {
     };
   }
 
-  function findJourneys(context: SearchContext): TransitResult {
-    const exactPass = createSearchPass(context, false);
-    tables.loadTables(context);
+  function findJourneys(input: SearchInput): TransitResult {
+    const exactPass = createSearchPass(input, false);
+    tables.loadTables(input);
     bounds.computeBounds(exactPass);
 
     const starts = listStarts(exactPass);
     const results = [runPass(exactPass, starts)];
-    if (hasPenalties(context.query)) {
-      results.push(runPass(createSearchPass(context, true), starts));
+    if (hasPenalties(input.query)) {
+      results.push(runPass(createSearchPass(input, true), starts));
     }
 
     return {
       journeys: selectJourneys(
-        context,
+        input,
         results.flatMap(result => result.journeys),
       ),
       journeysBeyondWindow: selectJourneys(
-        context,
+        input,
         results.flatMap(result => result.journeysBeyondWindow),
       ),
     };

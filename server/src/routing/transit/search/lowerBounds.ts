@@ -5,18 +5,18 @@ import type { SearchTables } from './searchTables.js';
 import { NEVER, toSearchTime } from './timeAxis.js';
 
 /**
- * What is left of a journey at best: the time to the destination of a rider who never waits, or
- * NEVER, and the number of rides still to board.
+ * What is left of a journey at best: the time to the destination of a user who never waits, or
+ * NEVER, and the number of legs still to board.
  */
 export interface LowerBounds {
-  /** By node, for a rider who leaves a vehicle there. */
+  /** By node, for a user who leaves a vehicle there. */
   arrivalSeconds: Int32Array;
-  /** By node, for a rider who is about to board there. */
+  /** By node, for a user who is about to board there. */
   readySeconds: Int32Array;
-  readyRideCounts: Uint8Array;
-  /** By call, for a rider who is aboard when the vehicle reaches it. */
+  readyBoardingCounts: Uint8Array;
+  /** By call, for a user who is aboard when the vehicle reaches it. */
   callSeconds: Int32Array;
-  callRideCounts: Uint8Array;
+  callBoardingCounts: Uint8Array;
   /** The result holds for every pass of the same query. */
   computeBounds(pass: SearchPass): void;
   /** Rules out the routes that have no run between the query's time and `endTime`. */
@@ -40,7 +40,7 @@ function listUsableRoutes(pass: SearchPass): SearchRoute[] {
   );
 }
 
-/** The Bellman-Ford algorithm from the targets, with one sweep for each ride. */
+/** The Bellman-Ford algorithm from the targets, with one sweep for each leg. */
 export function createLowerBounds({
   calls,
   transfers,
@@ -50,16 +50,16 @@ export function createLowerBounds({
   const { sourceNodes, targetNodes, totalSeconds } = transfers;
   const arrivalSeconds = new Int32Array(nodeCount);
   const readySeconds = new Int32Array(nodeCount);
-  const readyRideCounts = new Uint8Array(nodeCount);
+  const readyBoardingCounts = new Uint8Array(nodeCount);
   const callSeconds = new Int32Array(nodes.length);
-  const callRideCounts = new Uint8Array(nodes.length);
+  const callBoardingCounts = new Uint8Array(nodes.length);
 
   function resetBounds(callCount: number, seconds: number): void {
     arrivalSeconds.fill(seconds);
     readySeconds.fill(seconds);
-    readyRideCounts.fill(1);
+    readyBoardingCounts.fill(1);
     callSeconds.fill(seconds, 0, callCount);
-    callRideCounts.fill(0, 0, callCount);
+    callBoardingCounts.fill(0, 0, callCount);
   }
 
   function sweepTransfers(edgeCount: number): void {
@@ -74,7 +74,7 @@ export function createLowerBounds({
 
   function sweepRoute(
     { firstCall, lastCall, previousRoutes }: SearchRoute,
-    rideCount: number,
+    boardingCount: number,
     inSeatSeconds: number,
   ): void {
     let seconds = Math.min(callSeconds[lastCall], inSeatSeconds);
@@ -83,7 +83,7 @@ export function createLowerBounds({
     for (let call = lastCall; call > firstCall; call--) {
       seconds = selectMinimum(seconds, arrivalSeconds[node]);
       if (callSeconds[call] === NEVER) {
-        callRideCounts[call] = rideCount - 1;
+        callBoardingCounts[call] = boardingCount - 1;
       }
       callSeconds[call] = seconds;
 
@@ -92,24 +92,24 @@ export function createLowerBounds({
       readySeconds[node] = selectMinimum(readySeconds[node], seconds);
     }
 
-    // Staying aboard is not a further ride, so it is followed in the same sweep.
+    // Staying aboard is not a further leg, so it is followed in the same sweep.
     for (const previousRoute of previousRoutes) {
       if (seconds < callSeconds[previousRoute.lastCall]) {
-        sweepRoute(previousRoute, rideCount, seconds);
+        sweepRoute(previousRoute, boardingCount, seconds);
       }
     }
   }
 
-  function raiseRideCounts(rideCount: number): void {
+  function raiseBoardingCounts(boardingCount: number): void {
     for (let node = 0; node < nodeCount; node++) {
       if (readySeconds[node] === NEVER) {
-        readyRideCounts[node] = rideCount + 1;
+        readyBoardingCounts[node] = boardingCount + 1;
       }
     }
   }
 
   function computeBounds(pass: SearchPass): void {
-    const { windowSeconds, maxRideCount } = pass.query;
+    const { windowSeconds, maxBoardingCount } = pass.query;
     const callCount = pass.network.calls.nodes.length;
     // Without a window there is one search only, which does not repay the sweeps.
     if (windowSeconds === 0) {
@@ -123,12 +123,16 @@ export function createLowerBounds({
     }
 
     const routes = listUsableRoutes(pass);
-    for (let rideCount = 1; rideCount <= maxRideCount; rideCount++) {
-      if (rideCount > 1) {
+    for (
+      let boardingCount = 1;
+      boardingCount <= maxBoardingCount;
+      boardingCount++
+    ) {
+      if (boardingCount > 1) {
         sweepTransfers(pass.transfers.targetNodes.length);
       }
-      routes.forEach(route => sweepRoute(route, rideCount, NEVER));
-      raiseRideCounts(rideCount);
+      routes.forEach(route => sweepRoute(route, boardingCount, NEVER));
+      raiseBoardingCounts(boardingCount);
     }
   }
 
@@ -148,9 +152,9 @@ export function createLowerBounds({
   return {
     arrivalSeconds,
     readySeconds,
-    readyRideCounts,
+    readyBoardingCounts,
     callSeconds,
-    callRideCounts,
+    callBoardingCounts,
     computeBounds,
     excludeIdleRoutes,
   };

@@ -25,7 +25,7 @@ export function createRangeRaptor(
   const { ready, arrivals, target } = state;
   const { edgeOffsets, targetNodes, walkSeconds, totalSeconds } =
     tables.transfers;
-  const { arrivalSeconds, readySeconds, readyRideCounts } = bounds;
+  const { arrivalSeconds, readySeconds, readyBoardingCounts } = bounds;
 
   function labelSources({ sources }: SearchPass, events: StartEvent[]): void {
     ready.startRound(0);
@@ -46,7 +46,8 @@ export function createRangeRaptor(
   ): boolean {
     return (
       score < ready.best.getScore(node) &&
-      score + readySeconds[node] < target.scores[round + readyRideCounts[node]]
+      score + readySeconds[node] <
+        target.scores[round + readyBoardingCounts[node]]
     );
   }
 
@@ -84,12 +85,12 @@ export function createRangeRaptor(
   }
 
   /** One RAPTOR search. Appends to `paths` those that beat the paths of all later starts. */
-  function searchFrom(
+  function runRounds(
     pass: SearchPass,
     events: StartEvent[],
     paths: SearchPath[],
   ): void {
-    state.boardingCount = 0;
+    state.poolSize = 0;
     labelSources(pass, events);
 
     for (let round = 1; ready.count > 0; round++) {
@@ -112,14 +113,14 @@ export function createRangeRaptor(
     state.reset(pass);
 
     // These come first so that they rule out the journeys in the window that arrive no sooner.
-    searchFrom(pass, starts.eventsBeyondWindow, result.pathsBeyondWindow);
+    runRounds(pass, starts.eventsBeyondWindow, result.pathsBeyondWindow);
     // The weighted pass is the last one, so it may tighten the bounds for its own scores.
     if (pass.isWeighted) {
       bounds.excludeIdleRoutes(pass, target.scores[1]);
     }
 
     for (const events of starts.windowEventGroups) {
-      searchFrom(pass, events, result.paths);
+      runRounds(pass, events, result.paths);
     }
 
     return result;

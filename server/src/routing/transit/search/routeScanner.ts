@@ -16,7 +16,7 @@ export interface RouteScanner {
 }
 
 /**
- * Unlike textbook RAPTOR, it follows a run only as far as no rider with as few rides has been on a
+ * Unlike textbook RAPTOR, it follows a run only as far as no user with as few legs has been on a
  * better one.
  */
 export function createRouteScanner(
@@ -33,12 +33,13 @@ export function createRouteScanner(
     nodeOffsets,
     entryCalls,
   } = calls;
-  const { callSeconds, callRideCounts, arrivalSeconds } = bounds;
+  const { callSeconds, callBoardingCounts, arrivalSeconds } = bounds;
   const { ready, arrivals, bestRunScores, target } = state;
 
   function canBeatTarget(call: number, score: number, round: number): boolean {
     return (
-      score + callSeconds[call] < target.scores[round + callRideCounts[call]]
+      score + callSeconds[call] <
+      target.scores[round + callBoardingCounts[call]]
     );
   }
 
@@ -122,7 +123,7 @@ export function createRouteScanner(
     const startTime = startTimes[run] + shiftSeconds;
     const exitIndex = exitIndexes[run];
 
-    // Where only time counts, a rider must catch an earlier run to do better. So a run is scored
+    // Where only time counts, a user must catch an earlier run to do better. So a run is scored
     // by the one before it, and scanRoutes rejects most labels without looking up their run.
     const scoredRun =
       pass.isWeighted || route.headwaySeconds > 0 ? run : run - 1;
@@ -161,7 +162,7 @@ export function createRouteScanner(
         canExit(pass, route, runIndex, position)
       ) {
         arrivals.setLabel(node, time, score, boarding.index, position);
-        target.anticipateArrival(node, score, round);
+        target.tightenScores(node, score, round);
       }
     }
 

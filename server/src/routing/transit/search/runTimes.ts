@@ -141,7 +141,7 @@ export class RunTimes {
     );
   }
 
-  /** By position, the shortest ride to it from the position before. */
+  /** By position, the shortest leg to it from the position before. */
   listMinHopSeconds({
     firstRun,
     runCount,
@@ -163,7 +163,7 @@ export class RunTimes {
         const seconds =
           this.offsets[exitIndex + position] -
           this.offsets[entryIndex + position - 1];
-        // A ride's times include one headway of waiting, however many hops it has.
+        // A leg's times include one headway of waiting, however many hops it has.
         minSeconds[position] = Math.min(
           minSeconds[position],
           seconds - headwaySeconds,

@@ -9,7 +9,7 @@ import type { StopAccess, TransitQuery } from './types.js';
 const UNKNOWN_ACCESSIBILITY_PENALTY_SECONDS = 600;
 
 /** An access or egress on the search's time axis. */
-export interface Endpoint {
+export interface SearchEndpoint {
   /** Index into the query's accesses or egresses. */
   entryIndex: number;
   node: number;
@@ -19,7 +19,7 @@ export interface Endpoint {
   latestStart: number;
 }
 
-export interface SearchContext {
+export interface SearchInput {
   query: TransitQuery;
   network: SearchNetwork;
   transfers: TransferGraph;
@@ -31,11 +31,11 @@ export interface SearchContext {
  * Unweighted, every penalty is 0 and the result is the exact Pareto set. Weighted, it is a
  * heuristic that finds the journeys that are a little slower but cost much less.
  */
-export interface SearchPass extends SearchContext {
+export interface SearchPass extends SearchInput {
   isWeighted: boolean;
   hasAccessibilityPenalties: boolean;
-  sources: Endpoint[];
-  targets: Endpoint[];
+  sources: SearchEndpoint[];
+  targets: SearchEndpoint[];
   /** The call flags that rule a call out. */
   blockingFlags: number;
 }
@@ -50,7 +50,7 @@ export function getAccessibilityPenalty(
 }
 
 export function getNodePenalty(
-  { query, network }: SearchContext,
+  { query, network }: SearchInput,
   node: number,
 ): number {
   const { stops, nodes } = network.data.timetable;
@@ -61,13 +61,13 @@ export function getNodePenalty(
 }
 
 export function getBoardingPenalty(
-  context: SearchContext,
+  input: SearchInput,
   { pattern }: SearchRoute,
   node: number,
 ): number {
   return (
-    getNodePenalty(context, node) +
-    getAccessibilityPenalty(context.query, pattern.wheelchairAccessible)
+    getNodePenalty(input, node) +
+    getAccessibilityPenalty(input.query, pattern.wheelchairAccessible)
   );
 }
 
@@ -80,17 +80,17 @@ export function getAccessPenalty({
 }
 
 function listEndpoints(
-  { network, nodesByStop }: SearchContext,
+  { network, nodesByStop }: SearchInput,
   entries: StopAccess[],
   isWeighted: boolean,
-): Endpoint[] {
+): SearchEndpoint[] {
   const { axis } = network;
   // Penalties are relative to the cheapest entry, which keeps the time bounds tight.
   const minPenalty = entries.reduce(
     (min, entry) => Math.min(min, getAccessPenalty(entry)),
     NEVER,
   );
-  const endpoints: Endpoint[] = [];
+  const endpoints: SearchEndpoint[] = [];
 
   entries.forEach((entry, entryIndex) => {
     const { stopIndex, durationSeconds, window } = entry;
@@ -122,12 +122,12 @@ function listEndpoints(
 }
 
 export function createSearchPass(
-  context: SearchContext,
+  input: SearchInput,
   isWeighted: boolean,
 ): SearchPass {
-  const { query, network, transfers, nodesByStop } = context;
-  const accesses = listEndpoints(context, query.accesses, isWeighted);
-  const egresses = listEndpoints(context, query.egresses, isWeighted);
+  const { query, network, transfers, nodesByStop } = input;
+  const accesses = listEndpoints(input, query.accesses, isWeighted);
+  const egresses = listEndpoints(input, query.egresses, isWeighted);
 
   return {
     query,

@@ -1,31 +1,31 @@
-import type { Endpoint, SearchPass } from './searchPass.js';
+import type { SearchEndpoint, SearchPass } from './searchPass.js';
 import type { SearchRoute } from './searchRoute.js';
 import { NO_BOARDING, type SearchState } from './searchState.js';
 
-export interface PathRide {
+export interface PathLeg {
   route: SearchRoute;
   runIndex: number;
   shiftSeconds: number;
   entryPosition: number;
   exitPosition: number;
-  /** The rider stays aboard from the previous ride. */
+  /** The user stays aboard from the previous leg. */
   isInSeat: boolean;
 }
 
 /** A journey in the order of the search's time axis. */
 export interface SearchPath {
-  source: Endpoint;
-  rides: PathRide[];
-  target: Endpoint;
+  source: SearchEndpoint;
+  legs: PathLeg[];
+  target: SearchEndpoint;
 }
 
 /** Copies the path to the current arrival at `target` out of the reusable buffers. */
 export function tracePath(
   pass: SearchPass,
   { arrivals, boardings }: SearchState,
-  target: Endpoint,
+  target: SearchEndpoint,
 ): SearchPath {
-  const rides: PathRide[] = [];
+  const legs: PathLeg[] = [];
   let boardingIndex = arrivals.boardingIndexes[target.node];
   let exit = arrivals.exits[target.node];
 
@@ -39,7 +39,7 @@ export function tracePath(
       previousIndex,
       previousExit,
     } = boardings[boardingIndex];
-    rides.unshift({
+    legs.unshift({
       route,
       runIndex,
       shiftSeconds,
@@ -51,5 +51,5 @@ export function tracePath(
     exit = previousExit;
   }
 
-  return { source: pass.sources[exit], rides, target };
+  return { source: pass.sources[exit], legs, target };
 }

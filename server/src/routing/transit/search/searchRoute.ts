@@ -19,7 +19,7 @@ export interface SearchRoute {
   runs: Run[];
   /** The wait before boarding, which is part of the runs' times. 0 for runs with exact times. */
   headwaySeconds: number;
-  /** A headway period is one run that the rider can shift later by up to this much. */
+  /** A headway period is one run that the user can shift later by up to this much. */
   maxShiftSeconds: number;
   /** Where the route lies in the arrays by call, and in those by run. */
   firstCall: number;
@@ -27,7 +27,7 @@ export interface SearchRoute {
   firstRun: number;
   /** The last result of findFirstRun, which is seldom far from the next. */
   runHint: number;
-  /** By run index, the runs that the vehicle goes on as, with riders aboard. */
+  /** By run index, the runs that the vehicle goes on as, with users aboard. */
   nextRuns: Map<number, RouteRun[]>;
   /** The routes that have a run of this one among their nextRuns. */
   previousRoutes: SearchRoute[];

@@ -15,9 +15,9 @@ export interface Boarding {
   runIndex: number;
   shiftSeconds: number;
   entryPosition: number;
-  /** NO_BOARDING on the first ride. */
+  /** NO_BOARDING on the first leg. */
   previousIndex: number;
-  /** Where the previous run was left or, on the first ride, the index of the source. */
+  /** Where the previous run was left or, on the first leg, the index of the source. */
   previousExit: number;
   isInSeat: boolean;
   /** The sum of the path's penalties, this entry included. */
@@ -26,17 +26,17 @@ export interface Boarding {
 
 /** The buffers that all passes reuse. */
 export class SearchState {
-  /** When the rider is ready to board at a node. */
+  /** When the user is ready to board at a node. */
   readonly ready: RoundLabels;
   /**
-   * When the rider leaves a vehicle at a node. Footpaths are not chained, so an arrival by
+   * When the user leaves a vehicle at a node. Footpaths are not chained, so an arrival by
    * vehicle is kept even where a walk gets there sooner.
    */
   readonly arrivals: RoundLabels;
   readonly target: TargetScores;
-  /** A pool: only the first boardingCount entries are in use. */
+  /** A pool: only the first poolSize entries are in use. */
   readonly boardings: Boarding[] = [];
-  boardingCount = 0;
+  poolSize = 0;
   /** By call, the ready score at the call before above which no better run can be entered. */
   readonly bestRunScores: BestScores;
 
@@ -55,7 +55,7 @@ export class SearchState {
     entryPosition: number,
     penalty: number,
   ): Boarding {
-    const index = this.boardingCount++;
+    const index = this.poolSize++;
     if (index === this.boardings.length) {
       this.boardings.push({
         index,

@@ -3,7 +3,7 @@
 // creates them once, over these tables, and copies each query's network into the tables.
 import { memoizeLastCall } from '../../../utils/memoizeLastCall.js';
 import { allocateCallTable, type CallTable } from './callTable.js';
-import type { SearchContext } from './searchPass.js';
+import type { SearchInput } from './searchPass.js';
 import { allocateTransferEdges, type TransferEdges } from './transferGraph.js';
 
 export interface TableCapacity {
@@ -16,7 +16,7 @@ export interface SearchTables {
   nodeCount: number;
   calls: CallTable;
   transfers: TransferEdges;
-  loadTables(context: SearchContext): void;
+  loadTables(input: SearchInput): void;
 }
 
 function createTableLoader<Column extends string>(
@@ -43,9 +43,9 @@ export function createSearchTables({
     nodeCount,
     calls,
     transfers,
-    loadTables(context) {
-      loadCalls(context.network.calls);
-      loadTransfers(context.transfers);
+    loadTables(input) {
+      loadCalls(input.network.calls);
+      loadTransfers(input.transfers);
     },
   };
 }

@@ -2,81 +2,79 @@ import { Run } from '../timetable/run.js';
 import {
   getAccessibilityPenalty,
   getAccessPenalty,
-  type SearchContext,
+  type SearchInput,
 } from './searchPass.js';
-import type { Journey, Ride } from './types.js';
+import type { Journey, JourneyLeg } from './types.js';
 
-interface Candidate {
+interface RatedJourney {
   journey: Journey;
-  rideCount: number;
+  boardingCount: number;
   /** The cost beyond the duration. */
   penalty: number;
 }
 
-function getRidePenalty(
-  { query, network: { data } }: SearchContext,
-  ride: Ride,
+function getLegPenalty(
+  { query, network: { data } }: SearchInput,
+  leg: JourneyLeg,
 ): number {
   const { stops } = data.timetable;
-  const { pattern } = new Run(data, ride.tripIndex, ride.serviceDay);
+  const { pattern } = new Run(data, leg.tripIndex, leg.serviceDay);
 
   return (
-    (ride.transfer?.walkSeconds ?? 0) +
+    (leg.transfer?.walkSeconds ?? 0) +
     getAccessibilityPenalty(
       query,
-      stops[ride.fromStopIndex].wheelchairBoarding,
+      stops[leg.fromStopIndex].wheelchairBoarding,
     ) +
     getAccessibilityPenalty(query, pattern.wheelchairAccessible) +
-    getAccessibilityPenalty(query, stops[ride.toStopIndex].wheelchairBoarding)
+    getAccessibilityPenalty(query, stops[leg.toStopIndex].wheelchairBoarding)
   );
 }
 
-function createCandidate(context: SearchContext, journey: Journey): Candidate {
-  const { accesses, egresses } = context.query;
-  const { rides } = journey;
+function rateJourney(input: SearchInput, journey: Journey): RatedJourney {
+  const { accesses, egresses } = input.query;
+  const { legs } = journey;
   const endpointPenalty =
     getAccessPenalty(accesses[journey.accessIndex]) +
     getAccessPenalty(egresses[journey.egressIndex]);
 
   return {
     journey,
-    rideCount: rides.filter(ride => ride.transfer?.kind !== 'inSeat').length,
-    penalty: rides.reduce(
-      (sum, ride) => sum + getRidePenalty(context, ride),
+    boardingCount: legs.filter(leg => leg.transfer?.kind !== 'inSeat').length,
+    penalty: legs.reduce(
+      (sum, leg) => sum + getLegPenalty(input, leg),
       endpointPenalty,
     ),
   };
 }
 
-function isAtLeastAsGood(first: Candidate, second: Candidate): boolean {
+function isAtLeastAsGood(first: RatedJourney, second: RatedJourney): boolean {
   return (
     first.journey.departureSeconds >= second.journey.departureSeconds &&
     first.journey.arrivalSeconds <= second.journey.arrivalSeconds &&
-    first.rideCount <= second.rideCount &&
+    first.boardingCount <= second.boardingCount &&
     first.penalty <= second.penalty
   );
 }
 
-/** The Pareto set on departure, arrival, rides and penalty, by departure. */
+/** The Pareto set on departure, arrival, legs and penalty, by departure. */
 export function selectJourneys(
-  context: SearchContext,
+  input: SearchInput,
   journeys: Journey[],
 ): Journey[] {
-  let selected: Candidate[] = [];
+  let selected: RatedJourney[] = [];
 
-  for (const candidate of journeys.map(journey =>
-    createCandidate(context, journey),
-  )) {
-    if (!selected.some(other => isAtLeastAsGood(other, candidate))) {
+  for (const rated of journeys.map(journey => rateJourney(input, journey))) {
+    if (!selected.some(other => isAtLeastAsGood(other, rated))) {
       selected = [
-        ...selected.filter(other => !isAtLeastAsGood(candidate, other)),
-        candidate,
+        ...selected.filter(other => !isAtLeastAsGood(rated, other)),
+        rated,
       ];
     }
   }
 
   return selected
-    .map(candidate => candidate.journey)
+    .map(rated => rated.journey)
     .sort(
       (first, second) =>
         first.departureSeconds - second.departureSeconds ||

@@ -1,18 +1,18 @@
 import { findArrivalLimit } from './arrivalLimit.js';
-import { MAX_RIDE_COUNT } from './bestScores.js';
+import { MAX_BOARDING_COUNT } from './bestScores.js';
 import type { RoundLabels } from './roundLabels.js';
-import type { Endpoint, SearchPass } from './searchPass.js';
+import type { SearchEndpoint, SearchPass } from './searchPass.js';
 import { NEVER } from './timeAxis.js';
 
-const RIDE_PENALTY_SECONDS = 600;
+const BOARDING_PENALTY_SECONDS = 600;
 
 /** The scores at the destination that a new journey must beat. */
 export class TargetScores {
   /**
-   * By ride count, for at most that many rides. It is -NEVER, which nothing beats, for every count
+   * By leg count, for at most that many legs. It is -NEVER, which nothing beats, for every count
    * above the query's limit that a lower bound can give.
    */
-  readonly scores = new Int32Array(2 * (MAX_RIDE_COUNT + 1));
+  readonly scores = new Int32Array(2 * (MAX_BOARDING_COUNT + 1));
   /** By node, the score that its best target without a time window adds; else NEVER. */
   private readonly finalLegScores: Int32Array;
   private isWeighted = false;
@@ -24,7 +24,7 @@ export class TargetScores {
   reset({ query, targets, isWeighted }: SearchPass): void {
     const { finalLegScores } = this;
     this.isWeighted = isWeighted;
-    this.scores.fill(NEVER).fill(-NEVER, query.maxRideCount + 1);
+    this.scores.fill(NEVER).fill(-NEVER, query.maxBoardingCount + 1);
     finalLegScores.fill(NEVER);
 
     for (const {
@@ -44,7 +44,7 @@ export class TargetScores {
   }
 
   /** Prunes the rest of the round. It leaves one second, so that relaxTargets still settles ties. */
-  anticipateArrival(node: number, score: number, round: number): void {
+  tightenScores(node: number, score: number, round: number): void {
     const maxScore = score + this.finalLegScores[node] + 1;
     if (maxScore < this.scores[round]) {
       this.lowerScores(round, maxScore);
@@ -56,8 +56,8 @@ export class TargetScores {
     pass: SearchPass,
     arrivals: RoundLabels,
     round: number,
-  ): Endpoint | null {
-    let bestTarget: Endpoint | null = null;
+  ): SearchEndpoint | null {
+    let bestTarget: SearchEndpoint | null = null;
     let bestScore = this.scores[round];
 
     for (const target of pass.targets) {
@@ -93,19 +93,22 @@ export class TargetScores {
     return bestTarget;
   }
 
-  /** A weighted pass trades rides against score; the exact one keeps both as criteria. */
+  /** A weighted pass trades legs against score; the exact one keeps both as criteria. */
   private lowerScores(round: number, score: number): void {
     const { scores, isWeighted } = this;
 
     for (
-      let rideCount = isWeighted ? 1 : round;
-      rideCount < scores.length;
-      rideCount++
+      let boardingCount = isWeighted ? 1 : round;
+      boardingCount < scores.length;
+      boardingCount++
     ) {
-      const ridePenalty = isWeighted
-        ? (rideCount - round) * RIDE_PENALTY_SECONDS
+      const legPenalty = isWeighted
+        ? (boardingCount - round) * BOARDING_PENALTY_SECONDS
         : 0;
-      scores[rideCount] = Math.min(scores[rideCount], score - ridePenalty);
+      scores[boardingCount] = Math.min(
+        scores[boardingCount],
+        score - legPenalty,
+      );
     }
   }
 }

@@ -4,7 +4,7 @@ import { sumBy } from '../../../utils/aggregates.js';
 import { groupBy } from '../../../utils/collections.js';
 import type { Timetable } from '../timetable/types.js';
 import type { Transfers } from '../transfers/types.js';
-import { MAX_RIDE_COUNT } from './bestScores.js';
+import { MAX_BOARDING_COUNT } from './bestScores.js';
 import { createJourneySearch, type JourneySearch } from './journeySearch.js';
 import { buildSearchNetwork, type SearchNetwork } from './searchNetwork.js';
 import { createTimeAxis } from './timeAxis.js';
@@ -22,15 +22,18 @@ const TRANSFER_TABLE_COUNT = 4;
 /** Leaves room for added trips, and for the patterns that overtaking splits into several routes. */
 const CALL_CAPACITY_FACTOR = 4;
 
-function assertValidQuery({ windowSeconds, maxRideCount }: TransitQuery): void {
+function assertValidQuery({
+  windowSeconds,
+  maxBoardingCount,
+}: TransitQuery): void {
   if (windowSeconds > SECONDS_PER_DAY) {
     throw new RangeError(
       `windowSeconds must be at most ${SECONDS_PER_DAY}, got ${windowSeconds}`,
     );
   }
-  if (maxRideCount > MAX_RIDE_COUNT) {
+  if (maxBoardingCount > MAX_BOARDING_COUNT) {
     throw new RangeError(
-      `maxRideCount must be at most ${MAX_RIDE_COUNT}, got ${maxRideCount}`,
+      `maxBoardingCount must be at most ${MAX_BOARDING_COUNT}, got ${maxBoardingCount}`,
     );
   }
 }

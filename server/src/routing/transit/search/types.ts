@@ -34,7 +34,7 @@ export interface TransitQuery {
   windowSeconds: number;
   transferSlackSeconds: number;
   /** At most 8. An in-seat continuation is not counted. */
-  maxRideCount: number;
+  maxBoardingCount: number;
   /** A boarding that must be booked counts as "ondemand", whatever its line's mode. */
   modes: readonly LineMode[];
   isStepFree: boolean;
@@ -50,18 +50,18 @@ export interface Transfer {
   distanceMeters: number;
 }
 
-export interface Ride {
+export interface JourneyLeg {
   tripIndex: number;
   serviceDay: number;
   boardPosition: number;
   alightPosition: number;
   fromStopIndex: number;
   toStopIndex: number;
-  /** Realtime included. On a headway-based trip, the rider waits headwaySeconds before this. */
+  /** Realtime included. On a headway-based trip, the user waits headwaySeconds before this. */
   departureSeconds: number;
   arrivalSeconds: number;
   headwaySeconds: number | null;
-  /** From the previous ride; null on the first. */
+  /** From the previous leg; null on the first. */
   transfer: Transfer | null;
 }
 
@@ -74,7 +74,7 @@ export interface Journey {
   departureSeconds: number;
   /** The end of the egress leg. */
   arrivalSeconds: number;
-  rides: Ride[];
+  legs: JourneyLeg[];
 }
 
 export interface TransitResult {

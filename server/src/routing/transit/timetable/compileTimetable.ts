@@ -78,7 +78,7 @@ function addUnusedPlatforms({ gtfs }: SourceFeed, draft: TimetableDraft): void {
 
   for (const stop of gtfs.stops.values()) {
     if (stop.station && stations.has(stop.station)) {
-      draft.stops.intern(stop);
+      draft.stops.getIndex(stop);
     }
   }
 }
@@ -154,7 +154,7 @@ export function compileTimetable(
   const stops = compiledFeeds.flatMap(feed => feed.stops);
   const routes = compiledFeeds.flatMap(feed => feed.routes);
   const network = {
-    ...draft.schedule.build(),
+    ...draft.schedule.buildSchedule(),
     stops,
     stopIndexById: new Map(
       stops.map((stop, stopIndex) => [stop.id, stopIndex]),

@@ -2,7 +2,7 @@ import { getOrCreate, groupBy } from '../../../utils/collections.js';
 import { ServiceOverlap } from './serviceOverlap.js';
 import type { Pattern, Schedule, Timetable } from './types.js';
 
-/** Equal for the patterns that offer riders the same calls of one line. */
+/** Equal for the patterns that offer users the same calls of one line. */
 function getCallsKey({ routeIndex, stops }: Pattern): string {
   const calls = stops.map(
     stop =>

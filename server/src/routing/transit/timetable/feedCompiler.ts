@@ -98,7 +98,7 @@ export class FeedCompiler {
     const headsigns = listHeadsigns(trip, stopTimes);
 
     const stops = stopTimes.map((stopTime, position) => {
-      const stopIndex = this.draft.stops.intern(stopTime.stop);
+      const stopIndex = this.draft.stops.getIndex(stopTime.stop);
       return {
         stopIndex,
         nodeIndex: stopIndex,
@@ -119,7 +119,7 @@ export class FeedCompiler {
     });
 
     return {
-      routeIndex: this.draft.routes.intern(trip.route),
+      routeIndex: this.draft.routes.getIndex(trip.route),
       directionId: trip.directionId,
       wheelchairAccessible: trip.wheelchairAccessible,
       stops,

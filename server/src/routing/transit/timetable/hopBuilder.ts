@@ -24,7 +24,7 @@ export class HopBuilder {
   /** Equal for equal shapes: some feeds repeat a shape under a new id for every trip. */
   getShapeKey(shape: Coordinate[]): number {
     return getOrCreate(this.keyByShape, shape, () =>
-      this.shapePolylines.intern(encodePolyline(shape)),
+      this.shapePolylines.getIndex(encodePolyline(shape)),
     );
   }
 
@@ -54,6 +54,6 @@ export class HopBuilder {
   }
 
   private addPath(path: Coordinate[]): number {
-    return this.polylines.intern(encodePolyline(path));
+    return this.polylines.getIndex(encodePolyline(path));
   }
 }

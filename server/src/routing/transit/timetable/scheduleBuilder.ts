@@ -70,14 +70,14 @@ export class ScheduleBuilder {
     this.trips.push({
       id,
       patternIndex,
-      serviceIndex: this.services.intern(service),
+      serviceIndex: this.services.getIndex(service),
       startSeconds,
       timingIndex: this.addTiming(times),
       headway,
     });
   }
 
-  build(): Schedule {
+  buildSchedule(): Schedule {
     const { patterns, trips } = this;
     const patternIndexesByStop = new Map<number, number[]>();
 

@@ -10,7 +10,7 @@ import type {
   TransferRuleEnd,
 } from './types.js';
 
-type Network = Pick<
+type RuleTargets = Pick<
   Timetable,
   'stops' | 'stopIndexById' | 'routeIndexById' | 'patterns'
 >;
@@ -18,11 +18,11 @@ type Network = Pick<
 /** Resolves ids to indexes. Drops in-seat rules, and those about what the import left out. */
 export function resolveTransferRules(
   feed: SourceFeed,
-  network: Network,
+  targets: RuleTargets,
 ): TransferRule[] {
   const stopIndexesByStationId = groupBy(
-    network.stops.keys(),
-    stopIndex => network.stops[stopIndex].stationId,
+    targets.stops.keys(),
+    stopIndex => targets.stops[stopIndex].stationId,
   );
 
   /** [null] if the end applies to every route. */
@@ -35,13 +35,13 @@ export function resolveTransferRules(
     }
 
     return listLineIds(toScopedId(feed.id, routeId)).flatMap(
-      lineId => network.routeIndexById.get(lineId) ?? [],
+      lineId => targets.routeIndexById.get(lineId) ?? [],
     );
   }
 
   function resolveEnds(end: GtfsTransferEnd): TransferRuleEnd[] {
     const stopId = toScopedId(feed.id, end.stopId);
-    const stopIndex = network.stopIndexById.get(stopId);
+    const stopIndex = targets.stopIndexById.get(stopId);
     const stopIndexes =
       stopIndex === undefined
         ? stopIndexesByStationId.get(stopId)
@@ -73,11 +73,11 @@ export function resolveTransferRules(
 
 /** Creates the transfer nodes and sets the nodeIndex of each pattern stop that a rule names. */
 export function assignTransferNodes(
-  network: Network,
+  targets: RuleTargets,
   rules: TransferRule[],
   patternIndexByTripId: Map<string, number>,
 ): TransferNode[] {
-  const nodes: TransferNode[] = network.stops.map((_, stopIndex) => ({
+  const nodes: TransferNode[] = targets.stops.map((_, stopIndex) => ({
     stopIndex,
     routeIndex: null,
     tripId: null,
@@ -97,7 +97,7 @@ export function assignTransferNodes(
     }
   }
 
-  network.patterns.forEach(({ routeIndex, stops }, patternIndex) => {
+  targets.patterns.forEach(({ routeIndex, stops }, patternIndex) => {
     for (const stop of stops) {
       const ruleEnds = ruleEndsByStop.get(stop.stopIndex) ?? [];
       const tripId =

@@ -28,7 +28,7 @@ export interface TransitStop extends Coordinate {
   groupIndex: number;
 }
 
-/** The platforms that a rider knows as one stop. */
+/** The platforms that a user knows as one stop. */
 export interface StopGroup extends Coordinate {
   id: string;
   name: string;
@@ -132,7 +132,7 @@ export interface TransferRule extends Omit<GtfsTransfer, 'from' | 'to'> {
   to: TransferRuleEnd;
 }
 
-/** The vehicle of one trip goes on as another, with riders staying aboard. */
+/** The vehicle of one trip goes on as another, with users staying aboard. */
 export interface Continuation {
   fromTripIndex: number;
   toTripIndex: number;

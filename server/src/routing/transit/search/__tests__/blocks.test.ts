@@ -14,7 +14,7 @@ const THROUGH_TRIPS = `
 `;
 
 describe.each(BOTH_DIRECTIONS)('trips of one block, with %o', time => {
-  const query = { from: 'A', to: 'C', maxRideCount: 1, ...time };
+  const query = { from: 'A', to: 'C', maxBoardingCount: 1, ...time };
 
   it('stays aboard into the next trip', () => {
     const timetable = parseTimetable(THROUGH_TRIPS, { trips });
@@ -59,7 +59,7 @@ describe.each(BOTH_DIRECTIONS)('trips of one block, with %o', time => {
       { trips: { 'L1-2': BLOCK, 'L2-1': BLOCK } },
     );
 
-    expect(listJourneys(timetable, { ...query, maxRideCount: 2 })).toEqual([
+    expect(listJourneys(timetable, { ...query, maxBoardingCount: 2 })).toEqual([
       'A 08:00 L0 X 08:05 | X 08:15 L1 B 08:25 | B 08:25 L2 C 08:35',
     ]);
   });

@@ -1,6 +1,6 @@
 // A reference search that shares no code with the router. Times are minutes.
 
-function listRides(trips) {
+function listLegs(trips) {
   return trips.flatMap(calls =>
     calls.flatMap((board, position) =>
       calls
@@ -16,25 +16,25 @@ function isDominated(journey, journeys) {
     other =>
       other.departure >= journey.departure &&
       other.arrival <= journey.arrival &&
-      other.rideCount <= journey.rideCount &&
+      other.boardingCount <= journey.boardingCount &&
       formatCriteria(other) !== formatCriteria(journey),
   );
 }
 
-export function formatCriteria({ departure, arrival, rideCount }) {
-  return `${departure}-${arrival} in ${rideCount}`;
+export function formatCriteria({ departure, arrival, boardingCount }) {
+  return `${departure}-${arrival} in ${boardingCount}`;
 }
 
-/** The Pareto set on departure, arrival and rides, by trying every sequence of rides. */
+/** The Pareto set on departure, arrival and legs, by trying every sequence of legs. */
 export function findParetoJourneys({
   trips,
   footpaths,
   accesses,
   egresses,
   slack,
-  maxRideCount,
+  maxBoardingCount,
 }) {
-  const rides = listRides(trips);
+  const legs = listLegs(trips);
   const journeys = new Map();
 
   function canTransfer(alight, board) {
@@ -47,24 +47,26 @@ export function findParetoJourneys({
     );
   }
 
-  for (const firstRide of rides.filter(
-    ({ board }) => board.stopId in accesses,
-  )) {
+  for (const firstLeg of legs.filter(({ board }) => board.stopId in accesses)) {
     const departure =
-      firstRide.board.departure - accesses[firstRide.board.stopId];
-    let lastRides = [firstRide];
+      firstLeg.board.departure - accesses[firstLeg.board.stopId];
+    let lastLegs = [firstLeg];
 
-    for (let rideCount = 1; rideCount <= maxRideCount; rideCount++) {
-      const alights = [...new Set(lastRides.map(ride => ride.alight))];
+    for (
+      let boardingCount = 1;
+      boardingCount <= maxBoardingCount;
+      boardingCount++
+    ) {
+      const alights = [...new Set(lastLegs.map(leg => leg.alight))];
       for (const alight of alights.filter(({ stopId }) => stopId in egresses)) {
         const journey = {
           departure,
           arrival: alight.arrival + egresses[alight.stopId],
-          rideCount,
+          boardingCount,
         };
         journeys.set(formatCriteria(journey), journey);
       }
-      lastRides = rides.filter(({ board }) =>
+      lastLegs = legs.filter(({ board }) =>
         alights.some(alight => canTransfer(alight, board)),
       );
     }

@@ -71,7 +71,7 @@ describe.each(BOTH_DIRECTIONS)('restrictions with %j', time => {
 
   it.each([
     ['does not board at', 'A', []],
-    ['rides through', 'B', [FAST_JOURNEY]],
+    ['passes through', 'B', [FAST_JOURNEY]],
     ['does not alight at', 'C', []],
   ])(
     '%s an inaccessible stop when step-free',
@@ -173,7 +173,7 @@ describe.each(BOTH_DIRECTIONS)('realtime with %j', time => {
 
   it.each([
     ['does not board at', 'A', SLOW_JOURNEY],
-    ['rides through', 'B', FAST_JOURNEY],
+    ['passes through', 'B', FAST_JOURNEY],
     ['does not alight at', 'C', SLOW_JOURNEY],
   ])('%s a skipped stop', (_, stopId, expectedJourney) => {
     const update = {
@@ -209,7 +209,7 @@ describe.each(BOTH_DIRECTIONS)('realtime with %j', time => {
     ]);
   });
 
-  it('rides an added trip', () => {
+  it('takes an added trip', () => {
     const update = buildAddedTripUpdate('L2', { B: '08:14', C: '08:22' });
 
     expect(listUpdatedJourneys(connections, update)).toEqual([

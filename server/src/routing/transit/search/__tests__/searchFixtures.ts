@@ -72,7 +72,7 @@ export function searchTimetable(timetable, options) {
     isArriveBy: arriveBy !== undefined,
     windowSeconds: 3600,
     transferSlackSeconds: 120,
-    maxRideCount: 5,
+    maxBoardingCount: 5,
     modes: ['bus', 'train', 'ondemand', 'carpool'],
     isStepFree: false,
     overlay: EMPTY_OVERLAY,
@@ -81,15 +81,15 @@ export function searchTimetable(timetable, options) {
 }
 
 export function formatJourney(timetable, journey, overlay = EMPTY_OVERLAY) {
-  const rides = journey.rides.map(ride => [
-    timetable.stops[ride.fromStopIndex].name,
-    formatClockTime(ride.departureSeconds),
-    getTripRun({ timetable, overlay }, ride.tripIndex, ride.serviceDay).route
-      .line.shortName,
-    timetable.stops[ride.toStopIndex].name,
-    formatClockTime(ride.arrivalSeconds),
+  const legs = journey.legs.map(leg => [
+    timetable.stops[leg.fromStopIndex].name,
+    formatClockTime(leg.departureSeconds),
+    getTripRun({ timetable, overlay }, leg.tripIndex, leg.serviceDay).route.line
+      .shortName,
+    timetable.stops[leg.toStopIndex].name,
+    formatClockTime(leg.arrivalSeconds),
   ]);
-  return rides.map(parts => parts.join(' ')).join(' | ');
+  return legs.map(parts => parts.join(' ')).join(' | ');
 }
 
 /** The journeys in the window, each as "A 08:00 L1 B 08:10 | B 08:25 L2 C 08:34". */

@@ -16,7 +16,7 @@ const PROPERTY_OPTIONS = { seed: 20270301, numRuns: 500 };
 const stopId = fc.constantFrom(...STOP_IDS);
 const walks = fc.dictionary(stopId, fc.nat(6), { minKeys: 1, maxKeys: 2 });
 const hop = fc.record({
-  rideMinutes: fc.nat(12),
+  travelMinutes: fc.nat(12),
   dwellMinutes: fc.nat(2),
   isSkipped: fc.nat(15).map(value => value === 7),
 });
@@ -38,7 +38,7 @@ const scenarios = fc.record({
   accesses: walks,
   egresses: walks,
   slack: fc.nat(3),
-  maxRideCount: fc.integer({ min: 1, max: 5 }),
+  maxBoardingCount: fc.integer({ min: 1, max: 5 }),
   windowStart: fc.integer({ min: 470, max: 560 }),
   windowMinutes: fc.integer({ min: 30, max: 120 }),
 });
@@ -49,7 +49,7 @@ function listTrips({ lines }) {
     trips.map(({ start, delay, hops }, tripIndex) => {
       let departure = start + delay;
       const calls = stopIds.map((id, position) => {
-        const arrival = departure + hops[position].rideMinutes;
+        const arrival = departure + hops[position].travelMinutes;
         departure = arrival + hops[position].dwellMinutes;
         return {
           stopId: id,
@@ -115,7 +115,7 @@ function findRouterJourneys(scenario, isArriveBy, walkWeight) {
       : { departAt: formatMinutes(windowStart) }),
     windowSeconds: windowMinutes * 60,
     transferSlackSeconds: scenario.slack * 60,
-    maxRideCount: scenario.maxRideCount,
+    maxBoardingCount: scenario.maxBoardingCount,
     overlay: applyTripUpdates(timetable, trips.map(buildTripUpdate)).overlay,
     walkWeight,
   });
@@ -126,7 +126,7 @@ function findRouterJourneys(scenario, isArriveBy, walkWeight) {
       formatCriteria({
         departure: toMinutes(journey.departureSeconds),
         arrival: toMinutes(journey.arrivalSeconds),
-        rideCount: journey.rides.length,
+        boardingCount: journey.legs.length,
       }),
     )
     .sort();

@@ -13,19 +13,19 @@ import { sumBy } from '../../../utils/aggregates.js';
 import { getOrCreate } from '../../../utils/collections.js';
 import type { Pattern, PatternStop, Timetable } from './types.js';
 
-export interface RideGeometry {
+export interface LegGeometry {
   /** An encoded polyline. */
   geometry: string;
   distanceMeters: number;
 }
 
-export interface RideGeometries {
+export interface LegGeometries {
   /** The vehicle's path. A hop without a known path is a straight line between its stops. */
-  getRideGeometry(
+  getLegGeometry(
     pattern: Pattern,
     boardPosition: number,
     alightPosition: number,
-  ): RideGeometry;
+  ): LegGeometry;
 }
 
 /** The path from one stop to the next. */
@@ -54,10 +54,10 @@ function measureHops(hops: Hop[]): number {
 }
 
 /** Decodes and measures each hop of the timetable once, on its first use. */
-export function createRideGeometries({
+export function createLegGeometries({
   stops,
   hopPolylines,
-}: Timetable): RideGeometries {
+}: Timetable): LegGeometries {
   const shapedHops = new Map<number, Hop>();
   const straightHops = new Map<number, Hop>();
 
@@ -78,7 +78,7 @@ export function createRideGeometries({
   }
 
   return {
-    getRideGeometry(pattern, boardPosition, alightPosition) {
+    getLegGeometry(pattern, boardPosition, alightPosition) {
       const hops: Hop[] = [];
       for (
         let position = boardPosition;

@@ -3,7 +3,7 @@ import { isBookable } from './bookingPeriod.js';
 import type { BookingRule, FlexStopTime, FlexTrip } from './types.js';
 
 /** Travel from one row of a trip to a later one. */
-export interface FlexRide {
+export interface FlexSegment {
   trip: FlexTrip;
   pickup: FlexStopTime;
   dropOff: FlexStopTime;
@@ -22,8 +22,8 @@ interface PickupQuery {
   nowSeconds: number;
 }
 
-/** Rides between two timetabled rows are left to the timetable. */
-export function listFlexRides(trip: FlexTrip): FlexRide[] {
+/** Segments between two timetabled rows are left to the timetable. */
+export function listFlexSegments(trip: FlexTrip): FlexSegment[] {
   return trip.stopTimes.flatMap((pickup, pickupIndex) =>
     trip.stopTimes
       .slice(pickupIndex + 1)
@@ -50,7 +50,7 @@ export function getFlexDuration(
 
 /** The pickup times that can still be booked and keep both ends inside their windows; null if there are none. */
 export function findPickupWindow(
-  { trip, pickup, dropOff, bookingRule: rule }: FlexRide,
+  { trip, pickup, dropOff, bookingRule: rule }: FlexSegment,
   { serviceDay, durationSeconds, nowSeconds }: PickupQuery,
 ): StartWindow | null {
   if (!isServiceActive(trip.service, serviceDay)) {

@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { decodePolyline } from '../../../../geometry/polyline.js';
-import { createRideGeometries } from '../rideGeometry.js';
+import { createLegGeometries } from '../legGeometry.js';
 import { compileFiles } from './compileFiles.js';
 
-describe('getRideGeometry', () => {
+describe('getLegGeometry', () => {
   const shapeHeader = 'shape_id,shape_pt_lat,shape_pt_lon,shape_pt_sequence';
   const shapedTrip = 'route_id,service_id,trip_id,shape_id\nL1,S,T1,path';
 
   function formatGeometry(timetable, boardPosition, alightPosition) {
-    const { geometry } = createRideGeometries(timetable).getRideGeometry(
+    const { geometry } = createLegGeometries(timetable).getLegGeometry(
       timetable.patterns[0],
       boardPosition,
       alightPosition,
@@ -63,10 +63,10 @@ describe('getRideGeometry', () => {
     );
   });
 
-  it('measures the ride along its path', async () => {
+  it('measures the leg along its path', async () => {
     const timetable = await compileFiles({});
 
-    const { distanceMeters } = createRideGeometries(timetable).getRideGeometry(
+    const { distanceMeters } = createLegGeometries(timetable).getLegGeometry(
       timetable.patterns[0],
       0,
       2,
