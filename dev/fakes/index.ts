@@ -4,5 +4,9 @@ export {
   updateFakeDevice,
 } from './device';
 export { listDeviceEvents } from './deviceLog';
-export { pressLatestNotification } from './notifications';
+export { countPositionWatchers } from './location';
+export {
+  listScheduledNotifications,
+  pressLatestNotification,
+} from './notifications';
 export { createFakeServices } from './services';

@@ -1,5 +1,4 @@
 import type {
-  LocationService,
   PermissionService,
   ScreenReaderService,
   Services,
@@ -12,6 +11,7 @@ import { createFakeDatabase } from './database';
 import { setFakePermission, useFakeDeviceStore } from './device';
 import { logDeviceEvent } from './deviceLog';
 import { FakeDateTimePicker, FakeMapView } from './FakeViews';
+import { fakeLocation } from './location';
 import { fakeNotifications } from './notifications';
 import { createFakePushGateway } from './pushGateway';
 import { createFakeSecureStorage } from './secureStorage';
@@ -26,17 +26,6 @@ const fakePermissions: PermissionService = {
     return fakePermissions.getStatus(name);
   },
   openSettings: async () => logDeviceEvent('link', 'app-settings:'),
-};
-
-const fakeLocation: LocationService = {
-  async getCurrentPosition() {
-    const { permissions, position } = useFakeDeviceStore.getState();
-
-    if (permissions.location !== 'granted' || !position) {
-      throw new Error('Location is denied or switched off');
-    }
-    return position;
-  },
 };
 
 const fakeScreenReader: ScreenReaderService = {

@@ -4,6 +4,7 @@ import { createPushGateway } from '../../src/services/pushGateway';
 import { createFakeServices } from '../fakes';
 import { createFakeDatabase } from '../fakes/database';
 import { createDevBillingClient } from '../fakes/devBilling';
+import { deliverDueNotifications } from '../fakes/notifications';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserMapView } from './map/BrowserMapView';
 import { apiBaseUrl, controlApiUrl } from './serverUrls';
@@ -34,6 +35,9 @@ function createStoredDatabase(): SqlDatabase {
 }
 
 export function createPreviewServices(): Services {
+  // Resumes the notifications that were scheduled before a reload.
+  setTimeout(deliverDueNotifications);
+
   return createFakeServices({
     apiBaseUrl,
     MapView: props => (

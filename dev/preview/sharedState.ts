@@ -2,6 +2,7 @@ import { create, type StoreApi } from 'zustand';
 import type { FakePaymentOutcome } from '../fakes/billing';
 import { updateFakeDevice, useFakeDeviceStore } from '../fakes/device';
 import { useDeviceLogStore } from '../fakes/deviceLog';
+import { useFakeScheduleStore } from '../fakes/notifications';
 
 interface PreviewSettings {
   /** The phone's time minus the server's. */
@@ -35,6 +36,7 @@ export function connectSharedState(): void {
   syncWithLocalStorage('preview.clock', useServerClockStore);
   syncWithLocalStorage('preview.device', useFakeDeviceStore);
   syncWithLocalStorage('preview.log', useDeviceLogStore);
+  syncWithLocalStorage('preview.schedule', useFakeScheduleStore);
   syncWithLocalStorage('preview.settings', usePreviewStore);
 }
 

@@ -12,7 +12,10 @@ import { useFakeBillingStore } from '../fakes/billing';
 import { installAirplaneMode } from '../fakes/connectivity';
 import { useFakeDeviceStore } from '../fakes/device';
 import { useDeviceLogStore } from '../fakes/deviceLog';
-import { useFakeNotificationStore } from '../fakes/notifications';
+import {
+  useFakeNotificationStore,
+  useFakeScheduleStore,
+} from '../fakes/notifications';
 import { loadRegionFixture } from '../fakes/region';
 import { FIXTURE_NOW } from '../fixtures/time';
 import { resetApiMocks } from './apiMocks';
@@ -33,6 +36,7 @@ beforeEach(async () => {
   resetStore(useFakeDeviceStore);
   resetStore(useDeviceLogStore);
   resetStore(useFakeNotificationStore);
+  resetStore(useFakeScheduleStore);
   await AsyncStorage.clear();
   await i18n.changeLanguage(DEFAULT_LANGUAGE);
 

@@ -15,9 +15,22 @@ export interface PermissionService {
   openSettings(): Promise<void>;
 }
 
+export interface PositionFix extends Coordinate {
+  /** The radius that holds the true position with a probability of 68 %. */
+  accuracyMeters: number;
+  /** When it was measured, in the app's time (store/clock). */
+  timeMs: number;
+}
+
 export interface LocationService {
   /** Never prompts. Rejects when location is denied, switched off or timed out. */
   getCurrentPosition(): Promise<Coordinate>;
+  /**
+   * For guidance only. Reports about one fix a second, also at rest, and nothing while location
+   * is denied or unavailable. Never prompts: call it in the foreground, and again after a grant.
+   * In the background, Android reports fixes only during `NotificationService.showOngoing`.
+   */
+  watchPosition(listener: (fix: PositionFix) => void): Unsubscribe;
 }
 
 export interface SpeechOptions {
@@ -44,9 +57,26 @@ export interface LocalNotification {
 }
 
 export interface NotificationService {
+  /** Replaces the displayed notification with the same id, and leaves a scheduled one. */
   display(notification: LocalNotification): Promise<void>;
   /** Removes the notifications that are on display. */
   dismissAll(): Promise<void>;
+  /**
+   * The system displays it at `timeMs`, in the app's time, even if the app is closed. Replaces the
+   * scheduled notification with the same id. A past `timeMs` displays it at once. iOS keeps 64.
+   */
+  schedule(notification: LocalNotification, timeMs: number): Promise<void>;
+  /** Cancels a scheduled notification, and leaves a displayed one. An unknown id is ignored. */
+  cancel(id: string): Promise<void>;
+  /** The ids that are scheduled and not yet displayed, including those of earlier launches. */
+  listScheduledIds(): Promise<string[]>;
+  /**
+   * Shows or updates the silent notification of Android's foreground service, which keeps position
+   * watching and timers running in the background. The first call must be made in the foreground.
+   * Does nothing on iOS or without the location permission.
+   */
+  showOngoing(content: Omit<LocalNotification, 'id'>): Promise<void>;
+  hideOngoing(): Promise<void>;
   /** The URL of the notification whose press launched the app, if any. */
   getInitialUrl(): Promise<string | null>;
   onPress(listener: (url: string) => void): Unsubscribe;
@@ -63,7 +93,9 @@ export interface DisplayService {
   setFullBrightness(isEnabled: boolean): Promise<void>;
 }
 
-export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
+/** `alert` is a long vibration that also plays in the background. The others need the foreground. */
+export type HapticEffect =
+  'selection' | 'impact' | 'success' | 'error' | 'alert';
 
 export interface HapticsService {
   play(effect: HapticEffect): void;

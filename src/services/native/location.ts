@@ -6,7 +6,7 @@ import Geolocation, {
 import { Platform } from 'react-native';
 import { check, PERMISSIONS } from 'react-native-permissions';
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
-import { getDeviceTimeMs } from '../../store/clock';
+import { correctDeviceTimeMs, getDeviceTimeMs } from '../../store/clock';
 import type { LocationService } from '../interfaces';
 
 const TIMEOUT_ERROR_CODE = 3;
@@ -29,6 +29,13 @@ const NETWORK_OPTIONS: GeolocationOptions = {
 const APPROXIMATE_OPTIONS: GeolocationOptions = {
   ...NETWORK_OPTIONS,
   maximumAge: 20 * MINUTE_MS,
+};
+
+const WATCH_OPTIONS: GeolocationOptions = {
+  enableHighAccuracy: true,
+  distanceFilter: 0,
+  interval: SECOND_MS,
+  maximumAge: 0,
 };
 
 function requestFix(options: GeolocationOptions): Promise<GeolocationResponse> {
@@ -75,6 +82,20 @@ export function createLocation(): LocationService {
         lat: previousFix.coords.latitude,
         lon: previousFix.coords.longitude,
       };
+    },
+    watchPosition(listener) {
+      const watchId = Geolocation.watchPosition(
+        ({ coords, timestamp }) =>
+          listener({
+            lat: coords.latitude,
+            lon: coords.longitude,
+            accuracyMeters: coords.accuracy,
+            timeMs: correctDeviceTimeMs(timestamp),
+          }),
+        undefined,
+        WATCH_OPTIONS,
+      );
+      return () => Geolocation.clearWatch(watchId);
     },
   };
 }

@@ -2,11 +2,13 @@ import notifee, {
   AndroidImportance,
   AndroidStyle,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
+import { getClockOffsetMs } from '../../store/clock';
 import { lightTheme } from '../../theme';
 import type { LocalNotification, NotificationService } from '../interfaces';
 
@@ -37,8 +39,38 @@ export function createNotifications(): NotificationService {
   notifee.onBackgroundEvent(handleEvent);
 
   return {
-    display: Platform.OS === 'ios' ? displayOnIos : displayOnAndroid,
     dismissAll: () => notifee.cancelDisplayedNotifications(),
+    async display(notification) {
+      await notifee.displayNotification(await buildNotification(notification));
+    },
+    async schedule(notification, timeMs) {
+      await notifee.createTriggerNotification(
+        await buildNotification(notification),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: timeMs + getClockOffsetMs(),
+        },
+      );
+    },
+    cancel: id => notifee.cancelTriggerNotification(id),
+    listScheduledIds: () => notifee.getTriggerNotificationIds(),
+    async showOngoing(content) {
+      if (Platform.OS === 'android') {
+        const notification = await buildForAndroid({
+          ...content,
+          id: 'ongoing',
+        });
+        await notifee.displayNotification({
+          ...notification,
+          android: {
+            ...notification.android,
+            ongoing: true,
+            onlyAlertOnce: true,
+          },
+        });
+      }
+    },
+    hideOngoing: () => notifee.cancelDisplayedNotification('ongoing'),
     getInitialUrl,
     onPress(listener) {
       pressListeners.add(listener);
@@ -52,23 +84,21 @@ function getUrl(notification: Notification | undefined): string | null {
   return typeof url === 'string' ? url : null;
 }
 
-async function displayOnIos({
-  url,
-  ...content
-}: LocalNotification): Promise<void> {
-  await notifee.displayNotification({
-    ...content,
-    data: { url },
-    ios: { sound: 'default' },
-  });
+async function buildNotification(
+  notification: LocalNotification,
+): Promise<Notification> {
+  const { url, ...content } = notification;
+  return Platform.OS === 'ios'
+    ? { ...content, data: { url }, ios: { sound: 'default' } }
+    : buildForAndroid(notification);
 }
 
-async function displayOnAndroid({
+async function buildForAndroid({
   id,
   title,
   body,
   url,
-}: LocalNotification): Promise<void> {
+}: LocalNotification): Promise<Notification> {
   // Creating the channel again only renames it, which follows a change of language.
   const channelId = await notifee.createChannel({
     id: 'alerts',
@@ -77,7 +107,7 @@ async function displayOnAndroid({
     sound: 'default',
   });
 
-  await notifee.displayNotification({
+  return {
     id,
     title: escapeHtml(title),
     body: escapeHtml(body),
@@ -91,7 +121,7 @@ async function displayOnAndroid({
         style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
       }),
     },
-  });
+  };
 }
 
 /** Notifee parses Android titles and bodies as HTML. */
