@@ -56,6 +56,24 @@ function applyIcon(
   return { ...target, icon };
 }
 
+/** An undefined `schedule` leaves `target` unchanged. */
+function applySchedule(
+  target: FavouriteTarget,
+  schedule: FavouriteUpdate['schedule'],
+): FavouriteTarget {
+  if (schedule === undefined) {
+    return target;
+  }
+  if (target.kind !== 'journey') {
+    throw new HttpProblem(
+      422,
+      'schedule_requires_journey',
+      `schedule needs a favourite of kind journey, got ${target.kind}`,
+    );
+  }
+  return { ...target, schedule };
+}
+
 function assertInsertable(rows: FavouriteRow[], id: string | undefined): void {
   if (rows.some(row => row.id === id)) {
     throw new HttpProblem(
@@ -131,7 +149,7 @@ export function updateFavourite(
   database: Database,
   userId: string,
   id: string,
-  { icon, ...columns }: FavouriteUpdate,
+  { icon, schedule, ...columns }: FavouriteUpdate,
 ): Promise<FavouriteRow> {
   return database.transaction(async transaction => {
     await lockUser(transaction, userId);
@@ -145,7 +163,8 @@ export function updateFavourite(
     }
     assertAlertAllowed(row.target, columns.alertOn);
 
-    const update = { ...columns, target: applyIcon(row.target, icon) };
+    const target = applySchedule(applyIcon(row.target, icon), schedule);
+    const update = { ...columns, target };
     await transaction
       .update(favourites)
       .set(update)

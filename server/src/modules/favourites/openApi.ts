@@ -71,6 +71,7 @@ export const favouritesPaths: ZodOpenApiPathsObject = {
           'favourite_not_found',
           'alert_requires_line',
           'icon_requires_place',
+          'schedule_requires_journey',
         ),
       },
     },

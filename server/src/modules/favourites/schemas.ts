@@ -11,6 +11,10 @@ import { lineSchema, stopSchema } from '../stops/schemas.js';
 export const MAX_FAVOURITE_COUNT = 100;
 const MAX_TEXT_LENGTH = 300;
 
+function areDistinct(values: unknown[]): boolean {
+  return new Set(values).size === values.length;
+}
+
 // PostgreSQL returns a uuid in lower case, and ids are compared as strings.
 const favouriteIdSchema = z.uuid().toLowerCase();
 const textSchema = createTextSchema(1, MAX_TEXT_LENGTH);
@@ -50,6 +54,20 @@ const lineTargetSchema = z.object({
   refId: feedScopedIdSchema,
 });
 
+const journeyScheduleSchema = z
+  .object({
+    weekdays: z
+      .array(z.int().min(1).max(7))
+      .min(1)
+      .refine(areDistinct, 'must be distinct')
+      .meta({ description: 'ISO 8601: 1 is Monday and 7 is Sunday.' }),
+    kind: z.enum(['arriveBy', 'departAt']),
+    time: z.iso
+      .time({ precision: -1 })
+      .meta({ description: "HH:mm in the region's time zone." }),
+  })
+  .meta({ id: 'JourneySchedule' });
+
 const journeyTargetSchema = z.object({
   kind: z.literal('journey'),
   journeyQuery: z.object({
@@ -63,6 +81,9 @@ const journeyTargetSchema = z.object({
     stepFree: z.boolean(),
     hasOwnBike: z.boolean(),
   }),
+  schedule: journeyScheduleSchema
+    .nullish()
+    .meta({ description: 'Null or absent unless the journey is a commute.' }),
 });
 
 const creationShape = {
@@ -121,11 +142,12 @@ export const favouriteUpdateSchema = z
     label: textSchema,
     alertOn: z.boolean(),
     icon: placeIconSchema.nullable(),
+    schedule: journeyScheduleSchema.nullable(),
   })
   .partial()
   .refine(
     update => Object.keys(update).length > 0,
-    'label, alertOn or icon is required',
+    'label, alertOn, icon or schedule is required',
   )
   .meta({ id: 'FavouriteUpdate', minProperties: 1 });
 
@@ -134,7 +156,7 @@ export const favouriteOrderSchema = z
     ids: z
       .array(favouriteIdSchema)
       .max(MAX_FAVOURITE_COUNT)
-      .refine(ids => new Set(ids).size === ids.length, 'must be distinct'),
+      .refine(areDistinct, 'must be distinct'),
   })
   .meta({
     id: 'FavouriteOrder',

@@ -14,7 +14,7 @@ function getEndpointKey(endpoint: Endpoint): string {
   return endpoint.kind === 'place' ? getCoordinateKey(endpoint) : endpoint.kind;
 }
 
-/** Equal for two targets that are the same favourite. Names take no part. */
+/** Equal for two targets that are the same favourite. Names and schedules take no part. */
 export function getTargetKey(target: FavouriteTarget): string {
   switch (target.kind) {
     case 'stop':

@@ -17,8 +17,8 @@ export function toFavouriteCreation(
       return { ...sharedFields, kind, name, locality, lat, lon, icon };
     }
     case 'journey': {
-      const { kind, journeyQuery } = favourite;
-      return { ...sharedFields, kind, journeyQuery };
+      const { kind, journeyQuery, schedule } = favourite;
+      return { ...sharedFields, kind, journeyQuery, schedule };
     }
   }
 }

@@ -95,6 +95,77 @@ describe('PATCH /favourites/:id', () => {
   });
 });
 
+describe('the schedule of a journey', () => {
+  const schedule = { weekdays: [1, 2, 5], kind: 'arriveBy', time: '08:45' };
+  const journeyFixture = {
+    kind: 'journey',
+    label: 'Work',
+    journeyQuery: {
+      origin: { kind: 'currentPosition' },
+      destination: {
+        kind: 'place',
+        name: 'Technolac',
+        locality: null,
+        lat: 45.64,
+        lon: 5.87,
+      },
+      modes: null,
+      stepFree: false,
+      hasOwnBike: false,
+    },
+  };
+
+  it.each([
+    [{ label: 'Office' }, schedule],
+    [
+      { schedule: { ...schedule, time: '00:05' } },
+      { ...schedule, time: '00:05' },
+    ],
+    [{ schedule: null }, null],
+  ])('after the update %j is %j', async (update, expectedSchedule) => {
+    const user = await createFavouritesClient(database);
+    const { body: journey } = await user.createFavourite({
+      ...journeyFixture,
+      schedule,
+    });
+
+    await user.updateFavourite(journey.id, update).expect(200);
+
+    expect(await user.listFavourites()).toMatchObject([
+      { schedule: expectedSchedule },
+    ]);
+  });
+
+  it.each([
+    { weekdays: [] },
+    { weekdays: [0] },
+    { weekdays: [1, 1] },
+    { time: '24:00' },
+    { time: '8:45' },
+    { time: '08:45:00' },
+  ])('is rejected with %j', async fields => {
+    const user = await createFavouritesClient(database);
+
+    await user
+      .createFavourite({
+        ...journeyFixture,
+        schedule: { ...schedule, ...fields },
+      })
+      .expect(400);
+  });
+
+  it('is rejected for a line', async () => {
+    const { user, ids } = await createUserWithLines();
+
+    const { body } = await user.updateFavourite(ids.A, { schedule });
+
+    expect(body).toMatchObject({
+      status: 422,
+      code: 'schedule_requires_journey',
+    });
+  });
+});
+
 describe('DELETE /favourites/:id', () => {
   it('leaves no gap in the order', async () => {
     const { user, ids } = await createUserWithLines();
