@@ -70,14 +70,18 @@ export const settingsSchema = z
   })
   .meta({ id: 'Settings' });
 
+const changeTimeSchema = z.iso.datetime({ offset: true }).nullish();
+
 export const settingsUpdateSchema = preferencesSchema
   .partial()
   .extend({
     changedAt: z
-      .partialRecord(
-        preferencesSchema.keyof(),
-        z.iso.datetime({ offset: true }).nullable(),
-      )
+      .object({
+        stepFreeDefault: changeTimeSchema,
+        speechRate: changeTimeSchema,
+        alertsEnabled: changeTimeSchema,
+        language: changeTimeSchema,
+      })
       .optional()
       .meta({
         description:
