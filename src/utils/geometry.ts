@@ -7,11 +7,19 @@ const METERS_PER_LATITUDE_DEGREE = 111_195;
 export const TILE_SIZE = 256;
 
 /** An equirectangular approximation, for distances within a region. */
+export function getDisplacement(
+  from: Coordinate,
+  to: Coordinate,
+): { northMeters: number; eastMeters: number } {
+  return {
+    northMeters: (to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE,
+    eastMeters: (to.lon - from.lon) * getMetersPerLongitudeDegree(from),
+  };
+}
+
 export function getDistanceMeters(from: Coordinate, to: Coordinate): number {
-  return Math.hypot(
-    (to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE,
-    (to.lon - from.lon) * getMetersPerLongitudeDegree(from),
-  );
+  const { northMeters, eastMeters } = getDisplacement(from, to);
+  return Math.hypot(northMeters, eastMeters);
 }
 
 /** The distance on screen, on a Web Mercator map at `zoom`. */

@@ -72,6 +72,9 @@ const intermediateStopSchema = z
     name: z.string(),
     lat: z.number(),
     lon: z.number(),
+    offsetMeters: z
+      .int()
+      .meta({ description: "Along the leg's geometry, from its start." }),
     arriveAt: instantSchema,
     cancelled: z.boolean(),
   })

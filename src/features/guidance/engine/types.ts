@@ -25,8 +25,8 @@ export interface Track extends LegOffset {
   speedMetersPerSecond: number;
   /** False at the start of a leg, until the user is seen to move along it. */
   isUnderway: boolean;
-  /** When `legKey` or `isUnderway` last changed. */
-  changedAtMs: number;
+  /** When the user reached the leg. */
+  enteredAtMs: number;
   /** `from.stopId` of the leg, which a platform change replaces. */
   fromStopId: string | null;
   hypotheses: Hypothesis[];

@@ -34,15 +34,16 @@ import { countClockMinutes } from './clockMinutes.js';
 function getLegPath(
   context: RequestContext,
   leg: TimedLeg,
-): Pick<Leg, 'geometry' | 'distanceMeters' | 'steps'> {
+): Pick<Leg, 'geometry' | 'distanceMeters' | 'steps'> & {
+  stopOffsetsMeters?: number[];
+} {
   if (leg.kind === 'transit') {
-    const { geometry, distanceMeters } =
-      context.network.legGeometries.getLegGeometry(
-        leg.run.pattern,
-        leg.boardPosition,
-        leg.alightPosition,
-      );
-    return { geometry, distanceMeters, steps: [] };
+    const legGeometry = context.network.legGeometries.getLegGeometry(
+      leg.run.pattern,
+      leg.boardPosition,
+      leg.alightPosition,
+    );
+    return { ...legGeometry, steps: [] };
   }
 
   const profile = getStreetProfile(context, leg.kind);
@@ -124,11 +125,17 @@ export function describeLeg(
   fare: LegFare,
 ): Leg {
   const leg = legs[legIndex];
-  const { geometry, distanceMeters, steps } = getLegPath(context, leg);
+  const {
+    geometry,
+    distanceMeters,
+    steps,
+    stopOffsetsMeters = [],
+  } = getLegPath(context, leg);
   const { lineId, line, delayMin, trip } = describeTrip(
     context,
     leg,
     legs.at(legIndex + 1),
+    stopOffsetsMeters,
   );
 
   return {

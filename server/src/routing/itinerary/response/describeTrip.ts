@@ -20,6 +20,7 @@ type TripFields = Pick<Leg, 'lineId' | 'line' | 'delayMin' | 'trip'>;
 function describeTimetabledTrip(
   leg: TimedLeg<TransitLeg>,
   nextLeg: TimedLeg | undefined,
+  stopOffsetsMeters: number[],
 ): TripFields {
   const { run, staysAboard } = leg;
   const boarding = getBoardingCall(leg);
@@ -61,6 +62,7 @@ function describeTimetabledTrip(
           name: stop.name,
           lat: stop.lat,
           lon: stop.lon,
+          offsetMeters: stopOffsetsMeters[index],
           arriveAt: formatInstant(arrivalSeconds + shiftSeconds),
           cancelled: run.isSkippedAt(
             leg.boardPosition + 1 + index,
@@ -107,10 +109,11 @@ export function describeTrip(
   context: RequestContext,
   leg: TimedLeg,
   nextLeg: TimedLeg | undefined,
+  stopOffsetsMeters: number[],
 ): TripFields {
   switch (leg.kind) {
     case 'transit':
-      return describeTimetabledTrip(leg, nextLeg);
+      return describeTimetabledTrip(leg, nextLeg, stopOffsetsMeters);
     case 'flex':
       return describeFlexTrip(context, leg);
     default:

@@ -9,7 +9,6 @@ import {
   type EncodedSegment,
   joinSegments,
 } from '../../../geometry/polyline.js';
-import { sumBy } from '../../../utils/aggregates.js';
 import { getOrCreate } from '../../../utils/collections.js';
 import type { Pattern, PatternStop, Timetable } from './types.js';
 
@@ -17,6 +16,8 @@ export interface LegGeometry {
   /** An encoded polyline. */
   geometry: string;
   distanceMeters: number;
+  /** The distance from the boarding stop to each later stop. */
+  stopOffsetsMeters: number[];
 }
 
 export interface LegGeometries {
@@ -45,12 +46,15 @@ function createHop(path: Coordinate[]): Hop {
 }
 
 /** Includes the gaps between hops, as where a shape passes beside a stop. */
-function measureHops(hops: Hop[]): number {
-  let lengthMeters = sumBy(hops, hop => hop.lengthMeters);
-  for (let index = 1; index < hops.length; index++) {
-    lengthMeters += getDistanceMeters(hops[index - 1].end, hops[index].start);
-  }
-  return lengthMeters;
+function listHopEndOffsets(hops: Hop[]): number[] {
+  let offsetMeters = 0;
+
+  return hops.map((hop, index) => {
+    const gapMeters =
+      index > 0 ? getDistanceMeters(hops[index - 1].end, hop.start) : 0;
+    offsetMeters += gapMeters + hop.lengthMeters;
+    return Math.round(offsetMeters);
+  });
 }
 
 /** Decodes and measures each hop of the timetable once, on its first use. */
@@ -88,9 +92,11 @@ export function createLegGeometries({
         hops.push(getHop(pattern.stops[position], pattern.stops[position + 1]));
       }
 
+      const stopOffsetsMeters = listHopEndOffsets(hops);
       return {
         geometry: joinSegments(hops),
-        distanceMeters: Math.round(measureHops(hops)),
+        distanceMeters: stopOffsetsMeters.at(-1) ?? 0,
+        stopOffsetsMeters,
       };
     },
   };
