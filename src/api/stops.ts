@@ -19,10 +19,11 @@ export async function fetchNearbyStops(
 export async function fetchDepartures(
   stopId: string,
   limit: number,
+  dateTime?: string,
 ): Promise<Schemas['DepartureList']> {
   const response = await publicClient.get<Schemas['DepartureList']>(
     `/stops/${encodeURIComponent(stopId)}/departures`,
-    { params: { limit } },
+    { params: { limit, dateTime } },
   );
   return response.data;
 }

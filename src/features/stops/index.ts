@@ -10,7 +10,10 @@ export {
 export { StopTimetableScreen } from './screens/StopTimetableScreen';
 export { buildDepartureSpeech } from './utils/boardLabels';
 export type { DepartureBoard } from './utils/departureBoard';
-export { DEPARTURE_POLL_INTERVAL_MS } from './utils/departureRules';
+export {
+  DEPARTURE_POLL_INTERVAL_MS,
+  getDepartureTiming,
+} from './utils/departureRules';
 export { formatLineName } from './utils/lineNames';
 export { buildStopLabel } from './utils/stopLabels';
 export { createNearbyBoard, readStoredBoard } from './utils/storedBoards';
