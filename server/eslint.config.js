@@ -1,8 +1,29 @@
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { noImportCycle } from './eslint/noImportCycle.js';
 
 const TEST_FILES = ['**/__tests__/**', 'test/**'];
+
+/** The directories of src/. Each may import only those after it; the entries may import all. */
+const LAYERS = [
+  'modules',
+  'runtime',
+  'live',
+  'dataset',
+  'mail',
+  'http',
+  'db',
+  'geocoding',
+  'routing',
+  'region',
+  'feeds',
+  'model',
+  'geometry',
+  'utils',
+];
+
+const ENTRIES = 'cli/|(main|server|app|config|metrics|openApiDocument)\\.js';
 
 const developmentImports = {
   group: ['**/dev/**', '**/bench/**', '**/test/**'],
@@ -10,14 +31,8 @@ const developmentImports = {
 };
 
 const infrastructureImports = {
-  group: ['express', 'pg', 'drizzle-orm', '**/db/**', '**/http/**'],
-  message: 'feeds/ and routing/ must not depend on HTTP or the database.',
-};
-
-const moduleImports = {
-  group: ['**/modules/**'],
-  allowTypeImports: true,
-  message: 'feeds/ and routing/ may import only types from modules/.',
+  group: ['express', 'pg', 'drizzle-orm'],
+  message: 'Directories below db/ must not depend on HTTP or the database.',
 };
 
 const namedZodImport = {
@@ -27,6 +42,24 @@ const namedZodImport = {
     "Use `import * as z from 'zod'`, from which the build can drop unused code.",
 };
 
+function createLayerConfig(layer, layerIndex) {
+  const upperLayers = LAYERS.slice(0, layerIndex).map(name => `${name}/`);
+  const upwardImports = {
+    regex: `^(\\.\\./)+(${[ENTRIES, ...upperLayers].join('|')})`,
+    message: `${layer}/ may import only the layers below it: see docs/architecture.md.`,
+  };
+  const patterns = [developmentImports, upwardImports];
+  if (layerIndex > LAYERS.indexOf('db')) {
+    patterns.push(infrastructureImports);
+  }
+
+  return {
+    files: [`src/${layer}/**/*.ts`],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
 export default defineConfig(
   globalIgnores(['proto/', 'dist', '.output']),
   js.configs.recommended,
@@ -35,9 +68,11 @@ export default defineConfig(
     languageOptions: {
       parserOptions: { tsconfigRootDir: import.meta.dirname },
     },
+    plugins: { local: { rules: { 'no-import-cycle': noImportCycle } } },
     rules: {
       curly: 'error',
       eqeqeq: 'error',
+      'local/no-import-cycle': 'error',
       'no-nested-ternary': 'error',
       'no-restricted-syntax': ['error', namedZodImport],
       '@typescript-eslint/no-unused-vars': [
@@ -63,16 +98,5 @@ export default defineConfig(
       'no-restricted-imports': ['error', { patterns: [developmentImports] }],
     },
   },
-  {
-    files: ['src/{feeds,routing}/**/*.ts'],
-    ignores: TEST_FILES,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [developmentImports, infrastructureImports, moduleImports],
-        },
-      ],
-    },
-  },
+  LAYERS.map(createLayerConfig),
 );

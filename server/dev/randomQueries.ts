@@ -1,5 +1,5 @@
 import type { Coordinate } from '../src/geometry/coordinate.js';
-import type { PlanQuery } from '../src/modules/plan/schemas.js';
+import type { PlanQuery } from '../src/model/itinerary.js';
 import type { Random } from './sample-region/random.js';
 
 type TripQuery = Required<

@@ -3,7 +3,7 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { listFeedValidities } from './dataset/feedValidity.js';
 import type { DatabaseMonitor } from './db/databaseMonitor.js';
 import { getRoutePattern } from './http/requestLogger.js';
-import type { LiveFeedHealth } from './modules/health/schemas.js';
+import type { LiveFeedHealth } from './live/liveFeeds.js';
 import type { ActiveRegion } from './runtime/activeRegion.js';
 
 export interface Metrics {

@@ -13,7 +13,7 @@ import { createMetrics } from './metrics.js';
 import { findSession } from './modules/auth/sessions.js';
 import { registerSigningKey } from './modules/tickets/ticketKeys.js';
 import { createActiveRegion } from './runtime/activeRegion.js';
-import { deleteExpiredRows } from './runtime/expiredRows.js';
+import { deleteExpiredRows } from './modules/expiredRows.js';
 import { runPeriodically } from './runtime/periodicTask.js';
 
 export interface ServerDependencies extends Pick<

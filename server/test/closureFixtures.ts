@@ -1,7 +1,7 @@
 import { transit_realtime } from '#gtfs-realtime';
 import { parseAlerts } from '../src/feeds/gtfs-realtime/alerts.js';
-import { applyClosures } from '../src/modules/alerts/applyClosures.js';
-import { resolveAlerts } from '../src/modules/alerts/resolveAlerts.js';
+import { applyClosures } from '../src/routing/transit/alerts/applyClosures.js';
+import { resolveAlerts } from '../src/routing/transit/alerts/resolveAlerts.js';
 import { parseClockTime, TEST_FEED_ID } from './textTimetable.js';
 
 const { FeedMessage } = transit_realtime;

@@ -1,4 +1,4 @@
-import { buildStreetGraph } from '../src/routing/street/buildStreetGraph.js';
+import { buildStreetGraph } from '../src/routing/street/build/buildStreetGraph.js';
 import { createStreetRouter } from '../src/routing/street/streetRouter.js';
 import { buildTerritoryData } from '../src/routing/territory/territory.js';
 import { computeTransfers } from '../src/routing/transit/transfers/computeTransfers.js';

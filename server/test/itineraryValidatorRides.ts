@@ -4,7 +4,7 @@ import {
   getServiceDayStart,
   isServiceActive,
   parseServiceDay,
-} from '../src/feeds/gtfs/serviceDay.js';
+} from '../src/model/serviceDay.js';
 
 export function parseSeconds(instant: string | Date) {
   return Math.floor(new Date(instant).getTime() / 1000);

@@ -4,7 +4,7 @@ import {
   getDistanceMeters,
 } from '../src/geometry/coordinate.js';
 import { createProjection, unprojectPoint } from '../src/geometry/planar.js';
-import { buildStreetGraph } from '../src/routing/street/buildStreetGraph.js';
+import { buildStreetGraph } from '../src/routing/street/build/buildStreetGraph.js';
 import { createStreetRouter } from '../src/routing/street/streetRouter.js';
 import type { StreetProfile } from '../src/routing/street/types.js';
 

@@ -3,7 +3,7 @@ import {
   parseGtfsTime,
   parseServiceDay,
   SECONDS_PER_DAY,
-} from '../src/feeds/gtfs/serviceDay.js';
+} from '../src/model/serviceDay.js';
 import { compileTimetable } from '../src/routing/transit/timetable/compileTimetable.js';
 
 export const TEST_FEED_ID = 't';

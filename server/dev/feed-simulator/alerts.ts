@@ -1,6 +1,6 @@
 import type { transit_realtime } from '#gtfs-realtime';
 import type { DateTime } from 'luxon';
-import type { Language } from '../../src/language.js';
+import type { Language } from '../../src/model/language.js';
 import { createSlug } from '../sample-region/slug.js';
 import { toLocalTime } from '../sample-region/transit/calendar.js';
 import { Alert, toEpochSeconds, type FeedEntity } from './feedMessage.js';

@@ -1,6 +1,6 @@
 import { findLandmarkCategory } from '../../src/feeds/osm/landmarkCategories.js';
 import type { OsmTags } from '../../src/feeds/osm/types.js';
-import type { PlaceCategory } from '../../src/geocoding/types.js';
+import type { PlaceCategory } from '../../src/model/place.js';
 
 /** The first rule whose pattern matches the tag's value wins. */
 type Rule<Result> = [key: string, pattern: RegExp, result: Result];

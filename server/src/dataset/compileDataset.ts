@@ -8,7 +8,7 @@ import {
 import { createGeocoder } from '../geocoding/geocoder.js';
 import { readSource } from '../region/localSources.js';
 import { readRegionFile } from '../region/readRegionFile.js';
-import { buildStreetGraph } from '../routing/street/buildStreetGraph.js';
+import { buildStreetGraph } from '../routing/street/build/buildStreetGraph.js';
 import { createStreetRouter } from '../routing/street/streetRouter.js';
 import {
   buildTerritoryData,

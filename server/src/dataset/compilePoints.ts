@@ -13,7 +13,7 @@ import {
   type AreaPredicate,
   type Coordinate,
 } from '../geometry/coordinate.js';
-import type { StaticPoi } from '../modules/pois/poiService.js';
+import type { StaticPoi } from '../model/poi.js';
 import { readSource } from '../region/localSources.js';
 import type { Region } from '../region/regionSchema.js';
 import type { StopGroup } from '../routing/transit/timetable/types.js';

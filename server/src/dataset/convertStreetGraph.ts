@@ -1,4 +1,4 @@
-import { buildWheelchairNetwork } from '../routing/street/buildWheelchairNetwork.js';
+import { buildWheelchairNetwork } from '../routing/street/build/buildWheelchairNetwork.js';
 import { encodeObstacleKind } from '../routing/street/obstacles.js';
 import {
   countNodeArcs,
@@ -9,7 +9,8 @@ import {
   type StreetGeometry,
   type StreetGraph,
 } from '../routing/street/streetGraph.js';
-import type { ObstacleKind, StreetProfile } from '../routing/street/types.js';
+import type { ObstacleKind } from '../model/directions.js';
+import type { StreetProfile } from '../routing/street/types.js';
 
 /** Its wheelchair network has only the main component. */
 export interface StreetGraphVersion1 extends StreetGeometry {

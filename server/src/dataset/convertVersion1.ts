@@ -1,6 +1,6 @@
 import { addDistantPlaces } from '../geocoding/buildPlaceIndex.js';
 import type { PlaceIndex } from '../geocoding/placeIndex.js';
-import type { Place } from '../modules/places/schemas.js';
+import type { Place } from '../model/place.js';
 import { createStreetRouter } from '../routing/street/streetRouter.js';
 import { createTerritory } from '../routing/territory/territory.js';
 import { linkPatterns } from '../routing/transit/timetable/continuations.js';

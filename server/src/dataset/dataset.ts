@@ -1,6 +1,6 @@
 import type { CarpoolStop } from '../feeds/points/carpoolStops.js';
 import type { PlaceIndex } from '../geocoding/placeIndex.js';
-import type { StaticPoi } from '../modules/pois/poiService.js';
+import type { StaticPoi } from '../model/poi.js';
 import type { Region } from '../region/regionSchema.js';
 import type { PlannerData } from '../routing/itinerary/types.js';
 

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import type { Database } from '../db/database.js';
-import { formatServiceDay } from '../feeds/gtfs/serviceDay.js';
+import { formatServiceDay } from '../model/serviceDay.js';
 import { InputError } from '../InputError.js';
 import { findLastServiceDay } from '../routing/transit/timetable/lastServiceDay.js';
 import type { Dataset } from './dataset.js';

@@ -10,12 +10,8 @@ import {
   listPlaceRecords,
   type PlaceSources,
 } from './placeRecords.js';
-import type {
-  Anchor,
-  GeocodingStop,
-  PlaceCategory,
-  PlaceRecord,
-} from './types.js';
+import type { Anchor, GeocodingStop, PlaceRecord } from './types.js';
+import type { PlaceCategory } from '../model/place.js';
 import { splitWords } from './words.js';
 
 /** Riders type these beside a stop's name, which seldom contains them. */

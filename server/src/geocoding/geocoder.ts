@@ -1,13 +1,13 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
-import type { Place } from '../modules/places/schemas.js';
+import type { Place, PlaceKind } from '../model/place.js';
 import type { Territory } from '../routing/territory/territory.js';
 import { getAnchorPlace, type PlaceIndex } from './placeIndex.js';
 import { createQueryParser } from './queryTerms.js';
 import { rankPlaces } from './rankPlaces.js';
 import { searchPlaces } from './searchPlaces.js';
-import type { PlaceKind, PlaceQuery } from './types.js';
+import type { PlaceQuery } from './types.js';
 
 const ADDRESS_RADIUS_KM = 0.1;
 const REVERSE_RADIUS_KM = 0.25;

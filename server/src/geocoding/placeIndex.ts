@@ -1,4 +1,4 @@
-import type { Place } from '../modules/places/schemas.js';
+import type { Place } from '../model/place.js';
 
 /** One searchable name of a place. Words are indexes into `PlaceIndex.words`. */
 export interface NameEntry {

@@ -8,12 +8,8 @@ import {
 } from '../routing/territory/territory.js';
 import { isSameSite, removeNearDuplicates } from './deduplicate.js';
 import { findCentralCoordinate, listStreetRecords } from './streetRecords.js';
-import type {
-  GeocodingStop,
-  LocalityFinder,
-  PlaceCategory,
-  PlaceRecord,
-} from './types.js';
+import type { GeocodingStop, LocalityFinder, PlaceRecord } from './types.js';
+import type { PlaceCategory } from '../model/place.js';
 import { getNameKey } from './words.js';
 
 const MAX_TOWN_DISTANCE_METERS = 5000;

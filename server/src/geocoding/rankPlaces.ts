@@ -1,4 +1,4 @@
-import type { Place } from '../modules/places/schemas.js';
+import type { Place } from '../model/place.js';
 
 export interface PlaceMatch {
   place: Place;

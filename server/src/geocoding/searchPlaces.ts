@@ -1,11 +1,11 @@
 import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
-import type { Place } from '../modules/places/schemas.js';
+import type { Place, PlaceCategory } from '../model/place.js';
 import { listAddressReadings, matchHouseNumber } from './houseNumbers.js';
 import { matchNames, type NameMatch } from './matchNames.js';
 import type { PlaceIndex } from './placeIndex.js';
 import type { QueryTerm } from './queryTerms.js';
 import { type PlaceMatch, rankPlaces } from './rankPlaces.js';
-import type { PlaceCategory, PlaceQuery } from './types.js';
+import type { PlaceQuery } from './types.js';
 
 // House numbers are looked up in only this many of the matching streets.
 const MAX_STREET_COUNT = 40;

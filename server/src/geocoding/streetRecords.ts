@@ -15,7 +15,7 @@ import {
   getWayKind,
   isRoutableWay,
   isSnappableWay,
-} from '../routing/street/wayRules.js';
+} from '../routing/street/build/wayRules.js';
 import { removeNearDuplicates } from './deduplicate.js';
 import type { Anchor, LocalityFinder, PlaceRecord } from './types.js';
 import { getNameKey } from './words.js';

@@ -1,38 +1,5 @@
 import type { Coordinate } from '../geometry/coordinate.js';
-import type { Place } from '../modules/places/schemas.js';
-
-export const PLACE_KINDS = [
-  'municipality',
-  'stop',
-  'landmark',
-  'street',
-  'address',
-] as const;
-
-export const PLACE_CATEGORIES = [
-  'town',
-  'neighbourhood',
-  'trainStation',
-  'busStop',
-  'carpoolStop',
-  'street',
-  'address',
-  'health',
-  'education',
-  'publicService',
-  'culture',
-  'worship',
-  'sport',
-  'nature',
-  'food',
-  'lodging',
-  'shop',
-  'parking',
-  'other',
-] as const;
-
-export type PlaceKind = (typeof PLACE_KINDS)[number];
-export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
+import type { Place } from '../model/place.js';
 
 export interface GeocodingStop extends Coordinate {
   id: string;

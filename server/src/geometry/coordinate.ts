@@ -6,6 +6,10 @@ export interface Coordinate {
   lon: number;
 }
 
+export interface Circle extends Coordinate {
+  radiusMeters: number;
+}
+
 export type AreaPredicate = (coordinate: Coordinate) => boolean;
 
 /** Great-circle distance. */

@@ -1,5 +1,5 @@
 import type { Request } from 'express';
-import { LANGUAGES, type Language } from '../language.js';
+import { LANGUAGES, type Language } from '../model/language.js';
 
 /** The best match for the Accept-Language header; English when nothing matches. */
 export function getRequestLanguage(request: Request): Language {

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i;
-const MAX_ID_LENGTH = 300;
 
 /** Query parameter holding a number. Unlike `z.coerce`, it rejects an empty string. */
 export function createNumberParameter(
@@ -42,16 +41,6 @@ export function createTextSchema(
       'must not contain control characters',
     );
 }
-
-/** `<feed id>:<source id>`. The source id is opaque, so it is not trimmed. */
-export const feedScopedIdSchema = z
-  .string()
-  .min(1)
-  .max(MAX_ID_LENGTH)
-  .refine(
-    value => !/[\p{Cc}\p{Cs}]/u.test(value),
-    'must not contain control characters',
-  );
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

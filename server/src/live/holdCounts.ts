@@ -4,11 +4,7 @@ import type { Database } from '../db/database.js';
 import { isDatabaseUnavailable } from '../db/errors.js';
 import type { RentalSnapshot } from '../feeds/gbfs/types.js';
 import { memoizeLastCall } from '../utils/memoizeLastCall.js';
-import {
-  countUnheldBikes,
-  listHoldsByStation,
-  type Hold,
-} from '../modules/bookings/holds.js';
+import { countUnheldBikes, listHoldsByStation, type Hold } from './holds.js';
 
 /** This process's copy of the holds at each bike station. */
 export interface HoldCounts {

@@ -1,11 +1,20 @@
 import type { Dataset } from '../dataset/dataset.js';
 import type { RentalSnapshot } from '../feeds/gbfs/types.js';
-import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
-import type { LiveFeedHealth } from '../modules/health/schemas.js';
+import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
 import type { RealtimeOverlay } from '../routing/transit/realtime/types.js';
-import type { FeedPoller, PollerDependencies } from './feedPoller.js';
+import type {
+  FeedHealth,
+  FeedPoller,
+  PollerDependencies,
+} from './feedPoller.js';
 import { createRentalFeeds } from './rentalFeeds.js';
 import { createTransitFeeds } from './transitFeeds.js';
+
+export interface LiveFeedHealth extends FeedHealth {
+  id: string;
+  kind: 'tripUpdates' | 'alerts' | 'gbfs';
+  matchRate: number | null;
+}
 
 export interface LiveFeeds {
   getOverlay(): RealtimeOverlay;

@@ -10,8 +10,8 @@ import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import {
   resolveAlerts,
   type ResolvedAlert,
-} from '../modules/alerts/resolveAlerts.js';
-import type { AlertNetwork } from '../modules/alerts/resolveSelector.js';
+} from '../routing/transit/alerts/resolveAlerts.js';
+import type { AlertNetwork } from '../routing/transit/alerts/resolveSelector.js';
 import type { TransitFeedConfig } from '../region/regionSchema.js';
 import { buildRealtimeOverlay } from '../routing/transit/realtime/buildOverlay.js';
 import type {

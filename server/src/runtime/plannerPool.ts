@@ -3,12 +3,12 @@ import { Piscina } from 'piscina';
 import type { EncodedDataset } from '../dataset/datasetCodec.js';
 import { HttpProblem } from '../http/problem.js';
 import { memoizeLastCall } from '../utils/memoizeLastCall.js';
-import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
+import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
 import type {
   PlanResponse,
   PlanService,
   ResponseFormat,
-} from '../modules/plan/planService.js';
+} from './planService.js';
 import type { LiveState } from '../routing/itinerary/types.js';
 import type {
   PlannerTask,

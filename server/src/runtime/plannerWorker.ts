@@ -2,15 +2,15 @@ import { deserialize } from 'node:v8';
 import { workerData } from 'piscina';
 import type { Dataset } from '../dataset/dataset.js';
 import { decodeDataset } from '../dataset/datasetCodec.js';
-import { createAlertService } from '../modules/alerts/alertService.js';
-import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
+import { createAlertService } from './alertService.js';
+import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
 import {
   createPlanService,
   type PlanResponse,
   type PlanService,
   type ResponseFormat,
-} from '../modules/plan/planService.js';
-import type { PlanQuery } from '../modules/plan/schemas.js';
+} from './planService.js';
+import type { PlanQuery } from '../model/itinerary.js';
 import { createPlanner } from '../routing/itinerary/planner.js';
 import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
 

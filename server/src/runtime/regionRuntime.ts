@@ -8,19 +8,12 @@ import type { RentalSnapshot } from '../feeds/gbfs/types.js';
 import { createGeocoder, type Geocoder } from '../geocoding/geocoder.js';
 import type { HoldCounts } from '../live/holdCounts.js';
 import { createLiveFeeds, type LiveFeeds } from '../live/liveFeeds.js';
-import { createAlertService } from '../modules/alerts/alertService.js';
-import { applyClosures } from '../modules/alerts/applyClosures.js';
-import type { ResolvedAlert } from '../modules/alerts/resolveAlerts.js';
-import type { AlertService } from '../modules/alerts/types.js';
-import {
-  createPoiService,
-  type PoiService,
-} from '../modules/pois/poiService.js';
-import type { Line } from '../modules/stops/schemas.js';
-import {
-  createStopService,
-  type StopService,
-} from '../modules/stops/stopService.js';
+import { createAlertService, type AlertService } from './alertService.js';
+import { applyClosures } from '../routing/transit/alerts/applyClosures.js';
+import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
+import { createPoiService, type PoiService } from './poiService.js';
+import type { Line } from '../model/transit.js';
+import { createStopService, type StopService } from './stopService.js';
 import { createTerritory } from '../routing/territory/territory.js';
 import type { RealtimeOverlay } from '../routing/transit/realtime/types.js';
 import { memoizeLastCall } from '../utils/memoizeLastCall.js';

@@ -9,7 +9,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { BookedStation } from '../../modules/bookings/schemas.js';
+import type { BookedStation } from '../../model/poi.js';
 import { users } from './users.js';
 
 /** `expired` is not stored: it is `held` with holdUntil in the past. */

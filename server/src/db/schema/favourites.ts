@@ -10,7 +10,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { FavouriteTarget } from '../../modules/favourites/schemas.js';
+import type { FavouriteTarget } from '../../model/favourite.js';
 import { users } from './users.js';
 
 export const favourites = pgTable(

@@ -14,7 +14,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Language } from '../../language.js';
+import type { Language } from '../../model/language.js';
 import { devices } from './devices.js';
 import { users } from './users.js';
 

@@ -10,7 +10,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { LANGUAGES } from '../../language.js';
+import { LANGUAGES } from '../../model/language.js';
 import { bytea } from '../columns.js';
 
 export const users = pgTable('users', {

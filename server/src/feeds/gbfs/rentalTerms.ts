@@ -1,4 +1,4 @@
-import type { Operator } from '../../modules/pois/schemas.js';
+import type { Operator } from '../../model/poi.js';
 import { filterUrl } from '../../utils/urlFilter.js';
 import type { PricingSegmentRow, RentalUris } from './fileSchemas.js';
 import type { GbfsFiles } from './readGbfsFiles.js';

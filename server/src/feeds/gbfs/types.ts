@@ -1,5 +1,5 @@
 import type { Coordinate } from '../../geometry/coordinate.js';
-import type { Operator } from '../../modules/pois/schemas.js';
+import type { Operator } from '../../model/poi.js';
 
 /** `rateCents` is charged at `start` and again every `interval` (once if 0), until `end`. The unit is minutes or km. */
 export interface PricingSegment {

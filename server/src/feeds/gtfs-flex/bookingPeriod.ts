@@ -1,4 +1,4 @@
-import { getServiceDayStart, isServiceActive } from '../gtfs/serviceDay.js';
+import { getServiceDayStart, isServiceActive } from '../../model/serviceDay.js';
 import type { BookingRule, PriorDayTime } from './types.js';
 
 /** Ends the count of notice days on a calendar that has too few of them. */

@@ -1,4 +1,4 @@
-import { getServiceDayStart, isServiceActive } from '../gtfs/serviceDay.js';
+import { getServiceDayStart, isServiceActive } from '../../model/serviceDay.js';
 import { isBookable } from './bookingPeriod.js';
 import type { BookingRule, FlexStopTime, FlexTrip } from './types.js';
 

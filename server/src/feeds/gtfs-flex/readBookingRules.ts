@@ -1,6 +1,6 @@
 import { filterUrl } from '../../utils/urlFilter.js';
 import type { CsvRow } from '../csv/readCsv.js';
-import { parseGtfsTime } from '../gtfs/serviceDay.js';
+import { parseGtfsTime } from '../../model/serviceDay.js';
 import type { TableReader } from '../gtfs/tableReader.js';
 import type { GtfsFeed } from '../gtfs/types.js';
 import type { BookingRule, PriorDayTime } from './types.js';

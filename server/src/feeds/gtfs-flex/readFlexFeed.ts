@@ -1,10 +1,10 @@
 import { sortBy } from '../../utils/aggregates.js';
 import { getOrCreate } from '../../utils/collections.js';
-import { toScopedId } from '../../routing/transit/timetable/ids.js';
-import { createLine } from '../../routing/transit/timetable/lines.js';
+import { toScopedId } from '../../model/ids.js';
+import { createLine } from '../gtfs/lines.js';
 import type { CsvRow } from '../csv/readCsv.js';
 import { openGtfsArchive } from '../gtfs/archive.js';
-import { parseGtfsTime } from '../gtfs/serviceDay.js';
+import { parseGtfsTime } from '../../model/serviceDay.js';
 import { TableReader } from '../gtfs/tableReader.js';
 import type {
   GtfsFeed,

@@ -1,7 +1,7 @@
 import { bbox } from '@turf/bbox';
 import * as z from 'zod';
 import { getOrCreate } from '../../utils/collections.js';
-import { toScopedId } from '../../routing/transit/timetable/ids.js';
+import { toScopedId } from '../../model/ids.js';
 import { areaGeometrySchema } from '../boundary/areaGeometrySchema.js';
 import type { GtfsArchive } from '../gtfs/archive.js';
 import type { TableReader } from '../gtfs/tableReader.js';

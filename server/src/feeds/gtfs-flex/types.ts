@@ -1,8 +1,9 @@
 // Ids are `<feed id>:<source id>` unless they are documented as source ids.
 import type { MultiPolygon, Polygon } from 'geojson';
 import type { Coordinate } from '../../geometry/coordinate.js';
-import type { Line } from '../../modules/stops/schemas.js';
-import type { Accessibility, GtfsAgency, GtfsService } from '../gtfs/types.js';
+import type { Line, Accessibility } from '../../model/transit.js';
+import type { GtfsAgency } from '../gtfs/types.js';
+import type { GtfsService } from '../../model/serviceDay.js';
 import type { SkippedRows } from '../skippedRows.js';
 
 /** A time of day, `dayCount` days before the service day of a segment. */

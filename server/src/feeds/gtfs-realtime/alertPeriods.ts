@@ -1,13 +1,8 @@
 import type { transit_realtime } from '#gtfs-realtime';
+import type { AlertPeriod } from '../../model/alert.js';
 import { parseEpochSeconds } from './feedMessage.js';
 
 const MAX_BOUND_SECONDS = Date.UTC(2100, 0, 1) / 1000;
-
-/** Epoch seconds; `endSeconds` is exclusive. An open end is infinite. */
-export interface AlertPeriod {
-  startSeconds: number;
-  endSeconds: number;
-}
 
 /** Publishers write an open bound as 0, or as a date so distant that it cannot be formatted. */
 function readBound(
@@ -43,16 +38,4 @@ export function readAlertPeriods(
     }
   }
   return union;
-}
-
-/** `endSeconds` is inclusive, so that an instant can be looked up. */
-export function findOverlappingPeriod(
-  periods: AlertPeriod[],
-  startSeconds: number,
-  endSeconds: number,
-): AlertPeriod | undefined {
-  return periods.find(
-    period =>
-      period.startSeconds <= endSeconds && startSeconds < period.endSeconds,
-  );
 }

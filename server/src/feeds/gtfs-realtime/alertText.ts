@@ -1,6 +1,6 @@
 import type { transit_realtime } from '#gtfs-realtime';
 import { compile } from 'html-to-text';
-import type { Language } from '../../language.js';
+import type { Language } from '../../model/language.js';
 
 export type LocalizedText = Record<Language, string>;
 

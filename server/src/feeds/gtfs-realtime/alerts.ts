@@ -1,11 +1,11 @@
 import { transit_realtime } from '#gtfs-realtime';
-import type { Alert } from '../../modules/alerts/schemas.js';
+import type { Alert, AlertPeriod } from '../../model/alert.js';
 import {
   formatServiceDay,
   parseGtfsTime,
   parseServiceDay,
-} from '../gtfs/serviceDay.js';
-import { readAlertPeriods, type AlertPeriod } from './alertPeriods.js';
+} from '../../model/serviceDay.js';
+import { readAlertPeriods } from './alertPeriods.js';
 import { readLocalizedText, type LocalizedText } from './alertText.js';
 import { decodeFeedMessage, getOptionalNumber } from './feedMessage.js';
 

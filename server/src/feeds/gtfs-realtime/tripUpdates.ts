@@ -1,7 +1,7 @@
 // Ids are source ids, and '' when absent. Instants are epoch seconds.
 import { transit_realtime } from '#gtfs-realtime';
 import { memoizeLastCall } from '../../utils/memoizeLastCall.js';
-import { parseGtfsTime, parseServiceDay } from '../gtfs/serviceDay.js';
+import { parseGtfsTime, parseServiceDay } from '../../model/serviceDay.js';
 import {
   decodeFeedMessage,
   getOptionalNumber,

@@ -1,5 +1,5 @@
 import type { CsvRow, SkipReason } from '../csv/readCsv.js';
-import { parseGtfsTime } from './serviceDay.js';
+import { parseGtfsTime } from '../../model/serviceDay.js';
 import type { TableReader } from './tableReader.js';
 import type { GtfsTrip } from './types.js';
 

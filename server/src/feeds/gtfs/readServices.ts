@@ -2,9 +2,13 @@ import { sumBy } from '../../utils/aggregates.js';
 import { InputError } from '../../InputError.js';
 import type { CsvRow, SkipReason } from '../csv/readCsv.js';
 import { listSkipCauses } from '../skippedRows.js';
-import { createDatedService, parseServiceDay } from './serviceDay.js';
+import {
+  createDatedService,
+  parseServiceDay,
+  type GtfsService,
+} from '../../model/serviceDay.js';
 import type { TableReader } from './tableReader.js';
-import type { GtfsReport, GtfsService } from './types.js';
+import type { GtfsReport } from './types.js';
 
 const WEEKDAY_COLUMNS = [
   'monday',

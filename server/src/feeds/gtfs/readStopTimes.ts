@@ -3,7 +3,7 @@ import type { CsvRow, SkipReason } from '../csv/readCsv.js';
 import { recordSkippedRow } from '../skippedRows.js';
 import { interpolateTimes } from './interpolateTimes.js';
 import { mergeRepeatedCalls } from './mergeRepeatedCalls.js';
-import { parseGtfsTime } from './serviceDay.js';
+import { parseGtfsTime } from '../../model/serviceDay.js';
 import { BLANK, type StopTimeRow, StopTimeTable } from './stopTimeTable.js';
 import type { TableReader } from './tableReader.js';
 import type { GtfsFeed, GtfsStop, GtfsTrip } from './types.js';

@@ -1,7 +1,8 @@
 import type { Coordinate } from '../../geometry/coordinate.js';
 import type { CsvRow } from '../csv/readCsv.js';
 import type { TableReader } from './tableReader.js';
-import type { Accessibility, GtfsStop } from './types.js';
+import type { Accessibility } from '../../model/transit.js';
+import type { GtfsStop } from './types.js';
 
 const STATION_LOCATION_TYPE = 1;
 

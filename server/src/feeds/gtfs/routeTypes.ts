@@ -1,4 +1,4 @@
-import type { LineMode } from './types.js';
+import type { LineMode } from '../../model/transit.js';
 
 /** Basic and extended route types. The first range that contains a type applies. */
 const ROUTE_TYPE_RANGES: [first: number, last: number, mode: LineMode][] = [

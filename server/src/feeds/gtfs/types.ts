@@ -1,10 +1,8 @@
 import type { Coordinate } from '../../geometry/coordinate.js';
-import type { Line, Stop } from '../../modules/stops/schemas.js';
+import type { GtfsService } from '../../model/serviceDay.js';
+import type { Accessibility, LineMode } from '../../model/transit.js';
 import type { CsvRow } from '../csv/readCsv.js';
 import type { SkippedRows } from '../skippedRows.js';
-
-export type Accessibility = Stop['wheelchairBoarding'];
-export type LineMode = Line['mode'];
 
 export interface GtfsAgency {
   id: string;
@@ -34,17 +32,6 @@ export interface GtfsRoute {
   color: string;
   textColor: string;
   url: string | null;
-}
-
-/** Days are service days: see serviceDay.ts. */
-export interface GtfsService {
-  startDay: number;
-  /** Inclusive. */
-  endDay: number;
-  /** Seven flags, from Monday. */
-  weekdays: boolean[];
-  /** Whether the service runs, for each day in calendar_dates.txt. */
-  exceptions: Map<number, boolean>;
 }
 
 export interface GtfsFrequency {

@@ -1,4 +1,4 @@
-import type { PlaceCategory } from '../../geocoding/types.js';
+import type { PlaceCategory } from '../../model/place.js';
 import type { OsmTags } from './types.js';
 
 /** The first rule whose pattern matches the tag's value wins. A null category is no destination. */

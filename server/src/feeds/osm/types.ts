@@ -1,4 +1,4 @@
-import type { PlaceCategory } from '../../geocoding/types.js';
+import type { PlaceCategory } from '../../model/place.js';
 import type { Coordinate } from '../../geometry/coordinate.js';
 
 export type OsmTags = Partial<Record<string, string>>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { createTextSchema, instantSchema } from '../../http/schemas.js';
-import { LANGUAGES } from '../../language.js';
+import { LANGUAGES } from '../../model/language.js';
 
 const MAX_DISPLAY_NAME_LENGTH = 100;
 const MAX_PHONE_LENGTH = 30;

@@ -6,7 +6,7 @@ import {
   alertsQuerySchema,
   type AlertList,
 } from './schemas.js';
-import type { AlertService } from './types.js';
+import type { AlertService } from '../../runtime/alertService.js';
 
 const RETRY_AFTER_SECONDS = 15;
 

@@ -1,5 +1,7 @@
 import * as z from 'zod';
-import { feedScopedIdSchema, instantSchema } from '../../http/schemas.js';
+import { ALERT_EFFECTS, type Alert } from '../../model/alert.js';
+import { feedScopedIdSchema } from '../../model/ids.js';
+import { instantSchema } from '../../http/schemas.js';
 import { lineSchema } from '../stops/schemas.js';
 
 const MAX_LINE_ID_COUNT = 200;
@@ -20,18 +22,9 @@ export const alertSchema = z
     }),
     activeTo: instantSchema.nullable(),
     severity: z.enum(['info', 'warning', 'severe']),
-    effect: z.enum([
-      'noService',
-      'reducedService',
-      'delays',
-      'detour',
-      'modifiedService',
-      'stopMoved',
-      'accessibility',
-      'information',
-    ]),
+    effect: z.enum(ALERT_EFFECTS),
   })
-  .meta({ id: 'Alert' });
+  .meta({ id: 'Alert' }) satisfies z.ZodType<Alert>;
 
 export const alertListSchema = z
   .object({
@@ -53,5 +46,4 @@ export const alertsQuerySchema = z.object({
 
 export const alertPathSchema = z.object({ id: feedScopedIdSchema });
 
-export type Alert = z.infer<typeof alertSchema>;
 export type AlertList = z.infer<typeof alertListSchema>;

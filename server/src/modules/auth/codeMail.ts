@@ -1,4 +1,4 @@
-import type { Language } from '../../language.js';
+import type { Language } from '../../model/language.js';
 import type { Mail } from '../../mail/mailer.js';
 import { renderMailParts } from '../../mail/mailLayout.js';
 import { CODE_LIFETIME_MINUTES, type CodeScope } from './emailCodes.js';

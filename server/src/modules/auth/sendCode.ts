@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { emailCodes } from '../../db/schema/emailCodes.js';
 import { HttpProblem } from '../../http/problem.js';
-import type { Language } from '../../language.js';
+import type { Language } from '../../model/language.js';
 import { getClientNetwork } from '../../http/clientNetwork.js';
 import {
   deliverCode,

@@ -21,7 +21,7 @@ import {
   countUnheldBikes,
   listHoldsByStation,
   type Hold,
-} from './holds.js';
+} from '../../live/holds.js';
 import type { BikeBooking, BookingRequest } from './schemas.js';
 
 // How long after holdUntil a booking stays current, so that the app can show that it expired.

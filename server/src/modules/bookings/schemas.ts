@@ -1,9 +1,7 @@
 import * as z from 'zod';
-import {
-  feedScopedIdSchema,
-  instantParameter,
-  instantSchema,
-} from '../../http/schemas.js';
+import { feedScopedIdSchema } from '../../model/ids.js';
+import { instantParameter, instantSchema } from '../../http/schemas.js';
+import type { BookedStation } from '../../model/poi.js';
 import { operatorSchema } from '../pois/schemas.js';
 
 const bookedStationSchema = z
@@ -13,7 +11,7 @@ const bookedStationSchema = z
     lon: z.number(),
     operator: operatorSchema,
   })
-  .meta({ id: 'BookedStation' });
+  .meta({ id: 'BookedStation' }) satisfies z.ZodType<BookedStation>;
 
 export const bikeBookingSchema = z
   .object({
@@ -43,5 +41,4 @@ export const bookingRequestSchema = z
 export const bookingPathSchema = z.object({ id: z.uuid() });
 
 export type BikeBooking = z.infer<typeof bikeBookingSchema>;
-export type BookedStation = z.infer<typeof bookedStationSchema>;
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;

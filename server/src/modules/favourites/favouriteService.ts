@@ -6,9 +6,9 @@ import { lockUser } from '../auth/authentication.js';
 import {
   MAX_FAVOURITE_COUNT,
   type FavouriteCreation,
-  type FavouriteTarget,
   type FavouriteUpdate,
 } from './schemas.js';
+import type { FavouriteTarget } from '../../model/favourite.js';
 import { getTargetKey } from './targetKey.js';
 
 export type FavouriteRow = typeof favourites.$inferSelect;

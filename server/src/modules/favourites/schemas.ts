@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import {
   createTextSchema,
-  feedScopedIdSchema,
   latitudeSchema,
   longitudeSchema,
 } from '../../http/schemas.js';
+import { feedScopedIdSchema } from '../../model/ids.js';
 import { legModeSchema } from '../plan/legSchema.js';
 import { lineSchema, stopSchema } from '../stops/schemas.js';
 
@@ -166,15 +166,6 @@ export const favouriteOrderSchema = z
 
 export const favouritePathSchema = z.object({ id: favouriteIdSchema });
 
-export type Endpoint = z.infer<typeof endpointSchema>;
 export type Favourite = z.infer<typeof favouriteSchema>;
 export type FavouriteCreation = z.infer<typeof favouriteCreationSchema>;
 export type FavouriteUpdate = z.infer<typeof favouriteUpdateSchema>;
-
-/** What a favourite refers to. */
-export type FavouriteTarget = z.infer<
-  | typeof placeTargetSchema
-  | typeof stopTargetSchema
-  | typeof lineTargetSchema
-  | typeof journeyTargetSchema
->;

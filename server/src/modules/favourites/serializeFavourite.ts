@@ -1,4 +1,4 @@
-import type { Line, Stop } from '../stops/schemas.js';
+import type { Line, Stop } from '../../model/transit.js';
 import type { FavouriteRow } from './favouriteService.js';
 import type { Favourite } from './schemas.js';
 

@@ -1,5 +1,5 @@
 import type { Coordinate } from '../../geometry/coordinate.js';
-import type { Endpoint, FavouriteTarget } from './schemas.js';
+import type { Endpoint, FavouriteTarget } from '../../model/favourite.js';
 
 // About 1 m.
 const COORDINATE_DECIMAL_COUNT = 5;

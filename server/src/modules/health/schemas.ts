@@ -37,4 +37,3 @@ export const healthSchema = z
   .meta({ id: 'Health' });
 
 export type Health = z.infer<typeof healthSchema>;
-export type LiveFeedHealth = z.infer<typeof liveFeedHealthSchema>;

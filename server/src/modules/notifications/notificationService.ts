@@ -1,8 +1,8 @@
 import type { Database } from '../../db/database.js';
-import type { Language } from '../../language.js';
+import type { Language } from '../../model/language.js';
 import { getSettings } from '../account/settingsService.js';
-import type { Alert } from '../alerts/schemas.js';
-import type { AlertService } from '../alerts/types.js';
+import type { Alert } from '../../model/alert.js';
+import type { AlertService } from '../../runtime/alertService.js';
 import type { SessionDependencies } from '../auth/authentication.js';
 import type { Session } from '../auth/sessions.js';
 import { listFavourites } from '../favourites/favouriteService.js';

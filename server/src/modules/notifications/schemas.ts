@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { feedScopedIdSchema } from '../../http/schemas.js';
+import { feedScopedIdSchema } from '../../model/ids.js';
 import { alertSchema } from '../alerts/schemas.js';
 
 /** Per response and per acknowledgement, so that one request can acknowledge a whole response. */

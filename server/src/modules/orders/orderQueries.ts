@@ -2,7 +2,7 @@ import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { orderItems, orders, payments } from '../../db/schema/orders.js';
 import { HttpProblem } from '../../http/problem.js';
-import type { Language } from '../../language.js';
+import type { Language } from '../../model/language.js';
 import type { PaymentRecord } from './paymentRecords.js';
 import type { Order } from './schemas.js';
 

@@ -1,5 +1,9 @@
 import * as z from 'zod';
-import { PLACE_CATEGORIES, PLACE_KINDS } from '../../geocoding/types.js';
+import {
+  PLACE_CATEGORIES,
+  PLACE_KINDS,
+  type Place,
+} from '../../model/place.js';
 import {
   createNumberParameter,
   createTextSchema,
@@ -28,7 +32,7 @@ const placeSchema = z
       description: 'False for a place that no trip can be planned from or to.',
     }),
   })
-  .meta({ id: 'Place' });
+  .meta({ id: 'Place' }) satisfies z.ZodType<Place>;
 
 export const placeListSchema = z
   .object({ places: z.array(placeSchema) })
@@ -51,5 +55,4 @@ export const reverseQuerySchema = z.object({
   lon: longitudeParameter,
 });
 
-export type Place = z.infer<typeof placeSchema>;
 export type PlaceList = z.infer<typeof placeListSchema>;

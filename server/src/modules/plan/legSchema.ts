@@ -5,7 +5,8 @@ import {
   OBSTACLE_KINDS,
   STEP_DIRECTIONS,
   WAY_KINDS,
-} from '../../routing/street/types.js';
+} from '../../model/directions.js';
+import { LEG_MODES, type Leg } from '../../model/leg.js';
 import { alertSchema } from '../alerts/schemas.js';
 import { operatorSchema, poiTypeSchema } from '../pois/schemas.js';
 import {
@@ -14,18 +15,7 @@ import {
   platformChangeSchema,
 } from '../stops/schemas.js';
 
-export const legModeSchema = z
-  .enum([
-    'walk',
-    'bus',
-    'train',
-    'bike',
-    'ondemand',
-    'carshare',
-    'carpool',
-    'taxi',
-  ])
-  .meta({ id: 'LegMode' });
+export const legModeSchema = z.enum(LEG_MODES).meta({ id: 'LegMode' });
 
 const legEndpointSchema = z
   .object({
@@ -211,12 +201,4 @@ export const legSchema = z
     id: 'Leg',
     description:
       "startAt and endAt include realtime delays. A bike leg without rental uses the rider's own bike.",
-  });
-
-export type Connection = z.infer<typeof connectionSchema>;
-export type Leg = z.infer<typeof legSchema>;
-export type LegBooking = z.infer<typeof legBookingSchema>;
-export type LegEndpoint = z.infer<typeof legEndpointSchema>;
-export type LegFare = z.infer<typeof legFareSchema>;
-export type LegMode = z.infer<typeof legModeSchema>;
-export type LegRental = z.infer<typeof legRentalSchema>;
+  }) satisfies z.ZodType<Leg>;

@@ -7,7 +7,7 @@ import type {
   PlanResponse,
   PlanService,
   ResponseFormat,
-} from './planService.js';
+} from '../../runtime/planService.js';
 import { itineraryPathSchema, planQuerySchema } from './schemas.js';
 
 interface PlanDependencies {

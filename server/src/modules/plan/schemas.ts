@@ -6,6 +6,7 @@ import {
   latitudeParameter,
   longitudeParameter,
 } from '../../http/schemas.js';
+import type { PlanQuery, TripPlan } from '../../model/itinerary.js';
 import { legModeSchema, legSchema } from './legSchema.js';
 
 const MAX_CURSOR_LENGTH = 4000;
@@ -67,7 +68,7 @@ export const tripPlanSchema = z
         'Requested modes that were left out because their feed is failing.',
     }),
   })
-  .meta({ id: 'TripPlan' });
+  .meta({ id: 'TripPlan' }) satisfies z.ZodType<TripPlan>;
 
 const flagParameter = z.stringbool().meta({ type: 'boolean' }).default(false);
 
@@ -94,13 +95,8 @@ export const planQuerySchema = z.object({
     description:
       'earlierCursor or laterCursor of a search with the same other parameters.',
   }),
-});
+}) satisfies z.ZodType<PlanQuery>;
 
 export const itineraryPathSchema = z.object({
   id: z.string().max(MAX_ITINERARY_ID_LENGTH),
 });
-
-export type Itinerary = z.infer<typeof itinerarySchema>;
-export type PlanQuery = z.infer<typeof planQuerySchema>;
-export type TicketRequirement = z.infer<typeof ticketRequirementSchema>;
-export type TripPlan = z.infer<typeof tripPlanSchema>;

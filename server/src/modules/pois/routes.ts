@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import type { RentalSnapshot } from '../../feeds/gbfs/types.js';
-import type { PoiService } from './poiService.js';
+import type { PoiService } from '../../runtime/poiService.js';
 import { poiPathSchema, poisQuerySchema } from './schemas.js';
 
 interface PoisDependencies {

@@ -1,18 +1,8 @@
 import * as z from 'zod';
-import {
-  createListParameter,
-  feedScopedIdSchema,
-  instantSchema,
-} from '../../http/schemas.js';
+import { createListParameter, instantSchema } from '../../http/schemas.js';
+import { feedScopedIdSchema } from '../../model/ids.js';
+import { POI_TYPES, type PoiList } from '../../model/poi.js';
 import { nearbyQuerySchema } from '../stops/schemas.js';
-
-export const POI_TYPES = [
-  'rack',
-  'box',
-  'bikeStation',
-  'sharedCar',
-  'outlet',
-] as const;
 
 export const poiTypeSchema = z.enum(POI_TYPES).meta({ id: 'PoiType' });
 
@@ -79,10 +69,4 @@ export const poiListSchema = z
     pois: z.array(nearbyPoiSchema),
     unavailableTypes: z.array(poiTypeSchema),
   })
-  .meta({ id: 'PoiList' });
-
-export type Operator = z.infer<typeof operatorSchema>;
-export type Poi = z.infer<typeof poiSchema>;
-export type PoiList = z.infer<typeof poiListSchema>;
-export type PoisQuery = z.infer<typeof poisQuerySchema>;
-export type PoiType = z.infer<typeof poiTypeSchema>;
+  .meta({ id: 'PoiList' }) satisfies z.ZodType<PoiList>;

@@ -1,8 +1,8 @@
 import type { Dataset } from '../../dataset/dataset.js';
 import type { RentalSnapshot, ServiceState } from '../../feeds/gbfs/types.js';
-import { getRentalState } from '../pois/poiService.js';
-import { POI_TYPES, type PoiType } from '../pois/schemas.js';
-import type { Line, Stop } from '../stops/schemas.js';
+import { getRentalState } from '../../runtime/poiService.js';
+import { POI_TYPES, type PoiType } from '../../model/poi.js';
+import type { Line, Stop } from '../../model/transit.js';
 import type { RegionSettings } from './schemas.js';
 import { packTimeZoneRules } from './timeZoneRules.js';
 

@@ -5,7 +5,7 @@ import {
   stopPathSchema,
   timetableQuerySchema,
 } from './schemas.js';
-import type { StopService } from './stopService.js';
+import type { StopService } from '../../runtime/stopService.js';
 
 interface StopsDependencies {
   getStopService(): StopService;

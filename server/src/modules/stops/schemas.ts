@@ -1,12 +1,17 @@
 import * as z from 'zod';
 import {
   createNumberParameter,
-  feedScopedIdSchema,
   instantParameter,
   instantSchema,
   latitudeParameter,
   longitudeParameter,
 } from '../../http/schemas.js';
+import { feedScopedIdSchema } from '../../model/ids.js';
+import type {
+  DepartureList,
+  NearbyStopList,
+  StopTimetable,
+} from '../../model/transit.js';
 
 export const accessibilitySchema = z
   .enum(['unknown', 'yes', 'no'])
@@ -123,7 +128,7 @@ export const stopTimetableSchema = z
     ),
     isRealtimeUnavailable: realtimeOutageSchema,
   })
-  .meta({ id: 'StopTimetable' });
+  .meta({ id: 'StopTimetable' }) satisfies z.ZodType<StopTimetable>;
 
 export const nearbyStopListSchema = z
   .object({
@@ -132,7 +137,7 @@ export const nearbyStopListSchema = z
       .boolean()
       .meta({ description: 'A trip-update feed of these stops is failing.' }),
   })
-  .meta({ id: 'NearbyStopList' });
+  .meta({ id: 'NearbyStopList' }) satisfies z.ZodType<NearbyStopList>;
 
 export const departureListSchema = z
   .object({
@@ -140,7 +145,7 @@ export const departureListSchema = z
     departures: z.array(departureSchema),
     isRealtimeUnavailable: realtimeOutageSchema,
   })
-  .meta({ id: 'DepartureList' });
+  .meta({ id: 'DepartureList' }) satisfies z.ZodType<DepartureList>;
 
 export const stopPathSchema = z.object({ id: feedScopedIdSchema });
 
@@ -160,11 +165,3 @@ export const departuresQuerySchema = z.object({
 });
 
 export const timetableQuerySchema = z.object({ date: z.iso.date().optional() });
-
-export type Departure = z.infer<typeof departureSchema>;
-export type DepartureList = z.infer<typeof departureListSchema>;
-export type Line = z.infer<typeof lineSchema>;
-export type NearbyQuery = z.infer<typeof nearbyQuerySchema>;
-export type NearbyStopList = z.infer<typeof nearbyStopListSchema>;
-export type Stop = z.infer<typeof stopSchema>;
-export type StopTimetable = z.infer<typeof stopTimetableSchema>;

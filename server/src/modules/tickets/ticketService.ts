@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.js';
 import { issuedTickets } from '../../db/schema/orders.js';
 import { tickets } from '../../db/schema/tickets.js';
-import type { Language } from '../../language.js';
+import type { Language } from '../../model/language.js';
 import type { SessionDependencies } from '../auth/authentication.js';
 import type { Session } from '../auth/sessions.js';
 import type { OrderItemRecord } from '../orders/orderQueries.js';

@@ -1,4 +1,4 @@
-import type { Language } from '../../language.js';
+import type { Language } from '../../model/language.js';
 import type { Ticket } from './schemas.js';
 import type { TicketRecord } from './ticketQueries.js';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { formatInstant } from '../instant.js';
+import { formatInstant } from '../../model/instant.js';
 
 it('formats whole seconds as Date.toISOString does', () => {
   fc.assert(

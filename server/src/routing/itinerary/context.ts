@@ -1,12 +1,12 @@
-import type { LineMode } from '../../feeds/gtfs/types.js';
+import type { LineMode } from '../../model/transit.js';
 import { getDistanceMeters } from '../../geometry/coordinate.js';
-import type { LegMode } from '../../modules/plan/legSchema.js';
-import type { PlanQuery } from '../../modules/plan/schemas.js';
+import type { LegMode } from '../../model/leg.js';
+import type { PlanQuery } from '../../model/itinerary.js';
+import type { StreetPath, StreetProfile } from '../street/types.js';
 import type { TripRun } from '../transit/timetable/tripRun.js';
 import type { Network } from './network.js';
 import type { Cursor } from './search/cursor.js';
 import { getMinDepartureSeconds } from './search/deadline.js';
-import type { RoutedPath } from './streets.js';
 import type { LiveState } from './types.js';
 import { createCoordinateWaypoint, type Waypoint } from './waypoints.js';
 
@@ -17,6 +17,13 @@ const ALL_MODES: LegMode[] = [
   'carshare',
   'carpool',
 ];
+
+interface RoutedPath {
+  from: Waypoint;
+  to: Waypoint;
+  profile: StreetProfile;
+  path: StreetPath;
+}
 
 /** The state of one search or refresh. */
 export interface RequestContext {

@@ -1,6 +1,6 @@
 import { sumBy } from '../../utils/aggregates.js';
 import type { PricingPlan, PricingSegment } from '../../feeds/gbfs/types.js';
-import type { LegFare } from '../../modules/plan/legSchema.js';
+import type { LegFare } from '../../model/leg.js';
 import type {
   ProductConfig,
   TransitFeedConfig,

@@ -3,8 +3,8 @@
 import { sumBy } from '../../utils/aggregates.js';
 import type { RentalStation, SharedCar } from '../../feeds/gbfs/types.js';
 import type { FlexSegment } from '../../feeds/gtfs-flex/flexSegments.js';
-import type { Accessibility } from '../../feeds/gtfs/types.js';
-import type { LegMode } from '../../modules/plan/legSchema.js';
+import type { Accessibility } from '../../model/transit.js';
+import type { LegMode } from '../../model/leg.js';
 import type { StreetCost } from '../street/types.js';
 import type { TripCall, TripRun } from '../transit/timetable/tripRun.js';
 import type { Waypoint } from './waypoints.js';

@@ -1,8 +1,8 @@
-import type { LineMode } from '../../feeds/gtfs/types.js';
+import type { LineMode } from '../../model/transit.js';
 import { getOrCreate } from '../../utils/collections.js';
 import { createStreetRouter } from '../street/streetRouter.js';
+import type { Obstacle } from '../../model/directions.js';
 import type {
-  Obstacle,
   StreetLocation,
   StreetProfile,
   StreetRouter,

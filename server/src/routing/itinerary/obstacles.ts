@@ -1,7 +1,8 @@
 import { unprojectPoint } from '../../geometry/planar.js';
 import { getOrCreate } from '../../utils/collections.js';
-import { isSeparated } from '../street/arrivals.js';
-import type { Obstacle, StreetLocation } from '../street/types.js';
+import { isSeparated } from '../street/search/arrivals.js';
+import type { Obstacle } from '../../model/directions.js';
+import type { StreetLocation } from '../street/types.js';
 import type { RequestContext } from './context.js';
 import { isWalk, type RouteLeg } from './legs.js';
 import type { Network } from './network.js';

@@ -1,4 +1,4 @@
-import type { PlanQuery, TripPlan } from '../../modules/plan/schemas.js';
+import type { PlanQuery, TripPlan } from '../../model/itinerary.js';
 import { createTerritory } from '../territory/territory.js';
 import { createSearchContext, type SearchContext } from './context.js';
 import { listCarshareServices } from './modes/carshare.js';

@@ -28,13 +28,6 @@ export interface Reach {
   span: LegSpan;
 }
 
-export interface RoutedPath {
-  from: Waypoint;
-  to: Waypoint;
-  profile: StreetProfile;
-  path: StreetPath;
-}
-
 export function snapWaypoint(
   { streetRouter, streetLocations }: Network,
   waypoint: Waypoint,

@@ -1,11 +1,7 @@
 import type { RentalSnapshot } from '../../feeds/gbfs/types.js';
 import type { FlexFeed } from '../../feeds/gtfs-flex/types.js';
 import type { OsmBikeParking } from '../../feeds/osm/types.js';
-import type {
-  Itinerary,
-  PlanQuery,
-  TripPlan,
-} from '../../modules/plan/schemas.js';
+import type { Itinerary, PlanQuery, TripPlan } from '../../model/itinerary.js';
 import type { Region } from '../../region/regionSchema.js';
 import type { StreetGraph } from '../street/streetGraph.js';
 import type { TerritoryData } from '../territory/territory.js';

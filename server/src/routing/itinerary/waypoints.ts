@@ -1,7 +1,7 @@
 import type { FlexStop } from '../../feeds/gtfs-flex/types.js';
 import type { Coordinate } from '../../geometry/coordinate.js';
-import type { LegEndpoint } from '../../modules/plan/legSchema.js';
-import type { PoiType } from '../../modules/pois/schemas.js';
+import type { LegEndpoint } from '../../model/leg.js';
+import type { PoiType } from '../../model/poi.js';
 
 /** Where one leg ends and the next starts. */
 export interface Waypoint extends Omit<LegEndpoint, 'isPlatformChanged'> {

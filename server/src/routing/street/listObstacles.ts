@@ -17,12 +17,8 @@ import {
   POSITION_TOLERANCE_METERS,
   type StreetGraph,
 } from './streetGraph.js';
-import {
-  type EdgePosition,
-  type EdgeSpan,
-  type Obstacle,
-  OBSTACLE_KINDS,
-} from './types.js';
+import type { EdgePosition, EdgeSpan } from './types.js';
+import { type Obstacle, OBSTACLE_KINDS } from '../../model/directions.js';
 
 const LINK_HALF_WIDTH_METERS = 1;
 

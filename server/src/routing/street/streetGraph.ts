@@ -1,5 +1,6 @@
 import type { Point, Projection } from '../../geometry/planar.js';
-import { type EdgeSpan, WAY_KINDS, type WayKind } from './types.js';
+import type { EdgeSpan } from './types.js';
+import { WAY_KINDS, type WayKind } from '../../model/directions.js';
 
 export const NO_NAME = -1;
 export const MAIN_COMPONENT = 0;

@@ -1,13 +1,17 @@
 import { type Point, projectCoordinate } from '../../geometry/planar.js';
 import { getOrCreate } from '../../utils/collections.js';
-import { isSameComponent } from './arrivals.js';
-import { buildPath, buildSpanPath, getArrivalCost } from './buildPath.js';
-import { joinExitPaths, listComponentEntries } from './exits.js';
-import { createGraphSearch } from './search.js';
-import type { Arrival } from './searchTypes.js';
-import { createSnapper } from './snapping.js';
+import { isSameComponent } from './search/arrivals.js';
+import {
+  buildPath,
+  buildSpanPath,
+  getArrivalCost,
+} from './directions/buildPath.js';
+import { joinExitPaths, listComponentEntries } from './search/exits.js';
+import { createGraphSearch } from './search/graphSearch.js';
+import type { Arrival } from './search/types.js';
+import { createSnapper } from './search/snapping.js';
 import { MAIN_COMPONENT, type StreetGraph } from './streetGraph.js';
-import { buildTargetSet } from './targetSet.js';
+import { buildTargetSet } from './search/targetSet.js';
 import type {
   ReachedTarget,
   StreetLocation,

@@ -1,6 +1,6 @@
 import { writeGtfsDirectory } from '../../../../test/gtfsFiles.js';
 import { readGtfsFeed } from '../../gtfs/readGtfsFeed.js';
-import { parseServiceDay } from '../../gtfs/serviceDay.js';
+import { parseServiceDay } from '../../../model/serviceDay.js';
 import { findPickupWindow, listFlexSegments } from '../flexSegments.js';
 import { readFlexFeed } from '../readFlexFeed.js';
 

@@ -5,8 +5,8 @@ import {
   TEST_FEED_ID,
 } from '../../../../test/textTimetable.js';
 import { parseAlerts } from '../../../feeds/gtfs-realtime/alerts.js';
-import { createAlertService } from '../alertService.js';
-import { resolveAlerts } from '../resolveAlerts.js';
+import { createAlertService } from '../../../runtime/alertService.js';
+import { resolveAlerts } from '../../../routing/transit/alerts/resolveAlerts.js';
 
 const { FeedMessage } = transit_realtime;
 

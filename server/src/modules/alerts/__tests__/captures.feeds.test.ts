@@ -6,8 +6,8 @@ import { parseAlerts } from '../../../feeds/gtfs-realtime/alerts.js';
 import { readGtfsFeed } from '../../../feeds/gtfs/readGtfsFeed.js';
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { compileTimetable } from '../../../routing/transit/timetable/compileTimetable.js';
-import { createAlertService } from '../alertService.js';
-import { resolveAlerts } from '../resolveAlerts.js';
+import { createAlertService } from '../../../runtime/alertService.js';
+import { resolveAlerts } from '../../../routing/transit/alerts/resolveAlerts.js';
 
 const AIX_LES_BAINS_STATION = { lat: 45.688, lon: 5.909 };
 

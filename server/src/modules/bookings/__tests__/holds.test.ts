@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestDatabase } from '../../../../test/testDatabase.js';
 import { bikeBookingTimes } from '../../../db/schema/bikeBookings.js';
 import { deleteExpiredBookings } from '../bookingService.js';
-import { countUnheldBikes, listHoldsByStation } from '../holds.js';
+import { countUnheldBikes, listHoldsByStation } from '../../../live/holds.js';
 import { createBookingsApi } from './bookingsApi.js';
 
 const { database } = await createTestDatabase();

@@ -2,7 +2,7 @@ import { createFakeClock } from '../../../../test/fakeClock.js';
 import { createSignedInUser } from '../../../../test/signedInUser.js';
 import { createTestClient } from '../../../../test/testClient.js';
 import type { Database } from '../../../db/database.js';
-import type { Line, Stop } from '../../stops/schemas.js';
+import type { Line, Stop } from '../../../model/transit.js';
 import { createFavouritesRouter } from '../routes.js';
 
 export const lineFixture: Line = {

@@ -4,7 +4,7 @@ import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { createTestClient } from '../../../../test/testClient.js';
 import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
-import { createPlanService } from '../planService.js';
+import { createPlanService } from '../../../runtime/planService.js';
 import { createPlanRouter } from '../routes.js';
 
 const { dataset } = await compileDataset(

@@ -6,7 +6,7 @@ import {
   toCoordinate,
 } from '../../../../test/gridPlanner.js';
 import { createTestClient } from '../../../../test/testClient.js';
-import { createPlanService } from '../planService.js';
+import { createPlanService } from '../../../runtime/planService.js';
 import { createPlanRouter } from '../routes.js';
 
 const { planner } = createGridPlanner(`

@@ -9,7 +9,7 @@ import { createTestServer } from '../../../../test/testServer.js';
 import { formatModes } from '../../../../test/validatedPlanner.js';
 import { readRentalSystem } from '../../../feeds/gbfs/readRentalSystem.js';
 import { parseAlerts } from '../../../feeds/gtfs-realtime/alerts.js';
-import { resolveAlerts } from '../../alerts/resolveAlerts.js';
+import { resolveAlerts } from '../../../routing/transit/alerts/resolveAlerts.js';
 
 /** 08:00 on a Monday in the region. */
 const NOW = '2027-01-11T07:00:00Z';

@@ -4,7 +4,7 @@ import { createTestClient } from '../../../../test/testClient.js';
 import { parseTimetable } from '../../../../test/textTimetable.js';
 import { EMPTY_OVERLAY } from '../../../routing/transit/realtime/buildOverlay.js';
 import { createStopsRouter } from '../routes.js';
-import { createStopService } from '../stopService.js';
+import { createStopService } from '../../../runtime/stopService.js';
 
 const stopService = createStopService({
   timetable: parseTimetable('L1  A 08:00  B 08:10', {

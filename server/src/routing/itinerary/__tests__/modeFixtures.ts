@@ -7,7 +7,7 @@ import {
 import {
   createDatedService,
   parseGtfsTime,
-} from '../../../feeds/gtfs/serviceDay.js';
+} from '../../../model/serviceDay.js';
 
 /** A timetable that is of no use for an eastbound trip. */
 export const WESTBOUND_LINE = 'W  D 08:00  C 08:10';

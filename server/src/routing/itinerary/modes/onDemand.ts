@@ -8,8 +8,8 @@ import {
   type StartWindow,
 } from '../../../feeds/gtfs-flex/flexSegments.js';
 import type { FlexFeed, FlexLocation } from '../../../feeds/gtfs-flex/types.js';
-import type { AlertPeriod } from '../../../feeds/gtfs-realtime/alertPeriods.js';
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
+import type { AlertPeriod } from '../../../model/alert.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import { Interner } from '../../../utils/interner.js';
 import { listFlexClosurePeriods } from '../../transit/realtime/closures.js';
 import { getBookingTimeSeconds } from '../booking.js';

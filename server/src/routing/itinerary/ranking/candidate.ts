@@ -1,6 +1,6 @@
 import { sumBy } from '../../../utils/aggregates.js';
 import type { StartWindow } from '../../../feeds/gtfs-flex/flexSegments.js';
-import type { LegMode } from '../../../modules/plan/legSchema.js';
+import type { LegMode } from '../../../model/leg.js';
 import type { SearchContext } from '../context.js';
 import { listLegFares } from '../fares.js';
 import {

@@ -1,5 +1,5 @@
 // Generalised cost, in seconds: an itinerary's duration plus the effort and the price of its legs.
-import type { LegMode } from '../../../modules/plan/legSchema.js';
+import type { LegMode } from '../../../model/leg.js';
 import type { RequestContext } from '../context.js';
 import {
   getLegMode,

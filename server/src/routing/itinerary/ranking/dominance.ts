@@ -1,5 +1,5 @@
 import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
-import type { LegMode } from '../../../modules/plan/legSchema.js';
+import type { LegMode } from '../../../model/leg.js';
 import {
   type Candidate,
   clampToWindow,

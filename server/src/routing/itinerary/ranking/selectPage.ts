@@ -1,5 +1,5 @@
 import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
-import type { Itinerary } from '../../../modules/plan/schemas.js';
+import type { Itinerary } from '../../../model/itinerary.js';
 import type { SearchContext } from '../context.js';
 import {
   type Candidate,

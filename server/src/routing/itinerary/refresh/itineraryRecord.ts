@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 
 const MAX_LEG_COUNT = 24;
 /** One before transit and one after it. With MAX_LEG_COUNT, this bounds the street searches of a refresh. */

@@ -1,5 +1,5 @@
 import { listFlexSegments } from '../../../feeds/gtfs-flex/flexSegments.js';
-import { isServiceActive } from '../../../feeds/gtfs/serviceDay.js';
+import { isServiceActive } from '../../../model/serviceDay.js';
 import { createRequestContext, type RequestContext } from '../context.js';
 import type { TimedLeg } from '../legs.js';
 import { createCarshareLeg } from '../modes/carshare.js';

@@ -1,9 +1,6 @@
 import { sumBy } from '../../../utils/aggregates.js';
-import type { LegFare } from '../../../modules/plan/legSchema.js';
-import type {
-  Itinerary,
-  TicketRequirement,
-} from '../../../modules/plan/schemas.js';
+import type { LegFare } from '../../../model/leg.js';
+import type { Itinerary, TicketRequirement } from '../../../model/itinerary.js';
 import type { RequestContext } from '../context.js';
 import { listLegFares } from '../fares.js';
 import {
@@ -14,7 +11,7 @@ import {
 } from '../legs.js';
 import { encodeItineraryId } from '../refresh/itineraryId.js';
 import { describeLeg } from './describeLeg.js';
-import { formatInstant } from '../../instant.js';
+import { formatInstant } from '../../../model/instant.js';
 import { countClockMinutes } from './clockMinutes.js';
 import { isItineraryStepFree } from './stepFree.js';
 

@@ -3,7 +3,7 @@ import type {
   Leg,
   LegEndpoint,
   LegFare,
-} from '../../../modules/plan/legSchema.js';
+} from '../../../model/leg.js';
 import { encodePolyline } from '../../../geometry/polyline.js';
 import type { RequestContext } from '../context.js';
 import {
@@ -28,7 +28,7 @@ import {
   describeRental,
 } from './describeService.js';
 import { describeTrip } from './describeTrip.js';
-import { formatInstant } from '../../instant.js';
+import { formatInstant } from '../../../model/instant.js';
 import { countClockMinutes } from './clockMinutes.js';
 
 function getLegPath(

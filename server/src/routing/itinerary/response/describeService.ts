@@ -2,8 +2,8 @@ import {
   getBookingDeadline,
   getBookingOpening,
 } from '../../../feeds/gtfs-flex/bookingPeriod.js';
-import type { LegBooking, LegRental } from '../../../modules/plan/legSchema.js';
-import type { Operator } from '../../../modules/pois/schemas.js';
+import type { LegBooking, LegRental } from '../../../model/leg.js';
+import type { Operator } from '../../../model/poi.js';
 import { filterUrl } from '../../../utils/urlFilter.js';
 import { findBookedPickup } from '../booking.js';
 import type { RequestContext } from '../context.js';
@@ -13,7 +13,7 @@ import {
   isRentalAvailable,
 } from '../modes/availability.js';
 import { isRoundTrip } from '../modes/carshare.js';
-import { formatInstant } from '../../instant.js';
+import { formatInstant } from '../../../model/instant.js';
 
 interface Contact {
   name: string;

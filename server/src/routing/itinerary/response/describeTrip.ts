@@ -1,5 +1,5 @@
-import { findOverlappingPeriod } from '../../../feeds/gtfs-realtime/alertPeriods.js';
-import type { Leg } from '../../../modules/plan/legSchema.js';
+import { findOverlappingPeriod } from '../../../model/alert.js';
+import type { Leg } from '../../../model/leg.js';
 import { toHeadwayMinutes } from '../../transit/departures/stopCalls.js';
 import { listFlexClosurePeriods } from '../../transit/realtime/closures.js';
 import type { RequestContext } from '../context.js';
@@ -13,7 +13,7 @@ import {
   type TimedLeg,
   type TransitLeg,
 } from '../legs.js';
-import { formatDay, formatInstant } from '../../instant.js';
+import { formatDay, formatInstant } from '../../../model/instant.js';
 
 type TripFields = Pick<Leg, 'lineId' | 'line' | 'delayMin' | 'trip'>;
 

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { PlanQuery } from '../../../modules/plan/schemas.js';
+import type { PlanQuery } from '../../../model/itinerary.js';
 
 const DIGEST_LENGTH = 8;
 /** Keeps a cursor within the length that the query schema allows. */

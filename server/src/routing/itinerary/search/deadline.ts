@@ -1,5 +1,5 @@
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
-import type { PlanQuery, TripPlan } from '../../../modules/plan/schemas.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
+import type { PlanQuery, TripPlan } from '../../../model/itinerary.js';
 import { getRequestedSeconds } from './cursor.js';
 
 /**

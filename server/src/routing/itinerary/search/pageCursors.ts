@@ -1,4 +1,4 @@
-import type { TripPlan } from '../../../modules/plan/schemas.js';
+import type { TripPlan } from '../../../model/itinerary.js';
 import type { SearchContext } from '../context.js';
 import { isDirect } from '../ranking/candidate.js';
 import type { Page } from '../ranking/selectPage.js';

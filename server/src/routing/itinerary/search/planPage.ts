@@ -1,6 +1,6 @@
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
-import type { LegMode } from '../../../modules/plan/legSchema.js';
-import type { TripPlan } from '../../../modules/plan/schemas.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
+import type { LegMode } from '../../../model/leg.js';
+import type { TripPlan } from '../../../model/itinerary.js';
 import type { SearchContext } from '../context.js';
 import { scheduleLegs, sumDurations } from '../legs.js';
 import type { VehicleService } from '../modes/types.js';

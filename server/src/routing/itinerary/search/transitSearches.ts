@@ -1,5 +1,5 @@
 import { isBookable } from '../../../feeds/gtfs-flex/bookingPeriod.js';
-import type { LineMode } from '../../../feeds/gtfs/types.js';
+import type { LineMode } from '../../../model/transit.js';
 import type { Journey } from '../../transit/search/types.js';
 import { getBookingTimeSeconds, getTimetabledPickup } from '../booking.js';
 import type { SearchContext } from '../context.js';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { parseStreetMap } from '../../../../test/streetFixtures.js';
-import { isBarrierPassable } from '../barrierRules.js';
+import { isBarrierPassable } from '../build/barrierRules.js';
 
 describe('isBarrierPassable', () => {
   it.each([

@@ -3,10 +3,10 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { readOsmFile } from '../../../feeds/osm/readOsmFile.js';
 import { getOrCreate } from '../../../utils/collections.js';
-import { isBarrierPassable } from '../barrierRules.js';
-import { buildStreetGraph } from '../buildStreetGraph.js';
+import { isBarrierPassable } from '../build/barrierRules.js';
+import { buildStreetGraph } from '../build/buildStreetGraph.js';
 import { createStreetRouter } from '../streetRouter.js';
-import { getWaySpeeds } from '../wayRules.js';
+import { getWaySpeeds } from '../build/wayRules.js';
 
 async function loadStreets(city) {
   const osmData = await readOsmFile(getFeedDataPath(`${city}/streets.osm.pbf`));

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getWaySpeeds } from '../wayRules.js';
+import { getWaySpeeds } from '../build/wayRules.js';
 
 const PROFILES = ['walk', 'wheelchair', 'bike', 'car'];
 

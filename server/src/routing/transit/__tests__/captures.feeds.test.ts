@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { readBoundaryFile } from '../../../feeds/boundary/readBoundaryFile.js';
 import { readGtfsFeed } from '../../../feeds/gtfs/readGtfsFeed.js';
-import { parseServiceDay } from '../../../feeds/gtfs/serviceDay.js';
+import { parseServiceDay } from '../../../model/serviceDay.js';
 import { parseTripUpdates } from '../../../feeds/gtfs-realtime/tripUpdates.js';
 import {
   buildTerritoryData,

@@ -1,5 +1,5 @@
-import type { Departure } from '../../../modules/stops/schemas.js';
-import { formatDay, formatInstant } from '../../instant.js';
+import type { Departure } from '../../../model/transit.js';
+import { formatDay, formatInstant } from '../../../model/instant.js';
 import type { Run } from '../timetable/run.js';
 import type { Timetable } from '../timetable/types.js';
 import { type BoardingCall, toHeadwayMinutes } from './stopCalls.js';

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { getServiceDayStart } from '../../../feeds/gtfs/serviceDay.js';
+import { getServiceDayStart } from '../../../model/serviceDay.js';
 import type { TransitData } from '../realtime/types.js';
 import { findFirstDayFrom, listDayRuns } from '../timetable/listRuns.js';
 import type { Schedule } from '../timetable/types.js';

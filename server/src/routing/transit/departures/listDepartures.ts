@@ -1,5 +1,5 @@
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
-import type { Departure, Line } from '../../../modules/stops/schemas.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
+import type { Departure, Line } from '../../../model/transit.js';
 import type { TransitData } from '../realtime/types.js';
 import type { Timetable } from '../timetable/types.js';
 import { createDeparture } from './callDeparture.js';

@@ -1,11 +1,14 @@
 import { DateTime } from 'luxon';
-import { formatServiceDay } from '../../../feeds/gtfs/serviceDay.js';
+import { formatServiceDay } from '../../../model/serviceDay.js';
 import { groupBy } from '../../../utils/collections.js';
-import { formatInstant } from '../../instant.js';
-import type { StopTimetable } from '../../../modules/stops/schemas.js';
+import { formatInstant } from '../../../model/instant.js';
+import type {
+  LineTimetable,
+  TimetableDirection,
+} from '../../../model/transit.js';
 import { splitAtClosures } from '../realtime/closures.js';
 import type { TransitData } from '../realtime/types.js';
-import { compareLines } from '../timetable/lines.js';
+import { compareLines } from '../../../feeds/gtfs/lines.js';
 import { listDayRuns } from '../timetable/listRuns.js';
 import type { Run } from '../timetable/run.js';
 import { createDepartureTime } from './callDeparture.js';
@@ -16,9 +19,6 @@ import {
   listBoardingCalls,
   toHeadwayMinutes,
 } from './stopCalls.js';
-
-type LineTimetable = StopTimetable['lines'][number];
-type Direction = LineTimetable['directions'][number];
 
 interface DayCall {
   call: BoardingCall;
@@ -34,8 +34,8 @@ function findMostFrequentHeadsign(dayCalls: DayCall[]): string {
   return headsign;
 }
 
-function createDirection(dayCalls: DayCall[]): Direction {
-  const direction: Direction = {
+function createDirection(dayCalls: DayCall[]): TimetableDirection {
+  const direction: TimetableDirection = {
     headsign: findMostFrequentHeadsign(dayCalls),
     departures: [],
     headwayPeriods: [],
@@ -58,7 +58,7 @@ function createDirection(dayCalls: DayCall[]): Direction {
 }
 
 /** Grouped by direction_id, or by headsign in a feed without it. Each has its own headsign. */
-function listDirections(dayCalls: DayCall[]): Direction[] {
+function listDirections(dayCalls: DayCall[]): TimetableDirection[] {
   const getDirectionKey = ({ call }: DayCall): number | string =>
     call.pattern.directionId ?? call.headsign;
   const headsignByKey = new Map(

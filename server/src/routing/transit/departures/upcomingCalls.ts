@@ -1,4 +1,4 @@
-import { getServiceDayStart } from '../../../feeds/gtfs/serviceDay.js';
+import { getServiceDayStart } from '../../../model/serviceDay.js';
 import { findLowerBound } from '../../../utils/collections.js';
 import { splitAtClosures } from '../realtime/closures.js';
 import type { TransitData } from '../realtime/types.js';

@@ -2,12 +2,12 @@ import {
   createDatedService,
   getServiceDayStart,
   SECONDS_PER_DAY,
-} from '../../../feeds/gtfs/serviceDay.js';
+} from '../../../model/serviceDay.js';
 import type {
   StopTimeUpdate,
   TripUpdate,
 } from '../../../feeds/gtfs-realtime/tripUpdates.js';
-import { toScopedId } from '../timetable/ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import type { Run } from '../timetable/run.js';
 import type {
   PatternDefinition,

@@ -2,7 +2,7 @@ import {
   isFeedStale,
   type TripUpdateFeed,
 } from '../../../feeds/gtfs-realtime/tripUpdates.js';
-import { toScopedId } from '../timetable/ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import { hasTripHash } from '../timetable/outsideTrips.js';
 import type { Timetable, TimetableFeed } from '../timetable/types.js';
 import { carryDelays } from './carryDelays.js';

@@ -1,9 +1,9 @@
 import {
   createDatedService,
   getServiceDayStart,
-} from '../../../feeds/gtfs/serviceDay.js';
+} from '../../../model/serviceDay.js';
 import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
-import { toScopedId } from '../timetable/ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import type { Timetable, TimetableFeed, Trip } from '../timetable/types.js';
 import type { AddedTrip } from './addedTrip.js';
 

@@ -2,7 +2,7 @@ import type {
   StopTimeEvent,
   StopTimeUpdate,
 } from '../../../feeds/gtfs-realtime/tripUpdates.js';
-import { toScopedId } from '../timetable/ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import type { PatternStop, Timetable } from '../timetable/types.js';
 
 const NO_EVENT: StopTimeEvent = { timeSeconds: null, delaySeconds: null };

@@ -1,9 +1,9 @@
 import { listLineIds } from '../../../feeds/gtfs/routeTypes.js';
 import { groupBy } from '../../../utils/collections.js';
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
 import { listEquivalentTrips } from '../timetable/duplicateTrips.js';
-import { toFrequencyTripId, toScopedId } from '../timetable/ids.js';
+import { toFrequencyTripId, toScopedId } from '../../../model/ids.js';
 import { hasTripHash } from '../timetable/outsideTrips.js';
 import { Run } from '../timetable/run.js';
 import type { TransitData } from './types.js';

@@ -1,5 +1,5 @@
 import type { StopTimeUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
-import { toScopedId } from '../timetable/ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import type { PatternDefinition } from '../timetable/scheduleBuilder.js';
 import type {
   PatternStop,

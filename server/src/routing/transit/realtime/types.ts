@@ -1,4 +1,4 @@
-import type { AlertPeriod } from '../../../feeds/gtfs-realtime/alertPeriods.js';
+import type { AlertPeriod } from '../../../model/alert.js';
 import type { PatternStop, Schedule, Timetable } from '../timetable/types.js';
 
 export const CallState = { scheduled: 0, predicted: 1, skipped: 2 } as const;

@@ -1,5 +1,5 @@
 import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
-import { toScopedId } from '../timetable/ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import type { Run } from '../timetable/run.js';
 import type { PatternDefinition } from '../timetable/scheduleBuilder.js';
 import type { Timetable, TimetableFeed } from '../timetable/types.js';

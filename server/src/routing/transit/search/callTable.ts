@@ -1,4 +1,4 @@
-import type { LineMode } from '../../../feeds/gtfs/types.js';
+import type { LineMode } from '../../../model/transit.js';
 import { sumBy } from '../../../utils/aggregates.js';
 import { indexByNode } from '../indexByNode.js';
 import type { PatternStop, Timetable } from '../timetable/types.js';

@@ -1,4 +1,4 @@
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import { groupBy } from '../../../utils/collections.js';
 import { splitAtClosures } from '../realtime/closures.js';
 import type { TransitData } from '../realtime/types.js';

@@ -1,4 +1,4 @@
-import type { Accessibility } from '../../../feeds/gtfs/types.js';
+import type { Accessibility } from '../../../model/transit.js';
 import type { SearchNetwork } from './searchNetwork.js';
 import { getBlockingFlags } from './callTable.js';
 import type { SearchRoute } from './searchRoute.js';

@@ -1,4 +1,4 @@
-import type { LineMode } from '../../../feeds/gtfs/types.js';
+import type { LineMode } from '../../../model/transit.js';
 import { getOrCreate, groupBy } from '../../../utils/collections.js';
 import type { Run } from '../timetable/run.js';
 import type { Pattern, Timetable } from '../timetable/types.js';

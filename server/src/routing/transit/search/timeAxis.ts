@@ -1,4 +1,4 @@
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 
 /** A search time later than any other. Sums of it and a duration stay 32-bit integers. */
 export const NEVER = 1_000_000_000;

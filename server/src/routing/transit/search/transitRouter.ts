@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import { sumBy } from '../../../utils/aggregates.js';
 import { groupBy } from '../../../utils/collections.js';
 import type { Timetable } from '../timetable/types.js';

@@ -1,5 +1,5 @@
 // Instants are epoch seconds.
-import type { LineMode } from '../../../feeds/gtfs/types.js';
+import type { LineMode } from '../../../model/transit.js';
 import type { RealtimeOverlay } from '../realtime/types.js';
 
 /** A way from the origin to a stop (access), or from a stop to the destination (egress). */

@@ -1,10 +1,9 @@
 import { getOrCreate } from '../../../utils/collections.js';
-import { formatServiceDay } from '../../../feeds/gtfs/serviceDay.js';
-import type {
-  GtfsRoute,
-  GtfsService,
-  GtfsStop,
-} from '../../../feeds/gtfs/types.js';
+import {
+  formatServiceDay,
+  type GtfsService,
+} from '../../../model/serviceDay.js';
+import type { GtfsRoute, GtfsStop } from '../../../feeds/gtfs/types.js';
 import type {
   AreaPredicate,
   Coordinate,
@@ -18,9 +17,9 @@ import {
   type TimetableDraft,
 } from './feedCompiler.js';
 import { HopBuilder, type HopDrawer } from './hopBuilder.js';
-import { toScopedId } from './ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import { findLastServiceDay } from './lastServiceDay.js';
-import { createLine } from './lines.js';
+import { createLine } from '../../../feeds/gtfs/lines.js';
 import { hashTripIds } from './outsideTrips.js';
 import { ScheduleBuilder } from './scheduleBuilder.js';
 import { buildStopGroups, indexStopGroups } from './stopGroups.js';

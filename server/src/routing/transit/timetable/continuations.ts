@@ -1,7 +1,7 @@
-import { SECONDS_PER_DAY } from '../../../feeds/gtfs/serviceDay.js';
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import { groupBy } from '../../../utils/collections.js';
 import type { SourceFeed } from './feedCompiler.js';
-import { toScopedId } from './ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import { ServiceOverlap } from './serviceOverlap.js';
 import type { Continuation, Schedule, Timetable } from './types.js';
 

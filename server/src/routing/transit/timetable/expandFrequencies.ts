@@ -1,5 +1,5 @@
 import type { GtfsFrequency } from '../../../feeds/gtfs/types.js';
-import { toFrequencyTripId } from './ids.js';
+import { toFrequencyTripId } from '../../../model/ids.js';
 import type { Trip } from './types.js';
 
 type TripStart = Pick<Trip, 'id' | 'startSeconds' | 'headway'>;

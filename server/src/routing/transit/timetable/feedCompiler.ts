@@ -13,7 +13,7 @@ import type { Interner } from '../../../utils/interner.js';
 import { expandFrequencies } from './expandFrequencies.js';
 import { listHeadsigns } from './headsigns.js';
 import type { HopBuilder } from './hopBuilder.js';
-import { toScopedId } from './ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import type { PatternDefinition, ScheduleBuilder } from './scheduleBuilder.js';
 
 const NO_SHAPE: Coordinate[] = [];

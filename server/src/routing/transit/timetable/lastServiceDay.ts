@@ -1,5 +1,7 @@
-import { isServiceActive } from '../../../feeds/gtfs/serviceDay.js';
-import type { GtfsService } from '../../../feeds/gtfs/types.js';
+import {
+  isServiceActive,
+  type GtfsService,
+} from '../../../model/serviceDay.js';
 
 function findLastCalendarDay(service: GtfsService): number {
   if (service.weekdays.includes(true)) {

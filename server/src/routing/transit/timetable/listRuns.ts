@@ -3,7 +3,7 @@ import {
   getServiceDayStart,
   isServiceActive,
   SECONDS_PER_DAY,
-} from '../../../feeds/gtfs/serviceDay.js';
+} from '../../../model/serviceDay.js';
 import type { TransitData } from '../realtime/types.js';
 import { getTimeZone, Run } from './run.js';
 import type { Pattern } from './types.js';

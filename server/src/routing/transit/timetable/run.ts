@@ -1,8 +1,8 @@
+import { findOverlappingPeriod } from '../../../model/alert.js';
 import {
   getServiceDayStart,
   isServiceActive,
-} from '../../../feeds/gtfs/serviceDay.js';
-import { isCallClosed, selectRunClosures } from '../realtime/closures.js';
+} from '../../../model/serviceDay.js';
 import {
   CallState,
   type Closure,
@@ -28,6 +28,53 @@ const NO_CLOSURES: Closure[] = [];
 interface HeadwaySlice {
   offsetSeconds: number;
   periodSeconds: number;
+}
+
+/** Of the closures of the pattern of `run`, those that apply to it. */
+function selectRunClosures(run: Run, closures: Closure[]): Closure[] {
+  const startSeconds = run.getArrival(0);
+  const endSeconds = run.getLatestDeparture(run.stops.length - 1);
+
+  return closures.filter(({ periods, serviceDay, tripIds, stopIndexes }) => {
+    const isLineWide = tripIds === null && stopIndexes === null;
+    return (
+      (serviceDay ?? run.serviceDay) === run.serviceDay &&
+      (tripIds?.has(run.trip.id) ?? true) &&
+      findOverlappingPeriod(periods, startSeconds, endSeconds) !== undefined &&
+      !(isLineWide && run.isTracked())
+    );
+  });
+}
+
+/** `closure` must be one that selectRunClosures returned for `run`. */
+function isCallClosed(
+  run: Run,
+  position: number,
+  { periods, tripIds, stopIndexes }: Closure,
+): boolean {
+  if (tripIds !== null && stopIndexes === null) {
+    return true;
+  }
+
+  const departureSeconds = run.getLatestDeparture(position);
+  const isInPeriod =
+    findOverlappingPeriod(
+      periods,
+      run.getArrival(position),
+      departureSeconds,
+    ) !== undefined;
+  if (stopIndexes !== null) {
+    return isInPeriod && stopIndexes.includes(run.stops[position].stopIndex);
+  }
+
+  // A vehicle that is under way when its line closes does not resume, so no leg spans the period.
+  return (
+    isInPeriod ||
+    periods.some(
+      ({ startSeconds }) =>
+        run.getDeparture(0) < startSeconds && startSeconds <= departureSeconds,
+    )
+  );
 }
 
 /** A scheduled or added trip on one service day, with its realtime. Times are epoch seconds. */

@@ -1,5 +1,5 @@
 import { getOrCreate } from '../../../utils/collections.js';
-import type { GtfsService } from '../../../feeds/gtfs/types.js';
+import type { GtfsService } from '../../../model/serviceDay.js';
 import { Interner } from '../../../utils/interner.js';
 import type { Pattern, Schedule, Trip } from './types.js';
 

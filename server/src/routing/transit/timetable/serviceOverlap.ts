@@ -2,8 +2,8 @@ import {
   createDatedService,
   isServiceActive,
   listServiceDays,
-} from '../../../feeds/gtfs/serviceDay.js';
-import type { GtfsService } from '../../../feeds/gtfs/types.js';
+  type GtfsService,
+} from '../../../model/serviceDay.js';
 import { getOrCreate } from '../../../utils/collections.js';
 
 /** Compares services by their days. Results are cached, because many trips share few services. */

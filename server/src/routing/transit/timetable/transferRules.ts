@@ -2,7 +2,7 @@ import { getOrCreate, groupBy } from '../../../utils/collections.js';
 import { listLineIds } from '../../../feeds/gtfs/routeTypes.js';
 import type { GtfsTransferEnd } from '../../../feeds/gtfs/types.js';
 import type { SourceFeed } from './feedCompiler.js';
-import { toScopedId } from './ids.js';
+import { toScopedId } from '../../../model/ids.js';
 import type {
   Timetable,
   TransferNode,

@@ -1,12 +1,8 @@
 // Every id is `<feed id>:<source id>` unless it is documented as a source id.
-import type {
-  Accessibility,
-  GtfsAgency,
-  GtfsService,
-  GtfsTransfer,
-} from '../../../feeds/gtfs/types.js';
+import type { Accessibility, Line, Stop } from '../../../model/transit.js';
+import type { GtfsAgency, GtfsTransfer } from '../../../feeds/gtfs/types.js';
+import type { GtfsService } from '../../../model/serviceDay.js';
 import type { Coordinate } from '../../../geometry/coordinate.js';
-import type { Line, Stop } from '../../../modules/stops/schemas.js';
 
 export interface TimetableFeed {
   id: string;

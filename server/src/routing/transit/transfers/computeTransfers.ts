@@ -1,4 +1,4 @@
-import { isSeparated } from '../../street/arrivals.js';
+import { isSeparated } from '../../street/search/arrivals.js';
 import { computeFootpaths } from '../../street/footpaths.js';
 import type { Footpath, StreetRouter } from '../../street/types.js';
 import type { Timetable } from '../timetable/types.js';

@@ -4,7 +4,7 @@ import {
   TEST_SERVICE_DAY,
 } from '../../../../../test/textTimetable.js';
 import { buildDelayUpdate } from '../../../../../test/tripUpdateFixtures.js';
-import { createDatedService } from '../../../../feeds/gtfs/serviceDay.js';
+import { createDatedService } from '../../../../model/serviceDay.js';
 import { listDepartures } from '../listDepartures.js';
 import { createData, formatDepartures, GROUP_A } from './departureFixtures.js';
 

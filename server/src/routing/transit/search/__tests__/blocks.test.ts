@@ -3,7 +3,7 @@ import {
   parseTimetable,
   TEST_SERVICE_DAY,
 } from '../../../../../test/textTimetable.js';
-import { createDatedService } from '../../../../feeds/gtfs/serviceDay.js';
+import { createDatedService } from '../../../../model/serviceDay.js';
 import { BOTH_DIRECTIONS, listJourneys } from './searchFixtures.js';
 
 const BLOCK = { blockId: 'vehicle-1' };

@@ -6,7 +6,7 @@ import {
   TEST_SERVICE_DAY,
 } from '../../../../../test/textTimetable.js';
 import { applyTripUpdates } from '../../../../../test/tripUpdateFixtures.js';
-import { createDatedService } from '../../../../feeds/gtfs/serviceDay.js';
+import { createDatedService } from '../../../../model/serviceDay.js';
 import { findParetoJourneys, formatCriteria } from './exhaustiveSearch.js';
 import { searchTimetable } from './searchFixtures.js';
 

@@ -1,0 +1,71 @@
+import type { Coordinate } from '../geometry/coordinate.js';
+
+export type Accessibility = 'unknown' | 'yes' | 'no';
+export type LineMode = 'bus' | 'train' | 'ondemand' | 'carpool';
+
+export interface Line {
+  id: string;
+  shortName: string;
+  longName: string;
+  mode: LineMode;
+  color: string;
+  textColor: string;
+}
+
+/** A group of platforms. */
+export interface Stop extends Coordinate {
+  id: string;
+  name: string;
+  locality: string | null;
+  wheelchairBoarding: Accessibility;
+  kind: 'bus' | 'train' | 'carpool';
+  lines: Line[];
+}
+
+export interface DepartureTime {
+  id: string;
+  headsign: string;
+  scheduledAt: string;
+  expectedAt: string | null;
+  realtime: boolean;
+  cancelled: boolean;
+}
+
+export interface Departure extends DepartureTime {
+  stopId: string;
+  lineId: string;
+  tripId: string;
+  serviceDate: string;
+  platformCode: string | null;
+  isPlatformChanged: boolean;
+  headwayMin: number | null;
+}
+
+export interface DepartureList {
+  stop: Stop;
+  departures: Departure[];
+  isRealtimeUnavailable: boolean;
+}
+
+export interface NearbyStopList {
+  stops: (Stop & Omit<DepartureList, 'stop'> & { distanceMeters: number })[];
+  isRealtimeUnavailable: boolean;
+}
+
+export interface TimetableDirection {
+  headsign: string;
+  departures: DepartureTime[];
+  headwayPeriods: { startAt: string; endAt: string; headwayMin: number }[];
+}
+
+export interface LineTimetable {
+  line: Line;
+  directions: TimetableDirection[];
+}
+
+export interface StopTimetable {
+  stop: Stop;
+  date: string;
+  lines: LineTimetable[];
+  isRealtimeUnavailable: boolean;
+}

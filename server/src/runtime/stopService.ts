@@ -1,0 +1,162 @@
+import { DateTime } from 'luxon';
+import { getEpochSeconds, type Clock } from '../clock.js';
+import type { Circle } from '../geometry/coordinate.js';
+import { SECONDS_PER_DAY } from '../model/serviceDay.js';
+import type { CarpoolStop } from '../feeds/points/carpoolStops.js';
+import { HttpProblem } from '../http/problem.js';
+import { createPointIndex } from '../geometry/pointIndex.js';
+import type { Territory } from '../routing/territory/territory.js';
+import {
+  listDepartures,
+  listGroupLines,
+  listNearbyDepartures,
+} from '../routing/transit/departures/listDepartures.js';
+import { listLineTimetables } from '../routing/transit/departures/listLineTimetables.js';
+import type {
+  RealtimeOverlay,
+  TransitData,
+} from '../routing/transit/realtime/types.js';
+import type { Timetable } from '../routing/transit/timetable/types.js';
+import type {
+  DepartureList,
+  NearbyStopList,
+  Stop,
+  StopTimetable,
+} from '../model/transit.js';
+
+export interface StopService {
+  /** Accepts the id of a stop, or of one of its platforms. */
+  findStop(id: string): Stop | undefined;
+  getStop(id: string): Stop;
+  listNearbyStops(query: Circle, dateTime?: Date): NearbyStopList;
+  listStopDepartures(id: string, limit: number, dateTime?: Date): DepartureList;
+  /** @param date YYYY-MM-DD; today in the region when omitted. */
+  getStopTimetable(id: string, date?: string): StopTimetable;
+}
+
+interface StopServiceDependencies {
+  timetable: Timetable;
+  carpoolStops: CarpoolStop[];
+  timeZone: string;
+  territory: Pick<Territory, 'findMunicipalityName'>;
+  clock: Clock;
+  getOverlay(): RealtimeOverlay;
+  isRealtimeUnavailable(feedId: string): boolean;
+}
+
+export function createStopService(
+  dependencies: StopServiceDependencies,
+): StopService {
+  const { timetable, territory, clock } = dependencies;
+
+  const groupStops = timetable.stopGroups.map(
+    ({ id, name, lat, lon, kind, wheelchairBoarding }, groupIndex): Stop => ({
+      id,
+      name,
+      lat,
+      lon,
+      kind,
+      wheelchairBoarding,
+      locality: territory.findMunicipalityName({ lat, lon }),
+      lines: listGroupLines(timetable, groupIndex),
+    }),
+  );
+  const carpoolStops = dependencies.carpoolStops.map((stop): Stop => ({
+    ...stop,
+    kind: 'carpool',
+    wheelchairBoarding: 'unknown',
+    locality: territory.findMunicipalityName(stop),
+    lines: [],
+  }));
+  const localStops = createPointIndex([
+    ...groupStops.filter(
+      (_, groupIndex) => timetable.stopGroups[groupIndex].isInServiceArea,
+    ),
+    ...carpoolStops,
+  ]);
+
+  function findStop(id: string): Stop | undefined {
+    const groupIndex = timetable.stopGroupIndexById.get(id);
+    return groupIndex === undefined
+      ? localStops.findById(id)
+      : groupStops[groupIndex];
+  }
+
+  function getStop(id: string): Stop {
+    const stop = findStop(id);
+    if (!stop) {
+      throw new HttpProblem(404, 'stop_not_found', `No stop has the id ${id}`);
+    }
+    return stop;
+  }
+
+  /** A stop from the carpool CSV is in no timetable, so it has no rows. */
+  function queryTimetable<Row>(
+    stopId: string,
+    listRows: (data: TransitData, groupIndex: number) => Row[],
+  ): Row[] {
+    const groupIndex = timetable.stopGroupIndexById.get(stopId);
+    return groupIndex === undefined
+      ? []
+      : listRows({ timetable, overlay: dependencies.getOverlay() }, groupIndex);
+  }
+
+  function isRealtimeUnavailableAt(stopId: string): boolean {
+    const groupIndex = timetable.stopGroupIndexById.get(stopId);
+    return (
+      groupIndex !== undefined &&
+      dependencies.isRealtimeUnavailable(
+        timetable.feeds[timetable.stopGroups[groupIndex].feedIndex].id,
+      )
+    );
+  }
+
+  return {
+    findStop,
+    getStop,
+
+    listNearbyStops(query, dateTime = clock.getCurrentTime()) {
+      const fromSeconds = getEpochSeconds(dateTime);
+      const stops = localStops
+        .listWithinRadius(query, query.radiusMeters)
+        // Each stop is already a copy.
+        .map(stop =>
+          Object.assign(stop, {
+            departures: queryTimetable(stop.id, (data, groupIndex) =>
+              listNearbyDepartures(data, groupIndex, fromSeconds),
+            ),
+            isRealtimeUnavailable: isRealtimeUnavailableAt(stop.id),
+          }),
+        );
+      return {
+        stops,
+        isRealtimeUnavailable: stops.some(stop => stop.isRealtimeUnavailable),
+      };
+    },
+
+    listStopDepartures: (id, limit, dateTime = clock.getCurrentTime()) => ({
+      stop: getStop(id),
+      departures: queryTimetable(id, (data, groupIndex) =>
+        listDepartures(data, groupIndex, getEpochSeconds(dateTime), limit),
+      ),
+      isRealtimeUnavailable: isRealtimeUnavailableAt(id),
+    }),
+
+    getStopTimetable(id, requestedDate) {
+      const date =
+        requestedDate ??
+        DateTime.fromJSDate(clock.getCurrentTime(), {
+          zone: dependencies.timeZone,
+        }).toFormat('yyyy-MM-dd');
+      const serviceDay = getEpochSeconds(new Date(date)) / SECONDS_PER_DAY;
+      return {
+        stop: getStop(id),
+        date,
+        lines: queryTimetable(id, (data, groupIndex) =>
+          listLineTimetables(data, groupIndex, serviceDay),
+        ),
+        isRealtimeUnavailable: isRealtimeUnavailableAt(id),
+      };
+    },
+  };
+}
