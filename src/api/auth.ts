@@ -1,26 +1,25 @@
-import { authorizeWith, privateClient, publicClient } from './clients';
+import { privateApi, publicApi } from './clients';
 import type { Schemas } from './types';
 
 export async function requestSignInCode(email: string): Promise<void> {
-  await publicClient.post('/auth/code', { email });
+  await publicApi.post('/auth/code', { body: { email } });
 }
 
 export async function verifySignInCode(
   verification: Schemas['CodeVerification'],
   idempotencyKey: string,
 ): Promise<Schemas['SignInResult']> {
-  const response = await publicClient.post<Schemas['SignInResult']>(
-    '/auth/verify',
-    verification,
-    { headers: { 'Idempotency-Key': idempotencyKey } },
-  );
+  const response = await publicApi.post('/auth/verify', {
+    body: verification,
+    header: { 'idempotency-key': idempotencyKey },
+  });
   return response.data;
 }
 
 export async function revokeSession(token: string): Promise<void> {
-  await privateClient.delete('/auth/session', authorizeWith(token));
+  await privateApi.delete('/auth/session', { token });
 }
 
 export async function endOtherSessions(): Promise<void> {
-  await privateClient.delete('/auth/other-sessions');
+  await privateApi.delete('/auth/other-sessions');
 }

@@ -1,31 +1,30 @@
-import { privateClient } from './clients';
+import { privateApi } from './clients';
 import type { Schemas } from './types';
 
 type BikeBooking = Schemas['BikeBooking'];
 
 export async function fetchCurrentBooking(): Promise<BikeBooking | null> {
-  const response =
-    await privateClient.get<Schemas['CurrentBooking']>('/bookings/current');
+  const response = await privateApi.get('/bookings/current');
   return response.data.booking;
 }
 
 export async function createBooking(
   request: Schemas['BookingRequest'],
 ): Promise<BikeBooking> {
-  const response = await privateClient.post<BikeBooking>('/bookings', request);
+  const response = await privateApi.post('/bookings', { body: request });
   return response.data;
 }
 
 export async function startBooking(bookingId: string): Promise<BikeBooking> {
-  const response = await privateClient.post<BikeBooking>(
-    `/bookings/${bookingId}/start`,
-  );
+  const response = await privateApi.post('/bookings/{id}/start', {
+    path: { id: bookingId },
+  });
   return response.data;
 }
 
 export async function cancelBooking(bookingId: string): Promise<BikeBooking> {
-  const response = await privateClient.post<BikeBooking>(
-    `/bookings/${bookingId}/cancel`,
-  );
+  const response = await privateApi.post('/bookings/{id}/cancel', {
+    path: { id: bookingId },
+  });
   return response.data;
 }

@@ -9,6 +9,7 @@ import { getLanguage } from '../i18n';
 import { endSession, expireSession, useSessionStore } from '../store/session';
 import { measureClockOffset, recordSendTime } from './clockMeasurement';
 import { toApiError } from './errors';
+import { createTypedClient } from './typedClient';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -20,16 +21,12 @@ privateClient.interceptors.request.use(addAuthorizationHeader, null, {
   synchronous: true,
 });
 
+export const publicApi = createTypedClient(publicClient);
+export const privateApi = createTypedClient(privateClient);
+
 export function setApiBaseUrl(baseUrl: string): void {
   publicClient.defaults.baseURL = baseUrl;
   privateClient.defaults.baseURL = baseUrl;
-}
-
-/** Request options for a `token` that is not the current session's. */
-export function authorizeWith(token: string): {
-  headers: { Authorization: string };
-} {
-  return { headers: { Authorization: `Bearer ${token}` } };
 }
 
 function createClient(): AxiosInstance {

@@ -1,5 +1,5 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { privateClient } from './clients';
+import { privateApi } from './clients';
 import { getProblemCode } from './errors';
 import { USER_QUERY_KEY } from './queryClient';
 import { PERSISTED_QUERY_OPTIONS } from './queryPersistence';
@@ -16,8 +16,7 @@ export function getFavouritesQueryOptions(
 }
 
 async function fetchFavourites(): Promise<Schemas['Favourite'][]> {
-  const response =
-    await privateClient.get<Schemas['FavouriteList']>('/favourites');
+  const response = await privateApi.get('/favourites');
   return response.data.favourites;
 }
 
@@ -25,10 +24,7 @@ async function fetchFavourites(): Promise<Schemas['Favourite'][]> {
 export async function createFavourite(
   creation: Schemas['FavouriteCreation'],
 ): Promise<Schemas['Favourite']> {
-  const response = await privateClient.post<Schemas['Favourite']>(
-    '/favourites',
-    creation,
-  );
+  const response = await privateApi.post('/favourites', { body: creation });
   return response.data;
 }
 
@@ -36,13 +32,16 @@ export async function updateFavourite(
   favouriteId: string,
   update: Schemas['FavouriteUpdate'],
 ): Promise<void> {
-  await privateClient.patch(`/favourites/${favouriteId}`, update);
+  await privateApi.patch('/favourites/{id}', {
+    path: { id: favouriteId },
+    body: update,
+  });
 }
 
 /** Also resolves when the favourite is already deleted. */
 export async function deleteFavourite(favouriteId: string): Promise<void> {
   try {
-    await privateClient.delete(`/favourites/${favouriteId}`);
+    await privateApi.delete('/favourites/{id}', { path: { id: favouriteId } });
   } catch (error) {
     if (getProblemCode(error) !== 'favourite_not_found') {
       throw error;
@@ -51,5 +50,5 @@ export async function deleteFavourite(favouriteId: string): Promise<void> {
 }
 
 export async function reorderFavourites(ids: string[]): Promise<void> {
-  await privateClient.put('/favourites/order', { ids });
+  await privateApi.put('/favourites/order', { body: { ids } });
 }

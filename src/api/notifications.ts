@@ -1,17 +1,16 @@
-import { privateClient } from './clients';
+import { privateApi } from './clients';
 import type { Schemas } from './types';
 
 export async function registerPushToken(pushToken: string): Promise<void> {
-  await privateClient.put('/device', { pushToken });
+  await privateApi.put('/device', { body: { pushToken } });
 }
 
 /** Alerts on the user's subscribed lines that this installation has not acknowledged. */
 export async function fetchPendingAlerts(): Promise<Schemas['Alert'][]> {
-  const response =
-    await privateClient.get<Schemas['NotificationList']>('/notifications');
+  const response = await privateApi.get('/notifications');
   return response.data.notifications;
 }
 
 export async function acknowledgeAlerts(alertIds: string[]): Promise<void> {
-  await privateClient.post('/notifications/acknowledge', { alertIds });
+  await privateApi.post('/notifications/acknowledge', { body: { alertIds } });
 }

@@ -1,11 +1,11 @@
 import { HttpStatusCode } from 'axios';
-import { privateClient, publicClient } from './clients';
+import { privateApi, publicApi } from './clients';
 import type { Schemas } from './types';
 
 type Order = Schemas['Order'];
 
 export async function fetchProducts(): Promise<Schemas['ProductList']> {
-  const response = await publicClient.get<Schemas['ProductList']>('/products');
+  const response = await publicApi.get('/products');
   return response.data;
 }
 
@@ -14,24 +14,25 @@ export async function createOrder(
   qty: number,
   idempotencyKey: string,
 ): Promise<Order> {
-  const response = await privateClient.post<Order>(
-    '/orders',
-    { items: [{ productId, qty }] },
-    { headers: { 'Idempotency-Key': idempotencyKey } },
-  );
+  const response = await privateApi.post('/orders', {
+    body: { items: [{ productId, qty }] },
+    header: { 'idempotency-key': idempotencyKey },
+  });
   return response.data;
 }
 
 export async function fetchOrder(orderId: string): Promise<Order> {
-  const response = await privateClient.get<Order>(`/orders/${orderId}`);
+  const response = await privateApi.get('/orders/{id}', {
+    path: { id: orderId },
+  });
   return response.data;
 }
 
 export async function fetchOrders(
   cursor: string | null,
 ): Promise<Schemas['OrderList']> {
-  const response = await privateClient.get<Schemas['OrderList']>('/orders', {
-    params: { cursor },
+  const response = await privateApi.get('/orders', {
+    query: { cursor: cursor ?? undefined },
   });
   return response.data;
 }
@@ -41,8 +42,9 @@ export async function submitReceipt(
   orderId: string,
   receipt: string,
 ): Promise<boolean> {
-  const response = await privateClient.post(`/orders/${orderId}/payment`, {
-    receipt,
+  const response = await privateApi.post('/orders/{id}/payment', {
+    path: { id: orderId },
+    body: { receipt },
   });
   return response.status !== HttpStatusCode.Accepted;
 }
@@ -51,5 +53,8 @@ export async function cancelOrder(
   orderId: string,
   reason: Schemas['OrderFailureReason'],
 ): Promise<void> {
-  await privateClient.post(`/orders/${orderId}/cancel`, { reason });
+  await privateApi.post('/orders/{id}/cancel', {
+    path: { id: orderId },
+    body: { reason },
+  });
 }

@@ -1,13 +1,10 @@
-import { publicClient } from './clients';
+import { publicApi } from './clients';
 import type { QueryParameters, Schemas } from './types';
 
 export async function searchPlaces(
-  params: QueryParameters<'searchPlaces'>,
+  query: QueryParameters<'searchPlaces'>,
   signal: AbortSignal,
 ): Promise<Schemas['Place'][]> {
-  const response = await publicClient.get<Schemas['PlaceList']>('/places', {
-    params,
-    signal,
-  });
+  const response = await publicApi.get('/places', { query, signal });
   return response.data.places;
 }

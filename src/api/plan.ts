@@ -1,24 +1,21 @@
-import { publicClient } from './clients';
+import { publicApi } from './clients';
 import type { QueryParameters, Schemas } from './types';
 
 export type PlanParameters = QueryParameters<'planTrip'>;
 
 export async function fetchTripPlan(
-  params: PlanParameters,
+  query: PlanParameters,
   signal: AbortSignal,
 ): Promise<Schemas['TripPlan']> {
-  const response = await publicClient.get<Schemas['TripPlan']>('/plan', {
-    params,
-    signal,
-  });
+  const response = await publicApi.get('/plan', { query, signal });
   return response.data;
 }
 
 export async function fetchItinerary(
   itineraryId: string,
 ): Promise<Schemas['Itinerary']> {
-  const response = await publicClient.get<Schemas['Itinerary']>(
-    `/itineraries/${encodeURIComponent(itineraryId)}`,
-  );
+  const response = await publicApi.get('/itineraries/{id}', {
+    path: { id: itineraryId },
+  });
   return response.data;
 }

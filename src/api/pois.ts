@@ -1,21 +1,17 @@
-import { publicClient } from './clients';
+import { publicApi } from './clients';
 import type { QueryParameters, Schemas } from './types';
 
 /** First element of every query key whose data holds bike counts, which a booking changes. */
 export const POI_QUERY_KEY = 'pois';
 
 export async function fetchNearbyPois(
-  params: QueryParameters<'listPois'>,
+  query: QueryParameters<'listPois'>,
 ): Promise<Schemas['PoiList']> {
-  const response = await publicClient.get<Schemas['PoiList']>('/pois', {
-    params,
-  });
+  const response = await publicApi.get('/pois', { query });
   return response.data;
 }
 
 export async function fetchPoi(poiId: string): Promise<Schemas['Poi']> {
-  const response = await publicClient.get<Schemas['Poi']>(
-    `/pois/${encodeURIComponent(poiId)}`,
-  );
+  const response = await publicApi.get('/pois/{id}', { path: { id: poiId } });
   return response.data;
 }

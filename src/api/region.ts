@@ -4,12 +4,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { MINUTE_MS } from '../constants/time';
-import { publicClient } from './clients';
+import { publicApi } from './clients';
 import { PERSISTED_QUERY_OPTIONS } from './queryPersistence';
 import type { Schemas } from './types';
 
 async function fetchRegion(): Promise<Schemas['Region']> {
-  const response = await publicClient.get<Schemas['Region']>('/region');
+  const response = await publicApi.get('/region');
   return response.data;
 }
 

@@ -1,4 +1,4 @@
-import { publicClient } from './clients';
+import { publicApi } from './clients';
 import type { QueryParameters, Schemas } from './types';
 
 /** First element of the query keys of GET /stops/nearby. */
@@ -7,12 +7,9 @@ export const NEARBY_STOPS_QUERY_KEY = 'nearbyStops';
 export const DEPARTURES_QUERY_KEY = 'departures';
 
 export async function fetchNearbyStops(
-  params: QueryParameters<'listNearbyStops'>,
+  query: QueryParameters<'listNearbyStops'>,
 ): Promise<Schemas['NearbyStopList']> {
-  const response = await publicClient.get<Schemas['NearbyStopList']>(
-    '/stops/nearby',
-    { params },
-  );
+  const response = await publicApi.get('/stops/nearby', { query });
   return response.data;
 }
 
@@ -21,10 +18,10 @@ export async function fetchDepartures(
   limit: number,
   dateTime?: string,
 ): Promise<Schemas['DepartureList']> {
-  const response = await publicClient.get<Schemas['DepartureList']>(
-    `/stops/${encodeURIComponent(stopId)}/departures`,
-    { params: { limit, dateTime } },
-  );
+  const response = await publicApi.get('/stops/{id}/departures', {
+    path: { id: stopId },
+    query: { limit, dateTime },
+  });
   return response.data;
 }
 
@@ -32,9 +29,9 @@ export async function fetchStopTimetable(
   stopId: string,
   serviceDate: string,
 ): Promise<Schemas['StopTimetable']> {
-  const response = await publicClient.get<Schemas['StopTimetable']>(
-    `/stops/${encodeURIComponent(stopId)}/timetable`,
-    { params: { date: serviceDate } },
-  );
+  const response = await publicApi.get('/stops/{id}/timetable', {
+    path: { id: stopId },
+    query: { date: serviceDate },
+  });
   return response.data;
 }

@@ -1,12 +1,12 @@
-import { privateClient, publicClient } from './clients';
+import { privateApi, publicApi } from './clients';
 import type { Schemas } from './types';
 
 export async function registerDeviceKey(publicKey: string): Promise<void> {
-  await privateClient.put('/device', { publicKey });
+  await privateApi.put('/device', { body: { publicKey } });
 }
 
 export async function fetchWallet(): Promise<Schemas['Wallet']> {
-  const response = await privateClient.get<Schemas['Wallet']>('/tickets');
+  const response = await privateApi.get('/tickets');
   return response.data;
 }
 
@@ -14,15 +14,17 @@ export async function submitActivation(
   ticketId: string,
   activation: Schemas['ActivationRequest'],
 ): Promise<void> {
-  await privateClient.post(`/tickets/${ticketId}/activate`, activation);
+  await privateApi.post('/tickets/{id}/activate', {
+    path: { id: ticketId },
+    body: activation,
+  });
 }
 
 export async function fetchRevokedDeviceKeys(): Promise<string[]> {
-  const response =
-    await publicClient.get<Schemas['TicketKeyList']>('/ticket-keys');
+  const response = await publicApi.get('/ticket-keys');
   return response.data.revokedDeviceKeys;
 }
 
 export async function transferTickets(): Promise<void> {
-  await privateClient.post('/tickets/transfer');
+  await privateApi.post('/tickets/transfer');
 }

@@ -179,7 +179,7 @@ describe('code step', () => {
     await advanceTime(10_100);
 
     const [firstKey, secondKey] = listRequests('/auth/verify').map(
-      request => request.headers?.['Idempotency-Key'],
+      request => request.headers?.['idempotency-key'],
     );
     expect(firstKey).toHaveLength(36);
     expect(secondKey).toBe(firstKey);

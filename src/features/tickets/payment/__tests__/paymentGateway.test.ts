@@ -163,7 +163,7 @@ describe('buy', () => {
 
     const [lostKey, retriedKey, nextKey] = privateApiMock.history.post
       .filter(request => request.url === '/orders')
-      .map(request => request.headers?.['Idempotency-Key']);
+      .map(request => request.headers?.['idempotency-key']);
     expect(retriedKey).toBe(lostKey);
     expect(nextKey).not.toBe(lostKey);
   });
