@@ -1,6 +1,7 @@
 import {
   Map as MapLibreMap,
   setWorkerUrl,
+  type MapLibreEvent,
   type MapMouseEvent,
   type StyleSpecification,
 } from 'maplibre-gl';
@@ -50,6 +51,20 @@ export function BrowserMapView(props: BrowserMapViewProps): ReactElement {
     props.onZoomChange?.(zoom + ZOOM_OFFSET),
   );
 
+  const handleMoveEnd = useEffectEvent((event: MapLibreEvent) => {
+    const { top, right, bottom, left } = viewport.padding;
+    const { clientWidth, clientHeight } = event.target.getContainer();
+    const { lat, lng } = event.target.unproject([
+      (left + clientWidth - right) / 2,
+      (top + clientHeight - bottom) / 2,
+    ]);
+
+    props.onCameraMove?.({
+      center: { lat, lon: lng },
+      isGesture: event.originalEvent !== undefined,
+    });
+  });
+
   const handleClick = useEffectEvent((event: MapMouseEvent) => {
     if (event.originalEvent.target === event.target.getCanvas()) {
       props.onPress?.();
@@ -63,6 +78,7 @@ export function BrowserMapView(props: BrowserMapViewProps): ReactElement {
 
     const newMap = createMap(containerRef.current);
     newMap.on('zoomend', () => handleZoomEnd(newMap.getZoom()));
+    newMap.on('moveend', event => handleMoveEnd(event));
     newMap.on('click', event => handleClick(event));
     newMap.once('style.load', () => setMap(newMap));
     return () => newMap.remove();

@@ -42,6 +42,14 @@ export function buildOverlayLayers(circleColor: string): LayerSpecification[] {
       },
     },
     {
+      id: 'solidPolyline',
+      type: 'line',
+      source,
+      filter: ['==', ['get', 'kind'], 'solid'],
+      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      paint: { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'] },
+    },
+    {
       id: 'dottedPolyline',
       type: 'line',
       source,
@@ -52,14 +60,6 @@ export function buildOverlayLayers(circleColor: string): LayerSpecification[] {
         'line-width': ['get', 'width'],
         'line-dasharray': [0, 2],
       },
-    },
-    {
-      id: 'solidPolyline',
-      type: 'line',
-      source,
-      filter: ['==', ['get', 'kind'], 'solid'],
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'] },
     },
   ];
 }

@@ -41,6 +41,13 @@ export interface MapCircle {
   radiusMeters: number;
 }
 
+export interface MapCameraMove {
+  /** The middle of the area inside the viewport's padding. */
+  center: Coordinate;
+  /** True when the user dragged the map, false when it was fitted to the viewport. */
+  isGesture: boolean;
+}
+
 /** The map fills its parent and is hidden from screen readers. */
 export interface MapViewProps {
   viewport: MapViewport;
@@ -49,6 +56,8 @@ export interface MapViewProps {
   circle?: MapCircle;
   /** Web Mercator zoom at which the world is 256 * 2 ** zoom points wide. */
   onZoomChange?: (zoom: number) => void;
+  /** Called each time that the camera comes to rest. */
+  onCameraMove?: (move: MapCameraMove) => void;
   /** Not called for a press on a marker. */
   onPress?: () => void;
 }

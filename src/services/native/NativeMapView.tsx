@@ -1,7 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, Platform } from 'react-native';
-import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
+import MapView, {
+  type Details,
+  type MapPressEvent,
+  type Region,
+} from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import {
   SafeAreaListener,
@@ -21,6 +25,7 @@ const NO_INSETS: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 export function NativeMapView({
   viewport,
   onZoomChange,
+  onCameraMove,
   onPress,
   ...overlays
 }: MapViewProps): ReactElement {
@@ -28,6 +33,8 @@ export function NativeMapView({
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
   const hasFittedRef = useRef(false);
+  // Apple Maps does not say what moved its camera.
+  const hasDraggedRef = useRef(false);
   const [isMapReady, setIsMapReady] = useState(false);
   const [width, setWidth] = useState(0);
   const [insets, setInsets] = useState(NO_INSETS);
@@ -45,6 +52,7 @@ export function NativeMapView({
         animated: hasFittedRef.current && !isMotionReduced,
       });
       hasFittedRef.current = true;
+      hasDraggedRef.current = false;
     },
   );
 
@@ -55,6 +63,15 @@ export function NativeMapView({
     if (Number.isFinite(zoom)) {
       onZoomChange?.(zoom);
     }
+  }
+
+  function handleRegionChange(region: Region, details: Details): void {
+    reportZoom(region);
+    onCameraMove?.({
+      center: { lat: region.latitude, lon: region.longitude },
+      isGesture: hasDraggedRef.current || details.isGesture === true,
+    });
+    hasDraggedRef.current = false;
   }
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
@@ -87,7 +104,8 @@ export function NativeMapView({
             toolbarEnabled={false}
             onMapReady={() => setIsMapReady(true)}
             onPress={handlePress}
-            onRegionChangeComplete={reportZoom}
+            onPanDrag={() => (hasDraggedRef.current = true)}
+            onRegionChangeComplete={handleRegionChange}
           >
             <NativeMapOverlays {...overlays} />
           </MapView>

@@ -28,8 +28,8 @@ function buildViewport(revision = 0) {
   };
 }
 
-function fireMapEvent(eventName: string, event?: object) {
-  fireEvent(screen.UNSAFE_getByType(MapView), eventName, event);
+function fireMapEvent(eventName: string, ...eventArguments: object[]) {
+  fireEvent(screen.UNSAFE_getByType(MapView), eventName, ...eventArguments);
 }
 
 function renderReadyMap(props: Partial<MapViewProps> = {}) {
@@ -78,9 +78,39 @@ it('reports zoom 10 when 256 points show 1/1024 of the world', () => {
   const onZoomChange = jest.fn();
   renderReadyMap({ onZoomChange });
 
-  fireMapEvent('regionChangeComplete', { longitudeDelta: 360 / 1024 });
+  fireMapEvent('regionChangeComplete', { longitudeDelta: 360 / 1024 }, {});
 
   expect(onZoomChange).toHaveBeenCalledWith(10);
+});
+
+it('reports the centre of a camera that Google Maps says the user moved', () => {
+  const onCameraMove = jest.fn();
+  renderReadyMap({ onCameraMove });
+
+  fireMapEvent(
+    'regionChangeComplete',
+    { latitude: 45.7, longitude: 5.9 },
+    { isGesture: true },
+  );
+
+  expect(onCameraMove).toHaveBeenCalledWith({
+    center: { lat: 45.7, lon: 5.9 },
+    isGesture: true,
+  });
+});
+
+it('counts only the move that follows a drag as a gesture on Apple Maps', () => {
+  const onCameraMove = jest.fn();
+  renderReadyMap({ onCameraMove });
+
+  fireMapEvent('panDrag');
+  fireMapEvent('regionChangeComplete', {}, { isGesture: false });
+  fireMapEvent('regionChangeComplete', {}, { isGesture: false });
+
+  expect(onCameraMove.mock.calls).toMatchObject([
+    [{ isGesture: true }],
+    [{ isGesture: false }],
+  ]);
 });
 
 it('does not report a marker press as a map press', () => {
