@@ -5,7 +5,7 @@ import type { LiveState, PlannerData } from './types.js';
 
 const BOOKING_DURATION_SECONDS = 5 * 60;
 
-/** When a rider who searches now can have completed a booking. */
+/** When a user who searches now can have completed a booking. */
 export function getBookingTimeSeconds(live: LiveState): number {
   return live.nowSeconds + BOOKING_DURATION_SECONDS;
 }
@@ -28,9 +28,9 @@ export function findBookedPickup(
 ): BookedPickup | null {
   if (leg.kind === 'flex') {
     return {
-      rule: leg.ride.bookingRule,
+      rule: leg.segment.bookingRule,
       serviceDay: leg.serviceDay,
-      timeZone: leg.ride.trip.timeZone,
+      timeZone: leg.segment.trip.timeZone,
       pickupSeconds: leg.startSeconds,
     };
   }

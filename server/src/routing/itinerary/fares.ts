@@ -69,7 +69,7 @@ function findFeedFare(
 
   const feedId =
     leg.kind === 'flex'
-      ? leg.ride.trip.feedId
+      ? leg.segment.trip.feedId
       : timetable.feeds[leg.run.route.feedIndex].id;
   return region.transitFeeds.find(feed => feed.id === feedId)?.fare;
 }

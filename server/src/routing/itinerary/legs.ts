@@ -34,7 +34,7 @@ export interface CarshareLeg extends LegSpan {
 
 export interface FlexLeg extends LegSpan {
   kind: 'flex';
-  ride: FlexSegment;
+  segment: FlexSegment;
   serviceDay: number;
 }
 
@@ -75,7 +75,11 @@ export function isWalk(leg: RouteLeg): boolean {
   return getLegMode(leg) === 'walk';
 }
 
-/** Whether the rider gets on a vehicle at the start of `leg`. */
+export function isCarLeg({ kind }: RouteLeg): boolean {
+  return kind === 'carshare' || kind === 'taxi' || kind === 'flex';
+}
+
+/** Whether the user gets on a vehicle at the start of `leg`. */
 export function isBoarding(leg: RouteLeg): boolean {
   return leg.kind === 'transit' ? !leg.staysAboard : !isWalk(leg);
 }
@@ -95,7 +99,7 @@ export function listIntermediateCalls(leg: TransitLeg): TripCall[] {
 export function getVehicleAccessibility(
   leg: TransitLeg | FlexLeg,
 ): Accessibility {
-  return (leg.kind === 'transit' ? leg.run.pattern : leg.ride.trip)
+  return (leg.kind === 'transit' ? leg.run.pattern : leg.segment.trip)
     .wheelchairAccessible;
 }
 
@@ -117,7 +121,7 @@ export function sumDistances(legs: RouteLeg[]): number {
   return sumBy(legs, leg => leg.distanceMeters);
 }
 
-/** When the rider sets out. A first leg on a headway starts only after its wait. */
+/** When the user sets out. A first leg on a headway starts only after its wait. */
 export function getDepartureSeconds([firstLeg]: TimedLeg[]): number {
   const waitSeconds =
     firstLeg.kind === 'transit' ? firstLeg.run.headwaySeconds : null;

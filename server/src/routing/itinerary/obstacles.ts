@@ -3,10 +3,9 @@ import { getOrCreate } from '../../utils/collections.js';
 import { isSeparated } from '../street/search/arrivals.js';
 import type { Obstacle } from '../../model/directions.js';
 import type { StreetLocation } from '../street/types.js';
-import type { RequestContext } from './context.js';
-import { isWalk, type RouteLeg } from './legs.js';
+import { isCarLeg, isWalk, type RouteLeg } from './legs.js';
 import type { Network } from './network.js';
-import { findStreetPath, getStreetProfile, snapWaypoint } from './streets.js';
+import { snapWaypoint } from './streets.js';
 import type { Waypoint } from './waypoints.js';
 
 /** What keeps a wheelchair from making a short move that has no street path of its own. */
@@ -41,16 +40,11 @@ export function listRoadsideObstacles(
   });
 }
 
-/** What stops a wheelchair on a walk, or between a car and the two ends of its leg. */
-export function listLegObstacles(
-  context: RequestContext,
+/** What stops a wheelchair on a link, or between a car and the two ends of its leg. */
+export function listOffPathObstacles(
+  network: Network,
   leg: RouteLeg,
 ): Obstacle[] {
-  const { network, walkProfile } = context;
-
-  if (leg.kind === 'walk') {
-    return findStreetPath(context, leg, walkProfile)?.obstacles ?? [];
-  }
   if (leg.kind === 'link') {
     return listSeparatingObstacles(
       network,
@@ -58,7 +52,7 @@ export function listLegObstacles(
       snapWaypoint(network, leg.to, 'wheelchair'),
     );
   }
-  return getStreetProfile(context, leg.kind) === 'car'
+  return isCarLeg(leg)
     ? [
         ...listRoadsideObstacles(network, leg.from),
         ...listRoadsideObstacles(network, leg.to).toReversed(),
@@ -66,17 +60,15 @@ export function listLegObstacles(
     : [];
 }
 
-/** Whether a wheelchair cannot avoid an obstacle on `leg`. Unlike listLegObstacles, it routes no walk. */
+/** Whether a wheelchair cannot avoid an obstacle on `leg`. It routes no walk. */
 export function hasUnavoidableObstacle(
-  context: RequestContext,
+  network: Network,
   leg: RouteLeg,
 ): boolean {
-  const { network } = context;
-
   return isWalk(leg)
     ? isSeparated(
         snapWaypoint(network, leg.from, 'wheelchair'),
         snapWaypoint(network, leg.to, 'wheelchair'),
       )
-    : listLegObstacles(context, leg).length > 0;
+    : listOffPathObstacles(network, leg).length > 0;
 }

@@ -1,6 +1,6 @@
 import type { PlanQuery, TripPlan } from '../../model/itinerary.js';
+import type { LegMode } from '../../model/leg.js';
 import { createTerritory } from '../territory/territory.js';
-import { createSearchContext, type SearchContext } from './context.js';
 import { listCarshareServices } from './modes/carshare.js';
 import { createOnDemandProvider } from './modes/onDemand.js';
 import { createOwnBikeProvider } from './modes/ownBike.js';
@@ -16,6 +16,7 @@ import {
 } from './search/cursor.js';
 import { createSoonestQuery, findLateArrival } from './search/deadline.js';
 import { planPage } from './search/planPage.js';
+import { createTripSearch, type TripSearch } from './tripSearch.js';
 import type { LiveState, Planner, PlannerData, PlanResult } from './types.js';
 
 const ENDPOINT_FIELDS = ['origin', 'destination'] as const;
@@ -24,19 +25,20 @@ const ENDPOINT_FIELDS = ['origin', 'destination'] as const;
 export function createPlanner(data: PlannerData): Planner {
   const network = createNetwork(data);
   const territory = createTerritory(data.territoryData);
-  const providers: ModeProvider[] = [
-    listSharedBikeServices,
-    createOwnBikeProvider(),
-    createOnDemandProvider(data.flexFeeds),
-    listCarshareServices,
-    listTaxiServices,
+  const { timetableModes } = network;
+  const providers: [LegMode, ModeProvider][] = [
+    ['bike', listSharedBikeServices],
+    ['bike', createOwnBikeProvider(network)],
+    ['ondemand', createOnDemandProvider(data.flexFeeds)],
+    ['carshare', listCarshareServices],
+    ['taxi', (_, live) => listTaxiServices(data.region.taxi, live.nowSeconds)],
   ];
 
-  function searchPage(context: SearchContext): TripPlan {
-    return planPage(
-      context,
-      providers.map(listServices => listServices(context)),
-    );
+  function searchPage(search: TripSearch, live: LiveState): TripPlan {
+    const servicesByProvider = providers
+      .filter(([mode]) => search.modes.includes(mode))
+      .map(([, listServices]) => listServices(search, live));
+    return planPage(network, live, search, servicesByProvider);
   }
 
   function findEarliestArrival(
@@ -49,10 +51,13 @@ export function createPlanner(data: PlannerData): Planner {
     }
 
     const cursor = createFirstCursor(soonestQuery, live.nowSeconds);
-    const soonestPlan = searchPage(
-      createSearchContext(network, live, soonestQuery, cursor),
+    const search = createTripSearch(
+      soonestQuery,
+      cursor,
+      timetableModes,
+      live.nowSeconds,
     );
-    return findLateArrival(soonestPlan, query, live.nowSeconds);
+    return findLateArrival(searchPage(search, live), query, live.nowSeconds);
   }
 
   function planTrip(query: PlanQuery, live: LiveState): PlanResult {
@@ -61,15 +66,20 @@ export function createPlanner(data: PlannerData): Planner {
       return { failure: 'invalid_cursor' };
     }
 
-    const context = createSearchContext(network, live, query, cursor);
+    const search = createTripSearch(
+      query,
+      cursor,
+      timetableModes,
+      live.nowSeconds,
+    );
     const outsideField = ENDPOINT_FIELDS.find(
-      field => !territory.isInServiceArea(context[field]),
+      field => !territory.isInServiceArea(search[field]),
     );
     if (outsideField) {
       return { failure: 'outside_service_area', field: outsideField };
     }
 
-    const plan = searchPage(context);
+    const plan = searchPage(search, live);
     const isDeadlineUnmet =
       query.arriveBy && isFirstPage(cursor) && plan.itineraries.length === 0;
     return isDeadlineUnmet

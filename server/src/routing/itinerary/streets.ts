@@ -1,12 +1,10 @@
 import { getOrCreate } from '../../utils/collections.js';
 import type {
   StreetLocation,
-  StreetPath,
   StreetProfile,
   TargetSet,
 } from '../street/types.js';
-import type { RequestContext } from './context.js';
-import type { LegSpan, RouteLeg } from './legs.js';
+import type { LegSpan } from './legs.js';
 import type { Network } from './network.js';
 import { isTripEnd, type Waypoint } from './waypoints.js';
 
@@ -26,6 +24,10 @@ export interface Reach {
   target: Waypoint;
   /** In travel order: from the root on the access side, to the root on the egress side. */
   span: LegSpan;
+}
+
+export function getWalkProfile(isStepFree: boolean): 'walk' | 'wheelchair' {
+  return isStepFree ? 'wheelchair' : 'walk';
 }
 
 export function snapWaypoint(
@@ -107,67 +109,4 @@ export function findReachableWaypoints(
     query.profile,
   );
   return findTargets(network, query, waypoints, targetSet);
-}
-
-export function findStreetPath(
-  { network, streetPaths }: RequestContext,
-  { from, to }: Pick<LegSpan, 'from' | 'to'>,
-  profile: StreetProfile,
-  maxDurationSeconds = Infinity,
-): StreetPath | null {
-  const knownPath = streetPaths.find(
-    known =>
-      known.from === from && known.to === to && known.profile === profile,
-  )?.path;
-  if (knownPath) {
-    return knownPath.durationSeconds <= maxDurationSeconds ? knownPath : null;
-  }
-
-  const start = snapWaypoint(network, from, profile);
-  const end = snapWaypoint(network, to, profile);
-  const path =
-    start &&
-    end &&
-    network.streetRouter.findPath(start, end, maxDurationSeconds);
-  if (path) {
-    streetPaths.push({ from, to, profile, path });
-  }
-  return path;
-}
-
-export function findStreetSpan(
-  context: RequestContext,
-  ends: Pick<LegSpan, 'from' | 'to'>,
-  profile: StreetProfile,
-  maxDurationSeconds: number,
-): LegSpan | null {
-  const path = findStreetPath(context, ends, profile, maxDurationSeconds);
-  return (
-    path && {
-      ...ends,
-      durationSeconds: path.durationSeconds,
-      distanceMeters: path.distanceMeters,
-    }
-  );
-}
-
-/** Null for a leg that is not routed on streets. */
-export function getStreetProfile(
-  context: RequestContext,
-  kind: RouteLeg['kind'],
-): StreetProfile | null {
-  switch (kind) {
-    case 'walk':
-      return context.walkProfile;
-    case 'ownBike':
-    case 'sharedBike':
-      return 'bike';
-    case 'carshare':
-    case 'taxi':
-    case 'flex':
-      return 'car';
-    case 'link':
-    case 'transit':
-      return null;
-  }
 }

@@ -2,7 +2,7 @@ import { measureLengthMeters } from '../../geometry/coordinate.js';
 import type { TimedLeg, TransitLeg } from './legs.js';
 import type { Network } from './network.js';
 
-type RideReference = Pick<
+type RunSection = Pick<
   TransitLeg,
   'run' | 'boardPosition' | 'alightPosition' | 'staysAboard'
 >;
@@ -10,7 +10,7 @@ type RideReference = Pick<
 /** `distanceMeters` is measured in straight lines from stop to stop. */
 export function createTransitLeg(
   network: Network,
-  { run, boardPosition, alightPosition, staysAboard }: RideReference,
+  { run, boardPosition, alightPosition, staysAboard }: RunSection,
   startSeconds: number,
 ): TimedLeg<TransitLeg> {
   const boarding = run.calls[boardPosition];

@@ -1,7 +1,9 @@
 import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
-import type { SharedCar } from '../../../feeds/gbfs/types.js';
-import type { SearchContext } from '../context.js';
+import type { RentalStation, SharedCar } from '../../../feeds/gbfs/types.js';
+import { groupBy } from '../../../utils/collections.js';
+import type { TripSearch } from '../tripSearch.js';
 import type { CarshareLeg, LegSpan } from '../legs.js';
+import type { LiveState } from '../types.js';
 import { createPoiWaypoint } from '../waypoints.js';
 import { canReturnAt, isAvailabilityLive } from './availability.js';
 import {
@@ -62,15 +64,15 @@ function getPickupArea(cars: SharedCar[]): VehicleArea {
 }
 
 function getDropOffArea(
-  { live, cursor }: SearchContext,
   car: SharedCar,
+  carStations: RentalStation[],
+  isLive: boolean,
 ): VehicleArea {
   if (car.returnConstraint !== 'any_station') {
     return ANYWHERE;
   }
 
-  const isLive = isAvailabilityLive(live, cursor.boundarySeconds);
-  const stations = live.rentals.carStations
+  const stations = carStations
     .filter(
       station => station.feedId === car.feedId && canReturnAt(station, isLive),
     )
@@ -78,27 +80,20 @@ function getDropOffArea(
   return { kind: 'stations', stations };
 }
 
-function getFleetKey(car: SharedCar): string {
-  return `${car.feedId}:${car.returnConstraint}`;
-}
-
 /** One service for each feed and return constraint. */
-export function listCarshareServices(context: SearchContext): VehicleService[] {
-  if (!context.modes.includes('carshare')) {
-    return [];
-  }
+export function listCarshareServices(
+  { cursor }: TripSearch,
+  live: LiveState,
+): VehicleService[] {
+  const { cars, carStations } = live.rentals;
+  const isLive = isAvailabilityLive(live, cursor.boundarySeconds);
+  const fleets = groupBy(cars, car => `${car.feedId}:${car.returnConstraint}`);
 
-  const { cars } = context.live.rentals;
-  return deduplicateBy(cars, getFleetKey).map(firstCar => {
-    const fleet = cars.filter(
-      car => getFleetKey(car) === getFleetKey(firstCar),
-    );
-    return {
-      profile: 'car',
-      pickupArea: getPickupArea(fleet),
-      dropOffArea: getDropOffArea(context, firstCar),
-      uses: isRoundTrip(firstCar) ? ['direct'] : ['direct', 'access', 'egress'],
-      listLegOptions: span => listLegOptions(fleet, span),
-    };
-  });
+  return [...fleets.values()].map(fleet => ({
+    profile: 'car',
+    pickupArea: getPickupArea(fleet),
+    dropOffArea: getDropOffArea(fleet[0], carStations, isLive),
+    uses: isRoundTrip(fleet[0]) ? ['direct'] : ['direct', 'access', 'egress'],
+    listLegOptions: span => listLegOptions(fleet, span),
+  }));
 }

@@ -13,19 +13,20 @@ import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import { Interner } from '../../../utils/interner.js';
 import { listFlexClosurePeriods } from '../../transit/realtime/closures.js';
 import { getBookingTimeSeconds } from '../booking.js';
-import type { SearchContext } from '../context.js';
+import type { TripSearch } from '../tripSearch.js';
 import type { LegSpan } from '../legs.js';
+import type { LiveState } from '../types.js';
 import { createStopWaypoint } from '../waypoints.js';
 import type { LegOption, ModeProvider, VehicleArea } from './types.js';
 
 /** A search reaches 24 h to either side of its time, and a service day differs from the UTC day by up to one more. */
 const SERVICE_DAY_OFFSETS = [-2, -1, 0, 1, 2];
 
-/** The rides between one pair of locations, which share their street searches. */
-interface RideGroup {
+/** The segments between one pair of locations, which share their street searches. */
+interface SegmentGroup {
   pickupArea: VehicleArea;
   dropOffArea: VehicleArea;
-  rides: FlexSegment[];
+  segments: FlexSegment[];
 }
 
 function createArea(location: FlexLocation): VehicleArea {
@@ -43,27 +44,27 @@ function createArea(location: FlexLocation): VehicleArea {
   };
 }
 
-function groupRides(feeds: FlexFeed[]): RideGroup[] {
+function groupSegments(feeds: FlexFeed[]): SegmentGroup[] {
   const locations = new Interner<FlexLocation>();
-  const groupsByKey = new Map<string, RideGroup>();
+  const groupsByKey = new Map<string, SegmentGroup>();
 
-  for (const ride of feeds
+  for (const segment of feeds
     .flatMap(feed => feed.trips)
     .flatMap(listFlexSegments)) {
-    const { pickup, dropOff } = ride;
+    const { pickup, dropOff } = segment;
     const key = `${locations.getIndex(pickup.location)},${locations.getIndex(dropOff.location)}`;
     const group = getOrCreate(groupsByKey, key, () => ({
       pickupArea: createArea(pickup.location),
       dropOffArea: createArea(dropOff.location),
-      rides: [],
+      segments: [],
     }));
-    group.rides.push(ride);
+    group.segments.push(segment);
   }
 
   return [...groupsByKey.values()];
 }
 
-/** The parts of `window` from which a ride of `durationSeconds` overlaps none of `periods`. */
+/** The parts of `window` from which a leg of `durationSeconds` overlaps none of `periods`. */
 function subtractPeriods(
   window: StartWindow,
   periods: AlertPeriod[],
@@ -90,23 +91,24 @@ function subtractPeriods(
   );
 }
 
-/** One option for each window in which `ride` runs and can still be booked. */
-function listRideOptions(
-  { cursor, live, isStepFree }: SearchContext,
-  ride: FlexSegment,
+/** One option for each window in which `segment` runs and can still be booked. */
+function listSegmentOptions(
+  { cursor, isStepFree }: TripSearch,
+  live: LiveState,
+  segment: FlexSegment,
   span: LegSpan,
 ): LegOption[] {
-  if (isStepFree && ride.trip.wheelchairAccessible === 'no') {
+  if (isStepFree && segment.trip.wheelchairAccessible === 'no') {
     return [];
   }
 
-  const durationSeconds = getFlexDuration(ride.trip, span.durationSeconds);
+  const durationSeconds = getFlexDuration(segment.trip, span.durationSeconds);
   const nowSeconds = getBookingTimeSeconds(live);
 
   return SERVICE_DAY_OFFSETS.flatMap(dayOffset => {
     const serviceDay =
       Math.floor(cursor.boundarySeconds / SECONDS_PER_DAY) + dayOffset;
-    const window = findPickupWindow(ride, {
+    const window = findPickupWindow(segment, {
       serviceDay,
       durationSeconds,
       nowSeconds,
@@ -117,35 +119,32 @@ function listRideOptions(
 
     const periods = listFlexClosurePeriods(
       live.overlay,
-      ride.trip.id,
+      segment.trip.id,
       serviceDay,
     );
     return subtractPeriods(window, periods, durationSeconds).map(
       (openWindow): LegOption => ({
-        leg: { kind: 'flex', ...span, durationSeconds, ride, serviceDay },
+        leg: { kind: 'flex', ...span, durationSeconds, segment, serviceDay },
         window: openWindow,
       }),
     );
   });
 }
 
-/** GTFS-Flex rides. On-demand trips that have a timetable are found by the transit search. */
+/** GTFS-Flex segments. On-demand trips that have a timetable are found by the transit search. */
 export function createOnDemandProvider(feeds: FlexFeed[]): ModeProvider {
-  const groups = groupRides(feeds);
+  const groups = groupSegments(feeds);
 
-  return context => {
-    if (!context.modes.includes('ondemand')) {
-      return [];
-    }
-
-    return groups.map(({ pickupArea, dropOffArea, rides }) => ({
+  return (search, live) =>
+    groups.map(({ pickupArea, dropOffArea, segments }) => ({
       profile: 'car',
       pickupArea,
       dropOffArea,
       uses: ['direct', 'access', 'egress'],
       isPublicTransport: true,
       listLegOptions: span =>
-        rides.flatMap(ride => listRideOptions(context, ride, span)),
+        segments.flatMap(segment =>
+          listSegmentOptions(search, live, segment, span),
+        ),
     }));
-  };
 }

@@ -40,19 +40,18 @@ function listServices(network: Network): VehicleService[] {
       { leg: { kind: 'ownBike', ...span }, window: ANY_TIME },
     ],
   };
-  const parkAndRide: VehicleService = {
+  const doorToParking: VehicleService = {
     ...doorToDoor,
     dropOffArea: { kind: 'stations', stations: listStopParkings(network) },
     uses: ['access'],
   };
 
-  return [doorToDoor, parkAndRide];
+  return [doorToDoor, doorToParking];
 }
 
-/** Finds the parkings on the first search with the rider's own bike. */
-export function createOwnBikeProvider(): ModeProvider {
+/** Finds the parkings on the first search with the user's own bike. */
+export function createOwnBikeProvider(network: Network): ModeProvider {
   const getServices = memoizeLastCall(listServices);
 
-  return ({ network, modes, hasOwnBike }) =>
-    hasOwnBike && modes.includes('bike') ? getServices(network) : [];
+  return ({ hasOwnBike }) => (hasOwnBike ? getServices(network) : []);
 }

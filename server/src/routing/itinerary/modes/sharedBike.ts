@@ -1,6 +1,8 @@
 import type { RentalStation } from '../../../feeds/gbfs/types.js';
-import type { SearchContext } from '../context.js';
+import { groupBy } from '../../../utils/collections.js';
+import type { TripSearch } from '../tripSearch.js';
 import type { LegSpan, SharedBikeLeg } from '../legs.js';
+import type { LiveState } from '../types.js';
 import { createPoiWaypoint } from '../waypoints.js';
 import { canRentAt, canReturnAt, isAvailabilityLive } from './availability.js';
 import { ANY_TIME, type VehicleArea, type VehicleService } from './types.js';
@@ -29,41 +31,26 @@ function createStationArea(stations: RentalStation[]): VehicleArea {
 }
 
 /** One service for each feed, because a bike must be returned to its own operator. */
-export function listSharedBikeServices({
-  modes,
-  live,
-  cursor,
-  hasOwnBike,
-}: SearchContext): VehicleService[] {
-  if (!modes.includes('bike')) {
-    return [];
-  }
-
-  const { bikeStations } = live.rentals;
+export function listSharedBikeServices(
+  { cursor, hasOwnBike }: TripSearch,
+  live: LiveState,
+): VehicleService[] {
   const isLive = isAvailabilityLive(live, cursor.boundarySeconds);
-  const feedIds = new Set(bikeStations.map(station => station.feedId));
+  const systems = groupBy(live.rentals.bikeStations, ({ feedId }) => feedId);
 
-  return [...feedIds].map(feedId => {
-    const stations = bikeStations.filter(station => station.feedId === feedId);
-    return {
-      profile: 'bike',
-      pickupArea: createStationArea(
-        stations.filter(station => canRentAt(station, isLive)),
-      ),
-      dropOffArea: createStationArea(
-        stations.filter(station => canReturnAt(station, isLive)),
-      ),
-      uses: hasOwnBike ? ['egress'] : ['direct', 'access', 'egress'],
-      listLegOptions: span => {
-        const durationSeconds =
-          span.durationSeconds + UNLOCK_AND_RETURN_SECONDS;
-        return [
-          {
-            leg: createSharedBikeLeg(stations, { ...span, durationSeconds }),
-            window: ANY_TIME,
-          },
-        ];
-      },
-    };
-  });
+  return [...systems.values()].map(stations => ({
+    profile: 'bike',
+    pickupArea: createStationArea(
+      stations.filter(station => canRentAt(station, isLive)),
+    ),
+    dropOffArea: createStationArea(
+      stations.filter(station => canReturnAt(station, isLive)),
+    ),
+    uses: hasOwnBike ? ['egress'] : ['direct', 'access', 'egress'],
+    listLegOptions: span => {
+      const durationSeconds = span.durationSeconds + UNLOCK_AND_RETURN_SECONDS;
+      const leg = createSharedBikeLeg(stations, { ...span, durationSeconds });
+      return [{ leg, window: ANY_TIME }];
+    },
+  }));
 }

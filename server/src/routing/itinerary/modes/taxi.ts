@@ -1,19 +1,17 @@
-import type { SearchContext } from '../context.js';
+import type { Region } from '../../../region/regionSchema.js';
 import { ANY_TIME, ANYWHERE, type VehicleService } from './types.js';
 
-export function listTaxiServices({
-  network,
-  modes,
-  live,
-}: SearchContext): VehicleService[] {
-  const { taxi } = network.region;
-  if (!taxi || !modes.includes('taxi')) {
+export function listTaxiServices(
+  taxi: Region['taxi'],
+  nowSeconds: number,
+): VehicleService[] {
+  if (!taxi) {
     return [];
   }
 
   const window = {
     ...ANY_TIME,
-    earliestStartSeconds: live.nowSeconds + taxi.pickupDelayMin * 60,
+    earliestStartSeconds: nowSeconds + taxi.pickupDelayMin * 60,
   };
   return [
     {

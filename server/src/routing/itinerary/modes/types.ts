@@ -1,8 +1,9 @@
 import type { StartWindow } from '../../../feeds/gtfs-flex/flexSegments.js';
 import type { Coordinate } from '../../../geometry/coordinate.js';
-import type { SearchContext } from '../context.js';
+import type { TripSearch } from '../tripSearch.js';
 import type { LegSpan, RouteLeg } from '../legs.js';
 import type { Side } from '../streets.js';
+import type { LiveState } from '../types.js';
 import type { Waypoint } from '../waypoints.js';
 
 /** Where a vehicle can be taken or left: at any point of a zone, or only at given stations. */
@@ -29,11 +30,14 @@ export interface VehicleService {
   dropOffArea: VehicleArea;
   /** Door to door, before transit and after transit. */
   uses: ('direct' | Side)[];
-  /** Lets it cover most of an itinerary; other vehicles only feed a longer transit ride. */
+  /** Lets it cover most of an itinerary; other vehicles only feed a longer transit leg. */
   isPublicTransport?: boolean;
   /** The ways to travel `span`, whose cost is that of the street path; empty if there are none. */
   listLegOptions(span: LegSpan): LegOption[];
 }
 
 /** Lists the services of one mode that a search may use. */
-export type ModeProvider = (context: SearchContext) => VehicleService[];
+export type ModeProvider = (
+  search: TripSearch,
+  live: LiveState,
+) => VehicleService[];

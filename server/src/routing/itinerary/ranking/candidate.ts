@@ -1,7 +1,8 @@
 import { sumBy } from '../../../utils/aggregates.js';
 import type { StartWindow } from '../../../feeds/gtfs-flex/flexSegments.js';
 import type { LegMode } from '../../../model/leg.js';
-import type { SearchContext } from '../context.js';
+import type { Network } from '../network.js';
+import type { TripSearch } from '../tripSearch.js';
 import { listLegFares } from '../fares.js';
 import {
   getArrivalSeconds,
@@ -38,15 +39,16 @@ function getVehicleKey(leg: TimedLeg): string {
 }
 
 export function createCandidate(
-  context: SearchContext,
+  network: Network,
+  { cursor, isArriveBy, isStepFree }: TripSearch,
   legs: TimedLeg[],
   window: StartWindow | null,
 ): Candidate {
   const vehicleLegs = legs.filter(leg => !isWalk(leg));
   const departureSeconds = getDepartureSeconds(legs);
   const arrivalSeconds = getArrivalSeconds(legs);
-  const effortCost = sumBy(legs, leg => getEffortCost(context, leg));
-  const priceCost = sumBy(listLegFares(context.network, legs), fare =>
+  const effortCost = getEffortCost(network, legs, isStepFree);
+  const priceCost = sumBy(listLegFares(network, legs), fare =>
     getPriceCost(fare.cents),
   );
 
@@ -57,8 +59,8 @@ export function createCandidate(
     departureSeconds,
     arrivalSeconds,
     offsetSeconds: getPageOffset(
-      context.cursor,
-      context.isArriveBy ? arrivalSeconds : departureSeconds,
+      cursor,
+      isArriveBy ? arrivalSeconds : departureSeconds,
     ),
     costSeconds: arrivalSeconds - departureSeconds + effortCost + priceCost,
     boardingCount: legs.filter(isBoarding).length,
@@ -81,7 +83,7 @@ export function isDirect(candidate: Candidate): boolean {
 
 export function hasDeparted(
   candidate: Candidate,
-  { minDepartureSeconds }: SearchContext,
+  { minDepartureSeconds }: TripSearch,
 ): boolean {
   return candidate.departureSeconds < minDepartureSeconds;
 }

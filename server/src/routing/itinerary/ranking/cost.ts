@@ -1,6 +1,6 @@
 // Generalised cost, in seconds: an itinerary's duration plus the effort and the price of its legs.
 import type { LegMode } from '../../../model/leg.js';
-import type { RequestContext } from '../context.js';
+import { sumBy } from '../../../utils/aggregates.js';
 import {
   getLegMode,
   getVehicleAccessibility,
@@ -8,6 +8,7 @@ import {
   isOnLine,
   type RouteLeg,
 } from '../legs.js';
+import type { Network } from '../network.js';
 import { hasUnavoidableObstacle } from '../obstacles.js';
 
 export const TRANSFER_SLACK_SECONDS = 120;
@@ -34,7 +35,7 @@ const DURATION_WEIGHTS: Partial<Record<LegMode, number>> = {
   bike: 1.75,
 };
 
-/** Whether any rider can use `mode`, with no booking, subscription or vehicle. */
+/** Whether any user can use `mode`, with no booking, subscription or vehicle. */
 export function isRegularMode(mode: LegMode): boolean {
   return mode === 'bus' || mode === 'train';
 }
@@ -52,23 +53,28 @@ function countUnknownAccessibility(leg: RouteLeg): number {
   return values.filter(value => value === 'unknown').length;
 }
 
-function getAccessibilityCost(context: RequestContext, leg: RouteLeg): number {
+function getAccessibilityCost(network: Network, leg: RouteLeg): number {
   return (
     countUnknownAccessibility(leg) * UNKNOWN_ACCESSIBILITY_COST_SECONDS +
-    (hasUnavoidableObstacle(context, leg) ? OBSTACLE_COST_SECONDS : 0)
+    (hasUnavoidableObstacle(network, leg) ? OBSTACLE_COST_SECONDS : 0)
   );
 }
 
-/** The cost of `leg` beyond its duration and price. */
-export function getEffortCost(context: RequestContext, leg: RouteLeg): number {
-  const mode = getLegMode(leg);
-  const weight = DURATION_WEIGHTS[mode] ?? 1;
-
-  return (
-    Math.round((weight - 1) * leg.durationSeconds) +
-    (isBoarding(leg) ? BOARDING_COST_SECONDS[mode] : 0) +
-    (context.isStepFree ? getAccessibilityCost(context, leg) : 0)
-  );
+/** The cost of `legs` beyond their duration and price. */
+export function getEffortCost(
+  network: Network,
+  legs: RouteLeg[],
+  isStepFree: boolean,
+): number {
+  return sumBy(legs, leg => {
+    const mode = getLegMode(leg);
+    const weight = DURATION_WEIGHTS[mode] ?? 1;
+    return (
+      Math.round((weight - 1) * leg.durationSeconds) +
+      (isBoarding(leg) ? BOARDING_COST_SECONDS[mode] : 0) +
+      (isStepFree ? getAccessibilityCost(network, leg) : 0)
+    );
+  });
 }
 
 export function getPriceCost(priceCents: number | null): number {

@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import type { TripCall } from '../../transit/timetable/tripRun.js';
-import { isStopUsable, type SearchContext } from '../context.js';
+import { isStopUsable } from '../tripSearch.js';
 import {
   getAlightingCall,
   getBoardingCall,
@@ -20,11 +20,11 @@ function isSameStop(first: TripCall, second: TripCall): boolean {
   return first.stop.groupIndex === second.stop.groupIndex;
 }
 
-function isCallUsable(context: SearchContext, call: TripCall): boolean {
-  return !call.isSkipped && isStopUsable(context, call.stop);
+function isCallUsable(call: TripCall, isStepFree: boolean): boolean {
+  return !call.isSkipped && isStopUsable(call.stop, isStepFree);
 }
 
-export function hasCircularRide(candidate: Candidate): boolean {
+function hasCircularLeg(candidate: Candidate): boolean {
   return listTransitLegs(candidate).some(
     leg =>
       !leg.staysAboard &&
@@ -33,9 +33,9 @@ export function hasCircularRide(candidate: Candidate): boolean {
 }
 
 /** A later vehicle could have been boarded at the first stop. */
-export function isReturningToFirstStop(
+function isReturningToFirstStop(
   candidate: Candidate,
-  context: SearchContext,
+  isStepFree: boolean,
 ): boolean {
   const [firstLeg, ...laterLegs] = listTransitLegs(candidate);
 
@@ -44,16 +44,13 @@ export function isReturningToFirstStop(
       call =>
         isSameStop(call, getBoardingCall(firstLeg)) &&
         call.canBoard &&
-        isCallUsable(context, call),
+        isCallUsable(call, isStepFree),
     ),
   );
 }
 
 /** An earlier vehicle could have been left at the last stop. */
-export function isRidingPastLastStop(
-  candidate: Candidate,
-  context: SearchContext,
-): boolean {
+function isPassingLastStop(candidate: Candidate, isStepFree: boolean): boolean {
   const [lastLeg, ...earlierLegs] = listTransitLegs(candidate).reverse();
 
   return earlierLegs.some(leg =>
@@ -61,35 +58,41 @@ export function isRidingPastLastStop(
       call =>
         isSameStop(call, getAlightingCall(lastLeg)) &&
         call.canAlight &&
-        isCallUsable(context, call),
+        isCallUsable(call, isStepFree),
     ),
   );
 }
 
-/** The rider walks to a stop that the vehicle just left reaches sooner. */
-export function isAlightingEarly(
-  { legs }: Candidate,
-  context: SearchContext,
-): boolean {
-  return legs.slice(1).some((walk, rideIndex) => {
-    const ride = legs[rideIndex];
+/** The user walks to a stop that the vehicle just left reaches sooner. */
+function isAlightingEarly({ legs }: Candidate, isStepFree: boolean): boolean {
+  return legs.slice(1).some((walk, previousIndex) => {
+    const leg = legs[previousIndex];
     if (
-      ride.kind !== 'transit' ||
+      leg.kind !== 'transit' ||
       !isWalk(walk) ||
       getDistanceMeters(walk.from, walk.to) <= 2 * SAME_STOP_METERS
     ) {
       return false;
     }
 
-    return ride.run.calls
-      .slice(ride.alightPosition + 1)
+    return leg.run.calls
+      .slice(leg.alightPosition + 1)
       .some(
         call =>
-          call.arrivalSeconds - getAlightingCall(ride).arrivalSeconds <=
+          call.arrivalSeconds - getAlightingCall(leg).arrivalSeconds <=
             walk.durationSeconds &&
           call.canAlight &&
-          isCallUsable(context, call) &&
+          isCallUsable(call, isStepFree) &&
           getDistanceMeters(call.stop, walk.to) <= SAME_STOP_METERS,
       );
   });
+}
+
+export function hasDetour(candidate: Candidate, isStepFree: boolean): boolean {
+  return (
+    hasCircularLeg(candidate) ||
+    isReturningToFirstStop(candidate, isStepFree) ||
+    isPassingLastStop(candidate, isStepFree) ||
+    isAlightingEarly(candidate, isStepFree)
+  );
 }

@@ -28,7 +28,7 @@ function getGainSeconds(candidate: Candidate, rival: Candidate): number {
   );
 }
 
-/** Whether a rider who can make `candidate` can also use `mode`. A taxi is the last resort. */
+/** Whether a user who can make `candidate` can also use `mode`. A taxi is the last resort. */
 function isModeAcceptable(candidate: Candidate, mode: LegMode): boolean {
   const isPublicMode = mode === 'ondemand' || mode === 'carpool';
   return (
@@ -38,7 +38,7 @@ function isModeAcceptable(candidate: Candidate, mode: LegMode): boolean {
   );
 }
 
-/** Some riders accept a much longer trip to avoid a transfer. */
+/** Some users accept a much longer trip to avoid a transfer. */
 function isSimplerThan(candidate: Candidate, rival: Candidate): boolean {
   return (
     candidate.boardingCount < rival.boardingCount &&
@@ -68,7 +68,7 @@ function isDominatedBy(candidate: Candidate, rival: Candidate): boolean {
 /** Keeps the best way to use each set of vehicles, unless a cheaper candidate or rival is about as quick. */
 export function removeDominated(
   candidates: Candidate[],
-  otherRivals: Candidate[],
+  otherRivals: Candidate[] = [],
 ): Candidate[] {
   const rivals = [...candidates, ...otherRivals];
 

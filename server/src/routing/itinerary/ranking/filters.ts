@@ -1,4 +1,6 @@
-import type { SearchContext } from '../context.js';
+import type { Network } from '../network.js';
+import type { PathFinder } from '../pathFinder.js';
+import type { TripSearch } from '../tripSearch.js';
 import {
   getEndSeconds,
   isOnLine,
@@ -12,6 +14,7 @@ import {
 } from '../modes/availability.js';
 import { hasUnavoidableObstacle } from '../obstacles.js';
 import { findDirectWalk } from '../search/streetRoutes.js';
+import type { LiveState } from '../types.js';
 import {
   type Candidate,
   getDurationSeconds,
@@ -19,26 +22,18 @@ import {
   isDirect,
   isWalkOnly,
 } from './candidate.js';
-import {
-  hasCircularRide,
-  isAlightingEarly,
-  isReturningToFirstStop,
-  isRidingPastLastStop,
-} from './detourFilters.js';
+import { hasDetour } from './detourFilters.js';
 
 const MAX_WAIT_SECONDS = 2 * 3600;
 const MAX_SHARED_BIKE_SECONDS = 3600;
 const MIN_TAXI_FEEDER_METERS = 1500;
 
-/** True for an itinerary that must not be offered. */
-type Filter = (candidate: Candidate, context: SearchContext) => boolean;
-
 /** A depart-at search shows past departures when it asks for them; an arrive-by search never does. */
 export function isTooLateToLeave(
   candidate: Candidate,
-  context: SearchContext,
+  search: TripSearch,
 ): boolean {
-  return context.isArriveBy && hasDeparted(candidate, context);
+  return search.isArriveBy && hasDeparted(candidate, search);
 }
 
 export function hasLongWait({ legs }: Candidate): boolean {
@@ -53,7 +48,7 @@ export function hasLongWait({ legs }: Candidate): boolean {
 
 function hasUnavailableBike(
   { legs, departureSeconds }: Candidate,
-  { live }: SearchContext,
+  live: LiveState,
 ): boolean {
   const isLive = isAvailabilityLive(live, departureSeconds);
   return legs.some(
@@ -74,7 +69,7 @@ function hasMinorTransitShare(candidate: Candidate): boolean {
   );
 }
 
-function hasLongSharedBikeRide({ legs }: Candidate): boolean {
+function hasLongSharedBikeLeg({ legs }: Candidate): boolean {
   return legs.some(
     leg =>
       leg.kind === 'sharedBike' &&
@@ -92,41 +87,37 @@ function hasShortTaxiFeeder(candidate: Candidate): boolean {
 }
 
 function isSlowerThanWalking(
+  network: Network,
+  paths: PathFinder,
+  search: TripSearch,
   candidate: Candidate,
-  context: SearchContext,
 ): boolean {
   const walk = isWalkOnly(candidate)
     ? null
-    : findDirectWalk(context, getDurationSeconds(candidate));
+    : findDirectWalk(paths, search, getDurationSeconds(candidate));
   const hasObstacle = (legs: RouteLeg[]): boolean =>
-    context.isStepFree &&
-    legs.some(leg => hasUnavoidableObstacle(context, leg));
+    search.isStepFree && legs.some(leg => hasUnavoidableObstacle(network, leg));
 
   return (
     walk !== null && (!hasObstacle(walk.legs) || hasObstacle(candidate.legs))
   );
 }
 
-/** isSlowerThanWalking is last because it may run a street search. */
-const FILTERS: Filter[] = [
-  isTooLateToLeave,
-  hasLongWait,
-  hasUnavailableBike,
-  hasMinorTransitShare,
-  hasLongSharedBikeRide,
-  hasShortTaxiFeeder,
-  hasCircularRide,
-  isReturningToFirstStop,
-  isRidingPastLastStop,
-  isAlightingEarly,
-  isSlowerThanWalking,
-];
-
-export function removePointless(
-  context: SearchContext,
-  candidates: Candidate[],
-): Candidate[] {
-  return candidates.filter(
-    candidate => !FILTERS.some(isPointless => isPointless(candidate, context)),
-  );
+/** Returns the test that an itinerary must pass to be offered. */
+export function createCandidateFilter(
+  network: Network,
+  live: LiveState,
+  paths: PathFinder,
+  search: TripSearch,
+): (candidate: Candidate) => boolean {
+  return candidate =>
+    !isTooLateToLeave(candidate, search) &&
+    !hasLongWait(candidate) &&
+    !hasUnavailableBike(candidate, live) &&
+    !hasMinorTransitShare(candidate) &&
+    !hasLongSharedBikeLeg(candidate) &&
+    !hasShortTaxiFeeder(candidate) &&
+    !hasDetour(candidate, search.isStepFree) &&
+    // Last, because it may run a street search.
+    !isSlowerThanWalking(network, paths, search, candidate);
 }

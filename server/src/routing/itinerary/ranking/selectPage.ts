@@ -1,6 +1,7 @@
 import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
 import type { Itinerary } from '../../../model/itinerary.js';
-import type { SearchContext } from '../context.js';
+import type { Cursor } from '../search/cursor.js';
+import type { TripSearch } from '../tripSearch.js';
 import {
   type Candidate,
   getDurationSeconds,
@@ -22,7 +23,7 @@ export interface Page {
   nextOffsetSeconds: number | null;
 }
 
-/** What makes itineraries differ to a rider. Beside another mode, bus and train count as one. */
+/** What makes itineraries differ to a user. Beside another mode, bus and train count as one. */
 function getCombination(candidate: Candidate): string {
   const { modes } = candidate;
   if (modes.every(isRegularMode) || isDirect(candidate)) {
@@ -59,10 +60,7 @@ function listPagedCandidates(candidatesByScore: Candidate[]): Candidate[] {
   return sortBy(paged, candidate => candidate.offsetSeconds);
 }
 
-export function selectPage(
-  { cursor }: SearchContext,
-  candidates: Candidate[],
-): Page {
+export function selectPage(cursor: Cursor, candidates: Candidate[]): Page {
   const candidatesByScore = sortBy(candidates, getScore);
   const paged = listPagedCandidates(candidatesByScore);
   const pagedBySpeed = sortBy(paged, ({ arrivalSeconds, departureSeconds }) =>
@@ -87,14 +85,14 @@ export function selectPage(
   };
 }
 
-/** Only an itinerary that the rider can still make is recommended. */
+/** Only an itinerary that the user can still make is recommended. */
 export function listTags(
-  context: SearchContext,
+  search: TripSearch,
   page: Page,
   candidate: Candidate,
 ): Itinerary['tags'] {
   const candidates = page.candidates.filter(
-    other => !hasDeparted(other, context),
+    other => !hasDeparted(other, search),
   );
   const tags: Itinerary['tags'] = [];
   if (candidate === candidates[0]) {

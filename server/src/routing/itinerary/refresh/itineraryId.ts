@@ -46,10 +46,10 @@ function recordLeg(
         kind: leg.kind,
         startSeconds,
         span,
-        tripId: leg.ride.trip.id,
+        tripId: leg.segment.trip.id,
         serviceDay: leg.serviceDay,
-        pickupSequence: leg.ride.pickup.stopSequence,
-        dropOffSequence: leg.ride.dropOff.stopSequence,
+        pickupSequence: leg.segment.pickup.stopSequence,
+        dropOffSequence: leg.segment.dropOff.stopSequence,
       };
     default:
       return { kind: leg.kind, startSeconds, span };

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { POI_TYPES } from '../../../model/poi.js';
 import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 
 const MAX_LEG_COUNT = 24;
@@ -17,9 +18,7 @@ const waypointSchema = z.object({
   platformCode: z.string().nullable(),
   wheelchairBoarding: z.enum(['unknown', 'yes', 'no']).nullable(),
   poiId: z.string().nullable(),
-  poiType: z
-    .enum(['rack', 'box', 'bikeStation', 'sharedCar', 'outlet'])
-    .nullable(),
+  poiType: z.enum(POI_TYPES).nullable(),
 });
 
 const spanSchema = z.object({

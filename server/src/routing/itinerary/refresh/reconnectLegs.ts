@@ -1,8 +1,8 @@
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
-import type { RequestContext } from '../context.js';
 import { getEndSeconds, isWalk, type TimedLeg } from '../legs.js';
+import type { PathFinder } from '../pathFinder.js';
 import { MAX_FEEDER_WALK_SECONDS } from '../search/feeders.js';
-import { findStreetSpan } from '../streets.js';
+import { getWalkProfile } from '../streets.js';
 import type { Waypoint } from '../waypoints.js';
 
 const MIN_WALK_METERS = 1;
@@ -16,15 +16,14 @@ function isOtherStop(first: Waypoint, second: Waypoint): boolean {
 }
 
 function routeWalk(
-  context: RequestContext,
+  paths: PathFinder,
   from: Waypoint,
   to: Waypoint,
   startSeconds: number,
 ): TimedLeg | null {
-  const span = findStreetSpan(
-    context,
+  const span = paths.findSpan(
     { from, to },
-    context.walkProfile,
+    getWalkProfile(paths.isStepFree),
     MAX_FEEDER_WALK_SECONDS,
   );
   return span && { startSeconds, kind: 'walk', ...span };
@@ -32,7 +31,7 @@ function routeWalk(
 
 /** Moves the ends of `walk` to the platforms of the legs around it. */
 function rerouteWalk(
-  context: RequestContext,
+  paths: PathFinder,
   walk: TimedLeg,
   previous: TimedLeg | undefined,
   next: TimedLeg | undefined,
@@ -44,7 +43,7 @@ function rerouteWalk(
     return walk;
   }
 
-  const newWalk = routeWalk(context, from, to, walk.startSeconds);
+  const newWalk = routeWalk(paths, from, to, walk.startSeconds);
   // The first leg keeps its end, so that a longer walk starts earlier.
   return newWalk && !previous
     ? {
@@ -65,20 +64,17 @@ function needsWalkBetween(previous: TimedLeg, leg: TimedLeg): boolean {
 
 /** Joins `legs` again after platform changes. Null when no path leads to a new platform. */
 export function reconnectLegs(
-  context: RequestContext,
+  paths: PathFinder,
   legs: TimedLeg[],
 ): TimedLeg[] | null {
   const joinedLegs = legs.flatMap((leg, legIndex) => {
     const previous = legIndex > 0 ? legs[legIndex - 1] : undefined;
     if (isWalk(leg)) {
-      return [rerouteWalk(context, leg, previous, legs.at(legIndex + 1))];
+      return [rerouteWalk(paths, leg, previous, legs.at(legIndex + 1))];
     }
 
     return previous && needsWalkBetween(previous, leg)
-      ? [
-          routeWalk(context, previous.to, leg.from, getEndSeconds(previous)),
-          leg,
-        ]
+      ? [routeWalk(paths, previous.to, leg.from, getEndSeconds(previous)), leg]
       : [leg];
   });
 

@@ -1,13 +1,12 @@
 import { listFlexSegments } from '../../../feeds/gtfs-flex/flexSegments.js';
 import { isServiceActive } from '../../../model/serviceDay.js';
-import { createRequestContext, type RequestContext } from '../context.js';
 import type { TimedLeg } from '../legs.js';
 import { createCarshareLeg } from '../modes/carshare.js';
 import { createSharedBikeLeg } from '../modes/sharedBike.js';
 import type { Network } from '../network.js';
+import { PathFinder } from '../pathFinder.js';
 import { describeItinerary } from '../response/describeItinerary.js';
 import { MAX_FEEDER_WALK_SECONDS } from '../search/feeders.js';
-import { findStreetPath, getStreetProfile } from '../streets.js';
 import type { LiveState, RefreshResult } from '../types.js';
 import { applyDelays, postponeFlexibleLegs } from './delays.js';
 import { decodeItineraryId } from './itineraryId.js';
@@ -15,12 +14,9 @@ import type { FlexRecord, LegRecord } from './itineraryRecord.js';
 import { reconnectLegs } from './reconnectLegs.js';
 import { restoreTransitLeg } from './restoreTransitLeg.js';
 
-function restoreFlexLeg(
-  { network }: RequestContext,
-  record: FlexRecord,
-): TimedLeg | null {
+function restoreFlexLeg(network: Network, record: FlexRecord): TimedLeg | null {
   const { span, serviceDay, startSeconds } = record;
-  const ride = network.flexFeeds
+  const segment = network.flexFeeds
     .flatMap(feed => feed.trips)
     .filter(
       trip =>
@@ -33,24 +29,25 @@ function restoreFlexLeg(
         dropOff.stopSequence === record.dropOffSequence,
     );
 
-  return ride
-    ? { startSeconds, kind: 'flex', ...span, ride, serviceDay }
+  return segment
+    ? { startSeconds, kind: 'flex', ...span, segment, serviceDay }
     : null;
 }
 
 /** The leg at its time without delays; null when the dataset no longer has it. */
 function restoreLeg(
-  context: RequestContext,
+  network: Network,
+  live: LiveState,
   record: LegRecord,
 ): TimedLeg | null {
   const { startSeconds } = record;
-  const { bikeStations, cars } = context.live.rentals;
+  const { bikeStations, cars } = live.rentals;
 
   switch (record.kind) {
     case 'transit':
-      return restoreTransitLeg(context, record);
+      return restoreTransitLeg(network, live.overlay, record);
     case 'flex':
-      return restoreFlexLeg(context, record);
+      return restoreFlexLeg(network, record);
     case 'sharedBike':
       return {
         startSeconds,
@@ -63,21 +60,20 @@ function restoreLeg(
   }
 }
 
-function hasStreetPaths(context: RequestContext, legs: TimedLeg[]): boolean {
+function hasStreetPaths(paths: PathFinder, legs: TimedLeg[]): boolean {
   return legs.every(leg => {
-    const profile = getStreetProfile(context, leg.kind);
+    const profile = paths.getProfile(leg);
     const maxDurationSeconds =
       leg.kind === 'walk' && legs.length > 1
         ? MAX_FEEDER_WALK_SECONDS
         : Infinity;
     return (
-      !profile ||
-      findStreetPath(context, leg, profile, maxDurationSeconds) !== null
+      !profile || paths.findPath(leg, profile, maxDurationSeconds) !== null
     );
   });
 }
 
-/** Applies the live state to the legs that `id` describes. No ride is added, removed or replaced. */
+/** Applies the live state to the legs that `id` describes. No vehicle leg is added, removed or replaced. */
 export function refreshItinerary(
   network: Network,
   live: LiveState,
@@ -88,14 +84,14 @@ export function refreshItinerary(
     return { failure: 'invalid_itinerary_id' };
   }
 
-  const context = createRequestContext(network, live, record.isStepFree);
-  const legs = record.legs.map(leg => restoreLeg(context, leg));
-  if (!legs.every(leg => leg !== null) || !hasStreetPaths(context, legs)) {
+  const paths = new PathFinder(network, record.isStepFree);
+  const legs = record.legs.map(leg => restoreLeg(network, live, leg));
+  if (!legs.every(leg => leg !== null) || !hasStreetPaths(paths, legs)) {
     return { failure: 'itinerary_not_found' };
   }
 
-  const currentLegs = reconnectLegs(context, applyDelays(legs));
+  const currentLegs = reconnectLegs(paths, applyDelays(legs));
   return currentLegs
-    ? describeItinerary(context, postponeFlexibleLegs(currentLegs))
+    ? describeItinerary(network, live, paths, postponeFlexibleLegs(currentLegs))
     : { failure: 'itinerary_not_found' };
 }

@@ -1,10 +1,10 @@
 import { isSameStation } from '../../transit/realtime/platformChanges.js';
+import type { RealtimeOverlay } from '../../transit/realtime/types.js';
 import {
   listTripRuns,
   type TripCall,
   type TripRun,
 } from '../../transit/timetable/tripRun.js';
-import type { RequestContext } from '../context.js';
 import type { TimedLeg } from '../legs.js';
 import type { Network } from '../network.js';
 import { createTransitLeg } from '../transitLeg.js';
@@ -35,7 +35,7 @@ function hasRecordedCalls(
   );
 }
 
-function restoreScheduledRide(
+function restoreScheduledLeg(
   network: Network,
   run: TripRun,
   record: TransitRecord,
@@ -52,7 +52,7 @@ function restoreScheduledRide(
 }
 
 /** The positions of the record's stops on a run whose list of stops may have changed. */
-function findRidePositions(
+function findCallPositions(
   network: Network,
   run: TripRun,
   record: TransitRecord,
@@ -73,13 +73,13 @@ function findRidePositions(
     : { boardPosition, alightPosition };
 }
 
-/** Each message restates an added trip's times, so its delay counts from the time that the rider was given. */
-function restoreAddedRide(
+/** Each message restates an added trip's times, so its delay counts from the time that the user was given. */
+function restoreAddedLeg(
   network: Network,
   run: TripRun,
   record: TransitRecord,
 ): TimedLeg | null {
-  const positions = findRidePositions(network, run, record);
+  const positions = findCallPositions(network, run, record);
   if (!positions) {
     return null;
   }
@@ -105,17 +105,18 @@ function restoreAddedRide(
  * trip is followed if its replacement serves both, and is cancelled otherwise.
  */
 export function restoreTransitLeg(
-  { network, live }: RequestContext,
+  network: Network,
+  overlay: RealtimeOverlay,
   record: TransitRecord,
 ): TimedLeg | null {
   const legs = listTripRuns(
-    { timetable: network.timetable, overlay: live.overlay },
+    { timetable: network.timetable, overlay },
     record.tripId,
     record.serviceDay,
   ).map(run =>
     run.isAdded
-      ? restoreAddedRide(network, run, record)
-      : restoreScheduledRide(network, run, record),
+      ? restoreAddedLeg(network, run, record)
+      : restoreScheduledLeg(network, run, record),
   );
 
   return legs.find(leg => leg !== null) ?? null;

@@ -1,4 +1,4 @@
-/** The difference of the two clock times that a rider sees. */
+/** The difference of the two clock times that a user sees. */
 export function countClockMinutes(
   startSeconds: number,
   endSeconds: number,

@@ -1,7 +1,6 @@
 import { sumBy } from '../../../utils/aggregates.js';
-import type { LegFare } from '../../../model/leg.js';
+import type { Leg, LegFare } from '../../../model/leg.js';
 import type { Itinerary, TicketRequirement } from '../../../model/itinerary.js';
-import type { RequestContext } from '../context.js';
 import { listLegFares } from '../fares.js';
 import {
   getArrivalSeconds,
@@ -9,11 +8,13 @@ import {
   isBoarding,
   type TimedLeg,
 } from '../legs.js';
+import type { Network } from '../network.js';
+import type { PathFinder } from '../pathFinder.js';
 import { encodeItineraryId } from '../refresh/itineraryId.js';
+import type { LiveState } from '../types.js';
 import { describeLeg } from './describeLeg.js';
 import { formatInstant } from '../../../model/instant.js';
 import { countClockMinutes } from './clockMinutes.js';
-import { isItineraryStepFree } from './stepFree.js';
 
 function sumCents(fares: LegFare[]): number {
   return sumBy(fares, fare => fare.cents ?? 0);
@@ -44,39 +45,51 @@ function listTickets(fares: LegFare[]): TicketRequirement[] {
   });
 }
 
-function isRealtimeUnavailable(
-  { network, live }: RequestContext,
-  leg: TimedLeg,
-): boolean {
+function isVehicleStepFree({ mode, trip, from, to }: Leg): boolean {
   return (
-    leg.kind === 'transit' &&
-    live.unavailableFeedIds.includes(
-      network.timetable.feeds[leg.run.route.feedIndex].id,
+    trip !== null &&
+    mode !== 'carpool' &&
+    trip.wheelchairAccessible !== 'no' &&
+    [from, to].every(
+      end => (end.wheelchairBoarding ?? trip.wheelchairAccessible) === 'yes',
     )
   );
 }
 
+function isLegStepFree(leg: Leg): boolean {
+  return (
+    (leg.mode === 'walk' || isVehicleStepFree(leg)) &&
+    leg.obstacles.length === 0
+  );
+}
+
 export function describeItinerary(
-  context: RequestContext,
+  network: Network,
+  live: LiveState,
+  paths: PathFinder,
   timedLegs: TimedLeg[],
 ): Itinerary {
   const departureSeconds = getDepartureSeconds(timedLegs);
   const arrivalSeconds = getArrivalSeconds(timedLegs);
-  const fares = listLegFares(context.network, timedLegs);
+  const fares = listLegFares(network, timedLegs);
   const legs = fares.map((fare, legIndex) =>
-    describeLeg(context, timedLegs, legIndex, fare),
+    describeLeg(network, live, paths, timedLegs, legIndex, fare),
   );
 
   return {
-    id: encodeItineraryId(timedLegs, context.isStepFree),
+    id: encodeItineraryId(timedLegs, paths.isStepFree),
     departAt: formatInstant(departureSeconds),
     arriveAt: formatInstant(arrivalSeconds),
     durationMin: countClockMinutes(departureSeconds, arrivalSeconds),
     transfers: Math.max(0, timedLegs.filter(isBoarding).length - 1),
     walkMin: sumBy(legs, leg => (leg.mode === 'walk' ? leg.durationMin : 0)),
-    stepFree: isItineraryStepFree(context, timedLegs),
-    isRealtimeUnavailable: timedLegs.some(leg =>
-      isRealtimeUnavailable(context, leg),
+    stepFree: legs.every(isLegStepFree),
+    isRealtimeUnavailable: timedLegs.some(
+      leg =>
+        leg.kind === 'transit' &&
+        live.unavailableFeedIds.includes(
+          network.timetable.feeds[leg.run.route.feedIndex].id,
+        ),
     ),
     fareEstimateCents: fares.some(fare => fare.cents === null)
       ? null

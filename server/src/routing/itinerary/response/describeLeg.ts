@@ -5,7 +5,6 @@ import type {
   LegFare,
 } from '../../../model/leg.js';
 import { encodePolyline } from '../../../geometry/polyline.js';
-import type { RequestContext } from '../context.js';
 import {
   getAlightingCall,
   getBoardingCall,
@@ -18,9 +17,11 @@ import {
   sumDurations,
   type TimedLeg,
 } from '../legs.js';
-import { listLegObstacles } from '../obstacles.js';
+import type { Network } from '../network.js';
+import { listOffPathObstacles } from '../obstacles.js';
+import type { PathFinder } from '../pathFinder.js';
 import { TRANSFER_SLACK_SECONDS } from '../ranking/cost.js';
-import { findStreetPath, getStreetProfile } from '../streets.js';
+import type { LiveState } from '../types.js';
 import type { Waypoint } from '../waypoints.js';
 import {
   describeBooking,
@@ -31,31 +32,40 @@ import { describeTrip } from './describeTrip.js';
 import { formatInstant } from '../../../model/instant.js';
 import { countClockMinutes } from './clockMinutes.js';
 
-function getLegPath(
-  context: RequestContext,
-  leg: TimedLeg,
-): Pick<Leg, 'geometry' | 'distanceMeters' | 'steps'> & {
+type LegPath = Pick<
+  Leg,
+  'geometry' | 'distanceMeters' | 'steps' | 'obstacles'
+> & {
   stopOffsetsMeters?: number[];
-} {
+};
+
+function getLegPath(
+  network: Network,
+  paths: PathFinder,
+  leg: TimedLeg,
+): LegPath {
+  const obstacles = listOffPathObstacles(network, leg);
   if (leg.kind === 'transit') {
-    const legGeometry = context.network.legGeometries.getLegGeometry(
+    const legGeometry = network.legGeometries.getLegGeometry(
       leg.run.pattern,
       leg.boardPosition,
       leg.alightPosition,
     );
-    return { ...legGeometry, steps: [] };
+    return { ...legGeometry, steps: [], obstacles };
   }
 
-  const profile = getStreetProfile(context, leg.kind);
+  const profile = paths.getProfile(leg);
   if (!profile) {
+    const geometry = encodePolyline([leg.from, leg.to]);
     return {
-      geometry: encodePolyline([leg.from, leg.to]),
+      geometry,
       distanceMeters: leg.distanceMeters,
       steps: [],
+      obstacles,
     };
   }
 
-  const path = findStreetPath(context, leg, profile);
+  const path = paths.findPath(leg, profile);
   if (!path) {
     throw new Error(`A ${leg.kind} leg has no path for the profile ${profile}`);
   }
@@ -63,31 +73,15 @@ function getLegPath(
     geometry: path.polyline,
     distanceMeters: path.distanceMeters,
     steps: profile === 'car' ? [] : path.steps,
+    obstacles: leg.kind === 'walk' ? path.obstacles : obstacles,
   };
 }
 
 function describeEndpoint(
-  {
-    lat,
-    lon,
-    stopId,
-    platformCode,
-    wheelchairBoarding,
-    poiId,
-    poiType,
-  }: Waypoint,
+  { name, ...endpoint }: Waypoint,
   isPlatformChanged: boolean,
 ): LegEndpoint {
-  return {
-    lat,
-    lon,
-    stopId,
-    platformCode,
-    isPlatformChanged,
-    wheelchairBoarding,
-    poiId,
-    poiType,
-  };
+  return { ...endpoint, isPlatformChanged };
 }
 
 /** Null unless `leg` leaves at a fixed time and follows another vehicle. */
@@ -119,24 +113,15 @@ function describeConnection(
 }
 
 export function describeLeg(
-  context: RequestContext,
+  network: Network,
+  live: LiveState,
+  paths: PathFinder,
   legs: TimedLeg[],
   legIndex: number,
   fare: LegFare,
 ): Leg {
   const leg = legs[legIndex];
-  const {
-    geometry,
-    distanceMeters,
-    steps,
-    stopOffsetsMeters = [],
-  } = getLegPath(context, leg);
-  const { lineId, line, delayMin, trip } = describeTrip(
-    context,
-    leg,
-    legs.at(legIndex + 1),
-    stopOffsetsMeters,
-  );
+  const { stopOffsetsMeters = [], ...path } = getLegPath(network, paths, leg);
 
   return {
     mode: getLegMode(leg),
@@ -156,19 +141,18 @@ export function describeLeg(
       1,
       countClockMinutes(leg.startSeconds, getEndSeconds(leg)),
     ),
-    distanceMeters,
-    geometry,
-    steps,
-    obstacles: listLegObstacles(context, leg),
     connection: describeConnection(leg, legs.slice(0, legIndex)),
-    rental: describeRental(context, leg, getDepartureSeconds(legs)),
-    booking: describeBooking(context, leg),
-    operator: describeOperator(context, leg),
+    rental: describeRental(live, leg, getDepartureSeconds(legs)),
+    booking: describeBooking(network, leg, live.nowSeconds),
+    operator: describeOperator(network, leg),
     fare,
     alerts: [],
-    lineId,
-    line,
-    delayMin,
-    trip,
+    ...path,
+    ...describeTrip(
+      live.overlay,
+      leg,
+      legs.at(legIndex + 1),
+      stopOffsetsMeters,
+    ),
   };
 }

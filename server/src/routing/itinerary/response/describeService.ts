@@ -6,7 +6,6 @@ import type { LegBooking, LegRental } from '../../../model/leg.js';
 import type { Operator } from '../../../model/poi.js';
 import { filterUrl } from '../../../utils/urlFilter.js';
 import { findBookedPickup } from '../booking.js';
-import type { RequestContext } from '../context.js';
 import type { TimedLeg } from '../legs.js';
 import {
   isAvailabilityLive,
@@ -14,6 +13,7 @@ import {
 } from '../modes/availability.js';
 import { isRoundTrip } from '../modes/carshare.js';
 import { formatInstant } from '../../../model/instant.js';
+import type { LiveState, PlannerData } from '../types.js';
 
 interface Contact {
   name: string;
@@ -32,16 +32,16 @@ function createOperator({ name, phone, url }: Contact): Operator {
 }
 
 export function describeOperator(
-  { network }: RequestContext,
+  { region }: PlannerData,
   leg: TimedLeg,
 ): Operator | null {
   switch (leg.kind) {
     case 'transit':
       return createOperator(leg.run.route.agency);
     case 'flex':
-      return createOperator(leg.ride.trip.agency);
+      return createOperator(leg.segment.trip.agency);
     case 'taxi':
-      return network.region.taxi ? createOperator(network.region.taxi) : null;
+      return region.taxi ? createOperator(region.taxi) : null;
     case 'sharedBike':
       return leg.pickupStation?.operator ?? null;
     case 'carshare':
@@ -52,25 +52,23 @@ export function describeOperator(
 }
 
 export function describeBooking(
-  context: RequestContext,
+  data: PlannerData,
   leg: TimedLeg,
+  nowSeconds: number,
 ): LegBooking | null {
-  const pickup = findBookedPickup(context.network, leg);
+  const pickup = findBookedPickup(data, leg);
   if (!pickup) {
     return null;
   }
 
-  const operator = describeOperator(context, leg);
+  const operator = describeOperator(data, leg);
   const deadlineSeconds = getBookingDeadline(pickup);
   const openingSeconds = getBookingOpening(pickup) ?? -Infinity;
 
   return {
     deadlineAt:
       deadlineSeconds === null ? null : formatInstant(deadlineSeconds),
-    opensAt:
-      openingSeconds > context.live.nowSeconds
-        ? formatInstant(openingSeconds)
-        : null,
+    opensAt: openingSeconds > nowSeconds ? formatInstant(openingSeconds) : null,
     phone: pickup.rule?.phone ?? operator?.phone ?? null,
     url: pickup.rule?.url ?? operator?.webUrl ?? null,
     message: pickup.rule?.message ?? null,
@@ -78,7 +76,7 @@ export function describeBooking(
 }
 
 export function describeRental(
-  { live }: RequestContext,
+  live: LiveState,
   leg: TimedLeg,
   departureSeconds: number,
 ): LegRental | null {
@@ -92,7 +90,7 @@ export function describeRental(
   const rental: LegRental = {
     bikesAvailable: null,
     docksAvailable: null,
-    // Once the leg has started, the vehicle that left the feed is probably the rider's own.
+    // Once the leg has started, the vehicle that left the feed is probably the user's own.
     isAvailable:
       leg.startSeconds < live.nowSeconds ||
       isRentalAvailable(live.rentals, leg, isLive),

@@ -2,7 +2,7 @@ import { findOverlappingPeriod } from '../../../model/alert.js';
 import type { Leg } from '../../../model/leg.js';
 import { toHeadwayMinutes } from '../../transit/departures/stopCalls.js';
 import { listFlexClosurePeriods } from '../../transit/realtime/closures.js';
-import type { RequestContext } from '../context.js';
+import type { RealtimeOverlay } from '../../transit/realtime/types.js';
 import {
   type FlexLeg,
   getAlightingCall,
@@ -75,12 +75,12 @@ function describeTimetabledTrip(
 }
 
 function describeFlexTrip(
-  { live }: RequestContext,
+  overlay: RealtimeOverlay,
   leg: TimedLeg<FlexLeg>,
 ): TripFields {
-  const { id, line } = leg.ride.trip;
+  const { id, line } = leg.segment.trip;
   const closurePeriod = findOverlappingPeriod(
-    listFlexClosurePeriods(live.overlay, id, leg.serviceDay),
+    listFlexClosurePeriods(overlay, id, leg.serviceDay),
     leg.startSeconds,
     getEndSeconds(leg),
   );
@@ -106,7 +106,7 @@ function describeFlexTrip(
 }
 
 export function describeTrip(
-  context: RequestContext,
+  overlay: RealtimeOverlay,
   leg: TimedLeg,
   nextLeg: TimedLeg | undefined,
   stopOffsetsMeters: number[],
@@ -115,7 +115,7 @@ export function describeTrip(
     case 'transit':
       return describeTimetabledTrip(leg, nextLeg, stopOffsetsMeters);
     case 'flex':
-      return describeFlexTrip(context, leg);
+      return describeFlexTrip(overlay, leg);
     default:
       return { lineId: null, line: null, delayMin: null, trip: null };
   }

@@ -3,8 +3,8 @@ import type { PlanQuery, TripPlan } from '../../../model/itinerary.js';
 import { getRequestedSeconds } from './cursor.js';
 
 /**
- * The first departure time that the rider can make. A search for a time more than a day ago has
- * no rider: it reads a past timetable, and every departure counts.
+ * The first departure time that the user can make. A search for a time more than a day ago has
+ * no user: it reads a past timetable, and every departure counts.
  */
 export function getMinDepartureSeconds(
   query: PlanQuery,

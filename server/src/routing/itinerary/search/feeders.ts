@@ -1,10 +1,11 @@
-import { sumBy } from '../../../utils/aggregates.js';
 import type { StopAccess } from '../../transit/search/types.js';
-import { isStopUsable, type SearchContext } from '../context.js';
+import type { Network } from '../network.js';
+import { isStopUsable, type TripSearch } from '../tripSearch.js';
 import { type RouteLeg, sumDurations } from '../legs.js';
 import { getEffortCost } from '../ranking/cost.js';
 import {
   findReachableStops,
+  getWalkProfile,
   type Reach,
   type ReachQuery,
   type Side,
@@ -23,58 +24,41 @@ export interface Feeder extends StopAccess {
 
 /** The stops within reach at which this search may board or alight. */
 export function findUsableStops(
-  context: SearchContext,
+  network: Network,
+  { lineModes, isStepFree }: TripSearch,
   query: ReachQuery,
 ): Reach[] {
-  const { network, lineModes } = context;
-
   return findReachableStops(network, query).filter(
     ({ target, targetIndex }) =>
-      isStopUsable(context, target) &&
+      isStopUsable(target, isStepFree) &&
       lineModes.some(mode => network.stopModes[targetIndex].has(mode)),
   );
 }
 
-function findWalkableStops(
-  context: SearchContext,
-  side: Side,
-  walkSeconds: number,
-): Reach[] {
-  const query = {
-    root: getTripEnd(context, side),
-    side,
-    profile: context.walkProfile,
-  };
-  const nearStops = findUsableStops(context, {
-    ...query,
-    maxDurationSeconds: walkSeconds,
-  });
-  if (nearStops.length >= MIN_STOP_COUNT) {
-    return nearStops;
-  }
-
-  const stops = findUsableStops(context, {
-    ...query,
-    maxDurationSeconds: MAX_FEEDER_WALK_SECONDS,
-  });
-  return stops.slice(0, EXTENDED_STOP_COUNT);
-}
-
 export function listWalkFeeders(
-  context: SearchContext,
+  network: Network,
+  search: TripSearch,
   side: Side,
   walkSeconds: number,
 ): Feeder[] {
-  return findWalkableStops(context, side, walkSeconds).map(
-    ({ targetIndex, span }) => {
-      const legs = listWalkLegs(span);
-      return {
-        stopIndex: targetIndex,
-        durationSeconds: sumDurations(legs),
-        costSeconds:
-          sumDurations(legs) + sumBy(legs, leg => getEffortCost(context, leg)),
-        legs,
-      };
-    },
-  );
+  const findStops = (maxDurationSeconds: number): Reach[] =>
+    findUsableStops(network, search, {
+      root: getTripEnd(search, side),
+      side,
+      profile: getWalkProfile(search.isStepFree),
+      maxDurationSeconds,
+    });
+  const nearStops = findStops(walkSeconds);
+  const stops =
+    nearStops.length >= MIN_STOP_COUNT
+      ? nearStops
+      : findStops(MAX_FEEDER_WALK_SECONDS).slice(0, EXTENDED_STOP_COUNT);
+
+  return stops.map(({ targetIndex, span }) => {
+    const legs = listWalkLegs(span);
+    const durationSeconds = sumDurations(legs);
+    const costSeconds =
+      durationSeconds + getEffortCost(network, legs, search.isStepFree);
+    return { stopIndex: targetIndex, durationSeconds, costSeconds, legs };
+  });
 }

@@ -1,38 +1,16 @@
-import { getOrCreate } from '../../../utils/collections.js';
 import type { Journey, JourneyLeg } from '../../transit/search/types.js';
-import { getTripRun } from '../../transit/timetable/tripRun.js';
-import type { SearchContext } from '../context.js';
+import type { TripRun } from '../../transit/timetable/tripRun.js';
 import {
   type RouteLeg,
   scheduleLegs,
   sumDurations,
   type TimedLeg,
 } from '../legs.js';
+import type { Network } from '../network.js';
 import { createTransitLeg } from '../transitLeg.js';
 
-function toTransitLeg(
-  { network, live, runsByKey }: SearchContext,
-  leg: JourneyLeg,
-): TimedLeg {
-  const { tripIndex, serviceDay, boardPosition, alightPosition } = leg;
-  const run = getOrCreate(runsByKey, `${tripIndex},${serviceDay}`, () =>
-    getTripRun(
-      { timetable: network.timetable, overlay: live.overlay },
-      tripIndex,
-      serviceDay,
-    ),
-  );
-  const staysAboard = leg.transfer?.kind === 'inSeat';
-
-  return createTransitLeg(
-    network,
-    { run, boardPosition, alightPosition, staysAboard },
-    leg.departureSeconds,
-  );
-}
-
 function listTransferLegs(
-  { network }: SearchContext,
+  network: Network,
   previousLeg: JourneyLeg,
   leg: JourneyLeg,
 ): TimedLeg[] {
@@ -54,7 +32,8 @@ function listTransferLegs(
 }
 
 export function listJourneyLegs(
-  context: SearchContext,
+  network: Network,
+  getRun: (leg: JourneyLeg) => TripRun,
   { legs: journeyLegs, departureSeconds, arrivalSeconds }: Journey,
   accessLegs: RouteLeg[],
   egressLegs: RouteLeg[],
@@ -63,9 +42,11 @@ export function listJourneyLegs(
 
   for (const [legIndex, leg] of journeyLegs.entries()) {
     if (legIndex > 0) {
-      legs.push(...listTransferLegs(context, journeyLegs[legIndex - 1], leg));
+      legs.push(...listTransferLegs(network, journeyLegs[legIndex - 1], leg));
     }
-    legs.push(toTransitLeg(context, leg));
+    const staysAboard = leg.transfer?.kind === 'inSeat';
+    const section = { ...leg, run: getRun(leg), staysAboard };
+    legs.push(createTransitLeg(network, section, leg.departureSeconds));
   }
 
   return [

@@ -1,5 +1,5 @@
 import type { TripPlan } from '../../../model/itinerary.js';
-import type { SearchContext } from '../context.js';
+import type { TripSearch } from '../tripSearch.js';
 import { isDirect } from '../ranking/candidate.js';
 import type { Page } from '../ranking/selectPage.js';
 import {
@@ -36,7 +36,7 @@ function createForwardCursor(
 
 /** The previous page or, from the first page, the departures before it. Nothing follows a deadline. */
 function createBackwardCursor(
-  { cursor, isArriveBy }: SearchContext,
+  { cursor, isArriveBy }: TripSearch,
   shownDigests: string[],
 ): string | null {
   if (!isFirstPage(cursor)) {
@@ -51,16 +51,16 @@ function createBackwardCursor(
 }
 
 export function createPageCursors(
-  context: SearchContext,
+  search: TripSearch,
   page: Page,
   transit: WindowResult,
 ): Pick<TripPlan, 'earlierCursor' | 'laterCursor'> {
-  const { cursor } = context;
+  const { cursor } = search;
   const digests = page.candidates
     .filter(candidate => !isDirect(candidate))
     .map(({ key }) => getDigest(key));
   const forwardCursor = createForwardCursor(cursor, page, transit, digests);
-  const backwardCursor = createBackwardCursor(context, digests);
+  const backwardCursor = createBackwardCursor(search, digests);
 
   return cursor.direction === 'later'
     ? { earlierCursor: backwardCursor, laterCursor: forwardCursor }

@@ -1,7 +1,9 @@
 import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import type { LegMode } from '../../../model/leg.js';
 import type { TripPlan } from '../../../model/itinerary.js';
-import type { SearchContext } from '../context.js';
+import type { Network } from '../network.js';
+import { PathFinder } from '../pathFinder.js';
+import type { TripSearch } from '../tripSearch.js';
 import { scheduleLegs, sumDurations } from '../legs.js';
 import type { VehicleService } from '../modes/types.js';
 import {
@@ -10,12 +12,17 @@ import {
   createCandidate,
 } from '../ranking/candidate.js';
 import { removeDominated } from '../ranking/dominance.js';
-import { removePointless } from '../ranking/filters.js';
+import { createCandidateFilter } from '../ranking/filters.js';
 import { listTags, selectPage } from '../ranking/selectPage.js';
 import { describeItinerary } from '../response/describeItinerary.js';
+import type { LiveState } from '../types.js';
 import { isFirstPage } from './cursor.js';
 import { createPageCursors } from './pageCursors.js';
-import { searchWindow, type WindowResult } from './searchWindow.js';
+import {
+  searchSlices,
+  searchWindow,
+  type WindowResult,
+} from './searchWindow.js';
 import {
   findDirectWalk,
   listDirectRoutes,
@@ -29,42 +36,26 @@ const PROMPT_SERVICE_SECONDS = 3600;
 
 /** Starts `route` as near to the requested time as its window allows. */
 function scheduleRoute(
-  context: SearchContext,
+  network: Network,
+  search: TripSearch,
   { legs, window }: StreetRoute,
 ): Candidate {
-  const { direction, boundarySeconds } = context.cursor;
+  const { direction, boundarySeconds } = search.cursor;
   const timeSeconds =
     direction === 'later' ? boundarySeconds : boundarySeconds - 1;
-  const startSeconds = context.isArriveBy
+  const startSeconds = search.isArriveBy
     ? timeSeconds - sumDurations(legs)
     : timeSeconds;
 
   return createCandidate(
-    context,
+    network,
+    search,
     scheduleLegs(legs, clampToWindow(startSeconds, window)),
     window,
   );
 }
 
-function listDirectCandidates(
-  context: SearchContext,
-  routes: (StreetRoute | null)[],
-): Candidate[] {
-  const candidates = routes
-    .filter(route => route !== null)
-    .map(route => scheduleRoute(context, route))
-    .filter(
-      ({ offsetSeconds }) =>
-        offsetSeconds >= 0 && offsetSeconds < SECONDS_PER_DAY,
-    );
-
-  return removePointless(context, candidates);
-}
-
-function getMaxWalkSeconds(
-  { modes }: SearchContext,
-  timetabled: Candidate[],
-): number {
+function getMaxWalkSeconds(modes: LegMode[], timetabled: Candidate[]): number {
   if (modes.length === 0) {
     return Infinity;
   }
@@ -77,34 +68,10 @@ function getMaxWalkSeconds(
     : LONG_DIRECT_WALK_SECONDS;
 }
 
-/** Itineraries without a timetable are the same at any time, so only the first page has them. */
-function listOfferedDirects(
-  context: SearchContext,
-  directs: Candidate[],
-  transit: WindowResult,
-): Candidate[] {
-  if (!isFirstPage(context.cursor)) {
-    return [];
-  }
-
-  const walk = findDirectWalk(
-    context,
-    getMaxWalkSeconds(context, transit.candidates),
-  );
-  const timelyDirects = directs.filter(
-    ({ offsetSeconds }) =>
-      transit.candidates.length === 0 || offsetSeconds < transit.windowSeconds,
-  );
-  return removeDominated(
-    [...timelyDirects, ...listDirectCandidates(context, [walk])],
-    [],
-  );
-}
-
-function listUnavailableModes({
-  modes,
-  live: { rentals },
-}: SearchContext): LegMode[] {
+function listUnavailableModes(
+  modes: LegMode[],
+  { rentals }: LiveState,
+): LegMode[] {
   return modes.filter(
     mode =>
       (mode === 'bike' && rentals.bikeState === 'unavailable') ||
@@ -113,28 +80,60 @@ function listUnavailableModes({
 }
 
 export function planPage(
-  context: SearchContext,
+  network: Network,
+  live: LiveState,
+  search: TripSearch,
   servicesByProvider: VehicleService[][],
 ): TripPlan {
-  const directs = listDirectCandidates(context, [
-    findDirectWalk(context, USUAL_DIRECT_WALK_SECONDS),
+  const paths = new PathFinder(network, search.isStepFree);
+  const isViable = createCandidateFilter(network, live, paths, search);
+
+  function listDirectCandidates(routes: (StreetRoute | null)[]): Candidate[] {
+    return routes
+      .filter(route => route !== null)
+      .map(route => scheduleRoute(network, search, route))
+      .filter(
+        ({ offsetSeconds }) =>
+          offsetSeconds >= 0 && offsetSeconds < SECONDS_PER_DAY,
+      )
+      .filter(isViable);
+  }
+
+  function listOfferedDirects(
+    directs: Candidate[],
+    transit: WindowResult,
+  ): Candidate[] {
+    const maxWalkSeconds = getMaxWalkSeconds(search.modes, transit.candidates);
+    const walk = findDirectWalk(paths, search, maxWalkSeconds);
+    const timelyDirects = directs.filter(
+      ({ offsetSeconds }) =>
+        transit.candidates.length === 0 ||
+        offsetSeconds < transit.windowSeconds,
+    );
+    return removeDominated([...timelyDirects, ...listDirectCandidates([walk])]);
+  }
+
+  const directs = listDirectCandidates([
+    findDirectWalk(paths, search, USUAL_DIRECT_WALK_SECONDS),
     ...servicesByProvider
       .flat()
-      .flatMap(service => listDirectRoutes(context, service)),
+      .flatMap(service => listDirectRoutes(network, paths, search, service)),
   ]);
-  const transit = searchWindow(context, servicesByProvider, directs);
-  const page = selectPage(context, [
+  const slices = searchSlices(network, live, search, servicesByProvider);
+  const transit = searchWindow(search, slices, directs, isViable);
+  const page = selectPage(search.cursor, [
     ...transit.candidates,
-    ...listOfferedDirects(context, directs, transit),
+    // Itineraries without a timetable are the same at any time, so only the first page has them.
+    ...(isFirstPage(search.cursor) ? listOfferedDirects(directs, transit) : []),
   ]);
 
   return {
     itineraries: page.candidates.map(candidate => ({
-      ...describeItinerary(context, candidate.legs),
-      tags: listTags(context, page, candidate),
+      ...describeItinerary(network, live, paths, candidate.legs),
+      tags: listTags(search, page, candidate),
     })),
-    ...createPageCursors(context, page, transit),
+    ...createPageCursors(search, page, transit),
     earliestArriveAt: null,
-    unavailableModes: listUnavailableModes(context),
+    unavailableModes: listUnavailableModes(search.modes, live),
   };
 }

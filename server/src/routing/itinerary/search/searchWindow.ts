@@ -1,4 +1,5 @@
-import type { SearchContext } from '../context.js';
+import type { Network } from '../network.js';
+import type { TripSearch } from '../tripSearch.js';
 import type { VehicleService } from '../modes/types.js';
 import {
   type Candidate,
@@ -6,17 +7,13 @@ import {
   isWalkOnly,
 } from '../ranking/candidate.js';
 import { removeDominated } from '../ranking/dominance.js';
-import {
-  hasLongWait,
-  isTooLateToLeave,
-  removePointless,
-} from '../ranking/filters.js';
+import { hasLongWait, isTooLateToLeave } from '../ranking/filters.js';
+import type { LiveState } from '../types.js';
 import { wasShown } from './cursor.js';
 import {
+  createSliceSearcher,
   createWalkingSearch,
   listOtherSearches,
-  mergeResults,
-  searchSlice,
   type SliceResult,
 } from './transitSearches.js';
 
@@ -27,6 +24,11 @@ const CHOICE_WINDOW_SECONDS = 4 * SECONDS_PER_HOUR;
 const CHOICE_COUNT = 3;
 const USUAL_WALK_SECONDS = 15 * 60;
 const LONG_WALK_SECONDS = 30 * 60;
+
+interface WindowSlice extends SliceResult {
+  /** The length of the window that ends with this slice. */
+  windowSeconds: number;
+}
 
 export interface WindowResult {
   /** Filtered, and without the itineraries of previous pages. */
@@ -45,19 +47,19 @@ function hasEnoughCandidates({
 }
 
 /** The transit search looks past a slice in one direction only: later, or earlier for arrive-by. */
-function isBeyondKnown({ isArriveBy, cursor }: SearchContext): boolean {
+function isBeyondKnown({ isArriveBy, cursor }: TripSearch): boolean {
   return isArriveBy === (cursor.direction === 'earlier');
 }
 
-function isWideningUseful(
-  context: SearchContext,
+function shouldExtendWindow(
+  search: TripSearch,
   result: WindowResult,
   slice: SliceResult,
   directCandidates: Candidate[],
 ): boolean {
   const isWalkable = directCandidates.some(isWalkOnly);
   const needsTaxiAllDay =
-    isBeyondKnown(context) &&
+    isBeyondKnown(search) &&
     result.candidates.length > 0 &&
     !slice.candidatesBeyond.some(isTaxiFree);
 
@@ -74,18 +76,22 @@ function isWideningUseful(
   );
 }
 
-/** Yields each length of the window with the result of the slice that it adds. */
-function* searchSlices(
-  context: SearchContext,
+/** Searches each slice only when it is asked for. */
+export function* searchSlices(
+  network: Network,
+  live: LiveState,
+  search: TripSearch,
   servicesByProvider: VehicleService[][],
-): Generator<[number, SliceResult]> {
-  if (context.lineModes.length === 0) {
+): Generator<WindowSlice> {
+  if (search.lineModes.length === 0) {
     return;
   }
 
-  let walkingSearch = createWalkingSearch(context, USUAL_WALK_SECONDS);
+  const searchSlice = createSliceSearcher(network, live, search);
+  let walkingSearch = createWalkingSearch(network, search, USUAL_WALK_SECONDS);
   const otherSearches = listOtherSearches(
-    context,
+    network,
+    search,
     walkingSearch,
     servicesByProvider,
   );
@@ -96,28 +102,36 @@ function* searchSlices(
       startOffsetSeconds,
       endOffsetSeconds: hourCount * SECONDS_PER_HOUR,
     };
-    let walkingResult = searchSlice(context, [walkingSearch], slice);
+    let walkingResult = searchSlice(walkingSearch, slice);
 
     // When the nearby stops are not served, as at night, a farther one may be.
     if (
       startOffsetSeconds === 0 &&
       walkingResult.candidates.every(hasLongWait)
     ) {
-      walkingSearch = createWalkingSearch(context, LONG_WALK_SECONDS);
-      walkingResult = searchSlice(context, [walkingSearch], slice);
+      walkingSearch = createWalkingSearch(network, search, LONG_WALK_SECONDS);
+      walkingResult = searchSlice(walkingSearch, slice);
     }
 
-    const otherResult = searchSlice(context, otherSearches, slice);
-    yield [slice.endOffsetSeconds, mergeResults([walkingResult, otherResult])];
+    const results = [
+      walkingResult,
+      ...otherSearches.map(otherSearch => searchSlice(otherSearch, slice)),
+    ];
+    yield {
+      windowSeconds: slice.endOffsetSeconds,
+      candidates: results.flatMap(result => result.candidates),
+      candidatesBeyond: results.flatMap(result => result.candidatesBeyond),
+    };
     startOffsetSeconds = slice.endOffsetSeconds;
   }
 }
 
-/** Searches the timetable over one hour, then over further slices until it finds service. */
+/** Takes the first hour of `slices`, then further ones until it finds service. */
 export function searchWindow(
-  context: SearchContext,
-  servicesByProvider: VehicleService[][],
+  search: TripSearch,
+  slices: Iterable<WindowSlice>,
   directCandidates: Candidate[],
+  isViable: (candidate: Candidate) => boolean,
 ): WindowResult {
   const found: Candidate[] = [];
   let result: WindowResult = {
@@ -126,28 +140,25 @@ export function searchWindow(
     hasServiceBeyond: false,
   };
 
-  for (const [windowSeconds, slice] of searchSlices(
-    context,
-    servicesByProvider,
-  )) {
-    found.push(...removePointless(context, slice.candidates));
+  for (const slice of slices) {
+    found.push(...slice.candidates.filter(isViable));
 
     const rivals = [
       ...directCandidates,
-      ...removePointless(context, slice.candidatesBeyond),
+      ...slice.candidatesBeyond.filter(isViable),
     ];
     result = {
       candidates: removeDominated(found, rivals).filter(
-        ({ key }) => !wasShown(context.cursor, key),
+        ({ key }) => !wasShown(search.cursor, key),
       ),
-      windowSeconds,
+      windowSeconds: slice.windowSeconds,
       hasServiceBeyond:
-        !isBeyondKnown(context) ||
+        !isBeyondKnown(search) ||
         slice.candidatesBeyond.some(
-          candidate => !isTooLateToLeave(candidate, context),
+          candidate => !isTooLateToLeave(candidate, search),
         ),
     };
-    if (!isWideningUseful(context, result, slice, directCandidates)) {
+    if (!shouldExtendWindow(search, result, slice, directCandidates)) {
       break;
     }
   }

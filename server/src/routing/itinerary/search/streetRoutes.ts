@@ -1,24 +1,32 @@
 import type { StartWindow } from '../../../feeds/gtfs-flex/flexSegments.js';
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { PROFILE_SPEEDS_MPS } from '../../street/speeds.js';
-import { isStopUsable, type SearchContext } from '../context.js';
-import { type LegSpan, type RouteLeg, sumDurations } from '../legs.js';
+import type { Network } from '../network.js';
+import type { PathFinder } from '../pathFinder.js';
+import { isStopUsable, type TripSearch } from '../tripSearch.js';
+import {
+  type LegSpan,
+  type RouteLeg,
+  sumDistances,
+  sumDurations,
+} from '../legs.js';
 import {
   ANY_TIME,
   type VehicleArea,
   type VehicleService,
 } from '../modes/types.js';
-import { isRideTooShort } from '../ranking/streetFilters.js';
 import {
   findReachableWaypoints,
-  findStreetSpan,
+  getWalkProfile,
   type Side,
 } from '../streets.js';
 import type { Waypoint } from '../waypoints.js';
 
 const MAX_STATION_WALK_SECONDS = 12 * 60;
 const MAX_STATION_COUNT = 2;
-const MAX_DIRECT_RIDE_SECONDS = 2 * 3600;
+const MAX_DIRECT_VEHICLE_SECONDS = 2 * 3600;
+const MIN_VEHICLE_METERS = 750;
+const MIN_VEHICLE_TO_WALK_RATIO = 1.5;
 
 /** Consecutive legs without a timetable, and when the first of them may start. */
 export interface StreetRoute {
@@ -33,7 +41,7 @@ interface Terminal {
   walkLegs: RouteLeg[];
 }
 
-/** Rounded up to whole minutes, so that the times shown add up and leave the rider a margin. */
+/** Rounded up to whole minutes, so that the times shown add up and leave the user a margin. */
 function createWalkLeg(span: LegSpan): RouteLeg {
   return {
     kind: 'walk',
@@ -48,7 +56,7 @@ export function listWalkLegs(span: LegSpan): RouteLeg[] {
 }
 
 export function getTripEnd(
-  { origin, destination }: SearchContext,
+  { origin, destination }: TripSearch,
   side: Side,
 ): Waypoint {
   return side === 'access' ? origin : destination;
@@ -65,26 +73,27 @@ export function shiftWindow(
 }
 
 export function listTerminals(
-  context: SearchContext,
+  network: Network,
+  search: TripSearch,
   area: VehicleArea,
   side: Side,
 ): Terminal[] {
-  const root = getTripEnd(context, side);
+  const root = getTripEnd(search, side);
   if (area.kind === 'zone') {
     return area.contains(root) ? [{ waypoint: root, walkLegs: [] }] : [];
   }
 
-  const profile = context.walkProfile;
+  const profile = getWalkProfile(search.isStepFree);
   const maxDistanceMeters =
     MAX_STATION_WALK_SECONDS * PROFILE_SPEEDS_MPS[profile];
   const nearbyStations = area.stations.filter(
     station =>
-      isStopUsable(context, station) &&
+      isStopUsable(station, search.isStepFree) &&
       getDistanceMeters(root, station) <= maxDistanceMeters,
   );
 
   return findReachableWaypoints(
-    context.network,
+    network,
     {
       root,
       side,
@@ -99,14 +108,19 @@ export function listTerminals(
   }));
 }
 
-/** The routes that ride `service` over `span`, between two walks that may be empty. */
+/** The routes that use `service` over `span`, between two walks that may be empty. */
 export function listVehicleRoutes(
   service: VehicleService,
   legsBefore: RouteLeg[],
   span: LegSpan,
   legsAfter: RouteLeg[],
 ): StreetRoute[] {
-  if (isRideTooShort(span, [...legsBefore, ...legsAfter])) {
+  // A shorter leg is not worth starting, or not worth the walks before and after it.
+  const minDistanceMeters = Math.max(
+    MIN_VEHICLE_METERS,
+    MIN_VEHICLE_TO_WALK_RATIO * sumDistances([...legsBefore, ...legsAfter]),
+  );
+  if (span.distanceMeters < minDistanceMeters) {
     return [];
   }
 
@@ -117,24 +131,30 @@ export function listVehicleRoutes(
 }
 
 export function listDirectRoutes(
-  context: SearchContext,
+  network: Network,
+  paths: PathFinder,
+  search: TripSearch,
   service: VehicleService,
 ): StreetRoute[] {
   if (!service.uses.includes('direct')) {
     return [];
   }
 
-  const pickups = listTerminals(context, service.pickupArea, 'access');
-  const dropOffs = listTerminals(context, service.dropOffArea, 'egress');
+  const pickups = listTerminals(network, search, service.pickupArea, 'access');
+  const dropOffs = listTerminals(
+    network,
+    search,
+    service.dropOffArea,
+    'egress',
+  );
 
   return pickups.flatMap(pickup =>
     dropOffs.flatMap(dropOff => {
       const ends = { from: pickup.waypoint, to: dropOff.waypoint };
-      const span = findStreetSpan(
-        context,
+      const span = paths.findSpan(
         ends,
         service.profile,
-        MAX_DIRECT_RIDE_SECONDS,
+        MAX_DIRECT_VEHICLE_SECONDS,
       );
       return span
         ? listVehicleRoutes(service, pickup.walkLegs, span, dropOff.walkLegs)
@@ -145,17 +165,17 @@ export function listDirectRoutes(
 
 /** Null when walking the whole way takes longer than `maxDurationSeconds`. */
 export function findDirectWalk(
-  context: SearchContext,
+  paths: PathFinder,
+  { origin, destination, distanceMeters, isStepFree }: TripSearch,
   maxDurationSeconds: number,
 ): StreetRoute | null {
-  const { origin, destination, distanceMeters, walkProfile } = context;
+  const walkProfile = getWalkProfile(isStepFree);
   if (distanceMeters / PROFILE_SPEEDS_MPS[walkProfile] > maxDurationSeconds) {
     return null;
   }
 
   // The search is unbounded so that its path answers every later call of this request.
-  const span = findStreetSpan(
-    context,
+  const span = paths.findSpan(
     { from: origin, to: destination },
     walkProfile,
     Infinity,

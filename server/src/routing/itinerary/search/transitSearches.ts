@@ -1,17 +1,25 @@
 import { isBookable } from '../../../feeds/gtfs-flex/bookingPeriod.js';
 import type { LineMode } from '../../../model/transit.js';
-import type { Journey } from '../../transit/search/types.js';
+import { getOrCreate } from '../../../utils/collections.js';
+import type {
+  Journey,
+  JourneyLeg,
+  TransitResult,
+} from '../../transit/search/types.js';
+import { getTripRun, type TripRun } from '../../transit/timetable/tripRun.js';
 import { getBookingTimeSeconds, getTimetabledPickup } from '../booking.js';
-import type { SearchContext } from '../context.js';
+import type { Network } from '../network.js';
+import type { TripSearch } from '../tripSearch.js';
 import type { VehicleService } from '../modes/types.js';
 import { type Candidate, createCandidate } from '../ranking/candidate.js';
 import { isRegularMode, TRANSFER_SLACK_SECONDS } from '../ranking/cost.js';
+import type { LiveState } from '../types.js';
 import { getBoundaryAtOffset } from './cursor.js';
 import { type Feeder, listWalkFeeders } from './feeders.js';
 import { listJourneyLegs } from './journeyLegs.js';
 import { listVehicleFeeders } from './vehicleFeeders.js';
 
-const MAX_RIDE_COUNT = 5;
+const MAX_BOARDING_COUNT = 5;
 
 interface TransitSearch {
   accesses: Feeder[];
@@ -32,13 +40,14 @@ export interface SliceResult {
 }
 
 export function createWalkingSearch(
-  context: SearchContext,
+  network: Network,
+  search: TripSearch,
   walkSeconds: number,
 ): TransitSearch {
   return {
-    accesses: listWalkFeeders(context, 'access', walkSeconds),
-    egresses: listWalkFeeders(context, 'egress', walkSeconds),
-    modes: context.lineModes,
+    accesses: listWalkFeeders(network, search, 'access', walkSeconds),
+    egresses: listWalkFeeders(network, search, 'egress', walkSeconds),
+    modes: search.lineModes,
   };
 }
 
@@ -53,17 +62,18 @@ function excludeTaxis(feeders: Feeder[]): Feeder[] {
  * single search the fastest way, such as a taxi or a carpool line, would hide the others.
  */
 export function listOtherSearches(
-  context: SearchContext,
+  network: Network,
+  search: TripSearch,
   walking: TransitSearch,
   servicesByProvider: VehicleService[][],
 ): TransitSearch[] {
-  const modes = context.lineModes;
+  const modes = search.lineModes;
 
   const vehicleAccesses = servicesByProvider.map(services =>
-    listVehicleFeeders(context, services, 'access'),
+    listVehicleFeeders(network, search, services, 'access'),
   );
   const vehicleEgresses = servicesByProvider.map(services =>
-    listVehicleFeeders(context, services, 'egress'),
+    listVehicleFeeders(network, search, services, 'egress'),
   );
 
   const searches = [
@@ -82,69 +92,66 @@ export function listOtherSearches(
   return searches;
 }
 
-function runSearch(
-  context: SearchContext,
-  search: TransitSearch,
+function findJourneys(
+  network: Network,
+  live: LiveState,
+  { cursor, isArriveBy, isStepFree }: TripSearch,
+  transitSearch: TransitSearch,
   slice: Slice,
-): SliceResult {
-  const { network, live, cursor, isArriveBy, isStepFree } = context;
+): TransitResult {
   const boundaries = [slice.startOffsetSeconds, slice.endOffsetSeconds].map(
     offset => getBoundaryAtOffset(cursor, offset),
   );
 
-  const { journeys, journeysBeyondWindow } = network.transitRouter.findJourneys(
-    {
-      ...search,
-      timeSeconds: isArriveBy
-        ? Math.max(...boundaries) - 1
-        : Math.min(...boundaries),
-      isArriveBy,
-      windowSeconds: slice.endOffsetSeconds - slice.startOffsetSeconds,
-      transferSlackSeconds: TRANSFER_SLACK_SECONDS,
-      maxBoardingCount: MAX_RIDE_COUNT,
-      isStepFree,
-      overlay: live.overlay,
-      isBookable: boarding =>
-        isBookable(
-          getTimetabledPickup(network, boarding),
-          getBookingTimeSeconds(live),
-        ),
-    },
-  );
+  return network.transitRouter.findJourneys({
+    ...transitSearch,
+    timeSeconds: isArriveBy
+      ? Math.max(...boundaries) - 1
+      : Math.min(...boundaries),
+    isArriveBy,
+    windowSeconds: slice.endOffsetSeconds - slice.startOffsetSeconds,
+    transferSlackSeconds: TRANSFER_SLACK_SECONDS,
+    maxBoardingCount: MAX_BOARDING_COUNT,
+    isStepFree,
+    overlay: live.overlay,
+    isBookable: boarding =>
+      isBookable(
+        getTimetabledPickup(network, boarding),
+        getBookingTimeSeconds(live),
+      ),
+  });
+}
 
-  function convertJourney(journey: Journey): Candidate {
-    const access = search.accesses[journey.accessIndex];
-    const egress = search.egresses[journey.egressIndex];
-    return createCandidate(
-      context,
-      listJourneyLegs(context, journey, access.legs, egress.legs),
-      null,
+/** The returned function reads each run once, because the journeys of one search share many. */
+export function createSliceSearcher(
+  network: Network,
+  live: LiveState,
+  search: TripSearch,
+): (transitSearch: TransitSearch, slice: Slice) => SliceResult {
+  const data = { timetable: network.timetable, overlay: live.overlay };
+  const runsByKey = new Map<string, TripRun>();
+  const getRun = ({ tripIndex, serviceDay }: JourneyLeg): TripRun =>
+    getOrCreate(runsByKey, `${tripIndex},${serviceDay}`, () =>
+      getTripRun(data, tripIndex, serviceDay),
     );
-  }
 
-  return {
-    candidates: journeys.map(convertJourney),
-    candidatesBeyond: journeysBeyondWindow.map(convertJourney),
+  return (transitSearch, slice) => {
+    const { accesses, egresses } = transitSearch;
+    if (accesses.length === 0 || egresses.length === 0) {
+      return { candidates: [], candidatesBeyond: [] };
+    }
+
+    function convertJourney(journey: Journey): Candidate {
+      const access = accesses[journey.accessIndex].legs;
+      const egress = egresses[journey.egressIndex].legs;
+      const legs = listJourneyLegs(network, getRun, journey, access, egress);
+      return createCandidate(network, search, legs, null);
+    }
+
+    const found = findJourneys(network, live, search, transitSearch, slice);
+    return {
+      candidates: found.journeys.map(convertJourney),
+      candidatesBeyond: found.journeysBeyondWindow.map(convertJourney),
+    };
   };
-}
-
-export function mergeResults(results: SliceResult[]): SliceResult {
-  return {
-    candidates: results.flatMap(result => result.candidates),
-    candidatesBeyond: results.flatMap(result => result.candidatesBeyond),
-  };
-}
-
-export function searchSlice(
-  context: SearchContext,
-  searches: TransitSearch[],
-  slice: Slice,
-): SliceResult {
-  return mergeResults(
-    searches
-      .filter(
-        ({ accesses, egresses }) => accesses.length > 0 && egresses.length > 0,
-      )
-      .map(search => runSearch(context, search, slice)),
-  );
 }

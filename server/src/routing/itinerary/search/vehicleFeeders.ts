@@ -1,6 +1,7 @@
 import { deduplicateBy, sortBy, sumBy } from '../../../utils/aggregates.js';
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
-import { isStopUsable, type SearchContext } from '../context.js';
+import type { Network } from '../network.js';
+import { isStopUsable, type TripSearch } from '../tripSearch.js';
 import { getLegPriceCents } from '../fares.js';
 import { type LegSpan, type RouteLeg, sumDurations } from '../legs.js';
 import type { VehicleService } from '../modes/types.js';
@@ -8,6 +9,7 @@ import { listRoadsideObstacles } from '../obstacles.js';
 import { getEffortCost, getPriceCost } from '../ranking/cost.js';
 import {
   findReachableWaypoints,
+  getWalkProfile,
   type ReachQuery,
   type Side,
 } from '../streets.js';
@@ -21,87 +23,86 @@ import {
   type StreetRoute,
 } from './streetRoutes.js';
 
-const MAX_RIDE_SECONDS = 30 * 60;
+const MAX_VEHICLE_SECONDS = 30 * 60;
 const MAX_HANDOVER_WALK_SECONDS = 5 * 60;
-/** Spare time between the vehicle and the transit ride. */
+/** Spare time between the vehicle and the transit leg. */
 const HANDOVER_SLACK_SECONDS = 3 * 60;
 /** The share of the trip's distance that a private or rented vehicle may cover. */
 const MAX_DISTANCE_SHARE = 0.6;
 /** Train stops and other stops are counted apart, so that many bus stops never hide a station. */
 const MAX_STOP_COUNT = 24;
 
-/** A ride between a terminal and a stop, or a station near that stop. */
+/** A vehicle leg between a terminal and a stop, or a station near that stop. */
 interface Handover {
   stopIndex: number;
-  rideSpan: LegSpan;
+  vehicleSpan: LegSpan;
   walkLegs: RouteLeg[];
 }
 
 function listHandovers(
-  context: SearchContext,
+  network: Network,
+  search: TripSearch,
   service: VehicleService,
   root: Waypoint,
   side: Side,
 ): Handover[] {
   const area = side === 'access' ? service.dropOffArea : service.pickupArea;
-  const rideQuery: ReachQuery = {
+  const vehicleQuery: ReachQuery = {
     root,
     side,
     profile: service.profile,
-    maxDurationSeconds: MAX_RIDE_SECONDS,
+    maxDurationSeconds: MAX_VEHICLE_SECONDS,
   };
   const maxDistanceMeters = service.isPublicTransport
     ? Infinity
-    : MAX_DISTANCE_SHARE * context.distanceMeters;
+    : MAX_DISTANCE_SHARE * search.distanceMeters;
   const isInRange = (waypoint: Waypoint): boolean =>
     getDistanceMeters(root, waypoint) <= maxDistanceMeters;
 
   if (area.kind === 'zone') {
-    return findUsableStops(context, rideQuery)
+    return findUsableStops(network, search, vehicleQuery)
       .filter(({ target }) => isInRange(target) && area.contains(target))
       .filter(
         ({ target }) =>
-          !context.isStepFree ||
-          listRoadsideObstacles(context.network, target).length === 0,
+          !search.isStepFree ||
+          listRoadsideObstacles(network, target).length === 0,
       )
       .map(({ targetIndex, span }) => ({
         stopIndex: targetIndex,
-        rideSpan: span,
+        vehicleSpan: span,
         walkLegs: [],
       }));
   }
 
   const stations = area.stations.filter(
-    station => isInRange(station) && isStopUsable(context, station),
+    station => isInRange(station) && isStopUsable(station, search.isStepFree),
   );
-  return findReachableWaypoints(context.network, rideQuery, stations).flatMap(
-    ride =>
-      findUsableStops(context, {
-        root: ride.target,
+  return findReachableWaypoints(network, vehicleQuery, stations).flatMap(
+    station =>
+      findUsableStops(network, search, {
+        root: station.target,
         side,
-        profile: context.walkProfile,
+        profile: getWalkProfile(search.isStepFree),
         maxDurationSeconds: MAX_HANDOVER_WALK_SECONDS,
       }).map(walk => ({
         stopIndex: walk.targetIndex,
-        rideSpan: ride.span,
+        vehicleSpan: station.span,
         walkLegs: listWalkLegs(walk.span),
       })),
   );
 }
 
 function createFeeder(
-  context: SearchContext,
+  network: Network,
+  search: TripSearch,
   { legs, window }: StreetRoute,
   stopIndex: number,
   side: Side,
 ): Feeder {
   const durationSeconds = sumDurations(legs) + HANDOVER_SLACK_SECONDS;
-  const extraCost = sumBy(
-    legs,
-    leg =>
-      getEffortCost(context, leg) +
-      getPriceCost(getLegPriceCents(context.network, leg)),
-  );
+  const extraCost =
+    getEffortCost(network, legs, search.isStepFree) +
+    sumBy(legs, leg => getPriceCost(getLegPriceCents(network, leg)));
 
   return {
     stopIndex,
@@ -115,32 +116,40 @@ function createFeeder(
 }
 
 function listServiceFeeders(
-  context: SearchContext,
+  network: Network,
+  search: TripSearch,
   service: VehicleService,
   side: Side,
 ): Feeder[] {
   const terminalArea =
     side === 'access' ? service.pickupArea : service.dropOffArea;
 
-  return listTerminals(context, terminalArea, side).flatMap(terminal =>
-    listHandovers(context, service, terminal.waypoint, side).flatMap(
-      ({ stopIndex, rideSpan, walkLegs }) => {
+  return listTerminals(network, search, terminalArea, side).flatMap(terminal =>
+    listHandovers(network, search, service, terminal.waypoint, side).flatMap(
+      ({ stopIndex, vehicleSpan, walkLegs }) => {
         const routes =
           side === 'access'
-            ? listVehicleRoutes(service, terminal.walkLegs, rideSpan, walkLegs)
-            : listVehicleRoutes(service, walkLegs, rideSpan, terminal.walkLegs);
+            ? listVehicleRoutes(
+                service,
+                terminal.walkLegs,
+                vehicleSpan,
+                walkLegs,
+              )
+            : listVehicleRoutes(
+                service,
+                walkLegs,
+                vehicleSpan,
+                terminal.walkLegs,
+              );
         return routes.map(route =>
-          createFeeder(context, route, stopIndex, side),
+          createFeeder(network, search, route, stopIndex, side),
         );
       },
     ),
   );
 }
 
-function keepCheapestStops(
-  { network }: SearchContext,
-  feeders: Feeder[],
-): Feeder[] {
+function keepCheapestStops(network: Network, feeders: Feeder[]): Feeder[] {
   const cheapestFeeders = deduplicateBy(
     sortBy(feeders, feeder => feeder.costSeconds),
     feeder => `${feeder.stopIndex},${feeder.window?.latestStartSeconds}`,
@@ -163,13 +172,14 @@ function keepCheapestStops(
 }
 
 export function listVehicleFeeders(
-  context: SearchContext,
+  network: Network,
+  search: TripSearch,
   services: VehicleService[],
   side: Side,
 ): Feeder[] {
   const feeders = services
     .filter(service => service.uses.includes(side))
-    .flatMap(service => listServiceFeeders(context, service, side));
+    .flatMap(service => listServiceFeeders(network, search, service, side));
 
-  return keepCheapestStops(context, feeders);
+  return keepCheapestStops(network, feeders);
 }

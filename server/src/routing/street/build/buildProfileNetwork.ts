@@ -1,5 +1,13 @@
 import { findMainComponent } from './mainComponent.js';
-import { type Adjacency, getArcEdge, getArcEndNode, getOppositeArc, listEdgeArcs, type ProfileNetwork, type StreetGeometry } from '../streetGraph.js';
+import {
+  type Adjacency,
+  getArcEdge,
+  getArcEndNode,
+  getOppositeArc,
+  listEdgeArcs,
+  type ProfileNetwork,
+  type StreetGeometry,
+} from '../streetGraph.js';
 
 /** Groups `arcs` by start node with a counting sort. */
 function buildAdjacency(

@@ -3,7 +3,11 @@ import { getCentroid } from '../../../geometry/centroid.js';
 import type { RoutableWay, WayNode } from '../../../feeds/osm/types.js';
 import { Interner } from '../../../utils/interner.js';
 import { buildOffsets } from '../../../utils/offsets.js';
-import { createProjection, type Point, projectCoordinate } from '../../../geometry/planar.js';
+import {
+  createProjection,
+  type Point,
+  projectCoordinate,
+} from '../../../geometry/planar.js';
 import { measurePolyline } from '../polyline.js';
 import { NO_NAME, type StreetGeometry } from '../streetGraph.js';
 import { WAY_KINDS } from '../../../model/directions.js';

@@ -5,9 +5,18 @@ import { buildProfileNetwork } from './buildProfileNetwork.js';
 import { buildStreetGeometry, listArcStarts } from './buildStreetGeometry.js';
 import { buildWheelchairNetwork } from './buildWheelchairNetwork.js';
 import { inferEdgeNames } from './inferEdgeNames.js';
-import { encodeObstacleKind, findObstacleKind, NO_OBSTACLE } from '../obstacles.js';
+import {
+  encodeObstacleKind,
+  findObstacleKind,
+  NO_OBSTACLE,
+} from '../obstacles.js';
 import { splitWays } from './splitWays.js';
-import { getBackwardArc, getForwardArc, type ProfileNetwork, type StreetGraph } from '../streetGraph.js';
+import {
+  getBackwardArc,
+  getForwardArc,
+  type ProfileNetwork,
+  type StreetGraph,
+} from '../streetGraph.js';
 import type { StreetProfile } from '../types.js';
 import { getWaySpeeds } from './wayRules.js';
 

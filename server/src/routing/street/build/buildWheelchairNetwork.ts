@@ -1,7 +1,17 @@
 import { buildAdjacencies } from './buildProfileNetwork.js';
 import { findReachableNodes } from './mainComponent.js';
 import { PROFILE_SPEEDS_MPS } from '../speeds.js';
-import { type Adjacency, countNodeArcs, getForwardArc, listEdgeArcs, MAIN_COMPONENT, NO_COMPONENT, type ProfileNetwork, type StreetGeometry, type WheelchairNetwork } from '../streetGraph.js';
+import {
+  type Adjacency,
+  countNodeArcs,
+  getForwardArc,
+  listEdgeArcs,
+  MAIN_COMPONENT,
+  NO_COMPONENT,
+  type ProfileNetwork,
+  type StreetGeometry,
+  type WheelchairNetwork,
+} from '../streetGraph.js';
 
 /** By node: the first node of its component, or NO_COMPONENT for a node without arcs. */
 function labelNodes(adjacency: Adjacency): Int32Array {

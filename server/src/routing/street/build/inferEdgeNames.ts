@@ -1,7 +1,19 @@
 import Flatbush from 'flatbush';
 import { getTurnAngle, type Point } from '../../../geometry/planar.js';
-import { findNearestPosition, getBearingBetweenOffsets, getPointAtOffset, measurePolyline } from '../polyline.js';
-import { getArcEdge, getEdgeKind, listEdgeArcs, listEdgePoints, NO_NAME, type StreetGeometry } from '../streetGraph.js';
+import {
+  findNearestPosition,
+  getBearingBetweenOffsets,
+  getPointAtOffset,
+  measurePolyline,
+} from '../polyline.js';
+import {
+  getArcEdge,
+  getEdgeKind,
+  listEdgeArcs,
+  listEdgePoints,
+  NO_NAME,
+  type StreetGeometry,
+} from '../streetGraph.js';
 
 const MAX_SIDEWALK_DISTANCE_METERS = 25;
 const MAX_SIDEWALK_ANGLE_DEGREES = 25;

@@ -2,7 +2,12 @@ import { getHighwayType } from '../../../feeds/osm/highwayType.js';
 import type { OsmTags } from '../../../feeds/osm/types.js';
 import { isAccessAllowed } from './accessTags.js';
 import { findObstacleKind } from '../obstacles.js';
-import { DEFAULT_SPEED_LIMITS_KPH, getCarSpeedMps, PROFILE_SPEEDS_MPS, STEPS_SPEED_MPS } from '../speeds.js';
+import {
+  DEFAULT_SPEED_LIMITS_KPH,
+  getCarSpeedMps,
+  PROFILE_SPEEDS_MPS,
+  STEPS_SPEED_MPS,
+} from '../speeds.js';
 import type { StreetProfile } from '../types.js';
 import type { WayKind } from '../../../model/directions.js';
 
