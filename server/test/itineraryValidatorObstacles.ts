@@ -12,8 +12,6 @@ import { getOrCreate } from '../src/utils/collections.js';
 
 /** Leg.geometry is rounded by up to this much. */
 const ROUNDING_METERS = 0.7;
-/** After rounding, a shorter segment can coincide with one of the way beside it. */
-const MIN_SEGMENT_METERS = 3;
 
 const indexesByGraph = new WeakMap();
 
@@ -33,14 +31,10 @@ function listEdgePoints({ edgePointOffsets, pointXs, pointYs }, edgeIndex) {
   }));
 }
 
-function isLongSegment([start, end]) {
-  return getPointDistance(start, end) >= MIN_SEGMENT_METERS;
-}
-
 function listObstacleSegments(graph, edgeIndex) {
   return graph.edgeObstacles[edgeIndex] < 0
     ? []
-    : listRuns(listEdgePoints(graph, edgeIndex), 2).filter(isLongSegment);
+    : listRuns(listEdgePoints(graph, edgeIndex), 2);
 }
 
 /** Each way through an obstacle node, as the point before it, the node and the point after it. */
@@ -61,18 +55,37 @@ function listNodePassages(graph) {
   );
 }
 
+/** The rounded form of `points` in both directions. */
+function encodeBothWays(graph, points) {
+  const run = points.map(point => unprojectPoint(graph.projection, point));
+  return [encodePolyline(run), encodePolyline(run.toReversed())];
+}
+
 function indexObstacles(graph) {
   const segments = [...graph.edgeObstacles.keys()].flatMap(edgeIndex =>
     listObstacleSegments(graph, edgeIndex),
   );
-  const polylines = [...segments, ...listNodePassages(graph)]
-    .map(run => run.map(point => unprojectPoint(graph.projection, point)))
-    .flatMap(run => [encodePolyline(run), encodePolyline(run.toReversed())]);
+  const polylines = [...segments, ...listNodePassages(graph)].flatMap(points =>
+    encodeBothWays(graph, points),
+  );
 
   return {
     edgeTree: Flatbush.from(graph.edgeTreeBytes.buffer),
     polylines: new Set(polylines),
   };
+}
+
+/** A step and the ramp beside it can round to the same `run`. */
+function matchesPassableSegment(graph, edgeTree, run) {
+  const { x, y } = projectCoordinate(graph.projection, run[0]);
+
+  return edgeTree
+    .neighbors(x, y, Infinity, ROUNDING_METERS)
+    .filter(edgeIndex => graph.edgeObstacles[edgeIndex] < 0)
+    .flatMap(edgeIndex => listRuns(listEdgePoints(graph, edgeIndex), 2))
+    .some(segment =>
+      encodeBothWays(graph, segment).includes(encodePolyline(run)),
+    );
 }
 
 /** Whether the straight `link` runs along a whole segment of an obstacle on the surface. */
@@ -101,7 +114,11 @@ function assertNoObstacle({ steps, geometry }, graph) {
 
   assert.ok(
     steps.every(step => step.wayKind !== 'steps') &&
-      !runs.some(run => polylines.has(encodePolyline(run))),
+      !runs.some(
+        run =>
+          polylines.has(encodePolyline(run)) &&
+          !matchesPassableSegment(graph, edgeTree, run),
+      ),
     'a walk follows an obstacle that it does not name',
   );
   assert.ok(

@@ -8,13 +8,10 @@ import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
 import { openGtfsArchive } from '../../../feeds/gtfs/archive.js';
 import { readOsmElements } from '../../../feeds/osm/readOsmElements.js';
-import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { decodePolyline, encodePolyline } from '../../../geometry/polyline.js';
 import { createStreetRouter } from '../../street/streetRouter.js';
 
 const NOT_ACCESSIBLE = '2';
-/** Leg.geometry is rounded to about 1 m, at which a shorter step coincides with the path beside it. */
-const MIN_SEGMENT_METERS = 1;
 
 async function readRawRows(fileName) {
   const archive = await openGtfsArchive(getFeedDataPath('helsinki/gtfs.zip'));
@@ -36,16 +33,14 @@ async function readInaccessibleIds(fileName, idColumn, accessibilityColumn) {
 function listSegments(coordinates) {
   return coordinates
     .slice(1)
-    .map((end, startIndex) => [coordinates[startIndex], end])
-    .filter(
-      ([start, end]) => getDistanceMeters(start, end) >= MIN_SEGMENT_METERS,
-    )
-    .map(encodePolyline);
+    .map((end, startIndex) => encodePolyline([coordinates[startIndex], end]));
 }
 
+/** Leg.geometry is rounded to about 1 m, so a segment that another way shares proves no step. */
 async function readStepSegments() {
   const nodesById = new Map();
-  const segments = [];
+  const stepSegments = [];
+  const otherSegments = [];
 
   for await (const elements of readOsmElements(
     getFeedDataPath('helsinki/streets.osm.pbf'),
@@ -53,8 +48,10 @@ async function readStepSegments() {
     for (const element of elements) {
       if (element.type === 'node') {
         nodesById.set(element.id, element);
-      } else if (element.type === 'way' && element.tags?.highway === 'steps') {
+      } else if (element.type === 'way' && element.tags?.highway) {
         const nodes = element.refs.map(id => nodesById.get(id)).filter(Boolean);
+        const segments =
+          element.tags.highway === 'steps' ? stepSegments : otherSegments;
         segments.push(
           ...listSegments(nodes),
           ...listSegments(nodes.toReversed()),
@@ -62,7 +59,9 @@ async function readStepSegments() {
       }
     }
   }
-  return new Set(segments);
+
+  const sharedSegments = new Set(otherSegments);
+  return new Set(stepSegments.filter(segment => !sharedSegments.has(segment)));
 }
 
 const { dataset } = await compileDataset(
