@@ -24,6 +24,7 @@ import { createPlanRouter } from './modules/plan/routes.js';
 import { createPoisRouter } from './modules/pois/routes.js';
 import { createProductsRouter } from './modules/products/routes.js';
 import { createRegionRouter } from './modules/region/routes.js';
+import { createSchedulesRouter } from './modules/schedules/routes.js';
 import { createStopsRouter } from './modules/stops/routes.js';
 import type { TicketSigner } from './modules/tickets/code/ticketSigner.js';
 import { createTicketsRouter } from './modules/tickets/routes.js';
@@ -74,6 +75,7 @@ function createTravelRouters({
       getAlertService: () => getRuntime().alerts,
       isFeedUnavailable: () => getRuntime().liveFeeds.isAlertFeedUnavailable(),
     }),
+    createSchedulesRouter({ getScheduleService: () => getRuntime().schedules }),
     createRegionRouter(activeRegion, clock),
   ];
 }

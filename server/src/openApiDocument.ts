@@ -13,6 +13,7 @@ import { planPaths } from './modules/plan/openApi.js';
 import { poisPaths } from './modules/pois/openApi.js';
 import { productsPaths } from './modules/products/openApi.js';
 import { regionPaths } from './modules/region/openApi.js';
+import { schedulesPaths } from './modules/schedules/openApi.js';
 import { stopsPaths } from './modules/stops/openApi.js';
 import { ticketsPaths } from './modules/tickets/openApi.js';
 
@@ -31,6 +32,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
       ...stopsPaths,
       ...poisPaths,
       ...alertsPaths,
+      ...schedulesPaths,
       ...authPaths,
       ...accountPaths,
       ...devicesPaths,

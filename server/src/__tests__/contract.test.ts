@@ -9,7 +9,7 @@ import { createSignedInUser } from '../../test/signedInUser.js';
 import { createTestServer } from '../../test/testServer.js';
 
 const PUBLIC_PATH_PATTERN =
-  /^\/(health|region|plan|itineraries|places|stops|pois|alerts|products|payment-notifications|ticket-keys|auth\/(code|verify)|account\/deletion-status)/;
+  /^\/(health|region|plan|itineraries|places|stops|pois|alerts|schedules|products|payment-notifications|ticket-keys|auth\/(code|verify)|account\/deletion-status)/;
 
 const server = await createTestServer();
 const { client } = server;
@@ -65,6 +65,7 @@ async function createPopulatedUser() {
     stops: ['bus:thermes', 'train:aix-les-bains'],
     pois: ['bikes:hotel-de-ville', 'cars:rue-du-casino-1'],
     alerts: ['bus:line-2-roadworks', 'bus:2'],
+    schedules: ['bus:thermes', 'bus:2'],
     favourites: [favourite.id, 'bus:1', 'bus:thermes'],
     bookings: [booking.id, 'bikes:parc-de-verdure', 'bikes:hotel-de-ville'],
     orders: [order.id, 'single', receipt],

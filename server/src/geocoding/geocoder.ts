@@ -26,6 +26,7 @@ export interface Geocoder {
   reverseGeocode(coordinate: Coordinate): Place[];
   /** The name of the nearest address or street within 100 m. */
   findAddress(coordinate: Coordinate): string | null;
+  isInServiceArea(coordinate: Coordinate): boolean;
 }
 
 export function createGeocoder(
@@ -96,5 +97,6 @@ export function createGeocoder(
       searchPlaces(index, parseQuery(query), options).map(markServiceArea),
     reverseGeocode,
     findAddress,
+    isInServiceArea: coordinate => territory.isInServiceArea(coordinate),
   };
 }

@@ -24,6 +24,10 @@ import {
   type PlannerPoolOptions,
   type PoolLiveState,
 } from './plannerPool.js';
+import {
+  createScheduleService,
+  type ScheduleService,
+} from './scheduleService.js';
 
 /** A loaded dataset with the services, pollers and threads that work on it. */
 export interface RegionRuntime extends Pick<
@@ -35,6 +39,7 @@ export interface RegionRuntime extends Pick<
   liveFeeds: LiveFeeds;
   geocoder: Geocoder;
   stops: StopService;
+  schedules: ScheduleService;
   pois: PoiService;
   alerts: AlertService;
   planner: PlannerPool;
@@ -90,6 +95,15 @@ async function createRuntime(
     alerts: listResolvedAlerts(),
   });
   const planner = await startPlannerPool(threads, getLiveState);
+  const stops = createStopService({
+    timetable,
+    carpoolStops,
+    timeZone: region.timeZone,
+    territory,
+    clock,
+    getOverlay,
+    isRealtimeUnavailable,
+  });
 
   return {
     id,
@@ -99,15 +113,8 @@ async function createRuntime(
     liveFeeds,
     geocoder,
     planner,
-    stops: createStopService({
-      timetable,
-      carpoolStops,
-      timeZone: region.timeZone,
-      territory,
-      clock,
-      getOverlay,
-      isRealtimeUnavailable,
-    }),
+    stops,
+    schedules: createScheduleService(timetable, region.timeZone, stops),
     pois: createPoiService({
       staticPois,
       importedAt,

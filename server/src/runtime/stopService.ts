@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { getEpochSeconds, type Clock } from '../clock.js';
 import type { Circle } from '../geometry/coordinate.js';
-import { SECONDS_PER_DAY } from '../model/serviceDay.js';
+import { formatServiceDay, SECONDS_PER_DAY } from '../model/serviceDay.js';
 import type { CarpoolStop } from '../feeds/points/carpoolStops.js';
 import { HttpProblem } from '../http/problem.js';
 import { createPointIndex } from '../geometry/pointIndex.js';
@@ -28,10 +28,14 @@ export interface StopService {
   /** Accepts the id of a stop, or of one of its platforms. */
   findStop(id: string): Stop | undefined;
   getStop(id: string): Stop;
+  /** The stops in the service area. */
+  listLocalStops(): Stop[];
   listNearbyStops(query: Circle, dateTime?: Date): NearbyStopList;
   listStopDepartures(id: string, limit: number, dateTime?: Date): DepartureList;
   /** @param date YYYY-MM-DD; today in the region when omitted. */
   getStopTimetable(id: string, date?: string): StopTimetable;
+  /** @param date As for getStopTimetable. */
+  resolveServiceDay(date?: string): number;
 }
 
 interface StopServiceDependencies {
@@ -68,17 +72,18 @@ export function createStopService(
     locality: territory.findMunicipalityName(stop),
     lines: [],
   }));
-  const localStops = createPointIndex([
+  const localStops = [
     ...groupStops.filter(
       (_, groupIndex) => timetable.stopGroups[groupIndex].isInServiceArea,
     ),
     ...carpoolStops,
-  ]);
+  ];
+  const stopIndex = createPointIndex(localStops);
 
   function findStop(id: string): Stop | undefined {
     const groupIndex = timetable.stopGroupIndexById.get(id);
     return groupIndex === undefined
-      ? localStops.findById(id)
+      ? stopIndex.findById(id)
       : groupStops[groupIndex];
   }
 
@@ -111,13 +116,24 @@ export function createStopService(
     );
   }
 
+  function resolveServiceDay(requestedDate?: string): number {
+    const date =
+      requestedDate ??
+      DateTime.fromJSDate(clock.getCurrentTime(), {
+        zone: dependencies.timeZone,
+      }).toFormat('yyyy-MM-dd');
+    return getEpochSeconds(new Date(date)) / SECONDS_PER_DAY;
+  }
+
   return {
     findStop,
     getStop,
+    resolveServiceDay,
+    listLocalStops: () => localStops,
 
     listNearbyStops(query, dateTime = clock.getCurrentTime()) {
       const fromSeconds = getEpochSeconds(dateTime);
-      const stops = localStops
+      const stops = stopIndex
         .listWithinRadius(query, query.radiusMeters)
         // Each stop is already a copy.
         .map(stop =>
@@ -142,16 +158,11 @@ export function createStopService(
       isRealtimeUnavailable: isRealtimeUnavailableAt(id),
     }),
 
-    getStopTimetable(id, requestedDate) {
-      const date =
-        requestedDate ??
-        DateTime.fromJSDate(clock.getCurrentTime(), {
-          zone: dependencies.timeZone,
-        }).toFormat('yyyy-MM-dd');
-      const serviceDay = getEpochSeconds(new Date(date)) / SECONDS_PER_DAY;
+    getStopTimetable(id, date) {
+      const serviceDay = resolveServiceDay(date);
       return {
         stop: getStop(id),
-        date,
+        date: formatServiceDay(serviceDay),
         lines: queryTimetable(id, (data, groupIndex) =>
           listLineTimetables(data, groupIndex, serviceDay),
         ),

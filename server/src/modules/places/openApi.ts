@@ -4,6 +4,7 @@ import {
   describeProblemResponse,
 } from '../../http/openApiHelpers.js';
 import {
+  coordinateDescriptionSchema,
   placeListSchema,
   placeSearchQuerySchema,
   reverseQuerySchema,
@@ -30,7 +31,7 @@ export const placesPaths: ZodOpenApiPathsObject = {
       responses: {
         200: describeJsonResponse(
           'Places that describe the coordinate, best first; possibly none',
-          placeListSchema,
+          coordinateDescriptionSchema,
         ),
         default: describeProblemResponse(),
       },

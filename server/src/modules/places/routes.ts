@@ -29,9 +29,12 @@ export function createPlacesRouter({
 
   router.get('/places/reverse', (request, response) => {
     const coordinate = reverseQuerySchema.parse(request.query);
+    const geocoder = getGeocoder();
 
-    const places = getGeocoder().reverseGeocode(coordinate);
-    response.json({ places } satisfies PlaceList);
+    response.json({
+      places: geocoder.reverseGeocode(coordinate),
+      isInServiceArea: geocoder.isInServiceArea(coordinate),
+    });
   });
 
   return router;

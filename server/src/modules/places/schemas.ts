@@ -38,6 +38,14 @@ export const placeListSchema = z
   .object({ places: z.array(placeSchema) })
   .meta({ id: 'PlaceList' });
 
+export const coordinateDescriptionSchema = placeListSchema
+  .extend({
+    isInServiceArea: z
+      .boolean()
+      .meta({ description: 'Of the coordinate itself.' }),
+  })
+  .meta({ id: 'CoordinateDescription' });
+
 export const placeSearchQuerySchema = z
   .object({
     query: createTextSchema(1, MAX_QUERY_LENGTH),

@@ -53,7 +53,7 @@ function listPoiTypes(
 }
 
 export function buildRegionSettings(
-  dataset: Dataset,
+  { dataset, importedAt }: { dataset: Dataset; importedAt: Date },
   lines: Line[],
   rentals: RentalSnapshot,
   now: Date,
@@ -75,6 +75,7 @@ export function buildRegionSettings(
         .flatMap(feed => feed.lastServiceDate ?? [])
         .sort()
         .at(-1) ?? null,
+    importedAt: importedAt.toISOString(),
     modes: {
       bus: getLineModeState('bus'),
       train: getLineModeState('train'),

@@ -8,10 +8,11 @@ export function createRegionRouter(
   clock: Clock,
 ): Router {
   return Router().get('/region', (_request, response) => {
-    const { dataset, linesById, liveFeeds } = getRuntime();
+    const runtime = getRuntime();
+    const { linesById, liveFeeds } = runtime;
     response.json(
       buildRegionSettings(
-        dataset,
+        runtime,
         [...linesById.values()],
         liveFeeds.getRentalSnapshot(),
         clock.getCurrentTime(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { instantSchema } from '../../http/schemas.js';
 import { poiTypeSchema } from '../pois/schemas.js';
 import { stopSchema } from '../stops/schemas.js';
 
@@ -12,12 +13,10 @@ export const regionSettingsSchema = z
   .object({
     name: z.string(),
     timeZone: z.string(),
-    timeZoneRules: z
-      .string()
-      .meta({
-        description:
-          "The offsets of timeZone for the next 20 years, in Moment Timezone's packed format.",
-      }),
+    timeZoneRules: z.string().meta({
+      description:
+        "The offsets of timeZone for the next 20 years, in Moment Timezone's packed format.",
+    }),
     currency: z.string(),
     center: z.object({ lat: z.number(), lon: z.number() }),
     bounds: z.object({
@@ -31,6 +30,9 @@ export const regionSettingsSchema = z
       .string()
       .nullable()
       .meta({ description: 'Last date of any timetable, as YYYY-MM-DD.' }),
+    importedAt: instantSchema.meta({
+      description: 'Changes with the dataset.',
+    }),
     modes: z.object({
       bus: serviceStateSchema,
       train: serviceStateSchema,

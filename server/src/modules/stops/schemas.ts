@@ -88,7 +88,7 @@ const nearbyStopSchema = z
     distanceMeters: z.int(),
     departures: z.array(departureSchema).meta({
       description:
-        'The next 2 of each line and headsign within 24 hours, and at most 12 in all.',
+        'The next 2 of each line and headsign within 24 hours, up to 12 in all, then the next of every other line and headsign that leaves within 2 hours.',
     }),
     isRealtimeUnavailable: z
       .boolean()

@@ -66,6 +66,14 @@ describe('GET /places/reverse', () => {
     });
   });
 
+  it('says that a coordinate with no place near it is outside the service area', async () => {
+    const response = await client
+      .get('/places/reverse')
+      .query({ lat: 48, lon: 2 });
+
+    expect(response.body).toEqual({ places: [], isInServiceArea: false });
+  });
+
   it('rejects a latitude above 90', async () => {
     const response = await client
       .get('/places/reverse')

@@ -3,24 +3,20 @@ import type { Departure, Line } from '../../../model/transit.js';
 import type { TransitData } from '../realtime/types.js';
 import type { Timetable } from '../timetable/types.js';
 import { createDeparture } from './callDeparture.js';
-import { listUpcomingCalls } from './upcomingCalls.js';
+import { type CallQuery, listUpcomingCalls } from './upcomingCalls.js';
 
 const NEARBY_COUNT_PER_DESTINATION = 2;
-const MAX_NEARBY_COUNT = 12;
+const NEARBY_COUNT = 12;
+/** Every line and headsign that leaves within this time is listed, even past NEARBY_COUNT. */
+const NEARBY_COMPLETE_SECONDS = 2 * 3600;
 
 function listNextDepartures(
   data: TransitData,
   groupIndex: number,
-  fromSeconds: number,
-  limit: number,
-  limitPerDestination: number,
+  query: CallQuery,
 ): Departure[] {
-  const upcomingCalls = listUpcomingCalls(data, groupIndex, {
-    fromSeconds,
-    toSeconds: fromSeconds + SECONDS_PER_DAY,
-    limit,
-    limitPerDestination,
-  });
+  const { limit, limitPerDestination } = query;
+  const upcomingCalls = listUpcomingCalls(data, groupIndex, query);
   const departures: Departure[] = [];
   const countByDestination = new Map<string, number>();
   // A headway line is one entry, for its current or next period.
@@ -57,22 +53,42 @@ export function listDepartures(
   fromSeconds: number,
   limit: number,
 ): Departure[] {
-  return listNextDepartures(data, groupIndex, fromSeconds, limit, limit);
+  return listNextDepartures(data, groupIndex, {
+    fromSeconds,
+    toSeconds: fromSeconds + SECONDS_PER_DAY,
+    limit,
+    limitPerDestination: limit,
+  });
 }
 
-/** The next two departures of each line and headsign, the soonest first. */
+/** The soonest departures, two a line and headsign, then the next of each that they leave out. Sorted by time. */
 export function listNearbyDepartures(
   data: TransitData,
   groupIndex: number,
   fromSeconds: number,
 ): Departure[] {
-  return listNextDepartures(
-    data,
-    groupIndex,
+  const soonestDepartures = listNextDepartures(data, groupIndex, {
     fromSeconds,
-    MAX_NEARBY_COUNT,
-    NEARBY_COUNT_PER_DESTINATION,
+    toSeconds: fromSeconds + SECONDS_PER_DAY,
+    limit: NEARBY_COUNT,
+    limitPerDestination: NEARBY_COUNT_PER_DESTINATION,
+  });
+  if (soonestDepartures.length < NEARBY_COUNT) {
+    return soonestDepartures;
+  }
+
+  const omittedDepartures = listNextDepartures(data, groupIndex, {
+    fromSeconds,
+    toSeconds: fromSeconds + NEARBY_COMPLETE_SECONDS,
+    limit: Infinity,
+    limitPerDestination: 1,
+  }).filter(
+    ({ lineId, headsign }) =>
+      !soonestDepartures.some(
+        listed => listed.lineId === lineId && listed.headsign === headsign,
+      ),
   );
+  return [...soonestDepartures, ...omittedDepartures];
 }
 
 /** In display order. */
