@@ -6,6 +6,7 @@ import { queryClient } from '../../src/api/queryClient';
 import { DEFAULT_LANGUAGE } from '../../src/constants/languages';
 import { i18n } from '../../src/i18n';
 import { useClockStore } from '../../src/store/clock';
+import { useGuidedTripStore } from '../../src/store/guidedTrip';
 import { useSessionStore } from '../../src/store/session';
 import { useSettingsStore } from '../../src/store/settings';
 import { useFakeBillingStore } from '../fakes/billing';
@@ -32,6 +33,7 @@ beforeEach(async () => {
   resetStore(useSessionStore);
   resetStore(useSettingsStore);
   resetStore(useClockStore);
+  resetStore(useGuidedTripStore);
   resetStore(useFakeBillingStore);
   resetStore(useFakeDeviceStore);
   resetStore(useDeviceLogStore);

@@ -1,10 +1,21 @@
+import { connectGuidance } from '../features/guidance';
 import type { Services, Unsubscribe } from '../services';
 import { runBackgroundTasks } from './backgroundTasks';
 import { initializeApp } from './initializeApp';
 
-/** Called once by each entry, outside React. Returns the result of initializeApp. */
+async function connectApp(services: Services): Promise<Unsubscribe> {
+  const disconnectApp = await initializeApp(services);
+  const disconnectGuidance = await connectGuidance(services);
+
+  return () => {
+    disconnectGuidance();
+    disconnectApp();
+  };
+}
+
+/** Called once by each entry, outside React. Resolves to a function that stops the app. */
 export function startApp(services: Services): Promise<Unsubscribe> {
-  const initialization = initializeApp(services);
+  const initialization = connectApp(services);
 
   services.backgroundTasks.register(async () => {
     await initialization;

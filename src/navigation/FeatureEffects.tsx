@@ -5,6 +5,7 @@ import {
   useSettingsSync,
 } from '../features/account';
 import { useAlertNotifications } from '../features/alerts';
+import { useGuidanceReset } from '../features/guidance';
 import { usePlannerResets } from '../features/planner';
 import { useAutomaticWalletSync } from '../features/tickets';
 import { useDeepLinks } from './useDeepLinks';
@@ -17,6 +18,7 @@ export function FeatureEffects({
 }): ReactElement {
   useDeepLinks(shouldOpenInitialUrl);
   usePlannerResets();
+  useGuidanceReset();
   useAutomaticWalletSync();
   useSessionSync();
   useSettingsSync();

@@ -10,6 +10,7 @@ import {
 } from '../features/account';
 import { AlertDetailScreen, AlertsScreen } from '../features/alerts';
 import { BikeBookingScreen } from '../features/bikes';
+import { GuidanceScreen } from '../features/guidance';
 import { OnboardingScreen } from '../features/onboarding';
 import { AddFavouritePlaceScreen } from '../features/places';
 import { ItineraryDetailScreen } from '../features/planner';
@@ -81,6 +82,7 @@ export function RootNavigator({
             <Stack.Screen name="Attributions" component={AttributionsScreen} />
             {/* Cards and not native modals, which would cover the toasts on iOS. */}
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+              <Stack.Screen name="Guidance" component={GuidanceScreen} />
               <Stack.Screen name="SignIn" component={SignInScreen} />
               <Stack.Screen name="BuyTickets" component={BuyTicketsScreen} />
               <Stack.Screen

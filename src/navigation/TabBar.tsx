@@ -3,6 +3,8 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GuidanceBar } from '../features/guidance';
 import { TabBarView } from './TabBar.view';
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
@@ -24,10 +26,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <TabBarView
-      selectedRouteName={selectedRouteName}
-      onSelect={selectTab}
-      onHeightChange={reportHeight}
-    />
+    <View onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}>
+      <GuidanceBar onPress={() => navigation.navigate('Guidance')} />
+      <TabBarView selectedRouteName={selectedRouteName} onSelect={selectTab} />
+    </View>
   );
 }

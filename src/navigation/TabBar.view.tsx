@@ -25,23 +25,18 @@ const TABS = [
 interface TabBarViewProps {
   selectedRouteName: string;
   onSelect: (routeName: string) => void;
-  onHeightChange?: (height: number) => void;
 }
 
 export function TabBarView({
   selectedRouteName,
   onSelect,
-  onHeightChange,
 }: TabBarViewProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { bottom: paddingBottom } = useSafeAreaInsets();
 
   return (
-    <TabList
-      style={[styles.bar, { paddingBottom }]}
-      onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
-    >
+    <TabList style={[styles.bar, { paddingBottom }]}>
       {TABS.map(({ routeName, labelKey, icon }) => {
         const label = t(labelKey);
         const isSelected = routeName === selectedRouteName;

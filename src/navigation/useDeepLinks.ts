@@ -14,6 +14,7 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
   screens: {
     Home: { screens: { Nearby: 'stops/:stopId?', Tickets: 'tickets' } },
     TicketValidation: 'tickets/:ticketId',
+    Guidance: 'guidance',
     Alerts: 'alerts',
     AlertDetail: 'alerts/:alertId',
   },

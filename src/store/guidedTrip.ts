@@ -10,6 +10,8 @@ export interface GuidedTrip {
   itinerary: Schemas['Itinerary'];
   /** When `itinerary` was fetched, on the app's clock. */
   updatedAtMs: number;
+  /** After a switch made on board: the first `legCount` legs of `itinerary` are those of an earlier one. */
+  retained?: { itineraryId: string; legCount: number };
 }
 
 /** The guidance feature follows this store, so that any feature can start a trip without importing it. */

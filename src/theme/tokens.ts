@@ -6,6 +6,7 @@ const fixedColors = {
   onFill: '#FFFFFF',
   onFillMuted: '#FFFFFF47',
   successFill: '#15803D',
+  warningFill: '#A84B08',
   errorFill: '#C81E1E',
   trainFill: '#4A3FB5',
   bikeFill: '#047857',

@@ -64,6 +64,7 @@ export function BrowserMapView(props: BrowserMapViewProps): ReactElement {
       isGesture: event.originalEvent !== undefined,
     });
   });
+  const handlePan = useEffectEvent(() => props.onPan?.());
 
   const handleClick = useEffectEvent((event: MapMouseEvent) => {
     if (event.originalEvent.target === event.target.getCanvas()) {
@@ -79,6 +80,8 @@ export function BrowserMapView(props: BrowserMapViewProps): ReactElement {
     const newMap = createMap(containerRef.current);
     newMap.on('zoomend', () => handleZoomEnd(newMap.getZoom()));
     newMap.on('moveend', event => handleMoveEnd(event));
+    // Only a gesture has an originalEvent.
+    newMap.on('movestart', event => event.originalEvent && handlePan());
     newMap.on('click', event => handleClick(event));
     newMap.once('style.load', () => setMap(newMap));
     return () => newMap.remove();

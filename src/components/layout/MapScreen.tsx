@@ -13,14 +13,19 @@ interface MapScreenProps extends MapWithSheetProps {
   footer?: ReactNode;
 }
 
+export function useIsMapHidden(): boolean {
+  const { MapView } = useServices();
+
+  return useIsScreenReaderEnabled() || MapView === null;
+}
+
 /** A map under a persistent sheet. With a screen reader or without a map, a plain page. */
 export function MapScreen({
   footer,
   ...layoutProps
 }: MapScreenProps): ReactElement {
   const { colors } = useTheme();
-  const { MapView } = useServices();
-  const isPage = useIsScreenReaderEnabled() || MapView === null;
+  const isPage = useIsMapHidden();
   const { background = 'cardBackground', detail } = layoutProps;
   const backgroundColor = colors[detail ? 'cardBackground' : background];
 

@@ -28,6 +28,8 @@ export interface MapWithSheetProps {
   map: Omit<MapViewProps, 'viewport'> & Omit<MapViewport, 'padding'>;
   /** Floats over the top of the map, without gutters. The sheet never covers it. */
   topBar?: ReactNode;
+  /** With its vertical margins, for a `topBar` that is taller than a row of buttons. */
+  topBarHeight?: number;
   /** Fits the map between the corner buttons of `topBar` instead of below it, for a tall sheet. */
   isMapBetweenButtons?: boolean;
   /** Floats at the bottom right of the map, and is omitted with it. */
@@ -44,6 +46,7 @@ export interface MapWithSheetProps {
 export function MapWithSheet({
   map,
   topBar,
+  topBarHeight = TOP_BAR_HEIGHT,
   isMapBetweenButtons = false,
   mapAction,
   sheetHeightRatio,
@@ -60,7 +63,7 @@ export function MapWithSheet({
   const areaHeight = containerHeight || windowHeight / 2;
   const layout = computeSheetLayout(
     areaHeight,
-    insets.top + (topBar ? TOP_BAR_HEIGHT : spacing.sm),
+    insets.top + (topBar ? topBarHeight : spacing.sm),
     sheetHeightRatio,
   );
   const detailLayout = computeSheetLayout(

@@ -1,7 +1,7 @@
 export { Footer } from './Footer';
 export { Header } from './Header';
 export { LightStatusBar } from './LightStatusBar';
-export { MapScreen } from './MapScreen';
+export { MapScreen, useIsMapHidden } from './MapScreen';
 export { MapTopBar } from './MapTopBar';
 export { PullToRefresh } from './PullToRefresh';
 export { Screen } from './Screen';

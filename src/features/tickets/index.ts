@@ -1,7 +1,7 @@
 export { ActiveTicketBanner } from './components/ActiveTicketBanner';
 export { useOrders } from './hooks/useOrders';
 export { useTicketOffer } from './hooks/useTicketOffer';
-export { useUsableTicketCount } from './hooks/useWallet';
+export { useTicketExpiryMs, useUsableTicketCount } from './hooks/useWallet';
 export { useAutomaticWalletSync } from './hooks/useWalletSync';
 export { createPaymentGateway } from './payment/paymentGateway';
 export { BuyTicketsScreen } from './screens/BuyTicketsScreen';

@@ -10,7 +10,7 @@ export interface MapPadding {
 
 /** Compared by value: the camera moves only when one of these fields changes. */
 export interface MapViewport {
-  /** All are kept in view. A single coordinate is shown at street level. */
+  /** All are kept in view. A single coordinate is shown at street level; none leaves the camera as it is. */
   coordinates: Coordinate[];
   /** Points covered by bars and sheets, plus any margin. */
   padding: MapPadding;
@@ -58,6 +58,8 @@ export interface MapViewProps {
   onZoomChange?: (zoom: number) => void;
   /** Called each time that the camera comes to rest. */
   onCameraMove?: (move: MapCameraMove) => void;
+  /** Called when the user moves or zooms the map, possibly several times in one gesture. */
+  onPan?: () => void;
   /** Not called for a press on a marker. */
   onPress?: () => void;
 }

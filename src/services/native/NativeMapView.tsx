@@ -26,6 +26,7 @@ export function NativeMapView({
   viewport,
   onZoomChange,
   onCameraMove,
+  onPan,
   onPress,
   ...overlays
 }: MapViewProps): ReactElement {
@@ -74,6 +75,11 @@ export function NativeMapView({
     hasDraggedRef.current = false;
   }
 
+  function handleDrag(): void {
+    hasDraggedRef.current = true;
+    onPan?.();
+  }
+
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action !== 'marker-press') {
       onPress?.();
@@ -104,8 +110,9 @@ export function NativeMapView({
             toolbarEnabled={false}
             onMapReady={() => setIsMapReady(true)}
             onPress={handlePress}
-            onPanDrag={() => (hasDraggedRef.current = true)}
+            onPanDrag={handleDrag}
             onRegionChangeComplete={handleRegionChange}
+            onRegionChangeStart={(_region, { isGesture }) => isGesture && onPan?.()}
           >
             <NativeMapOverlays {...overlays} />
           </MapView>

@@ -14,3 +14,4 @@ export type {
   GuidanceProgress,
   GuidanceStatus,
 } from './types';
+export { resetLaterCues } from './resetLaterCues';

@@ -41,6 +41,17 @@ export function useWalletTickets(): { tickets: WalletTicket[]; nowMs: number } {
   return { tickets, nowMs: getCurrentTimeMs() };
 }
 
+/** When the ticket's current activation expires. Undefined unless it is active. */
+export function useTicketExpiryMs(
+  ticketId: string | undefined,
+): number | undefined {
+  const { tickets, nowMs } = useWalletTickets();
+
+  return listActiveActivations(tickets, nowMs).find(
+    ({ ticket }) => ticket.id === ticketId,
+  )?.expiresAtMs;
+}
+
 export function useIsClockSetBack(): boolean {
   const syncedAtMs = useWallet().data?.syncedAtMs ?? null;
 

@@ -3,6 +3,7 @@ import alerts from './alerts.json';
 import bikes from './bikes.json';
 import common from './common.json';
 import favourites from './favourites.json';
+import guidance from './guidance.json';
 import nearby from './nearby.json';
 import onboarding from './onboarding.json';
 import places from './places.json';
@@ -17,6 +18,7 @@ export const en = {
   bikes,
   common,
   favourites,
+  guidance,
   nearby,
   onboarding,
   places,

@@ -1,0 +1,77 @@
+import { fetchItinerary } from '../../../api/plan';
+import { SECOND_MS } from '../../../constants/time';
+import { getCurrentTimeMs } from '../../../store/clock';
+import {
+  setGuidedTrip,
+  useGuidedTripStore,
+  type GuidedTrip,
+} from '../../../store/guidedTrip';
+import type { Itinerary } from '../types';
+import { appendItinerary, updateRetainedLegs } from '../utils/tripSwitch';
+
+const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+
+export interface ItineraryRefresher {
+  refreshIfDue(trip: GuidedTrip, nowMs: number): void;
+  /** Makes the next refresh due at once. */
+  expire(): void;
+  getError(): Error | null;
+}
+
+async function fetchTrip(trip: GuidedTrip): Promise<GuidedTrip> {
+  const { itinerary, retained, search } = trip;
+  const updated = await fetchItinerary(itinerary.id);
+
+  if (!retained) {
+    return { ...trip, itinerary: updated, updatedAtMs: getCurrentTimeMs() };
+  }
+
+  const retainedPart: Itinerary = await fetchItinerary(retained.itineraryId)
+    .then(source => updateRetainedLegs(itinerary, source))
+    // The earlier itinerary may be gone, and only its delay is lost then.
+    .catch(() => itinerary);
+
+  return {
+    ...trip,
+    itinerary: appendItinerary(
+      retainedPart,
+      retained.legCount,
+      updated,
+      search,
+    ),
+    updatedAtMs: getCurrentTimeMs(),
+  };
+}
+
+export function createItineraryRefresher(): ItineraryRefresher {
+  let attemptedAtMs = -Infinity;
+  let latestError: Error | null = null;
+
+  async function refresh(trip: GuidedTrip): Promise<void> {
+    try {
+      const updatedTrip = await fetchTrip(trip);
+
+      // The user may have ended or switched the trip meanwhile.
+      if (useGuidedTripStore.getState().trip === trip) {
+        latestError = null;
+        setGuidedTrip(updatedTrip);
+      }
+    } catch (error) {
+      latestError = error instanceof Error ? error : new Error(String(error));
+    }
+  }
+
+  return {
+    refreshIfDue(trip, nowMs) {
+      // The absolute value also covers a clock that was corrected backwards.
+      if (Math.abs(nowMs - attemptedAtMs) >= REFRESH_INTERVAL_MS) {
+        attemptedAtMs = nowMs;
+        refresh(trip);
+      }
+    },
+    expire() {
+      attemptedAtMs = -Infinity;
+    },
+    getError: () => latestError,
+  };
+}
