@@ -112,7 +112,9 @@ export function NativeMapView({
             onPress={handlePress}
             onPanDrag={handleDrag}
             onRegionChangeComplete={handleRegionChange}
-            onRegionChangeStart={(_region, { isGesture }) => isGesture && onPan?.()}
+            onRegionChangeStart={(_region, { isGesture }) =>
+              isGesture && onPan?.()
+            }
           >
             <NativeMapOverlays {...overlays} />
           </MapView>
