@@ -22,7 +22,13 @@ import {
   isAtDestination,
   MAX_WALKING_SPEED_METERS_PER_SECOND,
 } from './track';
-import type { Deviation, GuidanceProgress, Hypothesis, Track } from './types';
+import type {
+  Deviation,
+  GuidanceProgress,
+  Hypothesis,
+  LegOffset,
+  Track,
+} from './types';
 
 /** An older fix no longer tells where the user is. */
 export const FIX_TIMEOUT_MS = 10 * SECOND_MS;
@@ -34,14 +40,19 @@ const JUMP_CONFIRMATION_MS = 5 * SECOND_MS;
 /** How far a vehicle can follow the walk from the alighting stop and still count as passing it. */
 const MAX_OVERSHOOT_METERS = 500;
 
-/** Matches the whole route, and prefers the point nearest to the start. */
-function createInitialHypothesis(route: Route): Hypothesis {
-  return {
-    legKey: route[0].key,
-    offsetMeters: 0,
-    variance: (route[route.length - 1].endMeters / 3) ** 2,
-    cost: 0,
-  };
+/** Matches `fix` to the whole route, and prefers the point nearest to `origin`. */
+function searchRoute(
+  route: Route,
+  { legKey, offsetMeters }: LegOffset,
+  fix: PositionFix,
+): Hypothesis[] {
+  const variance = (route[route.length - 1].endMeters / 3) ** 2;
+  return updateHypotheses(
+    route,
+    { legKey, hypotheses: [{ legKey, offsetMeters, variance, cost: 0 }] },
+    fix,
+    1,
+  );
 }
 
 export function isDeviationConfirmed(
@@ -94,25 +105,18 @@ function matchFix(
   fix: PositionFix,
 ): Hypothesis[] {
   if (!track) {
-    return updateHypotheses(route, [createInitialHypothesis(route)], fix, 1);
+    return searchRoute(route, { legKey: route[0].key, offsetMeters: 0 }, fix);
   }
 
   const hypotheses = updateHypotheses(
     route,
-    track.hypotheses,
+    track,
     fix,
     getElapsedSeconds(track.timeMs, fix),
   );
-  if (hypotheses.length > 0 || !isTrackRefuted(route, track, deviation, fix)) {
-    return hypotheses;
-  }
-  const { legKey, offsetMeters } = track;
-  return updateHypotheses(
-    route,
-    [{ ...createInitialHypothesis(route), legKey, offsetMeters }],
-    fix,
-    1,
-  );
+  return hypotheses.length === 0 && isTrackRefuted(route, track, deviation, fix)
+    ? searchRoute(route, track, fix)
+    : hypotheses;
 }
 
 /** The line leg from whose alighting stop the user moves away faster than on foot. */

@@ -6,19 +6,20 @@ import {
   getPlannedTimeMs,
   hasFixedStart,
   isBoardingLeg,
+  isStreetLeg,
   locateLegOffset,
   locateRouteMeters,
   toRouteMeters,
   type Route,
   type RouteLocation,
 } from './route';
-import type { Hypothesis, Leg } from './types';
+import type { Hypothesis, Leg, Track } from './types';
 
-const MAX_HYPOTHESIS_COUNT = 5;
+const MAX_HYPOTHESIS_COUNT = 6;
 const MAX_COST = 30;
 /** Six standard deviations, squared. */
 const MAX_INNOVATION_COST = 36;
-const EARLY_BOARDING_COST = 4;
+const IMPLAUSIBLE_COST = 4;
 const EARLY_BOARDING_MS = 2 * MINUTE_MS;
 /** Position errors persist, so fixes closer together than this count as partial evidence. */
 const INDEPENDENT_FIX_SECONDS = 4;
@@ -75,51 +76,159 @@ interface Candidate extends RouteLocation {
   cost: number;
 }
 
+/** A hypothesis, moved to the time of the fix. */
+interface Prediction {
+  hypothesis: Hypothesis;
+  speedDeviation: number;
+  meters: number;
+  reachMeters: number;
+}
+
+function getErrorMeters(fix: PositionFix): number {
+  return Math.max(MIN_ERROR_METERS, fix.accuracyMeters);
+}
+
+/** On a vehicle well before its departure, or on one that the user has left. */
+function isImplausible(
+  { routeLeg, offsetMeters }: RouteLocation,
+  fix: PositionFix,
+  currentLegKey: number,
+): boolean {
+  const marginMeters = getMarginMeters(fix.accuracyMeters);
+
+  if (routeLeg.key < currentLegKey) {
+    return (
+      !isStreetLeg(routeLeg.leg) &&
+      offsetMeters < routeLeg.path.lengthMeters - marginMeters / 2
+    );
+  }
+  return (
+    hasFixedStart(routeLeg.leg) &&
+    fix.timeMs < routeLeg.startMs - EARLY_BOARDING_MS &&
+    offsetMeters > marginMeters
+  );
+}
+
 function listCandidates(
   route: Route,
   fix: PositionFix,
-  errorMeters: number,
+  currentLegKey: number,
 ): Candidate[] {
-  const radiusMeters = getMatchRadiusMeters(fix.accuracyMeters);
+  const errorMeters = getErrorMeters(fix);
 
   return route.flatMap(routeLeg =>
-    listProjections(routeLeg.path, fix, radiusMeters).map(
-      ({ offsetMeters, distanceMeters, toleranceMeters }) => {
-        const spreadMeters = Math.hypot(errorMeters, toleranceMeters / 3);
-        const isEarlyBoarding =
-          hasFixedStart(routeLeg.leg) &&
-          fix.timeMs < routeLeg.startMs - EARLY_BOARDING_MS &&
-          offsetMeters > getMarginMeters(fix.accuracyMeters);
+    listProjections(
+      routeLeg.path,
+      fix,
+      getMatchRadiusMeters(fix.accuracyMeters),
+    ).map(({ offsetMeters, distanceMeters, toleranceMeters }) => {
+      const spreadMeters = Math.hypot(errorMeters, toleranceMeters / 3);
+      const location = { routeLeg, offsetMeters };
 
-        return {
-          routeLeg,
-          offsetMeters,
-          cost:
-            (distanceMeters / spreadMeters) ** 2 +
-            2 * Math.log(spreadMeters / errorMeters) +
-            (isEarlyBoarding ? EARLY_BOARDING_COST : 0),
-        };
-      },
-    ),
+      return {
+        ...location,
+        cost:
+          (distanceMeters / spreadMeters) ** 2 +
+          2 * Math.log(spreadMeters / errorMeters) +
+          (isImplausible(location, fix, currentLegKey) ? IMPLAUSIBLE_COST : 0),
+      };
+    }),
   );
 }
 
 /** Moves at the planned speed within the leg, except while waiting at its start. */
-function predictRouteMeters(
-  location: RouteLocation,
+function predictHypothesis(
+  route: Route,
+  hypothesis: Hypothesis,
   fix: PositionFix,
   elapsedSeconds: number,
-): number {
+): Prediction {
+  const location = locateLegOffset(route, hypothesis);
   const { routeLeg, offsetMeters } = location;
-  if (
+  const isWaiting =
     isBoardingLeg(routeLeg.leg) &&
-    offsetMeters < getMarginMeters(fix.accuracyMeters)
+    offsetMeters < getMarginMeters(fix.accuracyMeters);
+  const plannedTimeMs = getPlannedTimeMs(location) + elapsedSeconds * SECOND_MS;
+  const slackMeters =
+    3 * Math.sqrt(hypothesis.variance + getErrorMeters(fix) ** 2);
+
+  return {
+    hypothesis,
+    speedDeviation: getSpeedModel(routeLeg.leg).deviation,
+    meters:
+      routeLeg.startMeters +
+      (isWaiting
+        ? offsetMeters
+        : getPlannedOffsetMeters(routeLeg, plannedTimeMs)),
+    reachMeters:
+      getReachMeters(route, toRouteMeters(location), elapsedSeconds) +
+      slackMeters,
+  };
+}
+
+/** The Kalman update. Null when `prediction` cannot explain `candidate`. */
+function correctPrediction(
+  route: Route,
+  prediction: Prediction,
+  candidate: Candidate,
+  fix: PositionFix,
+  elapsedSeconds: number,
+): Hypothesis | null {
+  const speedDeviation = Math.max(
+    prediction.speedDeviation,
+    getSpeedModel(candidate.routeLeg.leg).deviation,
+  );
+  const variance =
+    prediction.hypothesis.variance + (speedDeviation * elapsedSeconds) ** 2;
+  const totalVariance = variance + getErrorMeters(fix) ** 2;
+  const innovationMeters = toRouteMeters(candidate) - prediction.meters;
+  const innovationCost = innovationMeters ** 2 / totalVariance;
+  if (
+    toRouteMeters(candidate) > prediction.reachMeters ||
+    innovationCost > MAX_INNOVATION_COST
   ) {
-    return toRouteMeters(location);
+    return null;
   }
 
-  const timeMs = getPlannedTimeMs(location) + elapsedSeconds * SECOND_MS;
-  return routeLeg.startMeters + getPlannedOffsetMeters(routeLeg, timeMs);
+  const gain = variance / totalVariance;
+  const weight = Math.min(1, elapsedSeconds / INDEPENDENT_FIX_SECONDS);
+  const { routeLeg, offsetMeters } = locateRouteMeters(
+    route,
+    prediction.meters + gain * innovationMeters,
+  );
+  return {
+    legKey: routeLeg.key,
+    offsetMeters,
+    variance: (1 - gain) * variance,
+    cost:
+      prediction.hypothesis.cost + weight * (candidate.cost + innovationCost),
+  };
+}
+
+function sortByCost(hypotheses: Hypothesis[]): Hypothesis[] {
+  return hypotheses.sort((first, second) => first.cost - second.cost);
+}
+
+/** Keeps the best, and at most two near one another, so that a winding street cannot fill the list. */
+function pruneHypotheses(
+  hypotheses: Hypothesis[],
+  fix: PositionFix,
+): Hypothesis[] {
+  const kept: Hypothesis[] = [];
+
+  for (const hypothesis of sortByCost(hypotheses)) {
+    const cost = hypothesis.cost - hypotheses[0].cost;
+    const neighbours = kept.filter(
+      ({ legKey, offsetMeters }) =>
+        legKey === hypothesis.legKey &&
+        Math.abs(offsetMeters - hypothesis.offsetMeters) < getErrorMeters(fix),
+    );
+
+    if (cost <= MAX_COST && neighbours.length < 2) {
+      kept.push({ ...hypothesis, cost });
+    }
+  }
+  return kept.slice(0, MAX_HYPOTHESIS_COUNT);
 }
 
 /**
@@ -128,76 +237,32 @@ function predictRouteMeters(
  */
 export function updateHypotheses(
   route: Route,
-  hypotheses: Hypothesis[],
+  { legKey, hypotheses }: Pick<Track, 'legKey' | 'hypotheses'>,
   fix: PositionFix,
   elapsedSeconds: number,
 ): Hypothesis[] {
-  const errorMeters = Math.max(MIN_ERROR_METERS, fix.accuracyMeters);
-  const fixVariance = errorMeters ** 2;
-  const weight = Math.min(1, elapsedSeconds / INDEPENDENT_FIX_SECONDS);
-
-  const parents = hypotheses.map(hypothesis => {
-    const location = locateLegOffset(route, hypothesis);
-    const slackMeters = 3 * Math.sqrt(hypothesis.variance + fixVariance);
-
-    return {
-      hypothesis,
-      speedDeviation: getSpeedModel(location.routeLeg.leg).deviation,
-      predictedMeters: predictRouteMeters(location, fix, elapsedSeconds),
-      reachMeters:
-        getReachMeters(route, toRouteMeters(location), elapsedSeconds) +
-        slackMeters,
-    };
-  });
-
-  function continueParent(
-    parent: (typeof parents)[number],
-    candidate: Candidate,
-  ): Hypothesis[] {
-    const speedDeviation = Math.max(
-      parent.speedDeviation,
-      getSpeedModel(candidate.routeLeg.leg).deviation,
-    );
-    const variance =
-      parent.hypothesis.variance + (speedDeviation * elapsedSeconds) ** 2;
-    const innovationMeters = toRouteMeters(candidate) - parent.predictedMeters;
-    const innovationCost = innovationMeters ** 2 / (variance + fixVariance);
-    if (
-      toRouteMeters(candidate) > parent.reachMeters ||
-      innovationCost > MAX_INNOVATION_COST
-    ) {
-      return [];
-    }
-
-    const gain = variance / (variance + fixVariance);
-    const { routeLeg, offsetMeters } = locateRouteMeters(
-      route,
-      parent.predictedMeters + gain * innovationMeters,
-    );
-    return [
-      {
-        legKey: routeLeg.key,
-        offsetMeters,
-        variance: (1 - gain) * variance,
-        cost:
-          parent.hypothesis.cost + weight * (candidate.cost + innovationCost),
-      },
-    ];
-  }
-
-  const children = sortByCost(
-    listCandidates(route, fix, errorMeters).flatMap(candidate =>
-      sortByCost(
-        parents.flatMap(parent => continueParent(parent, candidate)),
-      ).slice(0, 1),
-    ),
+  // While noise holds the best hypothesis behind the current leg, the user may still set off along it.
+  const parents =
+    hypotheses[0].legKey < legKey
+      ? [...hypotheses, { ...hypotheses[0], legKey, offsetMeters: 0 }]
+      : hypotheses;
+  const predictions = parents.map(parent =>
+    predictHypothesis(route, parent, fix, elapsedSeconds),
   );
-  return children
-    .slice(0, MAX_HYPOTHESIS_COUNT)
-    .map(child => ({ ...child, cost: child.cost - children[0].cost }))
-    .filter(({ cost }) => cost <= MAX_COST);
-}
 
-function sortByCost(hypotheses: Hypothesis[]): Hypothesis[] {
-  return hypotheses.sort((first, second) => first.cost - second.cost);
+  const children = listCandidates(route, fix, legKey).flatMap(candidate =>
+    sortByCost(
+      predictions.flatMap(
+        prediction =>
+          correctPrediction(
+            route,
+            prediction,
+            candidate,
+            fix,
+            elapsedSeconds,
+          ) ?? [],
+      ),
+    ).slice(0, 1),
+  );
+  return pruneHypotheses(children, fix);
 }

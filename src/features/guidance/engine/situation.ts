@@ -14,7 +14,9 @@ import { reconcileTrack } from './track';
 import type { GuidanceProgress, GuidanceStatus, Track } from './types';
 
 /** During a shorter outage the prediction neither boards, alights nor arrives. */
-export const SHORT_OUTAGE_MS = 2 * MINUTE_MS;
+const SHORT_OUTAGE_MS = 2 * MINUTE_MS;
+/** The estimate overshoots when a vehicle halts, and an early cue makes the user alight too soon. */
+const STOP_MARGIN_FACTOR = 1.7;
 
 interface Location extends RouteLocation {
   isUnderway: boolean;
@@ -111,7 +113,8 @@ export function getSituation(
       route,
       forecasts,
       source: 'position',
-      marginMeters: getMarginMeters(track?.accuracyMeters ?? 0),
+      marginMeters:
+        STOP_MARGIN_FACTOR * getMarginMeters(track?.accuracyMeters ?? 0),
       routeLeg: anchor.routeLeg,
       offsetMeters: anchor.offsetMeters,
       isUnderway: anchor.isUnderway,
