@@ -77,6 +77,9 @@ export const fakeNotifications: NotificationService = {
     }));
     deliverDueNotifications();
   },
+  canScheduleExactly: async () => true,
+  openExactScheduleSettings: async () =>
+    logDeviceEvent('link', 'alarm-settings:'),
   cancel: async id => removeScheduledNotification(id),
   listScheduledIds: async () =>
     listScheduledNotifications().map(({ id }) => id),

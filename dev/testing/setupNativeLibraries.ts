@@ -20,7 +20,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('@react-native-community/geolocation', () => ({
+  clearWatch: jest.fn(),
   setRNConfiguration: jest.fn(),
+  watchPosition: jest.fn(() => 1000),
   getCurrentPosition: jest.fn(onSuccess =>
     onSuccess({
       coords: { latitude: 45.69, longitude: 5.912 },

@@ -54,6 +54,8 @@ export interface LocalNotification {
   body: string;
   /** Deep link opened by a press, such as `rivelac://alerts/42`. */
   url: string;
+  /** Android lets the user silence each channel. `trips`, the default, is time-sensitive on iOS. */
+  channel?: 'trips' | 'alerts';
 }
 
 export interface NotificationService {
@@ -66,14 +68,18 @@ export interface NotificationService {
    * scheduled notification with the same id. A past `timeMs` displays it at once. iOS keeps 64.
    */
   schedule(notification: LocalNotification, timeMs: number): Promise<void>;
+  /** False on Android until the user allows "Alarms & reminders". `schedule` can then be many minutes late. */
+  canScheduleExactly(): Promise<boolean>;
+  /** After a grant, schedule again. */
+  openExactScheduleSettings(): Promise<void>;
   /** Cancels a scheduled notification, and leaves a displayed one. An unknown id is ignored. */
   cancel(id: string): Promise<void>;
   /** The ids that are scheduled and not yet displayed, including those of earlier launches. */
   listScheduledIds(): Promise<string[]>;
   /**
    * Shows or updates the silent notification of Android's foreground service, which keeps position
-   * watching and timers running in the background. The first call must be made in the foreground.
-   * Does nothing on iOS or without the location permission.
+   * watching and timers running in the background. The service starts once the app is in the
+   * foreground with the location permission. Does nothing on iOS.
    */
   showOngoing(content: Omit<LocalNotification, 'id'>): Promise<void>;
   hideOngoing(): Promise<void>;

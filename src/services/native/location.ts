@@ -6,8 +6,12 @@ import Geolocation, {
 import { Platform } from 'react-native';
 import { check, PERMISSIONS } from 'react-native-permissions';
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
-import { correctDeviceTimeMs, getDeviceTimeMs } from '../../store/clock';
-import type { LocationService } from '../interfaces';
+import {
+  correctDeviceTimeMs,
+  getCurrentTimeMs,
+  getDeviceTimeMs,
+} from '../../store/clock';
+import type { LocationService, PositionFix } from '../interfaces';
 
 const TIMEOUT_ERROR_CODE = 3;
 /** How long the previous fix stands in for one that times out. */
@@ -34,9 +38,23 @@ const APPROXIMATE_OPTIONS: GeolocationOptions = {
 const WATCH_OPTIONS: GeolocationOptions = {
   enableHighAccuracy: true,
   distanceFilter: 0,
-  interval: SECOND_MS,
-  maximumAge: 0,
 };
+
+function toPositionFix({
+  coords,
+  timestamp,
+}: GeolocationResponse): PositionFix {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyMeters: coords.accuracy,
+    // Android reports only new fixes, dated by the satellites and not by the device's clock.
+    timeMs:
+      Platform.OS === 'android'
+        ? getCurrentTimeMs()
+        : correctDeviceTimeMs(timestamp),
+  };
+}
 
 function requestFix(options: GeolocationOptions): Promise<GeolocationResponse> {
   return new Promise((resolve, reject) =>
@@ -58,6 +76,7 @@ async function requestBestFix(): Promise<GeolocationResponse> {
 export function createLocation(): LocationService {
   let previousFix: GeolocationResponse | undefined;
 
+  // The library's patch allows background updates on iOS while a position is watched, and only then.
   Geolocation.setRNConfiguration({
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
@@ -85,14 +104,14 @@ export function createLocation(): LocationService {
     },
     watchPosition(listener) {
       const watchId = Geolocation.watchPosition(
-        ({ coords, timestamp }) =>
-          listener({
-            lat: coords.latitude,
-            lon: coords.longitude,
-            accuracyMeters: coords.accuracy,
-            timeMs: correctDeviceTimeMs(timestamp),
-          }),
-        undefined,
+        response => {
+          // iOS marks an invalid coordinate with a negative accuracy.
+          if (response.coords.accuracy >= 0) {
+            listener(toPositionFix(response));
+          }
+        },
+        // An outage needs no report: fixes stop, and resume by themselves.
+        () => {},
         WATCH_OPTIONS,
       );
       return () => Geolocation.clearWatch(watchId);

@@ -1,21 +1,45 @@
 import notifee, {
-  AndroidImportance,
-  AndroidStyle,
+  AlarmType,
+  AndroidNotificationSetting,
   EventType,
   TriggerType,
   type Event,
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { i18n } from '../../i18n';
-import { getClockOffsetMs } from '../../store/clock';
-import { lightTheme } from '../../theme';
+import { SECOND_MS } from '../../constants/time';
+import { getClockOffsetMs, getDeviceTimeMs } from '../../store/clock';
 import type { LocalNotification, NotificationService } from '../interfaces';
+import {
+  createForegroundService,
+  type OngoingNotifications,
+} from './foregroundService';
+import {
+  buildAndroidNotification,
+  buildIosNotification,
+} from './notificationContent';
+
+/** Notifee rejects a past trigger, and iOS rounds one down to the second. */
+const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
+
+/** On iOS, watching the position keeps the app running, and the system shows its own indicator. */
+const NO_ONGOING_NOTIFICATIONS: OngoingNotifications = {
+  showOngoing: async () => {},
+  hideOngoing: async () => {},
+};
 
 export function createNotifications(): NotificationService {
   const pressListeners = new Set<(url: string) => void>();
   // A press that arrived before any listener. On iOS it is the only report of a launch by a press.
   let pendingUrl: string | null = null;
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  /** Keeps a cancellation from overtaking the scheduling that it follows. */
+  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = lastOperation.then(operation, operation);
+    lastOperation = result;
+    return result;
+  }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     const url = getUrl(detail.notification);
@@ -40,37 +64,16 @@ export function createNotifications(): NotificationService {
 
   return {
     dismissAll: () => notifee.cancelDisplayedNotifications(),
-    async display(notification) {
-      await notifee.displayNotification(await buildNotification(notification));
-    },
-    async schedule(notification, timeMs) {
-      await notifee.createTriggerNotification(
-        await buildNotification(notification),
-        {
-          type: TriggerType.TIMESTAMP,
-          timestamp: timeMs + getClockOffsetMs(),
-        },
-      );
-    },
-    cancel: id => notifee.cancelTriggerNotification(id),
-    listScheduledIds: () => notifee.getTriggerNotificationIds(),
-    async showOngoing(content) {
-      if (Platform.OS === 'android') {
-        const notification = await buildForAndroid({
-          ...content,
-          id: 'ongoing',
-        });
-        await notifee.displayNotification({
-          ...notification,
-          android: {
-            ...notification.android,
-            ongoing: true,
-            onlyAlertOnce: true,
-          },
-        });
-      }
-    },
-    hideOngoing: () => notifee.cancelDisplayedNotification('ongoing'),
+    display: displayNotification,
+    schedule: (notification, timeMs) =>
+      enqueue(() => scheduleNotification(notification, timeMs)),
+    cancel: id => enqueue(() => notifee.cancelTriggerNotification(id)),
+    listScheduledIds: () => enqueue(() => notifee.getTriggerNotificationIds()),
+    canScheduleExactly,
+    openExactScheduleSettings: () => notifee.openAlarmPermissionSettings(),
+    ...(Platform.OS === 'android'
+      ? createForegroundService()
+      : NO_ONGOING_NOTIFICATIONS),
     getInitialUrl,
     onPress(listener) {
       pressListeners.add(listener);
@@ -87,47 +90,41 @@ function getUrl(notification: Notification | undefined): string | null {
 async function buildNotification(
   notification: LocalNotification,
 ): Promise<Notification> {
-  const { url, ...content } = notification;
   return Platform.OS === 'ios'
-    ? { ...content, data: { url }, ios: { sound: 'default' } }
-    : buildForAndroid(notification);
+    ? buildIosNotification(notification)
+    : buildAndroidNotification(notification, notification.channel ?? 'trips');
 }
 
-async function buildForAndroid({
-  id,
-  title,
-  body,
-  url,
-}: LocalNotification): Promise<Notification> {
-  // Creating the channel again only renames it, which follows a change of language.
-  const channelId = await notifee.createChannel({
-    id: 'alerts',
-    name: i18n.t('system:notificationChannel'),
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-  });
-
-  return {
-    id,
-    title: escapeHtml(title),
-    body: escapeHtml(body),
-    data: { url },
-    android: {
-      channelId,
-      color: lightTheme.colors.brand,
-      smallIcon: 'ic_notification',
-      pressAction: { id: 'default' },
-      ...(body !== '' && {
-        style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
-      }),
-    },
-  };
+async function displayNotification(
+  notification: LocalNotification,
+): Promise<void> {
+  await notifee.displayNotification(await buildNotification(notification));
 }
 
-/** Notifee parses Android titles and bodies as HTML. */
-function escapeHtml(text: string): string {
-  return text
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('\n', '<br>');
+async function canScheduleExactly(): Promise<boolean> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
+async function scheduleNotification(
+  notification: LocalNotification,
+  timeMs: number,
+): Promise<void> {
+  const content = await buildNotification(notification);
+  // Notifee silently drops an exact alarm that is not permitted. Its default, WorkManager, sleeps in Doze.
+  const alarmType = (await canScheduleExactly())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  const deviceTimeMs = timeMs + getClockOffsetMs();
+
+  if (deviceTimeMs < getDeviceTimeMs() + MIN_TRIGGER_DELAY_MS) {
+    await notifee.cancelTriggerNotification(notification.id);
+    await notifee.displayNotification(content);
+  } else {
+    await notifee.createTriggerNotification(content, {
+      type: TriggerType.TIMESTAMP,
+      timestamp: deviceTimeMs,
+      alarmManager: { type: alarmType },
+    });
+  }
 }

@@ -54,6 +54,7 @@ async function displayAlert(
 ): Promise<void> {
   const { id, title, body } = alert;
   await notifications.display({
+    channel: 'alerts',
     id,
     title,
     body,

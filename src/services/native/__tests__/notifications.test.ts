@@ -80,7 +80,7 @@ describeOnPlatform('android', () => {
   });
 
   it('posts to the alerts channel with an action that opens the app', async () => {
-    await createNotifications().display(notification);
+    await createNotifications().display({ ...notification, channel: 'alerts' });
 
     expect(
       jest.mocked(notifee.displayNotification).mock.calls[0][0],

@@ -1,5 +1,11 @@
 import { notificationAsync } from 'expo-haptics';
-import { AccessibilityInfo, Linking, Share } from 'react-native';
+import {
+  AccessibilityInfo,
+  Linking,
+  Platform,
+  Share,
+  Vibration,
+} from 'react-native';
 import { haptics } from '../haptics';
 import { createLinks } from '../links';
 import { createScreenReader } from '../screenReader';
@@ -8,6 +14,16 @@ it("plays the system's success haptic", () => {
   haptics.play('success');
 
   expect(notificationAsync).toHaveBeenCalledWith('success');
+});
+
+it('plays an alert as three vibrations, which need no foreground', () => {
+  const mockVibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
+
+  haptics.play('alert');
+
+  expect(mockVibrate).toHaveBeenCalledWith(
+    Platform.OS === 'ios' ? [0, 750, 750] : [0, 500, 250, 500, 250, 500],
+  );
 });
 
 it('shares text through the system sheet', async () => {
