@@ -3,7 +3,7 @@ import { NEVER } from './timeAxis.js';
 export const MAX_BOARDING_COUNT = 8;
 
 /**
- * For each key and round, the best score with at most that many legs. Range RAPTOR keeps
+ * For each key and round, the best score with at most that many boardings. Range RAPTOR keeps
  * these from one departure to the next, earlier one.
  */
 export class BestScores {
@@ -19,7 +19,7 @@ export class BestScores {
   }
 
   /** With a single departure no round is visited twice, so all of them share one row. */
-  reset(keyCount: number, isSingleDeparture: boolean): void {
+  resetScores(keyCount: number, isSingleDeparture: boolean): void {
     this.scores.fill(NEVER, 0, keyCount);
     this.keyCount = keyCount;
     this.lastRound = isSingleDeparture ? 0 : MAX_BOARDING_COUNT;

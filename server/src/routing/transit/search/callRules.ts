@@ -44,22 +44,15 @@ function isBoardingAllowed(
   });
 }
 
-/** The part of canEnter that does not depend on the run. */
-export function isEntryCall(pass: SearchPass, call: number): boolean {
-  return (
-    (pass.network.calls.flags[call] & (CAN_ENTER | pass.blockingFlags)) ===
-    CAN_ENTER
-  );
-}
-
 export function canEnter(
   pass: SearchPass,
   route: SearchRoute,
   runIndex: number,
   position: number,
 ): boolean {
+  const flags = pass.network.calls.flags[route.firstCall + position];
   return (
-    isEntryCall(pass, route.firstCall + position) &&
+    (flags & (CAN_ENTER | pass.blockingFlags)) === CAN_ENTER &&
     (!route.hasOnDemandCalls ||
       pass.query.isArriveBy ||
       isBoardingAllowed(pass, route, runIndex, position))

@@ -68,7 +68,7 @@ export interface CallTable {
   flags: Uint8Array;
   routeIndexes: Int32Array;
   lastEntryTimes: Int32Array;
-  /** By call, the shortest leg to it from the call before. */
+  /** By call, the shortest travel time to it from the call before. */
   minHopSeconds: Int32Array;
   /** The calls that can be entered at node n are entryCalls from nodeOffsets[n] up to nodeOffsets[n + 1]. */
   nodeOffsets: Int32Array;

@@ -5,28 +5,22 @@ import type { SearchTables } from './searchTables.js';
 import { NEVER, toSearchTime } from './timeAxis.js';
 
 /**
- * What is left of a journey at best: the time to the destination of a user who never waits, or
- * NEVER, and the number of legs still to board.
+ * What is left of a journey at best: the time to the destination without any wait, or NEVER, and
+ * the number of boardings still to come.
  */
 export interface LowerBounds {
-  /** By node, for a user who leaves a vehicle there. */
+  /** By node, for a path that leaves a vehicle there. */
   arrivalSeconds: Int32Array;
-  /** By node, for a user who is about to board there. */
+  /** By node, for a path that is about to board there. */
   readySeconds: Int32Array;
   readyBoardingCounts: Uint8Array;
-  /** By call, for a user who is aboard when the vehicle reaches it. */
+  /** By call, for a path that is aboard when the vehicle reaches it. */
   callSeconds: Int32Array;
   callBoardingCounts: Uint8Array;
   /** The result holds for every pass of the same query. */
   computeBounds(pass: SearchPass): void;
   /** Rules out the routes that have no run between the query's time and `endTime`. */
   excludeIdleRoutes(pass: SearchPass, endTime: number): void;
-}
-
-/** Math.min for 32-bit integers. It has no branch, which a sweep would often mispredict. */
-function selectMinimum(first: number, second: number): number {
-  const difference = (first - second) | 0;
-  return (second + (difference & (difference >> 31))) | 0;
 }
 
 function listUsableRoutes(pass: SearchPass): SearchRoute[] {
@@ -40,7 +34,7 @@ function listUsableRoutes(pass: SearchPass): SearchRoute[] {
   );
 }
 
-/** The Bellman-Ford algorithm from the targets, with one sweep for each leg. */
+/** The Bellman-Ford algorithm from the targets, with one sweep for each boarding. */
 export function createLowerBounds({
   calls,
   transfers,
@@ -65,7 +59,7 @@ export function createLowerBounds({
   function sweepTransfers(edgeCount: number): void {
     for (let edge = 0; edge < edgeCount; edge++) {
       const node = sourceNodes[edge];
-      arrivalSeconds[node] = selectMinimum(
+      arrivalSeconds[node] = Math.min(
         arrivalSeconds[node],
         readySeconds[targetNodes[edge]] + totalSeconds[edge],
       );
@@ -81,7 +75,7 @@ export function createLowerBounds({
     let node = nodes[lastCall];
 
     for (let call = lastCall; call > firstCall; call--) {
-      seconds = selectMinimum(seconds, arrivalSeconds[node]);
+      seconds = Math.min(seconds, arrivalSeconds[node]);
       if (callSeconds[call] === NEVER) {
         callBoardingCounts[call] = boardingCount - 1;
       }
@@ -89,10 +83,10 @@ export function createLowerBounds({
 
       seconds += minHopSeconds[call];
       node = nodes[call - 1];
-      readySeconds[node] = selectMinimum(readySeconds[node], seconds);
+      readySeconds[node] = Math.min(readySeconds[node], seconds);
     }
 
-    // Staying aboard is not a further leg, so it is followed in the same sweep.
+    // Staying aboard is not a further boarding, so it is followed in the same sweep.
     for (const previousRoute of previousRoutes) {
       if (seconds < callSeconds[previousRoute.lastCall]) {
         sweepRoute(previousRoute, boardingCount, seconds);

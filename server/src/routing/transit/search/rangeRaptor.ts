@@ -21,7 +21,7 @@ export function createRangeRaptor(
   bounds: LowerBounds,
 ): RangeRaptor {
   const state = new SearchState(tables);
-  const { scanRoutes } = createRouteScanner(tables, bounds, state);
+  const scanRoutes = createRouteScanner(tables, bounds, state);
   const { ready, arrivals, target } = state;
   const { edgeOffsets, targetNodes, walkSeconds, totalSeconds } =
     tables.transfers;
@@ -33,17 +33,14 @@ export function createRangeRaptor(
     for (const { sourceIndex, startTime } of events) {
       const { node, durationSeconds, penalty } = sources[sourceIndex];
       const time = startTime + durationSeconds;
-      if (isReadyLabelUseful(node, time + penalty, 0)) {
+      if (canImproveNode(node, time + penalty, 0)) {
         ready.setLabel(node, time, time + penalty, NO_BOARDING, sourceIndex);
       }
     }
   }
 
-  function isReadyLabelUseful(
-    node: number,
-    score: number,
-    round: number,
-  ): boolean {
+  /** Node dominance and the target bound, for a ready label. */
+  function canImproveNode(node: number, score: number, round: number): boolean {
     return (
       score < ready.best.getScore(node) &&
       score + readySeconds[node] <
@@ -51,6 +48,7 @@ export function createRangeRaptor(
     );
   }
 
+  /** The second half of a round: it turns the arrivals into ready labels. */
   function relaxTransfers({ isWeighted }: SearchPass, round: number): void {
     ready.startRound(round);
 
@@ -70,7 +68,7 @@ export function createRangeRaptor(
           totalSeconds[edge] +
           (isWeighted ? walkSeconds[edge] : 0);
 
-        if (isReadyLabelUseful(node, score, round)) {
+        if (canImproveNode(node, score, round)) {
           const time = arrivals.times[fromNode] + totalSeconds[edge];
           ready.setLabel(
             node,
@@ -84,19 +82,16 @@ export function createRangeRaptor(
     }
   }
 
-  /** One RAPTOR search. Appends to `paths` those that beat the paths of all later starts. */
-  function runRounds(
-    pass: SearchPass,
-    events: StartEvent[],
-    paths: SearchPath[],
-  ): void {
-    state.poolSize = 0;
+  /** One RAPTOR search. Returns the paths that beat those of all later starts. */
+  function runRounds(pass: SearchPass, events: StartEvent[]): SearchPath[] {
+    const paths: SearchPath[] = [];
+    state.boardings = [];
     labelSources(pass, events);
 
     for (let round = 1; ready.count > 0; round++) {
       scanRoutes(pass, round);
       if (arrivals.count === 0) {
-        return;
+        break;
       }
 
       const bestTarget = target.relaxTargets(pass, arrivals, round);
@@ -106,24 +101,23 @@ export function createRangeRaptor(
 
       relaxTransfers(pass, round);
     }
+    return paths;
   }
 
   function findPaths(pass: SearchPass, starts: Starts): PassResult {
-    const result: PassResult = { paths: [], pathsBeyondWindow: [] };
-    state.reset(pass);
+    state.startPass(pass);
 
     // These come first so that they rule out the journeys in the window that arrive no sooner.
-    runRounds(pass, starts.eventsBeyondWindow, result.pathsBeyondWindow);
+    const pathsBeyondWindow = runRounds(pass, starts.eventsBeyondWindow);
     // The weighted pass is the last one, so it may tighten the bounds for its own scores.
     if (pass.isWeighted) {
       bounds.excludeIdleRoutes(pass, target.scores[1]);
     }
 
-    for (const events of starts.windowEventGroups) {
-      runRounds(pass, events, result.paths);
-    }
-
-    return result;
+    const paths = starts.windowEventGroups.flatMap(events =>
+      runRounds(pass, events),
+    );
+    return { paths, pathsBeyondWindow };
   }
 
   return { findPaths };

@@ -1,3 +1,5 @@
+// The first half of a RAPTOR round. docs/transit-search.md gives the data layout, and why each
+// pruning rule that is named below is safe.
 import { canEnter, canExit, isRouteAllowed } from './callRules.js';
 import type { LowerBounds } from './lowerBounds.js';
 import {
@@ -5,23 +7,16 @@ import {
   getNodePenalty,
   type SearchPass,
 } from './searchPass.js';
-import type { RouteRun } from './searchRoute.js';
 import type { Boarding, SearchState } from './searchState.js';
 import type { SearchTables } from './searchTables.js';
 import { NEVER } from './timeAxis.js';
 
-export interface RouteScanner {
-  /** Turns the ready labels of the previous round into the arrivals of `round`. */
-  scanRoutes(pass: SearchPass, round: number): void;
-}
+/** Turns the ready labels of the previous round into the arrivals of `round`. */
+export type RouteScanner = (pass: SearchPass, round: number) => void;
 
-/**
- * Unlike textbook RAPTOR, it follows a run only as far as no user with as few legs has been on a
- * better one.
- */
 export function createRouteScanner(
   { calls }: SearchTables,
-  bounds: LowerBounds,
+  { callSeconds, callBoardingCounts, arrivalSeconds }: LowerBounds,
   state: SearchState,
 ): RouteScanner {
   const {
@@ -33,9 +28,9 @@ export function createRouteScanner(
     nodeOffsets,
     entryCalls,
   } = calls;
-  const { callSeconds, callBoardingCounts, arrivalSeconds } = bounds;
-  const { ready, arrivals, bestRunScores, target } = state;
+  const { ready, arrivals, thresholds, target } = state;
 
+  /** The target bound, for a path that is aboard at `call` with `score`. */
   function canBeatTarget(call: number, score: number, round: number): boolean {
     return (
       score + callSeconds[call] <
@@ -45,7 +40,7 @@ export function createRouteScanner(
 
   function scanRoutes(pass: SearchPass, round: number): void {
     arrivals.startRound(round);
-    bestRunScores.selectRound(round);
+    thresholds.selectRound(round);
 
     for (let index = 0; index < ready.count; index++) {
       const node = ready.nodes[index];
@@ -55,8 +50,9 @@ export function createRouteScanner(
 
       for (let offset = nodeOffsets[node]; offset < endOffset; offset++) {
         const call = entryCalls[offset];
+        // Run dominance and the target bound, before the run is looked up.
         if (
-          score <= bestRunScores.getScore(call + 1) &&
+          score <= thresholds.getScore(call + 1) &&
           time <= lastEntryTimes[call] &&
           canBeatTarget(call + 1, score + minHopSeconds[call + 1], round) &&
           (flags[call] & pass.blockingFlags) === 0
@@ -67,6 +63,7 @@ export function createRouteScanner(
     }
   }
 
+  /** Boards the first run that the ready label of `node` can catch at `call`. */
   function enterRoute(
     pass: SearchPass,
     node: number,
@@ -80,7 +77,6 @@ export function createRouteScanner(
 
     let runIndex = times.findFirstRun(route, position, readyTime);
     while (
-      route.hasOnDemandCalls &&
       runIndex < route.runCount &&
       !canEnter(pass, route, runIndex, position)
     ) {
@@ -90,48 +86,47 @@ export function createRouteScanner(
       return;
     }
 
-    const shiftSeconds =
-      route.maxShiftSeconds > 0
-        ? Math.max(0, readyTime - times.getEntryTime(route, runIndex, position))
-        : 0;
-    const penalty =
-      ready.scores[node] -
-      readyTime +
-      (pass.hasAccessibilityPenalties
-        ? getBoardingPenalty(pass, route, node)
-        : 0);
-    const boarding = state.allocateBoarding(
+    const entryTime = times.getEntryTime(route, runIndex, position);
+    const boardingPenalty = pass.hasAccessibilityPenalties
+      ? getBoardingPenalty(pass, route, node)
+      : 0;
+    const boarding: Boarding = {
       route,
       runIndex,
-      shiftSeconds,
-      position,
-      penalty,
-    );
-    boarding.previousIndex = ready.boardingIndexes[node];
-    boarding.previousExit = ready.exits[node];
+      shiftSeconds: Math.max(0, readyTime - entryTime),
+      entryPosition: position,
+      isInSeat: false,
+      penalty: ready.scores[node] - readyTime + boardingPenalty,
+      previousIndex: ready.boardingIndexes[node],
+      previousExit: ready.exits[node],
+    };
     followRun(pass, boarding, round);
   }
 
+  /** Labels the calls after the entry, until a rule ends the scan. */
   function followRun(
     pass: SearchPass,
     boarding: Boarding,
     round: number,
   ): void {
     const { route, runIndex, shiftSeconds, entryPosition, penalty } = boarding;
+    const boardingIndex = state.boardings.push(boarding) - 1;
     const { startTimes, exitIndexes, offsets } = pass.network.times;
     const run = route.firstRun + runIndex;
     const startTime = startTimes[run] + shiftSeconds;
     const exitIndex = exitIndexes[run];
 
-    // Where only time counts, a user must catch an earlier run to do better. So a run is scored
-    // by the one before it, and scanRoutes rejects most labels without looking up their run.
-    const scoredRun =
+    // Where only time counts, a path must catch the run before this one to do better, so that run
+    // sets the thresholds. Nothing beats a route's first run.
+    const thresholdRun =
       pass.isWeighted || route.headwaySeconds > 0 ? run : run - 1;
-    const scoredExitIndex = exitIndexes[Math.max(scoredRun, route.firstRun)];
-    const startScore =
-      scoredRun < route.firstRun
-        ? -NEVER
-        : startTimes[scoredRun] + shiftSeconds + penalty;
+    const hasThresholdRun = thresholdRun >= route.firstRun;
+    const thresholdStart = hasThresholdRun
+      ? startTimes[thresholdRun] + shiftSeconds + penalty
+      : -NEVER;
+    const thresholdExitIndex = hasThresholdRun
+      ? exitIndexes[thresholdRun]
+      : exitIndex;
 
     for (
       let position = entryPosition + 1;
@@ -139,18 +134,23 @@ export function createRouteScanner(
       position++
     ) {
       const call = route.firstCall + position;
-      const runScore =
-        startScore + offsets[scoredExitIndex + position] - minHopSeconds[call];
-      if (runScore >= bestRunScores.getScore(call)) {
+
+      // Run dominance.
+      const threshold =
+        thresholdStart +
+        offsets[thresholdExitIndex + position] -
+        minHopSeconds[call];
+      if (threshold >= thresholds.getScore(call)) {
         return;
       }
-      bestRunScores.setScore(call, runScore);
+      thresholds.setScore(call, threshold);
 
       const time = startTime + offsets[exitIndex + position];
       if (!canBeatTarget(call, time + penalty, round)) {
         return;
       }
 
+      // Node dominance and the target bound.
       const node = nodes[call];
       const score =
         time +
@@ -161,37 +161,39 @@ export function createRouteScanner(
         score + arrivalSeconds[node] < target.scores[round] &&
         canExit(pass, route, runIndex, position)
       ) {
-        arrivals.setLabel(node, time, score, boarding.index, position);
+        arrivals.setLabel(node, time, score, boardingIndex, position);
         target.tightenScores(node, score, round);
       }
     }
 
-    for (const nextRun of route.nextRuns.get(runIndex) ?? []) {
-      stayAboard(pass, boarding, nextRun, round);
-    }
+    stayAboard(pass, boardingIndex, round);
   }
 
-  /** Staying aboard is no transfer, so the vehicle's next trip is followed in the same round. */
+  /** Staying aboard is no transfer, so the vehicle's next runs are followed in the same round. */
   function stayAboard(
     pass: SearchPass,
-    previous: Boarding,
-    { route, runIndex }: RouteRun,
+    previousIndex: number,
     round: number,
   ): void {
-    if (isRouteAllowed(pass, route)) {
-      const boarding = state.allocateBoarding(
-        route,
-        runIndex,
-        0,
-        0,
-        previous.penalty,
-      );
-      boarding.previousIndex = previous.index;
-      boarding.previousExit = previous.route.stopCount - 1;
-      boarding.isInSeat = true;
-      followRun(pass, boarding, round);
+    const previous = state.boardings[previousIndex];
+    const { nextRuns, stopCount } = previous.route;
+
+    for (const { route, runIndex } of nextRuns.get(previous.runIndex) ?? []) {
+      if (isRouteAllowed(pass, route)) {
+        const boarding: Boarding = {
+          route,
+          runIndex,
+          shiftSeconds: 0,
+          entryPosition: 0,
+          isInSeat: true,
+          penalty: previous.penalty,
+          previousIndex,
+          previousExit: stopCount - 1,
+        };
+        followRun(pass, boarding, round);
+      }
     }
   }
 
-  return { scanRoutes };
+  return scanRoutes;
 }

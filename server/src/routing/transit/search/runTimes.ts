@@ -141,7 +141,7 @@ export class RunTimes {
     );
   }
 
-  /** By position, the shortest leg to it from the position before. */
+  /** By position, the shortest travel time to it from the position before. */
   listMinHopSeconds({
     firstRun,
     runCount,

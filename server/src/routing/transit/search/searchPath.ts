@@ -1,15 +1,8 @@
 import type { SearchEndpoint, SearchPass } from './searchPass.js';
-import type { SearchRoute } from './searchRoute.js';
-import { NO_BOARDING, type SearchState } from './searchState.js';
+import { type Boarding, NO_BOARDING, type SearchState } from './searchState.js';
 
-export interface PathLeg {
-  route: SearchRoute;
-  runIndex: number;
-  shiftSeconds: number;
-  entryPosition: number;
+export interface PathLeg extends Boarding {
   exitPosition: number;
-  /** The user stays aboard from the previous leg. */
-  isInSeat: boolean;
 }
 
 /** A journey in the order of the search's time axis. */
@@ -21,7 +14,7 @@ export interface SearchPath {
 
 /** Copies the path to the current arrival at `target` out of the reusable buffers. */
 export function tracePath(
-  pass: SearchPass,
+  { sources }: SearchPass,
   { arrivals, boardings }: SearchState,
   target: SearchEndpoint,
 ): SearchPath {
@@ -30,26 +23,10 @@ export function tracePath(
   let exit = arrivals.exits[target.node];
 
   while (boardingIndex !== NO_BOARDING) {
-    const {
-      route,
-      runIndex,
-      shiftSeconds,
-      entryPosition,
-      isInSeat,
-      previousIndex,
-      previousExit,
-    } = boardings[boardingIndex];
-    legs.unshift({
-      route,
-      runIndex,
-      shiftSeconds,
-      entryPosition,
-      exitPosition: exit,
-      isInSeat,
-    });
-    boardingIndex = previousIndex;
-    exit = previousExit;
+    const boarding = boardings[boardingIndex];
+    legs.unshift({ exitPosition: exit, ...boarding });
+    boardingIndex = boarding.previousIndex;
+    exit = boarding.previousExit;
   }
-
-  return { source: pass.sources[exit], legs, target };
+  return { source: sources[exit], legs, target };
 }

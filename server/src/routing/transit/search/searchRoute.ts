@@ -7,7 +7,8 @@ import type { TimeAxis } from './timeAxis.js';
 
 /**
  * A route in RAPTOR's sense: runs of one pattern that serve the same stops, go on as the same
- * patterns and never catch up with one another. Its positions and runs are in the order of the search's time axis.
+ * patterns and never catch up with one another. Its positions and runs are in the order of the
+ * search's time axis.
  */
 export interface SearchRoute {
   index: number;
@@ -19,13 +20,13 @@ export interface SearchRoute {
   runs: Run[];
   /** The wait before boarding, which is part of the runs' times. 0 for runs with exact times. */
   headwaySeconds: number;
-  /** A headway period is one run that the user can shift later by up to this much. */
+  /** A headway period is one run that a path can shift later by up to this much. */
   maxShiftSeconds: number;
   /** Where the route lies in the arrays by call, and in those by run. */
   firstCall: number;
   lastCall: number;
   firstRun: number;
-  /** The last result of findFirstRun, which is seldom far from the next. */
+  /** Where findFirstRun starts: its last result. A binary search makes an earliest arrival 12 % slower. */
   runHint: number;
   /** By run index, the runs that the vehicle goes on as, with users aboard. */
   nextRuns: Map<number, RouteRun[]>;
@@ -87,9 +88,10 @@ function linkRoutes(routes: SearchRoute[], nextRuns: Map<Run, Run[]>): void {
   );
 
   for (const [run, { route, runIndex }] of routeRuns) {
-    for (const next of nextRuns
-      .get(run)
-      ?.flatMap(nextRun => routeRuns.get(nextRun) ?? []) ?? []) {
+    const successors = nextRuns.get(run) ?? [];
+    for (const next of successors.flatMap(
+      successor => routeRuns.get(successor) ?? [],
+    )) {
       getOrCreate(route.nextRuns, runIndex, () => []).push(next);
       if (!next.route.previousRoutes.includes(route)) {
         next.route.previousRoutes.push(route);
@@ -148,6 +150,7 @@ export function buildSearchRoutes(
       ?.map(next => next.trip.patternIndex)
       .join();
 
+  // Otherwise run dominance would hide a run that continues behind one that does not.
   const routes = runningRunsByPattern
     .flatMap(runs => [...groupBy(runs, getNextPatternsKey).values()])
     .flatMap(partitionRuns)

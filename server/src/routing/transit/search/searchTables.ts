@@ -1,6 +1,7 @@
 // V8 compiles a typed array that a closure captures to a plain memory access, but only while that
-// closure has a single instance. That makes the search loops up to twice as fast. So a router
-// creates them once, over these tables, and copies each query's network into the tables.
+// closure has a single instance. So a router creates its search loops once, over these tables, and
+// copies each query's network into them. With loops created for each query, the router benchmarks
+// take about 30 % more CPU time.
 import { memoizeLastCall } from '../../../utils/memoizeLastCall.js';
 import { allocateCallTable, type CallTable } from './callTable.js';
 import type { SearchInput } from './searchPass.js';

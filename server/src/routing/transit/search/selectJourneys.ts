@@ -57,7 +57,7 @@ function isAtLeastAsGood(first: RatedJourney, second: RatedJourney): boolean {
   );
 }
 
-/** The Pareto set on departure, arrival, legs and penalty, by departure. */
+/** The Pareto set on departure, arrival, boardings and penalty, by departure. */
 export function selectJourneys(
   input: SearchInput,
   journeys: Journey[],

@@ -1,6 +1,5 @@
 import { sortBy } from '../../../utils/aggregates.js';
 import { groupBy } from '../../../utils/collections.js';
-import { isEntryCall } from './callRules.js';
 import type { SearchNetwork } from './searchNetwork.js';
 import type { SearchPass } from './searchPass.js';
 import { toSearchTime } from './timeAxis.js';
@@ -50,17 +49,14 @@ function visitEntryTimes(
   }
 }
 
-function listEntryCalls(pass: SearchPass, node: number): number[] {
-  const { entryCalls, nodeOffsets } = pass.network.calls;
-  const calls: number[] = [];
-
-  for (let index = nodeOffsets[node]; index < nodeOffsets[node + 1]; index++) {
-    const call = entryCalls[index];
-    if (isEntryCall(pass, call)) {
-      calls.push(call);
-    }
-  }
-  return calls;
+function listEntryCalls(
+  { network, blockingFlags }: SearchPass,
+  node: number,
+): number[] {
+  const { entryCalls, nodeOffsets, flags } = network.calls;
+  return [
+    ...entryCalls.subarray(nodeOffsets[node], nodeOffsets[node + 1]),
+  ].filter(call => (flags[call] & blockingFlags) === 0);
 }
 
 /** The start events in [windowStart, windowEnd). */

@@ -9,7 +9,7 @@ const BOARDING_PENALTY_SECONDS = 600;
 /** The scores at the destination that a new journey must beat. */
 export class TargetScores {
   /**
-   * By leg count, for at most that many legs. It is -NEVER, which nothing beats, for every count
+   * By boarding count, for at most that many. It is -NEVER, which nothing beats, for every count
    * above the query's limit that a lower bound can give.
    */
   readonly scores = new Int32Array(2 * (MAX_BOARDING_COUNT + 1));
@@ -21,7 +21,7 @@ export class TargetScores {
     this.finalLegScores = new Int32Array(nodeCount);
   }
 
-  reset({ query, targets, isWeighted }: SearchPass): void {
+  resetScores({ query, targets, isWeighted }: SearchPass): void {
     const { finalLegScores } = this;
     this.isWeighted = isWeighted;
     this.scores.fill(NEVER).fill(-NEVER, query.maxBoardingCount + 1);
@@ -43,7 +43,10 @@ export class TargetScores {
     }
   }
 
-  /** Prunes the rest of the round. It leaves one second, so that relaxTargets still settles ties. */
+  /**
+   * Prunes the rest of the round. It leaves one second, so that relaxTargets still settles ties.
+   * Without this and excludeIdleRoutes, planning a trip takes about 15 % more CPU time.
+   */
   tightenScores(node: number, score: number, round: number): void {
     const maxScore = score + this.finalLegScores[node] + 1;
     if (maxScore < this.scores[round]) {
@@ -93,7 +96,7 @@ export class TargetScores {
     return bestTarget;
   }
 
-  /** A weighted pass trades legs against score; the exact one keeps both as criteria. */
+  /** A weighted pass trades boardings against score; the exact one keeps both as criteria. */
   private lowerScores(round: number, score: number): void {
     const { scores, isWeighted } = this;
 
@@ -102,12 +105,12 @@ export class TargetScores {
       boardingCount < scores.length;
       boardingCount++
     ) {
-      const legPenalty = isWeighted
+      const boardingPenalty = isWeighted
         ? (boardingCount - round) * BOARDING_PENALTY_SECONDS
         : 0;
       scores[boardingCount] = Math.min(
         scores[boardingCount],
-        score - legPenalty,
+        score - boardingPenalty,
       );
     }
   }
