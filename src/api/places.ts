@@ -8,3 +8,11 @@ export async function searchPlaces(
   const response = await publicApi.get('/places', { query, signal });
   return response.data.places;
 }
+
+export async function describeCoordinate(
+  query: QueryParameters<'reverseGeocode'>,
+  signal: AbortSignal,
+): Promise<Schemas['CoordinateDescription']> {
+  const response = await publicApi.get('/places/reverse', { query, signal });
+  return response.data;
+}

@@ -3,6 +3,7 @@ import {
   sendPendingSignOuts,
 } from '../features/account';
 import { syncAlertNotifications } from '../features/alerts';
+import { syncSchedules } from '../features/stops';
 import { syncWallet } from '../features/tickets';
 import type { Services } from '../services';
 
@@ -12,6 +13,7 @@ const BACKGROUND_TASKS: BackgroundTask[] = [
   syncWallet,
   syncAlertNotifications,
   sendPendingSignOuts,
+  syncSchedules,
 ];
 
 /** A task that fails does not stop the others, and is tried again at the next run. */

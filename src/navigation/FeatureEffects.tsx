@@ -7,6 +7,7 @@ import {
 import { useAlertNotifications } from '../features/alerts';
 import { useGuidanceReset } from '../features/guidance';
 import { usePlannerResets } from '../features/planner';
+import { useScheduleSync } from '../features/stops';
 import { useAutomaticWalletSync } from '../features/tickets';
 import { useDeepLinks } from './useDeepLinks';
 
@@ -20,6 +21,7 @@ export function FeatureEffects({
   usePlannerResets();
   useGuidanceReset();
   useAutomaticWalletSync();
+  useScheduleSync();
   useSessionSync();
   useSettingsSync();
   useAlertNotifications();

@@ -45,6 +45,30 @@ export function offsetCoordinate(
   };
 }
 
+/** Two opposite corners of the square around a circle. */
+export function listSquareCorners(center: Coordinate, radiusMeters: number): Coordinate[] {
+  return [
+    offsetCoordinate(center, -radiusMeters, -radiusMeters),
+    offsetCoordinate(center, radiusMeters, radiusMeters),
+  ];
+}
+
+/** The point halfway along `path`. Undefined when it has no length. */
+export function findMidpoint(path: Coordinate[]): Coordinate | undefined {
+  const lengthsMeters = path.slice(1).map((end, index) => getDistanceMeters(path[index], end));
+  let remainingMeters = lengthsMeters.reduce((sum, length) => sum + length, 0) / 2;
+
+  for (const [index, lengthMeters] of lengthsMeters.entries()) {
+    if (remainingMeters < lengthMeters) {
+      const { northMeters, eastMeters } = getDisplacement(path[index], path[index + 1]);
+      const ratio = remainingMeters / lengthMeters;
+      return offsetCoordinate(path[index], northMeters * ratio, eastMeters * ratio);
+    }
+    remainingMeters -= lengthMeters;
+  }
+  return undefined;
+}
+
 export function decodePolyline(encodedPolyline: string): Coordinate[] {
   return decode(encodedPolyline).map(([lat, lon]) => ({ lat, lon }));
 }

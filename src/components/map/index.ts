@@ -1,1 +1,2 @@
+export { LabelledMarker } from './LabelledMarker';
 export { IconMarker, PositionMarker, RingMarker } from './markers';

@@ -7,9 +7,13 @@ export {
   useDepartureBoard,
   type DepartureBoardQuery,
 } from './hooks/useDepartureBoard';
+export { useStopSchedules } from './offline/stopSchedules';
+export { syncSchedules } from './offline/syncSchedules';
+export { useRecentStop, useScheduleSync } from './offline/useScheduleSync';
+export { useStopDirectory } from './offline/useStopDirectory';
 export { StopTimetableScreen } from './screens/StopTimetableScreen';
 export { buildDepartureSpeech } from './utils/boardLabels';
-export type { DepartureBoard } from './utils/departureBoard';
+export { createUnknownBoard, type DepartureBoard } from './utils/departureBoard';
 export {
   DEPARTURE_POLL_INTERVAL_MS,
   getDepartureTiming,

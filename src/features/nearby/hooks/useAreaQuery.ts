@@ -4,9 +4,9 @@ import {
   useQueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useState } from 'react';
 import { evictOldestQueries } from '../../../api/queryEviction';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
+import { useLastError } from '../../../hooks/useLastError';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { getCurrentTimeMs } from '../../../store/clock';
 import type { Coordinate } from '../../../types/geometry';
@@ -74,11 +74,7 @@ export function useAreaQuery<Data>(
     queryFn: roundedArea ? () => fetchSnapshot(roundedArea) : skipToken,
   });
 
-  // A query without data clears its error on every poll, which would hide the age of a cached snapshot.
-  const [lastError, setLastError] = useState(error);
-  if (!isPending && error !== lastError) {
-    setLastError(error);
-  }
+  const lastError = useLastError({ error, isPending });
 
   const cachedSnapshots = queryClient
     .getQueriesData<AreaSnapshot<Data>>({ queryKey: keyPrefix })

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/ui';
 import { useFreshPosition } from '../../../hooks/useFreshPosition';
+import { useLocateAction } from '../../../hooks/useLocateAction';
 import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import type { NamedCoordinate } from '../../../types/geometry';
 import { DEFAULT_RADIUS_METERS, type SearchArea } from '../utils/searchArea';
@@ -22,9 +21,8 @@ export interface AreaSearch {
 }
 
 export function useAreaSearch(): AreaSearch {
-  const { t } = useTranslation('nearby');
-  const { status, coordinate, isPermissionBlocked, request } =
-    useFreshPosition();
+  const position = useFreshPosition();
+  const { status, coordinate, isPermissionBlocked } = position;
   const [searchedPlace, setSearchedPlace] = useState<NamedCoordinate | null>(
     null,
   );
@@ -39,14 +37,10 @@ export function useAreaSearch(): AreaSearch {
 
   useSignOutEffect(() => setSearchedPlace(null));
 
-  async function centerOnPosition(): Promise<void> {
-    if (await request()) {
-      setSearchedPlace(null);
-      setViewportRevision(revision => revision + 1);
-    } else if (!isPermissionBlocked) {
-      showToast({ message: t('location.failed'), isError: true });
-    }
-  }
+  const centerOnPosition = useLocateAction(position, () => {
+    setSearchedPlace(null);
+    setViewportRevision(revision => revision + 1);
+  });
 
   return {
     area,

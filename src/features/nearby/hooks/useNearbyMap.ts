@@ -1,8 +1,7 @@
 import { useMemo, useState, type ComponentProps } from 'react';
 import { useRegion } from '../../../api/region';
 import type { MapScreen } from '../../../components/layout';
-import type { Coordinate } from '../../../types/geometry';
-import { offsetCoordinate } from '../../../utils/geometry';
+import { listSquareCorners } from '../../../utils/geometry';
 import {
   buildCenterMarker,
   buildClusterMarker,
@@ -18,7 +17,6 @@ import {
 import type { NearbyItem, NearbyPoint } from '../utils/nearbyItems';
 import {
   getWalkableDistanceMeters,
-  type SearchArea,
 } from '../utils/searchArea';
 import type { AreaSearch } from './useAreaSearch';
 
@@ -80,7 +78,7 @@ export function useNearbyMap({
   return {
     coordinates:
       focusedCluster?.items.map(({ point }) => toCoordinate(point)) ??
-      listCorners(area),
+      listSquareCorners(area.center, area.radiusMeters),
     revision: viewportRevision,
     circle: area,
     markers: [
@@ -91,11 +89,4 @@ export function useNearbyMap({
     ],
     onZoomChange: newZoom => setZoom(Math.round(newZoom)),
   };
-}
-
-function listCorners({ center, radiusMeters }: SearchArea): Coordinate[] {
-  return [
-    offsetCoordinate(center, -radiusMeters, -radiusMeters),
-    offsetCoordinate(center, radiusMeters, radiusMeters),
-  ];
 }

@@ -10,6 +10,7 @@ import {
 import { isStopType, type NearbyType } from '../utils/nearbyTypes';
 import { getPartialRadiusMeters, type SearchArea } from '../utils/searchArea';
 import { useAreaQuery, type AreaQuery } from './useAreaQuery';
+import { useStoredStops } from './useStoredStops';
 
 export interface NearbyResults {
   items: NearbyItem[];
@@ -45,17 +46,19 @@ export function useNearbyResults(
   );
   const stops = stopsQuery.snapshot;
   const pois = poisQuery.snapshot;
+  const storedStops = useStoredStops(stopsQuery.error && !stops ? area : null);
+  const listedStopsQuery = { ...stopsQuery, snapshot: stops ?? storedStops };
 
   const items = useMemo(
     () =>
       area
-        ? rankTransportFirst(listNearbyItems({ stops, pois }, area, types))
+        ? rankTransportFirst(listNearbyItems({ stops, storedStops, pois }, area, types))
         : [],
-    [area, pois, stops, types],
+    [area, pois, stops, storedStops, types],
   );
 
   function getQuery(type: NearbyType): AreaQuery<unknown> {
-    return isStopType(type) ? stopsQuery : poisQuery;
+    return isStopType(type) ? listedStopsQuery : poisQuery;
   }
 
   function isPending(type: NearbyType): boolean {

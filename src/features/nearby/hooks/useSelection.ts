@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import type { Schemas } from '../../../api/types';
 import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import type { HomeTabScreenProps } from '../../../types/navigation';
-import { useDepartureBoard, type DepartureBoardQuery } from '../../stops';
+import { useDepartureBoard, useRecentStop, type DepartureBoardQuery } from '../../stops';
 import type { NearbyItem, PoiItem } from '../utils/nearbyItems';
 import { isWithinArea, type SearchArea } from '../utils/searchArea';
 import type { NearbyResults } from './useNearbyResults';
@@ -46,6 +46,7 @@ export function useSelection(
     [navigation],
   );
 
+  useRecentStop(boardQuery.board?.stop.id);
   useSignOutEffect(() => selectItem(null));
 
   if (stopId) {

@@ -11,6 +11,7 @@ import { IconButton } from '../../../components/ui';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsScreenReaderEnabled } from '../../../hooks/useIsScreenReaderEnabled';
 import type { NamedCoordinate } from '../../../types/geometry';
+import { AreaSearchButton } from '../components/AreaSearchButton';
 import { ListHeader } from '../components/list/ListHeader';
 import { NearbyList } from '../components/list/NearbyList';
 import { LocationPrompt } from '../components/LocationPrompt';
@@ -20,6 +21,7 @@ import { TypeFilterBar } from '../components/TypeFilterBar';
 import type { AreaSearch } from '../hooks/useAreaSearch';
 import { useNearbyMap } from '../hooks/useNearbyMap';
 import type { NearbyResults } from '../hooks/useNearbyResults';
+import { usePannedCenter } from '../hooks/usePannedCenter';
 import type { Selection } from '../hooks/useSelection';
 import type { TypeFilter } from '../hooks/useTypeFilter';
 import type { NearbyItem } from '../utils/nearbyItems';
@@ -64,6 +66,7 @@ export function NearbyScreenView({
     selectedPoint,
     onSelectItem,
   });
+  const { pannedCenter, onCameraMove } = usePannedCenter(search);
   const hasList = search.area !== null || search.isLocating;
 
   if (!hasList && !selection) {
@@ -79,6 +82,16 @@ export function NearbyScreenView({
   const isEmpty = results.items.length === 0 && !results.isLoading;
   // A screen reader reaches the heading first, so the filters then follow it.
   const filterBar = <TypeFilterBar filter={filter} onToggle={onToggleType} />;
+  const topBar = (
+    <>
+      {filterBar}
+      {pannedCenter && (
+        <AreaSearchButton
+          onPress={() => search.setSearchedPlace({ ...pannedCenter, name: t('chosenArea'), locality: null })}
+        />
+      )}
+    </>
+  );
   const sheetProps = {
     ...sheetCallbacks,
     area: search.area,
@@ -104,14 +117,14 @@ export function NearbyScreenView({
 
   return (
     <MapScreen
-      map={map}
+      map={{ ...map, onCameraMove }}
       detail={detail}
       sheetHeightRatio={getSheetHeightRatio(
         isEmpty ? 'emptyList' : 'list',
         isLargeText,
       )}
       background="screenBackground"
-      topBar={!isScreenReaderEnabled && filterBar}
+      topBar={!isScreenReaderEnabled && topBar}
       mapAction={
         <IconButton
           icon={LocateFixed}

@@ -35,21 +35,25 @@ export type NearbyItem = StopItem | PoiItem;
 
 interface NearbySnapshots {
   stops: AreaSnapshot<Schemas['NearbyStopList']> | undefined;
+  /** Listed when there are no `stops`. */
+  storedStops?: AreaSnapshot<DepartureBoard[]>;
   pois: AreaSnapshot<Schemas['PoiList']> | undefined;
 }
 
 /** The nearest first. Distances are measured again, because a snapshot can have another centre. */
 export function listNearbyItems(
-  { stops, pois }: NearbySnapshots,
+  { stops, storedStops, pois }: NearbySnapshots,
   area: SearchArea,
   types: NearbyType[],
 ): NearbyItem[] {
-  const stopItems = stops?.data.stops.map(stop => ({
-    key: `stop ${stop.id}`,
-    type: getStopType(stop.kind),
-    distanceMeters: getDistanceMeters(area.center, stop),
-    point: stop,
-    board: createNearbyBoard(stop, stops.updatedAtMs),
+  const boards =
+    stops?.data.stops.map(stop => createNearbyBoard(stop, stops.updatedAtMs)) ?? storedStops?.data;
+  const stopItems = boards?.map(board => ({
+    key: `stop ${board.stop.id}`,
+    type: getStopType(board.stop.kind),
+    distanceMeters: getDistanceMeters(area.center, board.stop),
+    point: board.stop,
+    board,
   }));
   const poiItems = groupPois(pois?.data.pois ?? []).map(([key, group]) => {
     const [point] = group;

@@ -1,9 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { searchPlaces } from '../../../api/places';
 import type { Schemas } from '../../../api/types';
 import { MINUTE_MS } from '../../../constants/time';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useStopDirectory } from '../../stops';
+import { searchStops } from '../utils/storedStops';
 
 const DEBOUNCE_DELAY_MS = 200;
 /** About 1 km, which is enough to rank matches by distance. */
@@ -13,7 +16,9 @@ export type PlaceMatches =
   | { status: 'idle' }
   | { status: 'loading' }
   | { status: 'error'; error: unknown; retry: () => void }
-  | { status: 'success'; query: string; places: Schemas['Place'][] };
+  | { status: 'success'; query: string; places: Schemas['Place'][];
+/** True when the search failed, and `places` are the stored stops that match. */
+isStored?: boolean };
 
 /** Searches as `text` changes, keeping the previous matches until the next ones arrive. */
 export function usePlaceMatches(text: string): PlaceMatches {
@@ -39,12 +44,20 @@ export function usePlaceMatches(text: string): PlaceMatches {
     placeholderData: previous =>
       previous && isRefinement(previous.query, query) ? previous : undefined,
   });
+  const directory = useStopDirectory(error !== null && !data);
+  const storedPlaces = useMemo(
+    () => (directory ? searchStops(directory.stops, query, coordinate) : []),
+    [coordinate, directory, query],
+  );
 
   if (trimmedText === '') {
     return { status: 'idle' };
   }
   if (data) {
     return { status: 'success', ...data };
+  }
+  if (storedPlaces.length > 0) {
+    return { status: 'success', query, places: storedPlaces, isStored: true };
   }
   return error
     ? { status: 'error', error, retry: refetch }

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRegion } from '../../../api/region';
 import type { Schemas } from '../../../api/types';
 import { showToast } from '../../../components/ui';
+import { useIsScreenReaderEnabled } from '../../../hooks/useIsScreenReaderEnabled';
+import { useServices } from '../../../services';
+import type { MapPickerProps } from '../screens/MapPicker';
 import {
   addRecentPlace,
   clearRecentPlaces,
@@ -16,6 +20,10 @@ interface PlaceSearch {
   onChangeText: (text: string) => void;
   onSelectPlace: (place: Schemas['Place']) => void;
   onClearRecentPlaces: () => void;
+  /** Undefined where there is no map, and with a screen reader. */
+  onChooseOnMap: (() => void) | undefined;
+  /** Set while the map replaces the search. */
+  mapPicker: MapPickerProps | undefined;
 }
 
 /** The state and handlers of `PlaceSearchView`. */
@@ -26,10 +34,19 @@ export function usePlaceSearch(
   const [text, setText] = useState('');
   const matches = usePlaceMatches(text);
   const recentPlaces = useRecentPlacesStore(state => state.places);
+  const [isMapOpen, setIsMapOpen] = useState(false);
+  const regionCenter = useRegion().data?.center;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const { MapView } = useServices();
+  const mapPicker =
+    MapView && regionCenter && !isScreenReaderEnabled
+      ? { regionCenter, onSelect: selectPlace, onBack: () => setIsMapOpen(false) }
+      : undefined;
 
   function selectPlace(place: Schemas['Place']): void {
     addRecentPlace(place);
     setText('');
+    setIsMapOpen(false);
     onSelect(place);
   }
 
@@ -51,5 +68,7 @@ export function usePlaceSearch(
     onChangeText: setText,
     onSelectPlace: selectPlace,
     onClearRecentPlaces: clearWithUndo,
+    onChooseOnMap: mapPicker && (() => setIsMapOpen(true)),
+    mapPicker: isMapOpen ? mapPicker : undefined,
   };
 }

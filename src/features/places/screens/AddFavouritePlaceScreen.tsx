@@ -7,6 +7,7 @@ import type { RootScreenProps } from '../../../types/navigation';
 import { useFavouriteToggle, type FavouriteDraft } from '../../favourites';
 import { PlaceIconChips, type PlaceIcon } from '../components/PlaceIconChips';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
+import { MapPicker } from './MapPicker';
 import { PlaceSearchView } from './PlaceSearch.view';
 
 export function AddFavouritePlaceScreen({
@@ -16,7 +17,7 @@ export function AddFavouritePlaceScreen({
   const [icon, setIcon] = useState<PlaceIcon>(null);
   const { isFavourite, addFavourite } = useFavouriteToggle();
   const runSignedIn = useRunSignedIn();
-  const search = usePlaceSearch(place => runSignedIn(() => savePlace(place)));
+  const { mapPicker, ...search } = usePlaceSearch(place => runSignedIn(() => savePlace(place)));
 
   function savePlace({ name, locality, lat, lon }: Schemas['Place']): void {
     const label = icon ? t(`add.${icon}`) : name;
@@ -39,6 +40,9 @@ export function AddFavouritePlaceScreen({
     navigation.goBack();
   }
 
+  if (mapPicker) {
+    return <MapPicker {...mapPicker} title={t('add.title')} />;
+  }
   return (
     <PlaceSearchView
       {...search}

@@ -35,6 +35,7 @@ const meta = {
     ),
     onChangeText: action('onChangeText'),
     onSelectPlace: action('onSelectPlace'),
+    onChooseOnMap: action('onChooseOnMap'),
     onClearRecentPlaces: action('onClearRecentPlaces'),
     onClose: action('onClose'),
   },
@@ -143,5 +144,17 @@ export const AddFavourite: Story = {
     children: (
       <PlaceIconChips selectedIcon="home" onSelect={action('onSelect')} />
     ),
+  },
+};
+
+export const StoredStops: Story = {
+  args: {
+    text: 'ther',
+    matches: {
+      status: 'success',
+      query: 'ther',
+      places: placeFixtures.filter(({ kind }) => kind === 'stop'),
+      isStored: true,
+    },
   },
 };

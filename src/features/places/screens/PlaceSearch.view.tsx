@@ -1,5 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,8 @@ interface PlaceSearchViewProps extends Omit<PlaceListProps, 'places'> {
   /** Listed above the recent places or the matches. */
   favouritePlaces?: ReactNode;
   onChangeText: (text: string) => void;
+  /** Offers the map while the field is empty. */
+  onChooseOnMap?: () => void;
   onClearRecentPlaces: () => void;
   onClose: () => void;
   /** Rendered above everything else. */
@@ -40,6 +43,7 @@ export function PlaceSearchView({
   currentPosition,
   favouritePlaces,
   onChangeText,
+  onChooseOnMap,
   onClearRecentPlaces,
   onClose,
   children,
@@ -49,8 +53,9 @@ export function PlaceSearchView({
 
   const suggestions = (
     <>
-      {currentPosition && (
+      {(currentPosition || onChooseOnMap) && (
         <ListCard>
+{currentPosition && (
           <ListRow
             icon={currentPosition.isAvailable ? LocateFixed : LocateOff}
             tone={currentPosition.isAvailable ? 'accent' : 'neutral'}
@@ -59,7 +64,10 @@ export function PlaceSearchView({
               currentPosition.isAvailable ? null : t('position.unavailable')
             }
             onPress={currentPosition.onSelect}
-          />
+          />)}
+          {onChooseOnMap && (
+            <ListRow icon={MapIcon} tone="accent" title={t('map.choose')} onPress={onChooseOnMap} />
+          )}
         </ListCard>
       )}
       {favouritePlaces}

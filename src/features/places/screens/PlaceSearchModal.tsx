@@ -15,6 +15,7 @@ import {
 import { SavedPlaceList } from '../components/SavedPlaceList';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { listSavedPlaces, type SavedPlace } from '../utils/savedPlaces';
+import { MapPicker } from './MapPicker';
 import { PlaceSearchView } from './PlaceSearch.view';
 
 interface PlaceSearchModalProps {
@@ -32,10 +33,8 @@ export function PlaceSearchModal({
   onClose,
 }: PlaceSearchModalProps): ReactElement {
   const { t } = useTranslation('places');
-  const search = usePlaceSearch(place => onSelect(toEndpoint(place)));
-  const hasServerMatches = ['loading', 'success'].includes(
-    search.matches.status,
-  );
+  const { mapPicker, ...search } = usePlaceSearch(place => onSelect(toEndpoint(place)));
+  const hasServerMatches = search.matches.status === 'loading' || (search.matches.status === 'success' && !search.matches.isStored);
   const savedPlaces = listSavedPlaces(useFavourites(), search.text).filter(
     place => place.isRenamed || !hasServerMatches,
   );
@@ -62,7 +61,8 @@ export function PlaceSearchModal({
   }
 
   return (
-    <ModalWindow accessibilityLabel={title} onClose={onClose}>
+    <ModalWindow accessibilityLabel={title} onClose={mapPicker?.onBack ?? onClose}>
+{mapPicker ? <MapPicker {...mapPicker} title={title} /> : (
       <PlaceSearchView
         key={title}
         {...search}
@@ -79,7 +79,7 @@ export function PlaceSearchModal({
             : undefined
         }
         onClose={onClose}
-      />
+      />)}
       <ToastHost />
     </ModalWindow>
   );

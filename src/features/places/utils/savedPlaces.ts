@@ -52,7 +52,8 @@ function toSavedPlace(favourite: Schemas['Favourite']): SavedPlace | null {
   return null;
 }
 
-function normalizeText(text: string): string {
+/** Ignores case and accents. */
+export function normalizeText(text: string): string {
   return text
     .trim()
     .toLowerCase()

@@ -6,11 +6,11 @@ import { LineBadge } from '../../../components/transit';
 import { Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { formatAge } from '../../../utils/dateFormat';
-import { formatSpokenDuration } from '../../../utils/quantityFormat';
 import { joinSentences } from '../../../utils/textJoin';
 import { useDepartureClock } from '../hooks/useDepartureClock';
 import { describeEmptyBoard } from '../utils/boardLabels';
 import type { DepartureBoard } from '../utils/departureBoard';
+import { formatSpokenAge } from '../utils/departureLabels';
 import { summarizeDepartures } from '../utils/departureSummary';
 import { buildSummaryLabel } from '../utils/stopLabels';
 import { DestinationRow } from './DestinationRow';
@@ -34,10 +34,7 @@ export function StopCard({
   const { destinations, otherLines } = summary;
   const contentLabel = joinSentences([
     buildSummaryLabel(board, summary, now),
-    hasAgeCaption &&
-      t('age.updated', {
-        age: formatAge(board.updatedAtMs, now, formatSpokenDuration),
-      }),
+    hasAgeCaption && formatSpokenAge(board.updatedAtMs, now),
   ]);
 
   return (

@@ -2,8 +2,10 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { evictOldestQueries } from '../../../api/queryEviction';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import { DEPARTURES_QUERY_KEY, fetchDepartures } from '../../../api/stops';
+import { useLastError } from '../../../hooks/useLastError';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { getCurrentTimeMs } from '../../../store/clock';
+import { useStopSchedules } from '../offline/stopSchedules';
 import {
   STOP_LIMITS,
   type DepartureBoard,
@@ -33,7 +35,7 @@ async function fetchSnapshot(stopId: string): Promise<DepartureSnapshot> {
 export function useDepartureBoard(
   stopId: string | undefined,
 ): DepartureBoardQuery {
-  const { isFetching, error, refetch } = useQuery({
+  const { isFetching, isPending, isFetched, error, refetch } = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     ...usePollingOptions(DEPARTURE_POLL_INTERVAL_MS),
     queryKey: [DEPARTURES_QUERY_KEY, stopId],
@@ -41,11 +43,16 @@ export function useDepartureBoard(
     // The data is read from the cache, with the stop's other sources.
     notifyOnChangeProps: ['data', 'isFetching', 'error'],
   });
+  const lastError = useLastError({ error, isPending });
+
+  useStopSchedules(stopId);
+  const board = stopId ? readStoredBoard(stopId) : undefined;
 
   return {
-    board: stopId ? readStoredBoard(stopId) : undefined,
+    board,
     isFetching,
-    error,
+    // A stored board keeps stating its age during the next poll.
+    error: board && isFetched ? lastError : error,
     refetch,
   };
 }

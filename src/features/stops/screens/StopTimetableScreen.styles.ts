@@ -4,5 +4,5 @@ import { spacing } from '../../../theme';
 export const styles = StyleSheet.create({
   selectors: { paddingBottom: spacing.xs },
   directions: { paddingHorizontal: spacing.lg },
-  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  banner: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useRegion } from '../../../api/region';
 import { useSpeech } from '../../../hooks/useSpeech';
-import { correctDeviceTimeMs, getCurrentTime } from '../../../store/clock';
+import { getCurrentTime } from '../../../store/clock';
 import type { RootScreenProps } from '../../../types/navigation';
 import { useStopTimetable } from '../hooks/useStopTimetable';
+import { useRecentStop } from '../offline/useScheduleSync';
 import { toServiceDate } from '../utils/serviceDate';
 import { resolveSelection } from '../utils/timetable';
 import { buildTimetableSpeech } from '../utils/timetableLabels';
@@ -21,18 +22,23 @@ export function StopTimetableScreen({
   const { isSpeaking, speak, stop: stopSpeech } = useSpeech();
   const lastServiceDate = useRegion().data?.lastServiceDate ?? null;
 
-  const { data, dataUpdatedAt, error, isPending, isPlaceholderData, refetch } =
+  const { data, storedLineIds, updatedAtMs, isLoading, error, refetch } =
     useStopTimetable(params.stopId, serviceDate);
   const selection = data && resolveSelection(data, lineId, headsign);
   const timetable =
-    selection?.line && selection.direction && !isPlaceholderData
+    selection?.line && selection.direction && !isLoading
       ? {
           serviceDate,
           line: selection.line,
           direction: selection.direction,
-          updatedAtMs: correctDeviceTimeMs(dataUpdatedAt),
+          updatedAtMs,
+isStored: storedLineIds !== undefined,
         }
       : undefined;
+  // The failed request does not matter when the stored schedule says that the line does not run.
+  const isKnownEmpty = !timetable && storedLineIds?.some(id => id === selection?.line?.id);
+
+  useRecentStop(data?.stop.id);
 
   // What is being read is no longer on screen once the selection changes.
   useEffect(() => stopSpeech, [serviceDate, lineId, headsign, stopSpeech]);
@@ -51,8 +57,8 @@ export function StopTimetableScreen({
       lastServiceDate={lastServiceDate}
       selection={selection}
       timetable={timetable}
-      isLoading={isPending || isPlaceholderData}
-      error={error}
+      isLoading={isLoading}
+      error={isKnownEmpty ? null : error}
       isSpeaking={isSpeaking}
       onSelectDate={setServiceDate}
       onSelectLine={setLineId}

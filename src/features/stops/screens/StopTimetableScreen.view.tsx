@@ -13,6 +13,7 @@ import {
   ListSkeleton,
   StateMessage,
   Tabs,
+  Text,
 } from '../../../components/ui';
 import { getCurrentTime } from '../../../store/clock';
 import { formatLongDate } from '../../../utils/dateFormat';
@@ -140,6 +141,9 @@ function Content({
               error={error}
               updatedAtMs={timetable.updatedAtMs}
             />
+            {timetable.isStored && (
+              <Text variant="caption" color="foregroundMuted" align="center">{t('timetable.stored')}</Text>
+            )}
           </View>
         )}
         {!error && isToday && isRealtimeUnavailable && (

@@ -5,13 +5,14 @@ import { FULL_COVERAGE_MS, type DepartureBoard } from './departureBoard';
 import {
   buildDepartureSentence,
   formatPlatform,
+  formatSpokenAge,
   formatSpokenClockTime,
 } from './departureLabels';
 import { isScheduledOnly, type UpcomingDeparture } from './departureRules';
 import { formatLineName } from './lineNames';
 import { listNextDepartures, type CoverageGap } from './nextDepartures';
 
-/** The next departures with their platform changes and any gap, then one sentence if a time is not realtime. */
+/** The next departures with their platform changes and any gap, then one sentence if a time is not realtime, and the age of a stored schedule. */
 export function buildDepartureSpeech(
   board: DepartureBoard,
   now: Date,
@@ -26,7 +27,11 @@ export function buildDepartureSpeech(
   if (gap) {
     sentenceGroups.splice(gap.index, 0, [describeGap(gap, board.stop)]);
   }
-  return [...sentenceGroups.flat(), ...listClosingSentences(board, departures)];
+  return [
+    ...sentenceGroups.flat(),
+    ...listClosingSentences(board, departures),
+    ...(board.scheduleReadAtMs ? [formatSpokenAge(board.updatedAtMs, now)] : []),
+  ];
 }
 
 /** Why `board` has no upcoming departure. */

@@ -8,13 +8,14 @@ import {
 } from './coverage';
 
 /** How far ahead the API lists departures. */
-const DEPARTURE_HORIZON_MS = DAY_MS;
+export const DEPARTURE_HORIZON_MS = DAY_MS;
 /** A coverage this long counts as the whole horizon, so that the age of a recent response is not reported as a gap. */
 export const FULL_COVERAGE_MS = DEPARTURE_HORIZON_MS - HOUR_MS;
 /** The API does not give the end of a headway period, so a stored one is assumed to last this long. */
 const HEADWAY_VALIDITY_MS = HOUR_MS;
 
 export interface DepartureLimits {
+  /** Any departure after this many is the only one of its destination. */
   maxCount: number;
   maxCountPerDestination: number;
 }
@@ -37,12 +38,18 @@ export type DepartureSnapshot = Schemas['DepartureList'] & {
 };
 
 /** A departure as it was at `updatedAtMs`. */
-export type BoardDeparture = Schemas['Departure'] & { updatedAtMs: number };
+export type BoardDeparture = Schemas['Departure'] & {
+  updatedAtMs: number;
+  /** When its headway period ends. Only a stored schedule knows. */
+  headwayEndMs?: number;
+};
 
 /** What one source, or several merged, say about a stop's departures from `updatedAtMs` on. */
 export interface DepartureBoard extends DepartureSnapshot {
   departures: BoardDeparture[];
   coverage: Coverage;
+  /** Set when departures come from a stored schedule: the instant from which they were listed. */
+  scheduleReadAtMs?: number;
 }
 
 /** `limits` are those of the request, from which the coverage follows. */
@@ -63,6 +70,17 @@ export function createBoard(
   };
 }
 
+/** A board that says nothing about the stop's departures. */
+export function createUnknownBoard(stop: Schemas['Stop'], updatedAtMs: number): DepartureBoard {
+  return {
+    stop,
+    departures: [],
+    isRealtimeUnavailable: false,
+    updatedAtMs,
+    coverage: { untilMs: 0, destinations: [] },
+  };
+}
+
 /** The most recent board decides as far as it is complete, and older ones extend it. */
 export function mergeBoards(
   boards: DepartureBoard[],
@@ -75,15 +93,16 @@ export function mergeBoards(
 export function getHeadwayExpiryMs({
   scheduledAt,
   updatedAtMs,
+  headwayEndMs,
 }: BoardDeparture): number {
-  return Math.max(Date.parse(scheduledAt), updatedAtMs) + HEADWAY_VALIDITY_MS;
+  return headwayEndMs ?? Math.max(Date.parse(scheduledAt), updatedAtMs) + HEADWAY_VALIDITY_MS;
 }
 
-function getListedTimeMs({ expectedAt, scheduledAt }: BoardDeparture): number {
+export function getListedTimeMs({ expectedAt, scheduledAt }: BoardDeparture): number {
   return Date.parse(expectedAt ?? scheduledAt);
 }
 
-/** `departures` are sorted by time. A list that reaches a limit is complete only up to its last departure. */
+/** `departures` are sorted by time. A list that reaches a limit is complete only up to the departure that reached it. */
 function computeCoverage(
   departures: BoardDeparture[],
   updatedAtMs: number,
@@ -92,9 +111,9 @@ function computeCoverage(
   const untilMs =
     departures.length < maxCount
       ? updatedAtMs + DEPARTURE_HORIZON_MS
-      : getListedTimeMs(departures[departures.length - 1]);
+      : getListedTimeMs(departures[maxCount - 1]);
 
-  const destinations = departures.flatMap(departure => {
+  const destinations = departures.flatMap((departure, index) => {
     const { lineId, headsign, headwayMin } = departure;
     const destinationDepartures = departures.filter(other =>
       isSameDestination(other, departure),
@@ -103,7 +122,7 @@ function computeCoverage(
     if (headwayMin !== null) {
       return { lineId, headsign, untilMs: getHeadwayExpiryMs(departure) };
     }
-    return destinationDepartures[maxCountPerDestination - 1] === departure
+    return index >= maxCount || destinationDepartures[maxCountPerDestination - 1] === departure
       ? { lineId, headsign, untilMs: getListedTimeMs(departure) }
       : [];
   });
@@ -111,7 +130,8 @@ function computeCoverage(
   return { untilMs, destinations };
 }
 
-function extendBoard(
+/** `newerBoard` decides as far as it is complete. */
+export function extendBoard(
   newerBoard: DepartureBoard,
   olderBoard: DepartureBoard,
 ): DepartureBoard {

@@ -1,6 +1,7 @@
 import type { Schemas } from '../../../api/types';
 import { i18n } from '../../../i18n';
 import {
+  formatAge,
   formatClockTime,
   formatDay,
   formatLongDate,
@@ -115,4 +116,9 @@ export function formatSpokenClockTime(departAtMs: number, now: Date): string {
         day: formatDay(departAtMs, now, formatLongDate).toLowerCase(),
         time,
       });
+}
+
+/** "Updated 3 days ago" */
+export function formatSpokenAge(updatedAtMs: number, now: Date): string {
+  return i18n.t('age.updated', { age: formatAge(updatedAtMs, now, formatSpokenDuration) });
 }

@@ -4,7 +4,7 @@ import { getHeadwayExpiryMs, type DepartureBoard } from './departureBoard';
 
 export const DEPARTURE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
-const REALTIME_MAX_AGE_MS = 3 * MINUTE_MS;
+export const REALTIME_MAX_AGE_MS = 3 * MINUTE_MS;
 const COUNTDOWN_LIMIT_MIN = 60;
 
 export type DeparturePlatform = Pick<

@@ -33,7 +33,7 @@ export function listNextDepartures(
 }
 
 function findGap(
-  { stop, coverage, updatedAtMs }: DepartureBoard,
+  { stop, coverage, updatedAtMs, scheduleReadAtMs }: DepartureBoard,
   departures: UpcomingDeparture[],
   maxCount: number,
   now: Date,
@@ -41,7 +41,7 @@ function findGap(
   // A list that is not full claims that nothing else leaves.
   const listEndMs =
     departures.length < maxCount
-      ? updatedAtMs + FULL_COVERAGE_MS
+      ? (scheduleReadAtMs ?? updatedAtMs) + FULL_COVERAGE_MS
       : departures[maxCount - 1].departAtMs;
   // A headway stands for all the departures of its destination.
   const headways = departures.filter(({ headwayMin }) => headwayMin !== null);

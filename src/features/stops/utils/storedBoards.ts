@@ -4,6 +4,9 @@ import {
   NEARBY_STOPS_QUERY_KEY,
 } from '../../../api/stops';
 import type { Schemas } from '../../../api/types';
+import { getCurrentTimeMs } from '../../../store/clock';
+import { createScheduledBoard, extendWithSchedule } from '../offline/scheduledBoard';
+import { readStopSchedules } from '../offline/stopSchedules';
 import {
   createBoard,
   mergeBoards,
@@ -12,15 +15,27 @@ import {
   type DepartureBoard,
   type DepartureSnapshot,
 } from './departureBoard';
+import { REALTIME_MAX_AGE_MS } from './departureRules';
 
 interface NearbySnapshot {
   data: Schemas['NearbyStopList'];
   updatedAtMs: number;
 }
 
-/** Merges everything that the query cache holds about `stopId`. */
+/** Merges the cached responses about `stopId`. Unless one is recent, its loaded schedules extend them. */
 export function readStoredBoard(stopId: string): DepartureBoard | undefined {
-  return mergeBoards([...readStopBoards(stopId), ...readNearbyBoards(stopId)]);
+  const nowMs = getCurrentTimeMs();
+  const board = mergeBoards([...readStopBoards(stopId), ...readNearbyBoards(stopId)]);
+  if (board && nowMs - board.updatedAtMs <= REALTIME_MAX_AGE_MS) {
+    return board;
+  }
+
+  const scheduledBoard = mergeBoards(
+    readStopSchedules(stopId).map(schedule => createScheduledBoard(schedule, nowMs)),
+  );
+  return board && scheduledBoard
+    ? extendWithSchedule(board, scheduledBoard, nowMs)
+    : (board ?? scheduledBoard);
 }
 
 export function createNearbyBoard(

@@ -11,6 +11,8 @@ export interface DirectionTimetable {
   line: Schemas['Line'];
   direction: Schemas['TimetableDirection'];
   updatedAtMs: number;
+  /** True when it comes from a stored schedule, without realtime. */
+  isStored?: boolean;
 }
 
 export interface TimetableSelection {

@@ -9,7 +9,7 @@ import { Card, ListRow, Quantity } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { getCurrentTime } from '../../../../store/clock';
 import { joinDetails } from '../../../../utils/textJoin';
-import { StopCard } from '../../../stops';
+import { StopCard, useStopSchedules } from '../../../stops';
 import { getAppearance } from '../../utils/appearances';
 import {
   readMergedBoard,
@@ -37,6 +37,7 @@ export function ItemCard({ ref, item, onPress }: ItemCardProps): ReactElement {
   const { distanceMeters } = item;
   const cardRef = useRef<View>(null);
 
+  useStopSchedules(item.board?.stop.id);
   // An animated component sets its ref only at mount, and `ref` can change later.
   useImperativeHandle<View | null, View | null>(ref, () => cardRef.current);
 

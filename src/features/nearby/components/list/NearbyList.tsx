@@ -35,7 +35,7 @@ export function NearbyList({
     // A new key starts the list of another place at its top.
     return (
       <ItemList
-        key={emptyProps.search.searchedPlace?.name}
+        key={JSON.stringify(emptyProps.search.searchedPlace)}
         results={results}
         onSelectItem={onSelectItem}
       />

@@ -1,39 +1,49 @@
 import Flag from 'lucide-react-native/icons/flag';
 import {
   IconMarker,
-  PositionMarker,
+  LabelledMarker,
   RingMarker,
 } from '../../../../components/map';
+import { LineBadge } from '../../../../components/transit';
 import type { MapMarker, MapPolyline } from '../../../../services';
 import type { Theme } from '../../../../theme';
 import type { Coordinate } from '../../../../types/geometry';
-import { decodePolyline } from '../../../../utils/geometry';
+import { decodePolyline, findMidpoint } from '../../../../utils/geometry';
 import type { Leg } from '../../types';
 import { getLegColor, isVehicleLeg } from '../../utils/legs';
 
 const WALK_WIDTH = 4;
+const WALK_CASING_WIDTH = 6;
 const VEHICLE_WIDTH = 6;
-const CASING_WIDTH = 9;
+const VEHICLE_CASING_WIDTH = 9;
 
-interface ItineraryMap {
+export interface ItineraryMap {
   coordinates: Coordinate[];
   polylines: MapPolyline[];
   markers: MapMarker[];
 }
 
 export function buildItineraryMap(legs: Leg[], theme: Theme): ItineraryMap {
-  const polylines = legs.flatMap((leg, legIndex) =>
-    buildPolylines(leg, legIndex, theme),
-  );
+  const vehicleLegs = legs.filter(isVehicleLeg);
+  // Walks come last, so that one along a line's street is drawn above the line.
+  const polylines = [
+    ...vehicleLegs,
+    ...legs.filter(leg => !isVehicleLeg(leg)),
+  ].flatMap((leg, index) => buildPolylines(leg, index, theme));
 
   return {
-    coordinates: polylines.flatMap(polyline => polyline.coordinates),
+    coordinates: legs.flatMap(leg => decodePolyline(leg.geometry)),
     polylines,
     markers: [
-      ...legs
-        .filter(isVehicleLeg)
-        .flatMap((leg, legIndex) => buildStopMarkers(leg, legIndex, theme)),
-      { id: 'origin', coordinate: legs[0].from, content: <PositionMarker /> },
+      {
+        id: 'origin',
+        coordinate: legs[0].from,
+        content: <RingMarker color={theme.colors.brand} />,
+      },
+      ...vehicleLegs.flatMap(buildBadgeMarker),
+      ...vehicleLegs.flatMap((_leg, index) =>
+        buildStopMarkers(vehicleLegs, index, theme),
+      ),
       {
         id: 'destination',
         coordinate: legs[legs.length - 1].to,
@@ -43,41 +53,78 @@ export function buildItineraryMap(legs: Leg[], theme: Theme): ItineraryMap {
   };
 }
 
-function buildPolylines(
-  leg: Leg,
-  legIndex: number,
-  theme: Theme,
-): MapPolyline[] {
+function buildPolylines(leg: Leg, index: number, theme: Theme): MapPolyline[] {
   const coordinates = decodePolyline(leg.geometry);
-  const polyline = {
-    id: `leg-${legIndex}`,
-    coordinates,
-    color: getLegColor(leg, theme),
-  };
+  const isWalk = !isVehicleLeg(leg);
 
-  if (!isVehicleLeg(leg)) {
-    return [{ ...polyline, width: WALK_WIDTH, isDotted: true }];
-  }
   return [
     {
-      id: `casing-${legIndex}`,
+      id: `casing-${index}`,
       coordinates,
-      color: theme.colors.onFill,
-      width: CASING_WIDTH,
+      color: theme.colors[isWalk ? 'cardBackground' : 'onFill'],
+      width: isWalk ? WALK_CASING_WIDTH : VEHICLE_CASING_WIDTH,
     },
-    { ...polyline, width: VEHICLE_WIDTH },
+    {
+      id: `leg-${index}`,
+      coordinates,
+      color: getLegColor(leg, theme),
+      width: isWalk ? WALK_WIDTH : VEHICLE_WIDTH,
+      isDotted: isWalk,
+    },
   ];
 }
 
+function buildBadgeMarker({ line, geometry }: Leg, index: number): MapMarker[] {
+  const coordinate = findMidpoint(decodePolyline(geometry));
+
+  return line && coordinate
+    ? [
+        {
+          id: `badge-${index} ${line.id}`,
+          coordinate,
+          content: <LineBadge line={line} />,
+        },
+      ]
+    : [];
+}
+
+/** Each label points away from its leg. A transfer within one stop has one label. */
 function buildStopMarkers(
-  leg: Leg,
-  legIndex: number,
+  vehicleLegs: Leg[],
+  index: number,
   theme: Theme,
 ): MapMarker[] {
-  const content = <RingMarker color={getLegColor(leg, theme)} />;
+  const leg = vehicleLegs[index];
+  const isSouthbound = leg.to.lat < leg.from.lat;
+  const isTransferStop = leg.toName === vehicleLegs[index + 1]?.fromName;
+  const ring = <RingMarker color={getLegColor(leg, theme)} />;
+
+  function buildMarker(
+    role: string,
+    coordinate: Coordinate,
+    label: string,
+    isAbove: boolean,
+  ): MapMarker {
+    return {
+      id: `${role}-${index} ${label}`,
+      coordinate,
+      content: label ? (
+        <LabelledMarker label={label} side={isAbove ? 'above' : 'below'}>
+          {ring}
+        </LabelledMarker>
+      ) : (
+        ring
+      ),
+    };
+  }
 
   return [
-    { id: `boarding-${legIndex}`, coordinate: leg.from, content },
-    { id: `alighting-${legIndex}`, coordinate: leg.to, content },
+    buildMarker('boarding', leg.from, leg.fromName, isSouthbound),
+    buildMarker(
+      'alighting',
+      leg.to,
+      isTransferStop ? '' : leg.toName,
+      !isSouthbound,
+    ),
   ];
 }
