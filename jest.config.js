@@ -1,25 +1,44 @@
 // Inlined into index.js by Babel; the environment overrides .env.
 process.env.API_BASE_URL = 'https://api.example.org';
 
-// Name prefixes of the packages that ship only JSX, Flow or ES modules.
-const UNCOMPILED_PACKAGES = [
+// Name prefixes of the packages that ship standard JavaScript as ES modules. SWC converts them.
+const ES_MODULE_PACKAGES = [
   '@digitalbazaar',
-  '@gorhom',
   '@noble',
-  '@notifee',
-  '@react-native',
   '@react-navigation',
   '@scure',
   '@shopify/flash-list',
   '@storybook',
-  'expo',
   'kdbush',
   'lucide-react-native',
-  'react-native',
+  'react-native-reanimated',
+  'react-native-worklets',
   'standard-navigation',
   'storybook',
   'supercluster',
-];
+].join('|');
+
+// Name prefixes of the packages that ship Flow, TypeScript or worklets, which need Babel.
+const UNCOMPILED_PACKAGES = [
+  '@gorhom',
+  '@notifee',
+  '@react-native',
+  'expo',
+  'react-native',
+].join('|');
+
+const swcOptions = {
+  jsc: {
+    parser: { syntax: 'ecmascript', jsx: true },
+    transform: { react: { runtime: 'automatic' } },
+  },
+};
+
+const babelOptions = {
+  configFile: require.resolve('./dev/testing/babel.config.js'),
+  // As on a phone. Without an engine, the preset also compiles classes and async functions to ES5.
+  caller: { name: 'babel-jest', engine: 'hermes' },
+};
 
 const sharedConfig = {
   preset: '@react-native/jest-preset',
@@ -30,9 +49,18 @@ const sharedConfig = {
   ],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.ts'],
   clearMocks: true,
-  transform: { '\\.mjs$': 'babel-jest' },
+  // Each read of a global crosses the boundary of Jest's sandbox, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
+  transform: {
+    [`node_modules/(${ES_MODULE_PACKAGES}).+\\.m?js$`]: [
+      '@swc/jest',
+      swcOptions,
+    ],
+    '^.+\\.(js|ts|tsx)$': ['babel-jest', babelOptions],
+  },
   transformIgnorePatterns: [
-    `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    `node_modules/(?!${ES_MODULE_PACKAGES}|${UNCOMPILED_PACKAGES})`,
+    '/lib/commonjs/',
   ],
   // Jest ignores the "react-native" entry field, which Metro resolves for these packages.
   moduleNameMapper: {
@@ -42,9 +70,10 @@ const sharedConfig = {
 
 module.exports = {
   maxWorkers: '100%',
-  // A worker's heap grows past 1 GB, and freeing it can exceed the 500 ms that Jest allows for an exit.
-  workerIdleMemoryLimit: '400MB',
-  testTimeout: 60_000,
+  // A worker's heap grows with each file. A restart costs seconds, because it empties the caches.
+  workerIdleMemoryLimit: '1GB',
+  // With an empty cache, the first test of a file includes the compilation of the app.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedConfig,

@@ -13,6 +13,7 @@ import {
   PHONE_INSETS,
 } from '../fakes/FixedSafeAreaProvider';
 import { SingleScreenNavigator } from '../fakes/SingleScreenNavigator';
+import './preloadLibraries';
 
 export interface RenderOptions {
   /** Replaces some of the fake services. */

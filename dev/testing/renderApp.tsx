@@ -10,6 +10,7 @@ import {
   FixedSafeAreaProvider,
   PHONE_INSETS,
 } from '../fakes/FixedSafeAreaProvider';
+import './preloadLibraries';
 import type { RenderOptions } from './render';
 import { signInTestUser } from './session';
 import { advanceTime } from './time';
