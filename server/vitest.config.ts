@@ -5,11 +5,14 @@ const FAULT_TEST_PATTERN = 'test/faults/*.test.ts';
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       {
         test: {
           name: 'unit',
           include: ['{src,dev,test}/**/*.test.ts'],
+          // A worker then imports Express, Drizzle and the server once instead of once for each file.
+          isolate: false,
           exclude: [FEED_TEST_PATTERN, FAULT_TEST_PATTERN],
           testTimeout: 120_000,
           hookTimeout: 120_000,
