@@ -22,6 +22,8 @@ export async function fetchSchedule(
 export async function fetchStopDirectory(
   version: string | undefined,
 ): Promise<Schemas['StopDirectory']> {
-  const response = await publicApi.get('/schedules/directory', { query: { version } });
+  const response = await publicApi.get('/schedules/directory', {
+    query: { version },
+  });
   return response.data;
 }

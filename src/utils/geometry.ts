@@ -46,7 +46,10 @@ export function offsetCoordinate(
 }
 
 /** Two opposite corners of the square around a circle. */
-export function listSquareCorners(center: Coordinate, radiusMeters: number): Coordinate[] {
+export function listSquareCorners(
+  center: Coordinate,
+  radiusMeters: number,
+): Coordinate[] {
   return [
     offsetCoordinate(center, -radiusMeters, -radiusMeters),
     offsetCoordinate(center, radiusMeters, radiusMeters),
@@ -55,14 +58,24 @@ export function listSquareCorners(center: Coordinate, radiusMeters: number): Coo
 
 /** The point halfway along `path`. Undefined when it has no length. */
 export function findMidpoint(path: Coordinate[]): Coordinate | undefined {
-  const lengthsMeters = path.slice(1).map((end, index) => getDistanceMeters(path[index], end));
-  let remainingMeters = lengthsMeters.reduce((sum, length) => sum + length, 0) / 2;
+  const lengthsMeters = path
+    .slice(1)
+    .map((end, index) => getDistanceMeters(path[index], end));
+  let remainingMeters =
+    lengthsMeters.reduce((sum, length) => sum + length, 0) / 2;
 
   for (const [index, lengthMeters] of lengthsMeters.entries()) {
     if (remainingMeters < lengthMeters) {
-      const { northMeters, eastMeters } = getDisplacement(path[index], path[index + 1]);
+      const { northMeters, eastMeters } = getDisplacement(
+        path[index],
+        path[index + 1],
+      );
       const ratio = remainingMeters / lengthMeters;
-      return offsetCoordinate(path[index], northMeters * ratio, eastMeters * ratio);
+      return offsetCoordinate(
+        path[index],
+        northMeters * ratio,
+        eastMeters * ratio,
+      );
     }
     remainingMeters -= lengthMeters;
   }

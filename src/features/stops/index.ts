@@ -13,7 +13,10 @@ export { useRecentStop, useScheduleSync } from './offline/useScheduleSync';
 export { useStopDirectory } from './offline/useStopDirectory';
 export { StopTimetableScreen } from './screens/StopTimetableScreen';
 export { buildDepartureSpeech } from './utils/boardLabels';
-export { createUnknownBoard, type DepartureBoard } from './utils/departureBoard';
+export {
+  createUnknownBoard,
+  type DepartureBoard,
+} from './utils/departureBoard';
 export {
   DEPARTURE_POLL_INTERVAL_MS,
   getDepartureTiming,

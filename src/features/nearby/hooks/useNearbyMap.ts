@@ -15,9 +15,7 @@ import {
   type Cluster,
 } from '../utils/clustering';
 import type { NearbyItem, NearbyPoint } from '../utils/nearbyItems';
-import {
-  getWalkableDistanceMeters,
-} from '../utils/searchArea';
+import { getWalkableDistanceMeters } from '../utils/searchArea';
 import type { AreaSearch } from './useAreaSearch';
 
 /** Used until the map reports its zoom. */

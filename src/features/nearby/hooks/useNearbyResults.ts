@@ -52,7 +52,9 @@ export function useNearbyResults(
   const items = useMemo(
     () =>
       area
-        ? rankTransportFirst(listNearbyItems({ stops, storedStops, pois }, area, types))
+        ? rankTransportFirst(
+            listNearbyItems({ stops, storedStops, pois }, area, types),
+          )
         : [],
     [area, pois, stops, storedStops, types],
   );

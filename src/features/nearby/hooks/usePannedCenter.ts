@@ -13,13 +13,18 @@ interface PannedCenter {
   onCameraMove: (move: MapCameraMove) => void;
 }
 
-export function usePannedCenter({ area, viewportRevision }: AreaSearch): PannedCenter {
+export function usePannedCenter({
+  area,
+  viewportRevision,
+}: AreaSearch): PannedCenter {
   // A pan counts until the area changes or is centred again.
   const areaKey = JSON.stringify([area, viewportRevision]);
   const [pan, setPan] = useState<{ areaKey: string; center: Coordinate }>();
   const center = pan?.areaKey === areaKey ? pan.center : null;
   const isAway =
-    center && area && getDistanceMeters(area.center, center) > area.radiusMeters * MIN_PAN_RATIO;
+    center &&
+    area &&
+    getDistanceMeters(area.center, center) > area.radiusMeters * MIN_PAN_RATIO;
 
   return {
     pannedCenter: isAway ? center : null,

@@ -2,7 +2,11 @@ import { useCallback, useState } from 'react';
 import type { Schemas } from '../../../api/types';
 import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import type { HomeTabScreenProps } from '../../../types/navigation';
-import { useDepartureBoard, useRecentStop, type DepartureBoardQuery } from '../../stops';
+import {
+  useDepartureBoard,
+  useRecentStop,
+  type DepartureBoardQuery,
+} from '../../stops';
 import type { NearbyItem, PoiItem } from '../utils/nearbyItems';
 import { isWithinArea, type SearchArea } from '../utils/searchArea';
 import type { NearbyResults } from './useNearbyResults';

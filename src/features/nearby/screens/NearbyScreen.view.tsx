@@ -87,7 +87,13 @@ export function NearbyScreenView({
       {filterBar}
       {pannedCenter && (
         <AreaSearchButton
-          onPress={() => search.setSearchedPlace({ ...pannedCenter, name: t('chosenArea'), locality: null })}
+          onPress={() =>
+            search.setSearchedPlace({
+              ...pannedCenter,
+              name: t('chosenArea'),
+              locality: null,
+            })
+          }
         />
       )}
     </>

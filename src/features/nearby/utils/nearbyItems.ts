@@ -47,7 +47,8 @@ export function listNearbyItems(
   types: NearbyType[],
 ): NearbyItem[] {
   const boards =
-    stops?.data.stops.map(stop => createNearbyBoard(stop, stops.updatedAtMs)) ?? storedStops?.data;
+    stops?.data.stops.map(stop => createNearbyBoard(stop, stops.updatedAtMs)) ??
+    storedStops?.data;
   const stopItems = boards?.map(board => ({
     key: `stop ${board.stop.id}`,
     type: getStopType(board.stop.kind),

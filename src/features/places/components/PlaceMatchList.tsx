@@ -1,7 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorState, ListSkeleton, StateMessage } from '../../../components/ui';
+import {
+  Banner,
+  ErrorState,
+  ListSkeleton,
+  StateMessage,
+} from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { PlaceMatches } from '../hooks/usePlaceMatches';
 import { PlaceList, type PlaceListProps } from './PlaceList';
@@ -39,8 +44,12 @@ export function PlaceMatchList({
       />
     );
   }
-  return (<>
-{matches.isStored && <Banner variant="offline" message={t('stopsOnly')} />}
-<PlaceList places={matches.places} {...listProps} />
-</>);
+  return (
+    <>
+      {matches.isStored && (
+        <Banner variant="offline" message={t('stopsOnly')} />
+      )}
+      <PlaceList places={matches.places} {...listProps} />
+    </>
+  );
 }

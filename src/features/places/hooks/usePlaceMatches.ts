@@ -16,9 +16,13 @@ export type PlaceMatches =
   | { status: 'idle' }
   | { status: 'loading' }
   | { status: 'error'; error: unknown; retry: () => void }
-  | { status: 'success'; query: string; places: Schemas['Place'][];
-/** True when the search failed, and `places` are the stored stops that match. */
-isStored?: boolean };
+  | {
+      status: 'success';
+      query: string;
+      places: Schemas['Place'][];
+      /** True when the search failed, and `places` are the stored stops that match. */
+      isStored?: boolean;
+    };
 
 /** Searches as `text` changes, keeping the previous matches until the next ones arrive. */
 export function usePlaceMatches(text: string): PlaceMatches {

@@ -40,7 +40,11 @@ export function usePlaceSearch(
   const { MapView } = useServices();
   const mapPicker =
     MapView && regionCenter && !isScreenReaderEnabled
-      ? { regionCenter, onSelect: selectPlace, onBack: () => setIsMapOpen(false) }
+      ? {
+          regionCenter,
+          onSelect: selectPlace,
+          onBack: () => setIsMapOpen(false),
+        }
       : undefined;
 
   function selectPlace(place: Schemas['Place']): void {

@@ -17,7 +17,9 @@ export function AddFavouritePlaceScreen({
   const [icon, setIcon] = useState<PlaceIcon>(null);
   const { isFavourite, addFavourite } = useFavouriteToggle();
   const runSignedIn = useRunSignedIn();
-  const { mapPicker, ...search } = usePlaceSearch(place => runSignedIn(() => savePlace(place)));
+  const { mapPicker, ...search } = usePlaceSearch(place =>
+    runSignedIn(() => savePlace(place)),
+  );
 
   function savePlace({ name, locality, lat, lon }: Schemas['Place']): void {
     const label = icon ? t(`add.${icon}`) : name;

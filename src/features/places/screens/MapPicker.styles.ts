@@ -18,7 +18,11 @@ export const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.foreground,
   },
-  locateButton: { position: 'absolute', right: spacing.lg, bottom: spacing.xxl },
+  locateButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.xxl,
+  },
   // Constant at the default text size, so that the map does not shift under the pin.
   address: {
     minHeight: 48,

@@ -58,7 +58,10 @@ export function MapPickerView({
       {MapView && (
         <MapView
           viewport={{
-            coordinates: listSquareCorners(camera.center, INITIAL_RADIUS_METERS),
+            coordinates: listSquareCorners(
+              camera.center,
+              INITIAL_RADIUS_METERS,
+            ),
             padding: NO_PADDING,
             revision: camera.revision,
           }}

@@ -55,18 +55,24 @@ export function PlaceSearchView({
     <>
       {(currentPosition || onChooseOnMap) && (
         <ListCard>
-{currentPosition && (
-          <ListRow
-            icon={currentPosition.isAvailable ? LocateFixed : LocateOff}
-            tone={currentPosition.isAvailable ? 'accent' : 'neutral'}
-            title={t('common:currentPosition')}
-            subtitle={
-              currentPosition.isAvailable ? null : t('position.unavailable')
-            }
-            onPress={currentPosition.onSelect}
-          />)}
+          {currentPosition && (
+            <ListRow
+              icon={currentPosition.isAvailable ? LocateFixed : LocateOff}
+              tone={currentPosition.isAvailable ? 'accent' : 'neutral'}
+              title={t('common:currentPosition')}
+              subtitle={
+                currentPosition.isAvailable ? null : t('position.unavailable')
+              }
+              onPress={currentPosition.onSelect}
+            />
+          )}
           {onChooseOnMap && (
-            <ListRow icon={MapIcon} tone="accent" title={t('map.choose')} onPress={onChooseOnMap} />
+            <ListRow
+              icon={MapIcon}
+              tone="accent"
+              title={t('map.choose')}
+              onPress={onChooseOnMap}
+            />
           )}
         </ListCard>
       )}

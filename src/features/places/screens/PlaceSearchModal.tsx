@@ -33,8 +33,12 @@ export function PlaceSearchModal({
   onClose,
 }: PlaceSearchModalProps): ReactElement {
   const { t } = useTranslation('places');
-  const { mapPicker, ...search } = usePlaceSearch(place => onSelect(toEndpoint(place)));
-  const hasServerMatches = search.matches.status === 'loading' || (search.matches.status === 'success' && !search.matches.isStored);
+  const { mapPicker, ...search } = usePlaceSearch(place =>
+    onSelect(toEndpoint(place)),
+  );
+  const hasServerMatches =
+    search.matches.status === 'loading' ||
+    (search.matches.status === 'success' && !search.matches.isStored);
   const savedPlaces = listSavedPlaces(useFavourites(), search.text).filter(
     place => place.isRenamed || !hasServerMatches,
   );
@@ -61,25 +65,34 @@ export function PlaceSearchModal({
   }
 
   return (
-    <ModalWindow accessibilityLabel={title} onClose={mapPicker?.onBack ?? onClose}>
-{mapPicker ? <MapPicker {...mapPicker} title={title} /> : (
-      <PlaceSearchView
-        key={title}
-        {...search}
-        title={title}
-        favouritePlaces={
-          savedPlaces.length > 0 && (
-            <SavedPlaceList places={savedPlaces} onSelect={selectSavedPlace} />
-          )
-        }
-        renderAccessory={renderStar}
-        currentPosition={
-          hasCurrentPosition
-            ? { isAvailable, onSelect: positionSelection.runTask }
-            : undefined
-        }
-        onClose={onClose}
-      />)}
+    <ModalWindow
+      accessibilityLabel={title}
+      onClose={mapPicker?.onBack ?? onClose}
+    >
+      {mapPicker ? (
+        <MapPicker {...mapPicker} title={title} />
+      ) : (
+        <PlaceSearchView
+          key={title}
+          {...search}
+          title={title}
+          favouritePlaces={
+            savedPlaces.length > 0 && (
+              <SavedPlaceList
+                places={savedPlaces}
+                onSelect={selectSavedPlace}
+              />
+            )
+          }
+          renderAccessory={renderStar}
+          currentPosition={
+            hasCurrentPosition
+              ? { isAvailable, onSelect: positionSelection.runTask }
+              : undefined
+          }
+          onClose={onClose}
+        />
+      )}
       <ToastHost />
     </ModalWindow>
   );

@@ -29,7 +29,11 @@ interface ScheduleIndex {
 /** What is stored for offline use. The contents are separate items, each read only when needed. */
 export const useScheduleIndex = create<ScheduleIndex>()(
   persist(
-    (): ScheduleIndex => ({ directory: null, schedules: [], recentStopIds: [] }),
+    (): ScheduleIndex => ({
+      directory: null,
+      schedules: [],
+      recentStopIds: [],
+    }),
     { name: 'scheduleIndex', storage: createJSONStorage(() => AsyncStorage) },
   ),
 );

@@ -22,7 +22,8 @@ export function createScheduledTimetable(
 ): ScheduledTimetable | undefined {
   const coveringSchedules = schedules.filter(
     ({ calendar }) =>
-      date >= calendar.firstDate && calendar.days.some(day => day.date === date),
+      date >= calendar.firstDate &&
+      calendar.days.some(day => day.date === date),
   );
   if (coveringSchedules.length === 0) {
     return undefined;

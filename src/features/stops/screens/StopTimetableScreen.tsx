@@ -32,11 +32,12 @@ export function StopTimetableScreen({
           line: selection.line,
           direction: selection.direction,
           updatedAtMs,
-isStored: storedLineIds !== undefined,
+          isStored: storedLineIds !== undefined,
         }
       : undefined;
   // The failed request does not matter when the stored schedule says that the line does not run.
-  const isKnownEmpty = !timetable && storedLineIds?.some(id => id === selection?.line?.id);
+  const isKnownEmpty =
+    !timetable && storedLineIds?.some(id => id === selection?.line?.id);
 
   useRecentStop(data?.stop.id);
 

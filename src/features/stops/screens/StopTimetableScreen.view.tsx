@@ -142,7 +142,9 @@ function Content({
               updatedAtMs={timetable.updatedAtMs}
             />
             {timetable.isStored && (
-              <Text variant="caption" color="foregroundMuted" align="center">{t('timetable.stored')}</Text>
+              <Text variant="caption" color="foregroundMuted" align="center">
+                {t('timetable.stored')}
+              </Text>
             )}
           </View>
         )}

@@ -30,7 +30,9 @@ export function buildDepartureSpeech(
   return [
     ...sentenceGroups.flat(),
     ...listClosingSentences(board, departures),
-    ...(board.scheduleReadAtMs ? [formatSpokenAge(board.updatedAtMs, now)] : []),
+    ...(board.scheduleReadAtMs
+      ? [formatSpokenAge(board.updatedAtMs, now)]
+      : []),
   ];
 }
 

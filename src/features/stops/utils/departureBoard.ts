@@ -71,7 +71,10 @@ export function createBoard(
 }
 
 /** A board that says nothing about the stop's departures. */
-export function createUnknownBoard(stop: Schemas['Stop'], updatedAtMs: number): DepartureBoard {
+export function createUnknownBoard(
+  stop: Schemas['Stop'],
+  updatedAtMs: number,
+): DepartureBoard {
   return {
     stop,
     departures: [],
@@ -95,10 +98,16 @@ export function getHeadwayExpiryMs({
   updatedAtMs,
   headwayEndMs,
 }: BoardDeparture): number {
-  return headwayEndMs ?? Math.max(Date.parse(scheduledAt), updatedAtMs) + HEADWAY_VALIDITY_MS;
+  return (
+    headwayEndMs ??
+    Math.max(Date.parse(scheduledAt), updatedAtMs) + HEADWAY_VALIDITY_MS
+  );
 }
 
-export function getListedTimeMs({ expectedAt, scheduledAt }: BoardDeparture): number {
+export function getListedTimeMs({
+  expectedAt,
+  scheduledAt,
+}: BoardDeparture): number {
   return Date.parse(expectedAt ?? scheduledAt);
 }
 
@@ -122,7 +131,8 @@ function computeCoverage(
     if (headwayMin !== null) {
       return { lineId, headsign, untilMs: getHeadwayExpiryMs(departure) };
     }
-    return index >= maxCount || destinationDepartures[maxCountPerDestination - 1] === departure
+    return index >= maxCount ||
+      destinationDepartures[maxCountPerDestination - 1] === departure
       ? { lineId, headsign, untilMs: getListedTimeMs(departure) }
       : [];
   });

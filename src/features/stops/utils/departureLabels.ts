@@ -120,5 +120,7 @@ export function formatSpokenClockTime(departAtMs: number, now: Date): string {
 
 /** "Updated 3 days ago" */
 export function formatSpokenAge(updatedAtMs: number, now: Date): string {
-  return i18n.t('age.updated', { age: formatAge(updatedAtMs, now, formatSpokenDuration) });
+  return i18n.t('age.updated', {
+    age: formatAge(updatedAtMs, now, formatSpokenDuration),
+  });
 }

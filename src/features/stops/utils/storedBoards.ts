@@ -5,7 +5,10 @@ import {
 } from '../../../api/stops';
 import type { Schemas } from '../../../api/types';
 import { getCurrentTimeMs } from '../../../store/clock';
-import { createScheduledBoard, extendWithSchedule } from '../offline/scheduledBoard';
+import {
+  createScheduledBoard,
+  extendWithSchedule,
+} from '../offline/scheduledBoard';
 import { readStopSchedules } from '../offline/stopSchedules';
 import {
   createBoard,
@@ -25,13 +28,18 @@ interface NearbySnapshot {
 /** Merges the cached responses about `stopId`. Unless one is recent, its loaded schedules extend them. */
 export function readStoredBoard(stopId: string): DepartureBoard | undefined {
   const nowMs = getCurrentTimeMs();
-  const board = mergeBoards([...readStopBoards(stopId), ...readNearbyBoards(stopId)]);
+  const board = mergeBoards([
+    ...readStopBoards(stopId),
+    ...readNearbyBoards(stopId),
+  ]);
   if (board && nowMs - board.updatedAtMs <= REALTIME_MAX_AGE_MS) {
     return board;
   }
 
   const scheduledBoard = mergeBoards(
-    readStopSchedules(stopId).map(schedule => createScheduledBoard(schedule, nowMs)),
+    readStopSchedules(stopId).map(schedule =>
+      createScheduledBoard(schedule, nowMs),
+    ),
   );
   return board && scheduledBoard
     ? extendWithSchedule(board, scheduledBoard, nowMs)

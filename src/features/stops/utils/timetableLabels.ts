@@ -8,7 +8,11 @@ import {
 } from '../../../utils/dateFormat';
 import { formatSpokenDuration } from '../../../utils/quantityFormat';
 import { joinPhrases, joinSentences } from '../../../utils/textJoin';
-import { formatHeadway, formatSpokenAge, formatSpokenDelay } from './departureLabels';
+import {
+  formatHeadway,
+  formatSpokenAge,
+  formatSpokenDelay,
+} from './departureLabels';
 import { formatLineName } from './lineNames';
 import { toServiceDate } from './serviceDate';
 import {
@@ -73,7 +77,12 @@ export function buildTimetableSpeech(
     ...groupEntriesByHour(
       upcomingEntries.length > 0 ? upcomingEntries : entries,
     ).map(buildEntriesLabel),
-    ...(timetable.isStored ? [i18n.t('stops:timetable.stored'), formatSpokenAge(timetable.updatedAtMs, now)] : []),
+    ...(timetable.isStored
+      ? [
+          i18n.t('stops:timetable.stored'),
+          formatSpokenAge(timetable.updatedAtMs, now),
+        ]
+      : []),
   ];
 }
 
