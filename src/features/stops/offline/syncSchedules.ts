@@ -1,6 +1,5 @@
 import { getProblemCode } from '../../../api/errors';
 import { getFavouritesQueryOptions } from '../../../api/favourites';
-import { linesQueryOptions } from '../../../api/lines';
 import { queryClient } from '../../../api/queryClient';
 import { regionQueryOptions } from '../../../api/region';
 import {
@@ -62,7 +61,6 @@ async function runSync(): Promise<void> {
       await syncSchedule(target, importedAt);
     }
     await syncDirectory(importedAt);
-    await queryClient.prefetchQuery(linesQueryOptions);
   } finally {
     await removeUnusedContents();
   }
