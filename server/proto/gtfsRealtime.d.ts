@@ -1327,6 +1327,9 @@ export namespace transit_realtime {
         /** VehiclePosition vehicle. */
         vehicle?: (transit_realtime.VehicleDescriptor.$Properties|null);
 
+        /** VehiclePosition occupancyStatus. */
+        occupancyStatus: transit_realtime.VehiclePosition.OccupancyStatus;
+
         /**
          * Encodes the specified VehiclePosition message. Does not implicitly {@link transit_realtime.VehiclePosition.verify|verify} messages.
          * @param message VehiclePosition message or plain object to encode
@@ -1410,6 +1413,9 @@ export namespace transit_realtime {
             /** VehiclePosition vehicle */
             vehicle?: (transit_realtime.VehicleDescriptor.$Properties|null);
 
+            /** VehiclePosition occupancyStatus */
+            occupancyStatus?: (transit_realtime.VehiclePosition.OccupancyStatus|null);
+
             /** Unknown fields preserved while decoding when enabled */
             $unknowns?: Uint8Array[];
         }
@@ -1428,6 +1434,37 @@ export namespace transit_realtime {
 
             /** IN_TRANSIT_TO value */
             IN_TRANSIT_TO = 2
+        }
+
+        /** OccupancyStatus enum. */
+        enum OccupancyStatus {
+
+            /** EMPTY value */
+            EMPTY = 0,
+
+            /** MANY_SEATS_AVAILABLE value */
+            MANY_SEATS_AVAILABLE = 1,
+
+            /** FEW_SEATS_AVAILABLE value */
+            FEW_SEATS_AVAILABLE = 2,
+
+            /** STANDING_ROOM_ONLY value */
+            STANDING_ROOM_ONLY = 3,
+
+            /** CRUSHED_STANDING_ROOM_ONLY value */
+            CRUSHED_STANDING_ROOM_ONLY = 4,
+
+            /** FULL value */
+            FULL = 5,
+
+            /** NOT_ACCEPTING_PASSENGERS value */
+            NOT_ACCEPTING_PASSENGERS = 6,
+
+            /** NO_DATA_AVAILABLE value */
+            NO_DATA_AVAILABLE = 7,
+
+            /** NOT_BOARDABLE value */
+            NOT_BOARDABLE = 8
         }
     }
 

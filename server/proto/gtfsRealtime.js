@@ -348,6 +348,11 @@ const $root = ($protobuf.roots["default"] || ($protobuf.roots["default"] = new $
           "vehicle": {
             "type": "VehicleDescriptor",
             "id": 8
+          },
+          "occupancyStatus": {
+            "type": "OccupancyStatus",
+            "id": 9,
+            "protoName": "occupancy_status"
           }
         },
         "nested": {
@@ -356,6 +361,19 @@ const $root = ($protobuf.roots["default"] || ($protobuf.roots["default"] = new $
               "INCOMING_AT": 0,
               "STOPPED_AT": 1,
               "IN_TRANSIT_TO": 2
+            }
+          },
+          "OccupancyStatus": {
+            "values": {
+              "EMPTY": 0,
+              "MANY_SEATS_AVAILABLE": 1,
+              "FEW_SEATS_AVAILABLE": 2,
+              "STANDING_ROOM_ONLY": 3,
+              "CRUSHED_STANDING_ROOM_ONLY": 4,
+              "FULL": 5,
+              "NOT_ACCEPTING_PASSENGERS": 6,
+              "NO_DATA_AVAILABLE": 7,
+              "NOT_BOARDABLE": 8
             }
           }
         }

@@ -16,6 +16,7 @@ import { createBookingsRouter } from './modules/bookings/routes.js';
 import { createDevicesRouter } from './modules/devices/routes.js';
 import { createFavouritesRouter } from './modules/favourites/routes.js';
 import { createHealthRouter } from './modules/health/routes.js';
+import { createLinesRouter } from './modules/lines/routes.js';
 import { createNotificationsRouter } from './modules/notifications/routes.js';
 import type { ReceiptVerifier } from './modules/orders/receiptVerifier.js';
 import { createOrdersRouter } from './modules/orders/routes.js';
@@ -61,6 +62,7 @@ function createTravelRouters({
   return [
     createPlanRouter({ getPlanService: () => getRuntime().planner }),
     createStopsRouter({ getStopService: () => getRuntime().stops }),
+    createLinesRouter({ getLineService: () => getRuntime().lines }),
     createPlacesRouter({ getGeocoder: () => getRuntime().geocoder }),
     createPoisRouter({
       getPoiService: () => getRuntime().pois,

@@ -6,6 +6,7 @@ import { bookingsPaths } from './modules/bookings/openApi.js';
 import { devicesPaths } from './modules/devices/openApi.js';
 import { favouritesPaths } from './modules/favourites/openApi.js';
 import { healthPaths } from './modules/health/openApi.js';
+import { linesPaths } from './modules/lines/openApi.js';
 import { notificationsPaths } from './modules/notifications/openApi.js';
 import { ordersPaths } from './modules/orders/openApi.js';
 import { placesPaths } from './modules/places/openApi.js';
@@ -30,6 +31,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
       ...planPaths,
       ...placesPaths,
       ...stopsPaths,
+      ...linesPaths,
       ...poisPaths,
       ...alertsPaths,
       ...schedulesPaths,

@@ -2,7 +2,8 @@ import { transit_realtime } from '#gtfs-realtime';
 
 export type FeedEntity = transit_realtime.IFeedEntity;
 
-export const { Alert, TripDescriptor, TripUpdate } = transit_realtime;
+export const { Alert, TripDescriptor, TripUpdate, VehiclePosition } =
+  transit_realtime;
 
 export function toEpochSeconds(instant: Date): number {
   return Math.floor(instant.getTime() / 1000);

@@ -13,6 +13,7 @@ import { carSystem } from './carSystem.js';
 import { encodeFeedMessage, type FeedEntity } from './feedMessage.js';
 import { createGbfsRouter } from './gbfsSystem.js';
 import { buildTripUpdates } from './tripUpdates.js';
+import { buildVehiclePositions } from './vehiclePositions.js';
 
 export const REALTIME_FEED_IDS = ['bus', 'train'] as const;
 export const SIMULATED_FEED_IDS = [
@@ -80,6 +81,13 @@ function createFeedApp(
       ]),
     );
   }
+
+  // The train feed has none, so that its vehicles are estimated.
+  const busTrips = patterns.bus.flatMap(listTrips);
+  app.get(
+    '/bus/vehicle-positions',
+    createProtobufHandler(clock, now => buildVehiclePositions(busTrips, now)),
+  );
 
   app.use('/bikes', createGbfsRouter(bikeSystem, clock));
   app.use('/cars', createGbfsRouter(carSystem, clock));

@@ -22,7 +22,7 @@ it('reports every live feed in GET /health', async () => {
     lastError: null,
     matchRate: 1,
   });
-  expect(feeds.map(feed => feed.state)).toEqual(Array(6).fill('ok'));
+  expect(feeds.map(feed => feed.state)).toEqual(Array(7).fill('ok'));
 });
 
 it('describes the region in GET /region', async () => {
@@ -34,6 +34,15 @@ it('describes the region in GET /region', async () => {
     municipalityCount: 28,
   });
   expect(Object.values(region.modes)).toEqual(Array(7).fill('available'));
+});
+
+it.each([
+  ['bus:1', false],
+  ['train:vions', true],
+])('lists a vehicle of %s with isEstimated %s', async (lineId, isEstimated) => {
+  const { vehicles } = await getBody(`/lines/${lineId}/vehicles`);
+
+  expect(vehicles).toContainEqual(expect.objectContaining({ isEstimated }));
 });
 
 describe('GET /stops/nearby', () => {

@@ -1,5 +1,6 @@
 import type { Dataset } from '../dataset/dataset.js';
 import type { RentalSnapshot } from '../feeds/gbfs/types.js';
+import type { VehiclePositionFeed } from '../feeds/gtfs-realtime/vehiclePositions.js';
 import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
 import type { RealtimeOverlay } from '../routing/transit/realtime/types.js';
 import type {
@@ -9,16 +10,18 @@ import type {
 } from './feedPoller.js';
 import { createRentalFeeds } from './rentalFeeds.js';
 import { createTransitFeeds } from './transitFeeds.js';
+import { createVehiclePollers } from './vehicleFeeds.js';
 
 export interface LiveFeedHealth extends FeedHealth {
   id: string;
-  kind: 'tripUpdates' | 'alerts' | 'gbfs';
+  kind: 'tripUpdates' | 'vehiclePositions' | 'alerts' | 'gbfs';
   matchRate: number | null;
 }
 
 export interface LiveFeeds {
   getOverlay(): RealtimeOverlay;
   isRealtimeUnavailable(feedId: string): boolean;
+  findVehiclePositions(feedId: string): VehiclePositionFeed | null;
   listResolvedAlerts(): ResolvedAlert[];
   isAlertFeedUnavailable(): boolean;
   getRentalSnapshot(): RentalSnapshot;
@@ -57,9 +60,14 @@ export function createLiveFeeds(
     { timetable, flexFeeds },
     dependencies,
   );
+  const vehiclePollers = createVehiclePollers(
+    region.transitFeeds,
+    dependencies,
+  );
   const rentals = createRentalFeeds(region, dependencies);
   const feeds = [
     ...listPolledFeeds('tripUpdates', transit.tripUpdatePollersByFeedId),
+    ...listPolledFeeds('vehiclePositions', vehiclePollers),
     ...listPolledFeeds('alerts', transit.alertPollersByFeedId),
     ...listPolledFeeds('gbfs', rentals.pollersByFeedId),
   ];
@@ -83,6 +91,9 @@ export function createLiveFeeds(
       const poller = transit.tripUpdatePollersByFeedId.get(feedId);
       return poller !== undefined && poller.getState() !== 'ok';
     },
+
+    findVehiclePositions: feedId =>
+      vehiclePollers.get(feedId)?.getLastValue() ?? null,
 
     isAlertFeedUnavailable: () =>
       [...transit.alertPollersByFeedId.values()].some(

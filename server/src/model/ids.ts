@@ -23,3 +23,8 @@ export function toFrequencyTripId(
 ): string {
   return `${tripId}@${startSeconds}`;
 }
+
+/** The inverse of toFrequencyTripId. */
+export function removeFrequencySuffix(frequencyTripId: string): string {
+  return frequencyTripId.slice(0, frequencyTripId.lastIndexOf('@'));
+}

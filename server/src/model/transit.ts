@@ -24,6 +24,8 @@ export interface Stop extends Coordinate {
 
 export interface DepartureTime {
   id: string;
+  tripId: string;
+  serviceDate: string;
   headsign: string;
   scheduledAt: string;
   expectedAt: string | null;
@@ -34,8 +36,6 @@ export interface DepartureTime {
 export interface Departure extends DepartureTime {
   stopId: string;
   lineId: string;
-  tripId: string;
-  serviceDate: string;
   platformCode: string | null;
   isPlatformChanged: boolean;
   headwayMin: number | null;

@@ -43,6 +43,7 @@ const transitFeedSchema = z.strictObject({
   id: idSchema,
   gtfsSource: sourceSchema,
   tripUpdatesUrl: httpUrlSchema.optional(),
+  vehiclePositionsUrl: httpUrlSchema.optional(),
   alertsUrl: httpUrlSchema.optional(),
   requestHeaders: z.array(requestHeaderSchema).optional(),
   /** Overrides route_type for every route of the feed. */

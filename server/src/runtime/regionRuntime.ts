@@ -11,6 +11,7 @@ import { createLiveFeeds, type LiveFeeds } from '../live/liveFeeds.js';
 import { createAlertService, type AlertService } from './alertService.js';
 import { applyClosures } from '../routing/transit/alerts/applyClosures.js';
 import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
+import { createLineService, type LineService } from './lineService.js';
 import { createPoiService, type PoiService } from './poiService.js';
 import type { Line } from '../model/transit.js';
 import { createStopService, type StopService } from './stopService.js';
@@ -40,6 +41,7 @@ export interface RegionRuntime extends Pick<
   geocoder: Geocoder;
   stops: StopService;
   schedules: ScheduleService;
+  lines: LineService;
   pois: PoiService;
   alerts: AlertService;
   planner: PlannerPool;
@@ -74,6 +76,7 @@ async function createRuntime(
   const { region, timetable, carpoolStops, staticPois } = dataset;
   const territory = createTerritory(dataset.territoryData);
   const geocoder = createGeocoder(dataset.placeIndex, territory);
+  const linesById = indexLines(dataset);
   const liveFeeds = createLiveFeeds(dataset, dependencies);
   const { isRealtimeUnavailable, listResolvedAlerts } = liveFeeds;
 
@@ -109,12 +112,20 @@ async function createRuntime(
     id,
     importedAt,
     dataset,
-    linesById: indexLines(dataset),
+    linesById,
     liveFeeds,
     geocoder,
     planner,
     stops,
     schedules: createScheduleService(timetable, region.timeZone, stops),
+    lines: createLineService({
+      timetable,
+      linesById,
+      clock,
+      getOverlay,
+      findVehiclePositions: liveFeeds.findVehiclePositions,
+      isRealtimeUnavailable,
+    }),
     pois: createPoiService({
       staticPois,
       importedAt,

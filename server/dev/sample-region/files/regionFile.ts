@@ -57,6 +57,7 @@ export function buildRegion(feedBaseUrl: string): Region {
         id: 'bus',
         gtfsSource: 'bus',
         tripUpdatesUrl: `${feedBaseUrl}/bus/trip-updates`,
+        vehiclePositionsUrl: `${feedBaseUrl}/bus/vehicle-positions`,
         alertsUrl: `${feedBaseUrl}/bus/alerts`,
         fare: { productId: 'single' },
       },

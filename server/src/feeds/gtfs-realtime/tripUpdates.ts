@@ -36,13 +36,17 @@ interface TripCopy {
   startSeconds: number;
 }
 
-export interface TripUpdate {
+/** How a trip update or a vehicle position names its trip. */
+export interface TripReference {
   tripId: string;
   routeId: string;
   directionId: number | null;
   /** From the start of the service day. */
   startSeconds: number | null;
   serviceDay: number | null;
+}
+
+export interface TripUpdate extends TripReference {
   relationship:
     | 'scheduled'
     | 'added'
@@ -117,17 +121,24 @@ function parseTripCopy(
     : null;
 }
 
-function parseTripUpdate(update: transit_realtime.ITripUpdate): TripUpdate {
-  const { trip } = update;
-  const relationship =
-    TRIP_RELATIONSHIPS.get(trip.scheduleRelationship) ?? 'unsupported';
-
+export function parseTripReference(
+  trip: transit_realtime.ITripDescriptor,
+): TripReference {
   return {
     tripId: trip.tripId ?? '',
     routeId: trip.routeId ?? '',
     directionId: getOptionalNumber(trip, 'directionId'),
     startSeconds: parseGtfsTime(trip.startTime ?? ''),
     serviceDay: parseStartDate(trip.startDate ?? ''),
+  };
+}
+
+function parseTripUpdate(update: transit_realtime.ITripUpdate): TripUpdate {
+  const { trip } = update;
+  const relationship =
+    TRIP_RELATIONSHIPS.get(trip.scheduleRelationship) ?? 'unsupported';
+
+  return Object.assign(parseTripReference(trip), {
     relationship,
     copy:
       relationship === 'duplicated'
@@ -135,7 +146,7 @@ function parseTripUpdate(update: transit_realtime.ITripUpdate): TripUpdate {
         : null,
     delaySeconds: getOptionalNumber(update, 'delay'),
     stopTimeUpdates: (update.stopTimeUpdate ?? []).map(parseStopTimeUpdate),
-  };
+  });
 }
 
 export function parseTripUpdates(bytes: Uint8Array): TripUpdateFeed {

@@ -4,7 +4,7 @@ import { instantSchema } from '../../http/schemas.js';
 
 const liveFeedHealthSchema = z.object({
   id: z.string(),
-  kind: z.enum(['tripUpdates', 'alerts', 'gbfs']),
+  kind: z.enum(['tripUpdates', 'vehiclePositions', 'alerts', 'gbfs']),
   state: z.enum(['pending', 'ok', 'stale', 'failing']),
   ageSeconds: z.int().nullable(),
   lastError: z.string().nullable(),

@@ -59,6 +59,8 @@ const departureTimeShape = {
   id: z
     .string()
     .meta({ description: 'Unique for each trip, service date and visit.' }),
+  tripId: z.string(),
+  serviceDate: z.string().meta({ format: 'date' }),
   headsign: z.string(),
   scheduledAt: instantSchema,
   expectedAt: instantSchema.nullable(),
@@ -71,8 +73,6 @@ const departureSchema = z
     ...departureTimeShape,
     stopId: z.string(),
     lineId: z.string(),
-    tripId: z.string(),
-    serviceDate: z.string().meta({ format: 'date' }),
     platformCode: z.string().nullable(),
     isPlatformChanged: platformChangeSchema,
     headwayMin: z.int().nullable().meta({

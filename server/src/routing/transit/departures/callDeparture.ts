@@ -10,12 +10,21 @@ export function createDepartureTime(
   run: Run,
 ): Pick<
   Departure,
-  'id' | 'headsign' | 'scheduledAt' | 'expectedAt' | 'realtime' | 'cancelled'
+  | 'id'
+  | 'tripId'
+  | 'serviceDate'
+  | 'headsign'
+  | 'scheduledAt'
+  | 'expectedAt'
+  | 'realtime'
+  | 'cancelled'
 > {
   const hasPrediction = run.hasPrediction(position);
 
   return {
     id: `${run.trip.id}/${run.serviceDay}/${position}`,
+    tripId: run.trip.id,
+    serviceDate: formatDay(run.serviceDay),
     headsign,
     scheduledAt: formatInstant(run.getScheduledDeparture(position)),
     expectedAt: hasPrediction
@@ -45,8 +54,8 @@ export function createDeparture(
     cancelled: time.cancelled,
     stopId: stop.id,
     lineId: call.lineId,
-    tripId: run.trip.id,
-    serviceDate: formatDay(run.serviceDay),
+    tripId: time.tripId,
+    serviceDate: time.serviceDate,
     platformCode: stop.platformCode,
     isPlatformChanged: run.isPlatformChanged(call.position),
     headwayMin: headway && toHeadwayMinutes(headway.seconds),

@@ -1,12 +1,14 @@
 import { listLineIds } from '../../../feeds/gtfs/routeTypes.js';
 import { groupBy } from '../../../utils/collections.js';
 import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
-import type { TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
+import type { TripReference, TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
 import { listEquivalentTrips } from '../timetable/duplicateTrips.js';
 import { toFrequencyTripId, toScopedId } from '../../../model/ids.js';
 import { hasTripHash } from '../timetable/outsideTrips.js';
 import { Run } from '../timetable/run.js';
 import type { TransitData } from './types.js';
+
+type MatchInput = TripReference & Pick<TripUpdate, 'stopTimeUpdates'>;
 
 /** 0 while the run is scheduled to be under way. */
 function getSecondsFromRun(run: Run, instantSeconds: number): number {
@@ -22,7 +24,7 @@ function getSecondsFromRun(run: Run, instantSeconds: number): number {
 
 function findFirstPredictedTime({
   stopTimeUpdates,
-}: TripUpdate): number | null {
+}: MatchInput): number | null {
   for (const { arrival, departure } of stopTimeUpdates) {
     const timeSeconds = departure.timeSeconds ?? arrival.timeSeconds;
     if (timeSeconds !== null) {
@@ -37,7 +39,7 @@ export function createTripMatcher(
   data: TransitData,
   feedId: string,
   nowSeconds: number,
-): (update: TripUpdate) => Run | null {
+): (update: MatchInput) => Run | null {
   const { patterns, routes, trips, outsideTripHashes } = data.timetable;
   const patternsByLineId = groupBy(
     patterns,
@@ -49,7 +51,7 @@ export function createTripMatcher(
     routeId,
     directionId,
     startSeconds,
-  }: TripUpdate): number[] {
+  }: TripReference): number[] {
     const id = toScopedId(feedId, tripId);
     const tripIndexes = [id, toFrequencyTripId(id, startSeconds ?? -1)].flatMap(
       candidateId => listEquivalentTrips(data.timetable, candidateId),

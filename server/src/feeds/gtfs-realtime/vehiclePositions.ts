@@ -1,0 +1,75 @@
+// Ids are source ids. Instants are epoch seconds.
+import { transit_realtime } from '#gtfs-realtime';
+import type { Coordinate } from '../../geometry/coordinate.js';
+import type { Occupancy } from '../../model/line.js';
+import {
+  decodeFeedMessage,
+  getOptionalNumber,
+  parseEpochSeconds,
+} from './feedMessage.js';
+import { parseTripReference, type TripReference } from './tripUpdates.js';
+
+const { OccupancyStatus, VehicleStopStatus } = transit_realtime.VehiclePosition;
+
+export const MAX_POSITION_AGE_SECONDS = 120;
+
+export interface VehiclePosition extends Coordinate {
+  vehicleId: string;
+  trip: TripReference;
+  /** The call at which the vehicle stands, or that it approaches. */
+  stopSequence: number | null;
+  isStopped: boolean;
+  occupancy: Occupancy | null;
+  timestampSeconds: number;
+}
+
+export interface VehiclePositionFeed {
+  timestampSeconds: number;
+  positions: VehiclePosition[];
+}
+
+const OCCUPANCIES = new Map<number | null, Occupancy>([
+  [OccupancyStatus.EMPTY, 'manySeats'],
+  [OccupancyStatus.MANY_SEATS_AVAILABLE, 'manySeats'],
+  [OccupancyStatus.FEW_SEATS_AVAILABLE, 'fewSeats'],
+  [OccupancyStatus.STANDING_ROOM_ONLY, 'standingOnly'],
+  [OccupancyStatus.CRUSHED_STANDING_ROOM_ONLY, 'full'],
+  [OccupancyStatus.FULL, 'full'],
+]);
+
+/** Null without a fix, which some producers write as 0, 0. */
+function parseCoordinate({
+  latitude: lat,
+  longitude: lon,
+}: transit_realtime.IPosition): Coordinate | null {
+  const isInRange = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  return isInRange && (lat !== 0 || lon !== 0) ? { lat, lon } : null;
+}
+
+/** Leaves out vehicles without a trip or a fix. A missing timestamp is the header's, else `nowSeconds`. */
+export function parseVehiclePositions(
+  bytes: Uint8Array,
+  nowSeconds: number,
+): VehiclePositionFeed {
+  const message = decodeFeedMessage(bytes, entity => entity);
+  const timestampSeconds = message.timestampSeconds ?? nowSeconds;
+
+  const positions = message.items.flatMap(({ id, vehicle }) => {
+    const coordinate = vehicle?.position && parseCoordinate(vehicle.position);
+    if (!coordinate || !vehicle.trip) {
+      return [];
+    }
+    return {
+      ...coordinate,
+      vehicleId: vehicle.vehicle?.id || id,
+      trip: parseTripReference(vehicle.trip),
+      stopSequence: getOptionalNumber(vehicle, 'currentStopSequence'),
+      isStopped: vehicle.currentStatus === VehicleStopStatus.STOPPED_AT,
+      occupancy:
+        OCCUPANCIES.get(getOptionalNumber(vehicle, 'occupancyStatus')) ?? null,
+      timestampSeconds:
+        parseEpochSeconds(vehicle.timestamp) ?? timestampSeconds,
+    };
+  });
+  return { timestampSeconds, positions };
+}
