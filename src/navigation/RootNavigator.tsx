@@ -11,6 +11,7 @@ import {
 import { AlertDetailScreen, AlertsScreen } from '../features/alerts';
 import { BikeBookingScreen } from '../features/bikes';
 import { GuidanceScreen } from '../features/guidance';
+import { LineScreen } from '../features/lines';
 import { OnboardingScreen } from '../features/onboarding';
 import { AddFavouritePlaceScreen } from '../features/places';
 import { ItineraryDetailScreen } from '../features/planner';
@@ -62,6 +63,7 @@ export function RootNavigator({
               name="StopTimetable"
               component={StopTimetableScreen}
             />
+            <Stack.Screen name="Line" component={LineScreen} />
             <Stack.Screen name="BikeBooking" component={BikeBookingScreen} />
             <Stack.Screen
               name="ExpiredTickets"

@@ -4,8 +4,16 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Endpoint } from './geometry';
+import type { Coordinate, Endpoint } from './geometry';
 import type { OpenedTrip } from './trip';
+
+/** A trip, and the departure of it that the user chose. */
+export interface SelectedTrip {
+  id: string;
+  serviceDate: string;
+  stop: Coordinate;
+  scheduledAtMs: number;
+}
 
 export type PlanStackParamList = {
   /** Each given endpoint replaces that field of the form; the search runs once both are set. */
@@ -29,7 +37,8 @@ export type RootStackParamList = {
   ItineraryDetail: OpenedTrip;
   /** Shows the trip of `useGuidedTripStore`. */
   Guidance: undefined;
-  StopTimetable: { stopId: string; lineId?: string };
+  Line: { lineId: string; trip?: SelectedTrip };
+  StopTimetable: { stopId: string; lineId?: string; headsign?: string };
   /** Without stationId the screen shows the current booking. */
   BikeBooking: { stationId?: string } | undefined;
   BuyTickets: { productId?: string; quantity?: number } | undefined;

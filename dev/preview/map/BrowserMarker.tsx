@@ -2,6 +2,7 @@ import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import type { MapMarker } from '../../../src/services';
+import { useMarkerCoordinate } from '../../../src/services/useMarkerCoordinate';
 
 interface BrowserMarkerProps extends MapMarker {
   map: MapLibreMap;
@@ -10,21 +11,35 @@ interface BrowserMarkerProps extends MapMarker {
 
 export function BrowserMarker({
   map,
-  coordinate: { lat, lon },
   content,
   zIndex,
   onPress,
+  ...placement
 }: BrowserMarkerProps): ReactElement {
-  const [element] = useState(() => document.createElement('div'));
+  const [marker] = useState(
+    () =>
+      new Marker({
+        element: document.createElement('div'),
+        subpixelPositioning: true,
+      }),
+  );
+  const { lat, lon } = useMarkerCoordinate(placement);
 
   useEffect(() => {
-    const marker = new Marker({ element }).setLngLat([lon, lat]).addTo(map);
-    element.style.zIndex = String(zIndex);
+    marker.setLngLat([lon, lat]);
+    marker.getElement().style.zIndex = String(zIndex);
+  }, [lat, lon, marker, zIndex]);
+
+  useEffect(() => {
+    marker.addTo(map);
 
     return () => {
       marker.remove();
     };
-  }, [element, lat, lon, map, zIndex]);
+  }, [map, marker]);
 
-  return createPortal(<div onClick={onPress}>{content}</div>, element);
+  return createPortal(
+    <div onClick={onPress}>{content}</div>,
+    marker.getElement(),
+  );
 }

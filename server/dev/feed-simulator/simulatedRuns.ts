@@ -1,6 +1,10 @@
 import { createHash } from 'node:crypto';
 import type { DateTime } from 'luxon';
-import { formatGtfsDate, toLocalTime, WEEKDAYS_BY_SERVICE } from '../sample-region/transit/calendar.js';
+import {
+  formatGtfsDate,
+  toLocalTime,
+  WEEKDAYS_BY_SERVICE,
+} from '../sample-region/transit/calendar.js';
 import type { Trip } from '../sample-region/transit/trips.js';
 
 const PREDICTION_HORIZON_MIN = 90;
@@ -39,34 +43,49 @@ function getTripOutcome(runId: string): TripOutcome {
   ];
 }
 
-function listDateRuns(trips: Trip[], serviceDate: DateTime, now: DateTime): SimulatedRun[] {
+function listDateRuns(
+  trips: Trip[],
+  serviceDate: DateTime,
+  now: DateTime,
+): SimulatedRun[] {
   const startDate = formatGtfsDate(serviceDate);
   // GTFS times are offsets from noon minus 12 h on serviceDate.
-  const serviceStart = serviceDate.startOf('day').set({ hour: 12 }).minus({ hours: 12 });
+  const serviceStart = serviceDate
+    .startOf('day')
+    .set({ hour: 12 })
+    .minus({ hours: 12 });
   const nowMin = now.diff(serviceStart).as('minutes');
 
-  return trips.filter(({ serviceId, startMin, pattern: { stops } }) => {
-    const endMin = startMin + stops[stops.length - 1].offsetMin;
-    return (
-      WEEKDAYS_BY_SERVICE[serviceId].includes(serviceDate.weekday) &&
-      nowMin >= startMin - PREDICTION_HORIZON_MIN &&
-      nowMin <= endMin + RETENTION_MIN
-    );
-  }).map(trip => {
-    const id = `${trip.id}-${startDate}`;
-    return {
-      id,
-      trip,
-      descriptor: { tripId: trip.id, routeId: trip.pattern.line.id, startDate },
-      outcome: getTripOutcome(id),
-      elapsedMin: nowMin - trip.startMin,
-    };
-  });
+  return trips
+    .filter(({ serviceId, startMin, pattern: { stops } }) => {
+      const endMin = startMin + stops[stops.length - 1].offsetMin;
+      return (
+        WEEKDAYS_BY_SERVICE[serviceId].includes(serviceDate.weekday) &&
+        nowMin >= startMin - PREDICTION_HORIZON_MIN &&
+        nowMin <= endMin + RETENTION_MIN
+      );
+    })
+    .map(trip => {
+      const id = `${trip.id}-${startDate}`;
+      return {
+        id,
+        trip,
+        descriptor: {
+          tripId: trip.id,
+          routeId: trip.pattern.line.id,
+          startDate,
+        },
+        outcome: getTripOutcome(id),
+        elapsedMin: nowMin - trip.startMin,
+      };
+    });
 }
 
 /** The runs that are under way, start soon or have just ended. */
 export function listCurrentRuns(trips: Trip[], now: Date): SimulatedRun[] {
   const localNow = toLocalTime(now);
 
-  return [localNow.minus({ days: 1 }), localNow].flatMap(serviceDate => listDateRuns(trips, serviceDate, localNow));
+  return [localNow.minus({ days: 1 }), localNow].flatMap(serviceDate =>
+    listDateRuns(trips, serviceDate, localNow),
+  );
 }

@@ -9,7 +9,7 @@ import { createSignedInUser } from '../../test/signedInUser.js';
 import { createTestServer } from '../../test/testServer.js';
 
 const PUBLIC_PATH_PATTERN =
-  /^\/(health|region|plan|itineraries|places|stops|pois|alerts|schedules|products|payment-notifications|ticket-keys|auth\/(code|verify)|account\/deletion-status)/;
+  /^\/(health|region|plan|itineraries|places|stops|lines|trips|pois|alerts|schedules|products|payment-notifications|ticket-keys|auth\/(code|verify)|account\/deletion-status)/;
 
 const server = await createTestServer();
 const { client } = server;
@@ -63,6 +63,8 @@ async function createPopulatedUser() {
     ]),
     places: ['thermes', '12 av du lac'],
     stops: ['bus:thermes', 'train:aix-les-bains'],
+    lines: ['bus:1', 'train:albens', 'carpool:C1'],
+    trips: ['bus:1-0-daily-480', '2027-01-12'],
     pois: ['bikes:hotel-de-ville', 'cars:rue-du-casino-1'],
     alerts: ['bus:line-2-roadworks', 'bus:2'],
     schedules: ['bus:thermes', 'bus:2'],

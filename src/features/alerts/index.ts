@@ -1,6 +1,9 @@
 export { AlertBanner } from './components/AlertBanner';
 export { AlertSummaryCard } from './components/AlertSummaryCard';
-export { StopAlertBanner } from './components/StopAlertBanner';
+export {
+  LineAlertBanner,
+  StopAlertBanner,
+} from './components/CurrentAlertBanner';
 export { useAlertNotifications } from './hooks/useAlertNotifications';
 export { useFavouriteAlerts } from './hooks/useFavouriteAlerts';
 export { AlertDetailScreen } from './screens/AlertDetailScreen';

@@ -20,6 +20,7 @@ export {
 export {
   DEPARTURE_POLL_INTERVAL_MS,
   getDepartureTiming,
+  type DepartureTiming,
 } from './utils/departureRules';
 export { formatLineName } from './utils/lineNames';
 export { buildStopLabel } from './utils/stopLabels';

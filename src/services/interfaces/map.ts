@@ -24,6 +24,8 @@ export interface MapMarker {
   coordinate: Coordinate;
   /** Centred on the coordinate. Later markers are drawn above earlier ones. */
   content: ReactElement;
+  /** The time that the marker takes to reach a new coordinate. By default it jumps. */
+  transitionMs?: number;
   onPress?: () => void;
 }
 

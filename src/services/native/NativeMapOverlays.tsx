@@ -3,7 +3,8 @@ import { PixelRatio, Platform, View } from 'react-native';
 import { Circle, Marker, Polyline, type LatLng } from 'react-native-maps';
 import { useTheme } from '../../theme';
 import type { Coordinate } from '../../types/geometry';
-import type { MapViewProps } from '../interfaces';
+import type { MapMarker, MapViewProps } from '../interfaces';
+import { useMarkerCoordinate } from '../useMarkerCoordinate';
 
 // Alpha bytes appended to a #RRGGBB colour.
 const CIRCLE_FILL_ALPHA = '12';
@@ -18,7 +19,7 @@ export function NativeMapOverlays({
   polylines,
   markers,
 }: Pick<MapViewProps, 'circle' | 'polylines' | 'markers'>): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
 
   return (
     <>
@@ -41,22 +42,35 @@ export function NativeMapOverlays({
           zIndex={index}
         />
       ))}
-      {markers?.map(({ id, coordinate, content, onPress }, index) => (
-        <Marker
-          key={id}
-          stopPropagation
-          anchor={{ x: 0.5, y: 0.5 }}
-          coordinate={toLatLng(coordinate)}
-          onPress={() => onPress?.()}
-          zIndex={index}
-        >
-          {/* Android redraws a marker when its view is replaced or resized, not when its colours change. */}
-          <View key={isDark ? 'dark' : 'light'} collapsable={false}>
-            {content}
-          </View>
-        </Marker>
+      {markers?.map((marker, index) => (
+        <NativeMarker key={marker.id} {...marker} zIndex={index} />
       ))}
     </>
+  );
+}
+
+function NativeMarker({
+  content,
+  onPress,
+  zIndex,
+  ...marker
+}: MapMarker & { zIndex: number }): ReactElement {
+  const { isDark } = useTheme();
+  const coordinate = useMarkerCoordinate(marker);
+
+  return (
+    <Marker
+      stopPropagation
+      anchor={{ x: 0.5, y: 0.5 }}
+      coordinate={toLatLng(coordinate)}
+      onPress={() => onPress?.()}
+      zIndex={zIndex}
+    >
+      {/* Android redraws a marker when its view is replaced or resized, not when its colours change. */}
+      <View key={isDark ? 'dark' : 'light'} collapsable={false}>
+        {content}
+      </View>
+    </Marker>
   );
 }
 

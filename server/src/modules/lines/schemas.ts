@@ -1,7 +1,13 @@
 import * as z from 'zod';
 import { feedScopedIdSchema } from '../../model/ids.js';
 import { instantParameter, instantSchema } from '../../http/schemas.js';
-import { OCCUPANCIES, type LineDetail, type LineList, type TripDetail, type VehicleList } from '../../model/line.js';
+import {
+  OCCUPANCIES,
+  type LineDetail,
+  type LineList,
+  type TripDetail,
+  type VehicleList,
+} from '../../model/line.js';
 import { lineSchema } from '../stops/schemas.js';
 
 const geometrySchema = z.string().meta({ description: 'An encoded polyline.' });

@@ -39,7 +39,10 @@ export function getDepartureTiming(
     expectedAt,
     realtime,
     cancelled,
-  }: Schemas['TimetableDeparture'],
+  }: Pick<
+    Schemas['TimetableDeparture'],
+    'scheduledAt' | 'expectedAt' | 'realtime' | 'cancelled'
+  >,
   updatedAtMs: number,
   now: Date,
 ): DepartureTiming {

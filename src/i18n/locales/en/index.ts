@@ -4,6 +4,7 @@ import bikes from './bikes.json';
 import common from './common.json';
 import favourites from './favourites.json';
 import guidance from './guidance.json';
+import lines from './lines.json';
 import nearby from './nearby.json';
 import onboarding from './onboarding.json';
 import places from './places.json';
@@ -19,6 +20,7 @@ export const en = {
   common,
   favourites,
   guidance,
+  lines,
   nearby,
   onboarding,
   places,

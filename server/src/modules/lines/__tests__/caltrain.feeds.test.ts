@@ -14,7 +14,10 @@ const gtfs = await readGtfsFeed(getFeedDataPath('caltrain/gtfs.zip'));
 const timetable = compileTimetable([{ id: 'feed', gtfs }], {
   isInServiceArea: () => true,
 });
-const capture = parseVehiclePositions(await readCapture('vehicle-positions'), 0);
+const capture = parseVehiclePositions(
+  await readCapture('vehicle-positions'),
+  0,
+);
 const { overlay } = buildRealtimeOverlay(
   timetable,
   new Map([['feed', parseTripUpdates(await readCapture('trip-updates'))]]),
@@ -30,7 +33,9 @@ function listAllVehicles(feed) {
 }
 
 it('matches the 14 trains of the capture', () => {
-  expect(listAllVehicles(capture).map(vehicle => vehicle.isEstimated)).toEqual(Array(14).fill(false));
+  expect(listAllVehicles(capture).map(vehicle => vehicle.isEstimated)).toEqual(
+    Array(14).fill(false),
+  );
 });
 
 it.each([
@@ -38,6 +43,10 @@ it.each([
   ['predictions alone', null],
 ])('finds the next station of train 124 from %s', (_source, feed) => {
   expect(listAllVehicles(feed)).toContainEqual(
-    expect.objectContaining({ tripId: 'feed:124', stopId: 'feed:santa_clara', isEstimated: feed === null }),
+    expect.objectContaining({
+      tripId: 'feed:124',
+      stopId: 'feed:santa_clara',
+      isEstimated: feed === null,
+    }),
   );
 });

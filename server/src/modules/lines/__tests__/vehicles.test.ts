@@ -22,21 +22,25 @@ describe('a reported position', () => {
       occupancyStatus: 'FEW_SEATS_AVAILABLE',
     });
 
-    expect(listVehicles({ now: '08:15', positions: [position] })).toMatchObject([
-      {
-        tripId: 't:L1-1',
-        serviceDate: '2027-03-01',
-        lat: 45.715,
-        isEstimated: false,
-        occupancy: 'fewSeats',
-        stopId: 't:C',
-        isAtStop: false,
-      },
-    ]);
+    expect(listVehicles({ now: '08:15', positions: [position] })).toMatchObject(
+      [
+        {
+          tripId: 't:L1-1',
+          serviceDate: '2027-03-01',
+          lat: 45.715,
+          isEstimated: false,
+          occupancy: 'fewSeats',
+          stopId: 't:C',
+          isAtStop: false,
+        },
+      ],
+    );
   });
 
   it('has no occupancy when the feed gives none', () => {
-    const [vehicle] = listVehicles({ positions: [buildPosition('L1-1', 45.7)] });
+    const [vehicle] = listVehicles({
+      positions: [buildPosition('L1-1', 45.7)],
+    });
 
     expect(vehicle.occupancy).toBeNull();
   });
@@ -47,9 +51,9 @@ describe('a reported position', () => {
       currentStatus: 'STOPPED_AT',
     });
 
-    expect(listVehicles({ now: '08:10', positions: [position] })).toMatchObject([
-      { stopId: 't:B', isAtStop: true },
-    ]);
+    expect(listVehicles({ now: '08:10', positions: [position] })).toMatchObject(
+      [{ stopId: 't:B', isAtStop: true }],
+    );
   });
 
   it.each([
@@ -154,9 +158,9 @@ describe('an estimate', () => {
       stopTimeUpdate: [{ stopSequence: 3, arrival: { delay: 600 } }],
     };
 
-    expect(listVehicles({ now: '08:25', tripUpdates: [update] })).toMatchObject([
-      { lat: 45.715 },
-    ]);
+    expect(listVehicles({ now: '08:25', tripUpdates: [update] })).toMatchObject(
+      [{ lat: 45.715 }],
+    );
   });
 
   it.each(['08:04', '08:26'])('does not exist at %s, outside the run', now => {

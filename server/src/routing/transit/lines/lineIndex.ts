@@ -50,7 +50,7 @@ export class LineIndex {
     const { timetable } = this;
     const data = { timetable, overlay: EMPTY_OVERLAY };
 
-    return getOrCreate(
+    return getOrCreate<string, Branch[]>(
       this.branchesByRouteAndDay,
       `${routeIndex} ${serviceDay}`,
       () =>

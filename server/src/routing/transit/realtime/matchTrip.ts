@@ -1,7 +1,10 @@
 import { listLineIds } from '../../../feeds/gtfs/routeTypes.js';
 import { groupBy } from '../../../utils/collections.js';
 import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
-import type { TripReference, TripUpdate } from '../../../feeds/gtfs-realtime/tripUpdates.js';
+import type {
+  TripReference,
+  TripUpdate,
+} from '../../../feeds/gtfs-realtime/tripUpdates.js';
 import { listEquivalentTrips } from '../timetable/duplicateTrips.js';
 import { toFrequencyTripId, toScopedId } from '../../../model/ids.js';
 import { hasTripHash } from '../timetable/outsideTrips.js';

@@ -6,22 +6,45 @@ import { ModalSheet } from '../../../components/modals';
 import { MINUTE_MS } from '../../../constants/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useAlertsQuery } from '../hooks/useAlertsQuery';
-import { groupAlerts, listStopAlerts } from '../utils/alertRules';
+import {
+  filterAlertsByLines,
+  groupAlerts,
+  listStopAlerts,
+} from '../utils/alertRules';
 import { AlertBanner } from './AlertBanner';
 import { AlertCard } from './AlertCard';
 
-/** The current alerts on `stop` and its lines. A press opens the only one, or lists several in a sheet. */
+/** The current alerts on `stop` and its lines. */
 export function StopAlertBanner({
   stop,
 }: {
   stop: Schemas['Stop'];
+}): ReactElement {
+  return (
+    <CurrentAlertBanner selectAlerts={alerts => listStopAlerts(alerts, stop)} />
+  );
+}
+
+export function LineAlertBanner({ lineId }: { lineId: string }): ReactElement {
+  return (
+    <CurrentAlertBanner
+      selectAlerts={alerts => filterAlertsByLines(alerts, [lineId])}
+    />
+  );
+}
+
+/** A press opens the only alert, or lists several in a sheet. */
+function CurrentAlertBanner({
+  selectAlerts,
+}: {
+  selectAlerts: (alerts: Schemas['Alert'][]) => Schemas['Alert'][];
 }): ReactElement {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const now = useCurrentTime(MINUTE_MS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const networkAlerts = useAlertsQuery().data?.alerts ?? [];
-  const alerts = groupAlerts(listStopAlerts(networkAlerts, stop), now).current;
+  const alerts = groupAlerts(selectAlerts(networkAlerts), now).current;
 
   function openAlert(alertId: string): void {
     setIsSheetOpen(false);
