@@ -11,7 +11,14 @@ import {
   validateSingleTicket,
 } from './support/tickets';
 
-const ANONYMOUS_RESOURCES = ['itineraries', 'places', 'plan', 'pois', 'stops'];
+const ANONYMOUS_RESOURCES = [
+  'itineraries',
+  'places',
+  'plan',
+  'pois',
+  'schedules',
+  'stops',
+];
 const SAVED_PLACE = {
   kind: 'place',
   label: 'Dental clinic',

@@ -1,6 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   MapScreen,
@@ -16,16 +16,15 @@ import {
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { useTheme } from '../../../theme';
 import { StaleDataBanner } from '../../stops';
 import { ItineraryHeader } from '../components/detail/ItineraryHeader';
-import { buildItineraryMap } from '../components/detail/itineraryMap';
 import {
   TicketActions,
   UncoveredLegsNote,
   type TicketActionsProps,
 } from '../components/detail/TicketActions';
 import { Timeline, type TimelineProps } from '../components/detail/Timeline';
+import { useItineraryMap } from '../components/detail/useItineraryMap';
 import { ItineraryFacts } from '../components/ItineraryFacts';
 import type { TripTime } from '../types';
 import { COUNTDOWN_INTERVAL_MS } from '../utils/departureText';
@@ -65,13 +64,9 @@ export function ItineraryDetailView({
   ...timelineProps
 }: ItineraryDetailViewProps): ReactElement {
   const { t } = useTranslation('planner');
-  const theme = useTheme();
   const isLargeText = useIsLargeText();
   const { itinerary } = timelineProps;
-  const map = useMemo(
-    () => buildItineraryMap(itinerary.legs, theme),
-    [itinerary.legs, theme],
-  );
+  const { map, locateButton } = useItineraryMap(itinerary.legs);
   const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const tripState = { now, time, refreshError };
   const warning = findItineraryWarning(itinerary, tripState);
@@ -106,6 +101,7 @@ export function ItineraryDetailView({
   return (
     <MapScreen
       map={map}
+      mapAction={locateButton}
       sheetHeightRatio={SHEET_HEIGHT_RATIO}
       topBar={
         <MapTopBar onBack={onBack}>

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ScheduleTarget } from '../../../api/schedules';
 import type { Schemas } from '../../../api/types';
+import { useSessionStore } from '../../../store/session';
+import { removeContentsExcept } from './contentStorage';
 
 const MAX_RECENT_STOP_COUNT = 10;
 
@@ -37,6 +39,22 @@ export const useScheduleIndex = create<ScheduleIndex>()(
     { name: 'scheduleIndex', storage: createJSONStorage(() => AsyncStorage) },
   ),
 );
+
+// The stored stops and lines reveal where their user travels.
+useSessionStore.subscribe(({ userId }, previousSession) => {
+  if (previousSession.userId !== null && userId !== previousSession.userId) {
+    useScheduleIndex.setState({ schedules: [], recentStopIds: [] });
+    Promise.allSettled([removeUnusedContents()]);
+  }
+});
+
+export function removeUnusedContents(): Promise<void> {
+  const { directory, schedules } = useScheduleIndex.getState();
+
+  return removeContentsExcept(
+    [directory, ...schedules].map(entry => entry?.version),
+  );
+}
 
 export function isSameTarget(
   first: ScheduleTarget,

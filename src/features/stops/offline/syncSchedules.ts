@@ -11,13 +11,10 @@ import type { Schemas } from '../../../api/types';
 import { getCurrentTimeMs } from '../../../store/clock';
 import { useSessionStore } from '../../../store/session';
 import { toServiceDate } from '../utils/serviceDate';
-import {
-  listContentVersions,
-  removeContentsExcept,
-  writeContent,
-} from './contentStorage';
+import { listContentVersions, writeContent } from './contentStorage';
 import {
   isSameTarget,
+  removeUnusedContents,
   useScheduleIndex,
   type IndexEntry,
   type ScheduleEntry,
@@ -26,14 +23,6 @@ import {
 const REMOVED_TARGET_CODES = ['stop_not_found', 'line_not_found'];
 
 let queueTail: Promise<unknown> = Promise.resolve();
-
-// The stored stops and lines reveal where their user travels.
-useSessionStore.subscribe(({ userId }, previousSession) => {
-  if (previousSession.userId !== null && userId !== previousSession.userId) {
-    useScheduleIndex.setState({ schedules: [], recentStopIds: [] });
-    Promise.allSettled([removeUnusedContents()]);
-  }
-});
 
 /**
  * Brings the offline store up to date, one request at a time and without the token. It asks for
@@ -186,12 +175,4 @@ function keepSchedules(isKept: (entry: ScheduleEntry) => boolean): void {
   if (!schedules.every(isKept)) {
     useScheduleIndex.setState({ schedules: schedules.filter(isKept) });
   }
-}
-
-function removeUnusedContents(): Promise<void> {
-  const { directory, schedules } = useScheduleIndex.getState();
-
-  return removeContentsExcept(
-    [directory, ...schedules].map(entry => entry?.version),
-  );
 }

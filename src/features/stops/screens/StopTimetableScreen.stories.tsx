@@ -12,7 +12,7 @@ import {
   timetableFixture,
 } from '../../../../dev/fixtures/timetable';
 import { ApiError } from '../../../api/errors';
-import { MINUTE_MS } from '../../../constants/time';
+import { DAY_MS, MINUTE_MS } from '../../../constants/time';
 import { resolveSelection } from '../utils/timetable';
 import { StopTimetableScreenView } from './StopTimetableScreen.view';
 
@@ -169,6 +169,17 @@ export const Offline: Story = {
     timetable: {
       ...timetable,
       updatedAtMs: FIXTURE_NOW.getTime() - 40 * MINUTE_MS,
+    },
+  },
+};
+
+export const StoredSchedule: Story = {
+  args: {
+    error: new ApiError('offline'),
+    timetable: {
+      ...timetable,
+      updatedAtMs: FIXTURE_NOW.getTime() - 3 * DAY_MS,
+      isStored: true,
     },
   },
 };

@@ -5,6 +5,7 @@ import {
   mockNearbyApi,
   openNearby,
 } from '../../../../../dev/testing/nearbyDriver';
+import { pressControl } from '../../../../../dev/testing/pressControl';
 import type { MapMarker } from '../../../../services';
 
 function listRackMarkers() {
@@ -49,4 +50,35 @@ it('opens a member of a cluster that zooming did not separate', async () => {
   await pressRackCluster();
 
   expect(screen.getByRole('heading', { name: 'Bike rack' })).toBeOnTheScreen();
+});
+
+describe('when the camera comes to rest 1 km away', () => {
+  const center = { lat: 45.7, lon: 5.912 };
+
+  it('searches there if the user panned and asks for it', async () => {
+    fireEvent(screen.getByTestId('map'), 'cameraMove', {
+      center,
+      isGesture: true,
+    });
+
+    await pressControl('Search this area');
+
+    expect(publicApiMock.history.get).toContainEqual(
+      expect.objectContaining({
+        url: '/stops/nearby',
+        params: { ...center, radiusMeters: 500 },
+      }),
+    );
+  });
+
+  it('offers no search if the app moved it', () => {
+    fireEvent(screen.getByTestId('map'), 'cameraMove', {
+      center,
+      isGesture: false,
+    });
+
+    expect(
+      screen.queryByRole('button', { name: 'Search this area' }),
+    ).toBeNull();
+  });
 });

@@ -150,6 +150,19 @@ describe('buildDepartureSpeech on an incomplete board', () => {
     ).toContain('Later departures are not known');
   });
 
+  it('does not count a direction listed after the first 12 departures as complete coverage', () => {
+    const board = buildListedBoard([
+      ...Array.from({ length: 12 }, (_, index) =>
+        buildDeparture(1, `Terminus ${index}`, `08:${20 + index}`),
+      ),
+      buildDeparture(12, 'Chanaz Mairie', '09:25'),
+    ]);
+
+    expect(
+      buildDepartureSpeech(board, new Date('2027-01-11T08:40:00+01:00'))[0],
+    ).toBe('The next departures are not known');
+  });
+
   it('finds no gap between the headway periods of a carpool line', () => {
     const board = buildListedBoard([
       buildDeparture(2, 'Marlioz', '06:00', { headwayMin: 6 }),

@@ -1,0 +1,43 @@
+import { openFavourites } from './support/favourites';
+import { expect, test } from './support/fixtures';
+
+/** Three days after START_TIME, before the first bus, so that the card shows a clock time. */
+const FRIDAY_NIGHT = '2027-01-15T03:00:00+01:00';
+
+test("shows a favourite stop's next departure after three days offline and a restart", async ({
+  page,
+  device,
+  app,
+  user,
+}) => {
+  await user.api.post('/favourites', {
+    kind: 'stop',
+    refId: 'bus:thermes',
+    label: 'Thermes',
+  });
+  const { data } = await user.api.get('/stops/bus:thermes/departures', {
+    params: { dateTime: FRIDAY_NIGHT, limit: 1 },
+  });
+  const [{ headsign, scheduledAt }] = data.departures;
+  const expectedTime = new Date(scheduledAt).toLocaleTimeString('fr', {
+    timeZone: 'Europe/Paris',
+    timeStyle: 'short',
+  });
+  await device.launch({ user });
+  await page.waitForFunction(() =>
+    localStorage.getItem('scheduleIndex')?.includes('bus:thermes'),
+  );
+
+  await device.setAirplaneMode(true);
+  await device.setTime(FRIDAY_NIGHT);
+  await device.restart();
+  await openFavourites(device);
+
+  await expect(
+    app.getByRole('button', { name: /^Thermes, bus stop/ }),
+  ).toHaveAccessibleName(
+    new RegExp(
+      `to ${headsign}, at ${expectedTime}, scheduled.*Updated 2 days ago`,
+    ),
+  );
+});

@@ -1,0 +1,21 @@
+import { busStopFixture } from '../../../../dev/fixtures/stops';
+import { searchStops } from '../utils/storedStops';
+
+function searchNames(names, query) {
+  const stops = names.map(name => ({ ...busStopFixture, id: name, name }));
+
+  return searchStops(stops, query, null).map(({ name }) => name);
+}
+
+it('matches the starts of words, without case, accents or hyphens', () => {
+  expect(searchNames(['Hôtel-de-Ville', 'Belleville'], 'ville hot')).toEqual([
+    'Hôtel-de-Ville',
+  ]);
+});
+
+it('lists first the stop whose name starts with the query', () => {
+  expect(searchNames(['Grand Port', 'Port de Bourdeau'], 'port')).toEqual([
+    'Port de Bourdeau',
+    'Grand Port',
+  ]);
+});
