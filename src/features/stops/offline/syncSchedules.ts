@@ -1,5 +1,6 @@
 import { getProblemCode } from '../../../api/errors';
 import { getFavouritesQueryOptions } from '../../../api/favourites';
+import { linesQueryOptions } from '../../../api/lines';
 import { queryClient } from '../../../api/queryClient';
 import { regionQueryOptions } from '../../../api/region';
 import {
@@ -50,6 +51,7 @@ async function runSync(): Promise<void> {
       await syncSchedule(target, importedAt);
     }
     await syncDirectory(importedAt);
+    await queryClient.prefetchQuery(linesQueryOptions);
   } finally {
     await removeUnusedContents();
   }

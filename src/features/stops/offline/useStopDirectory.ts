@@ -1,5 +1,6 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { linesQueryOptions } from '../../../api/lines';
 import type { Schemas } from '../../../api/types';
 import { getContentQueryOptions } from './contentStorage';
 import { useScheduleIndex } from './scheduleIndex';
@@ -19,10 +20,7 @@ export function useStopDirectory(
   const content = useQuery(
     getContentQueryOptions<DirectoryContent>(entry?.version),
   ).data;
-  const lines = useQuery<{ lines: Schemas['Line'][] }>({
-    queryKey: ['lines'],
-    queryFn: skipToken,
-  }).data?.lines;
+  const lines = useQuery({ ...linesQueryOptions, enabled: false }).data?.lines;
 
   return useMemo(() => {
     if (!entry || !content) {
