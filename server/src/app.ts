@@ -60,24 +60,17 @@ function createTravelRouters({
   const { getRuntime } = activeRegion;
 
   return [
-    createPlanRouter({ getPlanService: () => getRuntime().planner }),
-    createStopsRouter({ getStopService: () => getRuntime().stops }),
+    createPlanRouter(() => getRuntime().planner),
+    createStopsRouter(() => getRuntime().stops),
     createLinesRouter({ getLineService: () => getRuntime().lines }),
-    createPlacesRouter({ getGeocoder: () => getRuntime().geocoder }),
-    createPoisRouter({
-      getPoiService: () => getRuntime().pois,
-      getUnheldRentals: () => getRuntime().getUnheldRentals(),
-      async refreshHoldCounts() {
-        if (databaseMonitor.getState() !== 'unavailable') {
-          await holdCounts.refreshCounts();
-        }
-      },
+    createPlacesRouter(() => getRuntime().geocoder),
+    createPoisRouter(activeRegion, async () => {
+      if (databaseMonitor.getState() !== 'unavailable') {
+        await holdCounts.refreshCounts();
+      }
     }),
-    createAlertsRouter({
-      getAlertService: () => getRuntime().alerts,
-      isFeedUnavailable: () => getRuntime().liveFeeds.isAlertFeedUnavailable(),
-    }),
-    createSchedulesRouter({ getScheduleService: () => getRuntime().schedules }),
+    createAlertsRouter(activeRegion),
+    createSchedulesRouter(() => getRuntime().schedules),
     createRegionRouter(activeRegion, clock),
   ];
 }

@@ -50,11 +50,11 @@ export async function createServer(
     config.databaseUrl,
     logger,
   );
-  const databaseMonitor = createDatabaseMonitor({
+  const databaseMonitor = createDatabaseMonitor(
     database,
-    databaseUrl: config.databaseUrl,
+    config.databaseUrl,
     logger,
-  });
+  );
   const holdCounts = createHoldCounts(bestEffortDatabase, clock);
 
   const plannerPool = {

@@ -4,11 +4,11 @@ import { getDistanceMeters } from '../src/geometry/coordinate.js';
 import { decodePolyline } from '../src/geometry/polyline.js';
 import { assertNoClosureUsed } from './itineraryValidatorClosures.js';
 import { assertObstaclesNamed } from './itineraryValidatorObstacles.js';
-import { assertValidRide, parseSeconds } from './itineraryValidatorRides.js';
+import { assertValidLineLeg, parseSeconds } from './itineraryValidatorLegs.js';
 
 const MAX_GAP_METERS = 5;
 /** A shape or a street may pass at some distance from its stop. */
-const MAX_RIDE_GEOMETRY_GAP_METERS = 300;
+const MAX_TRANSIT_GEOMETRY_GAP_METERS = 300;
 const MAX_SPEEDS_MPS = { walk: 1.4, bike: 6, taxi: 37, carshare: 37 };
 const MODES_OFF_WITH_STEP_FREE = ['bike', 'carshare', 'carpool'];
 
@@ -79,7 +79,7 @@ function assertGeometryMatches({ legs }) {
   for (const leg of legs) {
     const coordinates = decodePolyline(leg.geometry);
     const maxGapMeters = leg.trip
-      ? MAX_RIDE_GEOMETRY_GAP_METERS
+      ? MAX_TRANSIT_GEOMETRY_GAP_METERS
       : MAX_GAP_METERS;
     assertNear(
       coordinates[0],
@@ -164,7 +164,7 @@ function assertVehiclesAvailable(
     } else if (leg.mode === 'bike') {
       assert.ok(
         query.hasOwnBike && leg === legs[0],
-        'the rider has no bike there',
+        'the user has no bike there',
       );
       assert.ok(
         legs.length === 1 || ['rack', 'box'].includes(leg.to.poiType),
@@ -196,11 +196,11 @@ function assertVehiclesAvailable(
   }
 }
 
-function assertRidesMatchDataset({ legs }, context) {
+function assertLineLegsMatchDataset({ legs }, context) {
   for (const leg of legs.filter(({ mode }) =>
     ['bus', 'train', 'carpool', 'ondemand'].includes(mode),
   )) {
-    assertValidRide(leg, context);
+    assertValidLineLeg(leg, context);
   }
 }
 
@@ -224,7 +224,7 @@ const CHECKS = [
   assertStepFree,
   assertObstaclesNamed,
   assertVehiclesAvailable,
-  assertRidesMatchDataset,
+  assertLineLegsMatchDataset,
   assertNoClosureUsed,
   assertFareAddsUp,
 ];

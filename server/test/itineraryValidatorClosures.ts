@@ -1,6 +1,6 @@
 // Reads each alert's selectors as published, not the scopes and closures derived from them.
 import assert from 'node:assert/strict';
-import { parseSeconds } from './itineraryValidatorRides.js';
+import { parseSeconds } from './itineraryValidatorLegs.js';
 
 /** Selectors that name more than a route and a stop are not checked. */
 function listCheckedSelectors(alert) {
@@ -30,8 +30,8 @@ function isAtStop({ stops, stopIndexById }, end, stopId) {
   return [end.stopId, stationId].includes(stopId);
 }
 
-/** Where and when the rider gets on or off a line's vehicle. */
-function listRideEnds(legs) {
+/** Where and when the user gets on or off a line's vehicle. */
+function listLegEnds(legs) {
   return legs.flatMap((leg, legIndex) =>
     [
       {
@@ -52,12 +52,12 @@ function listRideEnds(legs) {
 
 export function assertNoClosureUsed({ legs }, { dataset, alerts = [] }) {
   for (const alert of alerts.filter(({ effect }) => effect === 'noService')) {
-    const rideEnds = listRideEnds(legs).filter(({ instant }) =>
+    const legEnds = listLegEnds(legs).filter(({ instant }) =>
       isDuringAlert(alert, instant),
     );
 
     for (const { lineId, stopId } of listCheckedSelectors(alert)) {
-      for (const { leg, end } of rideEnds.filter(
+      for (const { leg, end } of legEnds.filter(
         ({ leg }) => (lineId ?? leg.lineId) === leg.lineId,
       )) {
         if (stopId) {

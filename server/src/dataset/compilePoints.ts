@@ -1,11 +1,15 @@
 import type { OsmFeatures } from '../feeds/osm/types.js';
 import {
-  readCarpoolStops,
+  CARPOOL_STOP_FORMAT,
   type CarpoolStop,
 } from '../feeds/points/carpoolStops.js';
-import type { PointFile } from '../feeds/points/readPointFile.js';
 import {
-  readTicketOutlets,
+  type PointFile,
+  type PointFileFormat,
+  readPointFile,
+} from '../feeds/points/readPointFile.js';
+import {
+  TICKET_OUTLET_FORMAT,
   type TicketOutlet,
 } from '../feeds/points/ticketOutlets.js';
 import {
@@ -79,26 +83,23 @@ export async function readPointFiles(
   region: Region,
   isInServiceArea: AreaPredicate,
 ): Promise<PointFiles> {
-  async function readOptionalFile<Point>(
+  async function readOptionalFile<Point extends { id: string }>(
     source: string | undefined,
-    readFile: (
-      path: string,
-      isInServiceArea: AreaPredicate,
-    ) => Promise<PointFile<Point>>,
+    format: PointFileFormat<Point>,
   ): Promise<PointFile<Point>> {
     return source
-      ? readSource(source, path => readFile(path, isInServiceArea))
+      ? readSource(source, path => readPointFile(path, format, isInServiceArea))
       : { points: [], skipped: [] };
   }
 
   return {
     outletFile: await readOptionalFile(
       region.ticketOutletsSource,
-      readTicketOutlets,
+      TICKET_OUTLET_FORMAT,
     ),
     carpoolFile: await readOptionalFile(
       region.carpoolStopsSource,
-      readCarpoolStops,
+      CARPOOL_STOP_FORMAT,
     ),
   };
 }

@@ -1,7 +1,6 @@
 import { readFlexFeed } from '../feeds/gtfs-flex/readFlexFeed.js';
 import type { FlexFeed } from '../feeds/gtfs-flex/types.js';
 import { readGtfsFeed } from '../feeds/gtfs/readGtfsFeed.js';
-import type { GtfsFeed } from '../feeds/gtfs/types.js';
 import { InputError } from '../InputError.js';
 import { readSource } from '../region/localSources.js';
 import type { TransitFeedConfig } from '../region/regionSchema.js';
@@ -9,6 +8,7 @@ import { traceHop } from '../routing/street/traceHop.js';
 import type { StreetRouter } from '../routing/street/types.js';
 import type { Territory } from '../routing/territory/territory.js';
 import { compileTimetable } from '../routing/transit/timetable/compileTimetable.js';
+import type { SourceFeed } from '../routing/transit/timetable/feedCompiler.js';
 import type { Timetable } from '../routing/transit/timetable/types.js';
 import { computeTransfers } from '../routing/transit/transfers/computeTransfers.js';
 import type { Dataset } from './dataset.js';
@@ -18,9 +18,7 @@ import {
   type ImportReportSection,
 } from './importReport.js';
 
-interface SourceFeed {
-  id: string;
-  gtfs: GtfsFeed;
+interface ParsedFeed extends SourceFeed {
   flex: FlexFeed;
 }
 
@@ -46,7 +44,7 @@ async function readTransitFeed(
     includeSchoolRoutes,
   }: TransitFeedConfig,
   onProgress: ImportProgressListener,
-): Promise<SourceFeed> {
+): Promise<ParsedFeed> {
   const step = `Reading transit feed "${id}"`;
   onProgress(step);
 
@@ -72,7 +70,7 @@ async function readTransitFeed(
 }
 
 function describeFeed(
-  { id, gtfs, flex }: SourceFeed,
+  { id, gtfs, flex }: ParsedFeed,
   feedIndex: number,
   timetable: Timetable,
 ): ImportReportSection {
@@ -104,7 +102,7 @@ function describeFeed(
 
 /** Activating a feed without trips would silently remove its lines from the app. */
 function assertFeedHasTrips(
-  { id, flex }: SourceFeed,
+  { id, flex }: ParsedFeed,
   feedIndex: number,
   timetable: Timetable,
 ): void {
@@ -126,7 +124,7 @@ export async function compileTransit(
   configs: TransitFeedConfig[],
   { territory, streetRouter, onProgress }: TransitContext,
 ): Promise<CompiledTransit> {
-  const feeds: SourceFeed[] = [];
+  const feeds: ParsedFeed[] = [];
   for (const config of configs) {
     feeds.push(await readTransitFeed(config, onProgress));
   }

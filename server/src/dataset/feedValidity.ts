@@ -1,6 +1,5 @@
-import { DateTime } from 'luxon';
 import type { Database } from '../db/database.js';
-import { formatServiceDay } from '../model/serviceDay.js';
+import { formatLocalDate, formatServiceDay } from '../model/serviceDay.js';
 import { InputError } from '../InputError.js';
 import { findLastServiceDay } from '../routing/transit/timetable/lastServiceDay.js';
 import type { Dataset } from './dataset.js';
@@ -42,9 +41,7 @@ export async function assertNoServiceLost(
   dataset: Dataset,
   now: Date,
 ): Promise<void> {
-  const today = DateTime.fromJSDate(now, {
-    zone: dataset.region.timeZone,
-  }).toFormat('yyyy-MM-dd');
+  const today = formatLocalDate(now, dataset.region.timeZone);
   const isExpired = ({ lastServiceDate }: FeedValidity): boolean =>
     lastServiceDate === null || lastServiceDate < today;
 

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { getErrorMessage, InputError } from '../InputError.js';
-import { CONNECTION_TIMEOUT_MS } from './database.js';
+import { CONNECTION_TIMEOUT_MS } from './pool.js';
 
 function formatAddress(databaseUrl: string): string {
   const { protocol, username, host, pathname } = new URL(databaseUrl);

@@ -6,8 +6,6 @@ import type { Logger } from 'pino';
 import { InputError } from '../InputError.js';
 import { connectPool, type Database } from './pool.js';
 
-export const CONNECTION_TIMEOUT_MS = 5000;
-
 const BEST_EFFORT_TIMEOUT_MS = 500;
 const MIGRATION_LOCK_ID = 1;
 // Resolved through package.json, because this module is bundled into files at different depths.
@@ -18,13 +16,7 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 /** For commands, whose statements may be as long as a migration or an import needs. */
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  return connectPool(
-    {
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    },
-    logger,
-  );
+  return connectPool(databaseUrl, logger);
 }
 
 // PostgreSQL enforces statement_timeout. query_timeout is the client's, for when PostgreSQL is frozen.
@@ -33,19 +25,14 @@ export function createRequestDatabase(
   databaseUrl: string,
   logger: Logger,
 ): Database {
-  return connectPool(
-    {
-      connectionString: databaseUrl,
-      max: 10,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      lock_timeout: 2000,
-      statement_timeout: 4000,
-      query_timeout: 5000,
-      // Releases the locks of a server process that has frozen or lost its network.
-      idle_in_transaction_session_timeout: 15_000,
-    },
-    logger,
-  );
+  return connectPool(databaseUrl, logger, {
+    max: 10,
+    lock_timeout: 2000,
+    statement_timeout: 4000,
+    query_timeout: 5000,
+    // Releases the locks of a server process that has frozen or lost its network.
+    idle_in_transaction_session_timeout: 15_000,
+  });
 }
 
 /** For loading datasets and deleting expired rows, which take longer than a request may. */
@@ -53,17 +40,12 @@ export function createBackgroundDatabase(
   databaseUrl: string,
   logger: Logger,
 ): Database {
-  return connectPool(
-    {
-      connectionString: databaseUrl,
-      max: 2,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      lock_timeout: 10_000,
-      statement_timeout: 60_000,
-      query_timeout: 65_000,
-    },
-    logger,
-  );
+  return connectPool(databaseUrl, logger, {
+    max: 2,
+    lock_timeout: 10_000,
+    statement_timeout: 60_000,
+    query_timeout: 65_000,
+  });
 }
 
 /**
@@ -74,17 +56,13 @@ export function createBestEffortDatabase(
   databaseUrl: string,
   logger: Logger,
 ): Database {
-  return connectPool(
-    {
-      connectionString: databaseUrl,
-      max: 4,
-      connectionTimeoutMillis: BEST_EFFORT_TIMEOUT_MS,
-      statement_timeout: BEST_EFFORT_TIMEOUT_MS,
-      query_timeout: BEST_EFFORT_TIMEOUT_MS,
-      options: '-c synchronous_commit=off',
-    },
-    logger,
-  );
+  return connectPool(databaseUrl, logger, {
+    max: 4,
+    connectionTimeoutMillis: BEST_EFFORT_TIMEOUT_MS,
+    statement_timeout: BEST_EFFORT_TIMEOUT_MS,
+    query_timeout: BEST_EFFORT_TIMEOUT_MS,
+    options: '-c synchronous_commit=off',
+  });
 }
 
 /** Applies pending migrations. The advisory lock serializes concurrent callers. */

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { getErrorMessage } from '../InputError.js';
-import { CONNECTION_TIMEOUT_MS, type Database } from './database.js';
+import type { Database } from './database.js';
 import { getDriverError, isReadOnlyViolation } from './errors.js';
 import { connectPool } from './pool.js';
 import { rateLimits } from './schema/rateLimits.js';
@@ -28,29 +28,18 @@ export interface DatabaseMonitor {
   close(): Promise<void>;
 }
 
-interface MonitorDependencies {
-  /** The pool whose usage is reported. */
-  database: Database;
-  databaseUrl: string;
-  logger: Logger;
-}
-
-export function createDatabaseMonitor({
-  database: { $client: pool },
-  databaseUrl,
-  logger,
-}: MonitorDependencies): DatabaseMonitor {
+/** Reports the usage of the first argument's pool. */
+export function createDatabaseMonitor(
+  { $client: pool }: Database,
+  databaseUrl: string,
+  logger: Logger,
+): DatabaseMonitor {
   // Probes have their own connection, so that a busy pool is not taken for an outage.
-  const probedDatabase = connectPool(
-    {
-      connectionString: databaseUrl,
-      max: 1,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      statement_timeout: PROBE_TIMEOUT_MS,
-      query_timeout: PROBE_TIMEOUT_MS,
-    },
-    logger,
-  );
+  const probedDatabase = connectPool(databaseUrl, logger, {
+    max: 1,
+    statement_timeout: PROBE_TIMEOUT_MS,
+    query_timeout: PROBE_TIMEOUT_MS,
+  });
   let state: DatabaseState = 'ok';
 
   function setState(nextState: DatabaseState, reason?: string): void {

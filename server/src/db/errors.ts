@@ -1,7 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-const UNIQUE_VIOLATION_SQLSTATE = '23505';
 const READ_ONLY_SQLSTATE = '25006';
 const UNAVAILABLE_SQLSTATE_PREFIXES = [
   '08', // connection_exception
@@ -28,18 +27,6 @@ const CONNECTION_MESSAGE_PATTERN =
 /** Unwraps drizzle's error, whose message contains the bound parameters and must not be logged. */
 export function getDriverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
-}
-
-export function isUniqueViolation(
-  error: unknown,
-  constraintName: string,
-): boolean {
-  const driverError = getDriverError(error);
-  return (
-    driverError instanceof pg.DatabaseError &&
-    driverError.code === UNIQUE_VIOLATION_SQLSTATE &&
-    driverError.constraint === constraintName
-  );
 }
 
 export function isReadOnlyViolation(error: unknown): boolean {

@@ -3,6 +3,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { isDatabaseUnavailable } from './errors.js';
 
+export const CONNECTION_TIMEOUT_MS = 5000;
+
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -30,10 +32,15 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
 }
 
 export function connectPool(
-  poolConfig: pg.PoolConfig,
+  databaseUrl: string,
   logger: Logger,
+  limits: pg.PoolConfig = {},
 ): Database {
-  const pool = new pg.Pool(poolConfig);
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...limits,
+  });
 
   // A lost connection emits 'error' on the pool while idle and on the client while checked out.
   // Either event terminates the process unless it has a listener.

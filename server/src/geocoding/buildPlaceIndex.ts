@@ -14,7 +14,7 @@ import type { Anchor, GeocodingStop, PlaceRecord } from './types.js';
 import type { PlaceCategory } from '../model/place.js';
 import { splitWords } from './words.js';
 
-/** Riders type these beside a stop's name, which seldom contains them. */
+/** Users type these beside a stop's name, which seldom contains them. */
 const CATEGORY_KEYWORDS: Partial<Record<PlaceCategory, string>> = {
   trainStation: 'gare sncf station train',
   busStop: 'arrêt bus stop',

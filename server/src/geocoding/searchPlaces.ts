@@ -15,7 +15,7 @@ const MAX_DISTANCE_PENALTY = 1.5;
 /** An unfinished name then finds local stops first, and a town's full name still finds the town. */
 const OUTSIDE_PENALTY = 1.5;
 
-/** Orders equally good matches by how likely they are to be a rider's destination. */
+/** Orders equally good matches by how likely they are to be a user's destination. */
 const CATEGORY_PENALTIES: Record<PlaceCategory, number> = {
   town: 0,
   trainStation: 0.5,

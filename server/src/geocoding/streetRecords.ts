@@ -1,7 +1,10 @@
-import { getCentroid } from '../geometry/centroid.js';
+import {
+  getCentroid,
+  type Coordinate,
+  getDistanceMeters,
+} from '../geometry/coordinate.js';
 import { getOrCreate } from '../utils/collections.js';
 import type { OsmData, RoutableWay } from '../feeds/osm/types.js';
-import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
 import {
   createProjection,
   projectCoordinate,

@@ -1,11 +1,8 @@
 import type { Coordinate } from '../geometry/coordinate.js';
 import type { Place } from '../model/place.js';
+import type { Stop } from '../model/transit.js';
 
-export interface GeocodingStop extends Coordinate {
-  id: string;
-  name: string;
-  kind: 'bus' | 'train' | 'carpool';
-}
+export type GeocodingStop = Pick<Stop, 'id' | 'name' | 'kind' | 'lat' | 'lon'>;
 
 export interface Anchor extends Coordinate {
   houseNumber: string | null;

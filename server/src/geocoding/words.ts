@@ -35,12 +35,12 @@ export const ABBREVIATIONS = new Map([
   ['ul', ['ulica']],
 ]);
 
-/** Words that riders add or omit freely. Polish street names are mapped without `ulica`. */
+/** Words that users add or omit freely. Polish street names are mapped without `ulica`. */
 export const STOP_WORDS = new Set(
   'a au aux d de des du en et l la le les s sur ul ulica'.split(' '),
 );
 
-/** Riders often omit these, or use the wrong one. */
+/** Users often omit these, or use the wrong one. */
 export const STREET_TYPE_WORDS = new Set(
   'aleja allee avenue boulevard chemin impasse montee place quai route rue'.split(
     ' ',

@@ -1,4 +1,5 @@
 import { distance } from 'geokdbush';
+import { sumBy } from '../utils/aggregates.js';
 
 /** WGS 84 degrees. */
 export interface Coordinate {
@@ -26,4 +27,13 @@ export function measureLengthMeters(coordinates: Coordinate[]): number {
     );
   }
   return lengthMeters;
+}
+
+/** The mean of at least one coordinate. */
+export function getCentroid(coordinates: readonly Coordinate[]): Coordinate {
+  const { length } = coordinates;
+  return {
+    lat: sumBy(coordinates, ({ lat }) => lat) / length,
+    lon: sumBy(coordinates, ({ lon }) => lon) / length,
+  };
 }

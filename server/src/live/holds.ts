@@ -1,6 +1,7 @@
 import { and, gt, ne } from 'drizzle-orm';
 import type { Database, Transaction } from '../db/database.js';
 import { bikeBookings } from '../db/schema/bikeBookings.js';
+import { groupBy } from '../utils/collections.js';
 
 export type Hold = Pick<
   typeof bikeBookings.$inferSelect,
@@ -13,18 +14,13 @@ export async function listHoldsByStation(
   now: Date,
 ): Promise<Map<string, Hold[]>> {
   const { id, stationId, state, releaseBikeCount, holdUntil } = bikeBookings;
-  const rows = await database
-    .select({ stationId, hold: { state, releaseBikeCount } })
+  const holds = await database
+    .select({ stationId, state, releaseBikeCount })
     .from(bikeBookings)
     .where(and(ne(state, 'cancelled'), gt(holdUntil, now)))
     .orderBy(id);
 
-  const holdsByStationId = new Map<string, Hold[]>();
-  for (const row of rows) {
-    const holds = holdsByStationId.get(row.stationId) ?? [];
-    holdsByStationId.set(row.stationId, [...holds, row.hold]);
-  }
-  return holdsByStationId;
+  return groupBy(holds, hold => hold.stationId);
 }
 
 /** `feedBikeCount` minus the holds whose bike is still at the station. */

@@ -14,10 +14,7 @@ import {
 import type { AlertNetwork } from '../routing/transit/alerts/resolveSelector.js';
 import type { TransitFeedConfig } from '../region/regionSchema.js';
 import { buildRealtimeOverlay } from '../routing/transit/realtime/buildOverlay.js';
-import type {
-  RealtimeOverlay,
-  TripUpdateReport,
-} from '../routing/transit/realtime/types.js';
+import type { RealtimeState } from '../routing/transit/realtime/types.js';
 import { createFeedDownloader } from './feedDownload.js';
 import {
   FeedPoller,
@@ -31,11 +28,6 @@ const TRIP_UPDATES_TIMING = {
 };
 // Alerts carry their own periods, and publishers often renew the header only when one changes.
 const ALERTS_TIMING = { pollIntervalMs: 30_000, maxAgeMs: Infinity };
-
-export interface RealtimeState {
-  overlay: RealtimeOverlay;
-  reports: TripUpdateReport[];
-}
 
 export interface TransitFeeds {
   tripUpdatePollersByFeedId: Map<string, FeedPoller<TripUpdateFeed>>;
@@ -93,40 +85,25 @@ export function createTransitFeeds(
     };
   }
 
-  for (const {
-    id: feedId,
-    tripUpdatesUrl,
-    alertsUrl,
-    requestHeaders,
-  } of feeds) {
+  for (const { id, tripUpdatesUrl, alertsUrl, requestHeaders } of feeds) {
     const downloadFeed = createFeedDownloader(requestHeaders);
     if (tripUpdatesUrl) {
-      const dependencies = {
-        clock,
-        logger: logger.child({ feedId, kind: 'tripUpdates' }),
-      };
       const poller: FeedPoller<TripUpdateFeed> = new FeedPoller(
         async () =>
           readTripUpdates(
             await downloadFeed(tripUpdatesUrl),
             poller.getLastValue(),
           ),
-        dependencies,
+        { clock, logger: logger.child({ feedId: id, kind: 'tripUpdates' }) },
       );
-      tripUpdatePollersByFeedId.set(feedId, poller);
+      tripUpdatePollersByFeedId.set(id, poller);
     }
     if (alertsUrl) {
-      const dependencies = {
-        clock,
-        logger: logger.child({ feedId, kind: 'alerts' }),
-      };
-      alertPollersByFeedId.set(
-        feedId,
-        new FeedPoller(
-          () => downloadFeed(alertsUrl).then(readAlerts),
-          dependencies,
-        ),
+      const poller = new FeedPoller(
+        () => downloadFeed(alertsUrl).then(readAlerts),
+        { clock, logger: logger.child({ feedId: id, kind: 'alerts' }) },
       );
+      alertPollersByFeedId.set(id, poller);
     }
   }
 

@@ -16,3 +16,11 @@ export function formatInstant(epochSeconds: number): string {
 
   return `${formatDay(day)}T${hours}:${minutes}:${TWO_DIGIT_NUMBERS[secondOfDay % 60]}.000Z`;
 }
+
+/** The difference of the two clock times that a user sees. */
+export function countClockMinutes(
+  startSeconds: number,
+  endSeconds: number,
+): number {
+  return Math.floor(endSeconds / 60) - Math.floor(startSeconds / 60);
+}

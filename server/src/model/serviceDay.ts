@@ -28,6 +28,13 @@ export function formatServiceDay(serviceDay: number): string {
   return new Date(serviceDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
+/** The date of `instant` in `timeZone`, as YYYY-MM-DD. */
+export function formatLocalDate(instant: Date, timeZone: string): string {
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat(
+    'yyyy-MM-dd',
+  );
+}
+
 /** Parses YYYYMMDD or YYYY-MM-DD; null if `text` is not a date. */
 export function parseServiceDay(text: string): number | null {
   if (!DATE_PATTERN.test(text)) {

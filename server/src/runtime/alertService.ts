@@ -31,12 +31,6 @@ export interface AlertService {
   listLegAlerts(language: Language, leg: LegAlertQuery): Alert[];
 }
 
-interface AlertServiceDependencies {
-  timetable: Timetable;
-  clock: Clock;
-  listResolvedAlerts(): ResolvedAlert[];
-}
-
 function serializeAlert(
   alert: ResolvedAlert,
   period: AlertPeriod,
@@ -97,11 +91,11 @@ function compareAlerts(left: Alert, right: Alert): number {
   );
 }
 
-export function createAlertService({
-  timetable,
-  clock,
-  listResolvedAlerts,
-}: AlertServiceDependencies): AlertService {
+export function createAlertService(
+  timetable: Timetable,
+  clock: Clock,
+  listResolvedAlerts: () => ResolvedAlert[],
+): AlertService {
   /** Of `alerts`, those that may be shown now and affect service during `interval`. */
   function selectAlerts(
     alerts: ResolvedAlert[],

@@ -2,13 +2,10 @@ import { serialize } from 'node:v8';
 import { Piscina } from 'piscina';
 import type { EncodedDataset } from '../dataset/datasetCodec.js';
 import { HttpProblem } from '../http/problem.js';
+import type { PlanQuery } from '../model/itinerary.js';
 import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
-import type {
-  PlanResponse,
-  PlanService,
-  ResponseFormat,
-} from './planService.js';
+import type { PlanResponse, ResponseFormat } from './planResponse.js';
 import type { LiveState } from '../routing/itinerary/types.js';
 import type {
   PlannerTask,
@@ -34,7 +31,9 @@ export interface PoolLiveState extends LiveState {
   alerts: ResolvedAlert[];
 }
 
-export interface PlannerPool extends PlanService<Promise<PlanResponse>> {
+export interface PlannerPool {
+  planTrip(query: PlanQuery, format: ResponseFormat): Promise<PlanResponse>;
+  refreshItinerary(id: string, format: ResponseFormat): Promise<PlanResponse>;
   /** If the pool is idle, has its threads index new live data, so that no search waits for that. */
   prepareThreads(): Promise<void>;
   getPendingTaskCount(): number;
@@ -104,7 +103,7 @@ export async function startPlannerPool(
   }
 
   async function runTask(
-    name: keyof PlanService,
+    name: 'planTrip' | 'refreshItinerary',
     input: unknown,
     format: ResponseFormat,
   ): Promise<PlanResponse> {

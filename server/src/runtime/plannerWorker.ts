@@ -2,14 +2,13 @@ import { deserialize } from 'node:v8';
 import { workerData } from 'piscina';
 import type { Dataset } from '../dataset/dataset.js';
 import { decodeDataset } from '../dataset/datasetCodec.js';
-import { createAlertService } from './alertService.js';
+import { type AlertService, createAlertService } from './alertService.js';
 import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
 import {
-  createPlanService,
+  encodePlanResponse,
   type PlanResponse,
-  type PlanService,
   type ResponseFormat,
-} from './planService.js';
+} from './planResponse.js';
 import type { PlanQuery } from '../model/itinerary.js';
 import { createPlanner } from '../routing/itinerary/planner.js';
 import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
@@ -75,29 +74,22 @@ function readLiveState({
   };
 }
 
-/** Binds the planner and the alerts to the live data of `task`. */
-function createTaskService(task: PlannerTask<unknown>): PlanService {
-  const live = readLiveState(task);
-
-  return createPlanService({
-    planner: {
-      planTrip: query => planner.planTrip(query, live),
-      refreshItinerary: id => planner.refreshItinerary(id, live),
-    },
-    alerts: createAlertService({
-      timetable: data.timetable,
-      clock: { getCurrentTime: () => new Date(live.nowSeconds * 1000) },
-      listResolvedAlerts: () => readAlerts(task.alerts),
-    }),
-  });
+function createTaskAlertService({
+  nowSeconds,
+  alerts,
+}: SharedLiveState): AlertService {
+  const clock = { getCurrentTime: () => new Date(nowSeconds * 1000) };
+  return createAlertService(data.timetable, clock, () => readAlerts(alerts));
 }
 
 export function planTrip(task: PlannerTask<PlanQuery>): PlanResponse {
-  return createTaskService(task).planTrip(task.input, task.format);
+  const result = planner.planTrip(task.input, readLiveState(task));
+  return encodePlanResponse(result, createTaskAlertService(task), task.format);
 }
 
 export function refreshItinerary(task: PlannerTask<string>): PlanResponse {
-  return createTaskService(task).refreshItinerary(task.input, task.format);
+  const result = planner.refreshItinerary(task.input, readLiveState(task));
+  return encodePlanResponse(result, createTaskAlertService(task), task.format);
 }
 
 export function prepareSearches(state: SharedLiveState): void {

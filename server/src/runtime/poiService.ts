@@ -35,12 +35,6 @@ export interface PoiService {
   getPoi(id: string, rentals: RentalSnapshot): Poi;
 }
 
-interface PoiServiceDependencies {
-  staticPois: StaticPoi[];
-  importedAt: Date;
-  findAddress(coordinate: Coordinate): string | null;
-}
-
 function buildRentalPoi(
   type: PoiType,
   { id, name, lat, lon, operator, updatedAtMs }: RentalStation | SharedCar,
@@ -86,11 +80,11 @@ export function getRentalState(
   return type === 'sharedCar' ? rentals.carState : null;
 }
 
-export function createPoiService({
-  staticPois,
-  importedAt,
-  findAddress,
-}: PoiServiceDependencies): PoiService {
+export function createPoiService(
+  staticPois: StaticPoi[],
+  importedAt: Date,
+  findAddress: (coordinate: Coordinate) => string | null,
+): PoiService {
   const updatedAt = importedAt.toISOString();
   const staticIndex = createPointIndex(
     staticPois.map((poi): Poi => ({ ...EMPTY_DETAILS, ...poi, updatedAt })),
@@ -106,9 +100,9 @@ export function createPoiService({
   );
 
   return {
-    listPois({ radiusMeters, types = [...POI_TYPES], ...center }, rentals) {
+    listPois({ types = [...POI_TYPES], ...circle }, rentals) {
       const pois = [staticIndex, getRentalIndex(rentals)]
-        .flatMap(index => index.listWithinRadius(center, radiusMeters))
+        .flatMap(index => index.listWithinRadius(circle))
         .filter(poi => types.includes(poi.type))
         .sort((left, right) => left.distanceMeters - right.distanceMeters);
       return {

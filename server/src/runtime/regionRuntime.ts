@@ -126,12 +126,8 @@ async function createRuntime(
       findVehiclePositions: liveFeeds.findVehiclePositions,
       isRealtimeUnavailable,
     }),
-    pois: createPoiService({
-      staticPois,
-      importedAt,
-      findAddress: geocoder.findAddress,
-    }),
-    alerts: createAlertService({ timetable, clock, listResolvedAlerts }),
+    pois: createPoiService(staticPois, importedAt, geocoder.findAddress),
+    alerts: createAlertService(timetable, clock, listResolvedAlerts),
     getUnheldRentals,
 
     async close() {

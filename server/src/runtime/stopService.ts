@@ -1,7 +1,10 @@
-import { DateTime } from 'luxon';
 import { getEpochSeconds, type Clock } from '../clock.js';
 import type { Circle } from '../geometry/coordinate.js';
-import { formatServiceDay, SECONDS_PER_DAY } from '../model/serviceDay.js';
+import {
+  formatLocalDate,
+  formatServiceDay,
+  SECONDS_PER_DAY,
+} from '../model/serviceDay.js';
 import type { CarpoolStop } from '../feeds/points/carpoolStops.js';
 import { HttpProblem } from '../http/problem.js';
 import { createPointIndex } from '../geometry/pointIndex.js';
@@ -119,9 +122,7 @@ export function createStopService(
   function resolveServiceDay(requestedDate?: string): number {
     const date =
       requestedDate ??
-      DateTime.fromJSDate(clock.getCurrentTime(), {
-        zone: dependencies.timeZone,
-      }).toFormat('yyyy-MM-dd');
+      formatLocalDate(clock.getCurrentTime(), dependencies.timeZone);
     return getEpochSeconds(new Date(date)) / SECONDS_PER_DAY;
   }
 
@@ -134,7 +135,7 @@ export function createStopService(
     listNearbyStops(query, dateTime = clock.getCurrentTime()) {
       const fromSeconds = getEpochSeconds(dateTime);
       const stops = stopIndex
-        .listWithinRadius(query, query.radiusMeters)
+        .listWithinRadius(query)
         // Each stop is already a copy.
         .map(stop =>
           Object.assign(stop, {

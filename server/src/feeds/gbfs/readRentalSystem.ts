@@ -5,17 +5,11 @@ import {
   type VehicleKind,
 } from './rentalStations.js';
 import { listSharedCars } from './sharedCars.js';
-import type { RentalInventory } from './types.js';
+import type { RentalInventory, RentalSystemSource } from './types.js';
 
 const VEHICLE_KINDS: VehicleKind[] = ['bike', 'car'];
 const MIN_POLL_INTERVAL_SECONDS = 15;
 const MAX_POLL_INTERVAL_SECONDS = 300;
-
-export interface RentalSystemSource {
-  feedId: string;
-  discoveryUrl: string;
-  operatorUrlSchemes: string[];
-}
 
 export interface RentalSystem extends RentalInventory {
   vehicleKinds: VehicleKind[];

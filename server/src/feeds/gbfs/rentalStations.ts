@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/aggregates.js';
 import type {
   StationInformationRow,
   StationStatusRow,
@@ -45,9 +46,7 @@ function countVehicles(
   const entries = status.vehicle_types_available.filter(entry =>
     vehicleTypes.some(type => type.vehicle_type_id === entry.vehicle_type_id),
   );
-  return entries.length > 0
-    ? entries.reduce((total, entry) => total + entry.count, 0)
-    : null;
+  return entries.length > 0 ? sumBy(entries, entry => entry.count) : null;
 }
 
 export interface InstalledStation {

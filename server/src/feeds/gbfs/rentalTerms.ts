@@ -2,12 +2,13 @@ import type { Operator } from '../../model/poi.js';
 import { filterUrl } from '../../utils/urlFilter.js';
 import type { PricingSegmentRow, RentalUris } from './fileSchemas.js';
 import type { GbfsFiles } from './readGbfsFiles.js';
-import type { PricingPlan, PricingSegment } from './types.js';
+import type {
+  PricingPlan,
+  PricingSegment,
+  RentalSystemSource,
+} from './types.js';
 
-export interface GbfsSystem extends GbfsFiles {
-  feedId: string;
-  operatorUrlSchemes: string[];
-}
+export type GbfsSystem = GbfsFiles & RentalSystemSource;
 
 export function buildOperator(
   { system, operatorUrlSchemes }: GbfsSystem,

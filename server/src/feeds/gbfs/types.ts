@@ -45,6 +45,12 @@ export interface SharedCar extends RentalPoint {
   rangeMeters: number | null;
 }
 
+export interface RentalSystemSource {
+  feedId: string;
+  discoveryUrl: string;
+  operatorUrlSchemes: string[];
+}
+
 export interface RentalInventory {
   bikeStations: RentalStation[];
   carStations: RentalStation[];

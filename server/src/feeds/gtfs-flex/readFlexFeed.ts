@@ -6,11 +6,12 @@ import type { CsvRow } from '../csv/readCsv.js';
 import { openGtfsArchive } from '../gtfs/archive.js';
 import { parseGtfsTime } from '../../model/serviceDay.js';
 import { TableReader } from '../gtfs/tableReader.js';
-import type {
-  GtfsFeed,
-  GtfsFlexTrip,
-  GtfsStop,
-  GtfsStopTime,
+import {
+  type GtfsFeed,
+  type GtfsFlexTrip,
+  type GtfsStop,
+  type GtfsStopTime,
+  NOT_AVAILABLE,
 } from '../gtfs/types.js';
 import { recordSkippedRow, type SkippedRows } from '../skippedRows.js';
 import { readBookingRules } from './readBookingRules.js';
@@ -26,9 +27,6 @@ import type {
   FlexStopTime,
   FlexTrip,
 } from './types.js';
-
-/** The pickup_type and drop_off_type that forbid the action. */
-const NOT_AVAILABLE = 1;
 
 interface FlexSource {
   feedId: string;
@@ -67,15 +65,14 @@ function parseWindowedRow(
   source: FlexSource,
   row: CsvRow,
 ): FlexStopTime | null {
+  function skipRow(reason: string): null {
+    recordSkippedRow(source.skipped, 'stop_times.txt', reason, row.lineNumber);
+    return null;
+  }
+
   const location = findLocation(source, row);
   if (!location) {
-    recordSkippedRow(
-      source.skipped,
-      'stop_times.txt',
-      'unknown stop_id, location_id or location_group_id',
-      row.lineNumber,
-    );
-    return null;
+    return skipRow('unknown stop_id, location_id or location_group_id');
   }
 
   const stopSequence = row.getNumber('stop_sequence');
@@ -89,13 +86,7 @@ function parseWindowedRow(
     windowEndSeconds === null ||
     windowEndSeconds < windowStartSeconds
   ) {
-    recordSkippedRow(
-      source.skipped,
-      'stop_times.txt',
-      'invalid stop_sequence or pickup window',
-      row.lineNumber,
-    );
-    return null;
+    return skipRow('invalid stop_sequence or pickup window');
   }
 
   return {

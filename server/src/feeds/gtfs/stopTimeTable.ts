@@ -26,7 +26,7 @@ const ROWS_PER_PAGE = 4096;
 const NO_ROW = -1;
 
 /** Two views of one buffer. */
-interface Page {
+interface RowPage {
   integers: Int32Array;
   floats: Float32Array;
 }
@@ -36,7 +36,7 @@ interface Page {
  * of them are kept, and those of one trip form a linked list.
  */
 export class StopTimeTable {
-  private readonly pages: Page[] = [];
+  private readonly pages: RowPage[] = [];
   private readonly stops = new Interner<GtfsStop>();
   private readonly texts = new Interner<string>();
   private readonly lastRowIndexByTrip = new Map<GtfsTrip, number>();

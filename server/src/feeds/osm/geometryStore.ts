@@ -1,5 +1,4 @@
-import { getCentroid } from '../../geometry/centroid.js';
-import type { Coordinate } from '../../geometry/coordinate.js';
+import { getCentroid, type Coordinate } from '../../geometry/coordinate.js';
 import type { Bounds } from '../boundary/types.js';
 import type { OsmElement, OsmRelation, OsmWay, WayNode } from './types.js';
 

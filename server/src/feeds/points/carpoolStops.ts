@@ -1,9 +1,5 @@
-import type { AreaPredicate, Coordinate } from '../../geometry/coordinate.js';
-import {
-  readPointFile,
-  type PointFile,
-  type PointFileFormat,
-} from './readPointFile.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
+import type { PointFileFormat } from './readPointFile.js';
 
 // A French spreadsheet rewrites false as FAUX.
 const FALSE_PATTERN = /^(false|faux|non|no|0)$/i;
@@ -14,7 +10,7 @@ export interface CarpoolStop extends Coordinate {
 }
 
 /** The French national schema for carpool locations. */
-const CARPOOL_STOP_FORMAT: PointFileFormat<CarpoolStop> = {
+export const CARPOOL_STOP_FORMAT: PointFileFormat<CarpoolStop> = {
   columns: { name: 'nom_lieu', lat: 'ylat', lon: 'xlong' },
   buildPoint(row, base) {
     if (FALSE_PATTERN.test(row.get('ouvert'))) {
@@ -26,10 +22,3 @@ const CARPOOL_STOP_FORMAT: PointFileFormat<CarpoolStop> = {
     };
   },
 };
-
-export function readCarpoolStops(
-  path: string,
-  isInServiceArea: AreaPredicate,
-): Promise<PointFile<CarpoolStop>> {
-  return readPointFile(path, CARPOOL_STOP_FORMAT, isInServiceArea);
-}

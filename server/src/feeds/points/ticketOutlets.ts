@@ -1,9 +1,5 @@
-import type { AreaPredicate, Coordinate } from '../../geometry/coordinate.js';
-import {
-  readPointFile,
-  type PointFile,
-  type PointFileFormat,
-} from './readPointFile.js';
+import type { Coordinate } from '../../geometry/coordinate.js';
+import type { PointFileFormat } from './readPointFile.js';
 
 export interface TicketOutlet extends Coordinate {
   id: string;
@@ -12,7 +8,7 @@ export interface TicketOutlet extends Coordinate {
   openingHours: string | null;
 }
 
-const TICKET_OUTLET_FORMAT: PointFileFormat<TicketOutlet> = {
+export const TICKET_OUTLET_FORMAT: PointFileFormat<TicketOutlet> = {
   columns: { name: 'name', lat: 'lat', lon: 'lon' },
   buildPoint: (row, base) => ({
     ...base,
@@ -21,10 +17,3 @@ const TICKET_OUTLET_FORMAT: PointFileFormat<TicketOutlet> = {
     openingHours: row.get('opening_hours') || null,
   }),
 };
-
-export function readTicketOutlets(
-  path: string,
-  isInServiceArea: AreaPredicate,
-): Promise<PointFile<TicketOutlet>> {
-  return readPointFile(path, TICKET_OUTLET_FORMAT, isInServiceArea);
-}

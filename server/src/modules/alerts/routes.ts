@@ -6,38 +6,29 @@ import {
   alertsQuerySchema,
   type AlertList,
 } from './schemas.js';
-import type { AlertService } from '../../runtime/alertService.js';
+import type { ActiveRegion } from '../../runtime/activeRegion.js';
 
 const RETRY_AFTER_SECONDS = 15;
 
-interface AlertsDependencies {
-  getAlertService(): AlertService;
-  isFeedUnavailable(): boolean;
-}
-
-export function createAlertsRouter({
-  getAlertService,
-  isFeedUnavailable,
-}: AlertsDependencies): Router {
+export function createAlertsRouter({ getRuntime }: ActiveRegion): Router {
   const router = Router();
 
   router.get('/alerts', (request, response) => {
     const { lineIds } = alertsQuerySchema.parse(request.query);
+    const { alerts, liveFeeds } = getRuntime();
     response.json({
-      alerts: getAlertService().listAlerts(
-        getRequestLanguage(request),
-        lineIds,
-      ),
-      isFeedUnavailable: isFeedUnavailable(),
+      alerts: alerts.listAlerts(getRequestLanguage(request), lineIds),
+      isFeedUnavailable: liveFeeds.isAlertFeedUnavailable(),
     } satisfies AlertList);
   });
 
   router.get('/alerts/:id', (request, response) => {
     const { id } = alertPathSchema.parse(request.params);
-    const alert = getAlertService()
+    const { alerts, liveFeeds } = getRuntime();
+    const alert = alerts
       .listAlerts(getRequestLanguage(request))
       .find(candidate => candidate.id === id);
-    if (!alert && isFeedUnavailable()) {
+    if (!alert && liveFeeds.isAlertFeedUnavailable()) {
       throw new HttpProblem(
         503,
         'alerts_unavailable',

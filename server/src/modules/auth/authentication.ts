@@ -28,21 +28,8 @@ export function createUnauthenticatedProblem(): HttpProblem {
 
 /** Route middleware that responds with 401 unless the request has a current session. */
 export function requireSession(
-  dependencies: SessionDependencies,
-): RequestHandler {
-  return createSessionMiddleware(dependencies, { isEndedAllowed: false });
-}
-
-/** Also admits a session that another one ended, so that its device can report the activations that it made offline. */
-export function requireCurrentOrEndedSession(
-  dependencies: SessionDependencies,
-): RequestHandler {
-  return createSessionMiddleware(dependencies, { isEndedAllowed: true });
-}
-
-function createSessionMiddleware(
   { database, clock }: SessionDependencies,
-  { isEndedAllowed }: { isEndedAllowed: boolean },
+  { isEndedAllowed = false } = {},
 ): RequestHandler {
   return async (request, response, next) => {
     const now = clock.getCurrentTime();
@@ -65,6 +52,13 @@ function createSessionMiddleware(
     request.session = session;
     next();
   };
+}
+
+/** Also admits a session that another one ended, so that its device can report the activations that it made offline. */
+export function requireCurrentOrEndedSession(
+  dependencies: SessionDependencies,
+): RequestHandler {
+  return requireSession(dependencies, { isEndedAllowed: true });
 }
 
 export function getSession(request: Request): Session {

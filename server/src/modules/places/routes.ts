@@ -6,14 +6,7 @@ import {
   reverseQuerySchema,
 } from './schemas.js';
 
-interface PlacesDependencies {
-  /** The geocoder of the active dataset. */
-  getGeocoder: () => Geocoder;
-}
-
-export function createPlacesRouter({
-  getGeocoder,
-}: PlacesDependencies): Router {
+export function createPlacesRouter(getGeocoder: () => Geocoder): Router {
   const router = Router();
 
   router.get('/places', (request, response) => {

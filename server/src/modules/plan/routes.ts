@@ -5,14 +5,10 @@ import { getRequestLanguage } from '../../http/requestLanguage.js';
 import type { PlannerFailure } from '../../routing/itinerary/types.js';
 import type {
   PlanResponse,
-  PlanService,
   ResponseFormat,
-} from '../../runtime/planService.js';
+} from '../../runtime/planResponse.js';
+import type { PlannerPool } from '../../runtime/plannerPool.js';
 import { itineraryPathSchema, planQuerySchema } from './schemas.js';
-
-interface PlanDependencies {
-  getPlanService(): PlanService<Promise<PlanResponse>>;
-}
 
 const PROBLEMS: Record<
   PlannerFailure['failure'],
@@ -60,19 +56,19 @@ function sendResult(response: Response, result: PlanResponse): void {
   sendJsonBody(response, result);
 }
 
-export function createPlanRouter({ getPlanService }: PlanDependencies): Router {
+export function createPlanRouter(getPlanner: () => PlannerPool): Router {
   const router = Router();
 
   router.get('/plan', async (request, response) => {
     const query = planQuerySchema.parse(request.query);
     const format = getResponseFormat(request);
-    sendResult(response, await getPlanService().planTrip(query, format));
+    sendResult(response, await getPlanner().planTrip(query, format));
   });
 
   router.get('/itineraries/:id', async (request, response) => {
     const { id } = itineraryPathSchema.parse(request.params);
     const format = getResponseFormat(request);
-    sendResult(response, await getPlanService().refreshItinerary(id, format));
+    sendResult(response, await getPlanner().refreshItinerary(id, format));
   });
 
   return router;

@@ -6,13 +6,9 @@ import {
   versionQuerySchema,
 } from './schemas.js';
 
-interface SchedulesDependencies {
-  getScheduleService(): ScheduleService;
-}
-
-export function createSchedulesRouter({
-  getScheduleService,
-}: SchedulesDependencies): Router {
+export function createSchedulesRouter(
+  getScheduleService: () => ScheduleService,
+): Router {
   const router = Router();
 
   router.get('/schedules/directory', (request, response) => {

@@ -7,13 +7,7 @@ import {
 } from './schemas.js';
 import type { StopService } from '../../runtime/stopService.js';
 
-interface StopsDependencies {
-  getStopService(): StopService;
-}
-
-export function createStopsRouter({
-  getStopService,
-}: StopsDependencies): Router {
+export function createStopsRouter(getStopService: () => StopService): Router {
   const router = Router();
 
   router.get('/stops/nearby', (request, response) => {

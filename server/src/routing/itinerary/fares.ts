@@ -9,8 +9,6 @@ import { isBoarding, isOnLine, type RouteLeg, type TimedLeg } from './legs.js';
 import { countDrives } from './modes/carshare.js';
 import type { PlannerData } from './types.js';
 
-type FareData = Pick<PlannerData, 'region' | 'timetable'>;
-
 interface DistanceTariff {
   baseCents: number;
   centsPerKm: number;
@@ -40,7 +38,7 @@ function getSegmentCents(
 }
 
 function applyPricingPlan(
-  { region }: FareData,
+  { region }: PlannerData,
   plan: PricingPlan | null | undefined,
   leg: RouteLeg,
 ): number | null {
@@ -60,7 +58,7 @@ function applyPricingPlan(
 }
 
 function findFeedFare(
-  { region, timetable }: FareData,
+  { region, timetable }: PlannerData,
   leg: RouteLeg,
 ): TransitFeedConfig['fare'] {
   if (!isOnLine(leg)) {
@@ -74,7 +72,10 @@ function findFeedFare(
   return region.transitFeeds.find(feed => feed.id === feedId)?.fare;
 }
 
-function findProduct(data: FareData, leg: RouteLeg): ProductConfig | undefined {
+function findProduct(
+  data: PlannerData,
+  leg: RouteLeg,
+): ProductConfig | undefined {
   const fare = findFeedFare(data, leg);
   return fare && 'productId' in fare
     ? data.region.products.find(product => product.id === fare.productId)
@@ -82,7 +83,10 @@ function findProduct(data: FareData, leg: RouteLeg): ProductConfig | undefined {
 }
 
 /** The price of `leg` taken alone; null when it is unknown. */
-export function getLegPriceCents(data: FareData, leg: RouteLeg): number | null {
+export function getLegPriceCents(
+  data: PlannerData,
+  leg: RouteLeg,
+): number | null {
   switch (leg.kind) {
     case 'walk':
     case 'link':
@@ -105,7 +109,7 @@ export function getLegPriceCents(data: FareData, leg: RouteLeg): number | null {
 }
 
 /** One fare for each of `legs`. A ticket covers every boarding until it expires. */
-export function listLegFares(data: FareData, legs: TimedLeg[]): LegFare[] {
+export function listLegFares(data: PlannerData, legs: TimedLeg[]): LegFare[] {
   const expirySecondsByProduct = new Map<ProductConfig, number>();
 
   return legs.map(leg => {

@@ -63,6 +63,18 @@ const MODES_BY_KIND = {
   flex: 'ondemand',
 } as const;
 
+/** Null for a kind of leg whose vehicle, if it has one, is not routed on streets. */
+export const VEHICLE_PROFILES = {
+  walk: null,
+  link: null,
+  transit: null,
+  ownBike: 'bike',
+  sharedBike: 'bike',
+  carshare: 'car',
+  taxi: 'car',
+  flex: 'car',
+} as const;
+
 export function getLegMode(leg: RouteLeg): LegMode {
   if (leg.kind !== 'transit') {
     return MODES_BY_KIND[leg.kind];
@@ -73,10 +85,6 @@ export function getLegMode(leg: RouteLeg): LegMode {
 
 export function isWalk(leg: RouteLeg): boolean {
   return getLegMode(leg) === 'walk';
-}
-
-export function isCarLeg({ kind }: RouteLeg): boolean {
-  return kind === 'carshare' || kind === 'taxi' || kind === 'flex';
 }
 
 /** Whether the user gets on a vehicle at the start of `leg`. */

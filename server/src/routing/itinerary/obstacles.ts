@@ -3,7 +3,7 @@ import { getOrCreate } from '../../utils/collections.js';
 import { isSeparated } from '../street/search/arrivals.js';
 import type { Obstacle } from '../../model/directions.js';
 import type { StreetLocation } from '../street/types.js';
-import { isCarLeg, isWalk, type RouteLeg } from './legs.js';
+import { isWalk, type RouteLeg, VEHICLE_PROFILES } from './legs.js';
 import type { Network } from './network.js';
 import { snapWaypoint } from './streets.js';
 import type { Waypoint } from './waypoints.js';
@@ -52,7 +52,7 @@ export function listOffPathObstacles(
       snapWaypoint(network, leg.to, 'wheelchair'),
     );
   }
-  return isCarLeg(leg)
+  return VEHICLE_PROFILES[leg.kind] === 'car'
     ? [
         ...listRoadsideObstacles(network, leg.from),
         ...listRoadsideObstacles(network, leg.to).toReversed(),

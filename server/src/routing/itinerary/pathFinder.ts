@@ -1,5 +1,5 @@
 import type { StreetPath, StreetProfile } from '../street/types.js';
-import { isCarLeg, type LegSpan, type RouteLeg } from './legs.js';
+import { type LegSpan, type RouteLeg, VEHICLE_PROFILES } from './legs.js';
 import type { Network } from './network.js';
 import { getWalkProfile, snapWaypoint } from './streets.js';
 
@@ -20,14 +20,10 @@ export class PathFinder {
   ) {}
 
   /** Null for a leg that is not routed on streets. */
-  getProfile(leg: RouteLeg): StreetProfile | null {
-    if (leg.kind === 'link' || leg.kind === 'transit') {
-      return null;
-    }
-    if (leg.kind === 'walk') {
-      return getWalkProfile(this.isStepFree);
-    }
-    return isCarLeg(leg) ? 'car' : 'bike';
+  getProfile({ kind }: RouteLeg): StreetProfile | null {
+    return kind === 'walk'
+      ? getWalkProfile(this.isStepFree)
+      : VEHICLE_PROFILES[kind];
   }
 
   findPath(

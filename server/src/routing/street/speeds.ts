@@ -59,7 +59,7 @@ export function getCarSpeedMps({
   return (speedLimitKph * SPEED_LIMIT_FACTOR) / KPH_PER_MPS;
 }
 
-/** The link between a coordinate and its edge is off the street, so no vehicle is ridden on it. */
+/** The link between a coordinate and its edge is off the street, so it is travelled on foot. */
 export function getLinkSpeedMps(profile: StreetProfile): number {
   return PROFILE_SPEEDS_MPS[profile === 'wheelchair' ? 'wheelchair' : 'walk'];
 }

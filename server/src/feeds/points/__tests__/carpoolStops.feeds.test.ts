@@ -1,10 +1,12 @@
 import { expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
-import { readCarpoolStops } from '../carpoolStops.js';
+import { CARPOOL_STOP_FORMAT } from '../carpoolStops.js';
+import { readPointFile } from '../readPointFile.js';
 
 it('reads the extract of the national carpool file', async () => {
-  const { points } = await readCarpoolStops(
+  const { points } = await readPointFile(
     getFeedDataPath('grand-lac/carpool-stops.csv'),
+    CARPOOL_STOP_FORMAT,
     () => true,
   );
 

@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { writeTemporaryFile } from '../../../../test/temporaryFile.js';
-import { readCarpoolStops } from '../carpoolStops.js';
-import { readTicketOutlets } from '../ticketOutlets.js';
+import { CARPOOL_STOP_FORMAT } from '../carpoolStops.js';
+import { readPointFile } from '../readPointFile.js';
+import { TICKET_OUTLET_FORMAT } from '../ticketOutlets.js';
 
-async function readContent(readPoints, content) {
-  return readPoints(
+async function readContent(format, content) {
+  return readPointFile(
     await writeTemporaryFile('points.csv', content),
+    format,
     ({ lat }) => lat > 45 && lat < 46,
   );
 }
@@ -46,7 +48,7 @@ describe('ticket outlets', () => {
       'Points de vente;;;;\nid;name;lat;lon;opening_hours\n1;Café du Port;45,69;5,912;Mo-Fr 08:00-18:00',
     ],
   ])('reads %s', async (_name, content) => {
-    expect(await readContent(readTicketOutlets, content)).toEqual({
+    expect(await readContent(TICKET_OUTLET_FORMAT, content)).toEqual({
       points: [expectedOutlet],
       skipped: [],
     });
@@ -54,7 +56,7 @@ describe('ticket outlets', () => {
 
   it('reports the line of a row without a coordinate', async () => {
     const { skipped } = await readContent(
-      readTicketOutlets,
+      TICKET_OUTLET_FORMAT,
       'name,lat,lon\nGare,45.69,5.9\nPort,,5.9',
     );
 
@@ -80,14 +82,14 @@ describe('ticket outlets', () => {
     ['points.csv has no rows', 'name,lat,lon\n'],
     ['points.csv has no rows', ''],
   ])('fails with "%s" for %j', async (expectedMessage, content) => {
-    await expect(readContent(readTicketOutlets, content)).rejects.toThrow(
+    await expect(readContent(TICKET_OUTLET_FORMAT, content)).rejects.toThrow(
       expectedMessage,
     );
   });
 
   it('names a missing column', async () => {
     await expect(
-      readContent(readTicketOutlets, 'name,lat\nGare,45.69'),
+      readContent(TICKET_OUTLET_FORMAT, 'name,lat\nGare,45.69'),
     ).rejects.toThrow('points.csv: missing required column lon');
   });
 });
@@ -98,7 +100,7 @@ describe('carpool stops', () => {
 
   it('reads the national schema by header', async () => {
     const { points } = await readContent(
-      readCarpoolStops,
+      CARPOOL_STOP_FORMAT,
       `${HEADER}73-C-1,Pont Rouge,true,5.9,45.7`,
     );
 
@@ -111,7 +113,7 @@ describe('carpool stops', () => {
     'drops a row whose ouvert is %s',
     async isOpen => {
       const { points } = await readContent(
-        readCarpoolStops,
+        CARPOOL_STOP_FORMAT,
         `${HEADER}${OPEN_ROW}73-C-1,Pont Rouge,${isOpen},5.9,45.7`,
       );
 
@@ -121,7 +123,7 @@ describe('carpool stops', () => {
 
   it('drops a row outside the service area', async () => {
     const { points } = await readContent(
-      readCarpoolStops,
+      CARPOOL_STOP_FORMAT,
       `${HEADER}${OPEN_ROW}29-C-1,Brest,true,-4.5,48.4`,
     );
 

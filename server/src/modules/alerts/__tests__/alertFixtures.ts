@@ -50,11 +50,11 @@ export function createServiceWithAlert(overrides, flexFeeds = []) {
     parseAlerts(FeedMessage.encode(message).finish()).alerts,
   );
 
-  return createAlertService({
+  return createAlertService(
     timetable,
-    clock: createFakeClock('2027-03-01T07:00:00Z'),
-    listResolvedAlerts: () => alerts,
-  });
+    createFakeClock('2027-03-01T07:00:00Z'),
+    () => alerts,
+  );
 }
 
 export function findAlert(overrides, language: 'en' | 'fr' = 'en') {

@@ -39,11 +39,11 @@ it("keeps the one of SNCF's 110 alerts whose train calls at Aix-les-Bains", asyn
     'rail',
     await readCapture('grand-lac/sncf-alerts.pb'),
   );
-  const service = createAlertService({
+  const service = createAlertService(
     timetable,
-    clock: createFakeClock('2026-11-16T14:58:00Z'),
-    listResolvedAlerts: () => alerts,
-  });
+    createFakeClock('2026-11-16T14:58:00Z'),
+    () => alerts,
+  );
 
   expect(service.listAlerts('fr')).toMatchObject([
     {

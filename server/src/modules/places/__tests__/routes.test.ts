@@ -5,9 +5,7 @@ import { createTestClient } from '../../../../test/testClient.js';
 import { createPlacesRouter } from '../routes.js';
 
 const geocoder = createFixtureGeocoder();
-const client = createTestClient(
-  createPlacesRouter({ getGeocoder: () => geocoder }),
-);
+const client = createTestClient(createPlacesRouter(() => geocoder));
 
 describe('GET /places', () => {
   it('returns the matching places', async () => {

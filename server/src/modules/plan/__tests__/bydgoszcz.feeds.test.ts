@@ -4,7 +4,7 @@ import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { createTestClient } from '../../../../test/testClient.js';
 import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
-import { createPlanService } from '../../../runtime/planService.js';
+import { encodePlanResponse } from '../../../runtime/planResponse.js';
 import { createPlanRouter } from '../routes.js';
 
 const { dataset } = await compileDataset(
@@ -16,13 +16,12 @@ const references = JSON.parse(
 const planner = createValidatedPlanner(dataset, {
   nowSeconds: Date.parse('2020-05-13T00:00:00Z') / 1000,
 });
-const service = createPlanService({
-  planner,
-  alerts: { listLegAlerts: () => [] },
-});
-const client = createTestClient(
-  createPlanRouter({ getPlanService: () => service }),
-);
+const alerts = { listLegAlerts: () => [] };
+const plannerPool = {
+  planTrip: (query, format) =>
+    encodePlanResponse(planner.planTrip(query), alerts, format),
+};
+const client = createTestClient(createPlanRouter(() => plannerPool));
 
 async function requestPlan(
   { peerTravelSeconds, peerWalkMeters, ...query },

@@ -6,7 +6,7 @@ import {
   toCoordinate,
 } from '../../../../test/gridPlanner.js';
 import { createTestClient } from '../../../../test/testClient.js';
-import { createPlanService } from '../../../runtime/planService.js';
+import { encodePlanResponse } from '../../../runtime/planResponse.js';
 import { createPlanRouter } from '../routes.js';
 
 const { planner } = createGridPlanner(`
@@ -14,13 +14,14 @@ const { planner } = createGridPlanner(`
   L1  A 18:10  C 18:30
 `);
 const mockListLegAlerts = vi.fn(() => [{ id: 't:works' }]);
-const service = createPlanService({
-  planner,
-  alerts: { listLegAlerts: mockListLegAlerts },
-});
-const client = createTestClient(
-  createPlanRouter({ getPlanService: () => service }),
-);
+const alerts = { listLegAlerts: mockListLegAlerts };
+const plannerPool = {
+  planTrip: (query, format) =>
+    encodePlanResponse(planner.planTrip(query), alerts, format),
+  refreshItinerary: (id, format) =>
+    encodePlanResponse(planner.refreshItinerary(id), alerts, format),
+};
+const client = createTestClient(createPlanRouter(() => plannerPool));
 
 function requestPlan({ from = 0, to = 10_000, ...parameters } = {}) {
   const { lat: fromLat, lon: fromLon } = toCoordinate(from);
@@ -63,7 +64,7 @@ describe('GET /plan', () => {
     expect(formatPlan(response.body)).toEqual(['A 18:10 L1 C 18:30']);
   });
 
-  it("attaches each ride's alerts in the requested language", async () => {
+  it("attaches each leg's alerts in the requested language", async () => {
     const response = await requestPlan({ from: 100 }).set(
       'Accept-Language',
       'fr',

@@ -156,7 +156,7 @@ describe('GET /plan in the sample region', () => {
     expect(formatModes(itinerary)).toBe(mode);
   });
 
-  it("attaches the feed's alerts to a ride, in the requested language", async () => {
+  it("attaches the feed's alerts to a leg, in the requested language", async () => {
     const { stops, patterns, routeIndexById } = dataset.timetable;
     const pattern = patterns.find(
       ({ routeIndex }) => routeIndex === routeIndexById.get('bus:2'),
@@ -175,10 +175,10 @@ describe('GET /plan in the sample region', () => {
       })
       .set('Accept-Language', 'fr');
 
-    const ride = body.itineraries
+    const leg = body.itineraries
       .flatMap(itinerary => itinerary.legs)
       .find(leg => leg.lineId === 'bus:2');
-    expect(ride.alerts).toMatchObject([
+    expect(leg.alerts).toMatchObject([
       { title: 'Ligne 2 déviée jusqu’à vendredi' },
     ]);
   });

@@ -30,9 +30,7 @@ async function fetchBody(path, text = TWO_LINES, options = {}) {
     isRealtimeUnavailable: () => false,
   });
   const service = createScheduleService(timetable, timeZone, stopService);
-  const client = createTestClient(
-    createSchedulesRouter({ getScheduleService: () => service }),
-  );
+  const client = createTestClient(createSchedulesRouter(() => service));
 
   return (await client.get(`/schedules${path}`)).body;
 }

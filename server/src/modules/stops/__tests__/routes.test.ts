@@ -17,9 +17,7 @@ const stopService = createStopService({
   getOverlay: () => EMPTY_OVERLAY,
   isRealtimeUnavailable: () => false,
 });
-const client = createTestClient(
-  createStopsRouter({ getStopService: () => stopService }),
-);
+const client = createTestClient(createStopsRouter(() => stopService));
 
 it('lists the departures of a stop whose id has a space, a slash and a colon', async () => {
   const response = await client.get('/stops/t%3AQuai%201%2F2%3Aa/departures');

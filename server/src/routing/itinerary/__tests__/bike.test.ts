@@ -19,7 +19,7 @@ function createBikePlanner(
 }
 
 describe('shared bike', () => {
-  it('rides from station to station', () => {
+  it('goes from station to station', () => {
     const { planTrip } = createBikePlanner(WESTBOUND_LINE);
 
     expect(formatPlan(planTrip({ from: 160, to: 5160 }))[0]).toBe(
@@ -92,7 +92,7 @@ describe('shared bike', () => {
     ).toEqual(['07:38 walk 08:40']);
   });
 
-  it('leads to a ride', () => {
+  it('leads to a transit leg', () => {
     const { planTrip } = createBikePlanner('T1  B 08:30  D 08:40');
 
     expect(formatPlan(planTrip({ to: 15_000 }))).toEqual([
@@ -100,7 +100,7 @@ describe('shared bike', () => {
     ]);
   });
 
-  it('follows a ride in an arrive-by search', () => {
+  it('follows a transit leg in an arrive-by search', () => {
     const { planTrip } = createBikePlanner('T1  D 08:10  B 08:20');
 
     const plan = planTrip({
@@ -132,7 +132,7 @@ describe('own bike', () => {
     { id: 'osm:n1', type: 'box', name: 'Box', ...toCoordinate(5000) },
   ];
 
-  it('rides from door to door for free', () => {
+  it('goes from door to door for free', () => {
     const { planTrip } = createGridPlanner(WESTBOUND_LINE);
 
     const plan = planTrip({ hasOwnBike: true });
@@ -141,7 +141,7 @@ describe('own bike', () => {
     expect(plan.itineraries[0].fareEstimateCents).toBe(0);
   });
 
-  it('is parked at a box before a ride', () => {
+  it('is parked at a box before a transit leg', () => {
     const { planTrip } = createGridPlanner('T1  B 08:30  D 08:40', {
       bikeParkings,
     });
@@ -159,7 +159,7 @@ describe('own bike', () => {
     ]);
   });
 
-  it('is not available after a ride', () => {
+  it('is not available after a transit leg', () => {
     const { planTrip } = createGridPlanner('T1  D 08:10  B 08:20', {
       bikeParkings,
     });

@@ -68,7 +68,7 @@ describe('car sharing', () => {
     );
   });
 
-  it('combines a one-way car with a ride', () => {
+  it('combines a one-way car with a transit leg', () => {
     const { planTrip } = createCarPlanner(
       'T1  B 08:30  D 08:40',
       buildCar('any_station', 0),
@@ -79,7 +79,7 @@ describe('car sharing', () => {
     ]);
   });
 
-  it('leaves a free-floating car at the destination after a ride', () => {
+  it('leaves a free-floating car at the destination after a transit leg', () => {
     const { planTrip } = createCarPlanner(
       'T1  D 08:10  B 08:20',
       buildCar('free_floating', 5000),
@@ -126,7 +126,7 @@ describe('taxi', () => {
     });
   });
 
-  it('follows a ride', () => {
+  it('follows a transit leg', () => {
     const { planTrip } = createGridPlanner('T1  A 08:10  C 08:20', options);
 
     expect(formatPlan(planTrip({ to: 15_000 }))[0]).toBe(

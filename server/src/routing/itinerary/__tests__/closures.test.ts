@@ -13,15 +13,15 @@ import {
 import { HEADWAY_OPTIONS } from '../../transit/departures/__tests__/departureFixtures.js';
 import { buildZoneFeed, WESTBOUND_LINE } from './modeFixtures.js';
 
-const FIRST_RIDE = 'A 08:00 L1 C 08:20';
-const SECOND_RIDE = 'A 08:30 L1 C 08:50';
+const FIRST_LEG = 'A 08:00 L1 C 08:20';
+const SECOND_LEG = 'A 08:30 L1 C 08:50';
 
 const { dataset, planTrip, refreshItinerary } = createGridPlanner(`
   L1  A 08:00  B 08:10  C 08:20
   L1  A 08:30  B 08:40  C 08:50
 `);
 
-function findFirstRide(alert, tripUpdates = []) {
+function findFirstLeg(alert, tripUpdates = []) {
   return formatPlan(planTrip({}, { alerts: [alert], tripUpdates }))[0];
 }
 
@@ -32,8 +32,8 @@ describe('planning with a no-service alert', () => {
     ['boarding stop', { stopId: 'A' }],
     ['alighting stop', { routeId: 'L1', stopId: 'C' }],
   ])('avoids its %s until the period ends', (_, selector) => {
-    expect(findFirstRide(buildNoServiceAlert(selector, '07:00', '08:25'))).toBe(
-      SECOND_RIDE,
+    expect(findFirstLeg(buildNoServiceAlert(selector, '07:00', '08:25'))).toBe(
+      SECOND_LEG,
     );
   });
 
@@ -41,13 +41,13 @@ describe('planning with a no-service alert', () => {
     ['id', { tripId: 'L1-1' }],
     ['route and start time', { routeId: 'L1', startTime: '08:00:00' }],
   ])('avoids only the trip that it names by %s', (_, trip) => {
-    expect(findFirstRide(buildNoServiceAlert({ trip }))).toBe(SECOND_RIDE);
+    expect(findFirstLeg(buildNoServiceAlert({ trip }))).toBe(SECOND_LEG);
   });
 
   it('uses a trip that it names for another date', () => {
     const trip = { tripId: 'L1-1', startDate: '20270302' };
 
-    expect(findFirstRide(buildNoServiceAlert({ trip }))).toBe(FIRST_RIDE);
+    expect(findFirstLeg(buildNoServiceAlert({ trip }))).toBe(FIRST_LEG);
   });
 
   it('avoids a later run and keeps the earlier one', () => {
@@ -55,42 +55,36 @@ describe('planning with a no-service alert', () => {
 
     expect(
       formatPlan(planTrip({ time: '09:00', arriveBy: true }, { alerts })),
-    ).toEqual([FIRST_RIDE]);
+    ).toEqual([FIRST_LEG]);
   });
 
-  it('rides through a closed stop', () => {
-    expect(findFirstRide(buildNoServiceAlert({ stopId: 'B' }))).toBe(
-      FIRST_RIDE,
-    );
+  it('passes through a closed stop', () => {
+    expect(findFirstLeg(buildNoServiceAlert({ stopId: 'B' }))).toBe(FIRST_LEG);
   });
 
-  it('does not ride through a suspension of the line', () => {
+  it('does not pass through a suspension of the line', () => {
     const alert = buildNoServiceAlert({ routeId: 'L1' }, '08:05', '08:15');
 
-    expect(findFirstRide(alert)).toBe(SECOND_RIDE);
+    expect(findFirstLeg(alert)).toBe(SECOND_LEG);
   });
 
   it('uses a trip with a live prediction on a suspended line', () => {
     const alert = buildNoServiceAlert({ routeId: 'L1' });
 
-    expect(findFirstRide(alert, [buildDelayUpdate('L1-2', 0)])).toBe(
-      SECOND_RIDE,
-    );
+    expect(findFirstLeg(alert, [buildDelayUpdate('L1-2', 0)])).toBe(SECOND_LEG);
   });
 
   it('avoids a closed stop in spite of a live prediction', () => {
     const alert = buildNoServiceAlert({ stopId: 'A' }, '07:00', '08:25');
 
-    expect(findFirstRide(alert, [buildDelayUpdate('L1-1', 0)])).toBe(
-      SECOND_RIDE,
-    );
+    expect(findFirstLeg(alert, [buildDelayUpdate('L1-1', 0)])).toBe(SECOND_LEG);
   });
 
   it('avoids a closed stop on an added trip', () => {
     const alert = buildNoServiceAlert({ stopId: 'A' }, '07:00', '08:25');
     const update = buildAddedTripUpdate('L1', { A: '08:05', C: '08:25' });
 
-    expect(findFirstRide(alert, [update])).toBe(SECOND_RIDE);
+    expect(findFirstLeg(alert, [update])).toBe(SECOND_LEG);
   });
 
   it('ignores an alert with another effect', () => {
@@ -99,7 +93,7 @@ describe('planning with a no-service alert', () => {
       effect: 'DETOUR',
     };
 
-    expect(findFirstRide(alert)).toBe(FIRST_RIDE);
+    expect(findFirstLeg(alert)).toBe(FIRST_LEG);
   });
 
   it.each([
@@ -117,7 +111,7 @@ describe('planning with a no-service alert', () => {
     expect(formatPlan(plan)[0]).toBe(expected);
   });
 
-  it('postpones an on-demand ride to the end of the period', () => {
+  it('postpones an on-demand leg to the end of the period', () => {
     const zonePlanner = createGridPlanner(WESTBOUND_LINE, {
       flexFeeds: [buildZoneFeed()],
     });
@@ -144,7 +138,7 @@ describe('refreshing with a no-service alert', () => {
     expect(legs[0].trip.cancelled).toBe(expected);
   });
 
-  it('cancels an on-demand ride', () => {
+  it('cancels an on-demand leg', () => {
     const zonePlanner = createGridPlanner(WESTBOUND_LINE, {
       flexFeeds: [buildZoneFeed()],
     });

@@ -55,7 +55,7 @@ describe('network tickets', () => {
     });
   });
 
-  it('cover an on-demand ride of the same network', () => {
+  it('cover an on-demand leg of the same network', () => {
     const itinerary = findBestItinerary('L1  B 08:30  C 08:40', {
       ...options,
       flexFeeds: [buildZoneFeed()],
@@ -128,7 +128,7 @@ describe('fareEstimateCents', () => {
     ],
     ['another currency', { currency: 'CHF' }, null],
   ])(
-    'prices a 20 min, 5 km bike ride under a plan with %s',
+    'prices a 20 min, 5 km bike leg under a plan with %s',
     (_, planOverrides, expectedCents) => {
       const bikeStations = [
         buildStation('West', 0, {

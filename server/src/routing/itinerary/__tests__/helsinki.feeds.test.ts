@@ -96,7 +96,7 @@ const ordinaryLegs = planLegs(false);
 
 // The ordinary searches show that the queries meet each obstacle, and that the check detects it.
 describe('500 seeded step-free searches in Helsinki', () => {
-  it('ride transit', () => {
+  it('use transit', () => {
     expect(stepFreeLegs.filter(leg => leg.trip).length).toBeGreaterThan(500);
   });
 

@@ -60,7 +60,7 @@ export function buildBookingRule(overrides = {}) {
   };
 }
 
-/** Line Z serves a zone that contains stops A and B from 07:00 to 10:00. Every ride takes 15 min. */
+/** Line Z serves a zone that contains stops A and B from 07:00 to 10:00. Every leg takes 15 min. */
 export function buildZoneFeed({
   rule = buildBookingRule(),
   ...tripOverrides

@@ -77,7 +77,7 @@ describe('a point that only steps lead to', () => {
     });
   });
 
-  it('has them named on a door-to-door ride', () => {
+  it('has them named on a door-to-door leg', () => {
     const { planTrip } = createHillPlanner(WESTBOUND_LINE, {
       flexFeeds: [buildZoneFeed({ wheelchairAccessible: 'yes' })],
     });

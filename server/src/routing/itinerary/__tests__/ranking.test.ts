@@ -59,13 +59,13 @@ describe('the planner never offers', () => {
     ]);
   });
 
-  it('a ride that is slower than walking the whole way', () => {
+  it('a leg that is slower than walking the whole way', () => {
     const { planTrip } = createGridPlanner('L1  A 08:00  B 09:05');
 
     expect(formatPlan(planTrip({ to: 5000 }))).toEqual(['08:00 walk 09:02']);
   });
 
-  it('a ride to where the rider already is', () => {
+  it('a leg to where the user already is', () => {
     const { planTrip } = createGridPlanner('L1  A 08:00  B 08:10  A 08:20', {
       region: { taxi: TAXI },
     });
@@ -94,7 +94,7 @@ describe('the planner never offers', () => {
     ]);
   });
 
-  it('a ride past the destination and back', () => {
+  it('a leg past the destination and back', () => {
     const { planTrip } = createGridPlanner(
       `L1  A 08:00  C 08:20  E 08:22
        L2  E 08:25  C 08:27`,

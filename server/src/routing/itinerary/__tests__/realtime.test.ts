@@ -131,7 +131,7 @@ describe('refreshing a trip that live data defines', () => {
     );
   });
 
-  it('cancels a ride to a stop that the replacement omits', () => {
+  it('cancels a leg to a stop that the replacement omits', () => {
     const [{ id }] = planTrip().itineraries;
     const tripUpdates = [
       buildReplacementUpdate('L1-1', { A: '08:00', B: '08:10' }),

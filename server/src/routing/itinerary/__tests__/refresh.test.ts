@@ -31,7 +31,7 @@ describe('refreshing a bus itinerary', () => {
     expect(refreshWithUpdates()).toEqual({ ...itinerary, tags: [] });
   });
 
-  it('moves each walk with the delay of its ride', () => {
+  it('moves each walk with the delay of its leg', () => {
     const refreshed = refreshWithUpdates(
       buildDelayUpdate('L1-1', 120),
       buildDelayUpdate('L2-1', 180),

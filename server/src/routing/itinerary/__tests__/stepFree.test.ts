@@ -87,7 +87,7 @@ describe('a step-free search', () => {
     );
   });
 
-  it('offers the bike when the rider selects it', () => {
+  it('offers the bike when the user selects it', () => {
     const { planTrip } = createGridPlanner(WESTBOUND_LINE);
 
     expect(

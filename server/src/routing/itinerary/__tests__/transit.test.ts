@@ -32,7 +32,7 @@ describe('walk, bus and train', () => {
     });
   });
 
-  it('describes the trip of a ride', () => {
+  it('describes the trip of a leg', () => {
     const { planTrip } = createGridPlanner(
       'L1  A 08:10  B 08:20  C 08:30  D 08:40',
     );
@@ -134,7 +134,7 @@ describe('walk, bus and train', () => {
     ]);
   });
 
-  it('counts no transfer when the rider stays aboard', () => {
+  it('counts no transfer when the user stays aboard', () => {
     const { planTrip } = createGridPlanner(
       `L1  A 08:10  B 08:20
        L2  B 08:20  C 08:30`,

@@ -13,8 +13,7 @@ import type { PathFinder } from '../pathFinder.js';
 import { encodeItineraryId } from '../refresh/itineraryId.js';
 import type { LiveState } from '../types.js';
 import { describeLeg } from './describeLeg.js';
-import { formatInstant } from '../../../model/instant.js';
-import { countClockMinutes } from './clockMinutes.js';
+import { countClockMinutes, formatInstant } from '../../../model/instant.js';
 
 function sumCents(fares: LegFare[]): number {
   return sumBy(fares, fare => fare.cents ?? 0);

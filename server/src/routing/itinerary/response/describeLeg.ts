@@ -29,8 +29,7 @@ import {
   describeRental,
 } from './describeService.js';
 import { describeTrip } from './describeTrip.js';
-import { formatInstant } from '../../../model/instant.js';
-import { countClockMinutes } from './clockMinutes.js';
+import { countClockMinutes, formatInstant } from '../../../model/instant.js';
 
 type LegPath = Pick<
   Leg,

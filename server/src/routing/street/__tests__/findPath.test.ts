@@ -107,7 +107,7 @@ describe('with a shortcut and a detour', () => {
     expect(map.findPath('A', 'B', 'wheelchair').distanceMeters).toBe(600);
   });
 
-  it('rides the detour when that is faster than pushing the bike', () => {
+  it('cycles the detour when that is faster than pushing the bike', () => {
     expect(
       parseShortcutMap({ bicycle: 'dismount' }).findPath('A', 'B', 'bike')
         .distanceMeters,

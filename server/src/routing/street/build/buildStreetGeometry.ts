@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { getCentroid } from '../../../geometry/centroid.js';
+import { getCentroid } from '../../../geometry/coordinate.js';
 import type { RoutableWay, WayNode } from '../../../feeds/osm/types.js';
 import { Interner } from '../../../utils/interner.js';
 import { buildOffsets } from '../../../utils/offsets.js';

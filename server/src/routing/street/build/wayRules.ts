@@ -33,7 +33,7 @@ const PATH_KINDS = new Map<string, WayKind>([
   ['platform', 'platform'],
 ]);
 
-const RIDEABLE_PATH_TYPES = new Set(['cycleway', 'path', 'track']);
+const CYCLABLE_PATH_TYPES = new Set(['cycleway', 'path', 'track']);
 const CYCLEWAY_KEYS = ['cycleway', 'cycleway:left', 'cycleway:right'];
 
 /** False for types such as `construction` and `proposed`, which no access tag opens. */
@@ -91,7 +91,7 @@ function isDismountRequired(tags: OsmTags): boolean {
     return tags.bicycle === 'dismount';
   }
   const type = getHighwayType(tags);
-  return PATH_KINDS.has(type) && !RIDEABLE_PATH_TYPES.has(type);
+  return PATH_KINDS.has(type) && !CYCLABLE_PATH_TYPES.has(type);
 }
 
 function isOpenByDefault(tags: OsmTags, profile: StreetProfile): boolean {

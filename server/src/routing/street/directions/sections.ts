@@ -12,7 +12,7 @@ const MAX_INTERRUPTION_METERS = 60;
 const MIN_UNNAMED_TURN_DEGREES = 45;
 const MIN_SAME_STREET_TURN_DEGREES = 70;
 
-/** Kinds that a rider is told about however short they are. */
+/** Kinds that a user is told about however short they are. */
 const ANNOUNCED_KINDS = new Set<WayKind>(['crossing', 'steps', 'elevator']);
 
 /** A part of a path, as offsets along the path's polyline. */

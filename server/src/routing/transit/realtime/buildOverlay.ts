@@ -8,7 +8,7 @@ import type { Timetable, TimetableFeed } from '../timetable/types.js';
 import { carryDelays } from './carryDelays.js';
 import { dropRepeatedCopies } from './duplicatedTrip.js';
 import { OverlayBuilder } from './overlayBuilder.js';
-import type { RealtimeOverlay, TripUpdateReport } from './types.js';
+import type { RealtimeState, TripUpdateReport } from './types.js';
 import { UpdateApplier } from './updateApplier.js';
 
 export { EMPTY_OVERLAY } from './overlayBuilder.js';
@@ -54,7 +54,7 @@ export function buildRealtimeOverlay(
   timetable: Timetable,
   updatesByFeedId: Map<string, TripUpdateFeed>,
   nowSeconds: number,
-): { overlay: RealtimeOverlay; reports: TripUpdateReport[] } {
+): RealtimeState {
   const builder = new OverlayBuilder(timetable.trips.length);
   const reports = timetable.feeds.flatMap(feed => {
     const message = updatesByFeedId.get(feed.id);

@@ -1,4 +1,5 @@
 import { listLineIds } from '../../../feeds/gtfs/routeTypes.js';
+import { sortBy } from '../../../utils/aggregates.js';
 import { groupBy } from '../../../utils/collections.js';
 import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import type {
@@ -95,10 +96,8 @@ export function createTripMatcher(
     }
 
     const referenceSeconds = findFirstPredictedTime(update) ?? nowSeconds;
-    const [nearestRun, nextRun] = runs.sort(
-      (first, second) =>
-        getSecondsFromRun(first, referenceSeconds) -
-        getSecondsFromRun(second, referenceSeconds),
+    const [nearestRun, nextRun] = sortBy(runs, run =>
+      getSecondsFromRun(run, referenceSeconds),
     );
 
     // Two trips of one day can share a route, direction and start time.

@@ -49,3 +49,8 @@ export interface TripUpdateReport {
   /** Excludes the trips that the import left out as outside the service area. */
   unmatchedCount: number;
 }
+
+export interface RealtimeState {
+  overlay: RealtimeOverlay;
+  reports: TripUpdateReport[];
+}

@@ -4,18 +4,18 @@ import type { Coordinate } from '../../../geometry/coordinate.js';
 /** A stop further than this from the shape shows that the shape is wrong there. */
 const MAX_STOP_OFFSET_METERS = 300;
 
-type Point = [lon: number, lat: number];
+type LonLat = [lon: number, lat: number];
 
-function toPoint({ lat, lon }: Coordinate): Point {
+function toLonLat({ lat, lon }: Coordinate): LonLat {
   return [lon, lat];
 }
 
 /** Whether two vectors, each given by its start and end, are more than 90 degrees apart. */
 function areOpposed(
-  firstStart: Point,
-  firstEnd: Point,
-  secondStart: Point,
-  secondEnd: Point,
+  firstStart: LonLat,
+  firstEnd: LonLat,
+  secondStart: LonLat,
+  secondEnd: LonLat,
 ): boolean {
   const lonProduct =
     (firstEnd[0] - firstStart[0]) * (secondEnd[0] - secondStart[0]);
@@ -29,8 +29,8 @@ function areOpposed(
  * The nearest segment alone is the wrong one wherever a line uses a street twice.
  */
 function matchSegments(
-  shape: Point[],
-  stops: Point[],
+  shape: LonLat[],
+  stops: LonLat[],
   ruler: CheapRuler,
 ): number[] {
   const segmentCount = shape.length - 1;
@@ -91,8 +91,8 @@ export function cutShape(
   stops: Coordinate[],
 ): (Coordinate[] | null)[] {
   const ruler = new CheapRuler(stops[0].lat, 'meters');
-  const shapePoints = shape.map(toPoint);
-  const stopPoints = stops.map(toPoint);
+  const shapePoints = shape.map(toLonLat);
+  const stopPoints = stops.map(toLonLat);
   const segments = matchSegments(shapePoints, stopPoints, ruler);
 
   const projections = stopPoints.map((stop, index) => {

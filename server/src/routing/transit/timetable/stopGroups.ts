@@ -1,8 +1,10 @@
-import { getCentroid } from '../../../geometry/centroid.js';
+import {
+  getCentroid,
+  getDistanceMeters,
+} from '../../../geometry/coordinate.js';
 import { groupBy } from '../../../utils/collections.js';
 import type { Accessibility } from '../../../model/transit.js';
 import type { GtfsStop } from '../../../feeds/gtfs/types.js';
-import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { compareLines } from '../../../feeds/gtfs/lines.js';
 import type { StopGroup, Timetable, TransitStop } from './types.js';
 

@@ -1,3 +1,4 @@
+import { sortBy } from '../../../utils/aggregates.js';
 import { getOrCreate, groupBy } from '../../../utils/collections.js';
 import type { Footpath } from '../../street/types.js';
 import type {
@@ -77,9 +78,7 @@ export function listStopLinks(
     }
   }
 
-  for (const rule of transferRules.toSorted(
-    (first, second) => getSpecificity(second) - getSpecificity(first),
-  )) {
+  for (const rule of sortBy(transferRules, rule => -getSpecificity(rule))) {
     for (const link of listLinks(rule.from.stopIndexes, rule.to.stopIndexes)) {
       link.rules.push(rule);
     }

@@ -16,7 +16,7 @@ function assertBookable(leg, rule, { nowSeconds }) {
   assert.equal(
     leg.mode,
     'ondemand',
-    'a ride that must be booked is not labelled on-demand',
+    'a leg that must be booked is not labelled on-demand',
   );
   assert.ok(
     pickupSeconds - (rule?.minNoticeSeconds ?? 0) >= nowSeconds,
@@ -34,7 +34,7 @@ function isAtLocation(end, location) {
     : location.stops.some(stop => stop.id === end.stopId);
 }
 
-function assertValidFlexRide(leg, trip, context) {
+function assertValidFlexLeg(leg, trip, context) {
   const serviceDay = parseServiceDay(leg.trip.serviceDate);
   assert.ok(
     isServiceActive(trip.service, serviceDay),
@@ -59,7 +59,7 @@ function assertValidFlexRide(leg, trip, context) {
   );
   assert.ok(
     pickup?.stopSequence < dropOff?.stopSequence,
-    'the ride is outside its locations or windows',
+    'the leg is outside its locations or windows',
   );
   assertBookable(leg, pickup.pickupRule, context);
 }
@@ -95,7 +95,7 @@ function isAtCall({ stops, stopIndexById }, end, call) {
   );
 }
 
-function assertValidTimetabledRide(leg, context) {
+function assertValidTimetabledLeg(leg, context) {
   const { timetable } = context.dataset;
   const serviceDay = parseServiceDay(leg.trip.serviceDate);
   const added = context.overlay?.added;
@@ -148,23 +148,23 @@ function assertValidTimetabledRide(leg, context) {
   }
 }
 
-export function assertValidRide(leg, context) {
+export function assertValidLineLeg(leg, context) {
   const { trip } = leg;
   assert.equal(trip.cancelled, false, 'a cancelled trip is used');
   if (!trip.realtime) {
     assert.deepEqual(
       [leg.startAt, leg.endAt],
       [trip.scheduledStartAt, trip.scheduledEndAt],
-      'a scheduled ride is shifted',
+      'a scheduled leg is shifted',
     );
   }
 
   const isTimetabled = trip.headsign !== '';
   if (isTimetabled) {
-    assertValidTimetabledRide(leg, context);
+    assertValidTimetabledLeg(leg, context);
   } else {
     const flexTrips = context.dataset.flexFeeds.flatMap(feed => feed.trips);
-    assertValidFlexRide(
+    assertValidFlexLeg(
       leg,
       flexTrips.find(({ id }) => id === trip.id),
       context,
