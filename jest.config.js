@@ -60,7 +60,7 @@ const sharedConfig = {
   },
   transformIgnorePatterns: [
     `node_modules/(?!${ES_MODULE_PACKAGES}|${UNCOMPILED_PACKAGES})`,
-    '/lib/commonjs/',
+    '/lib/commonjs/.+\\.js$',
   ],
   // Jest ignores the "react-native" entry field, which Metro resolves for these packages.
   moduleNameMapper: {
