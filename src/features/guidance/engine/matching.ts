@@ -20,6 +20,7 @@ const MAX_COST = 30;
 /** Six standard deviations, squared. */
 const MAX_INNOVATION_COST = 36;
 const IMPLAUSIBLE_COST = 4;
+const SHORTCUT_COST = 12;
 const EARLY_BOARDING_MS = 2 * MINUTE_MS;
 /** Position errors persist, so fixes closer together than this count as partial evidence. */
 const INDEPENDENT_FIX_SECONDS = 4;
@@ -205,6 +206,27 @@ function correctPrediction(
   };
 }
 
+/** On a street the user can cut a bend. Such a hypothesis needs several fixes to overtake `best`. */
+function listShortcuts(candidates: Candidate[], best: Hypothesis | undefined, fix: PositionFix): Hypothesis[] {
+  if (!best) {
+    return [];
+  }
+
+  return candidates
+    .filter(
+      ({ routeLeg, offsetMeters }) =>
+        routeLeg.key === best.legKey &&
+        isStreetLeg(routeLeg.leg) &&
+        Math.abs(offsetMeters - best.offsetMeters) > getMarginMeters(fix.accuracyMeters),
+    )
+    .map(({ offsetMeters }) => ({
+      legKey: best.legKey,
+      offsetMeters,
+      variance: getErrorMeters(fix) ** 2,
+      cost: best.cost + SHORTCUT_COST,
+    }));
+}
+
 function sortByCost(hypotheses: Hypothesis[]): Hypothesis[] {
   return hypotheses.sort((first, second) => first.cost - second.cost);
 }
@@ -250,7 +272,8 @@ export function updateHypotheses(
     predictHypothesis(route, parent, fix, elapsedSeconds),
   );
 
-  const children = listCandidates(route, fix, legKey).flatMap(candidate =>
+  const candidates = listCandidates(route, fix, legKey);
+  const children = candidates.flatMap(candidate =>
     sortByCost(
       predictions.flatMap(
         prediction =>
@@ -264,5 +287,5 @@ export function updateHypotheses(
       ),
     ).slice(0, 1),
   );
-  return pruneHypotheses(children, fix);
+  return pruneHypotheses([...children, ...listShortcuts(candidates, sortByCost(children)[0], fix)], fix);
 }

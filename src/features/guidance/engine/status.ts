@@ -141,16 +141,13 @@ function findProblem(
   return problemType && { type: problemType, legIndex: lastLeg.index };
 }
 
-/** Counts from entering the current leg, so that it follows delays but not a user who stays put. */
+/** Follows a user who is late and moving, but not one who stays put. */
 function getExpiryMs(route: Route, { track }: GuidanceProgress): number {
   const arriveAtMs = route[route.length - 1].endMs;
-  if (!track) {
-    return arriveAtMs + END_DELAY_MS.schedule;
-  }
 
-  const delayMs =
-    track.enteredAtMs - locateLegOffset(route, track).routeLeg.startMs;
-  return arriveAtMs + Math.max(0, delayMs) + END_DELAY_MS.position;
+  return track
+    ? Math.max(arriveAtMs, track.advancedAtMs) + END_DELAY_MS.position
+    : arriveAtMs + END_DELAY_MS.schedule;
 }
 
 export function buildStatus(

@@ -101,6 +101,7 @@ export function buildTrack(
     speedMetersPerSecond,
     wasUnderway,
   );
+  const isAdvancing = isUnderway && speedMetersPerSecond > MAX_WALKING_SPEED_METERS_PER_SECOND;
 
   return {
     legKey: routeLeg.key,
@@ -110,6 +111,7 @@ export function buildTrack(
     speedMetersPerSecond,
     isUnderway,
     enteredAtMs: previousOnLeg?.enteredAtMs ?? fix.timeMs,
+    advancedAtMs: previousOnLeg && !isAdvancing ? previousOnLeg.advancedAtMs : fix.timeMs,
     fromStopId: routeLeg.leg.from.stopId,
     hypotheses,
   };

@@ -27,6 +27,8 @@ export interface Track extends LegOffset {
   isUnderway: boolean;
   /** When the user reached the leg. */
   enteredAtMs: number;
+  /** When the user reached the leg, or last moved along it faster than on foot. */
+  advancedAtMs: number;
   /** `from.stopId` of the leg, which a platform change replaces. */
   fromStopId: string | null;
   hypotheses: Hypothesis[];

@@ -13,7 +13,7 @@ function failNextRequest() {
   );
 }
 
-it('stops the library from prompting and from locating in the background', () => {
+it('stops the library from prompting and from reading one position in the background', () => {
   createLocation();
 
   expect(mockGeolocation.setRNConfiguration).toHaveBeenCalledWith({

@@ -56,6 +56,16 @@ describe('on foot', () => {
     expect(driver.listCues('turn')).toMatchObject([{ stepIndex: 1 }]);
   });
 
+  it('follows a user who cuts a hairpin bend', () => {
+    const hairpin = buildStreetLeg('walk', '08:00', '08:08', [[0, 0], [300, 0], [300, 40], [-100, 40]]);
+    const driver = createEngineDriver([hairpin], [0, 0], '08:00');
+
+    driver.moveTo([0, 40], '08:00:30');
+    driver.moveTo([-20, 40], '08:00:45');
+
+    expect(driver.getStatus().legRemainingMeters).toBeCloseTo(80, -1);
+  });
+
   it('counts the time to spare at the stop', () => {
     const driver = createEngineDriver(LEGS, [0, 0], '08:05');
 
@@ -413,6 +423,15 @@ describe('problems', () => {
     driver.moveTo([-200, 0], '08:04');
 
     expect(driver.getStatus().problem).toBeNull();
+  });
+
+  it('does not end on board a bus that is an hour late', () => {
+    const driver = startAtStop();
+    driver.waitUntil('09:18');
+
+    driver.moveTo([1500, 0], '09:23');
+
+    expect(driver.getStatus().isEnded).toBe(false);
   });
 
   it('ends an hour after the arrival time when the user stays at the stop', () => {
