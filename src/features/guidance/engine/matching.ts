@@ -207,7 +207,11 @@ function correctPrediction(
 }
 
 /** On a street the user can cut a bend. Such a hypothesis needs several fixes to overtake `best`. */
-function listShortcuts(candidates: Candidate[], best: Hypothesis | undefined, fix: PositionFix): Hypothesis[] {
+function listShortcuts(
+  candidates: Candidate[],
+  best: Hypothesis | undefined,
+  fix: PositionFix,
+): Hypothesis[] {
   if (!best) {
     return [];
   }
@@ -217,7 +221,8 @@ function listShortcuts(candidates: Candidate[], best: Hypothesis | undefined, fi
       ({ routeLeg, offsetMeters }) =>
         routeLeg.key === best.legKey &&
         isStreetLeg(routeLeg.leg) &&
-        Math.abs(offsetMeters - best.offsetMeters) > getMarginMeters(fix.accuracyMeters),
+        Math.abs(offsetMeters - best.offsetMeters) >
+          getMarginMeters(fix.accuracyMeters),
     )
     .map(({ offsetMeters }) => ({
       legKey: best.legKey,
@@ -287,5 +292,8 @@ export function updateHypotheses(
       ),
     ).slice(0, 1),
   );
-  return pruneHypotheses([...children, ...listShortcuts(candidates, sortByCost(children)[0], fix)], fix);
+  return pruneHypotheses(
+    [...children, ...listShortcuts(candidates, sortByCost(children)[0], fix)],
+    fix,
+  );
 }

@@ -12,10 +12,12 @@ import {
   type RouteLeg,
   type RouteLocation,
 } from './route';
-import type { Hypothesis, Track } from './types';
+import type { Hypothesis, LegOffset, Track } from './types';
 
 export const MAX_WALKING_SPEED_METERS_PER_SECOND = 3;
 
+/** A hypothesis within this cost of the best one is still plausible. */
+const MAX_PLAUSIBLE_COST = 8;
 const SPEED_SMOOTHING_SECONDS = 10;
 const MIN_ARRIVAL_RADIUS_METERS = 20;
 
@@ -76,12 +78,43 @@ function detectUnderway(
   );
 }
 
+/** Cues cannot be taken back, so a plausible hypothesis well behind the best one comes first. */
+function orderCautiously(
+  route: Route,
+  hypotheses: Hypothesis[],
+  previous: Track | null,
+  fix: PositionFix,
+): Hypothesis[] {
+  if (!previous) {
+    return hypotheses;
+  }
+
+  const getMeters = (offset: LegOffset): number =>
+    toRouteMeters(locateLegOffset(route, offset));
+  const marginMeters = getMarginMeters(fix.accuracyMeters);
+  const alternative = hypotheses.find(
+    hypothesis =>
+      hypothesis.cost <= MAX_PLAUSIBLE_COST &&
+      getMeters(hypothesis) < getMeters(hypotheses[0]) - marginMeters &&
+      getMeters(hypothesis) >
+        getMeters(previous.hypotheses[0]) - marginMeters / 2,
+  );
+
+  return alternative
+    ? [
+        alternative,
+        ...hypotheses.filter(hypothesis => hypothesis !== alternative),
+      ]
+    : hypotheses;
+}
+
 export function buildTrack(
   route: Route,
   previous: Track | null,
-  hypotheses: Hypothesis[],
+  rankedHypotheses: Hypothesis[],
   fix: PositionFix,
 ): Track {
+  const hypotheses = orderCautiously(route, rankedHypotheses, previous, fix);
   const meters = toRouteMeters(locateLegOffset(route, hypotheses[0]));
   const routeLeg = selectLeg(route, meters, fix.accuracyMeters, previous);
   const offsetMeters = clamp(
@@ -101,7 +134,8 @@ export function buildTrack(
     speedMetersPerSecond,
     wasUnderway,
   );
-  const isAdvancing = isUnderway && speedMetersPerSecond > MAX_WALKING_SPEED_METERS_PER_SECOND;
+  const isAdvancing =
+    isUnderway && speedMetersPerSecond > MAX_WALKING_SPEED_METERS_PER_SECOND;
 
   return {
     legKey: routeLeg.key,
@@ -111,7 +145,8 @@ export function buildTrack(
     speedMetersPerSecond,
     isUnderway,
     enteredAtMs: previousOnLeg?.enteredAtMs ?? fix.timeMs,
-    advancedAtMs: previousOnLeg && !isAdvancing ? previousOnLeg.advancedAtMs : fix.timeMs,
+    advancedAtMs:
+      previousOnLeg && !isAdvancing ? previousOnLeg.advancedAtMs : fix.timeMs,
     fromStopId: routeLeg.leg.from.stopId,
     hypotheses,
   };

@@ -31,6 +31,7 @@ export interface Track extends LegOffset {
   advancedAtMs: number;
   /** `from.stopId` of the leg, which a platform change replaces. */
   fromStopId: string | null;
+  /** The first is the one that the track follows. */
   hypotheses: Hypothesis[];
 }
 

@@ -57,7 +57,12 @@ describe('on foot', () => {
   });
 
   it('follows a user who cuts a hairpin bend', () => {
-    const hairpin = buildStreetLeg('walk', '08:00', '08:08', [[0, 0], [300, 0], [300, 40], [-100, 40]]);
+    const hairpin = buildStreetLeg('walk', '08:00', '08:08', [
+      [0, 0],
+      [300, 0],
+      [300, 40],
+      [-100, 40],
+    ]);
     const driver = createEngineDriver([hairpin], [0, 0], '08:00');
 
     driver.moveTo([0, 40], '08:00:30');
