@@ -82,11 +82,14 @@ function listLegCues(
         return [];
       }
       const stops = listServedStops(route, routeLeg);
-      const stopCount =
-        stops.length -
-        findNextStopIndex(stops, toRouteMeters(situation), marginMeters);
+      const nextIndex = findNextStopIndex(
+        stops,
+        toRouteMeters(situation),
+        marginMeters,
+      );
       const cues: CueContent[] = ALIGHTING_CUES.filter(
-        cue => cue.stopCount === stopCount,
+        ({ stopCount }) =>
+          nextIndex > 0 && nextIndex === stops.length - stopCount,
       ).map(({ type }) => ({
         type,
         legIndex: phase.alightingLegIndex,

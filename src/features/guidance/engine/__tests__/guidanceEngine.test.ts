@@ -125,6 +125,15 @@ describe('on board', () => {
     expect(driver.listCues('getOff')).toEqual([]);
   });
 
+  it('gives no cue for two stops on a leg of one', () => {
+    const driver = startAtStop([buildBusLeg(BUS_STOPS.slice(0, 2))]);
+
+    driver.moveTo([300, 0], '08:09');
+
+    expect(driver.listCues('getOffSoon')).toEqual([]);
+    expect(driver.listCues('getOff')).toHaveLength(1);
+  });
+
   it('holds the last cue until a late bus has left the previous stop', () => {
     const driver = startAtStop();
     driver.moveTo([1800, 0], '08:20');
