@@ -29,7 +29,7 @@ test('keeps an opened itinerary readable after a restart in airplane mode', asyn
 
   await device.setAirplaneMode(true);
   await device.restart();
-  await app.getByRole('button', { name: 'Your trip to Technolac' }).click();
+  await app.getByRole('button', { name: /^Trip to Technolac/ }).click();
 
   await expect(
     app.getByRole('group', { name: 'Bus 1 to Plage du Bourget' }),

@@ -7,6 +7,7 @@ import { DEFAULT_LANGUAGE } from '../../src/constants/languages';
 import { i18n } from '../../src/i18n';
 import { useClockStore } from '../../src/store/clock';
 import { useGuidedTripStore } from '../../src/store/guidedTrip';
+import { useReminderStore } from '../../src/store/reminders';
 import { useSessionStore } from '../../src/store/session';
 import { useSettingsStore } from '../../src/store/settings';
 import { useFakeBillingStore } from '../fakes/billing';
@@ -34,6 +35,7 @@ beforeEach(async () => {
   resetStore(useSettingsStore);
   resetStore(useClockStore);
   resetStore(useGuidedTripStore);
+  resetStore(useReminderStore);
   resetStore(useFakeBillingStore);
   resetStore(useFakeDeviceStore);
   resetStore(useDeviceLogStore);

@@ -3,6 +3,7 @@ import {
   sendPendingSignOuts,
 } from '../features/account';
 import { syncAlertNotifications } from '../features/alerts';
+import { syncReminders } from '../features/planner';
 import { syncSchedules } from '../features/stops';
 import { syncWallet } from '../features/tickets';
 import type { Services } from '../services';
@@ -12,6 +13,7 @@ type BackgroundTask = (services: Services) => Promise<void>;
 const BACKGROUND_TASKS: BackgroundTask[] = [
   syncWallet,
   syncAlertNotifications,
+  syncReminders,
   sendPendingSignOuts,
   syncSchedules,
 ];

@@ -7,10 +7,12 @@ import {
 } from '../api/queryClient';
 import { persistQueries } from '../api/queryPersistence';
 import { regionQueryOptions } from '../api/region';
+import { watchReminders } from '../features/planner';
 import { i18n, selectLanguage } from '../i18n';
 import { setTimeZone } from '../i18n/moment';
 import type { Services, Unsubscribe } from '../services';
 import { useClockStore } from '../store/clock';
+import { useReminderStore } from '../store/reminders';
 import {
   clearSession,
   persistSession,
@@ -31,6 +33,7 @@ export async function initializeApp(services: Services): Promise<Unsubscribe> {
     persistQueries(),
     useSettingsStore.persist.rehydrate(),
     useClockStore.persist.rehydrate(),
+    useReminderStore.persist.rehydrate(),
   ]);
 
   // The iOS keychain outlives a reinstall, but a new installation starts as a guest.
@@ -48,6 +51,7 @@ export async function initializeApp(services: Services): Promise<Unsubscribe> {
     stopQueryPersistence,
     syncLanguage(services),
     syncTimeZone(),
+    watchReminders(services),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -6,7 +6,7 @@ import {
 } from '../features/account';
 import { useAlertNotifications } from '../features/alerts';
 import { useGuidanceReset } from '../features/guidance';
-import { usePlannerResets } from '../features/planner';
+import { usePlannerResets, useReminderSync } from '../features/planner';
 import { useScheduleSync } from '../features/stops';
 import { useAutomaticWalletSync } from '../features/tickets';
 import { useDeepLinks } from './useDeepLinks';
@@ -20,6 +20,7 @@ export function FeatureEffects({
   useDeepLinks(shouldOpenInitialUrl);
   usePlannerResets();
   useGuidanceReset();
+  useReminderSync();
   useAutomaticWalletSync();
   useScheduleSync();
   useSessionSync();

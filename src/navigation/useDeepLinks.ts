@@ -12,7 +12,13 @@ const URL_PREFIX = 'rivelac://';
 
 const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
   screens: {
-    Home: { screens: { Nearby: 'stops/:stopId?', Tickets: 'tickets' } },
+    Home: {
+      screens: {
+        PlanTab: { screens: { Plan: 'plan' } },
+        Nearby: 'stops/:stopId?',
+        Tickets: 'tickets',
+      },
+    },
     TicketValidation: 'tickets/:ticketId',
     Guidance: 'guidance',
     Alerts: 'alerts',

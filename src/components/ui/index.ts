@@ -28,4 +28,5 @@ export { SwitchRow } from './SwitchRow';
 export { Tabs } from './Tabs';
 export { Text } from './Text';
 export { TextField } from './TextField';
+export { TimeStepper } from './TimeStepper';
 export { showToast, ToastHost } from './Toast';

@@ -1,6 +1,7 @@
 import type { Schemas } from '../../api/types';
 
 export type Favourite = Schemas['Favourite'];
+export type JourneySchedule = Schemas['JourneySchedule'];
 
 type AssignedField = 'id' | 'userId' | 'alertOn' | 'order' | 'isAvailable';
 

@@ -1,5 +1,8 @@
 export { useFollowingDepartures } from './hooks/useFollowingDepartures';
 export { usePlannerResets } from './hooks/usePlannerResets';
+export { watchReminders } from './reminders/notificationSync';
+export { syncReminders } from './reminders/reminderSync';
+export { useReminderSync } from './reminders/useReminderSync';
 export { ItineraryDetailScreen } from './screens/ItineraryDetailScreen';
 export { PlanResultsScreen } from './screens/PlanResultsScreen';
 export { PlanScreen } from './screens/PlanScreen';

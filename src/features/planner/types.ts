@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { Schemas } from '../../api/types';
 import type { ColorName } from '../../theme';
-import type { Journey } from '../../types/trip';
+import type { Journey, OpenedTrip } from '../../types/trip';
 
 export type {
   Journey,
@@ -16,6 +16,11 @@ export type Itinerary = Schemas['Itinerary'];
 export type Leg = Schemas['Leg'];
 
 export type EndpointField = keyof Journey;
+
+export interface ViewedTrip {
+  trip: OpenedTrip;
+  itinerary: Itinerary;
+}
 
 /** A short fact under a leg or on a card. */
 export interface Note {

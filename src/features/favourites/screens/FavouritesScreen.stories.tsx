@@ -59,6 +59,7 @@ const meta = {
     onRefresh: async () => action('onRefresh')(),
     onOpenAlerts: action('onOpenAlerts'),
     onOpenStop: action('onOpenStop'),
+    onEditSchedule: action('onEditSchedule'),
     onPlanTrip: action('onPlanTrip'),
     onAddPlace: action('onAddPlace'),
     onFindStops: action('onFindStops'),

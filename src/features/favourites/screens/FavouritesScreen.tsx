@@ -11,6 +11,7 @@ import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
 import { LiveStopCard } from '../../stops';
 import { RenameDialog } from '../components/edit/RenameDialog';
 import type { TripFavourite } from '../components/list/TripSections';
+import { ScheduleSheet } from '../components/schedule/ScheduleSheet';
 import { useFavouritesQuery, useSubmitChange } from '../hooks/queries';
 import { useFavouriteRemoval } from '../hooks/useFavouriteRemoval';
 import { useNotificationSetup } from '../hooks/useNotificationSetup';
@@ -32,6 +33,9 @@ export function FavouritesScreen({
   const [renamedFavourite, setRenamedFavourite] = useState<Favourite | null>(
     null,
   );
+  const [scheduledJourney, setScheduledJourney] = useState<
+    Schemas['JourneyFavourite'] | null
+  >(null);
 
   // Leaving the tab ends the edit mode.
   useFocusEffect(useCallback(() => () => setIsEditing(false), []));
@@ -79,10 +83,17 @@ export function FavouritesScreen({
             params: buildPlanParams(favourite),
           })
         }
+        onEditSchedule={setScheduledJourney}
         onAddPlace={() => navigation.navigate('AddFavouritePlace')}
         onFindStops={() => navigation.navigate('Nearby')}
         onSignIn={() => navigation.navigate('SignIn')}
       />
+      {scheduledJourney && (
+        <ScheduleSheet
+          journey={scheduledJourney}
+          onClose={() => setScheduledJourney(null)}
+        />
+      )}
       {renamedFavourite && (
         <RenameDialog
           favourite={renamedFavourite}

@@ -5,6 +5,7 @@ import { getEndpointName } from '../../../utils/endpoints';
 import { joinDetails, joinPhrases } from '../../../utils/textJoin';
 import { MAX_FAVOURITE_COUNT } from '../constants';
 import type { Favourite, FavouriteDraft } from '../types';
+import { describeSchedule } from './scheduleText';
 
 /** "Line 2" for a line, else the label. */
 export function getFavouriteName(draft: FavouriteDraft): string {
@@ -54,6 +55,7 @@ export function describeFavourite(favourite: Favourite): string {
 function describeJourney({
   label,
   journeyQuery,
+  schedule,
 }: Schemas['JourneyFavourite']): string {
   const origin = getEndpointName(journeyQuery.origin);
   const destination = getEndpointName(journeyQuery.destination);
@@ -63,6 +65,7 @@ function describeJourney({
       : i18n.t('favourites:journey.fromCurrentPosition');
 
   return joinDetails([
+    schedule && describeSchedule(schedule),
     label === destination
       ? originText
       : i18n.t('favourites:journey.withDestination', {

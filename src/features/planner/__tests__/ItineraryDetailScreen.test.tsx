@@ -88,7 +88,7 @@ it('stays readable after a restart in airplane mode', async () => {
 
   act(() => updateFakeDevice({ isAirplaneMode: true }));
   await restart();
-  await pressControl(/^Your trip to Technolac/);
+  await pressControl(/^Trip to Technolac/);
 
   expect(screen.getByText('to Plage du Bourget')).toBeOnTheScreen();
   expect(

@@ -153,6 +153,26 @@ it('applies a changed step-free setting over an earlier toggle', async () => {
   expect(screen.getByRole('switch', { name: 'Step-free' })).toBeChecked();
 });
 
+it('clears the form after a search', async () => {
+  await renderApp();
+  await searchTrips();
+
+  await pressControl('Back');
+
+  expect(screen.queryByRole('button', { name: /^To, Technolac/ })).toBeNull();
+});
+
+it('keeps the form for a search that is edited', async () => {
+  await renderApp();
+  await searchTrips();
+
+  await pressControl(/Edit the search$/);
+
+  expect(
+    screen.getByRole('button', { name: /^To, Technolac/ }),
+  ).toBeOnTheScreen();
+});
+
 it('repeats a recent search', async () => {
   await renderApp();
   await searchTrips();

@@ -67,7 +67,7 @@ describe('Plan again', () => {
     await pressControl('Back');
     await pressControl('Step-free', 'switch');
     act(() => updatePlanForm({ time: { kind: 'now' } }));
-    await pressControl(/^Your trip/);
+    await pressControl(/^Trip to Technolac/);
 
     await pressControl('Plan again');
     await advanceTime(1);
@@ -144,6 +144,7 @@ describe('the "Your trip" card', () => {
   it('learns of a cancellation', async () => {
     await renderApp();
     await openItinerary();
+    await pressControl('Remind me to leave', 'switch');
     await pressControl('Back');
     await pressControl('Back');
     mockItinerary(cancelledItinerary);
@@ -152,16 +153,18 @@ describe('the "Your trip" card', () => {
 
     expect(
       screen.getByRole('button', {
-        name: /^Your trip to Technolac. Bus 1 is cancelled/,
+        name: /^Technolac. Bus 1 is cancelled/,
       }),
     ).toHaveTextContent(/Bus 1 is cancelled/);
   });
+});
 
+describe('Recent', () => {
   it('opens a trip that release 0.1.0 stored without its search', async () => {
     addOpenedTrip({ itineraryId: buildBusItinerary().id, ...journeyFixture });
     await renderApp();
 
-    await pressControl(/^Your trip/);
+    await pressControl(/^Trip to/);
 
     expect(screen.getByText('to Plage du Bourget')).toBeOnTheScreen();
   });

@@ -1,9 +1,11 @@
 import {
   hashKey,
   skipToken,
+  useQueries,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { getErrorKind } from '../../../api/errors';
 import {
   fetchItinerary,
   fetchTripPlan,
@@ -14,7 +16,11 @@ import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import type { Schemas } from '../../../api/types';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
-import { getDeviceTimeMs } from '../../../store/clock';
+import {
+  correctDeviceTimeMs,
+  getCurrentTimeMs,
+  getDeviceTimeMs,
+} from '../../../store/clock';
 import { useSearchHistoryStore } from '../store/searchHistory';
 import type { Itinerary, TripSearch } from '../types';
 
@@ -22,6 +28,8 @@ const PLAN_KEY = 'plan';
 const ITINERARY_KEY = 'itinerary';
 const PLAN_REFRESH_INTERVAL_MS = MINUTE_MS;
 const ITINERARY_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+/** How long a commute's search without a result is not repeated. */
+const COMMUTE_SEARCH_STALE_TIME_MS = 30 * MINUTE_MS;
 
 // As defaults, these also apply to an itinerary that `cacheItinerary` adds without a fetch.
 queryClient.setQueryDefaults([ITINERARY_KEY], PERSISTED_QUERY_OPTIONS);
@@ -50,23 +58,71 @@ export function useTripPlan(
   });
 }
 
+function getItineraryQueryOptions(itineraryId: string): {
+  queryKey: string[];
+  queryFn: () => Promise<Itinerary>;
+} {
+  return {
+    queryKey: [ITINERARY_KEY, itineraryId],
+    queryFn: () => fetchItinerary(itineraryId),
+  };
+}
+
 export function useLiveItinerary(
   itineraryId: string,
 ): UseQueryResult<Itinerary> {
   return useQuery({
     ...usePollingOptions(ITINERARY_REFRESH_INTERVAL_MS),
-    queryKey: [ITINERARY_KEY, itineraryId],
-    queryFn: () => fetchItinerary(itineraryId),
+    ...getItineraryQueryOptions(itineraryId),
   });
 }
 
 /** Fetches only an itinerary that is missing, as after an app update, which empties the cache. */
-export function useCachedItinerary(itineraryId: string): Itinerary | undefined {
-  return useQuery({
-    queryKey: [ITINERARY_KEY, itineraryId],
-    queryFn: () => fetchItinerary(itineraryId),
-    enabled: query => query.state.data === undefined,
-  }).data;
+export function useCachedItineraries(
+  itineraryIds: string[],
+): (Itinerary | undefined)[] {
+  return useQueries({
+    queries: itineraryIds.map(itineraryId => ({
+      ...getItineraryQueryOptions(itineraryId),
+      enabled:
+        queryClient.getQueryData([ITINERARY_KEY, itineraryId]) === undefined,
+    })),
+  }).map(query => query.data);
+}
+
+/** Shares its response with the detail screen. `updatedAtMs` is on the app's clock. */
+export async function fetchRecentItinerary(
+  itineraryId: string,
+): Promise<{ itinerary: Itinerary; updatedAtMs: number }> {
+  const options = getItineraryQueryOptions(itineraryId);
+  const itinerary = await queryClient.fetchQuery(options);
+  const deviceUpdatedAt =
+    queryClient.getQueryState(options.queryKey)?.dataUpdatedAt ?? 0;
+
+  return { itinerary, updatedAtMs: correctDeviceTimeMs(deviceUpdatedAt) };
+}
+
+/** A search that the server refuses has no itineraries. Another `replacedItineraryId` forces a new request. */
+export function fetchCommuteItineraries(
+  parameters: PlanParameters,
+  replacedItineraryId: string | undefined,
+): Promise<{ itineraries: Itinerary[]; updatedAtMs: number }> {
+  return queryClient.fetchQuery({
+    queryKey: [PLAN_KEY, 'commute', parameters, replacedItineraryId],
+    queryFn: async ({ signal }) => {
+      const { itineraries } = await fetchTripPlan(parameters, signal).catch(
+        error => {
+          if (getErrorKind(error) !== 'problem') {
+            throw error;
+          }
+          return { itineraries: [] };
+        },
+      );
+      return { itineraries, updatedAtMs: getCurrentTimeMs() };
+    },
+    staleTime: COMMUTE_SEARCH_STALE_TIME_MS,
+    gcTime: COMMUTE_SEARCH_STALE_TIME_MS,
+  });
 }
 
 /** Lets the detail of a result open at once, and offline. `updatedAt` is on the device's clock. */
@@ -83,7 +139,7 @@ export function removeCachedPlans(): void {
   queryClient.removeQueries({ queryKey: [PLAN_KEY] });
 }
 
-/** Keeps the itineraries of the opened trips, which are the only ones that Plan leads back to. */
+/** Keeps the itineraries of the opened trips, which Recent leads back to. Reminders and guidance store their own. */
 export function pruneCachedItineraries(): void {
   const { openedTrips } = useSearchHistoryStore.getState();
 

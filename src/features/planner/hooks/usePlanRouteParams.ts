@@ -1,7 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import type { Schemas } from '../../../api/types';
+import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import { getCurrentTimeMs } from '../../../store/clock';
 import type { PlanStackScreenProps } from '../../../types/navigation';
 import { useFavourites } from '../../favourites';
 import type { PlanForm } from '../store/planForm';
+import { buildJourneySearch } from '../utils/commutes';
 import { toPlanForm } from '../utils/favouriteJourneys';
 import { useStepFreeDefault } from './useTripOptions';
 
@@ -12,19 +16,33 @@ export function usePlanRouteParams(
 ): void {
   const { origin, destination, favouriteJourneyId } = route.params ?? {};
   const stepFreeDefault = useStepFreeDefault();
-  const favourite = useFavourites().find(({ id }) => id === favouriteJourneyId);
-  const journeyQuery =
-    favourite?.kind === 'journey' ? favourite.journeyQuery : undefined;
+  const position = useCurrentPosition().coordinate;
+  const favourites = useFavourites();
+  const journey = favourites
+    .filter(favourite => favourite.kind === 'journey')
+    .find(({ id }) => id === favouriteJourneyId);
+
+  const buildJourneyForm = useEffectEvent(
+    (favourite: Schemas['JourneyFavourite']) =>
+      toPlanForm(
+        buildJourneySearch(favourite, {
+          favourites,
+          position,
+          stepFreeDefault,
+          nowMs: getCurrentTimeMs(),
+        }),
+      ),
+  );
 
   useEffect(() => {
-    if (!journeyQuery && !origin && !destination) {
+    if (!journey && !origin && !destination) {
       return;
     }
 
     navigation.replaceParams({});
     submitForm(
-      journeyQuery
-        ? toPlanForm(journeyQuery, stepFreeDefault)
+      journey
+        ? buildJourneyForm(journey)
         : {
             ...(origin && { origin }),
             ...(destination && { destination }),
@@ -32,12 +50,5 @@ export function usePlanRouteParams(
             journeyOptions: null,
           },
     );
-  }, [
-    journeyQuery,
-    origin,
-    destination,
-    stepFreeDefault,
-    navigation,
-    submitForm,
-  ]);
+  }, [journey, origin, destination, navigation, submitForm]);
 }

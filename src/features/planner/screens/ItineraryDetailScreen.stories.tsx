@@ -30,7 +30,10 @@ import { ApiError } from '../../../api/errors';
 import { StarButton } from '../../../components/ui';
 import { MINUTE_MS } from '../../../constants/time';
 import { getTicketOffer, type WalletTicket } from '../../tickets';
+import { FollowingDepartures } from '../components/detail/FollowingDepartures';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
+import { ReminderProblemBanner } from '../components/ReminderPermissionBanner';
+import type { Leg } from '../types';
 import { ItineraryDetailView } from './ItineraryDetailScreen.view';
 
 const outdatedError = new ApiError('problem', { code: 'itinerary_not_found' });
@@ -56,6 +59,16 @@ function DetailWithWallet({ walletTickets, ...props }: DetailWithWalletProps) {
   );
 }
 
+function SampleFollowingDepartures({ leg }: { leg: Leg }) {
+  return (
+    <FollowingDepartures
+      timesMs={[10, 20].map(
+        waitMin => Date.parse(leg.startAt) + waitMin * MINUTE_MS,
+      )}
+    />
+  );
+}
+
 const meta = {
   title: 'Planner/Detail',
   component: DetailWithWallet,
@@ -65,6 +78,11 @@ const meta = {
     time: { kind: 'now' },
     isStepFreeRequested: false,
     isReplanning: false,
+    isGuided: false,
+    reminderAtMs: null,
+    FollowingDepartures: SampleFollowingDepartures,
+    onGo: action('onGo'),
+    onReminderChange: action('onReminderChange'),
     updatedAt: FIXTURE_NOW.getTime(),
     refreshError: null,
     walletTickets: [],
@@ -252,4 +270,17 @@ export const NotFound: Story = {
   render: () => (
     <ItineraryPlaceholder error={outdatedError} {...placeholderHandlers} />
   ),
+};
+
+export const Guided: Story = {
+  args: { isGuided: true, walletTickets: [walletTicketFixtures.activeSingle] },
+};
+
+export const ReminderWithoutPermission: Story = {
+  args: {
+    reminderAtMs: Date.parse(toFixtureInstant('08:15')),
+    reminderBanner: (
+      <ReminderProblemBanner problem="denied" onPress={action('onResolve')} />
+    ),
+  },
 };

@@ -1,17 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useLinks } from '../../../hooks/useLinks';
 import { correctDeviceTimeMs } from '../../../store/clock';
+import { useGuidedTripStore, type GuidedTrip } from '../../../store/guidedTrip';
 import type { RootScreenProps } from '../../../types/navigation';
 import {
   buildJourneyDraft,
-  FavouriteStar,
+  JourneyStar,
   useFavourites,
 } from '../../favourites';
 import { useTicketOffer } from '../../tickets';
+import { LiveFollowingDepartures } from '../components/detail/FollowingDepartures';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
+import { ReminderPermissionBanner } from '../components/ReminderPermissionBanner';
 import { useLiveItinerary } from '../hooks/queries';
 import { useReplanning } from '../hooks/useReplanning';
+import { useTripNavigation } from '../hooks/useTripNavigation';
 import { useStepFreeDefault, useTripOptions } from '../hooks/useTripOptions';
+import { useTripReminder } from '../reminders/useTripReminder';
 import type { TripSearch } from '../types';
 import { getJourneyQuery } from '../utils/favouriteJourneys';
 import { buildShareText } from '../utils/itineraryText';
@@ -23,9 +29,6 @@ export function ItineraryDetailScreen({
   route,
 }: RootScreenProps<'ItineraryDetail'>): ReactElement {
   const { itineraryId, time, options, ...journey } = route.params;
-  const { shareText } = useLinks();
-  const favourites = useFavourites();
-  const stepFreeDefault = useStepFreeDefault();
   const formOptions = useTripOptions();
   const search: TripSearch = {
     ...journey,
@@ -35,47 +38,81 @@ export function ItineraryDetailScreen({
   const query = useLiveItinerary(itineraryId);
   const { dataUpdatedAt, error, refetch } = query;
   const itinerary = query.data && expireOnTimeStatus(query.data, query);
-  const ticketOffer = useTicketOffer(itinerary);
   const { planAgain, isReplanning } = useReplanning(search, itinerary);
 
-  if (!itinerary) {
-    return (
-      <ItineraryPlaceholder
-        error={error}
-        onBack={navigation.goBack}
-        onRetry={refetch}
-        onPlanAgain={planAgain}
-      />
-    );
-  }
+  return itinerary ? (
+    <LoadedDetail
+      trip={{
+        search,
+        itinerary,
+        updatedAtMs: correctDeviceTimeMs(dataUpdatedAt),
+      }}
+      refreshError={error}
+      isReplanning={isReplanning}
+      onPlanAgain={planAgain}
+    />
+  ) : (
+    <ItineraryPlaceholder
+      error={error}
+      onBack={navigation.goBack}
+      onRetry={refetch}
+      onPlanAgain={planAgain}
+    />
+  );
+}
+
+interface LoadedDetailProps {
+  trip: GuidedTrip;
+  refreshError: Error | null;
+  isReplanning: boolean;
+  onPlanAgain: () => void;
+}
+
+function LoadedDetail({ trip, ...viewProps }: LoadedDetailProps): ReactElement {
+  const { search, itinerary, updatedAtMs } = trip;
+  const navigation = useNavigation();
+  const { shareText } = useLinks();
+  const journeyQuery = getJourneyQuery(
+    search,
+    useFavourites(),
+    useStepFreeDefault(),
+  );
+  const ticketOffer = useTicketOffer(itinerary);
+  const { reminderAtMs, setReminder } = useTripReminder(trip);
+  const { startGuidance } = useTripNavigation();
+  const isGuided = useGuidedTripStore(
+    state => state.trip?.itinerary.id === itinerary.id,
+  );
 
   return (
     <ItineraryDetailView
+      {...viewProps}
       itinerary={itinerary}
-      journey={journey}
+      journey={search}
       time={search.time}
       isStepFreeRequested={search.options.stepFree}
-      isReplanning={isReplanning}
-      updatedAt={correctDeviceTimeMs(dataUpdatedAt)}
-      refreshError={error}
-      onBack={navigation.goBack}
+      isGuided={isGuided}
+      updatedAt={updatedAtMs}
+      ticketOffer={ticketOffer}
+      reminderAtMs={reminderAtMs}
+      reminderBanner={<ReminderPermissionBanner />}
       favouriteButton={
-        <FavouriteStar
-          variant="floating"
-          draft={buildJourneyDraft(
-            getJourneyQuery(search, favourites, stepFreeDefault),
-          )}
+        <JourneyStar
+          draft={buildJourneyDraft(journeyQuery)}
+          searchTime={search.time}
         />
       }
-      ticketOffer={ticketOffer}
+      FollowingDepartures={LiveFollowingDepartures}
+      onBack={navigation.goBack}
+      onGo={() => startGuidance(trip)}
+      onReminderChange={setReminder}
       onBuyTickets={({ productId, qty }) =>
         navigation.navigate('BuyTickets', { productId, quantity: qty })
       }
       onOpenTicket={ticketId =>
         navigation.navigate('TicketValidation', { ticketId })
       }
-      onShare={() => shareText(buildShareText(itinerary, journey))}
-      onPlanAgain={planAgain}
+      onShare={() => shareText(buildShareText(itinerary, search))}
       onOpenAlert={alertId => navigation.navigate('AlertDetail', { alertId })}
       onBookBike={stationId =>
         navigation.navigate('BikeBooking', { stationId })

@@ -1,4 +1,3 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,25 +8,29 @@ import {
 } from '../../../components/layout';
 import {
   Banner,
-  Button,
   DataAgeCaption,
   IconButton,
+  type Action,
 } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { StaleDataBanner } from '../../stops';
-import { ItineraryHeader } from '../components/detail/ItineraryHeader';
 import {
-  TicketActions,
-  UncoveredLegsNote,
-  type TicketActionsProps,
-} from '../components/detail/TicketActions';
+  DetailFooter,
+  type DetailFooterProps,
+} from '../components/detail/DetailFooter';
+import { ItineraryHeader } from '../components/detail/ItineraryHeader';
+import { UncoveredLegsNote } from '../components/detail/TicketActions';
 import { Timeline, type TimelineProps } from '../components/detail/Timeline';
+import { TripChips } from '../components/detail/TripChips';
 import { useItineraryMap } from '../components/detail/useItineraryMap';
 import { ItineraryFacts } from '../components/ItineraryFacts';
+import { isReminderPossible } from '../reminders/reminderRules';
 import type { TripTime } from '../types';
 import { COUNTDOWN_INTERVAL_MS } from '../utils/departureText';
+import { buildItinerarySpeech } from '../utils/itinerarySpeech';
+import { getMainAction, hasEnded } from '../utils/tripActions';
 import {
   findItineraryWarning,
   isOutdatedItineraryError,
@@ -37,21 +40,28 @@ import { styles } from './ItineraryDetailScreen.styles';
 
 const SHEET_HEIGHT_RATIO = 0.6;
 
-interface ItineraryDetailViewProps extends TimelineProps, TicketActionsProps {
+interface ItineraryDetailViewProps
+  extends TimelineProps, Omit<DetailFooterProps, 'mainAction'> {
   /** The time of the search that found the itinerary. */
   time: TripTime;
-  isReplanning: boolean;
+  isGuided: boolean;
   updatedAt: number;
   refreshError: Error | null;
   favouriteButton?: ReactNode;
+  /** Shown while the trip has a reminder. */
+  reminderBanner?: ReactNode;
   onBack: () => void;
   onShare: () => void;
-  onPlanAgain: () => void;
 }
 
 export function ItineraryDetailView({
   time,
+  isGuided,
   isReplanning,
+  reminderAtMs,
+  reminderBanner,
+  onReminderChange,
+  onGo,
   updatedAt,
   refreshError,
   favouriteButton,
@@ -65,37 +75,23 @@ export function ItineraryDetailView({
 }: ItineraryDetailViewProps): ReactElement {
   const { t } = useTranslation('planner');
   const isLargeText = useIsLargeText();
-  const { itinerary } = timelineProps;
+  const { itinerary, journey } = timelineProps;
   const { map, locateButton } = useItineraryMap(itinerary.legs);
   const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const tripState = { now, time, refreshError };
   const warning = findItineraryWarning(itinerary, tripState);
-  const usableOffer = restrictTicketOffer(ticketOffer, itinerary, tripState);
-  const hasTicketActions =
-    usableOffer.heldTicket !== null || usableOffer.purchases.length > 0;
-  const planAgainAction = {
-    label: t('warnings.planAgain'),
-    onPress: onPlanAgain,
-  };
+  const mainAction = getMainAction(itinerary, { now, warning, isGuided });
 
   useAnnouncement(warning?.message);
 
-  function renderFooter(): ReactNode {
-    if (hasTicketActions) {
-      return (
-        <TicketActions
-          itinerary={itinerary}
-          ticketOffer={usableOffer}
-          onBuyTickets={onBuyTickets}
-          onOpenTicket={onOpenTicket}
-        />
-      );
+  /** The alternative to the main action. */
+  function getWarningAction(): Action | undefined {
+    if (mainAction !== 'planAgain') {
+      return { label: t('warnings.planAgain'), onPress: onPlanAgain };
     }
-    return (
-      warning && (
-        <Button icon={RotateCw} isLoading={isReplanning} {...planAgainAction} />
-      )
-    );
+    return warning?.severity === 'error' || hasEnded(itinerary, now)
+      ? undefined
+      : { label: t('actions.aboard'), onPress: onGo };
   }
 
   return (
@@ -114,7 +110,20 @@ export function ItineraryDetailView({
           />
         </MapTopBar>
       }
-      footer={renderFooter()}
+      footer={
+        <DetailFooter
+          itinerary={itinerary}
+          mainAction={mainAction}
+          ticketOffer={restrictTicketOffer(ticketOffer, itinerary, tripState)}
+          isReplanning={isReplanning}
+          reminderAtMs={reminderAtMs}
+          onBuyTickets={onBuyTickets}
+          onOpenTicket={onOpenTicket}
+          onGo={onGo}
+          onPlanAgain={onPlanAgain}
+          onReminderChange={onReminderChange}
+        />
+      }
     >
       <ItineraryHeader itinerary={itinerary} />
       <SheetScrollView contentStyle={styles.content}>
@@ -122,7 +131,7 @@ export function ItineraryDetailView({
           <Banner
             variant={warning.severity}
             message={warning.message}
-            action={hasTicketActions ? planAgainAction : undefined}
+            action={getWarningAction()}
           />
         )}
         {!isOutdatedItineraryError(refreshError) && (
@@ -131,6 +140,18 @@ export function ItineraryDetailView({
         {itinerary.isRealtimeUnavailable && (
           <Banner variant="warning" message={t('realtime.unavailable')} />
         )}
+        {reminderAtMs !== null && reminderBanner}
+        <TripChips
+          hasReminderChip={
+            mainAction === 'go' && isReminderPossible(itinerary, now.getTime())
+          }
+          reminderAtMs={reminderAtMs}
+          onReminderChange={onReminderChange}
+          buildSpeech={() => [
+            ...(warning ? [warning.message] : []),
+            ...buildItinerarySpeech(itinerary, journey, now),
+          ]}
+        />
         <Timeline {...timelineProps} />
         {isLargeText && <ItineraryFacts itinerary={itinerary} />}
         {isLargeText && <UncoveredLegsNote itinerary={itinerary} />}

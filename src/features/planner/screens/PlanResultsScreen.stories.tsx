@@ -45,6 +45,7 @@ const meta = {
     search: searchFixture,
     stepFreeDefault: false,
     state: successState,
+    onEditSearch: action('onEditSearch'),
     onBack: action('onBack'),
     onSwap: action('onSwap'),
     onChangeStepFree: action('onChangeStepFree'),

@@ -1,5 +1,11 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { getCurrentTime } from '../../../store/clock';
 import type { PlanStackScreenProps } from '../../../types/navigation';
@@ -16,6 +22,7 @@ import {
 } from '../hooks/useTripOptions';
 import { useTripResults } from '../hooks/useTripResults';
 import {
+  resetPlanForm,
   swapEndpoints,
   updatePlanForm,
   usePlanFormStore,
@@ -30,6 +37,7 @@ export function PlanResultsScreen({
 }: PlanStackScreenProps<'PlanResults'>): ReactElement | null {
   const { origin, destination, searchRevision } = usePlanFormStore();
   const isComplete = origin !== null && destination !== null;
+  const isEditingRef = useRef(false);
 
   // Signing out on another tab empties the form while this screen stays mounted.
   useFocusEffect(
@@ -40,24 +48,41 @@ export function PlanResultsScreen({
     }, [isComplete, navigation]),
   );
 
+  // A finished search clears the form, which leaves room on Plan for the favourites.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () =>
-        updatePlanForm({ journeyOptions: null }),
+        isEditingRef.current
+          ? updatePlanForm({ journeyOptions: null })
+          : resetPlanForm(),
       ),
     [navigation],
   );
+
+  function editSearch(): void {
+    isEditingRef.current = true;
+    navigation.goBack();
+  }
 
   return isComplete ? (
     <JourneyResults
       key={searchRevision}
       origin={origin}
       destination={destination}
+      onEditSearch={editSearch}
     />
   ) : null;
 }
 
-function JourneyResults({ origin, destination }: Journey): ReactElement {
+interface JourneyResultsProps extends Journey {
+  onEditSearch: () => void;
+}
+
+function JourneyResults({
+  origin,
+  destination,
+  onEditSearch,
+}: JourneyResultsProps): ReactElement {
   const navigation = useNavigation();
   const position = useCurrentPosition();
   const time = usePlanFormStore(form => form.time);
@@ -98,6 +123,7 @@ function JourneyResults({ origin, destination }: Journey): ReactElement {
         stepFreeDefault={stepFreeDefault}
         onShowSoonestTrips={showSoonestTrips}
         onBack={navigation.goBack}
+        onEditSearch={onEditSearch}
         onSwap={swapEndpoints}
         onChangeStepFree={stepFree => updateTripOptions({ stepFree })}
         onOpenSheet={setSheetName}

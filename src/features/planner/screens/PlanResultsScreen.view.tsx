@@ -14,6 +14,7 @@ import { useStyles } from './PlanResultsScreen.styles';
 
 interface PlanResultsViewProps extends ResultsContentProps {
   onBack: () => void;
+  onEditSearch: () => void;
   onSwap: () => void;
   onChangeStepFree: (stepFree: boolean) => void;
   onShowPage: (cursor: string) => void;
@@ -21,6 +22,7 @@ interface PlanResultsViewProps extends ResultsContentProps {
 
 export function PlanResultsView({
   onBack,
+  onEditSearch,
   onSwap,
   onChangeStepFree,
   onShowPage,
@@ -38,7 +40,12 @@ export function PlanResultsView({
 
   return (
     <View style={styles.screen}>
-      <ResultsHeader journey={search} onBack={onBack} onSwap={onSwap}>
+      <ResultsHeader
+        journey={search}
+        onBack={onBack}
+        onEditSearch={onEditSearch}
+        onSwap={onSwap}
+      >
         <OptionChips
           time={time}
           options={options}

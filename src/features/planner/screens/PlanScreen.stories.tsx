@@ -1,24 +1,32 @@
 import type { Meta, StoryObj } from '@storybook/react';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import House from 'lucide-react-native/icons/house';
 import Route from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
 import { action } from 'storybook/actions';
+import { scheduleFixture } from '../../../../dev/fixtures/favourites';
 import {
   buildBusItinerary,
   buildTransferItinerary,
   buildTripPlan,
   journeyFixture,
+  searchFixture,
 } from '../../../../dev/fixtures/itineraries';
 import { toFixtureInstant } from '../../../../dev/fixtures/legs';
 import { placeFixtures } from '../../../../dev/fixtures/places';
 import { regionFixture } from '../../../../dev/fixtures/region';
-import { ListCard } from '../../../components/ui';
+import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
+import { ListCard, SectionHeader } from '../../../components/ui';
+import { MINUTE_MS } from '../../../constants/time';
 import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
+import { describeSchedule } from '../../favourites';
 import { ModeSheet } from '../components/form/ModeSheet';
 import { TimeSheet } from '../components/form/TimeSheet';
-import { JourneysHeader } from '../components/home/FavouriteJourneys';
 import { JourneyRow } from '../components/home/JourneyRow';
-import { TripCardView } from '../components/home/OpenedTripCard';
+import { ReminderBell } from '../components/home/ReminderBell';
+import { TripCard } from '../components/home/TripCard';
+import { ReminderProblemBanner } from '../components/ReminderPermissionBanner';
 import type { Itinerary, ResultsState } from '../types';
 import { PlanView } from './PlanScreen.view';
 
@@ -54,6 +62,9 @@ const meta = {
     options,
     hasLocation: true,
     recentSearches: [],
+    viewedTrips: [],
+    hasFavourites: false,
+    onOpenTrip: action('onOpenTrip'),
     onEditEndpoint: action('onEditEndpoint'),
     onSwap: action('onSwap'),
     onOpenSheet: action('onOpenSheet'),
@@ -73,25 +84,60 @@ type Story = StoryObj<typeof meta>;
 export const FirstRun: Story = {};
 
 export const WithHistory: Story = {
-  args: { recentSearches, options: { ...options, stepFree: true } },
-};
-
-export const WithJourneys: Story = {
   args: {
     recentSearches,
-    children: (
-      <>
-        <JourneysHeader onSeeAll={action('onSeeAll')} />
+    viewedTrips: [
+      {
+        trip: { itineraryId: 'bus', ...journeyFixture },
+        itinerary: buildBusItinerary(),
+      },
+    ],
+    options: { ...options, stepFree: true },
+  },
+};
+
+const cardHandlers = { onPress: action('onPress'), onGo: action('onGo') };
+
+function buildTrip(itinerary: Itinerary, ageMin = 0) {
+  return {
+    search: searchFixture,
+    itinerary,
+    updatedAtMs: FIXTURE_NOW.getTime() - ageMin * MINUTE_MS,
+  };
+}
+
+export const WithCommute: Story = {
+  render: function Render(args) {
+    const { t } = useTranslation('planner');
+
+    return (
+      <PlanView {...args} hasFavourites>
+        <SectionHeader
+          title={t('journeys.next')}
+          action={{
+            label: t('journeys.otherTrips'),
+            onPress: action('onOpenResults'),
+          }}
+        />
+        <TripCard
+          title="Work"
+          subtitle={describeSchedule(scheduleFixture)}
+          icon={Briefcase}
+          trip={buildTrip(buildBusItinerary())}
+          accessory={<ReminderBell isEnabled onChange={action('onChange')} />}
+          {...cardHandlers}
+        />
+        <SectionHeader title={t('journeys.places')} />
         <ListCard>
-          <JourneyRow
-            title="Work"
-            icon={Briefcase}
-            state={buildResults(buildBusItinerary())}
-            onPress={action('onPress')}
-          />
           <JourneyRow
             title="Home"
             icon={House}
+            state={{ status: 'samePlace' }}
+            onPress={action('onPress')}
+          />
+          <JourneyRow
+            title="Pool"
+            icon={Route}
             state={buildResults(buildTransferItinerary())}
             onPress={action('onPress')}
           />
@@ -102,8 +148,8 @@ export const WithJourneys: Story = {
             onPress={action('onPress')}
           />
         </ListCard>
-      </>
-    ),
+      </PlanView>
+    );
   },
 };
 
@@ -172,13 +218,34 @@ export const WithCancelledTrip: Story = {
   args: {
     recentSearches,
     children: (
-      <TripCardView
-        trip={{ itineraryId: 'bus', ...journeyFixture }}
-        itinerary={buildBusItinerary({ trip: { cancelled: true } })}
-        refreshError={null}
-        isStepFreeNeeded={false}
-        onPress={action('onPress')}
+      <TripCard
+        title="Technolac"
+        subtitle="08:16"
+        icon={BellRing}
+        trip={buildTrip(buildBusItinerary({ trip: { cancelled: true } }))}
+        {...cardHandlers}
       />
+    ),
+  },
+};
+
+export const WithStaleReminder: Story = {
+  args: {
+    recentSearches,
+    children: (
+      <>
+        <ReminderProblemBanner
+          problem="inexact"
+          onPress={action('onResolve')}
+        />
+        <TripCard
+          title="Technolac"
+          subtitle="08:16 – 08:43"
+          icon={BellRing}
+          trip={buildTrip(buildBusItinerary(), 12)}
+          {...cardHandlers}
+        />
+      </>
     ),
   },
 };

@@ -4,29 +4,26 @@ import { LightStatusBar } from '../../../components/layout';
 import { showToast } from '../../../components/ui';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import type { PlanStackScreenProps } from '../../../types/navigation';
+import { useFavourites } from '../../favourites';
 import { EndpointSearchModal } from '../components/form/EndpointSearchModal';
 import {
   OptionSheet,
   type OptionSheetName,
 } from '../components/form/OptionSheet';
-import { FavouriteJourneys } from '../components/home/FavouriteJourneys';
+import { FavouriteTrips } from '../components/home/FavouriteTrips';
 import { PlanActivity } from '../components/home/PlanActivity';
 import { usePlanRouteParams } from '../hooks/usePlanRouteParams';
 import {
   getUsableEndpoint,
   usePlanSubmission,
 } from '../hooks/usePlanSubmission';
-import {
-  updateTripOptions,
-  useStepFreeDefault,
-  useTripOptions,
-} from '../hooks/useTripOptions';
+import { updateTripOptions, useTripOptions } from '../hooks/useTripOptions';
+import { useViewedTrips } from '../hooks/useViewedTrips';
 import { swapEndpoints, usePlanFormStore } from '../store/planForm';
 import {
   clearSearchHistory,
   useSearchHistoryStore,
 } from '../store/searchHistory';
-import { toPlanForm } from '../utils/favouriteJourneys';
 import { PlanView } from './PlanScreen.view';
 
 export function PlanScreen({
@@ -36,7 +33,10 @@ export function PlanScreen({
   const { t } = useTranslation(['planner', 'common']);
   const form = usePlanFormStore();
   const options = useTripOptions();
-  const stepFreeDefault = useStepFreeDefault();
+  const viewedTrips = useViewedTrips();
+  const hasFavourites = useFavourites().some(
+    ({ kind }) => kind === 'place' || kind === 'journey',
+  );
   const history = useSearchHistoryStore();
   const position = useCurrentPosition();
   const hasLocation = position.status !== 'unavailable';
@@ -67,6 +67,9 @@ export function PlanScreen({
         options={options}
         hasLocation={hasLocation}
         recentSearches={history.searches}
+        viewedTrips={viewedTrips}
+        hasFavourites={hasFavourites}
+        onOpenTrip={trip => navigation.navigate('ItineraryDetail', trip)}
         onEditEndpoint={setEditedField}
         onSwap={swapEndpoints}
         onOpenSheet={setSheetName}
@@ -78,10 +81,8 @@ export function PlanScreen({
         onOpenTickets={() => navigation.navigate('Tickets')}
       >
         <PlanActivity />
-        <FavouriteJourneys
-          onSelect={({ journeyQuery }) =>
-            submitForm(toPlanForm(journeyQuery, stepFreeDefault))
-          }
+        <FavouriteTrips
+          onSubmit={submitForm}
           onSeeAll={() => navigation.navigate('Favourites')}
         />
       </PlanView>

@@ -20,13 +20,17 @@ import {
   type PlannerIntroProps,
 } from '../components/home/PlannerIntro';
 import { RecentSearches } from '../components/home/RecentSearches';
-import type { Journey } from '../types';
+import type { Journey, OpenedTrip, ViewedTrip } from '../types';
 import { useStyles } from './PlanScreen.styles';
 
 interface PlanViewProps
   extends EndpointFieldsProps, OptionChipsProps, PlannerIntroProps {
   hasLocation: boolean;
   recentSearches: Journey[];
+  viewedTrips: ViewedTrip[];
+  /** A user with favourites needs no introduction. */
+  hasFavourites: boolean;
+  onOpenTrip: (trip: OpenedTrip) => void;
   onSubmit: (journey: Journey) => void;
   onRequestLocation: () => void;
   onClearRecentSearches: () => void;
@@ -41,6 +45,9 @@ export function PlanView({
   options,
   hasLocation,
   recentSearches,
+  viewedTrips,
+  hasFavourites,
+  onOpenTrip,
   onEditEndpoint,
   onSwap,
   onOpenSheet,
@@ -56,6 +63,7 @@ export function PlanView({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
+  const hasHistory = recentSearches.length > 0 || viewedTrips.length > 0;
 
   return (
     <View style={styles.screen}>
@@ -98,13 +106,16 @@ export function PlanView({
             />
           )}
           {children}
-          {recentSearches.length > 0 ? (
+          {hasHistory && (
             <RecentSearches
               searches={recentSearches}
+              viewedTrips={viewedTrips}
+              onOpenTrip={onOpenTrip}
               onSelect={onSubmit}
               onClear={onClearRecentSearches}
             />
-          ) : (
+          )}
+          {!hasHistory && !hasFavourites && (
             <PlannerIntro
               onOpenNearby={onOpenNearby}
               onOpenTickets={onOpenTickets}

@@ -39,16 +39,8 @@ export function toTripOptions(
   return { ...options, stepFree: stepFree || stepFreeDefault };
 }
 
-export function toPlanForm(
-  query: JourneyQuery,
-  stepFreeDefault: boolean,
-): PlanForm {
-  return {
-    origin: query.origin,
-    destination: query.destination,
-    time: { kind: 'now' },
-    journeyOptions: toTripOptions(query, stepFreeDefault),
-  };
+export function toPlanForm({ options, ...search }: TripSearch): PlanForm {
+  return { ...search, journeyOptions: options };
 }
 
 /** The query of the favourite that runs `search`, so that its star shows; else a new query. */

@@ -7,7 +7,10 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { Leg, Note } from '../types';
-import { listRideAccessibilityNotes } from './accessibilityNotes';
+import {
+  listObstacleNotes,
+  listRideAccessibilityNotes,
+} from './accessibilityNotes';
 import { isOwnBikeLeg } from './legs';
 import { t, type TextFormat } from './translate';
 import { findLegWarning } from './warnings';
@@ -36,6 +39,7 @@ export function listLegNotes(
     ...listParkingNotes(leg),
     ...listRentalCaveats(leg),
     ...listRideAccessibilityNotes(leg, nextLeg, isStepFreeRequested),
+    ...listObstacleNotes(leg, format),
   ];
 }
 

@@ -14,7 +14,7 @@ export function isOwnBikeLeg(leg: Leg): boolean {
   return leg.mode === 'bike' && leg.rental === null;
 }
 
-/** True for a ride with published times, as opposed to a headway or a booked pickup. */
+/** True for a leg with published times, as opposed to a headway or a booked pickup. */
 export function isTimetabledLeg({ mode, trip }: Leg): boolean {
   return trip !== null && trip.headwayMin === null && mode !== 'ondemand';
 }
@@ -32,7 +32,7 @@ export function isArrivalKnown({ legs }: Itinerary): boolean {
   return !legs.some(isBrokenLeg);
 }
 
-export function isStepFreeRide({ from, to, trip }: Leg): boolean {
+export function isStepFreeLeg({ from, to, trip }: Leg): boolean {
   return [
     from.wheelchairBoarding,
     to.wheelchairBoarding,

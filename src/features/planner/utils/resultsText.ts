@@ -1,15 +1,16 @@
 import { categorizeError } from '../../../components/ui';
 import { i18n } from '../../../i18n';
+import { formatClockTime } from '../../../utils/dateFormat';
 import type { ResultsState } from '../types';
 import { t } from './translate';
 
-/** Why a search has no itinerary to show, in a few words. */
+/** Why a favourite on Plan has no itinerary to show, in a few words. */
 export function describeMissingResults(state: ResultsState): string {
   switch (state.status) {
     case 'searching':
       return t('results.searching');
     case 'samePlace':
-      return t('results.samePlace.title');
+      return t('journeys.here');
     case 'outsideServiceArea':
       return t('results.outside.title');
     case 'locationUnavailable':
@@ -17,9 +18,14 @@ export function describeMissingResults(state: ResultsState): string {
     case 'error':
       return describeError(state.error);
     case 'success':
-      return state.refreshError
-        ? describeError(state.refreshError)
-        : t('results.empty.title');
+      if (state.refreshError) {
+        return describeError(state.refreshError);
+      }
+      return state.plan.earliestArriveAt
+        ? t('journeys.tooLate', {
+            time: formatClockTime(state.plan.earliestArriveAt),
+          })
+        : t('journeys.noTrip');
   }
 }
 

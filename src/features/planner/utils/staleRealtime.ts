@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../../constants/time';
 import type { Itinerary } from '../types';
 
-const MAX_ON_TIME_AGE_MS = 3 * MINUTE_MS;
+export const MAX_REALTIME_AGE_MS = 3 * MINUTE_MS;
 
 interface QueryTimestamps {
   dataUpdatedAt: number;
@@ -13,7 +13,7 @@ export function expireOnTimeStatus(
   itinerary: Itinerary,
   { dataUpdatedAt, errorUpdatedAt }: QueryTimestamps,
 ): Itinerary {
-  if (errorUpdatedAt - dataUpdatedAt <= MAX_ON_TIME_AGE_MS) {
+  if (errorUpdatedAt - dataUpdatedAt <= MAX_REALTIME_AGE_MS) {
     return itinerary;
   }
   return {

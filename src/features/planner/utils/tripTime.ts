@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '../../../constants/time';
 import { moment } from '../../../i18n/moment';
 import {
   formatDayAndTime,
@@ -7,23 +6,6 @@ import {
 } from '../../../utils/dateFormat';
 import type { TripTime } from '../types';
 import { t, type TextFormat } from './translate';
-
-export const TIME_STEP_MIN = 15;
-const TIME_STEP_MS = TIME_STEP_MIN * MINUTE_MS;
-
-/** The first quarter of an hour after `date`. */
-export function getNextTimeStep(date: Date): Date {
-  return new Date(
-    (Math.floor(date.getTime() / TIME_STEP_MS) + 1) * TIME_STEP_MS,
-  );
-}
-
-/** The last quarter of an hour before `date`. */
-export function getPreviousTimeStep(date: Date): Date {
-  return new Date(
-    (Math.ceil(date.getTime() / TIME_STEP_MS) - 1) * TIME_STEP_MS,
-  );
-}
 
 /** The clock time of `date`, `dayOffset` days after `now`. */
 export function moveToDay(date: Date, dayOffset: number, now: Date): Date {

@@ -76,7 +76,7 @@ export function findItineraryWarning(
 
 /**
  * Removes from `offer` what would be wasted. A purchase needs a trip that can be made, with a
- * covered ride ahead. An active ticket always stays, because the user may be on board.
+ * covered leg ahead. An active ticket always stays, because the user may be on board.
  */
 export function restrictTicketOffer(
   { heldTicket, purchases }: TicketOffer,
@@ -86,11 +86,11 @@ export function restrictTicketOffer(
   const { legs, tickets } = itinerary;
   const isFeasible =
     !isOutdatedItineraryError(refreshError) && !legs.some(isBrokenLeg);
-  const hasRideAhead = tickets
+  const hasCoveredLegAhead = tickets
     .flatMap(ticket => ticket.legIndexes)
     .some(legIndex => Date.parse(legs[legIndex].startAt) >= now.getTime());
   const canBuy =
-    isFeasible && hasRideAhead && !findClosedBookingLeg(itinerary, now);
+    isFeasible && hasCoveredLegAhead && !findClosedBookingLeg(itinerary, now);
 
   return {
     heldTicket: isFeasible || heldTicket?.action === 'show' ? heldTicket : null,
@@ -118,7 +118,7 @@ function findDeadlineWarning(
   };
 }
 
-/** A ride that has ended needs no booking any more. */
+/** A leg that has ended needs no booking any more. */
 function findClosedBookingLeg({ legs }: Itinerary, now: Date): Leg | undefined {
   return legs.find(
     ({ booking, endAt }) =>

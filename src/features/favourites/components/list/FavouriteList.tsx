@@ -35,6 +35,7 @@ export function FavouriteList({
   onOpenAlerts,
   onOpenStop,
   onPlanTrip,
+  onEditSchedule,
   onAddPlace,
   onDelete,
   onRefresh,
@@ -96,6 +97,7 @@ export function FavouriteList({
           <TripSections
             favourites={favourites}
             onPlanTrip={onPlanTrip}
+            onEditSchedule={onEditSchedule}
             onAddPlace={onAddPlace}
           />
         </View>

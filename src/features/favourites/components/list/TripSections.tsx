@@ -1,8 +1,14 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../../api/types';
-import { ListCard, ListRow, SectionHeader } from '../../../../components/ui';
+import {
+  IconButton,
+  ListCard,
+  ListRow,
+  SectionHeader,
+} from '../../../../components/ui';
 import type { Favourite } from '../../types';
 import { describeFavourite } from '../../utils/favouriteText';
 import { FavouriteIcon } from '../FavouriteIcon';
@@ -12,6 +18,7 @@ export type TripFavourite = Schemas['PlaceFavourite' | 'JourneyFavourite'];
 export interface TripSectionsProps {
   favourites: Favourite[];
   onPlanTrip: (favourite: TripFavourite) => void;
+  onEditSchedule: (journey: Schemas['JourneyFavourite']) => void;
   onAddPlace: () => void;
 }
 
@@ -19,6 +26,7 @@ export interface TripSectionsProps {
 export function TripSections({
   favourites,
   onPlanTrip,
+  onEditSchedule,
   onAddPlace,
 }: TripSectionsProps): ReactElement {
   const { t } = useTranslation('favourites');
@@ -38,6 +46,16 @@ export function TripSections({
         title={favourite.label}
         subtitle={describeFavourite(favourite)}
         onPress={() => onPlanTrip(favourite)}
+        accessory={
+          favourite.kind === 'journey' ? (
+            <IconButton
+              icon={CalendarClock}
+              variant={favourite.schedule ? 'tinted' : 'neutral'}
+              accessibilityLabel={t('schedule.edit', { name: favourite.label })}
+              onPress={() => onEditSchedule(favourite)}
+            />
+          ) : undefined
+        }
       />
     );
   }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RealtimeMark } from '../../../../components/transit';
 import { Text } from '../../../../components/ui';
-import { MINUTE_MS } from '../../../../constants/time';
 import { useAccessibilityFocus } from '../../../../hooks/useAccessibilityFocus';
 import { useCurrency } from '../../../../hooks/useCurrency';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
@@ -15,6 +15,12 @@ import {
 } from '../../../../utils/dateFormat';
 import { joinSentences } from '../../../../utils/textJoin';
 import type { Itinerary } from '../../types';
+import {
+  COUNTDOWN_INTERVAL_MS,
+  describeWhenToLeave,
+  findBoardingLeg,
+  getMinutesUntilDeparture,
+} from '../../utils/departureText';
 import { describeItineraryFare } from '../../utils/fares';
 import {
   describeTimes,
@@ -22,7 +28,7 @@ import {
   formatTimeRange,
 } from '../../utils/itineraryText';
 import { isArrivalKnown } from '../../utils/legs';
-import { SPOKEN } from '../../utils/translate';
+import { SPOKEN, VISIBLE } from '../../utils/translate';
 import { ItineraryFacts } from '../ItineraryFacts';
 import { TripDuration } from '../TripDuration';
 
@@ -36,15 +42,20 @@ export function ItineraryHeader({
   const styles = useStyles();
   const headerRef = useAccessibilityFocus();
   const isLargeText = useIsLargeText();
-  const now = useCurrentTime(MINUTE_MS);
+  const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const fare = describeItineraryFare(itinerary, useCurrency());
   const day =
     getDayOffset(itinerary.departAt, now) === 0
       ? null
       : formatDay(itinerary.departAt, now, formatLongDate);
+  const hasCountdown =
+    isArrivalKnown(itinerary) &&
+    getMinutesUntilDeparture(itinerary, now) !== null;
+  const hasRealtime = findBoardingLeg(itinerary).delayMin !== null;
   const label = joinSentences([
     day,
     describeTimes(itinerary),
+    hasCountdown && describeWhenToLeave(itinerary, now, SPOKEN),
     describeItineraryFacts(itinerary, SPOKEN),
     itinerary.stepFree && t('stepFree'),
     fare,
@@ -58,7 +69,19 @@ export function ItineraryHeader({
       accessibilityLabel={label}
       style={styles.header}
     >
-      {day && (
+      {hasCountdown && (
+        <View style={styles.countdown}>
+          {hasRealtime && <RealtimeMark />}
+          <Text
+            variant="label"
+            weight="bold"
+            color={hasRealtime ? 'success' : 'accent'}
+          >
+            {describeWhenToLeave(itinerary, now, VISIBLE)}
+          </Text>
+        </View>
+      )}
+      {day && !hasCountdown && (
         <Text variant="label" color="accent">
           {day}
         </Text>
@@ -90,6 +113,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,14 +4,13 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, IconText } from '../../../../components/ui';
-import { useCurrency } from '../../../../hooks/useCurrency';
+import { IconText, type Action } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { formatPrice } from '../../../../utils/quantityFormat';
 import type { TicketOffer, TicketPurchase } from '../../../tickets';
 import type { Itinerary } from '../../types';
 import { describeUncoveredLegs } from '../../utils/fares';
+import { t } from '../../utils/translate';
 
 export interface TicketActionsProps {
   itinerary: Itinerary;
@@ -20,22 +19,52 @@ export interface TicketActionsProps {
   onOpenTicket: (ticketId: string) => void;
 }
 
-/** Offers a ticket that the user holds, and the purchase of those that are missing. */
-export function TicketActions({
+/** Opens a ticket that the user holds, and buys those that are missing. */
+export function listTicketActions(
+  {
+    ticketOffer: { heldTicket, purchases },
+    onBuyTickets,
+    onOpenTicket,
+  }: TicketActionsProps,
+  currency: string | undefined,
+): Action[] {
+  const purchaseActions = purchases.map(purchase => ({
+    icon: purchase.isAdditional ? TicketPlus : Ticket,
+    label: t(purchase.isAdditional ? 'ticket.buyMore' : 'ticket.buy', {
+      count: purchase.qty,
+      price: formatPrice(purchase.totalCents, currency),
+    }),
+    onPress: () => onBuyTickets(purchase),
+  }));
+
+  if (heldTicket === null || heldTicket.action === 'validateLater') {
+    return purchaseActions;
+  }
+
+  const isActive = heldTicket.action === 'show';
+
+  return [
+    {
+      icon: isActive ? QrCode : Ticket,
+      label: isActive
+        ? t('ticket.show')
+        : t('ticket.use', { name: heldTicket.productName }),
+      onPress: () => onOpenTicket(heldTicket.ticketId),
+    },
+    ...purchaseActions,
+  ];
+}
+
+export function TicketNotes({
   itinerary,
   ticketOffer: { heldTicket, purchases },
-  onBuyTickets,
-  onOpenTicket,
 }: TicketActionsProps): ReactElement {
-  const { t } = useTranslation('planner');
-  const currency = useCurrency();
   const isLargeText = useIsLargeText();
-  const canOpenTicket =
-    heldTicket !== null && heldTicket.action !== 'validateLater';
+  const hasOffer = heldTicket !== null || purchases.length > 0;
 
   return (
     <>
-      {!isLargeText && <UncoveredLegsNote itinerary={itinerary} />}
+      {hasOffer && !isLargeText && <UncoveredLegsNote itinerary={itinerary} />}
       {heldTicket?.action === 'validateLater' && (
         <IconText
           icon={TicketCheck}
@@ -43,29 +72,6 @@ export function TicketActions({
           text={t('ticket.validateLater', { name: heldTicket.productName })}
         />
       )}
-      {canOpenTicket && (
-        <Button
-          icon={heldTicket.action === 'show' ? QrCode : Ticket}
-          label={
-            heldTicket.action === 'show'
-              ? t('ticket.show')
-              : t('ticket.use', { name: heldTicket.productName })
-          }
-          onPress={() => onOpenTicket(heldTicket.ticketId)}
-        />
-      )}
-      {purchases.map(purchase => (
-        <Button
-          key={purchase.productId}
-          variant={canOpenTicket ? 'tinted' : 'filled'}
-          icon={purchase.isAdditional ? TicketPlus : Ticket}
-          label={t(purchase.isAdditional ? 'ticket.buyMore' : 'ticket.buy', {
-            count: purchase.qty,
-            price: formatPrice(purchase.totalCents, currency),
-          })}
-          onPress={() => onBuyTickets(purchase)}
-        />
-      ))}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -24,7 +24,7 @@ import {
 import { joinDetails, joinSentences } from '../../../../utils/textJoin';
 import type { Leg } from '../../types';
 import { listLegNotes } from '../../utils/legNotes';
-import { getLegColor, isStepFreeRide, isTimetabledLeg } from '../../utils/legs';
+import { getLegColor, isStepFreeLeg, isTimetabledLeg } from '../../utils/legs';
 import {
   describeHeadsign,
   describeRealtimeStatus,
@@ -48,6 +48,7 @@ export interface VehicleLegProps {
   leg: Leg;
   nextLeg: Leg | undefined;
   isStepFreeRequested: boolean;
+  FollowingDepartures: ComponentType<{ leg: Leg }>;
   onOpenAlert: (alertId: string) => void;
   onBookBike: (stationId: string) => void;
 }
@@ -56,6 +57,7 @@ export function VehicleLeg({
   leg,
   nextLeg,
   isStepFreeRequested,
+  FollowingDepartures,
   onOpenAlert,
   onBookBike,
 }: VehicleLegProps): ReactElement {
@@ -83,7 +85,7 @@ export function VehicleLeg({
         <LabelledGroup
           accessibilityLabel={joinSentences([
             describeVehicle(leg),
-            isStepFreeRide(leg) && t('stepFree'),
+            isStepFreeLeg(leg) && t('stepFree'),
             ...spokenNotes,
           ])}
           style={styles.description}
@@ -93,6 +95,7 @@ export function VehicleLeg({
             notes={listLegNotes(leg, nextLeg, isStepFreeRequested, VISIBLE)}
           />
         </LabelledGroup>
+        {isTimetabledLeg(leg) && <FollowingDepartures leg={leg} />}
         {leg.alerts.map(alert => (
           <Banner
             key={alert.id}
@@ -132,7 +135,7 @@ function VehicleSign({ leg }: { leg: Leg }): ReactElement {
       >
         {title}
       </Text>
-      {isStepFreeRide(leg) && (
+      {isStepFreeLeg(leg) && (
         <Icon icon={Accessibility} size={sizes.smallIcon} />
       )}
     </View>

@@ -1,26 +1,22 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ModalSheet } from '../../../../components/modals';
 import {
   Banner,
   Button,
   Chip,
   Divider,
-  IconButton,
-  ScalePressable,
   Tabs,
-  Text,
+  TimeStepper,
 } from '../../../../components/ui';
 import { MINUTE_MS } from '../../../../constants/time';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { moment } from '../../../../i18n/moment';
 import { useServices } from '../../../../services';
-import { createThemedStyles, radius, spacing } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import {
   formatClockTime,
   formatLongDate,
@@ -28,14 +24,9 @@ import {
   getDayOffset,
 } from '../../../../utils/dateFormat';
 import { joinSentences } from '../../../../utils/textJoin';
+import { getNextTimeStep } from '../../../../utils/timeSteps';
 import type { TripTime } from '../../types';
-import {
-  getNextTimeStep,
-  getPreviousTimeStep,
-  isPastTripTime,
-  moveToDay,
-  TIME_STEP_MIN,
-} from '../../utils/tripTime';
+import { isPastTripTime, moveToDay } from '../../utils/tripTime';
 
 const TIME_KINDS = ['departAt', 'arriveBy'] as const;
 /** Indexed by day offset. */
@@ -53,7 +44,6 @@ export function TimeSheet({
   onClose,
 }: TimeSheetProps): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
-  const styles = useStyles();
   const { DateTimePicker } = useServices();
   const now = useCurrentTime(MINUTE_MS);
   const [kind, setKind] = useState(
@@ -64,7 +54,7 @@ export function TimeSheet({
       ? getNextTimeStep(now)
       : new Date(initialTime.dateTime),
   );
-  const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const selectedDayOffset = getDayOffset(date, now);
   const isOtherDay = QUICK_DAYS[selectedDayOffset] === undefined;
@@ -77,7 +67,7 @@ export function TimeSheet({
 
   function confirmPicker(pickedDate: Date): void {
     setDate(pickedDate);
-    setPickerMode(null);
+    setIsPickerOpen(false);
   }
 
   return (
@@ -108,37 +98,10 @@ export function TimeSheet({
           label={isOtherDay ? formatShortDate(date) : t('time.date')}
           accessibilityLabel={`${t('time.chooseDate')}, ${formatLongDate(date)}`}
           isSelected={isOtherDay}
-          onPress={() => setPickerMode('date')}
+          onPress={() => setIsPickerOpen(true)}
         />
       </View>
-      <View style={styles.clockRow}>
-        <IconButton
-          icon={Minus}
-          variant="neutral"
-          accessibilityLabel={t('time.earlier', { count: TIME_STEP_MIN })}
-          onPress={() => setDate(getPreviousTimeStep(date))}
-        />
-        <ScalePressable
-          accessibilityLabel={`${t('time.chooseTime')}, ${formatClockTime(date)}`}
-          onPress={() => setPickerMode('time')}
-          style={styles.clock}
-        >
-          <Text
-            variant="display"
-            color="accent"
-            isTabular
-            maxFontSizeMultiplier={1.4}
-          >
-            {formatClockTime(date)}
-          </Text>
-        </ScalePressable>
-        <IconButton
-          icon={Plus}
-          variant="neutral"
-          accessibilityLabel={t('time.later', { count: TIME_STEP_MIN })}
-          onPress={() => setDate(getNextTimeStep(date))}
-        />
-      </View>
+      <TimeStepper value={date} onChange={setDate} />
       {isPast && <Banner variant="error" message={t('time.passed')} />}
       <View>
         <Button
@@ -152,27 +115,21 @@ export function TimeSheet({
           onPress={() => onApply({ kind: 'now' })}
         />
       </View>
-      {pickerMode && (
+      {isPickerOpen && (
         <DateTimePicker
-          mode={pickerMode}
-          title={t(
-            pickerMode === 'date' ? 'time.chooseDate' : 'time.chooseTime',
-          )}
+          mode="date"
+          title={t('time.chooseDate')}
           value={date}
-          minimumDate={
-            pickerMode === 'date'
-              ? moment(now).startOf('day').toDate()
-              : undefined
-          }
+          minimumDate={moment(now).startOf('day').toDate()}
           onConfirm={confirmPicker}
-          onCancel={() => setPickerMode(null)}
+          onCancel={() => setIsPickerOpen(false)}
         />
       )}
     </ModalSheet>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   days: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -180,18 +137,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: 6,
     marginTop: spacing.sm,
   },
-  clockRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    marginTop: spacing.xs,
-    marginBottom: spacing.lg,
-  },
-  clock: {
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md,
-    borderRadius: radius.card,
-    backgroundColor: colors.accentMuted,
-  },
-}));
+});

@@ -2,28 +2,19 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  LineBadge,
-  MODE_APPEARANCES,
-  RealtimeMark,
-} from '../../../../components/transit';
-import { Icon, ListRow, Quantity, Text } from '../../../../components/ui';
+import { LineBadge, MODE_APPEARANCES } from '../../../../components/transit';
+import { Icon, ListRow, Text } from '../../../../components/ui';
 import { useCurrency } from '../../../../hooks/useCurrency';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { spacing } from '../../../../theme';
-import {
-  formatClockTime,
-  formatDay,
-  getDayOffset,
-} from '../../../../utils/dateFormat';
+import { formatClockTime } from '../../../../utils/dateFormat';
 import { joinDetails, joinSentences } from '../../../../utils/textJoin';
 import type { Itinerary, ResultsState } from '../../types';
+import { selectNextItinerary } from '../../utils/commutes';
 import {
   COUNTDOWN_INTERVAL_MS,
   findBoardingLeg,
-  getMinutesUntilDeparture,
-  hasDeparted,
 } from '../../utils/departureText';
 import { listItineraryNotes } from '../../utils/itineraryNotes';
 import { buildItineraryLabel } from '../../utils/itineraryText';
@@ -31,6 +22,7 @@ import { isTimetabledLeg, isVehicleLeg } from '../../utils/legs';
 import { describeMissingResults } from '../../utils/resultsText';
 import { VISIBLE } from '../../utils/translate';
 import { NoteList } from '../NoteList';
+import { LeaveCountdown } from './LeaveCountdown';
 
 interface JourneyRowProps {
   title: string;
@@ -42,7 +34,7 @@ interface JourneyRowProps {
 
 const MemoizedLinesAndArrival = memo(LinesAndArrival);
 
-/** A favourite journey with its best itinerary that has not departed. */
+/** A favourite place or journey with its best itinerary that has not departed. */
 export function JourneyRow({
   state,
   isStepFreeNeeded = false,
@@ -52,11 +44,7 @@ export function JourneyRow({
   const currency = useCurrency();
   const isLargeText = useIsLargeText();
   const itineraries = state.status === 'success' ? state.plan.itineraries : [];
-  const itinerary = itineraries.find(
-    candidate =>
-      !hasDeparted(candidate, now) &&
-      Date.parse(candidate.arriveAt) > now.getTime(),
-  );
+  const itinerary = selectNextItinerary(itineraries, now);
 
   if (!itinerary) {
     return (
@@ -68,7 +56,7 @@ export function JourneyRow({
     );
   }
 
-  const departure = <Departure itinerary={itinerary} now={now} />;
+  const departure = <LeaveCountdown itinerary={itinerary} now={now} />;
 
   return (
     <ListRow
@@ -125,61 +113,7 @@ function LinesAndArrival({
   );
 }
 
-function Departure({
-  itinerary,
-  now,
-}: {
-  itinerary: Itinerary;
-  now: Date;
-}): ReactElement {
-  const { t } = useTranslation(['planner', 'common']);
-  const { departAt } = itinerary;
-  const minutes = getMinutesUntilDeparture(itinerary, now);
-  const hasRealtime = findBoardingLeg(itinerary).delayMin !== null;
-
-  function getTexts(): {
-    caption: string;
-    value: string | number;
-    unit?: string;
-  } {
-    if (minutes === null) {
-      const isToday = getDayOffset(departAt, now) === 0;
-      return {
-        caption: isToday ? t('journeys.leaveAt') : formatDay(departAt, now),
-        value: formatClockTime(departAt),
-      };
-    }
-    if (minutes === 0) {
-      return { caption: t('journeys.leave'), value: t('journeys.now') };
-    }
-    return {
-      caption: t('journeys.leaveIn'),
-      value: minutes,
-      unit: t('common:duration.minuteUnit'),
-    };
-  }
-
-  const { caption, value, unit } = getTexts();
-
-  return (
-    <View style={styles.departure}>
-      <Text variant="caption" color="foregroundMuted">
-        {caption}
-      </Text>
-      <View style={styles.row}>
-        {hasRealtime && <RealtimeMark />}
-        <Quantity
-          value={value}
-          unit={unit}
-          color={hasRealtime ? 'success' : 'foreground'}
-        />
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   wrappingRow: { flexWrap: 'wrap' },
-  departure: { alignItems: 'flex-end' },
 });

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useReminderStore } from '../../../../store/reminders';
 import { HeldBookingCard } from '../../../bikes';
 import { FavouriteAlertBanner } from '../../../favourites';
 import { ActiveTicketBanner } from '../../../tickets';
-import { useStepFreeDefault } from '../../hooks/useTripOptions';
-import { useSearchHistoryStore } from '../../store/searchHistory';
-import { OpenedTripCard } from './OpenedTripCard';
+import { ReminderPermissionBanner } from '../ReminderPermissionBanner';
+import { YourTrips } from './YourTrips';
 
 /** What the user has under way. Each card renders nothing when it does not apply. */
 export function PlanActivity(): ReactElement {
   const navigation = useNavigation();
-  const openedTrips = useSearchHistoryStore(history => history.openedTrips);
-  const stepFreeDefault = useStepFreeDefault();
+  const hasReminders = useReminderStore(
+    ({ reminders }) => reminders.length > 0,
+  );
 
   return (
     <>
@@ -22,14 +23,8 @@ export function PlanActivity(): ReactElement {
       />
       <HeldBookingCard />
       <FavouriteAlertBanner />
-      {openedTrips.map((trip, tripIndex) => (
-        <OpenedTripCard
-          key={tripIndex}
-          trip={trip}
-          isStepFreeNeeded={trip.options?.stepFree || stepFreeDefault}
-          onPress={() => navigation.navigate('ItineraryDetail', trip)}
-        />
-      ))}
+      {hasReminders && <ReminderPermissionBanner />}
+      <YourTrips />
     </>
   );
 }

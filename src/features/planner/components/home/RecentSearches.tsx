@@ -1,22 +1,31 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, SectionHeader } from '../../../../components/ui';
+import { MINUTE_MS } from '../../../../constants/time';
+import { useCurrentTime } from '../../../../hooks/useCurrentTime';
+import { formatDayAndTime } from '../../../../utils/dateFormat';
 import { getEndpointName } from '../../../../utils/endpoints';
-import type { Journey } from '../../types';
+import type { Journey, OpenedTrip, ViewedTrip } from '../../types';
 
 interface RecentSearchesProps {
   searches: Journey[];
+  viewedTrips: ViewedTrip[];
+  onOpenTrip: (trip: OpenedTrip) => void;
   onSelect: (journey: Journey) => void;
   onClear: () => void;
 }
 
 export function RecentSearches({
   searches,
+  viewedTrips,
+  onOpenTrip,
   onSelect,
   onClear,
 }: RecentSearchesProps): ReactElement {
   const { t } = useTranslation('planner');
+  const now = useCurrentTime(MINUTE_MS);
 
   function getSubtitle({ origin, destination }: Journey): string | null {
     if (origin.kind === 'place') {
@@ -36,6 +45,19 @@ export function RecentSearches({
         }}
       />
       <ListCard>
+        {viewedTrips.map(({ trip, itinerary }) => (
+          <ListRow
+            key={trip.itineraryId}
+            icon={Route}
+            title={t('recent.viewedTrip', {
+              name: getEndpointName(trip.destination),
+            })}
+            subtitle={t('recent.viewedDeparture', {
+              time: formatDayAndTime(itinerary.departAt, now),
+            })}
+            onPress={() => onOpenTrip(trip)}
+          />
+        ))}
         {searches.map((search, searchIndex) => (
           <ListRow
             key={searchIndex}

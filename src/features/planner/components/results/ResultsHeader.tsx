@@ -18,6 +18,7 @@ import type { Journey } from '../../types';
 interface ResultsHeaderProps {
   journey: Journey;
   onBack: () => void;
+  onEditSearch: () => void;
   onSwap: () => void;
   /** The option chips. */
   children: ReactNode;
@@ -26,6 +27,7 @@ interface ResultsHeaderProps {
 export function ResultsHeader({
   journey,
   onBack,
+  onEditSearch,
   onSwap,
   children,
 }: ResultsHeaderProps): ReactElement {
@@ -47,7 +49,7 @@ export function ResultsHeader({
         <ScalePressable
           ref={titleRef}
           accessibilityLabel={t('results.title', { origin, destination })}
-          onPress={() => onBack()}
+          onPress={() => onEditSearch()}
           style={styles.title}
         >
           <Text variant="secondary" color="foregroundMuted" numberOfLines={1}>
