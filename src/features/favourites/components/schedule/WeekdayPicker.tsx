@@ -58,7 +58,7 @@ export function WeekdayPicker({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
   day: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,

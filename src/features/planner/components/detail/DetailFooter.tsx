@@ -38,8 +38,10 @@ export function DetailFooter({
   const { t } = useTranslation(['planner', 'common']);
   const isLargeText = useIsLargeText();
   const ticketActions = listTicketActions(ticketProps, useCurrency());
-  const isSingleRow =
-    mainAction === 'go' && ticketActions.length === 1 && !isLargeText;
+  const isGuidanceAction = mainAction === 'go' || mainAction === 'resume';
+  // The other main actions have labels that are too long to share a row.
+  const inlineAction =
+    isGuidanceAction && !isLargeText ? ticketActions.at(-1) : undefined;
 
   function renderMainButton(): ReactElement {
     switch (mainAction) {
@@ -49,7 +51,7 @@ export function DetailFooter({
           <Button
             icon={Navigation}
             label={t(`actions.${mainAction}`)}
-            style={isSingleRow && styles.goButton}
+            style={inlineAction && styles.goButton}
             onPress={onGo}
           />
         );
@@ -85,16 +87,20 @@ export function DetailFooter({
   return (
     <>
       <TicketNotes {...ticketProps} />
-      <View style={[styles.buttons, isSingleRow && styles.row]}>
-        {ticketActions.map(action => (
+      {ticketActions
+        .filter(action => action !== inlineAction)
+        .map(action => (
+          <Button key={action.label} isCompact variant="tinted" {...action} />
+        ))}
+      <View style={inlineAction && styles.row}>
+        {inlineAction && (
           <Button
-            key={action.label}
             isCompact
             variant="tinted"
-            style={isSingleRow && styles.ticketButton}
-            {...action}
+            style={styles.ticketButton}
+            {...inlineAction}
           />
-        ))}
+        )}
         {renderMainButton()}
       </View>
     </>
@@ -102,8 +108,7 @@ export function DetailFooter({
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: spacing.sm },
   ticketButton: { flex: 1, borderRadius: radius.card },
-  goButton: { minWidth: '36%' },
+  goButton: { minWidth: '32%' },
 });

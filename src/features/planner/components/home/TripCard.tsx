@@ -144,22 +144,23 @@ export function TripCard({
       </ScalePressable>
       <View style={[styles.footer, isLargeText && styles.wrappingFooter]}>
         {accessory}
-        <Text
-          variant="secondary"
-          color="foregroundMuted"
-          style={isLargeText ? styles.wideSummary : styles.summary}
-        >
-          {joinDetails([
-            describeBoarding(leg, VISIBLE),
-            isTimetabledLeg(leg) &&
-              leg.delayMin === null &&
-              t('common:realtime.scheduled'),
-            isArrivalKnown(itinerary) &&
-              t('journeys.arrive', {
-                time: formatClockTime(itinerary.arriveAt),
-              }),
-          ])}
-        </Text>
+        <View style={isLargeText ? styles.wideSummary : styles.summary}>
+          <Text variant="secondary" color="foregroundSecondary">
+            {describeBoarding(leg, VISIBLE)}
+          </Text>
+          {isArrivalKnown(itinerary) && (
+            <Text variant="secondary" color="foregroundMuted">
+              {joinDetails([
+                t('journeys.arrive', {
+                  time: formatClockTime(itinerary.arriveAt),
+                }),
+                isTimetabledLeg(leg) &&
+                  leg.delayMin === null &&
+                  t('common:realtime.scheduled'),
+              ])}
+            </Text>
+          )}
+        </View>
         {(action === 'go' || action === 'resume') && (
           <Button
             isCompact
