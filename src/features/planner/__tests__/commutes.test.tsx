@@ -69,7 +69,7 @@ describe('a commute', () => {
     mockFavouritesApi([commuteFavouriteFixture]);
     await renderApp({ isSignedIn: true });
 
-    await screen.findByRole('button', { name: /^Work. Weekdays/ });
+    await screen.findByRole('button', { name: /^Work. Weekdays.*Leave in 4 minutes/ });
 
     expect(getLastPlanParameters()).toMatchObject({
       arriveBy: true,
