@@ -1,17 +1,16 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import {
-  getDistanceMeters,
-  type Circle,
-  type Coordinate,
-} from './coordinate.js';
+import { getDistanceMeters, type Coordinate } from './coordinate.js';
 
 export type WithDistance<Point> = Point & { distanceMeters: number };
 
 export interface PointIndex<Point> {
   findById(id: string): Point | undefined;
   /** Nearest first. */
-  listWithinRadius(circle: Circle): WithDistance<Point>[];
+  listWithinRadius(
+    center: Coordinate,
+    radiusMeters: number,
+  ): WithDistance<Point>[];
 }
 
 export function createPointIndex<Point extends Coordinate & { id: string }>(
@@ -24,19 +23,13 @@ export function createPointIndex<Point extends Coordinate & { id: string }>(
 
   return {
     findById: id => pointsById.get(id),
-    listWithinRadius: circle =>
-      around(
-        tree,
-        circle.lon,
-        circle.lat,
-        Infinity,
-        circle.radiusMeters / 1000,
-      ).map(
+    listWithinRadius: (center, radiusMeters) =>
+      around(tree, center.lon, center.lat, Infinity, radiusMeters / 1000).map(
         // A spread would give each copy its own hidden class, which is several times slower.
         index =>
           Object.assign({}, points[index], {
             distanceMeters: Math.round(
-              getDistanceMeters(circle, points[index]),
+              getDistanceMeters(center, points[index]),
             ),
           }),
       ),

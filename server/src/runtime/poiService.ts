@@ -100,9 +100,9 @@ export function createPoiService(
   );
 
   return {
-    listPois({ types = [...POI_TYPES], ...circle }, rentals) {
+    listPois({ radiusMeters, types = [...POI_TYPES], ...center }, rentals) {
       const pois = [staticIndex, getRentalIndex(rentals)]
-        .flatMap(index => index.listWithinRadius(circle))
+        .flatMap(index => index.listWithinRadius(center, radiusMeters))
         .filter(poi => types.includes(poi.type))
         .sort((left, right) => left.distanceMeters - right.distanceMeters);
       return {

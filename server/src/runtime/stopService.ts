@@ -135,7 +135,7 @@ export function createStopService(
     listNearbyStops(query, dateTime = clock.getCurrentTime()) {
       const fromSeconds = getEpochSeconds(dateTime);
       const stops = stopIndex
-        .listWithinRadius(query)
+        .listWithinRadius(query, query.radiusMeters)
         // Each stop is already a copy.
         .map(stop =>
           Object.assign(stop, {

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { formatServiceDay } from '../../../model/serviceDay.js';
+import { sortBy } from '../../../utils/aggregates.js';
 import { groupBy } from '../../../utils/collections.js';
 import { formatInstant } from '../../../model/instant.js';
 import type {
@@ -28,9 +29,7 @@ interface DayCall {
 
 function findMostFrequentHeadsign(dayCalls: DayCall[]): string {
   const groups = [...groupBy(dayCalls, ({ call }) => call.headsign)];
-  const [[headsign]] = groups.sort(
-    ([, first], [, second]) => second.length - first.length,
-  );
+  const [[headsign]] = sortBy(groups, ([, calls]) => -calls.length);
   return headsign;
 }
 
