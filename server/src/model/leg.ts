@@ -87,6 +87,9 @@ export interface Leg {
   geometry: string;
   steps: StreetStep[];
   obstacles: Obstacle[];
+  ascentMeters: number | null;
+  descentMeters: number | null;
+  elevationProfile: number[] | null;
   lineId: string | null;
   line: Line | null;
   delayMin: number | null;

@@ -183,6 +183,18 @@ export const legSchema = z
       description:
         'What stops a wheelchair on a walk, or between a taxi, car or zone vehicle and the ends of its leg, in travel order. A step-free search has them only where the origin or the destination cannot be reached otherwise.',
     }),
+    ascentMeters: z.int().nullable().meta({
+      description:
+        'The total climb of a walk or bike leg. Null on other legs and without elevation data.',
+    }),
+    descentMeters: z
+      .int()
+      .nullable()
+      .meta({ description: 'The total descent, likewise.' }),
+    elevationProfile: z.array(z.int()).nullable().meta({
+      description:
+        'The elevations of a bike leg in meters, at 2 to 40 evenly spaced points from its start to its end. Null on other legs and without elevation data.',
+    }),
     lineId: z.string().nullable(),
     line: lineSchema.nullable(),
     delayMin: z

@@ -146,6 +146,9 @@ export function describeLeg(
     operator: describeOperator(network, leg),
     fare,
     alerts: [],
+    ascentMeters: null,
+    descentMeters: null,
+    elevationProfile: null,
     ...path,
     ...describeTrip(
       live.overlay,
