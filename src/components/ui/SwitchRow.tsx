@@ -4,7 +4,13 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { createThemedStyles, motion, radius, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  motion,
+  radius,
+  sizes,
+  spacing,
+} from '../../theme';
 import { RowContent, type RowContentProps } from './RowContent';
 import { ScalePressable } from './ScalePressable';
 
@@ -27,6 +33,44 @@ export function SwitchRow({
   isDisabled,
   ...contentProps
 }: SwitchRowProps): ReactElement {
+  return (
+    <ScalePressable
+      role="switch"
+      aria-checked={value}
+      accessibilityLabel={accessibilityLabel ?? contentProps.title}
+      accessibilityHint={contentProps.subtitle ?? undefined}
+      disabled={isDisabled}
+      onPress={() => onValueChange(!value)}
+    >
+      <RowContent {...contentProps} trailing={<SwitchTrack value={value} />} />
+    </ScalePressable>
+  );
+}
+
+/** The accessory of a row that has an action of its own. */
+export function Switch({
+  value,
+  onValueChange,
+  accessibilityLabel,
+}: Required<
+  Pick<SwitchRowProps, 'value' | 'onValueChange' | 'accessibilityLabel'>
+>): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <ScalePressable
+      role="switch"
+      aria-checked={value}
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onValueChange(!value)}
+      style={styles.touchTarget}
+    >
+      <SwitchTrack value={value} />
+    </ScalePressable>
+  );
+}
+
+function SwitchTrack({ value }: { value: boolean }): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -39,27 +83,18 @@ export function SwitchRow({
   }));
 
   return (
-    <ScalePressable
-      role="switch"
-      aria-checked={value}
-      accessibilityLabel={accessibilityLabel ?? contentProps.title}
-      accessibilityHint={contentProps.subtitle ?? undefined}
-      disabled={isDisabled}
-      onPress={() => onValueChange(!value)}
-    >
-      <RowContent
-        {...contentProps}
-        trailing={
-          <View style={[styles.track, value && styles.checkedTrack]}>
-            <Animated.View style={[styles.thumb, thumbStyle]} />
-          </View>
-        }
-      />
-    </ScalePressable>
+    <View style={[styles.track, value && styles.checkedTrack]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs,
     padding: spacing.xxs,

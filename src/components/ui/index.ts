@@ -24,7 +24,7 @@ export { ListSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
 export { StarButton } from './StarButton';
 export { StateMessage } from './StateMessage';
 export { Stepper } from './Stepper';
-export { SwitchRow } from './SwitchRow';
+export { Switch, SwitchRow } from './SwitchRow';
 export { Tabs } from './Tabs';
 export { Text } from './Text';
 export { TextField } from './TextField';

@@ -18,6 +18,7 @@ const meta = {
     error: null,
     onRefresh: async () => action('onRefresh')(),
     onOpenAlerts: action('onOpenAlerts'),
+    onOpenLine: action('onOpenLine'),
     onOpenUrl: action('onOpenUrl'),
     onBack: action('onBack'),
   },

@@ -23,6 +23,7 @@ function AlertDetail({
       {...alertState}
       onRefresh={refetch}
       onOpenAlerts={() => navigation.popTo('Alerts')}
+      onOpenLine={lineId => navigation.navigate('Line', { lineId })}
       onOpenUrl={openUrl}
       onBack={navigation.goBack}
     />

@@ -30,6 +30,7 @@ interface AlertContentProps {
   error: Error | null;
   onRefresh: () => Promise<unknown>;
   onOpenAlerts: () => void;
+  onOpenLine: (lineId: string) => void;
   onOpenUrl: (url: string) => void;
 }
 
@@ -61,6 +62,7 @@ function AlertContent({
   error,
   onRefresh,
   onOpenAlerts,
+  onOpenLine,
   onOpenUrl,
 }: AlertContentProps): ReactElement {
   const { t } = useTranslation('alerts');
@@ -116,6 +118,7 @@ function AlertContent({
               buildLinesLabel([line]),
               line.longName,
             ])}
+            onPress={() => onOpenLine(line.id)}
           />
         ))}
       </ListCard>

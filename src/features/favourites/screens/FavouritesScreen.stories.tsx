@@ -58,6 +58,7 @@ const meta = {
     onDelete: action('onDelete'),
     onRefresh: async () => action('onRefresh')(),
     onOpenAlerts: action('onOpenAlerts'),
+    onOpenLine: action('onOpenLine'),
     onOpenStop: action('onOpenStop'),
     onEditSchedule: action('onEditSchedule'),
     onPlanTrip: action('onPlanTrip'),

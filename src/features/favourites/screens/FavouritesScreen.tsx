@@ -75,6 +75,7 @@ export function FavouritesScreen({
         onDelete={removeFavourite}
         onRefresh={refetch}
         onOpenAlerts={() => navigation.navigate('Alerts')}
+        onOpenLine={lineId => navigation.navigate('Line', { lineId })}
         onOpenStop={stopId => navigation.navigate('Nearby', { stopId })}
         onPlanTrip={favourite =>
           navigation.navigate('PlanTab', {

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { MapWithSheetProps } from '../../../components/layout/MapWithSheet';
+import type { MapMarker } from '../../../services';
 import { useTheme } from '../../../theme';
 import {
   buildProgressMarkers,
@@ -19,7 +20,10 @@ interface GuidanceMap {
 }
 
 /** The camera follows the user until they move the map. */
-export function useGuidanceMap(snapshot: GuidanceSnapshot): GuidanceMap {
+export function useGuidanceMap(
+  snapshot: GuidanceSnapshot,
+  vehicleMarkers: MapMarker[] = [],
+): GuidanceMap {
   const theme = useTheme();
   const [isFollowing, setIsFollowing] = useState(true);
   const { itinerary } = snapshot.trip;
@@ -40,7 +44,11 @@ export function useGuidanceMap(snapshot: GuidanceSnapshot): GuidanceMap {
     map: {
       coordinates: isFollowing ? listCameraCoordinates(snapshot) : [],
       polylines,
-      markers: [...routeMarkers, ...buildProgressMarkers(snapshot, theme)],
+      markers: [
+        ...routeMarkers,
+        ...vehicleMarkers,
+        ...buildProgressMarkers(snapshot, theme),
+      ],
       onPan: () => setIsFollowing(false),
     },
     isFollowing,

@@ -13,6 +13,7 @@ import {
 } from '../../../store/guidedTrip';
 import type { RootScreenProps } from '../../../types/navigation';
 import { formatClockTime } from '../../../utils/dateFormat';
+import { useLegVehicleMarkers } from '../../lines';
 import {
   removeCachedPlans,
   restartSearch,
@@ -88,6 +89,9 @@ function ActiveGuidance({
       findNextVehicleLegIndex(snapshot) ?? snapshot.legs.length - 1
     ],
   );
+  const vehicleMarkers = useLegVehicleMarkers(
+    snapshot.trip.itinerary.legs.slice(snapshot.status.legIndex),
+  );
   const ticketOffer = useTicketOffer(applyEstimatedEnds(snapshot));
   const ticketExpiryMs = useTicketExpiryMs(ticketOffer.heldTicket?.ticketId);
   const speechChoice = useStoredGuidanceStore(state => state.isSpeechEnabled);
@@ -136,6 +140,7 @@ function ActiveGuidance({
         snapshot={snapshot}
         alternatives={alternatives}
         followingTimesMs={followingTimesMs}
+        vehicleMarkers={vehicleMarkers}
         deniedPermissions={deniedPermissions}
         isSpeechEnabled={speechChoice ?? isScreenReaderEnabled}
         ticketOffer={ticketOffer}

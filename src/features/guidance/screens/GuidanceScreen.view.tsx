@@ -15,6 +15,7 @@ import {
   Alternatives,
   type AlternativesProps,
 } from '../components/Alternatives';
+import type { MapMarker } from '../../../services';
 import { ArrivalSummary } from '../components/ArrivalSummary';
 import { FooterActions } from '../components/FooterActions';
 import { InstructionBanner } from '../components/InstructionBanner';
@@ -43,6 +44,7 @@ interface GuidanceViewProps
     NoticesProps,
     TicketActionSource,
     TripSummaryProps {
+  vehicleMarkers?: MapMarker[];
   onMinimize: () => void;
   onWhereAmI: () => void;
   onDone: () => void;
@@ -50,11 +52,14 @@ interface GuidanceViewProps
 
 export function GuidanceView(props: GuidanceViewProps): ReactElement {
   const { t } = useTranslation(['guidance', 'common']);
-  const { snapshot, alternatives, onWhereAmI } = props;
+  const { snapshot, alternatives, vehicleMarkers, onWhereAmI } = props;
   const { phase, problem, isEnded } = snapshot.status;
   const currency = useCurrency();
   const isMapHidden = useIsMapHidden();
-  const { map, isFollowing, recentre } = useGuidanceMap(snapshot);
+  const { map, isFollowing, recentre } = useGuidanceMap(
+    snapshot,
+    vehicleMarkers,
+  );
   const [bannerHeight, setBannerHeight] = useState(0);
   const isArrived = isEnded || phase.type === 'arrived';
 

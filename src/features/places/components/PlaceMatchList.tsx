@@ -13,12 +13,12 @@ import { PlaceList, type PlaceListProps } from './PlaceList';
 
 interface PlaceMatchListProps extends Omit<PlaceListProps, 'places'> {
   matches: Exclude<PlaceMatches, { status: 'idle' }>;
-  hasFavouriteMatch: boolean;
+  hasOtherMatch: boolean;
 }
 
 export function PlaceMatchList({
   matches,
-  hasFavouriteMatch,
+  hasOtherMatch,
   ...listProps
 }: PlaceMatchListProps): ReactElement | null {
   const { t } = useTranslation('places');
@@ -35,7 +35,7 @@ export function PlaceMatchList({
     );
   }
   if (count === 0) {
-    return hasFavouriteMatch ? null : (
+    return hasOtherMatch ? null : (
       <StateMessage
         isCompact
         icon={SearchX}

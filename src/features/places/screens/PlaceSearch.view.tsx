@@ -26,6 +26,8 @@ interface PlaceSearchViewProps extends Omit<PlaceListProps, 'places'> {
   currentPosition?: { isAvailable: boolean; onSelect: () => void };
   /** Listed above the recent places or the matches. */
   favouritePlaces?: ReactNode;
+  /** Listed first while the field has text. */
+  lineMatches?: ReactNode;
   onChangeText: (text: string) => void;
   /** Offers the map while the field is empty. */
   onChooseOnMap?: () => void;
@@ -42,6 +44,7 @@ export function PlaceSearchView({
   recentPlaces,
   currentPosition,
   favouritePlaces,
+  lineMatches,
   onChangeText,
   onChooseOnMap,
   onClearRecentPlaces,
@@ -108,13 +111,14 @@ export function PlaceSearchView({
       headerContent={<SearchField text={text} onChangeText={onChangeText} />}
     >
       {children}
+      {lineMatches}
       {matches.status !== 'idle' && favouritePlaces}
       {matches.status === 'idle' ? (
         suggestions
       ) : (
         <PlaceMatchList
           matches={matches}
-          hasFavouriteMatch={Boolean(favouritePlaces)}
+          hasOtherMatch={Boolean(favouritePlaces || lineMatches)}
           {...listProps}
         />
       )}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
@@ -12,6 +13,7 @@ import {
   useFavourites,
   useFavouriteToggle,
 } from '../../favourites';
+import { LineMatchList, useLineMatches } from '../../lines';
 import { SavedPlaceList } from '../components/SavedPlaceList';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { listSavedPlaces, type SavedPlace } from '../utils/savedPlaces';
@@ -42,6 +44,8 @@ export function PlaceSearchModal({
   const savedPlaces = listSavedPlaces(useFavourites(), search.text).filter(
     place => place.isRenamed || !hasServerMatches,
   );
+  const lines = useLineMatches(search.text);
+  const navigation = useNavigation();
   // Called outside the window, whose content unmounts while a guest signs in.
   const { getStarProps } = useFavouriteToggle();
   const position = useCurrentPosition();
@@ -58,6 +62,11 @@ export function PlaceSearchModal({
   function selectSavedPlace(place: SavedPlace): void {
     search.onChangeText('');
     onSelect(toEndpoint(place));
+  }
+
+  function openLine(line: Schemas['Line']): void {
+    onClose();
+    navigation.navigate('Line', { lineId: line.id });
   }
 
   function renderStar(place: Schemas['Place']): ReactElement {
@@ -82,6 +91,11 @@ export function PlaceSearchModal({
                 places={savedPlaces}
                 onSelect={selectSavedPlace}
               />
+            )
+          }
+          lineMatches={
+            lines.length > 0 && (
+              <LineMatchList lines={lines} onSelect={openLine} />
             )
           }
           renderAccessory={renderStar}

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineBadge } from '../../../components/transit';
-import { LabelledGroup, Text } from '../../../components/ui';
+import { ScalePressable, Text } from '../../../components/ui';
 import { sizes, spacing } from '../../../theme';
 import { formatClockTime } from '../../../utils/dateFormat';
 import { buildDepartureLabel } from '../utils/departureLabels';
@@ -23,15 +24,20 @@ const MemoizedDepartureDetails = memo(DepartureDetails);
 
 export function DepartureRow({
   departure,
+  onPress,
 }: {
   departure: UpcomingDeparture;
+  onPress: () => void;
 }): ReactElement {
+  const { t } = useTranslation('lines');
   const { now, ...details } = departure;
   const hasCountdown = getCountdownMin({ ...details, now }) !== null;
 
   return (
-    <LabelledGroup
+    <ScalePressable
       accessibilityLabel={buildDepartureLabel(departure)}
+      accessibilityHint={t('tripHint')}
+      onPress={onPress}
       style={styles.row}
     >
       <DepartureLayout
@@ -40,7 +46,7 @@ export function DepartureRow({
       >
         <MemoizedDepartureDetails {...details} hasCountdown={hasCountdown} />
       </DepartureLayout>
-    </LabelledGroup>
+    </ScalePressable>
   );
 }
 

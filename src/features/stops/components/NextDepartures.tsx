@@ -1,10 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner, Divider, SkeletonBlock } from '../../../components/ui';
 import { useDepartureClock } from '../hooks/useDepartureClock';
 import { describeEmptyBoard, describeGap } from '../utils/boardLabels';
 import type { DepartureBoard } from '../utils/departureBoard';
-import type { UpcomingDeparture } from '../utils/departureRules';
+import {
+  toSelectedTrip,
+  type UpcomingDeparture,
+} from '../utils/departureRules';
 import { listNextDepartures } from '../utils/nextDepartures';
 import { DepartureRow } from './DepartureRow';
 
@@ -28,32 +32,50 @@ export function NextDepartures({
     return <Banner variant="info" message={describeEmptyBoard(board, now)} />;
   }
   if (!gap) {
-    return <DepartureRows departures={departures} />;
+    return <DepartureRows stop={board.stop} departures={departures} />;
   }
   return (
     <View>
-      <DepartureRows departures={departures.slice(0, gap.index)} />
+      <DepartureRows
+        stop={board.stop}
+        departures={departures.slice(0, gap.index)}
+      />
       {isFetching && gap.index > 0 ? (
         <SkeletonBlock height={GAP_PLACEHOLDER_HEIGHT} />
       ) : (
         <Banner variant="info" message={describeGap(gap, board.stop)} />
       )}
-      <DepartureRows departures={departures.slice(gap.index)} />
+      <DepartureRows
+        stop={board.stop}
+        departures={departures.slice(gap.index)}
+      />
     </View>
   );
 }
 
 function DepartureRows({
+  stop,
   departures,
 }: {
+  stop: DepartureBoard['stop'];
   departures: UpcomingDeparture[];
 }): ReactElement {
+  const navigation = useNavigation();
+
   return (
     <View>
       {departures.map((departure, index) => (
         <Fragment key={departure.id}>
           {index > 0 && <Divider />}
-          <DepartureRow departure={departure} />
+          <DepartureRow
+            departure={departure}
+            onPress={() =>
+              navigation.navigate('Line', {
+                lineId: departure.lineId,
+                trip: toSelectedTrip(departure, stop),
+              })
+            }
+          />
         </Fragment>
       ))}
     </View>

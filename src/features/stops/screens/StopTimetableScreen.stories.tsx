@@ -41,6 +41,7 @@ const meta: Meta<typeof StopTimetableScreenView> = {
     onSelectDate: action('onSelectDate'),
     onSelectLine: action('onSelectLine'),
     onSelectDirection: action('onSelectDirection'),
+    onOpenTrip: action('onOpenTrip'),
     onToggleSpeech: action('onToggleSpeech'),
     onRetry: async () => action('onRetry')(),
     onBack: action('onBack'),

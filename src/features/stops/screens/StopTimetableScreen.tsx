@@ -5,8 +5,9 @@ import { getCurrentTime } from '../../../store/clock';
 import type { RootScreenProps } from '../../../types/navigation';
 import { useStopTimetable } from '../hooks/useStopTimetable';
 import { useRecentStop } from '../offline/useScheduleSync';
+import { toSelectedTrip } from '../utils/departureRules';
 import { toServiceDate } from '../utils/serviceDate';
-import { resolveSelection } from '../utils/timetable';
+import { resolveSelection, type TimetableEntry } from '../utils/timetable';
 import { buildTimetableSpeech } from '../utils/timetableLabels';
 import { StopTimetableScreenView } from './StopTimetableScreen.view';
 
@@ -18,7 +19,7 @@ export function StopTimetableScreen({
     toServiceDate(getCurrentTime()),
   );
   const [lineId, setLineId] = useState(params.lineId);
-  const [headsign, setHeadsign] = useState<string>();
+  const [headsign, setHeadsign] = useState(params.headsign);
   const { isSpeaking, speak, stop: stopSpeech } = useSpeech();
   const lastServiceDate = useRegion().data?.lastServiceDate ?? null;
 
@@ -50,6 +51,15 @@ export function StopTimetableScreen({
     }
   }
 
+  function openTrip(entry: TimetableEntry): void {
+    if (data && timetable) {
+      navigation.navigate('Line', {
+        lineId: timetable.line.id,
+        trip: toSelectedTrip(entry, data.stop),
+      });
+    }
+  }
+
   return (
     <StopTimetableScreenView
       stop={data?.stop}
@@ -64,6 +74,7 @@ export function StopTimetableScreen({
       onSelectDate={setServiceDate}
       onSelectLine={setLineId}
       onSelectDirection={setHeadsign}
+      onOpenTrip={openTrip}
       onToggleSpeech={isSpeaking ? stopSpeech : readAloud}
       onRetry={refetch}
       onBack={navigation.goBack}

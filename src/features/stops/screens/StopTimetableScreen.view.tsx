@@ -24,6 +24,7 @@ import { TimetableList } from '../components/timetable/TimetableList';
 import { toServiceDate } from '../utils/serviceDate';
 import type {
   DirectionTimetable,
+  TimetableEntry,
   TimetableSelection,
 } from '../utils/timetable';
 import { styles } from './StopTimetableScreen.styles';
@@ -42,6 +43,7 @@ interface StopTimetableScreenViewProps {
   onSelectDate: (serviceDate: string) => void;
   onSelectLine: (lineId: string) => void;
   onSelectDirection: (headsign: string) => void;
+  onOpenTrip: (entry: TimetableEntry) => void;
   onToggleSpeech: () => void;
   onRetry: () => Promise<unknown>;
   onBack: () => void;
@@ -126,6 +128,7 @@ function Content({
   isRealtimeUnavailable,
   error,
   onSelectDate,
+  onOpenTrip,
   onRetry,
 }: StopTimetableScreenViewProps): ReactElement {
   const { t } = useTranslation('stops');
@@ -158,6 +161,7 @@ function Content({
           key={`${serviceDate} ${timetable.line.id} ${timetable.direction.headsign}`}
           timetable={timetable}
           onRefresh={onRetry}
+          onOpenTrip={onOpenTrip}
         />
       </>
     );

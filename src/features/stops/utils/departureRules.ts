@@ -1,5 +1,6 @@
 import type { Schemas } from '../../../api/types';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import type { SelectedTrip } from '../../../types/navigation';
 import { getHeadwayExpiryMs, type DepartureBoard } from './departureBoard';
 
 export const DEPARTURE_POLL_INTERVAL_MS = 30 * SECOND_MS;
@@ -25,6 +26,8 @@ export interface DepartureTiming {
 /** A departure as it is shown at `now`. */
 export interface UpcomingDeparture extends DepartureTiming, DeparturePlatform {
   id: string;
+  tripId: string;
+  serviceDate: string;
   lineId: string;
   line: Schemas['Line'];
   headsign: string;
@@ -63,6 +66,17 @@ export function getDepartureTiming(
   };
 }
 
+export function toSelectedTrip(
+  {
+    tripId,
+    serviceDate,
+    scheduledAtMs,
+  }: Pick<UpcomingDeparture, 'tripId' | 'serviceDate' | 'scheduledAtMs'>,
+  { lat, lon }: Schemas['Stop'],
+): SelectedTrip {
+  return { id: tripId, serviceDate, scheduledAtMs, stop: { lat, lon } };
+}
+
 /** The departures that have not left at `now`, the soonest first. */
 export function listUpcomingDepartures(
   { stop, departures }: DepartureBoard,
@@ -87,6 +101,8 @@ export function listUpcomingDepartures(
         ? {
             ...timing,
             id,
+            tripId: departure.tripId,
+            serviceDate: departure.serviceDate,
             lineId,
             line,
             headsign,

@@ -30,6 +30,8 @@ interface Footnote {
 
 export interface TimetableEntry extends DepartureTiming {
   id: string;
+  tripId: string;
+  serviceDate: string;
   footnote: Footnote | undefined;
   /** True when it is scheduled on another calendar date than the timetable's. */
   isOtherDay: boolean;
@@ -83,6 +85,8 @@ export function listTimetableEntries(
     return {
       ...timing,
       id: departure.id,
+      tripId: departure.tripId,
+      serviceDate: departure.serviceDate,
       footnote: footnotes.find(
         ({ headsign }) => headsign === departure.headsign,
       ),

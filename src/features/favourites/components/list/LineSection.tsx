@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, SectionHeader, SwitchRow } from '../../../../components/ui';
+import {
+  ListCard,
+  ListRow,
+  SectionHeader,
+  Switch,
+} from '../../../../components/ui';
 import type { Favourite, NotificationProblem } from '../../types';
 import { getSpokenName } from '../../utils/favouriteText';
 import { FavouriteIcon } from '../FavouriteIcon';
@@ -11,6 +16,7 @@ export interface LineSectionProps {
   favourites: Favourite[];
   notificationProblem: NotificationProblem | null;
   onResolveNotificationProblem: () => void;
+  onOpenLine: (lineId: string) => void;
   onAlertChange: (favourite: Favourite, alertOn: boolean) => void;
   onDelete: (favourite: Favourite) => void;
 }
@@ -19,10 +25,11 @@ export function LineSection({
   favourites,
   notificationProblem,
   onResolveNotificationProblem,
+  onOpenLine,
   onAlertChange,
   onDelete,
 }: LineSectionProps): ReactElement {
-  const { t } = useTranslation('favourites');
+  const { t } = useTranslation(['favourites', 'lines']);
   const hasSubscription = favourites.some(
     ({ alertOn, isAvailable }) => alertOn && isAvailable,
   );
@@ -32,19 +39,27 @@ export function LineSection({
       <SectionHeader title={t('sections.line')} />
       <ListCard>
         {favourites.map(favourite =>
-          favourite.isAvailable ? (
-            <SwitchRow
+          favourite.kind === 'line' && favourite.isAvailable ? (
+            <ListRow
               key={favourite.id}
               leading={<FavouriteIcon favourite={favourite} />}
               title={favourite.label}
               subtitle={t(
                 favourite.alertOn ? 'lineAlerts.on' : 'lineAlerts.off',
               )}
-              accessibilityLabel={t('lineAlerts.label', {
+              accessibilityLabel={t('lines:open', {
                 name: getSpokenName(favourite),
               })}
-              value={favourite.alertOn}
-              onValueChange={alertOn => onAlertChange(favourite, alertOn)}
+              accessory={
+                <Switch
+                  accessibilityLabel={t('lineAlerts.label', {
+                    name: getSpokenName(favourite),
+                  })}
+                  value={favourite.alertOn}
+                  onValueChange={alertOn => onAlertChange(favourite, alertOn)}
+                />
+              }
+              onPress={() => onOpenLine(favourite.refId)}
             />
           ) : (
             <UnavailableRow

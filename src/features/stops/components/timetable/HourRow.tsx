@@ -1,18 +1,24 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../../../components/ui';
+import { ScalePressable, Text } from '../../../../components/ui';
 import { moment } from '../../../../i18n/moment';
-import { createThemedStyles, spacing, type ColorName } from '../../../../theme';
+import {
+  createThemedStyles,
+  sizes,
+  spacing,
+  type ColorName,
+} from '../../../../theme';
 import { formatClockTime } from '../../../../utils/dateFormat';
 import type { TimetableEntry } from '../../utils/timetable';
-
-const CELL_HEIGHT = 32;
 
 /** One hour of the grid. `entries` is not empty. */
 export function HourRow({
   entries,
+  onOpenTrip,
 }: {
   entries: TimetableEntry[];
+  onOpenTrip: (entry: TimetableEntry) => void;
 }): ReactElement {
   const styles = useStyles();
   const [{ scheduledAtMs, isOtherDay }] = entries;
@@ -36,14 +42,25 @@ export function HourRow({
       </View>
       <View style={styles.cells}>
         {entries.map(entry => (
-          <MinuteCell key={entry.id} entry={entry} />
+          <MinuteCell
+            key={entry.id}
+            entry={entry}
+            onPress={() => onOpenTrip(entry)}
+          />
         ))}
       </View>
     </View>
   );
 }
 
-function MinuteCell({ entry }: { entry: TimetableEntry }): ReactElement {
+function MinuteCell({
+  entry,
+  onPress,
+}: {
+  entry: TimetableEntry;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation('lines');
   const styles = useStyles();
   const {
     scheduledAtMs,
@@ -59,7 +76,11 @@ function MinuteCell({ entry }: { entry: TimetableEntry }): ReactElement {
   const color = getMinuteColor(entry);
 
   return (
-    <View style={[styles.cell, isNext && styles.nextCell]}>
+    <ScalePressable
+      accessibilityLabel={t('tripAt', { time: formatClockTime(scheduledAtMs) })}
+      onPress={onPress}
+      style={[styles.cell, isNext && styles.nextCell]}
+    >
       <View style={styles.minute}>
         <Text
           variant="rowTitle"
@@ -86,7 +107,7 @@ function MinuteCell({ entry }: { entry: TimetableEntry }): ReactElement {
           {formatClockTime(departAtMs)}
         </Text>
       )}
-    </View>
+    </ScalePressable>
   );
 }
 
@@ -117,7 +138,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   hour: {
     minWidth: 38,
-    minHeight: CELL_HEIGHT,
+    minHeight: sizes.touchTarget,
     alignSelf: 'flex-start',
     justifyContent: 'center',
   },
@@ -125,7 +146,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     // Six cells, a departure every ten minutes, fill one line.
     minWidth: '16.6%',
-    minHeight: CELL_HEIGHT,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xxs,

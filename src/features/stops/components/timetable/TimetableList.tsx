@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PullToRefresh } from '../../../../components/layout';
-import { Divider, LabelledGroup } from '../../../../components/ui';
+import { Divider, ScalePressable } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useIsScreenReaderEnabled } from '../../../../hooks/useIsScreenReaderEnabled';
 import { createThemedStyles, radius, spacing } from '../../../../theme';
@@ -23,6 +24,7 @@ import { HourRow } from './HourRow';
 interface TimetableListProps {
   timetable: DirectionTimetable;
   onRefresh: () => Promise<unknown>;
+  onOpenTrip: (entry: TimetableEntry) => void;
 }
 
 // Most clock ticks change no entry.
@@ -44,7 +46,9 @@ function EntryList({
   timetable,
   entries,
   onRefresh,
+  onOpenTrip,
 }: TimetableListProps & { entries: TimetableEntry[] }): ReactElement {
+  const { t } = useTranslation('lines');
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const isGrid = !useIsScreenReaderEnabled() && !isLargeText;
@@ -57,8 +61,6 @@ function EntryList({
     <>
       <FlashList
         data={rows}
-        // No row takes focus, so a hardware keyboard scrolls the list itself.
-        tabIndex={0}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         keyExtractor={([firstEntry]) => firstEntry.id}
         initialScrollIndex={getInitialRowIndex(rows)}
@@ -73,12 +75,24 @@ function EntryList({
             ]}
           >
             {index > 0 && <Divider />}
-            <LabelledGroup
-              accessibilityLabel={buildEntriesLabel(row)}
-              style={styles.rowContent}
-            >
-              {isGrid ? <HourRow entries={row} /> : <EntryRow entry={row[0]} />}
-            </LabelledGroup>
+            {isGrid ? (
+              <View
+                role="group"
+                accessibilityLabel={buildEntriesLabel(row)}
+                style={styles.hourRow}
+              >
+                <HourRow entries={row} onOpenTrip={onOpenTrip} />
+              </View>
+            ) : (
+              <ScalePressable
+                accessibilityLabel={buildEntriesLabel(row)}
+                accessibilityHint={t('tripHint')}
+                onPress={() => onOpenTrip(row[0])}
+                style={styles.entryRow}
+              >
+                <EntryRow entry={row[0]} />
+              </ScalePressable>
+            )}
           </View>
         )}
       />
@@ -113,5 +127,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  rowContent: { paddingVertical: 10 },
+  hourRow: { paddingVertical: spacing.xs },
+  entryRow: { paddingVertical: 10 },
 }));
