@@ -84,7 +84,7 @@ test('the planner and Nearby have no serious axe violation', async ({
   await itinerary.click();
   await expectNoSeriousViolations(
     'Itinerary detail',
-    app.getByRole('group', { name: 'Bus 1 to Plage du Bourget' }),
+    app.getByRole('button', { name: /^Bus 1 to Plage du Bourget/ }),
   );
 
   await app.getByRole('button', { name: 'Back' }).click();

@@ -11,7 +11,7 @@ test('plans a trip and opens its detail', async ({ app, device }) => {
   await getItineraries(app, LINE_1_ITINERARY).first().click();
 
   await expect(
-    app.getByRole('group', { name: 'Bus 1 to Plage du Bourget' }),
+    app.getByRole('button', { name: /^Bus 1 to Plage du Bourget/ }),
   ).toBeVisible();
   await expect(
     app.getByRole('button', { name: 'Buy ticket · €1.50' }),
@@ -32,7 +32,7 @@ test('keeps an opened itinerary readable after a restart in airplane mode', asyn
   await app.getByRole('button', { name: /^Trip to Technolac/ }).click();
 
   await expect(
-    app.getByRole('group', { name: 'Bus 1 to Plage du Bourget' }),
+    app.getByRole('button', { name: /^Bus 1 to Plage du Bourget/ }),
   ).toBeVisible();
   await expect(app.getByRole('group', { name: 'No connection' })).toBeVisible();
 });

@@ -10,12 +10,12 @@ import {
 } from '../../../components/layout';
 import { Button, LinkButton, StateMessage } from '../../../components/ui';
 import { useCurrency } from '../../../hooks/useCurrency';
+import type { MapMarker } from '../../../services';
 import { spacing } from '../../../theme';
 import {
   Alternatives,
   type AlternativesProps,
 } from '../components/Alternatives';
-import type { MapMarker } from '../../../services';
 import { ArrivalSummary } from '../components/ArrivalSummary';
 import { FooterActions } from '../components/FooterActions';
 import { InstructionBanner } from '../components/InstructionBanner';

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { listDeviceEvents } from '../../../../dev/fakes';
 import {
   buildTripDetail,
@@ -32,6 +33,7 @@ function countVehicleRequests() {
 }
 
 beforeEach(() => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   mockNearbyApi();
   publicApiMock.onGet('/lines/bus%3A1').reply(200, lineDetailFixture);
   publicApiMock.onGet(TRIP_URL).reply(200, buildTripDetail());
@@ -128,7 +130,7 @@ it('opens from a search for "ligne 1"', async () => {
   publicApiMock.onGet('/lines').reply(200, { lines: [lineDetailFixture.line] });
   publicApiMock.onGet('/places').reply(200, { places: [] });
   await renderApp();
-  await pressControl(/^To\b/);
+  await pressControl(/^To,/);
   fireEvent.changeText(
     screen.getByPlaceholderText('Address, stop or line'),
     'ligne 1',

@@ -9,6 +9,7 @@ import {
   JourneyStar,
   useFavourites,
 } from '../../favourites';
+import { useLegVehicleMarkers } from '../../lines';
 import { useTicketOffer } from '../../tickets';
 import { LiveFollowingDepartures } from '../components/detail/FollowingDepartures';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
@@ -77,6 +78,7 @@ function LoadedDetail({ trip, ...viewProps }: LoadedDetailProps): ReactElement {
     useFavourites(),
     useStepFreeDefault(),
   );
+  const vehicleMarkers = useLegVehicleMarkers(itinerary.legs);
   const ticketOffer = useTicketOffer(itinerary);
   const { reminderAtMs, setReminder } = useTripReminder(trip);
   const { startGuidance } = useTripNavigation();
@@ -86,6 +88,7 @@ function LoadedDetail({ trip, ...viewProps }: LoadedDetailProps): ReactElement {
 
   return (
     <ItineraryDetailView
+      vehicleMarkers={vehicleMarkers}
       {...viewProps}
       itinerary={itinerary}
       journey={search}

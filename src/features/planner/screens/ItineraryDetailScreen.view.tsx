@@ -15,6 +15,7 @@ import {
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import type { MapMarker } from '../../../services';
 import { StaleDataBanner } from '../../stops';
 import {
   DetailFooter,
@@ -44,6 +45,7 @@ interface ItineraryDetailViewProps
   extends TimelineProps, Omit<DetailFooterProps, 'mainAction'> {
   /** The time of the search that found the itinerary. */
   time: TripTime;
+  vehicleMarkers?: MapMarker[];
   isGuided: boolean;
   updatedAt: number;
   refreshError: Error | null;
@@ -56,6 +58,7 @@ interface ItineraryDetailViewProps
 
 export function ItineraryDetailView({
   time,
+  vehicleMarkers,
   isGuided,
   isReplanning,
   reminderAtMs,
@@ -76,7 +79,7 @@ export function ItineraryDetailView({
   const { t } = useTranslation('planner');
   const isLargeText = useIsLargeText();
   const { itinerary, journey } = timelineProps;
-  const { map, locateButton } = useItineraryMap(itinerary.legs);
+  const { map, locateButton } = useItineraryMap(itinerary.legs, vehicleMarkers);
   const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const tripState = { now, time, refreshError };
   const warning = findItineraryWarning(itinerary, tripState);

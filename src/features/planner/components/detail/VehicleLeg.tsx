@@ -1,4 +1,5 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,13 +8,7 @@ import {
   LineBadge,
   MODE_APPEARANCES,
 } from '../../../../components/transit';
-import {
-  Badge,
-  Banner,
-  Icon,
-  LabelledGroup,
-  Text,
-} from '../../../../components/ui';
+import { Badge, Banner, Icon, Text } from '../../../../components/ui';
 import {
   createThemedStyles,
   radius,
@@ -36,6 +31,7 @@ import { NoteList } from '../NoteList';
 import { BookingPanel } from './BookingPanel';
 import { LegAction } from './LegAction';
 import { LegDisclosure } from './LegDisclosure';
+import { LegLink } from './LegLink';
 import { TimelineRow } from './TimelineRow';
 
 const ALERT_VARIANTS = {
@@ -82,7 +78,8 @@ export function VehicleLeg({
       rail="solid"
     >
       <View style={styles.body}>
-        <LabelledGroup
+        <LegLink
+          leg={leg}
           accessibilityLabel={joinSentences([
             describeVehicle(leg),
             isStepFreeLeg(leg) && t('stepFree'),
@@ -94,7 +91,7 @@ export function VehicleLeg({
           <NoteList
             notes={listLegNotes(leg, nextLeg, isStepFreeRequested, VISIBLE)}
           />
-        </LabelledGroup>
+        </LegLink>
         {isTimetabledLeg(leg) && <FollowingDepartures leg={leg} />}
         {leg.alerts.map(alert => (
           <Banner
@@ -138,6 +135,7 @@ function VehicleSign({ leg }: { leg: Leg }): ReactElement {
       {isStepFreeLeg(leg) && (
         <Icon icon={Accessibility} size={sizes.smallIcon} />
       )}
+      {leg.line && <Icon icon={ChevronRight} size={sizes.smallIcon} />}
     </View>
   );
 }
@@ -165,7 +163,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: { gap: spacing.sm, marginTop: spacing.sm },
   description: { gap: spacing.sm },
   sign: {
-    minHeight: sizes.iconTile,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -6,12 +6,16 @@ import { PositionMarker } from '../../../../components/map';
 import { IconButton } from '../../../../components/ui';
 import { useCurrentPosition } from '../../../../hooks/useCurrentPosition';
 import { useLocateAction } from '../../../../hooks/useLocateAction';
+import type { MapMarker } from '../../../../services';
 import { useTheme } from '../../../../theme';
 import type { Leg } from '../../types';
 import { buildItineraryMap, type ItineraryMap } from './itineraryMap';
 
 /** The map of `legs` with the user's position, and a button that alternates between the two. */
-export function useItineraryMap(legs: Leg[]): {
+export function useItineraryMap(
+  legs: Leg[],
+  vehicleMarkers: MapMarker[] = [],
+): {
   map: ItineraryMap;
   locateButton: ReactElement;
 } {
@@ -32,7 +36,7 @@ export function useItineraryMap(legs: Leg[]): {
     map: {
       ...map,
       coordinates: isOnPosition ? [coordinate] : map.coordinates,
-      markers: [...map.markers, ...positionMarkers],
+      markers: [...map.markers, ...vehicleMarkers, ...positionMarkers],
     },
     locateButton: (
       <IconButton
