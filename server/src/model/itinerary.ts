@@ -1,5 +1,17 @@
 import type { Leg, LegMode } from './leg.js';
 
+export const PLAN_PREFERENCES = [
+  'balanced',
+  'fastest',
+  'fewestTransfers',
+  'leastWalking',
+] as const;
+export type PlanPreference = (typeof PLAN_PREFERENCES)[number];
+
+export const MIN_WALK_SPEED_MPS = 0.5;
+export const MAX_WALK_SPEED_MPS = 2.5;
+export const MAX_TRANSFER_SLACK_MIN = 30;
+
 export interface PlanQuery {
   fromLat: number;
   fromLon: number;
@@ -11,6 +23,10 @@ export interface PlanQuery {
   modes?: LegMode[];
   stepFree: boolean;
   hasOwnBike: boolean;
+  walkSpeedMetersPerSecond?: number;
+  maxWalkMin?: number;
+  transferSlackMin?: number;
+  preference?: PlanPreference;
   cursor?: string;
 }
 
@@ -19,6 +35,12 @@ export interface TicketRequirement {
   qty: number;
   totalCents: number;
   legIndexes: number[];
+}
+
+export interface ItineraryRun {
+  id: string;
+  departAt: string;
+  arriveAt: string;
 }
 
 export interface Itinerary {
@@ -33,6 +55,7 @@ export interface Itinerary {
   fareEstimateCents: number | null;
   tickets: TicketRequirement[];
   tags: ('best' | 'fastest')[];
+  otherRuns: ItineraryRun[];
   legs: Leg[];
 }
 

@@ -6,9 +6,17 @@ import {
   latitudeParameter,
   longitudeParameter,
 } from '../../http/schemas.js';
-import type { PlanQuery, TripPlan } from '../../model/itinerary.js';
+import {
+  MAX_TRANSFER_SLACK_MIN,
+  MAX_WALK_SPEED_MPS,
+  MIN_WALK_SPEED_MPS,
+  PLAN_PREFERENCES,
+  type PlanQuery,
+  type TripPlan,
+} from '../../model/itinerary.js';
 import { legModeSchema, legSchema } from './legSchema.js';
 
+const MAX_WALK_MIN = 120;
 const MAX_CURSOR_LENGTH = 4000;
 const MAX_ITINERARY_ID_LENGTH = 4000;
 
@@ -22,6 +30,14 @@ const ticketRequirementSchema = z
       .meta({ description: 'The legs that these tickets cover.' }),
   })
   .meta({ id: 'TicketRequirement' });
+
+const itineraryRunSchema = z
+  .object({
+    id: z.string().meta({ description: 'For GET /itineraries/{id}.' }),
+    departAt: instantSchema,
+    arriveAt: instantSchema,
+  })
+  .meta({ id: 'ItineraryRun' });
 
 export const itinerarySchema = z
   .object({
@@ -50,6 +66,10 @@ export const itinerarySchema = z
       .meta({
         description: 'Relative to one page of results; empty after a refresh.',
       }),
+    otherRuns: z.array(itineraryRunSchema).meta({
+      description:
+        'Up to 3 runs of the same lines between the same stops, in time order: later ones or, with arriveBy, earlier ones. Empty after a refresh.',
+    }),
     legs: z.array(legSchema),
   })
   .meta({ id: 'Itinerary' });
@@ -91,6 +111,35 @@ export const planQuerySchema = z.object({
     }),
   stepFree: flagParameter,
   hasOwnBike: flagParameter,
+  walkSpeedMetersPerSecond: z.coerce
+    .number()
+    .min(MIN_WALK_SPEED_MPS)
+    .max(MAX_WALK_SPEED_MPS)
+    .optional()
+    .meta({
+      description: 'On level ground. The default is 1.35, or 1 with stepFree.',
+    }),
+  maxWalkMin: z.coerce.number().int().min(1).max(MAX_WALK_MIN).optional().meta({
+    description:
+      'The longest single walk; ignored with modes=walk. With stepFree the default is 20, which is lifted when no itinerary meets it.',
+  }),
+  transferSlackMin: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(MAX_TRANSFER_SLACK_MIN)
+    .optional()
+    .meta({
+      description:
+        'Spare time at each transfer, beyond the walk. The default is 2.',
+    }),
+  preference: z
+    .enum(PLAN_PREFERENCES)
+    .meta({ id: 'PlanPreference' })
+    .optional()
+    .meta({
+      description: 'What the ranking favours. The default is balanced.',
+    }),
   cursor: z.string().max(MAX_CURSOR_LENGTH).optional().meta({
     description:
       'earlierCursor or laterCursor of a search with the same other parameters.',

@@ -95,6 +95,7 @@ export function describeItinerary(
       : sumCents(fares),
     tickets: listTickets(fares),
     tags: [],
+    otherRuns: [],
     legs,
   };
 }
