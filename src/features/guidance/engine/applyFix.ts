@@ -1,12 +1,8 @@
 import { SECOND_MS } from '../../../constants/time';
 import type { PositionFix } from '../../../services';
 import { getDistanceMeters } from '../../../utils/geometry';
-import {
-  getMarginMeters,
-  getMatchRadiusMeters,
-  getReachMeters,
-  updateHypotheses,
-} from './matching';
+import { getMarginMeters, getMatchRadiusMeters } from './candidates';
+import { getReachMeters, updateHypotheses } from './matching';
 import { getPointAt } from './path';
 import {
   getPlannedTimeMs,

@@ -1,17 +1,20 @@
-import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import { SECOND_MS } from '../../../constants/time';
 import type { PositionFix } from '../../../services';
-import { listProjections } from './path';
+import {
+  getErrorMeters,
+  getMarginMeters,
+  listCandidates,
+  type Candidate,
+} from './candidates';
 import {
   getPlannedOffsetMeters,
   getPlannedTimeMs,
-  hasFixedStart,
   isBoardingLeg,
   isStreetLeg,
   locateLegOffset,
   locateRouteMeters,
   toRouteMeters,
   type Route,
-  type RouteLocation,
 } from './route';
 import type { Hypothesis, Leg, Track } from './types';
 
@@ -19,13 +22,9 @@ const MAX_HYPOTHESIS_COUNT = 6;
 const MAX_COST = 30;
 /** Six standard deviations, squared. */
 const MAX_INNOVATION_COST = 36;
-const IMPLAUSIBLE_COST = 4;
 const SHORTCUT_COST = 12;
-const EARLY_BOARDING_MS = 2 * MINUTE_MS;
 /** Position errors persist, so fixes closer together than this count as partial evidence. */
 const INDEPENDENT_FIX_SECONDS = 4;
-/** The map itself is no better. */
-const MIN_ERROR_METERS = 10;
 
 /** In meters per second: the maximum, and the standard deviation from the planned speed. */
 function getSpeedModel({ mode }: Leg): { max: number; deviation: number } {
@@ -39,16 +38,6 @@ function getSpeedModel({ mode }: Leg): { max: number; deviation: number } {
     default:
       return { max: 40, deviation: 9 };
   }
-}
-
-/** How far past a point an estimate must be to show that the user has left it. */
-export function getMarginMeters(accuracyMeters: number): number {
-  return Math.max(40, 3 * accuracyMeters);
-}
-
-/** A fix farther than this from the path does not match it. */
-export function getMatchRadiusMeters(accuracyMeters: number): number {
-  return 50 + 2.5 * accuracyMeters;
 }
 
 /** The farthest route meters that each leg's maximum speed allows in `elapsedSeconds`. */
@@ -72,69 +61,12 @@ export function getReachMeters(
   return meters;
 }
 
-/** A projection of the fix, with the cost that does not depend on earlier fixes. */
-interface Candidate extends RouteLocation {
-  cost: number;
-}
-
 /** A hypothesis, moved to the time of the fix. */
 interface Prediction {
   hypothesis: Hypothesis;
   speedDeviation: number;
   meters: number;
   reachMeters: number;
-}
-
-function getErrorMeters(fix: PositionFix): number {
-  return Math.max(MIN_ERROR_METERS, fix.accuracyMeters);
-}
-
-/** On a vehicle well before its departure, or on one that the user has left. */
-function isImplausible(
-  { routeLeg, offsetMeters }: RouteLocation,
-  fix: PositionFix,
-  currentLegKey: number,
-): boolean {
-  const marginMeters = getMarginMeters(fix.accuracyMeters);
-
-  if (routeLeg.key < currentLegKey) {
-    return (
-      !isStreetLeg(routeLeg.leg) &&
-      offsetMeters < routeLeg.path.lengthMeters - marginMeters / 2
-    );
-  }
-  return (
-    hasFixedStart(routeLeg.leg) &&
-    fix.timeMs < routeLeg.startMs - EARLY_BOARDING_MS &&
-    offsetMeters > marginMeters
-  );
-}
-
-function listCandidates(
-  route: Route,
-  fix: PositionFix,
-  currentLegKey: number,
-): Candidate[] {
-  const errorMeters = getErrorMeters(fix);
-
-  return route.flatMap(routeLeg =>
-    listProjections(
-      routeLeg.path,
-      fix,
-      getMatchRadiusMeters(fix.accuracyMeters),
-    ).map(({ offsetMeters, distanceMeters, toleranceMeters }) => {
-      const spreadMeters = Math.hypot(errorMeters, toleranceMeters / 3);
-      const location = { routeLeg, offsetMeters };
-
-      return {
-        ...location,
-        cost:
-          (distanceMeters / spreadMeters) ** 2 +
-          2 * Math.log(spreadMeters / errorMeters) +
-          (isImplausible(location, fix, currentLegKey) ? IMPLAUSIBLE_COST : 0),
-      };
-    }),
-  );
 }
 
 /** Moves at the planned speed within the leg, except while waiting at its start. */

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../../constants/time';
 import { FIX_TIMEOUT_MS, isDeviationConfirmed } from './applyFix';
 import { forecastLegs, type Anchor, type LegForecast } from './forecast';
-import { getMarginMeters } from './matching';
+import { getMarginMeters } from './candidates';
 import {
   getPlannedOffsetMeters,
   isBoardingLeg,

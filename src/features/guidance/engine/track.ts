@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import type { PositionFix } from '../../../services';
-import { getMarginMeters } from './matching';
+import { getMarginMeters } from './candidates';
 import { clamp } from './path';
 import {
   isBoardingLeg,

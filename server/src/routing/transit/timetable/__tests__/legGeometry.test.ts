@@ -75,6 +75,18 @@ describe('getLegGeometry', () => {
     expect(distanceMeters).toBe(4448);
   });
 
+  it('measures the distance to each stop of the leg', async () => {
+    const timetable = await compileFiles({});
+
+    const { stopOffsetsMeters } = createLegGeometries(timetable).getLegGeometry(
+      timetable.patterns[0],
+      0,
+      2,
+    );
+
+    expect(stopOffsetsMeters).toEqual([1112, 4448]);
+  });
+
   it('bridges the gap between a drawn hop and the next', async () => {
     const timetable = await compileFiles(
       {},
