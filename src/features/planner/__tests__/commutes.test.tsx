@@ -69,7 +69,9 @@ describe('a commute', () => {
     mockFavouritesApi([commuteFavouriteFixture]);
     await renderApp({ isSignedIn: true });
 
-    await screen.findByRole('button', { name: /^Work. Weekdays.*Leave in 4 minutes/ });
+    await screen.findByRole('button', {
+      name: /^Work. Weekdays.*Leave at 08:16/,
+    });
 
     expect(getLastPlanParameters()).toMatchObject({
       arriveBy: true,

@@ -72,7 +72,7 @@ it('accepts a favourite place as the origin when location is denied', async () =
   await renderApp({ isSignedIn: true });
 
   await searchTrips();
-  await pressControl(/^Home/);
+  await pressControl(/^Home, Chemin des Vignes/);
 
   expect(getLastPlanParameters()).toMatchObject({
     fromLat: 45.7231,

@@ -110,6 +110,19 @@ describe('an itinerary with barriers', () => {
     ).toHaveTextContent(/Not step-free: Thermes, steps \(80 m\), raised kerb/);
   });
 
+  it('names every barrier at the top of its detail while the default is on', async () => {
+    updateSettings({ stepFreeDefault: true });
+    await renderApp();
+
+    await openItinerary();
+
+    expect(
+      screen.getByLabelText(
+        'Not step-free: Thermes, steps (80 metres), raised kerb',
+      ),
+    ).toBeOnTheScreen();
+  });
+
   it('names the obstacles on their walk', async () => {
     await renderApp();
 

@@ -13,6 +13,7 @@ import {
   type CommuteOccurrence,
 } from '../utils/commutes';
 import { findBoardingLeg } from '../utils/departureText';
+import { isArrivalKnown } from '../utils/legs';
 
 export const REMINDER_ID_PREFIX = 'reminder:';
 
@@ -119,6 +120,10 @@ export function shouldRefresh(
   );
 }
 
+export function isDisrupted({ itinerary, isOutdated }: Reminder): boolean {
+  return isOutdated || !isArrivalKnown(itinerary);
+}
+
 /** Whether `occurrence` needs a new search, given the `reminder` that it has. */
 export function shouldPlan(
   occurrence: CommuteOccurrence,
@@ -134,7 +139,10 @@ export function shouldPlan(
     return false;
   }
   if (reminder.displayedNotification) {
-    return reminder.displayedNotification.kind === 'disruption';
+    return (
+      reminder.displayedNotification.kind === 'disruption' &&
+      isDisrupted(reminder)
+    );
   }
 
   const { itinerary, search, updatedAtMs } = reminder;

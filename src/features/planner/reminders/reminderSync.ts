@@ -33,6 +33,7 @@ import { syncNotifications } from './notificationSync';
 import {
   buildCommuteReminder,
   getCommuteReminderId,
+  isDisrupted,
   isObsolete,
   shouldPlan,
   shouldRefresh,
@@ -142,8 +143,13 @@ async function planOccurrence(
     parameters,
     previousReminder?.itinerary.id,
   );
+  // A cached search can predate the disruption, and would bring its itinerary back.
+  const disruptedId =
+    previousReminder && isDisrupted(previousReminder)
+      ? previousReminder.itinerary.id
+      : null;
   const itinerary = selectNextItinerary(
-    itineraries,
+    itineraries.filter(({ id }) => id !== disruptedId),
     getCurrentTime(),
     occurrence,
   );

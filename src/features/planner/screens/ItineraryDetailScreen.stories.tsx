@@ -232,7 +232,7 @@ export const BookingClosed: Story = {
 };
 
 export const Barriers: Story = {
-  args: { itinerary: barrierItineraryFixture },
+  args: { itinerary: barrierItineraryFixture, isStepFreeRequested: true },
 };
 
 export const PlatformChanged: Story = {

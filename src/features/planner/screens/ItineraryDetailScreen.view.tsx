@@ -17,6 +17,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { MapMarker } from '../../../services';
 import { StaleDataBanner } from '../../stops';
+import { BarrierBanner } from '../components/detail/BarrierBanner';
 import {
   DetailFooter,
   type DetailFooterProps,
@@ -143,6 +144,10 @@ export function ItineraryDetailView({
         {itinerary.isRealtimeUnavailable && (
           <Banner variant="warning" message={t('realtime.unavailable')} />
         )}
+        <BarrierBanner
+          itinerary={itinerary}
+          isStepFreeRequested={timelineProps.isStepFreeRequested}
+        />
         {reminderAtMs !== null && reminderBanner}
         <TripChips
           hasReminderChip={

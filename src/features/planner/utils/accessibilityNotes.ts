@@ -14,13 +14,13 @@ const ACCESSIBILITY_COLORS: Record<AccessibilityState, ColorName> = {
   yes: 'success',
 };
 
-interface RidePart {
+interface LegPart {
   name: string;
   state: AccessibilityState | null;
 }
 
 /** Inaccessible parts are always listed; accessible and unknown parts only for a step-free search. */
-export function listRideAccessibilityNotes(
+export function listAccessibilityNotes(
   leg: Leg,
   nextLeg: Leg | undefined,
   isStepFreeRequested: boolean,
@@ -31,7 +31,7 @@ export function listRideAccessibilityNotes(
       : [];
   }
 
-  const parts = listRideParts(leg, nextLeg, t('accessibility.vehicle'));
+  const parts = listLegParts(leg, nextLeg, t('accessibility.vehicle'));
   const listedStates: AccessibilityState[] = isStepFreeRequested
     ? ['no', 'unknown', 'yes']
     : ['no'];
@@ -52,7 +52,7 @@ export function listBarrierNotes(
   format: TextFormat,
 ): Note[] {
   const parts = legs.flatMap((leg, legIndex) =>
-    listRideParts(leg, legs[legIndex + 1], getLegName(leg)),
+    listLegParts(leg, legs[legIndex + 1], getLegName(leg)),
   );
   const obstacles = legs.flatMap(leg => leg.obstacles);
 
@@ -63,16 +63,16 @@ export function listBarrierNotes(
 }
 
 /** The vehicle, and the stops where the user gets on or off it. */
-function listRideParts(
+function listLegParts(
   { trip, from, fromName, to, toName }: Leg,
   nextLeg: Leg | undefined,
   vehicleName: string,
-): RidePart[] {
+): LegPart[] {
   if (!trip) {
     return [];
   }
 
-  const parts: RidePart[] = [
+  const parts: LegPart[] = [
     { name: vehicleName, state: trip.wheelchairAccessible },
   ];
 
@@ -85,7 +85,7 @@ function listRideParts(
   return parts;
 }
 
-function listNames(parts: RidePart[], state: AccessibilityState): string[] {
+function listNames(parts: LegPart[], state: AccessibilityState): string[] {
   const matchingParts = parts.filter(part => part.state === state);
 
   return [...new Set(matchingParts.map(part => part.name))];

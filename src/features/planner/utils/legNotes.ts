@@ -9,7 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { Leg, Note } from '../types';
 import {
   listObstacleNotes,
-  listRideAccessibilityNotes,
+  listAccessibilityNotes,
 } from './accessibilityNotes';
 import { isOwnBikeLeg } from './legs';
 import { t, type TextFormat } from './translate';
@@ -38,7 +38,7 @@ export function listLegNotes(
     ...listBoardingNotes(leg, format),
     ...listParkingNotes(leg),
     ...listRentalCaveats(leg),
-    ...listRideAccessibilityNotes(leg, nextLeg, isStepFreeRequested),
+    ...listAccessibilityNotes(leg, nextLeg, isStepFreeRequested),
     ...listObstacleNotes(leg, format),
   ];
 }

@@ -65,9 +65,10 @@ function isAboard(
     return hasLeft && isNearPath(position, decodePolyline(leg.geometry));
   }
 
-  // With nothing wrong further on, a user who plans again during the first ride has missed it.
-  const isFirstRide = legs.findIndex(({ trip }) => trip !== null) === legIndex;
-  return !isFirstRide || legs.slice(legIndex + 1).some(isAtRisk);
+  // With nothing wrong further on, a user who plans again during the first transit leg has missed it.
+  const isFirstTransitLeg =
+    legs.findIndex(({ trip }) => trip !== null) === legIndex;
+  return !isFirstTransitLeg || legs.slice(legIndex + 1).some(isAtRisk);
 }
 
 function isAtRisk(leg: Leg): boolean {

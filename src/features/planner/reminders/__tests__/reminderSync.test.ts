@@ -275,6 +275,15 @@ describe('the reminders of a commute', () => {
     expect(listScheduledTimes()).toEqual(['08:33']);
   });
 
+  it('report a cancellation once, even if the search still offers that trip', async () => {
+    mockRefresh(buildTrip(30, { trip: { cancelled: true } }));
+
+    await syncAt('08:15');
+    await syncAt('08:16');
+
+    expect(listDeviceEvents('notification')).toEqual(['Bus 1 is cancelled']);
+  });
+
   it('end when the journey is deleted', async () => {
     cacheFavourites([]);
 
