@@ -3,17 +3,44 @@ import { getPointAt } from '../../src/features/guidance/engine/path';
 import {
   getPlannedOffsetMeters,
   getRoute,
+  locateRouteMeters,
 } from '../../src/features/guidance/engine/route';
 import type { Coordinate } from '../../src/types/geometry';
 
-/** Where a user who keeps to the times of `itinerary` is at `timeMs`. */
+type Itinerary = Schemas['Itinerary'];
+
+/** How far a user who keeps to the times of `itinerary` has come. They stop before a leg that they cannot take. */
+export function getPlannedMeters(itinerary: Itinerary, timeMs: number): number {
+  const route = getRoute(itinerary);
+
+  for (const routeLeg of route) {
+    const { leg, startMeters, endMs } = routeLeg;
+
+    if (leg.trip?.cancelled || leg.connection?.state === 'missed') {
+      return startMeters;
+    }
+    if (timeMs < endMs) {
+      return startMeters + getPlannedOffsetMeters(routeLeg, timeMs);
+    }
+  }
+  return route[route.length - 1].endMeters;
+}
+
+export function getRoutePosition(
+  itinerary: Itinerary,
+  meters: number,
+): Coordinate {
+  const { routeLeg, offsetMeters } = locateRouteMeters(
+    getRoute(itinerary),
+    meters,
+  );
+
+  return getPointAt(routeLeg.path, offsetMeters);
+}
+
 export function getPlannedPosition(
-  itinerary: Schemas['Itinerary'],
+  itinerary: Itinerary,
   timeMs: number,
 ): Coordinate {
-  const route = getRoute(itinerary);
-  const routeLeg =
-    route.find(({ endMs }) => timeMs < endMs) ?? route[route.length - 1];
-
-  return getPointAt(routeLeg.path, getPlannedOffsetMeters(routeLeg, timeMs));
+  return getRoutePosition(itinerary, getPlannedMeters(itinerary, timeMs));
 }

@@ -123,6 +123,25 @@ export class Device {
     await this.getControl('spinbutton', 'Clock offset').fill(`${offsetMin}`);
   }
 
+  /** Moves the phone and the clock along the guided trip, at the highest speed. */
+  async playTrip() {
+    await this.getControl('combobox', 'Speed').selectOption('60');
+    await this.getControl('button', 'Play').click();
+  }
+
+  async pauseTrip() {
+    await this.getControl('button', 'Pause').click();
+  }
+
+  /** Delays the vehicle that the user is in, or the next one. */
+  async delayVehicle(delayMin: number) {
+    await this.getControl('textbox', 'Delay (min)').fill(`${delayMin}`);
+
+    const response = this.page.waitForResponse(`${CONTROL_URL}/delays`);
+    await this.getControl('button', 'Delay the vehicle').click();
+    expect((await response).ok()).toBe(true);
+  }
+
   async setPaymentOutcome(outcome: FakePaymentOutcome) {
     await this.getControl('combobox', 'Payment outcome').selectOption(outcome);
   }

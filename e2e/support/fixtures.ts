@@ -7,7 +7,7 @@ import { Device } from './Device';
 import { createUser, type TestUser } from './users';
 
 interface Fixtures {
-  /** Runs before every test: working feeds, no injected alert, and the clock at START_TIME. */
+  /** Runs before every test: working feeds, no injected alert or delay, and the clock at START_TIME. */
   serverReset: void;
   /** A new device with both permissions granted, on which the app is not yet running. */
   device: Device;
@@ -55,6 +55,7 @@ export { expect };
 async function resetServer() {
   await restoreFeeds();
   await axios.delete(`${CONTROL_URL}/alerts`);
+  await axios.delete(`${CONTROL_URL}/delays`);
   await axios.put(`${CONTROL_URL}/clock`, { time: START_TIME });
 }
 

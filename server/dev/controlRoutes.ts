@@ -28,6 +28,13 @@ const alertSchema = z.object({
   lineIds: z.array(lineIdSchema).min(1),
   title: z.string().min(1),
 });
+const delaySchema = z.object({
+  tripId: z.templateLiteral(
+    [z.enum(REALTIME_FEED_IDS), ':', z.string().min(1)],
+    'must be the id of a bus or train trip',
+  ),
+  delayMin: z.int(),
+});
 const feedParamsSchema = z.object({ id: z.enum(SIMULATED_FEED_IDS) });
 const feedStateSchema = z.object({ isAvailable: z.boolean() });
 const purchaseSchema = z.object({
@@ -58,6 +65,19 @@ export function createControlRouter({
 
   router.delete('/alerts', async (_request, response) => {
     simulator.removeAddedAlerts();
+    await pollFeeds();
+    response.sendStatus(204);
+  });
+
+  router.post('/delays', async (request, response) => {
+    const { tripId, delayMin } = delaySchema.parse(request.body);
+    simulator.setTripDelay(tripId, delayMin * 60);
+    await pollFeeds();
+    response.sendStatus(204);
+  });
+
+  router.delete('/delays', async (_request, response) => {
+    simulator.removeTripDelays();
     await pollFeeds();
     response.sendStatus(204);
   });

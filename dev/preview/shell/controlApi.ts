@@ -51,6 +51,13 @@ export async function injectAlert(alert: InjectedAlert): Promise<void> {
   await controlClient.post('/alerts', alert);
 }
 
+export async function injectDelay(
+  tripId: string,
+  delayMin: number,
+): Promise<void> {
+  await controlClient.post('/delays', { tripId, delayMin });
+}
+
 export async function fetchClock(): Promise<ClockState> {
   const response = await controlClient.get<ClockState>('/clock');
   return response.data;

@@ -10,6 +10,7 @@ import { Section, SelectField } from './fields';
 import { DeviceLogSection, InboxSection } from './logSections';
 import { PositionSection } from './PositionSection';
 import { AlertSection, FeedSection } from './serverSections';
+import { TripSection } from './TripSection';
 
 const COLOR_SCHEMES = [
   { value: 'light dark', label: 'System' },
@@ -62,6 +63,7 @@ function Shell(): ReactElement {
           <ClockSection />
           <DeviceSection />
           <PositionSection />
+          <TripSection />
           <InboxSection />
           <DeviceLogSection title="Spoken text" types={['speech']} />
           <DeviceLogSection title="Notifications" types={['notification']} />

@@ -31,6 +31,9 @@ export interface FeedSimulator extends HttpListener {
   /** `lineIds` are API ids, such as `bus:2`. Replaces the feed's alert with the same `id`. */
   addAlert(alert: { id: string; lineIds: string[]; title: string }): void;
   removeAddedAlerts(): void;
+  /** `tripId` is an API id, which starts with that of its feed. */
+  setTripDelay(tripId: string, delaySeconds: number): void;
+  removeTripDelays(): void;
   listFeeds(): { id: SimulatedFeedId; isAvailable: boolean }[];
   /** An unavailable feed answers 503. */
   setFeedAvailability(feedId: SimulatedFeedId, isAvailable: boolean): void;
@@ -39,6 +42,7 @@ export interface FeedSimulator extends HttpListener {
 interface SimulatorState {
   unavailableFeedIds: Set<string>;
   injectedAlerts: Record<RealtimeFeedId, Map<string, FeedEntity>>;
+  injectedDelaysSeconds: Record<RealtimeFeedId, Map<string, number>>;
 }
 
 function createProtobufHandler(
@@ -54,7 +58,7 @@ function createProtobufHandler(
 }
 
 function createFeedApp(
-  { unavailableFeedIds, injectedAlerts }: SimulatorState,
+  { unavailableFeedIds, injectedAlerts, injectedDelaysSeconds }: SimulatorState,
   clock: Clock,
 ): express.Express {
   const app = express();
@@ -71,7 +75,9 @@ function createFeedApp(
     const trips = patterns[feedId].flatMap(listTrips);
     app.get(
       `/${feedId}/trip-updates`,
-      createProtobufHandler(clock, now => buildTripUpdates(trips, now)),
+      createProtobufHandler(clock, now =>
+        buildTripUpdates(trips, now, injectedDelaysSeconds[feedId]),
+      ),
     );
     app.get(
       `/${feedId}/alerts`,
@@ -86,7 +92,7 @@ function createFeedApp(
   const busTrips = patterns.bus.flatMap(listTrips);
   app.get(
     '/bus/vehicle-positions',
-    createProtobufHandler(clock, now => buildVehiclePositions(busTrips, now)),
+    createProtobufHandler(clock, now => buildVehiclePositions(busTrips, now, injectedDelaysSeconds.bus)),
   );
 
   app.use('/bikes', createGbfsRouter(bikeSystem, clock));
@@ -99,6 +105,7 @@ export async function startFeedSimulator(clock: Clock): Promise<FeedSimulator> {
   const state: SimulatorState = {
     unavailableFeedIds: new Set(),
     injectedAlerts: { bus: new Map(), train: new Map() },
+    injectedDelaysSeconds: { bus: new Map(), train: new Map() },
   };
 
   return {
@@ -121,6 +128,24 @@ export async function startFeedSimulator(clock: Clock): Promise<FeedSimulator> {
 
     removeAddedAlerts() {
       Object.values(state.injectedAlerts).forEach(alerts => alerts.clear());
+    },
+
+    setTripDelay(tripId, delaySeconds) {
+      for (const feedId of REALTIME_FEED_IDS) {
+        const prefix = `${feedId}:`;
+        if (tripId.startsWith(prefix)) {
+          state.injectedDelaysSeconds[feedId].set(
+            tripId.slice(prefix.length),
+            delaySeconds,
+          );
+        }
+      }
+    },
+
+    removeTripDelays() {
+      Object.values(state.injectedDelaysSeconds).forEach(delays =>
+        delays.clear(),
+      );
     },
 
     listFeeds: () =>

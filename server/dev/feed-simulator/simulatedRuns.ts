@@ -81,11 +81,14 @@ function listDateRuns(
     });
 }
 
-/** The runs that are under way, start soon or have just ended. */
-export function listCurrentRuns(trips: Trip[], now: Date): SimulatedRun[] {
+/** Seconds, by trip id. */
+export type InjectedDelays = ReadonlyMap<string, number>;
+
+/** The runs that are under way, start soon or have just ended. An injected delay replaces a run's outcome. */
+export function listCurrentRuns(trips: Trip[], now: Date, injectedDelays?: InjectedDelays): SimulatedRun[] {
   const localNow = toLocalTime(now);
 
   return [localNow.minus({ days: 1 }), localNow].flatMap(serviceDate =>
     listDateRuns(trips, serviceDate, localNow),
-  );
+  ).map(run => ({ ...run, outcome: injectedDelays?.get(run.trip.id) ?? run.outcome }));
 }

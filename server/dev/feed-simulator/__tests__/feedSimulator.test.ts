@@ -67,6 +67,15 @@ it('publishes an added alert with the routes of each feed', async () => {
   });
 });
 
+it('publishes the delay that is set for a trip', async () => {
+  const [{ tripUpdate }] = (await fetchFeedMessage('/bus/trip-updates')).entity;
+  simulator.setTripDelay(`bus:${tripUpdate.trip.tripId}`, 720);
+
+  const { entity } = await fetchFeedMessage('/bus/trip-updates');
+
+  expect(entity[0].tripUpdate.stopTimeUpdate[0].departure.delay).toBe(720);
+});
+
 it('publishes an alert that is added twice once', async () => {
   const alert = { id: 'strike', lineIds: ['bus:1'], title: 'Strike' };
   simulator.addAlert(alert);
