@@ -92,7 +92,9 @@ function createFeedApp(
   const busTrips = patterns.bus.flatMap(listTrips);
   app.get(
     '/bus/vehicle-positions',
-    createProtobufHandler(clock, now => buildVehiclePositions(busTrips, now, injectedDelaysSeconds.bus)),
+    createProtobufHandler(clock, now =>
+      buildVehiclePositions(busTrips, now, injectedDelaysSeconds.bus),
+    ),
   );
 
   app.use('/bikes', createGbfsRouter(bikeSystem, clock));

@@ -85,10 +85,17 @@ function listDateRuns(
 export type InjectedDelays = ReadonlyMap<string, number>;
 
 /** The runs that are under way, start soon or have just ended. An injected delay replaces a run's outcome. */
-export function listCurrentRuns(trips: Trip[], now: Date, injectedDelays?: InjectedDelays): SimulatedRun[] {
+export function listCurrentRuns(
+  trips: Trip[],
+  now: Date,
+  injectedDelays?: InjectedDelays,
+): SimulatedRun[] {
   const localNow = toLocalTime(now);
 
-  return [localNow.minus({ days: 1 }), localNow].flatMap(serviceDate =>
-    listDateRuns(trips, serviceDate, localNow),
-  ).map(run => ({ ...run, outcome: injectedDelays?.get(run.trip.id) ?? run.outcome }));
+  return [localNow.minus({ days: 1 }), localNow]
+    .flatMap(serviceDate => listDateRuns(trips, serviceDate, localNow))
+    .map(run => ({
+      ...run,
+      outcome: injectedDelays?.get(run.trip.id) ?? run.outcome,
+    }));
 }

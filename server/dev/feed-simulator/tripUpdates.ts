@@ -2,7 +2,11 @@ import type { transit_realtime } from '#gtfs-realtime';
 import type { Trip } from '../sample-region/transit/trips.js';
 import { ROADWORKS } from './alerts.js';
 import { TripDescriptor, TripUpdate, type FeedEntity } from './feedMessage.js';
-import { listCurrentRuns, type InjectedDelays, type SimulatedRun } from './simulatedRuns.js';
+import {
+  listCurrentRuns,
+  type InjectedDelays,
+  type SimulatedRun,
+} from './simulatedRuns.js';
 
 function listSkippedStops({
   pattern,
@@ -47,6 +51,12 @@ function buildTripEntity({
     : undefined;
 }
 
-export function buildTripUpdates(trips: Trip[], now: Date, injectedDelays?: InjectedDelays): FeedEntity[] {
-  return listCurrentRuns(trips, now, injectedDelays).flatMap(run => buildTripEntity(run) ?? []);
+export function buildTripUpdates(
+  trips: Trip[],
+  now: Date,
+  injectedDelays?: InjectedDelays,
+): FeedEntity[] {
+  return listCurrentRuns(trips, now, injectedDelays).flatMap(
+    run => buildTripEntity(run) ?? [],
+  );
 }

@@ -2,7 +2,11 @@ import { interpolatePath } from '../../src/routing/transit/vehicles/hopPaths.js'
 import { toCoordinate } from '../sample-region/geometry/point.js';
 import type { Trip } from '../sample-region/transit/trips.js';
 import { VehiclePosition, type FeedEntity } from './feedMessage.js';
-import { listCurrentRuns, type InjectedDelays, type SimulatedRun } from './simulatedRuns.js';
+import {
+  listCurrentRuns,
+  type InjectedDelays,
+  type SimulatedRun,
+} from './simulatedRuns.js';
 
 const { OccupancyStatus, VehicleStopStatus } = VehiclePosition;
 
@@ -57,7 +61,11 @@ function buildVehicleEntity({
 }
 
 /** A position for each trip under way that buildTripUpdates predicts, with the same delay. */
-export function buildVehiclePositions(trips: Trip[], now: Date, injectedDelays?: InjectedDelays): FeedEntity[] {
+export function buildVehiclePositions(
+  trips: Trip[],
+  now: Date,
+  injectedDelays?: InjectedDelays,
+): FeedEntity[] {
   return listCurrentRuns(trips, now, injectedDelays).flatMap(
     run => buildVehicleEntity(run) ?? [],
   );

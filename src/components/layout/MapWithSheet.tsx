@@ -34,6 +34,8 @@ export interface MapWithSheetProps {
   isMapBetweenButtons?: boolean;
   /** Floats at the bottom right of the map, and is omitted with it. */
   mapAction?: ReactNode;
+  /** Fits the map above `mapAction`, for one that is wider than a button. */
+  isMapAboveAction?: boolean;
   /** Share of the height above the footer that the collapsed sheet takes. */
   sheetHeightRatio?: number;
   background?: SheetBackground;
@@ -49,6 +51,7 @@ export function MapWithSheet({
   topBarHeight = TOP_BAR_HEIGHT,
   isMapBetweenButtons = false,
   mapAction,
+  isMapAboveAction = false,
   sheetHeightRatio,
   background,
   detail,
@@ -77,6 +80,7 @@ export function MapWithSheet({
     detail ? detailLayout : layout,
     insets.top,
     isMapBetweenButtons,
+    isMapAboveAction,
   );
   const mapActionBottom = layout.collapsedHeight + spacing.lg;
 

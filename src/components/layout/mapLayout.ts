@@ -30,6 +30,7 @@ export function computeMapPadding(
   { collapsedHeight, topInset }: SheetLayout,
   safeAreaTop: number,
   isBetweenButtons: boolean,
+  isAboveAction = false,
 ): MapViewport['padding'] {
   const sidePadding =
     MAP_MARGIN + (isBetweenButtons ? TOP_BAR_BUTTON_WIDTH : 0);
@@ -37,7 +38,8 @@ export function computeMapPadding(
   return {
     top: isBetweenButtons ? safeAreaTop + MAP_MARGIN : topInset + spacing.lg,
     right: sidePadding,
-    bottom: collapsedHeight + MAP_MARGIN,
+    bottom:
+      collapsedHeight + MAP_MARGIN + (isAboveAction ? sizes.touchTarget : 0),
     left: sidePadding,
   };
 }

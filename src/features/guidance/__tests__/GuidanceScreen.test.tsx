@@ -1,10 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setFakePermission, updateFakeDevice, useFakeDeviceStore } from '../../../../dev/fakes/device';
+import {
+  setFakePermission,
+  updateFakeDevice,
+  useFakeDeviceStore,
+} from '../../../../dev/fakes/device';
 import { listDeviceEvents } from '../../../../dev/fakes/deviceLog';
 import { useFakeNotificationStore } from '../../../../dev/fakes/notifications';
 import { getPlannedPosition } from '../../../../dev/fakes/tripPosition';
 import { toFixtureTimeMs } from '../../../../dev/fixtures/guidance';
-import { buildBusItinerary, buildItinerary, buildLegLine, buildTransferItinerary, buildTripPlan, searchFixture } from '../../../../dev/fixtures/itineraries';
+import {
+  buildBusItinerary,
+  buildItinerary,
+  buildLegLine,
+  buildTransferItinerary,
+  buildTripPlan,
+  searchFixture,
+} from '../../../../dev/fixtures/itineraries';
 import { buildRideLeg, toFixtureInstant } from '../../../../dev/fixtures/legs';
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -15,7 +26,11 @@ import { useStoredGuidanceStore } from '../store/guidanceStore';
 
 const brokenItinerary = buildTransferItinerary({ trip: { cancelled: true } });
 const alternative = buildItinerary([
-  buildRideLeg(buildLegLine('bus', '1', '#D6246E'), ['Viviers', '08:48'], ['Technolac', '09:04']),
+  buildRideLeg(
+    buildLegLine('bus', '1', '#D6246E'),
+    ['Viviers', '08:48'],
+    ['Technolac', '09:04'],
+  ),
 ]);
 const deadlineSearch: TripSearch = {
   ...searchFixture,
@@ -31,7 +46,11 @@ async function pressButton(name: string | RegExp) {
 }
 
 /** Launches the app from a notification at 08:30, with the user on board. */
-async function openGuidance(itinerary = buildBusItinerary(), search = searchFixture, isSignedIn = false) {
+async function openGuidance(
+  itinerary = buildBusItinerary(),
+  search = searchFixture,
+  isSignedIn = false,
+) {
   jest.setSystemTime(toFixtureTimeMs('08:30'));
   updateFakeDevice({ position: getPlannedPosition(itinerary, Date.now()) });
   publicApiMock.onGet(/itineraries/).reply(200, itinerary);
@@ -42,7 +61,9 @@ async function openGuidance(itinerary = buildBusItinerary(), search = searchFixt
 }
 
 function listPlanParameters() {
-  return publicApiMock.history.get.filter(({ url }) => url === '/plan').map(({ params }) => params);
+  return publicApiMock.history.get
+    .filter(({ url }) => url === '/plan')
+    .map(({ params }) => params);
 }
 
 it('answers "Where am I?" aloud', async () => {
@@ -101,16 +122,29 @@ describe('alternatives', () => {
     await openGuidance(brokenItinerary, deadlineSearch);
 
     expect(listPlanParameters()).toMatchObject([
-      { fromLat: 45.649, fromLon: 5.903, stepFree: true, arriveBy: true, dateTime: '2027-01-11T09:00:00+01:00' },
+      {
+        fromLat: 45.649,
+        fromLon: 5.903,
+        stepFree: true,
+        arriveBy: true,
+        dateTime: '2027-01-11T09:00:00+01:00',
+      },
     ]);
   });
 
   it('are the soonest trips when none meets the deadline', async () => {
-    publicApiMock.onGet('/plan').reply(({ params }) => [200, buildTripPlan(params.arriveBy ? [] : [alternative])]);
+    publicApiMock
+      .onGet('/plan')
+      .reply(({ params }) => [
+        200,
+        buildTripPlan(params.arriveBy ? [] : [alternative]),
+      ]);
 
     await openGuidance(brokenItinerary, deadlineSearch);
 
-    expect(screen.getByRole('button', { name: 'Take Bus 1 at 08:48' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Take Bus 1 at 08:48' }),
+    ).toBeOnTheScreen();
   });
 
   it('replace the trip in one tap', async () => {

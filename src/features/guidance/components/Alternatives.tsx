@@ -11,11 +11,13 @@ import {
   Text,
 } from '../../../components/ui';
 import { radius, spacing } from '../../../theme';
-import { getLegName } from '../../planner';
+import { getLegName, VISIBLE } from '../../planner';
 import type { AlternativesState, GuidanceSnapshot, Itinerary } from '../types';
 import { describeAlternativeOrigin } from '../utils/alternativeText';
 import { formatTimes } from '../utils/boardingText';
+import { getLeadingProblem } from '../utils/instructionText';
 import { findNextVehicleLegIndex } from '../utils/legProgress';
+import { describeProblem } from '../utils/problemText';
 import { AlternativeCard } from './AlternativeCard';
 
 const CARD_HEIGHT = 104;
@@ -33,10 +35,18 @@ export interface AlternativesProps {
 
 export function Alternatives(props: AlternativesProps): ReactElement {
   const { t } = useTranslation('guidance');
-  const { title, detail } = describeAlternativeOrigin(props.snapshot);
+  const { snapshot } = props;
+  const { problem } = snapshot.status;
+  const { title, detail } = describeAlternativeOrigin(snapshot);
 
   return (
     <>
+      {problem && !getLeadingProblem(snapshot) && (
+        <Banner
+          variant="warning"
+          message={describeProblem(problem, snapshot, VISIBLE).title}
+        />
+      )}
       <View>
         <Text variant="sheetTitle" role="heading" maxFontSizeMultiplier={1.5}>
           {title}

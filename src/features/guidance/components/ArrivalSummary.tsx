@@ -6,7 +6,7 @@ import { formatClockTime } from '../../../utils/dateFormat';
 import { SegmentBar } from '../../planner';
 import type { GuidanceSnapshot } from '../types';
 
-/** The sheet of a trip that has ended by itself. */
+/** The sheet at the destination, or once guidance has ended by itself. */
 export function ArrivalSummary({
   snapshot,
 }: {
@@ -25,7 +25,9 @@ export function ArrivalSummary({
           : t('arrival.over')}
       </Text>
       <SegmentBar legs={legs} />
-      <IconText icon={LocateOff} text={t('arrival.locationStopped')} />
+      {status.isEnded && (
+        <IconText icon={LocateOff} text={t('arrival.locationStopped')} />
+      )}
     </>
   );
 }

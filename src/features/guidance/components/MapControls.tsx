@@ -33,7 +33,8 @@ export function WhereAmIButton({
 interface MapControlsProps {
   isFollowing: boolean;
   onRecentre: () => void;
-  onWhereAmI: () => void;
+  /** Null when the sheet has that button. */
+  onWhereAmI: (() => void) | null;
 }
 
 export function MapControls({
@@ -46,7 +47,7 @@ export function MapControls({
 
   return (
     <View style={styles.row}>
-      <WhereAmIButton isFloating onPress={onWhereAmI} />
+      {onWhereAmI && <WhereAmIButton isFloating onPress={onWhereAmI} />}
       <IconButton
         icon={LocateFixed}
         variant="floating"

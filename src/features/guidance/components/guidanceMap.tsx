@@ -1,6 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
+import { View } from 'react-native';
 import {
   IconMarker,
+  LabelledMarker,
   PositionMarker,
   RingMarker,
 } from '../../../components/map';
@@ -11,11 +13,7 @@ import { getLegColor } from '../../planner';
 import { getPointAt, type Path } from '../engine/path';
 import { getRoute } from '../engine/route';
 import type { GuidanceSnapshot, Itinerary, Leg } from '../types';
-import {
-  LabelMarker,
-  PredictedPositionMarker,
-  StopDotMarker,
-} from './mapMarkers';
+import { PredictedPositionMarker, StopDotMarker } from './mapMarkers';
 
 const WALK_WIDTH = 5;
 const VEHICLE_WIDTH = 6;
@@ -23,6 +21,9 @@ const VEHICLE_WIDTH = 6;
 const TRAVELLED_ALPHA = '55';
 /** How much of the way ahead the camera keeps in view. */
 const LOOKAHEAD_METERS = { walk: 150, bike: 400, other: 2500 };
+
+/** Keeps a label clear of the marker that it names. */
+const LABELLED_AREA = { height: 30 };
 
 function slicePath(
   path: Path,
@@ -157,21 +158,21 @@ export function buildProgressMarkers(
   const [name, coordinate] =
     phase.type === 'waiting' ? [leg.fromName, leg.from] : [leg.toName, leg.to];
 
-  return [
-    {
-      id: `label-${name}-${theme.isDark}`,
-      coordinate,
-      content: <LabelMarker name={name} />,
-    },
-    {
-      id: `user-${source}`,
-      coordinate: getUserCoordinate(snapshot),
-      content:
-        source === 'position' ? (
-          <PositionMarker />
-        ) : (
-          <PredictedPositionMarker />
-        ),
-    },
-  ];
+  const labelMarker = {
+    id: `label-${name}-${theme.isDark}`,
+    coordinate,
+    content: (
+      <LabelledMarker label={name} side="above">
+        <View style={LABELLED_AREA} />
+      </LabelledMarker>
+    ),
+  };
+  const userMarker = {
+    id: `user-${source}`,
+    coordinate: getUserCoordinate(snapshot),
+    content:
+      source === 'position' ? <PositionMarker /> : <PredictedPositionMarker />,
+  };
+
+  return phase.type === 'arrived' ? [labelMarker] : [labelMarker, userMarker];
 }

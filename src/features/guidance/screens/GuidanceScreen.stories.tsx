@@ -16,6 +16,7 @@ import {
   staysAboardItineraryFixture,
 } from '../../../../dev/fixtures/itineraries';
 import {
+  buildIntermediateStop,
   buildLeg,
   buildRideLeg,
   buildWalkLeg,
@@ -36,7 +37,21 @@ import type { Itinerary } from '../types';
 import { GuidanceView, NoTripView } from './GuidanceScreen.view';
 
 const busItinerary = buildBusItinerary();
-const transferItinerary = buildTransferItinerary();
+const transferItinerary = buildItinerary([
+  buildWalkLeg(['origin', '08:24'], ['Casino', '08:26']),
+  buildRideLeg(
+    buildLegLine('bus', '3', '#F5B400', '#1A1A1A'),
+    ['Casino', '08:26'],
+    ['Viviers', '08:35'],
+    {
+      trip: {
+        headsign: 'Voglans',
+        intermediateStops: [buildIntermediateStop(['Marlioz', '08:30'])],
+      },
+    },
+  ),
+  ...buildTransferItinerary().legs.slice(2),
+]);
 const onBoardSnapshot = buildSnapshot(busItinerary, '08:23');
 const offlineError = new ApiError('offline');
 const heldTicket = { ticketId: 'ticket', productName: 'Single' };
@@ -75,7 +90,7 @@ function buildWaitingSnapshot(
 
 const missedConnection = {
   ...activeTicket,
-  snapshot: buildShiftedSnapshot(transferItinerary, '08:36', 7),
+  snapshot: buildShiftedSnapshot(transferItinerary, '08:35', 7),
   followingTimesMs: ['08:54', '09:09'].map(toFixtureTimeMs),
 };
 
@@ -258,6 +273,7 @@ export const MissedConnection: Story = {
 export const MissedConnectionOffline: Story = {
   args: {
     ...missedConnection,
+    snapshot: buildShiftedSnapshot(transferItinerary, '08:40', 7),
     alternatives: { status: 'error', error: offlineError },
   },
 };

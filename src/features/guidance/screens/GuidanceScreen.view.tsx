@@ -11,6 +11,7 @@ import {
 import { Button, LinkButton, StateMessage } from '../../../components/ui';
 import { useCurrency } from '../../../hooks/useCurrency';
 import type { MapMarker } from '../../../services';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 import {
   Alternatives,
@@ -60,8 +61,11 @@ export function GuidanceView(props: GuidanceViewProps): ReactElement {
     snapshot,
     vehicleMarkers,
   );
+  const isLargeText = useIsLargeText();
   const [bannerHeight, setBannerHeight] = useState(0);
   const isArrived = isEnded || phase.type === 'arrived';
+  // Alternatives and large text leave too little of the map for a wide button.
+  const hasMapWhereAmI = !(isLargeText || isMapHidden || problem || isArrived);
 
   function getSheetHeightRatio(): number {
     if (isArrived) {
@@ -107,12 +111,13 @@ export function GuidanceView(props: GuidanceViewProps): ReactElement {
           onHeightChange={setBannerHeight}
         />
       }
+      isMapAboveAction={hasMapWhereAmI}
       mapAction={
         !isArrived && (
           <MapControls
             isFollowing={isFollowing}
             onRecentre={recentre}
-            onWhereAmI={onWhereAmI}
+            onWhereAmI={hasMapWhereAmI ? onWhereAmI : null}
           />
         )
       }
@@ -123,9 +128,9 @@ export function GuidanceView(props: GuidanceViewProps): ReactElement {
           <ArrivalSummary snapshot={snapshot} />
         ) : (
           <>
-            {isMapHidden && <WhereAmIButton onPress={onWhereAmI} />}
             {problem && <Alternatives {...props} />}
             <TripSummary {...props} />
+            {!hasMapWhereAmI && <WhereAmIButton onPress={onWhereAmI} />}
             <Notices {...props} />
             <LegDetails {...props} />
             {!problem && (
