@@ -20,6 +20,8 @@ async function startGuidance(
 ) {
   const { app } = device;
 
+  // A moving map is drawn in software here, which would slow the playback down to real time.
+  await device.enableScreenReaderLayout();
   await device.launch({ user });
   await chooseEndpoint(app, 'From', trip.origin);
   await chooseEndpoint(app, 'To', DESTINATION);
@@ -57,6 +59,9 @@ test('guides a two-leg trip to the door, and sends no coordinate with a token', 
 
   await expect(getInstruction(app, /^You have arrived/)).toBeVisible(PLAYBACK);
   await expect(getLastStopCues(device)).toHaveCount(2);
+  await expect(
+    device.spokenSentences.filter({ hasText: 'Get off at the next stop' }),
+  ).toHaveCount(2);
   expect(locatedRequests.length).toBeGreaterThan(10);
   expect(locatedRequests.filter(({ hasToken }) => hasToken)).toEqual([]);
 });

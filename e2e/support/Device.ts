@@ -95,6 +95,10 @@ export class Device {
     }
   }
 
+  async enableScreenReaderLayout() {
+    await this.getControl('checkbox', 'Screen reader layout').check();
+  }
+
   async setAirplaneMode(isEnabled: boolean) {
     await this.getControl('checkbox', 'Airplane mode').setChecked(isEnabled);
   }

@@ -9,7 +9,7 @@ import { updateClock } from './controlApi';
 export const CLOCK_KEY = ['clock'];
 
 /** Null is the real time. */
-function setPhoneTime(time: string | null): void {
+export function setPhoneTime(time: string | null): void {
   const offsetMs = time === null ? 0 : Date.parse(time) - Date.now();
   if (Number.isNaN(offsetMs)) {
     throw new Error(`The time must be in ISO 8601, got "${time}"`);

@@ -5,10 +5,10 @@ import { offsetCoordinate } from '../../../src/utils/geometry';
 import { updateFakeDevice } from '../../fakes/device';
 import { getPlannedMeters, getRoutePosition } from '../../fakes/tripPosition';
 import { useServerClockStore } from '../sharedState';
-import { useClockUpdate } from './useClockUpdate';
+import { setPhoneTime, useClockUpdate } from './useClockUpdate';
 
-/** The most that the clock moves between two positions: guidance takes a longer gap for a lost position. */
-const MAX_STEP_MS = 6 * SECOND_MS;
+/** The most that the clock moves between two positions: well under the time between two stops. */
+const MAX_STEP_MS = 20 * SECOND_MS;
 const NOISE_METERS = 4;
 
 interface PlayerSettings {
@@ -61,12 +61,18 @@ export function useTripPlayer({
       return;
     }
 
-    const timeMs = getPreviewTimeMs() + intervalMs * (speed - 1);
-    const clockUpdate = speed > 1 && setTime(new Date(timeMs).toISOString());
+    if (speed === 1) {
+      moveDevice(trip);
+      return;
+    }
 
-    // The phone's clock is set within the current task, and the position must follow it.
-    setTimeout(() => moveDevice(trip));
-    await clockUpdate;
+    const timeMs = getPreviewTimeMs() + intervalMs * (speed - 1);
+    const time = new Date(timeMs).toISOString();
+
+    // Together, so that guidance sees no fix of the old position at the new time.
+    setPhoneTime(time);
+    moveDevice(trip);
+    await setTime(time);
   });
 
   useEffect(() => {

@@ -37,14 +37,20 @@ export function Alternatives(props: AlternativesProps): ReactElement {
   const { t } = useTranslation('guidance');
   const { snapshot } = props;
   const { problem } = snapshot.status;
+  // The banner gives way to the instruction to get off, so the reason is stated here.
+  const hiddenProblem =
+    problem &&
+    !getLeadingProblem(snapshot) &&
+    describeProblem(problem, snapshot, VISIBLE);
   const { title, detail } = describeAlternativeOrigin(snapshot);
 
   return (
     <>
-      {problem && !getLeadingProblem(snapshot) && (
+      {hiddenProblem && (
         <Banner
           variant="warning"
-          message={describeProblem(problem, snapshot, VISIBLE).title}
+          message={hiddenProblem.title}
+          detail={hiddenProblem.detail}
         />
       )}
       <View>
