@@ -1,11 +1,9 @@
 import { readBoundaryFile } from '../feeds/boundary/readBoundaryFile.js';
 import { readOsmFile } from '../feeds/osm/readOsmFile.js';
 import type { OsmData } from '../feeds/osm/types.js';
-import {
-  addDistantPlaces,
-  buildPlaceIndex,
-} from '../geocoding/buildPlaceIndex.js';
+import { buildPlaceIndex } from '../geocoding/buildPlaceIndex.js';
 import { createGeocoder } from '../geocoding/geocoder.js';
+import { listGeocodingStops } from '../geocoding/stopRecords.js';
 import { readSource } from '../region/localSources.js';
 import { readRegionFile } from '../region/readRegionFile.js';
 import { buildStreetGraph } from '../routing/street/build/buildStreetGraph.js';
@@ -95,11 +93,11 @@ export async function compileDataset(
   const stopGroups = transit.timetable.stopGroups.filter(
     group => group.isInServiceArea,
   );
-  const placeIndex = addDistantPlaces(
-    buildPlaceIndex({ stops: stopGroups, osmData, territoryData }),
-    transit.timetable.stopGroups.filter(group => !group.isInServiceArea),
-    osmData.distantTowns,
-  );
+  const placeIndex = buildPlaceIndex({
+    stops: listGeocodingStops(transit.timetable),
+    osmData,
+    territoryData,
+  });
   const { section: pointSection, ...points } = compilePoints(pointFiles, {
     osmFeatures: osmData,
     stopGroups,

@@ -1,12 +1,12 @@
-import { addDistantPlaces } from '../geocoding/buildPlaceIndex.js';
-import type { PlaceIndex } from '../geocoding/placeIndex.js';
-import type { Place } from '../model/place.js';
 import { createStreetRouter } from '../routing/street/streetRouter.js';
-import { createTerritory } from '../routing/territory/territory.js';
 import { linkPatterns } from '../routing/transit/timetable/continuations.js';
 import { removeDuplicateRuns } from '../routing/transit/timetable/duplicateTrips.js';
 import type { Pattern, Timetable } from '../routing/transit/timetable/types.js';
 import { computeTransfers } from '../routing/transit/transfers/computeTransfers.js';
+import {
+  convertPlaceIndex,
+  type PlaceIndexVersion1,
+} from './convertPlaceIndex.js';
 import {
   convertStreetGraph,
   type StreetGraphVersion1,
@@ -18,10 +18,6 @@ interface TimetableVersion1 extends Omit<
   'continuations' | 'duplicateTripIndexes'
 > {
   patterns: (Pattern & { continuationPatternIndexes: number[] })[];
-}
-
-interface PlaceIndexVersion1 extends Omit<PlaceIndex, 'places'> {
-  places: Omit<Place, 'isInServiceArea'>[];
 }
 
 /** __tests__/datasetFormat1.txt lists its fields. */
@@ -47,25 +43,6 @@ function convertTimetable(stored: TimetableVersion1): Timetable {
   };
 }
 
-/** Version 1 indexed no stop outside the service area, and did not store the distant towns. */
-function convertPlaceIndex({
-  placeIndex,
-  territoryData,
-  timetable,
-}: DatasetVersion1): PlaceIndex {
-  const { isInServiceArea } = createTerritory(territoryData);
-  const places = placeIndex.places.map(place => ({
-    ...place,
-    isInServiceArea: isInServiceArea(place),
-  }));
-
-  return addDistantPlaces(
-    { ...placeIndex, places },
-    timetable.stopGroups.filter(group => !group.isInServiceArea),
-    [],
-  );
-}
-
 /**
  * Converts each part that differs between format versions 1 and 2. Every thread converts the same
  * shared typed arrays, so a step never writes to one.
@@ -76,7 +53,11 @@ export function convertVersion1(stored: DatasetVersion1): Dataset {
 
   return {
     ...stored,
-    placeIndex: convertPlaceIndex(stored),
+    placeIndex: convertPlaceIndex(
+      stored.placeIndex,
+      timetable,
+      stored.territoryData,
+    ),
     streetGraph,
     timetable,
     // Version 1 stored step-free transfers to stops that lie behind an obstacle.

@@ -1,123 +1,136 @@
+import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import type { OsmLandmark } from '../feeds/osm/types.js';
-import type { AreaPredicate } from '../geometry/coordinate.js';
-import { createTerritory } from '../routing/territory/territory.js';
+import type { Place } from '../model/place.js';
+import {
+  createTerritory,
+  type TerritoryData,
+} from '../routing/territory/territory.js';
+import { getOrCreate } from '../utils/collections.js';
 import { Interner } from '../utils/interner.js';
 import { buildOffsets } from '../utils/offsets.js';
-import type { PlaceIndex } from './placeIndex.js';
-import {
-  listDistantRecords,
-  listPlaceRecords,
-  type PlaceSources,
-} from './placeRecords.js';
-import type { Anchor, GeocodingStop, PlaceRecord } from './types.js';
-import type { PlaceCategory } from '../model/place.js';
+import { convertNumberWords } from './numberWords.js';
+import type { NameEntry, PlaceIndex } from './placeIndex.js';
+import { listPlaceRecords, type PlaceSources } from './placeRecords.js';
+import type { Anchor, PlaceRecord } from './types.js';
 import { splitWords } from './words.js';
 
-/** Users type these beside a stop's name, which seldom contains them. */
-const CATEGORY_KEYWORDS: Partial<Record<PlaceCategory, string>> = {
-  trainStation: 'gare sncf station train',
-  busStop: 'arrêt bus stop',
-  carpoolStop: 'arrêt covoiturage carpool stop',
-};
+const STREET_RADIUS_KM = 0.15;
 
 type NameIndex = Pick<
   PlaceIndex,
-  'places' | 'words' | 'nameEntries' | 'entryIndexesByWord'
+  'words' | 'nameEntries' | 'entryIndexesByWord' | 'entryIndexesByType'
 >;
 
-/** `index` with `records` after its own places. */
-function extendNameIndex(
-  index: Omit<NameIndex, 'entryIndexesByWord'>,
-  records: PlaceRecord[],
-  isInServiceArea: AreaPredicate,
-): NameIndex {
-  const words = new Interner<string>();
-  index.words.forEach(word => words.getIndex(word));
-  const internWords = (text: string): number[] =>
-    splitWords(text).map(word => words.getIndex(word));
-
-  const nameEntries = index.nameEntries.concat(
-    records.flatMap(({ name, aliases, category, locality }, recordIndex) =>
-      [name, ...aliases].map(text => ({
-        placeIndex: index.places.length + recordIndex,
-        nameWords: [...new Set(internWords(text))],
-        categoryWords: internWords(CATEGORY_KEYWORDS[category] ?? ''),
-        localityWords: internWords(locality ?? ''),
-      })),
-    ),
-  );
-
-  const entryIndexesByWord = words.values.map((): number[] => []);
-  nameEntries.forEach(({ nameWords, categoryWords }, entryIndex) => {
-    for (const wordIndex of [...nameWords, ...categoryWords]) {
-      entryIndexesByWord[wordIndex].push(entryIndex);
-    }
-  });
-
-  const places = index.places.concat(
-    records.map(({ id, kind, category, name, locality, lat, lon, stopId }) => ({
-      id,
-      kind,
-      category,
-      name,
-      locality,
-      lat,
-      lon,
-      stopId,
-      isInServiceArea: isInServiceArea({ lat, lon }),
-    })),
-  );
-  return { places, words: words.values, nameEntries, entryIndexesByWord };
+/** The distinct names as words, the main name first, each also with its numbers in digits. */
+function listSpellings({ name, aliases }: PlaceRecord): string[][] {
+  const spellings = [name, ...aliases]
+    .map(splitWords)
+    .flatMap(words => [words, convertNumberWords(words)]);
+  return [...new Map(spellings.map(words => [words.join(), words])).values()];
 }
 
-function buildAnchorTree(anchors: Anchor[]): Uint8Array {
+function buildNameIndex(records: PlaceRecord[], places: Place[]): NameIndex {
+  const words = new Interner<string>();
+  const internWords = (texts: string[]): number[] => [
+    ...new Set(texts.map(word => words.getIndex(word))),
+  ];
+
+  const nameEntries = records.flatMap((record, placeIndex): NameEntry[] => {
+    const { address, locality } = places[placeIndex];
+    const contextWords = internWords(
+      splitWords(`${address ?? ''} ${locality ?? ''}`),
+    );
+    return listSpellings(record).map((spelling, spellingIndex) => ({
+      placeIndex,
+      nameWords: internWords(spelling),
+      isAlias: spellingIndex > 0,
+      contextWords,
+    }));
+  });
+
+  const entryIndexesByWord = words.values.map((): number[] => []);
+  const entryIndexesByType = new Map<string, number[]>();
+  nameEntries.forEach(({ placeIndex, nameWords }, entryIndex) => {
+    const { category, types } = records[placeIndex];
+    for (const wordIndex of nameWords) {
+      entryIndexesByWord[wordIndex].push(entryIndex);
+    }
+    for (const type of [category, ...types]) {
+      getOrCreate(entryIndexesByType, type, () => []).push(entryIndex);
+    }
+  });
+  return {
+    words: words.values,
+    nameEntries,
+    entryIndexesByWord,
+    entryIndexesByType,
+  };
+}
+
+function buildAnchorTree(anchors: Anchor[]): KDBush {
   const tree = new KDBush(anchors.length);
   for (const { lat, lon } of anchors) {
     tree.add(lon, lat);
   }
-  return new Uint8Array(tree.finish().data);
+  return tree.finish();
 }
 
-export function buildPlaceIndex(sources: PlaceSources): PlaceIndex {
-  const { isInServiceArea } = createTerritory(sources.territoryData);
-  const records = listPlaceRecords(sources);
+export function indexPlaceRecords(
+  records: PlaceRecord[],
+  territoryData: TerritoryData,
+): PlaceIndex {
+  const { isInServiceArea } = createTerritory(territoryData);
   const anchors = records.flatMap(record => record.anchors);
+  const anchorTree = buildAnchorTree(anchors);
+  const anchorPlaceIndexes = Int32Array.from(
+    records.flatMap((record, placeIndex) =>
+      record.anchors.map(() => placeIndex),
+    ),
+  );
+
+  /** The nearest street of a stop or landmark. A neighbour's house number would be a guess. */
+  function findStreetName(record: PlaceRecord): string | null {
+    if (record.kind === 'street' || record.anchors.length === 0) {
+      return null;
+    }
+    const anchorIndex = around(
+      anchorTree,
+      record.lon,
+      record.lat,
+      1,
+      STREET_RADIUS_KM,
+      index => records[anchorPlaceIndexes[index]].kind === 'street',
+    ).at(0);
+    return anchorIndex === undefined
+      ? null
+      : records[anchorPlaceIndexes[anchorIndex]].name;
+  }
+
+  const places = records.map((record): Place => ({
+    id: record.id,
+    kind: record.kind,
+    category: record.category,
+    name: record.name,
+    address: record.address ?? findStreetName(record),
+    locality: record.locality,
+    lat: record.lat,
+    lon: record.lon,
+    stopId: record.stopId,
+    isInServiceArea: isInServiceArea(record),
+  }));
 
   return {
-    ...extendNameIndex(
-      { places: [], words: [], nameEntries: [] },
-      records,
-      isInServiceArea,
-    ),
+    places,
+    ...buildNameIndex(records, places),
     anchorOffsets: buildOffsets(records.map(record => record.anchors)),
-    anchorPlaceIndexes: Int32Array.from(
-      records.flatMap((record, placeIndex) =>
-        record.anchors.map(() => placeIndex),
-      ),
-    ),
+    anchorPlaceIndexes,
     anchorLats: Float64Array.from(anchors, ({ lat }) => lat),
     anchorLons: Float64Array.from(anchors, ({ lon }) => lon),
     anchorHouseNumbers: anchors.map(({ houseNumber }) => houseNumber),
-    anchorTreeBytes: buildAnchorTree(anchors),
+    anchorTreeBytes: new Uint8Array(anchorTree.data),
   };
 }
 
-/** Adds stops and towns outside the service area, so that a search for one can say where it is. */
-export function addDistantPlaces(
-  index: PlaceIndex,
-  stops: GeocodingStop[],
-  towns: OsmLandmark[],
-): PlaceIndex {
-  const records = listDistantRecords(stops, towns);
-  const anchorCount = index.anchorLats.length;
-
-  return {
-    ...index,
-    ...extendNameIndex(index, records, () => false),
-    anchorOffsets: Int32Array.from([
-      ...index.anchorOffsets,
-      ...records.map(() => anchorCount),
-    ]),
-  };
+export function buildPlaceIndex(sources: PlaceSources): PlaceIndex {
+  return indexPlaceRecords(listPlaceRecords(sources), sources.territoryData);
 }

@@ -11,12 +11,17 @@ export function isSameSite(a: Coordinate, b: Coordinate): boolean {
 export function removeNearDuplicates<Item extends Coordinate>(
   items: Item[],
   getKey: (item: Item) => string,
+  isDistinct: (keptItem: Item, item: Item) => boolean = () => false,
 ): Item[] {
   const keptItemsByKey = new Map<string, Item[]>();
 
   for (const item of items) {
     const keptItems = getOrCreate(keptItemsByKey, getKey(item), () => []);
-    if (!keptItems.some(keptItem => isSameSite(keptItem, item))) {
+    if (
+      !keptItems.some(
+        keptItem => isSameSite(keptItem, item) && !isDistinct(keptItem, item),
+      )
+    ) {
       keptItems.push(item);
     }
   }

@@ -3,8 +3,9 @@ import KDBush from 'kdbush';
 import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
 import type { Place, PlaceKind } from '../model/place.js';
 import type { Territory } from '../routing/territory/territory.js';
+import { parseCoordinate } from './parseCoordinate.js';
 import { getAnchorPlace, type PlaceIndex } from './placeIndex.js';
-import { createQueryParser } from './queryTerms.js';
+import { createQueryParser } from './queryParser.js';
 import { rankPlaces } from './rankPlaces.js';
 import { searchPlaces } from './searchPlaces.js';
 import type { PlaceQuery } from './types.js';
@@ -33,7 +34,7 @@ export function createGeocoder(
   index: PlaceIndex,
   territory: Territory,
 ): Geocoder {
-  const parseQuery = createQueryParser(index.words);
+  const parseQuery = createQueryParser(index);
   const anchorTree = KDBush.from(index.anchorTreeBytes.buffer);
   const municipalities = index.places.filter(
     ({ kind }) => kind === 'municipality',
@@ -92,9 +93,30 @@ export function createGeocoder(
     ].map(markServiceArea);
   }
 
+  function describeCoordinate(coordinate: Coordinate): Place {
+    const name = `${coordinate.lat.toFixed(5)}, ${coordinate.lon.toFixed(5)}`;
+    return {
+      id: `coordinate:${name}`,
+      kind: 'address',
+      category: 'other',
+      name,
+      address: findAddress(coordinate),
+      locality: territory.findMunicipalityName(coordinate),
+      ...coordinate,
+      stopId: null,
+      isInServiceArea: territory.isInServiceArea(coordinate),
+    };
+  }
+
+  function answerQuery({ query, ...options }: PlaceQuery): Place[] {
+    const coordinate = parseCoordinate(query);
+    return coordinate
+      ? [describeCoordinate(coordinate)]
+      : searchPlaces(index, parseQuery(query), options).map(markServiceArea);
+  }
+
   return {
-    searchPlaces: ({ query, ...options }) =>
-      searchPlaces(index, parseQuery(query), options).map(markServiceArea),
+    searchPlaces: answerQuery,
     reverseGeocode,
     findAddress,
     isInServiceArea: coordinate => territory.isInServiceArea(coordinate),

@@ -1,15 +1,15 @@
 import type { NameMatch } from './matchNames.js';
 import { getAnchorPlace, type PlaceIndex } from './placeIndex.js';
-import { isNumber, type QueryTerm } from './queryTerms.js';
+import type { QueryTerm } from './queryTerms.js';
 import type { PlaceMatch } from './rankPlaces.js';
-import { splitWords } from './words.js';
+import { isNumber, splitWords } from './words.js';
 
 // `12 bis`, `12 b` and `12/14`.
 const SUFFIX_PATTERN = /^(bis|ter|quater|[a-z]|\d{1,4})$/;
 
 const MAX_NUMBER_COUNT = 3;
 const OTHER_SUFFIX_PENALTY = 1;
-const UNKNOWN_NUMBER_PENALTY = 2;
+const UNKNOWN_NUMBER_PENALTY = 4;
 
 /** One reading of a query as a house number and a street. */
 interface AddressReading {
@@ -17,10 +17,10 @@ interface AddressReading {
   streetTerms: QueryTerm[];
 }
 
-/** Any number may be the house number, or belong to the name, as in `3 rue du 8 Mai`. */
+/** Any required number may be the house number, or belong to the name, as in `3 rue du 8 Mai`. */
 export function listAddressReadings(terms: QueryTerm[]): AddressReading[] {
   const numberIndexes = [...terms.keys()]
-    .filter(index => isNumber(terms[index].text))
+    .filter(index => terms[index].isRequired && isNumber(terms[index].text))
     .slice(0, MAX_NUMBER_COUNT);
 
   return numberIndexes

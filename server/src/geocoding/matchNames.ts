@@ -1,10 +1,17 @@
+import type { PlaceKind } from '../model/place.js';
 import type { NameEntry, PlaceIndex } from './placeIndex.js';
-import { type QueryTerm, TYPO_PENALTY } from './queryTerms.js';
-import { STOP_WORDS, STREET_TYPE_WORDS } from './words.js';
+import { EXTRA_WORD_PENALTY } from './queryParser.js';
+import type { QueryTerm } from './queryTerms.js';
+import { TYPO_PENALTY } from './wordMatcher.js';
+import {
+  isNumber,
+  isStreetType,
+  STOP_WORDS,
+  STREET_TYPE_WORDS,
+} from './words.js';
 
 const MAX_TYPO_COUNT = 2;
-const CATEGORY_MATCH_PENALTY = 0.1;
-const LOCALITY_MATCH_PENALTY = 2;
+const ALIAS_PENALTY = 0.3;
 const UNMATCHED_WORD_PENALTY = 0.6;
 const UNMATCHED_STREET_TYPE_PENALTY = 0.2;
 
@@ -17,7 +24,7 @@ function isCommonWord(word: string): boolean {
   return STOP_WORDS.has(word) || STREET_TYPE_WORDS.has(word);
 }
 
-function isWordMatched(terms: QueryTerm[], wordIndex: number): boolean {
+export function isWordMatched(terms: QueryTerm[], wordIndex: number): boolean {
   return terms.some(term => term.wordPenalties[wordIndex] < Infinity);
 }
 
@@ -32,65 +39,59 @@ function getMinPenalty(
   return minPenalty;
 }
 
-function getTermPenalty(term: QueryTerm, entry: NameEntry): number {
-  const isCategoryWord = getMinPenalty(term, entry.categoryWords) === 0;
-  return Math.min(
-    getMinPenalty(term, entry.nameWords),
-    isCategoryWord ? CATEGORY_MATCH_PENALTY : Infinity,
-    getMinPenalty(term, entry.localityWords) + LOCALITY_MATCH_PENALTY,
-    term.skipPenalty,
-  );
-}
-
-function getUnmatchedWordPenalty(word: string): number {
-  if (STOP_WORDS.has(word)) {
-    return 0;
+/** The penalty of finding `terms`, in any order, in a name and its context: 0 is exact, Infinity is no match. */
+export function scoreTerms(entry: NameEntry, terms: QueryTerm[]): number {
+  let penalty = entry.isAlias ? ALIAS_PENALTY : 0;
+  for (const term of terms) {
+    penalty += Math.min(
+      getMinPenalty(term, entry.nameWords),
+      getMinPenalty(term, entry.contextWords) + term.contextPenalty,
+      term.skipPenalty,
+    );
   }
-  return STREET_TYPE_WORDS.has(word)
-    ? UNMATCHED_STREET_TYPE_PENALTY
-    : UNMATCHED_WORD_PENALTY;
+
+  const typoCount = Math.floor((penalty % EXTRA_WORD_PENALTY) / TYPO_PENALTY);
+  return typoCount <= MAX_TYPO_COUNT ? penalty : Infinity;
 }
 
-/** The penalty of matching `terms` to a name in any order: 0 is exact, Infinity is no match. */
-function scoreName(
+/** The penalty for the words of a name that `terms` lack. */
+export function scoreUnmatchedWords(
   words: string[],
   entry: NameEntry,
   terms: QueryTerm[],
 ): number {
   let penalty = 0;
-  for (const term of terms) {
-    penalty += getTermPenalty(term, entry);
-    if (penalty === Infinity) {
-      return Infinity;
-    }
-  }
-
   for (const wordIndex of entry.nameWords) {
-    if (!isWordMatched(terms, wordIndex)) {
-      penalty += getUnmatchedWordPenalty(words[wordIndex]);
+    const word = words[wordIndex];
+    if (!isWordMatched(terms, wordIndex) && !STOP_WORDS.has(word)) {
+      penalty += STREET_TYPE_WORDS.has(word)
+        ? UNMATCHED_STREET_TYPE_PENALTY
+        : UNMATCHED_WORD_PENALTY;
     }
   }
   return penalty;
 }
 
 /**
- * The entries that share a distinctive word with the query. Matching the locality and a common
- * word is not enough, or `rue du lac` would list every street of Le Bourget-du-Lac.
+ * The entries that share a distinctive word with the query. A common word or a number is not enough
+ * beside another word, or `rue du lac` would list every street of Le Bourget-du-Lac.
  */
 function findCandidateEntries(
   { words, entryIndexesByWord }: PlaceIndex,
   terms: QueryTerm[],
 ): Set<number> {
+  const namingTerms = terms.filter(term => term.canNamePlace);
   const isCommonWordEnough =
-    terms.length === 1 ||
-    terms.every(({ skipPenalty }) => skipPenalty < Infinity);
+    namingTerms.length === 1 ||
+    namingTerms.every(
+      ({ text }) =>
+        isNumber(text) || STOP_WORDS.has(text) || isStreetType(text),
+    );
   const entryIndexes = new Set<number>();
 
-  for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
-    if (
-      isWordMatched(terms, wordIndex) &&
-      (isCommonWordEnough || !isCommonWord(words[wordIndex]))
-    ) {
+  for (const wordIndex of namingTerms.flatMap(term => term.wordIndexes)) {
+    const word = words[wordIndex];
+    if (isCommonWordEnough || !(isCommonWord(word) || isNumber(word))) {
       for (const entryIndex of entryIndexesByWord[wordIndex]) {
         entryIndexes.add(entryIndex);
       }
@@ -99,15 +100,25 @@ function findCandidateEntries(
   return entryIndexes;
 }
 
-export function matchNames(index: PlaceIndex, terms: QueryTerm[]): NameMatch[] {
+/** The places, optionally of one `kind`, whose name has one of `terms`. */
+export function matchNames(
+  index: PlaceIndex,
+  terms: QueryTerm[],
+  kind?: PlaceKind,
+): NameMatch[] {
   const matches: NameMatch[] = [];
 
   for (const entryIndex of findCandidateEntries(index, terms)) {
     const entry = index.nameEntries[entryIndex];
-    const penalty = scoreName(index.words, entry, terms);
-    if (Math.floor(penalty / TYPO_PENALTY) <= MAX_TYPO_COUNT) {
-      matches.push({ placeIndex: entry.placeIndex, penalty });
+    if (kind && index.places[entry.placeIndex].kind !== kind) {
+      continue;
     }
+    matches.push({
+      placeIndex: entry.placeIndex,
+      penalty:
+        scoreTerms(entry, terms) +
+        scoreUnmatchedWords(index.words, entry, terms),
+    });
   }
-  return matches;
+  return matches.filter(({ penalty }) => penalty < Infinity);
 }

@@ -4,9 +4,9 @@ import type { Place } from '../model/place.js';
 export interface NameEntry {
   placeIndex: number;
   nameWords: number[];
-  /** Words for the place's category, such as `gare`. */
-  categoryWords: number[];
-  localityWords: number[];
+  isAlias: boolean;
+  /** The words of the place's address and locality. */
+  contextWords: number[];
 }
 
 /**
@@ -18,8 +18,10 @@ export interface PlaceIndex {
   places: Place[];
   words: string[];
   nameEntries: NameEntry[];
-  /** By word index: the entries that have it as a name or category word. */
+  /** By word index: the entries whose name has it. */
   entryIndexesByWord: number[][];
+  /** By category, and by OpenStreetMap tag such as `amenity=pharmacy`. */
+  entryIndexesByType: Map<string, number[]>;
   /** Place `p` has the anchors from `anchorOffsets[p]` up to `anchorOffsets[p + 1]`. */
   anchorOffsets: Int32Array;
   anchorPlaceIndexes: Int32Array;

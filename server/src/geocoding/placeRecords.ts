@@ -6,24 +6,19 @@ import {
   createTerritory,
   type TerritoryData,
 } from '../routing/territory/territory.js';
+import { groupBy } from '../utils/collections.js';
 import { isSameSite, removeNearDuplicates } from './deduplicate.js';
+import { listStopRecords } from './stopRecords.js';
 import { findCentralCoordinate, listStreetRecords } from './streetRecords.js';
 import type { GeocodingStop, LocalityFinder, PlaceRecord } from './types.js';
-import type { PlaceCategory } from '../model/place.js';
 import { getNameKey } from './words.js';
 
 const MAX_TOWN_DISTANCE_METERS = 5000;
 
-const STOP_CATEGORIES: Record<GeocodingStop['kind'], PlaceCategory> = {
-  bus: 'busStop',
-  train: 'trainStation',
-  carpool: 'carpoolStop',
-};
-
 export interface PlaceSources {
-  /** One for each group of platforms in the service area. */
+  /** One for each group of platforms. */
   stops: GeocodingStop[];
-  osmData: Pick<OsmData, 'ways' | 'addresses' | 'landmarks'>;
+  osmData: Pick<OsmData, 'ways' | 'addresses' | 'landmarks' | 'distantTowns'>;
   territoryData: TerritoryData;
 }
 
@@ -54,43 +49,39 @@ function createLocalityFinder({
     findMunicipalityName(coordinate) ?? findOuterTownName(coordinate);
 }
 
-function listStopRecords(
-  stops: GeocodingStop[],
-  findLocality: LocalityFinder,
-): PlaceRecord[] {
-  return stops.map(({ id, name, kind, lat, lon }) => ({
-    id: `stop:${id}`,
-    kind: 'stop',
-    category: STOP_CATEGORIES[kind],
-    name,
-    locality: findLocality({ lat, lon }),
-    lat,
-    lon,
-    stopId: id,
-    aliases: [],
-    anchors: [{ lat, lon, houseNumber: null }],
-  }));
-}
-
 function isSettlement({ category }: OsmLandmark): boolean {
   return category === 'town' || category === 'neighbourhood';
 }
 
+/** A building or car park often repeats the name of what it serves. */
+function isGeneric({ category }: OsmLandmark): boolean {
+  return category === 'other' || category === 'parking';
+}
+
+/** Two shops of a chain can be neighbours, and a post office can bear its station's name. */
+function isDistinctLandmark(kept: OsmLandmark, other: OsmLandmark): boolean {
+  if (isSettlement(kept) || isGeneric(other)) {
+    return false;
+  }
+  return (
+    kept.category !== other.category ||
+    (kept.address !== null &&
+      other.address !== null &&
+      kept.address !== other.address)
+  );
+}
+
 function listLandmarkRecords(
-  { stops, osmData }: PlaceSources,
+  landmarks: OsmLandmark[],
   findLocality: LocalityFinder,
 ): PlaceRecord[] {
-  const trainStops = stops.filter(({ kind }) => kind === 'train');
-  const isListedAsStop = (landmark: OsmLandmark): boolean =>
-    landmark.category === 'trainStation' &&
-    trainStops.some(stop => isSameSite(stop, landmark));
-
-  const landmarks = removeNearDuplicates(
-    osmData.landmarks.filter(landmark => !isListedAsStop(landmark)),
+  const distinctLandmarks = removeNearDuplicates(
+    landmarks.toSorted((a, b) => Number(isGeneric(a)) - Number(isGeneric(b))),
     landmark => `${isSettlement(landmark)}:${getNameKey(landmark.name)}`,
+    isDistinctLandmark,
   );
 
-  return landmarks.map(landmark => ({
+  return distinctLandmarks.map(landmark => ({
     ...landmark,
     kind: 'landmark',
     locality: findLocality(landmark),
@@ -99,6 +90,27 @@ function listLandmarkRecords(
       ? []
       : [{ lat: landmark.lat, lon: landmark.lon, houseNumber: null }],
   }));
+}
+
+/** A station of the map gives its names to the stop that stands for it, and is not listed itself. */
+function mergeStations(
+  stops: PlaceRecord[],
+  landmarks: PlaceRecord[],
+): PlaceRecord[] {
+  const stopsByCategory = groupBy(stops, ({ category }) => category);
+  const otherLandmarks: PlaceRecord[] = [];
+
+  for (const landmark of landmarks) {
+    const stop = stopsByCategory
+      .get(landmark.category)
+      ?.find(candidate => isSameSite(candidate, landmark));
+    if (stop) {
+      stop.aliases.push(landmark.name, ...landmark.aliases);
+    } else {
+      otherLandmarks.push(landmark);
+    }
+  }
+  return [...stops, ...otherLandmarks];
 }
 
 function isTownCenter(
@@ -134,30 +146,13 @@ function locateMunicipality(
   return { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
 }
 
-/** Places beyond the streets of the dataset. Having no anchor, they are found only by name. */
-export function listDistantRecords(
-  stops: GeocodingStop[],
-  towns: OsmLandmark[],
-): PlaceRecord[] {
-  return [
-    ...towns.map((town): PlaceRecord => ({
-      ...town,
-      kind: 'landmark',
-      locality: null,
-      stopId: null,
-      anchors: [],
-    })),
-    ...listStopRecords(stops, () => null).map(stop => ({
-      ...stop,
-      anchors: [],
-    })),
-  ];
-}
-
 export function listPlaceRecords(sources: PlaceSources): PlaceRecord[] {
   const { municipalities } = sources.territoryData;
   const findLocality = createLocalityFinder(sources);
-  const landmarks = listLandmarkRecords(sources, findLocality);
+  const landmarks = listLandmarkRecords(
+    sources.osmData.landmarks,
+    findLocality,
+  );
   const streets = listStreetRecords(sources.osmData, findLocality);
 
   const municipalityRecords = municipalities.map(
@@ -166,23 +161,30 @@ export function listPlaceRecords(sources: PlaceSources): PlaceRecord[] {
       kind: 'municipality',
       category: 'town',
       name: municipality.name,
+      address: null,
       locality: null,
       ...locateMunicipality(municipality, landmarks, streets),
       stopId: null,
-      aliases: [],
+      aliases:
+        landmarks.find(landmark => isTownCenter(landmark, municipality))
+          ?.aliases ?? [],
+      types: [],
       anchors: [],
     }),
   );
 
   return [
     ...removeNearDuplicates(municipalityRecords, ({ id }) => id),
-    ...listStopRecords(sources.stops, findLocality),
-    ...landmarks.filter(
-      landmark =>
-        !municipalities.some(municipality =>
-          isTownCenter(landmark, municipality),
-        ),
+    ...mergeStations(
+      listStopRecords(sources.stops, findLocality),
+      landmarks.filter(
+        landmark =>
+          !municipalities.some(municipality =>
+            isTownCenter(landmark, municipality),
+          ),
+      ),
     ),
     ...streets,
+    ...listLandmarkRecords(sources.osmData.distantTowns, () => null),
   ];
 }

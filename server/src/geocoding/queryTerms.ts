@@ -1,113 +1,32 @@
 import { groupBy } from '../utils/collections.js';
-import {
-  ABBREVIATIONS,
-  splitWords,
-  STOP_WORDS,
-  STREET_TYPE_WORDS,
-} from './words.js';
+import { createWordMatcher, MIN_TYPO_LENGTH } from './wordMatcher.js';
+import { ABBREVIATIONS } from './words.js';
 
-const MAX_TERM_COUNT = 16;
-const MIN_TYPO_LENGTH = 4;
-const MIN_TYPO_PREFIX_LENGTH = 5;
-const MIN_INNER_PREFIX_LENGTH = 3;
-const POSTCODE_PATTERN = /^\d{5}$/;
-
-const PREFIX_PENALTY = 1.25;
-const INNER_PREFIX_PENALTY = 4;
-const SKIPPED_WORD_PENALTY = 1.5;
-const WRONG_STREET_TYPE_PENALTY = 5;
-/** Greater than any sum of the other penalties, so exact matches always rank first. */
-export const TYPO_PENALTY = 1000;
-
-/** The letters that an edit consumes on each side: substitution, extra letter, missing letter. */
-const SINGLE_LETTER_EDITS = [
-  { textLength: 1, wordLength: 1 },
-  { textLength: 1, wordLength: 0 },
-  { textLength: 0, wordLength: 1 },
-];
-const TRANSPOSITION = { textLength: 2, wordLength: 2 };
-
-/** A word of the query, matched against every word of the index. */
-export interface QueryTerm {
-  text: string;
+/** The indexed words that a word of the query may stand for. */
+export interface WordMatches {
+  wordIndexes: number[];
   /** By word index; Infinity for a word that does not match. */
   wordPenalties: Float32Array;
-  /** The penalty for a place that lacks the term; Infinity when the term is required. */
+}
+
+/** A word of the query, matched against every word of the index. */
+export interface QueryTerm extends WordMatches {
+  text: string;
+  isLast: boolean;
+  /** False for a term that may only confirm a place which other terms found. */
+  canNamePlace: boolean;
+  /** True when a place that lacks the term is a last resort. */
+  isRequired: boolean;
+  /** The penalty for a place that has the term in its address or locality. */
+  contextPenalty: number;
+  /** The penalty for a place that lacks the term. */
   skipPenalty: number;
 }
 
-export function isNumber(word: string): boolean {
-  return /^\d/.test(word);
-}
-
-function findFirstDifference(text: string, word: string): number {
-  let index = 0;
-  while (index < text.length && text[index] === word[index]) {
-    index++;
-  }
-  return index;
-}
-
-/** True when one substitution, insertion, deletion or transposition gives `word` or, optionally, a prefix of it. */
-function isOneEditApart(
-  text: string,
-  word: string,
-  isPrefix: boolean,
-): boolean {
-  const index = findFirstDifference(text, word);
-  const isTransposed =
-    text[index] === word[index + 1] && text[index + 1] === word[index];
-  const edits = isTransposed
-    ? [...SINGLE_LETTER_EDITS, TRANSPOSITION]
-    : SINGLE_LETTER_EDITS;
-
-  return edits.some(({ textLength, wordLength }) => {
-    const textRest = text.slice(index + textLength);
-    const wordRest = word.slice(index + wordLength);
-    return isPrefix ? wordRest.startsWith(textRest) : wordRest === textRest;
-  });
-}
-
-/** Returns a function that gives the penalty of matching `text` to a word. */
-function createWordMatcher(
-  text: string,
-  isLast: boolean,
-): (word: string) => number {
-  const letterCount = isNumber(text) ? 0 : text.length;
-  const innerPrefixPenalty =
-    letterCount >= MIN_INNER_PREFIX_LENGTH ? INNER_PREFIX_PENALTY : Infinity;
-  const prefixPenalty = isLast ? PREFIX_PENALTY : innerPrefixPenalty;
-  const isTypoAllowed = letterCount >= MIN_TYPO_LENGTH;
-  const isTypoPrefixAllowed = isLast && letterCount >= MIN_TYPO_PREFIX_LENGTH;
-
-  return word => {
-    if (word.startsWith(text)) {
-      return word.length === text.length ? 0 : prefixPenalty;
-    }
-    return isTypoAllowed && isOneEditApart(text, word, isTypoPrefixAllowed)
-      ? TYPO_PENALTY
-      : Infinity;
-  };
-}
-
-function listExpansions(abbreviation: string): string[] {
-  return ABBREVIATIONS.get(abbreviation) ?? [];
-}
-
-function getSkipPenalty(text: string): number {
-  if (STOP_WORDS.has(text) || POSTCODE_PATTERN.test(text)) {
-    return SKIPPED_WORD_PENALTY;
-  }
-  const isStreetType = [text, ...listExpansions(text)].some(word =>
-    STREET_TYPE_WORDS.has(word),
-  );
-  return isStreetType ? WRONG_STREET_TYPE_PENALTY : Infinity;
-}
-
-/** Returns a function that splits a query into terms and matches each against `words`. */
-export function createQueryParser(
+/** Returns a function that matches a word of a query against `words`. Only the last may be unfinished. */
+export function createVocabularyMatcher(
   words: string[],
-): (query: string) => QueryTerm[] {
+): (text: string, isLast: boolean) => WordMatches {
   const indexesByWord = new Map(
     words.map((word, wordIndex) => [word, wordIndex]),
   );
@@ -127,32 +46,31 @@ export function createQueryParser(
     );
   }
 
-  function parseTerm(text: string, isLast: boolean): QueryTerm {
+  return (text, isLast) => {
     const matchWord = createWordMatcher(text, isLast);
     const wordPenalties = new Float32Array(words.length).fill(Infinity);
-    for (const wordIndex of listSimilarWordIndexes(text)) {
-      wordPenalties[wordIndex] = matchWord(words[wordIndex]);
-    }
+    const wordIndexes = new Set<number>();
 
-    function lowerPenalty(word: string, penalty: number): void {
-      const wordIndex = indexesByWord.get(word);
-      if (wordIndex !== undefined) {
-        wordPenalties[wordIndex] = Math.min(wordPenalties[wordIndex], penalty);
+    function addMatch(wordIndex: number | undefined, penalty: number): void {
+      if (wordIndex !== undefined && penalty < wordPenalties[wordIndex]) {
+        wordPenalties[wordIndex] = penalty;
+        wordIndexes.add(wordIndex);
       }
     }
 
+    for (const wordIndex of listSimilarWordIndexes(text)) {
+      addMatch(wordIndex, matchWord(words[wordIndex]));
+    }
     // Either the query or the indexed name may be the abbreviated one.
-    for (const expansion of listExpansions(text)) {
-      lowerPenalty(expansion, 0);
+    for (const expansion of ABBREVIATIONS.get(text) ?? []) {
+      addMatch(indexesByWord.get(expansion), 0);
     }
     for (const [abbreviation, expansions] of ABBREVIATIONS) {
-      lowerPenalty(abbreviation, Math.min(...expansions.map(matchWord)));
+      addMatch(
+        indexesByWord.get(abbreviation),
+        Math.min(...expansions.map(matchWord)),
+      );
     }
-    return { text, wordPenalties, skipPenalty: getSkipPenalty(text) };
-  }
-
-  return query =>
-    splitWords(query)
-      .slice(0, MAX_TERM_COUNT)
-      .map((text, index, texts) => parseTerm(text, index === texts.length - 1));
+    return { wordIndexes: [...wordIndexes], wordPenalties };
+  };
 }

@@ -1,73 +1,22 @@
-import { type Coordinate, getDistanceMeters } from '../geometry/coordinate.js';
-import type { Place, PlaceCategory } from '../model/place.js';
+import type { Coordinate } from '../geometry/coordinate.js';
+import type { Place } from '../model/place.js';
 import { listAddressReadings, matchHouseNumber } from './houseNumbers.js';
-import { matchNames, type NameMatch } from './matchNames.js';
+import { matchNames } from './matchNames.js';
+import { matchTypes } from './matchTypes.js';
 import type { PlaceIndex } from './placeIndex.js';
+import { CATEGORY_PENALTIES, getDistancePenalty } from './placePenalty.js';
+import { EXTRA_WORD_PENALTY, type QueryReading } from './queryParser.js';
 import type { QueryTerm } from './queryTerms.js';
 import { type PlaceMatch, rankPlaces } from './rankPlaces.js';
 import type { PlaceQuery } from './types.js';
 
 // House numbers are looked up in only this many of the matching streets.
 const MAX_STREET_COUNT = 40;
-const DISTANCE_SCALE_METERS = 2000;
-const DISTANCE_PENALTY_FACTOR = 0.5;
-const MAX_DISTANCE_PENALTY = 1.5;
-/** An unfinished name then finds local stops first, and a town's full name still finds the town. */
-const OUTSIDE_PENALTY = 1.5;
-
-/** Orders equally good matches by how likely they are to be a user's destination. */
-const CATEGORY_PENALTIES: Record<PlaceCategory, number> = {
-  town: 0,
-  trainStation: 0.5,
-  neighbourhood: 2,
-  busStop: 2,
-  carpoolStop: 2.5,
-  street: 2.2,
-  address: 2.2,
-  health: 2.5,
-  education: 2.5,
-  publicService: 2.3,
-  culture: 2.5,
-  nature: 2.5,
-  sport: 2.8,
-  worship: 2.8,
-  food: 3.5,
-  lodging: 3.5,
-  shop: 3.5,
-  parking: 4,
-  other: 4,
-};
-
-function getDistancePenalty(
-  place: Place,
-  near: Coordinate | undefined,
-): number {
-  if (!near) {
-    return 0;
-  }
-  const scaledDistance = getDistanceMeters(near, place) / DISTANCE_SCALE_METERS;
-  return Math.min(
-    MAX_DISTANCE_PENALTY,
-    DISTANCE_PENALTY_FACTOR * Math.log1p(scaledDistance),
-  );
-}
-
-/** The name matches, best first, with the penalties for their category and position added. */
-function rankNames(
-  index: PlaceIndex,
-  terms: QueryTerm[],
-  near: Coordinate | undefined,
-): NameMatch[] {
-  const matches = matchNames(index, terms);
-  for (const match of matches) {
-    const place = index.places[match.placeIndex];
-    match.penalty +=
-      CATEGORY_PENALTIES[place.category] +
-      getDistancePenalty(place, near) +
-      (place.isInServiceArea ? 0 : OUTSIDE_PENALTY);
-  }
-  return matches.sort((a, b) => a.penalty - b.penalty);
-}
+/** The most that the category costs when the query asks for the kind of place. */
+const MAX_TYPE_PENALTY = 1.2;
+/** A town's full name finds the town, and an unfinished name finds local stops first. */
+const OUTSIDE_PENALTY = 1;
+const INEXACT_OUTSIDE_PENALTY = 3.5;
 
 function matchAddresses(
   index: PlaceIndex,
@@ -75,26 +24,84 @@ function matchAddresses(
   near: Coordinate | undefined,
 ): PlaceMatch[] {
   return listAddressReadings(terms).flatMap(({ numberWords, streetTerms }) =>
-    rankNames(index, streetTerms, near)
-      .filter(({ placeIndex }) => index.places[placeIndex].kind === 'street')
+    matchNames(index, streetTerms, 'street')
+      .map(street => ({
+        street,
+        rank:
+          street.penalty +
+          getDistancePenalty(index.places[street.placeIndex], near),
+      }))
+      .sort((a, b) => a.rank - b.rank)
       .slice(0, MAX_STREET_COUNT)
-      .flatMap(street => matchHouseNumber(index, street, numberWords)),
+      .flatMap(({ street }) => matchHouseNumber(index, street, numberWords)),
   );
 }
 
-export function searchPlaces(
+function addCategoryPenalty(
+  { place, penalty }: PlaceMatch,
+  maxPenalty = Infinity,
+): PlaceMatch {
+  const outsidePenalty =
+    penalty < 1 ? OUTSIDE_PENALTY : INEXACT_OUTSIDE_PENALTY;
+  return {
+    place,
+    penalty:
+      penalty +
+      Math.min(CATEGORY_PENALTIES[place.category], maxPenalty) +
+      (place.isInServiceArea ? 0 : outsidePenalty),
+  };
+}
+
+/** The matches by name, by kind of place and by address, without their distance penalties. */
+function matchTerms(
   index: PlaceIndex,
   terms: QueryTerm[],
+  near: Coordinate | undefined,
+): PlaceMatch[] {
+  return [
+    ...matchNames(index, terms).map(({ placeIndex, penalty }) =>
+      addCategoryPenalty({ place: index.places[placeIndex], penalty }),
+    ),
+    ...matchTypes(index, terms).map(({ placeIndex, penalty }) =>
+      addCategoryPenalty(
+        { place: index.places[placeIndex], penalty },
+        MAX_TYPE_PENALTY,
+      ),
+    ),
+    ...matchAddresses(index, terms, near).map(match =>
+      addCategoryPenalty(match),
+    ),
+  ];
+}
+
+function countExtraWords({ penalty }: PlaceMatch): number {
+  return Math.floor(penalty / EXTRA_WORD_PENALTY);
+}
+
+/** The best of the places that lack the fewest words of the query. */
+export function searchPlaces(
+  index: PlaceIndex,
+  readings: QueryReading[],
   { near, limit }: Omit<PlaceQuery, 'query'>,
 ): Place[] {
-  const placeMatches = rankNames(index, terms, near).map(
-    ({ placeIndex, penalty }) => ({
-      place: index.places[placeIndex],
-      penalty,
-    }),
+  const matches = readings.flatMap(reading =>
+    matchTerms(index, reading.terms, near).map(({ place, penalty }) => ({
+      place,
+      penalty: penalty + reading.penalty,
+    })),
   );
+  const minExtraWordCount = matches.reduce(
+    (count, match) => Math.min(count, countExtraWords(match)),
+    Infinity,
+  );
+
   return rankPlaces(
-    [...placeMatches, ...matchAddresses(index, terms, near)],
+    matches
+      .filter(match => countExtraWords(match) === minExtraWordCount)
+      .map(({ place, penalty }) => ({
+        place,
+        penalty: penalty + getDistancePenalty(place, near),
+      })),
     limit,
   );
 }

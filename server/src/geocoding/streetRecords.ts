@@ -4,6 +4,7 @@ import {
   getDistanceMeters,
 } from '../geometry/coordinate.js';
 import { getOrCreate } from '../utils/collections.js';
+import { listOtherNames } from '../feeds/osm/elements.js';
 import type { OsmData, RoutableWay } from '../feeds/osm/types.js';
 import {
   createProjection,
@@ -25,7 +26,10 @@ import { getNameKey } from './words.js';
 
 const SAMPLE_SPACING_METERS = 40;
 
-type Street = Pick<PlaceRecord, 'id' | 'name' | 'locality' | 'anchors'>;
+type Street = Pick<
+  PlaceRecord,
+  'id' | 'name' | 'locality' | 'aliases' | 'anchors'
+>;
 
 /** The coordinate nearest to the centroid, which itself may lie in a field or in the lake. */
 export function findCentralCoordinate(coordinates: Coordinate[]): Coordinate {
@@ -70,7 +74,11 @@ export function listStreetRecords(
 ): PlaceRecord[] {
   const streetsById = new Map<string, Street>();
 
-  function addAnchors(name: string, anchors: Anchor[]): void {
+  function addAnchors(
+    name: string,
+    anchors: Anchor[],
+    aliases: string[] = [],
+  ): void {
     const nameKey = getNameKey(name);
     for (const anchor of anchors) {
       const locality = findLocality(anchor);
@@ -79,15 +87,19 @@ export function listStreetRecords(
         id,
         name,
         locality,
+        aliases: [],
         anchors: [],
       }));
+      street.aliases.push(
+        ...aliases.filter(alias => !street.aliases.includes(alias)),
+      );
       street.anchors.push(anchor);
     }
   }
 
   for (const way of ways) {
     if (way.tags.name && isSearchableWay(way)) {
-      addAnchors(way.tags.name, sampleWay(way));
+      addAnchors(way.tags.name, sampleWay(way), listOtherNames(way.tags));
     }
   }
 
@@ -105,7 +117,8 @@ export function listStreetRecords(
     ...findCentralCoordinate(street.anchors),
     kind: 'street',
     category: 'street',
+    address: null,
     stopId: null,
-    aliases: [],
+    types: [],
   }));
 }

@@ -1,8 +1,10 @@
 import type { Coordinate } from '../geometry/coordinate.js';
 import type { Place } from '../model/place.js';
-import type { Stop } from '../model/transit.js';
 
-export type GeocodingStop = Pick<Stop, 'id' | 'name' | 'kind' | 'lat' | 'lon'>;
+export type GeocodingStop = Pick<
+  Place,
+  'id' | 'name' | 'category' | 'lat' | 'lon' | 'isInServiceArea'
+>;
 
 export interface Anchor extends Coordinate {
   houseNumber: string | null;
@@ -11,6 +13,9 @@ export interface Anchor extends Coordinate {
 /** A place before it is indexed. */
 export interface PlaceRecord extends Omit<Place, 'isInServiceArea'> {
   aliases: string[];
+  /** OpenStreetMap tags, such as `amenity=pharmacy`. */
+  types: string[];
+  /** Empty for a place that is found only by name. */
   anchors: Anchor[];
 }
 

@@ -37,7 +37,7 @@ export const ABBREVIATIONS = new Map([
 
 /** Words that users add or omit freely. Polish street names are mapped without `ulica`. */
 export const STOP_WORDS = new Set(
-  'a au aux d de des du en et l la le les s sur ul ulica'.split(' '),
+  'a au aux d de des du eme en er ere et l la le les s sur ul ulica'.split(' '),
 );
 
 /** Users often omit these, or use the wrong one. */
@@ -46,6 +46,17 @@ export const STREET_TYPE_WORDS = new Set(
     ' ',
   ),
 );
+
+export function isNumber(word: string): boolean {
+  return /^\d/.test(word);
+}
+
+/** True for a street type or its abbreviation. */
+export function isStreetType(word: string): boolean {
+  return [word, ...(ABBREVIATIONS.get(word) ?? [])].some(form =>
+    STREET_TYPE_WORDS.has(form),
+  );
+}
 
 /** Splits text into lower-case words without accents. `12bis` gives `12` and `bis`. */
 export function splitWords(text: string): string[] {

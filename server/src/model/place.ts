@@ -11,7 +11,10 @@ export const PLACE_KINDS = [
 export const PLACE_CATEGORIES = [
   'town',
   'neighbourhood',
+  'airport',
   'trainStation',
+  'metroStation',
+  'tramStop',
   'busStop',
   'carpoolStop',
   'street',
@@ -38,6 +41,8 @@ export interface Place extends Coordinate {
   kind: PlaceKind;
   category: PlaceCategory;
   name: string;
+  /** The street of a stop or landmark, after its house number when that is known. */
+  address: string | null;
   locality: string | null;
   stopId: string | null;
   isInServiceArea: boolean;

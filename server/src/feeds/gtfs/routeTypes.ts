@@ -30,6 +30,14 @@ export function getRouteMode(routeType: number): LineMode | null {
   return range?.[2] ?? null;
 }
 
+export function isTramRouteType(routeType: number): boolean {
+  return [0, 5].includes(routeType) || (routeType >= 900 && routeType <= 999);
+}
+
+export function isMetroRouteType(routeType: number): boolean {
+  return [1, 12].includes(routeType) || (routeType >= 400 && routeType <= 499);
+}
+
 export function isSchoolRouteType(routeType: number): boolean {
   return SCHOOL_ROUTE_TYPES.includes(routeType);
 }

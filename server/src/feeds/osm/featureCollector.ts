@@ -1,75 +1,32 @@
 import type { Coordinate } from '../../geometry/coordinate.js';
+import {
+  formatFeatureId,
+  isPrivate,
+  locateFeature,
+  splitValues,
+} from './elements.js';
 import type { GeometryStore } from './geometryStore.js';
-import { findLandmarkCategory } from './landmarkCategories.js';
-import type {
-  OsmElement,
-  OsmFeature,
-  OsmFeatures,
-  OsmLandmark,
-  OsmRelation,
-  OsmTags,
-} from './types.js';
+import { createLandmarkCollector } from './landmarkCollector.js';
+import type { OsmElement, OsmFeatures, OsmRelation, OsmTags } from './types.js';
 
 const BOX_TYPES = new Set(['lockers', 'building', 'shed']);
-const ALIAS_KEYS = ['alt_name', 'short_name', 'official_name', 'loc_name'];
 
 interface FeatureCollector {
-  features: OsmFeatures;
   addElement(element: OsmElement, tags: OsmTags): void;
-}
-
-function formatFeatureId(type: string, id: number): string {
-  return `osm:${type[0]}${id}`;
-}
-
-function splitValues(value: string | undefined): string[] {
-  return value?.split(';').map(part => part.trim()) ?? [];
+  /** To be called after the last element. */
+  listFeatures(): OsmFeatures;
 }
 
 function parseCapacity({ capacity = '' }: OsmTags): number | null {
   return /^\d{1,6}$/.test(capacity) ? Number(capacity) : null;
 }
 
-function isPrivate({ access }: OsmTags): boolean {
-  return access === 'private' || access === 'no';
-}
-
-function locateFeature(
-  element: OsmElement,
-  geometry: GeometryStore,
-): OsmFeature {
-  return {
-    id: formatFeatureId(element.type, element.id),
-    ...geometry.locateElement(element),
-  };
-}
-
-export function readLandmark(
-  element: OsmElement,
-  tags: OsmTags,
-  geometry: GeometryStore,
-): OsmLandmark | null {
-  if (!tags.name) {
-    return null;
-  }
-
-  const category = findLandmarkCategory(tags);
-  return (
-    category && {
-      ...locateFeature(element, geometry),
-      name: tags.name,
-      aliases: ALIAS_KEYS.flatMap(key => splitValues(tags[key])),
-      category,
-    }
-  );
-}
-
 export function createFeatureCollector(
   geometry: GeometryStore,
 ): FeatureCollector {
-  const features: OsmFeatures = {
+  const landmarkCollector = createLandmarkCollector(geometry);
+  const features: Omit<OsmFeatures, 'landmarks'> = {
     addresses: [],
-    landmarks: [],
     bikeParkings: [],
     ticketOutlets: [],
   };
@@ -106,13 +63,6 @@ export function createFeatureCollector(
     }
   }
 
-  function addLandmark(element: OsmElement, tags: OsmTags): void {
-    const landmark = readLandmark(element, tags, geometry);
-    if (landmark) {
-      features.landmarks.push(landmark);
-    }
-  }
-
   function addPoi(element: OsmElement, tags: OsmTags): void {
     if (isPrivate(tags)) {
       return;
@@ -136,12 +86,18 @@ export function createFeatureCollector(
 
   function addElement(element: OsmElement, tags: OsmTags): void {
     addAddress(element, tags);
-    addLandmark(element, tags);
+    landmarkCollector.addElement(element, tags);
     addPoi(element, tags);
     if (element.type === 'relation') {
       addAssociatedStreet(element);
     }
   }
 
-  return { features, addElement };
+  return {
+    addElement,
+    listFeatures: () => ({
+      ...features,
+      landmarks: landmarkCollector.listLandmarks(),
+    }),
+  };
 }

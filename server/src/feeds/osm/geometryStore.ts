@@ -8,6 +8,8 @@ export interface GeometryStore {
   addElement(element: OsmElement): boolean;
   /** The runs of consecutive stored nodes, so that a clipped way never bridges its gap. */
   listNodeRuns(way: OsmWay): WayNode[][];
+  /** The distinct stored nodes of a way, or of a relation's members. */
+  listNodes(element: OsmWay | OsmRelation): WayNode[];
   /** A node's coordinate, or the centroid of the distinct nodes of an element that `addElement` accepted. */
   locateElement(element: OsmElement): Coordinate;
 }
@@ -80,16 +82,17 @@ export function createGeometryStore(bounds?: Bounds): GeometryStore {
     return runs.filter(run => run.length >= 2);
   }
 
-  function locateElement(element: OsmElement): Coordinate {
-    if (element.type === 'node') {
-      return { lat: element.lat, lon: element.lon };
-    }
-
+  function listNodes(element: OsmWay | OsmRelation): WayNode[] {
     const nodeIds =
       element.type === 'way' ? element.refs : listMemberNodeIds(element);
-    const nodes = [...new Set(nodeIds)].map(findNode);
-    return getCentroid(nodes.filter(node => node !== null));
+    return [...new Set(nodeIds)].map(findNode).filter(node => node !== null);
   }
 
-  return { addElement, listNodeRuns, locateElement };
+  function locateElement(element: OsmElement): Coordinate {
+    return element.type === 'node'
+      ? { lat: element.lat, lon: element.lon }
+      : getCentroid(listNodes(element));
+  }
+
+  return { addElement, listNodeRuns, listNodes, locateElement };
 }

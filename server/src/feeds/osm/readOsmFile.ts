@@ -1,8 +1,9 @@
 import { InputError } from '../../InputError.js';
 import type { Bounds } from '../boundary/types.js';
-import { createFeatureCollector, readLandmark } from './featureCollector.js';
+import { createFeatureCollector } from './featureCollector.js';
 import { createGeometryStore } from './geometryStore.js';
 import { getHighwayType } from './highwayType.js';
+import { readLandmark } from './landmarkCollector.js';
 import { readOsmElements } from './readOsmElements.js';
 import type {
   OsmData,
@@ -76,7 +77,7 @@ export async function readOsmFile(
   return {
     ways,
     barrierTagsByNodeId,
-    ...collector.features,
+    ...collector.listFeatures(),
     distantTowns,
     elementCounts,
   };

@@ -59,6 +59,10 @@ export interface OsmLandmark extends OsmFeature {
   /** Other names to search by, such as `alt_name` and `short_name`. */
   aliases: string[];
   category: PlaceCategory;
+  /** The tags that say what it is, such as `amenity=pharmacy`. */
+  types: string[];
+  /** `addr:street`, after `addr:housenumber` if there is one. */
+  address: string | null;
 }
 
 export interface OsmBikeParking extends OsmFeature {

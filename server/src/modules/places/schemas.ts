@@ -19,6 +19,10 @@ const placeSchema = z
     kind: z.enum(PLACE_KINDS).meta({ id: 'PlaceKind' }),
     category: z.enum(PLACE_CATEGORIES).meta({ id: 'PlaceCategory' }),
     name: z.string(),
+    address: z.string().nullable().meta({
+      description:
+        'The street of a stop or landmark, after its house number when that is known.',
+    }),
     locality: z.string().nullable().meta({
       description: 'The municipality or town. Null for a municipality itself.',
     }),

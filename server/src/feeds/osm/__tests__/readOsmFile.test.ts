@@ -182,6 +182,8 @@ describe('addresses and landmarks', () => {
         name: 'Centre hospitalier',
         aliases: ['Hôpital', 'CH'],
         category: 'health',
+        types: ['amenity=hospital'],
+        address: null,
         lat: 45.5,
         lon: 5.5,
       },

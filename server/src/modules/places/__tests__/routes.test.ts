@@ -18,6 +18,7 @@ describe('GET /places', () => {
           kind: 'stop',
           category: 'busStop',
           name: 'St-Simond',
+          address: null,
           locality: 'Aix-les-Bains',
           ...getGridCoordinate(3000, 3000),
           stopId: 'bus:1',

@@ -1,6 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
+import {
+  measureAccuracy,
+  readBydgoszczPlaceQueries,
+} from '../../../../dev/placeQueries.js';
 import { createTestClient } from '../../../../test/testClient.js';
 import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
@@ -105,5 +109,26 @@ describe("GET /plan on Bydgoszcz's 300 queries", () => {
       ].map(({ id }) => id);
       expect(new Set(ids).size).toBe(ids.length);
     }
+  });
+});
+
+describe('place search in Bydgoszcz', () => {
+  const geocoder = createGeocoder(
+    dataset.placeIndex,
+    createTerritory(dataset.territoryData),
+  );
+
+  it('gives the right first result for at least 95 percent of its 300 queries', () => {
+    expect(
+      measureAccuracy(geocoder, readBydgoszczPlaceQueries()),
+    ).toBeGreaterThanOrEqual(0.95);
+  });
+
+  it("locates the airport beside its terminal's bus stop", () => {
+    const [airport] = geocoder.searchPlaces({ query: 'aéroport', limit: 1 });
+
+    const places = geocoder.reverseGeocode(airport);
+
+    expect(places.map(({ category }) => category)).toContain('busStop');
   });
 });

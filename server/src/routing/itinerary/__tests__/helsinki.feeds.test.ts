@@ -2,14 +2,20 @@ import { text } from 'node:stream/consumers';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
+import {
+  drawHelsinkiPlaceQueries,
+  measureAccuracy,
+} from '../../../../dev/placeQueries.js';
 import { createRandom } from '../../../../dev/sample-region/random.js';
 import { drawTripQuery } from '../../../../dev/randomQueries.js';
 import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
 import { openGtfsArchive } from '../../../feeds/gtfs/archive.js';
 import { readOsmElements } from '../../../feeds/osm/readOsmElements.js';
+import { createGeocoder } from '../../../geocoding/geocoder.js';
 import { decodePolyline, encodePolyline } from '../../../geometry/polyline.js';
 import { createStreetRouter } from '../../street/streetRouter.js';
+import { createTerritory } from '../../territory/territory.js';
 
 const NOT_ACCESSIBLE = '2';
 
@@ -139,4 +145,14 @@ describe('500 seeded step-free searches in Helsinki', () => {
       expect(obstacles.map(({ kind }) => kind)).toContain('steps');
     }
   });
+});
+
+it('gives the right first result for at least 95 percent of 300 seeded place searches', async () => {
+  const geocoder = createGeocoder(
+    dataset.placeIndex,
+    createTerritory(dataset.territoryData),
+  );
+  const queries = await drawHelsinkiPlaceQueries(createRandom());
+
+  expect(measureAccuracy(geocoder, queries)).toBeGreaterThanOrEqual(0.95);
 });

@@ -1,0 +1,58 @@
+import { isMetroRouteType, isTramRouteType } from '../feeds/gtfs/routeTypes.js';
+import type { PlaceCategory } from '../model/place.js';
+import type {
+  StopGroup,
+  Timetable,
+  TransitRoute,
+} from '../routing/transit/timetable/types.js';
+import type { GeocodingStop, LocalityFinder, PlaceRecord } from './types.js';
+
+function getStopCategory(
+  { kind, routeIndexes }: StopGroup,
+  routes: TransitRoute[],
+): PlaceCategory {
+  if (kind !== 'train') {
+    return kind === 'bus' ? 'busStop' : 'carpoolStop';
+  }
+
+  const routeTypes = routeIndexes
+    .map(routeIndex => routes[routeIndex])
+    .filter(({ line }) => line.mode === 'train')
+    .map(({ routeType }) => routeType)
+    .filter(routeType => !isTramRouteType(routeType));
+  if (routeTypes.length === 0) {
+    return 'tramStop';
+  }
+  return routeTypes.every(isMetroRouteType) ? 'metroStation' : 'trainStation';
+}
+
+export function listGeocodingStops({
+  stopGroups,
+  routes,
+}: Pick<Timetable, 'stopGroups' | 'routes'>): GeocodingStop[] {
+  return stopGroups.map(group => ({
+    ...group,
+    category: getStopCategory(group, routes),
+  }));
+}
+
+/** A stop outside the service area has no locality and no anchor. */
+export function listStopRecords(
+  stops: GeocodingStop[],
+  findLocality: LocalityFinder,
+): PlaceRecord[] {
+  return stops.map(({ id, name, category, lat, lon, isInServiceArea }) => ({
+    id: `stop:${id}`,
+    kind: 'stop',
+    category,
+    name,
+    address: null,
+    locality: isInServiceArea ? findLocality({ lat, lon }) : null,
+    lat,
+    lon,
+    stopId: id,
+    aliases: [],
+    types: [],
+    anchors: isInServiceArea ? [{ lat, lon, houseNumber: null }] : [],
+  }));
+}
