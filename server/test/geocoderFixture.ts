@@ -95,7 +95,7 @@ export function createFixtureGeocoder() {
     buildWay('Route de Grenoble', 2000, 200),
     buildWay('Rue des Trente-Six Ponts', 200, 4800),
     buildWay('Rue de Genève', 200, 3000),
-    buildWay('Rue de Genève', 9000, 3000),
+    buildWay('Rue de Genève', 7500, 1500),
     buildWay('Rue du Stade', 11_000, 1000),
   ];
   const addresses = [
@@ -104,7 +104,7 @@ export function createFixtureGeocoder() {
     buildAddress('12 bis', 'Avenue du Lac', 1130, 1020),
     buildAddress('120', 'Avenue du Lac', 1700, 1020),
     buildAddress('12', 'Rue de Genève', 300, 3020),
-    buildAddress('12', 'Rue de Genève', 9100, 3020),
+    buildAddress('12', 'Rue de Genève', 7600, 1500),
     buildAddress('3', 'Rue du 8 Mai', 1100, 2520),
   ];
   const landmarks = [

@@ -98,7 +98,7 @@ describe('extra words', () => {
     '12 rue de geneve aix les bains france',
     'Résidence Bellevue, 12 rue de Genève, Aix-les-Bains',
   ])('finds "%s" from another municipality', query => {
-    expect(searchPlaces(query, getGridCoordinate(9100, 3000))[0]).toMatchObject(
+    expect(searchPlaces(query, getGridCoordinate(7600, 1500))[0]).toMatchObject(
       {
         name: '12 Rue de Genève',
         locality: 'Aix-les-Bains',

@@ -25,7 +25,7 @@ import {
   useRecentPlacesStore,
 } from '../store/recentPlaces';
 
-const PLACE_LABEL = 'Technolac, Place, Le Bourget-du-Lac';
+const PLACE_LABEL = 'Technolac, Place, Le Bourget-du-Lac, 6.2 kilometres';
 
 const mockOnSelect = jest.fn();
 
@@ -74,8 +74,24 @@ it('sends a rounded position and no token', async () => {
   await typeText('tech');
 
   const [request] = listPlaceRequests();
-  expect(request.params).toEqual({ query: 'tech', lat: 45.69, lon: 5.91 });
+  expect(request.params).toEqual({ query: 'tech', lat: 45.69, lon: 5.912 });
   expect(request.headers?.Authorization).toBeUndefined();
+});
+
+it('shows the kind, street and distance of a match', async () => {
+  const places = [
+    buildPlace({ category: 'tramStop', address: 'Avenue du Lac' }),
+  ];
+  publicApiMock.onGet('/places').reply(200, { places });
+  await renderSearch();
+
+  await typeText('tech');
+
+  expect(
+    screen.getByRole('button', {
+      name: 'Technolac, Tram stop, Avenue du Lac, Le Bourget-du-Lac, 6.2 kilometres',
+    }),
+  ).toHaveTextContent(/Tram stop · 6.2\skm.*Avenue du Lac, Le Bourget-du-Lac/);
 });
 
 it('marks a match outside the service area', async () => {
@@ -92,7 +108,9 @@ it('marks a match outside the service area', async () => {
 });
 
 it('lists the recent places of storage version 0 unmarked', async () => {
-  const places = [buildPlace({ isInServiceArea: undefined })];
+  const places = [
+    buildPlace({ address: undefined, isInServiceArea: undefined }),
+  ];
   await AsyncStorage.setItem(
     'recentPlaces',
     JSON.stringify({ state: { places }, version: 0 }),

@@ -9,8 +9,8 @@ import { useStopDirectory } from '../../stops';
 import { searchStops } from '../utils/storedStops';
 
 const DEBOUNCE_DELAY_MS = 200;
-/** About 1 km, which is enough to rank matches by distance. */
-const POSITION_DECIMAL_COUNT = 2;
+/** About 100 m, which is enough to find the nearest match. */
+const POSITION_DECIMAL_COUNT = 3;
 
 export type PlaceMatches =
   | { status: 'idle' }

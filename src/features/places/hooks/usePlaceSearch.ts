@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useRegion } from '../../../api/region';
 import type { Schemas } from '../../../api/types';
 import { showToast } from '../../../components/ui';
+import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { useIsScreenReaderEnabled } from '../../../hooks/useIsScreenReaderEnabled';
 import { useServices } from '../../../services';
+import type { Coordinate } from '../../../types/geometry';
 import type { MapPickerProps } from '../screens/MapPicker';
 import {
   addRecentPlace,
@@ -16,6 +18,7 @@ import { usePlaceMatches, type PlaceMatches } from './usePlaceMatches';
 interface PlaceSearch {
   text: string;
   matches: PlaceMatches;
+  position: Coordinate | null;
   recentPlaces: Schemas['Place'][];
   onChangeText: (text: string) => void;
   onSelectPlace: (place: Schemas['Place']) => void;
@@ -33,6 +36,7 @@ export function usePlaceSearch(
   const { t } = useTranslation(['places', 'common']);
   const [text, setText] = useState('');
   const matches = usePlaceMatches(text);
+  const position = useCurrentPosition().coordinate;
   const recentPlaces = useRecentPlacesStore(state => state.places);
   const [isMapOpen, setIsMapOpen] = useState(false);
   const regionCenter = useRegion().data?.center;
@@ -68,6 +72,7 @@ export function usePlaceSearch(
   return {
     text,
     matches,
+    position,
     recentPlaces,
     onChangeText: setText,
     onSelectPlace: selectPlace,

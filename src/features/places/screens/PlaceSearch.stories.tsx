@@ -25,6 +25,7 @@ const meta = {
     text: '',
     matches: { status: 'idle' },
     recentPlaces: [],
+    position: { lat: 45.69, lon: 5.912 },
     currentPosition: { isAvailable: true, onSelect: action('onSelect') },
     renderAccessory: place => (
       <StarButton
@@ -64,6 +65,7 @@ export const Suggestions: Story = {
 
 export const LocationDenied: Story = {
   args: {
+    position: null,
     currentPosition: { isAvailable: false, onSelect: action('onSelect') },
   },
 };
@@ -76,6 +78,47 @@ export const Matches: Story = {
   args: {
     text: 'port',
     matches: { status: 'success', query: 'port', places: placeFixtures },
+  },
+};
+
+const chainShop = {
+  name: 'Alpimarché',
+  category: 'shop',
+  locality: 'Aix-les-Bains',
+} as const;
+
+export const EqualNames: Story = {
+  args: {
+    text: 'alpimarché',
+    matches: {
+      status: 'success',
+      query: 'alpimarché',
+      places: [
+        buildPlace({
+          ...chainShop,
+          id: '1',
+          address: '12 Rue de Genève',
+          lat: 45.692,
+          lon: 5.913,
+        }),
+        buildPlace({
+          ...chainShop,
+          id: '2',
+          address: 'Boulevard du Président Franklin Roosevelt',
+          lat: 45.706,
+          lon: 5.911,
+        }),
+        buildPlace({
+          ...chainShop,
+          id: '3',
+          kind: 'stop',
+          category: 'tramStop',
+          address: 'Avenue de Marlioz',
+          lat: 45.672,
+          lon: 5.915,
+        }),
+      ],
+    },
   },
 };
 

@@ -16,10 +16,11 @@ export const useRecentPlacesStore = create<RecentPlaces>()(
     name: 'recentPlaces',
     storage: createJSONStorage(() => AsyncStorage),
     version: 1,
-    // Version 0 has no isInServiceArea, so its places stay unmarked.
+    // Version 0 has no address or isInServiceArea, so its places stay unmarked.
     migrate: stored => ({
       places: (stored as RecentPlaces).places.map(place => ({
         ...place,
+        address: null,
         isInServiceArea: true,
       })),
     }),

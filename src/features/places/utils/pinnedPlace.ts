@@ -21,6 +21,7 @@ export function createPinnedPlace(
     kind: 'address',
     category: nearestPlace?.kind === 'address' ? 'address' : 'other',
     name: formatName(coordinate, nearestPlace),
+    address: null,
     locality: municipality?.name ?? nearestPlace?.locality ?? null,
     stopId: null,
     isInServiceArea: description?.isInServiceArea ?? true,

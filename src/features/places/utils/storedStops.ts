@@ -57,6 +57,7 @@ function toPlace({
     kind: 'stop',
     category: STOP_CATEGORIES[kind],
     name,
+    address: null,
     locality,
     lat,
     lon,

@@ -8,6 +8,8 @@ import {
 import { createTestClient } from '../../../../test/testClient.js';
 import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
 import { compileDataset } from '../../../dataset/compileDataset.js';
+import { createGeocoder } from '../../../geocoding/geocoder.js';
+import { createTerritory } from '../../../routing/territory/territory.js';
 import { encodePlanResponse } from '../../../runtime/planResponse.js';
 import { createPlanRouter } from '../routes.js';
 

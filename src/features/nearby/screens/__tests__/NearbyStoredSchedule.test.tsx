@@ -58,7 +58,7 @@ it('finds the stop by its name', async () => {
 
   expect(
     await screen.findByRole('button', {
-      name: 'Thermes, Bus stop, Aix-les-Bains',
+      name: /^Thermes, Bus stop, Aix-les-Bains, \d+ metres$/,
     }),
   ).toBeOnTheScreen();
 });
