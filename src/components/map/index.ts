@@ -1,2 +1,2 @@
-export { LabelledMarker } from './LabelledMarker';
+export { LabelMarker } from './LabelMarker';
 export { IconMarker, PositionMarker, RingMarker } from './markers';

@@ -7,7 +7,7 @@ import type { AreaSearch } from './useAreaSearch';
 /** A pan shorter than this share of the radius would list the same results. */
 const MIN_PAN_RATIO = 0.25;
 
-interface PannedCenter {
+export interface PannedCenter {
   /** Where the user has panned to. Null while the map is on the searched area. */
   pannedCenter: Coordinate | null;
   onCameraMove: (move: MapCameraMove) => void;

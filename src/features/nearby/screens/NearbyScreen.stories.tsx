@@ -46,6 +46,10 @@ function buildStory(
 
 export const Default: Story = {};
 
+export const Panned: Story = {
+  args: { pannedCenter: { lat: 45.7, lon: 5.9 } },
+};
+
 export const PointsOfInterest = buildStory(
   { items: buildNearbyItems({ stops: [] }) },
   {

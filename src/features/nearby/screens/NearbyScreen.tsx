@@ -7,6 +7,7 @@ import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
 import { PlaceSearchModal } from '../../places';
 import { useAreaSearch } from '../hooks/useAreaSearch';
 import { useNearbyResults } from '../hooks/useNearbyResults';
+import { usePannedCenter } from '../hooks/usePannedCenter';
 import { useSelection } from '../hooks/useSelection';
 import { useTypeFilter } from '../hooks/useTypeFilter';
 import { showAllTypes, toggleType } from '../store/filters';
@@ -21,6 +22,7 @@ export function NearbyScreen({
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   const search = useAreaSearch();
+  const pan = usePannedCenter(search);
   const filter = useTypeFilter();
   const results = useNearbyResults(search.area, filter.selectedTypes);
   const { selection, selectItem } = useSelection(
@@ -48,6 +50,7 @@ export function NearbyScreen({
   return (
     <>
       <NearbyScreenView
+        {...pan}
         search={search}
         filter={filter}
         results={results}

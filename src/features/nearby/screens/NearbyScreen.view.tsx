@@ -21,14 +21,14 @@ import { TypeFilterBar } from '../components/TypeFilterBar';
 import type { AreaSearch } from '../hooks/useAreaSearch';
 import { useNearbyMap } from '../hooks/useNearbyMap';
 import type { NearbyResults } from '../hooks/useNearbyResults';
-import { usePannedCenter } from '../hooks/usePannedCenter';
+import type { PannedCenter } from '../hooks/usePannedCenter';
 import type { Selection } from '../hooks/useSelection';
 import type { TypeFilter } from '../hooks/useTypeFilter';
 import type { NearbyItem } from '../utils/nearbyItems';
 import type { NearbyType } from '../utils/nearbyTypes';
 import { getSheetHeightRatio } from './NearbyScreen.styles';
 
-interface NearbyScreenViewProps {
+interface NearbyScreenViewProps extends PannedCenter {
   search: AreaSearch;
   filter: TypeFilter;
   results: NearbyResults;
@@ -49,6 +49,8 @@ export function NearbyScreenView({
   filter,
   results,
   selection,
+  pannedCenter,
+  onCameraMove,
   onSelectItem,
   onToggleType,
   onShowAllTypes,
@@ -66,7 +68,6 @@ export function NearbyScreenView({
     selectedPoint,
     onSelectItem,
   });
-  const { pannedCenter, onCameraMove } = usePannedCenter(search);
   const hasList = search.area !== null || search.isLocating;
 
   if (!hasList && !selection) {

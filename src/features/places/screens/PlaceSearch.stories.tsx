@@ -192,10 +192,10 @@ export const AddFavourite: Story = {
 
 export const StoredStops: Story = {
   args: {
-    text: 'ther',
+    text: 'port',
     matches: {
       status: 'success',
-      query: 'ther',
+      query: 'port',
       places: placeFixtures.filter(({ kind }) => kind === 'stop'),
       isStored: true,
     },

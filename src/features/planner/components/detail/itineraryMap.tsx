@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import {
   IconMarker,
-  LabelledMarker,
+  LabelMarker,
   RingMarker,
 } from '../../../../components/map';
 import { LineBadge } from '../../../../components/transit';
@@ -41,14 +41,15 @@ export function buildItineraryMap(legs: Leg[], theme: Theme): ItineraryMap {
         content: <RingMarker color={theme.colors.brand} />,
       },
       ...vehicleLegs.flatMap(buildBadgeMarker),
-      ...vehicleLegs.flatMap((_leg, index) =>
-        buildStopMarkers(vehicleLegs, index, theme),
+      ...vehicleLegs.flatMap((leg, index) =>
+        buildStopMarkers(leg, index, theme),
       ),
       {
         id: 'destination',
         coordinate: legs[legs.length - 1].to,
         content: <IconMarker icon={Flag} fill="destinationFill" />,
       },
+      ...vehicleLegs.flatMap(buildLabelMarkers),
     ],
   };
 }
@@ -88,43 +89,35 @@ function buildBadgeMarker({ line, geometry }: Leg, index: number): MapMarker[] {
     : [];
 }
 
-/** Each label points away from its leg. A transfer within one stop has one label. */
-function buildStopMarkers(
-  vehicleLegs: Leg[],
-  index: number,
-  theme: Theme,
-): MapMarker[] {
-  const leg = vehicleLegs[index];
-  const isSouthbound = leg.to.lat < leg.from.lat;
-  const isTransferStop = leg.toName === vehicleLegs[index + 1]?.fromName;
-  const ring = <RingMarker color={getLegColor(leg, theme)} />;
-
-  function buildMarker(
-    role: string,
-    coordinate: Coordinate,
-    label: string,
-    isAbove: boolean,
-  ): MapMarker {
-    return {
-      id: `${role}-${index} ${label}`,
-      coordinate,
-      content: label ? (
-        <LabelledMarker label={label} side={isAbove ? 'above' : 'below'}>
-          {ring}
-        </LabelledMarker>
-      ) : (
-        ring
-      ),
-    };
-  }
+function buildStopMarkers(leg: Leg, index: number, theme: Theme): MapMarker[] {
+  const content = <RingMarker color={getLegColor(leg, theme)} />;
 
   return [
-    buildMarker('boarding', leg.from, leg.fromName, isSouthbound),
-    buildMarker(
-      'alighting',
-      leg.to,
-      isTransferStop ? '' : leg.toName,
-      !isSouthbound,
-    ),
+    { id: `boarding-${index}`, coordinate: leg.from, content },
+    { id: `alighting-${index}`, coordinate: leg.to, content },
   ];
+}
+
+/** Each label points away from its leg. A transfer within one stop has one label. */
+function buildLabelMarkers(
+  { from, fromName, to, toName }: Leg,
+  index: number,
+  vehicleLegs: Leg[],
+): MapMarker[] {
+  const isSouthbound = to.lat < from.lat;
+  const isTransferStop = toName === vehicleLegs[index + 1]?.fromName;
+  const labels = [
+    { coordinate: from, name: fromName, isAbove: isSouthbound },
+    ...(isTransferStop
+      ? []
+      : [{ coordinate: to, name: toName, isAbove: !isSouthbound }]),
+  ];
+
+  return labels
+    .filter(({ name }) => name !== '')
+    .map(({ coordinate, name, isAbove }) => ({
+      id: `label-${index} ${name} ${isAbove}`,
+      coordinate,
+      content: <LabelMarker label={name} side={isAbove ? 'above' : 'below'} />,
+    }));
 }
