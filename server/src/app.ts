@@ -62,7 +62,7 @@ function createTravelRouters({
   return [
     createPlanRouter(() => getRuntime().planner),
     createStopsRouter(() => getRuntime().stops),
-    createLinesRouter({ getLineService: () => getRuntime().lines }),
+    createLinesRouter(() => getRuntime().lines),
     createPlacesRouter(() => getRuntime().geocoder),
     createPoisRouter(activeRegion, async () => {
       if (databaseMonitor.getState() !== 'unavailable') {

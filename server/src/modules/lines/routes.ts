@@ -7,13 +7,7 @@ import {
   vehiclesQuerySchema,
 } from './schemas.js';
 
-interface LinesDependencies {
-  getLineService(): LineService;
-}
-
-export function createLinesRouter({
-  getLineService,
-}: LinesDependencies): Router {
+export function createLinesRouter(getLineService: () => LineService): Router {
   const router = Router();
 
   router.get('/lines', (_request, response) => {

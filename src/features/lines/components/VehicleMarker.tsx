@@ -16,24 +16,24 @@ import { VEHICLE_POLL_INTERVAL_MS } from '../utils/vehicles';
 interface VehicleMarkerProps {
   line: Line;
   isEstimated: boolean;
-  isDimmed: boolean;
+  isSmall: boolean;
 }
 
-/** `isDimmed` sets a vehicle apart from the user's own. */
+/** `isSmall` sets a vehicle apart from the user's own. */
 export function buildVehicleMarker(
   line: Line,
   { id, lat, lon, isEstimated }: Vehicle,
-  isDimmed = false,
+  isSmall = false,
 ): MapMarker {
   return {
-    id: `vehicle ${id} ${isEstimated} ${isDimmed}`,
+    id: `vehicle ${id} ${isEstimated} ${isSmall}`,
     coordinate: { lat, lon },
     transitionMs: VEHICLE_POLL_INTERVAL_MS,
     content: (
       <VehicleMarker
         line={line}
         isEstimated={isEstimated}
-        isDimmed={isDimmed}
+        isSmall={isSmall}
       />
     ),
   };
@@ -43,7 +43,7 @@ export function buildVehicleMarker(
 function VehicleMarker({
   line,
   isEstimated,
-  isDimmed,
+  isSmall,
 }: VehicleMarkerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -57,7 +57,7 @@ function VehicleMarker({
         isEstimated
           ? [styles.estimated, { borderColor: line.color }]
           : { backgroundColor: line.color },
-        isDimmed && styles.dimmed,
+        isSmall && styles.small,
       ]}
     >
       <Glyph size={sizes.inlineIcon} color={color} />
@@ -86,6 +86,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   estimated: { borderStyle: 'dashed', backgroundColor: colors.cardBackground },
-  dimmed: { opacity: 0.6, transform: [{ scale: 0.85 }] },
+  small: { transform: [{ scale: 0.75 }] },
   name: { maxWidth: 64 },
 }));

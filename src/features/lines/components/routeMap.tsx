@@ -49,7 +49,7 @@ export function buildStopMarkers(line: Line, stops: RouteStop[]): MapMarker[] {
   return [...dots, ...labels];
 }
 
-/** The vehicles on `direction`. With a trip, its own is drawn last and the others are dimmed. */
+/** The vehicles on `direction`. With a trip, its own is drawn last and the others are smaller. */
 export function buildVehicleMarkers(
   line: Line,
   direction: Direction,

@@ -163,7 +163,7 @@ describe('the routes', () => {
     2   A 08:00  B 08:10
   `);
   const client = createTestClient(
-    createLinesRouter({ getLineService: () => service }),
+    createLinesRouter(() => service),
   );
 
   it('list the lines in display order', async () => {
