@@ -30,11 +30,7 @@ export function buildVehicleMarker(
     coordinate: { lat, lon },
     transitionMs: VEHICLE_POLL_INTERVAL_MS,
     content: (
-      <VehicleMarker
-        line={line}
-        isEstimated={isEstimated}
-        isSmall={isSmall}
-      />
+      <VehicleMarker line={line} isEstimated={isEstimated} isSmall={isSmall} />
     ),
   };
 }

@@ -93,14 +93,14 @@ export function LineScreenView(props: LineScreenViewProps): ReactElement {
   ].every(instant => getDayOffset(instant, now) === 0);
   const headingLabel = joinSentences([
     t('spoken.heading', { line: line.shortName, headsign }),
-    hasCurrentService && buildServiceLabel(direction),
+    hasCurrentService && buildServiceLabel(line, direction),
   ]);
   const header = (
     <LineHeader
       line={line}
       headsign={headsign}
       subtitle={
-        hasCurrentService ? formatService(direction.service) : undefined
+        hasCurrentService ? formatService(line, direction.service) : undefined
       }
       accessibilityLabel={headingLabel}
       onReverse={

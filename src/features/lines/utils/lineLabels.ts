@@ -10,11 +10,19 @@ import {
   joinSentences,
 } from '../../../utils/textJoin';
 import type { DepartureTiming } from '../../stops';
-import type { Direction, RouteStop, Vehicle } from '../types';
+import type { Direction, Line, RouteStop, Vehicle } from '../types';
 import type { TripStatus } from './tripStatus';
 
+/** A carpool line's headway is a usual wait. */
+function getHeadwayKey({ mode }: Line): 'usualWait' | 'headway' {
+  return mode === 'carpool' ? 'usualWait' : 'headway';
+}
+
 /** "About every 10 min · 05:00 – 23:40" */
-export function formatService(service: Direction['service']): string {
+export function formatService(
+  line: Line,
+  service: Direction['service'],
+): string {
   if (!service) {
     return i18n.t('lines:service.none');
   }
@@ -25,19 +33,24 @@ export function formatService(service: Direction['service']): string {
   );
   return joinDetails([
     headwayMin !== null &&
-      i18n.t('lines:service.headway', { duration: formatDuration(headwayMin) }),
+      i18n.t(`lines:service.${getHeadwayKey(line)}`, {
+        duration: formatDuration(headwayMin),
+      }),
     [...times].join(' – '),
   ]);
 }
 
-export function buildServiceLabel({ service, stops }: Direction): string {
+export function buildServiceLabel(
+  line: Line,
+  { service, stops }: Direction,
+): string {
   if (!service) {
     return i18n.t('lines:service.none');
   }
 
   return joinSentences([
     service.headwayMin !== null &&
-      i18n.t('lines:spoken.headway', {
+      i18n.t(`lines:spoken.${getHeadwayKey(line)}`, {
         duration: formatSpokenDuration(service.headwayMin),
       }),
     i18n.t('lines:spoken.span', {

@@ -162,9 +162,7 @@ describe('the routes', () => {
     10  A 08:00  B 08:10
     2   A 08:00  B 08:10
   `);
-  const client = createTestClient(
-    createLinesRouter(() => service),
-  );
+  const client = createTestClient(createLinesRouter(() => service));
 
   it('list the lines in display order', async () => {
     const { body } = await client.get('/lines');
