@@ -1,4 +1,5 @@
 import type { FrameLocator } from '@playwright/test';
+import { resetServerClock } from './support/clock';
 import { expect, test } from './support/fixtures';
 import { completeSignIn } from './support/signIn';
 
@@ -14,6 +15,8 @@ async function openBookingForm(app: FrameLocator) {
 }
 
 test.afterEach(async ({ user }) => {
+  // A hold that has expired is held again when the next test resets the clock.
+  await resetServerClock();
   const { booking } = (await user.api.get('/bookings/current')).data;
 
   if (booking?.state === 'held') {

@@ -2,7 +2,7 @@ import { test as baseTest, expect, type FrameLocator } from '@playwright/test';
 import axios from 'axios';
 import { onConsoleProblem } from '../../scripts/consoleProblems';
 import { API_PORT, CONTROL_PORT, CONTROL_URL } from './addresses';
-import { START_TIME } from './clock';
+import { resetServerClock } from './clock';
 import { Device } from './Device';
 import { createUser, type TestUser } from './users';
 
@@ -56,7 +56,7 @@ async function resetServer() {
   await restoreFeeds();
   await axios.delete(`${CONTROL_URL}/alerts`);
   await axios.delete(`${CONTROL_URL}/delays`);
-  await axios.put(`${CONTROL_URL}/clock`, { time: START_TIME });
+  await resetServerClock();
 }
 
 async function restoreFeeds() {
