@@ -41,7 +41,7 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const child = spawnCompiledModule('main.js', [], {
     ...environment,
-    NODE_OPTIONS: '--max-old-space-size=1024',
+    NODE_OPTIONS: `--max-old-space-size=1024 ${environment.NODE_OPTIONS ?? ''}`,
     LISTEN_HOST: LOOPBACK_HOST,
     PORT: '0',
   });
