@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { SECOND_MS } from '../../../src/constants/time';
+import { getRoute } from '../../../src/features/guidance/engine/route';
 import type { GuidedTrip } from '../../../src/store/guidedTrip';
 import { offsetCoordinate } from '../../../src/utils/geometry';
 import { updateFakeDevice } from '../../fakes/device';
@@ -7,20 +8,35 @@ import { getPlannedMeters, getRoutePosition } from '../../fakes/tripPosition';
 import { useServerClockStore } from '../sharedState';
 import { setPhoneTime, useClockUpdate } from './useClockUpdate';
 
-/** The most that the clock moves between two positions: well under the time between two stops. */
-const MAX_STEP_MS = 20 * SECOND_MS;
+const STEP_INTERVAL_MS = SECOND_MS / 2;
+const FINAL_STEP_MS = 20 * SECOND_MS;
 const NOISE_METERS = 4;
 
 interface PlayerSettings {
   trip: GuidedTrip | null;
   isPlaying: boolean;
-  /** A multiple of real time, reached if the server follows. */
+  /** A multiple of real time. */
   speed: number;
   isPositionLost: boolean;
 }
 
 export function getPreviewTimeMs(): number {
   return Date.now() + useServerClockStore.getState().offsetMs;
+}
+
+/** The next time at which the trip is halfway between two stops, or a leg ends. A step never skips one. */
+function findNextHopTimeMs(
+  itinerary: GuidedTrip['itinerary'],
+  nowMs: number,
+): number {
+  const timesMs = getRoute(itinerary).flatMap(({ stopTimesMs, endMs }) => [
+    ...stopTimesMs
+      .slice(1)
+      .map((timeMs, index) => (stopTimesMs[index] + timeMs) / 2),
+    endMs,
+  ]);
+
+  return timesMs.find(timeMs => timeMs > nowMs) ?? nowMs + FINAL_STEP_MS;
 }
 
 function getNoiseMeters(): number {
@@ -36,7 +52,6 @@ export function useTripPlayer({
 }: PlayerSettings): void {
   const { mutateAsync: setTime } = useClockUpdate();
   const travelledRef = useRef({ itineraryId: '', meters: 0 });
-  const intervalMs = Math.min(SECOND_MS, MAX_STEP_MS / speed);
 
   function moveDevice({ itinerary, retained }: GuidedTrip): void {
     const { itineraryId, meters: previousMeters } = travelledRef.current;
@@ -56,7 +71,7 @@ export function useTripPlayer({
     updateFakeDevice({ position: isPositionLost ? null : position });
   }
 
-  const playStep = useEffectEvent(async () => {
+  const playStep = useEffectEvent(async (elapsedMs: number) => {
     if (!trip) {
       return;
     }
@@ -66,7 +81,11 @@ export function useTripPlayer({
       return;
     }
 
-    const timeMs = getPreviewTimeMs() + intervalMs * (speed - 1);
+    const nowMs = getPreviewTimeMs();
+    const timeMs = Math.min(
+      nowMs + elapsedMs * (speed - 1),
+      findNextHopTimeMs(trip.itinerary, nowMs),
+    );
     const time = new Date(timeMs).toISOString();
 
     // Together, so that guidance sees no fix of the old position at the new time.
@@ -81,13 +100,16 @@ export function useTripPlayer({
     }
 
     let isStepping = false;
+    let steppedAtMs = performance.now();
     const intervalId = setInterval(() => {
       if (!isStepping) {
+        const elapsedMs = performance.now() - steppedAtMs;
         isStepping = true;
-        playStep().finally(() => (isStepping = false));
+        steppedAtMs += elapsedMs;
+        playStep(elapsedMs).finally(() => (isStepping = false));
       }
-    }, intervalMs);
+    }, STEP_INTERVAL_MS);
 
     return () => clearInterval(intervalId);
-  }, [intervalMs, isPlaying]);
+  }, [isPlaying]);
 }

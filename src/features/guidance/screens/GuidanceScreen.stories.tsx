@@ -26,6 +26,7 @@ import {
   onDemandItineraryFixture,
   sharedBikeItineraryFixture,
   taxiItineraryFixture,
+  walkItineraryFixture,
 } from '../../../../dev/fixtures/multimodalItineraries';
 import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import { ApiError } from '../../../api/errors';
@@ -290,11 +291,15 @@ export const CancelledSearching: Story = {
 
 export const OffRouteWithoutAlternative: Story = {
   args: {
-    snapshot: buildSnapshot(busItinerary, '08:18', timeMs =>
-      timeMs < toFixtureTimeMs('08:17')
-        ? getPlannedPosition(busItinerary, timeMs)
-        : offsetCoordinate(busItinerary.legs[0].from, 60, -260),
+    ...noTicket,
+    snapshot: buildSnapshot(walkItineraryFixture, '08:18', timeMs =>
+      offsetCoordinate(
+        getPlannedPosition(walkItineraryFixture, timeMs),
+        timeMs < toFixtureTimeMs('08:17') ? 0 : -140,
+        0,
+      ),
     ),
+    followingTimesMs: [],
     alternatives: { status: 'success', itineraries: [] },
   },
 };

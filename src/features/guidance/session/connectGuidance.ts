@@ -8,7 +8,7 @@ import {
   useStoredGuidanceStore,
 } from '../store/guidanceStore';
 import { cancelFallbacks } from './fallbackNotifications';
-import { startSession } from './guidanceSession';
+import { startSession, type StopSession } from './guidanceSession';
 
 /**
  * Runs a session for as long as there is a guided trip, with or without a screen. Returns a
@@ -17,19 +17,20 @@ import { startSession } from './guidanceSession';
 export async function connectGuidance(
   services: Services,
 ): Promise<Unsubscribe> {
-  let stopSession: Unsubscribe | null = null;
+  let stopSession: StopSession | null = null;
 
   function syncSession(): void {
     const { trip } = useGuidedTripStore.getState();
+    const { checkpoint } = useStoredGuidanceStore.getState();
 
     // A launch for a background fetch may not watch the position.
     if (trip && !stopSession && AppState.currentState !== 'background') {
       clearSnapshot();
       stopSession = startSession(services);
-    } else if (!trip && stopSession) {
-      stopSession();
+    } else if (!trip && (stopSession || checkpoint)) {
+      const stopping = stopSession?.();
       stopSession = null;
-      eraseSession(services);
+      eraseSession(services, stopping);
     }
   }
 
@@ -51,15 +52,18 @@ export async function connectGuidance(
   };
 }
 
-async function eraseSession({
-  notifications,
-  speech,
-}: Services): Promise<void> {
+async function eraseSession(
+  { notifications, speech }: Services,
+  stopping: Promise<void> | undefined,
+): Promise<void> {
   useStoredGuidanceStore.setState({ checkpoint: null });
 
   if (!useSnapshotStore.getState().snapshot?.status.isEnded) {
     clearSnapshot();
     speech.stop();
   }
+
+  // The last update may still be scheduling notifications.
+  await Promise.allSettled([stopping]);
   await cancelFallbacks(notifications);
 }

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { HOUR_MS, SECOND_MS } from '../../../constants/time';
-import type { PositionFix, Services, Unsubscribe } from '../../../services';
+import type { PositionFix, Services } from '../../../services';
 import { getCurrentTimeMs } from '../../../store/clock';
 import {
   clearGuidedTrip,
@@ -41,8 +41,11 @@ const TICK_INTERVAL_MS = SECOND_MS;
 /** Earlier than this before the departure, the position is not worth the battery. */
 const WATCH_LEAD_MS = HOUR_MS;
 
+/** Resolves once an update that was under way has finished. */
+export type StopSession = () => Promise<void>;
+
 /** Feeds the engine with the guided trip, the fixes and the time, and acts on its output. */
-export function startSession(services: Services): Unsubscribe {
+export function startSession(services: Services): StopSession {
   const { location, notifications } = services;
   const watch = createPositionWatch(location, enqueueUpdate);
   const refresher = createItineraryRefresher();
@@ -88,7 +91,7 @@ export function startSession(services: Services): Unsubscribe {
     const scheduledTimesMs = await syncFallbacks(
       notifications,
       checkpoint.scheduledTimesMs,
-      isStopped ? [] : listFutureCues(itinerary, progress, nowMs),
+      listFutureCues(itinerary, progress, nowMs),
       snapshot,
     );
 
@@ -176,5 +179,6 @@ export function startSession(services: Services): Unsubscribe {
     subscriptions.forEach(unsubscribe => unsubscribe());
     watch.stop();
     notifications.hideOngoing();
+    return lastUpdate;
   };
 }
