@@ -133,8 +133,9 @@ export class Device {
     await this.getControl('button', 'Play').click();
   }
 
-  async pauseTrip() {
-    await this.getControl('button', 'Pause').click();
+  /** Moves the phone and the clock to just after the next departure of the guided trip. */
+  async boardNextVehicle() {
+    await this.getControl('button', 'Board the next vehicle').click();
   }
 
   /** Delays the vehicle that the user is in, or the next one. */

@@ -59,7 +59,12 @@ export function TripSection(): ReactElement {
   if (!trip && isPlaying) {
     setIsPlaying(false);
   }
-  useTripPlayer({ trip, isPlaying, speed: Number(speed), isPositionLost });
+  const { boardNextVehicle } = useTripPlayer({
+    trip,
+    isPlaying,
+    speed: Number(speed),
+    isPositionLost,
+  });
 
   return (
     <Section title="Trip">
@@ -85,6 +90,7 @@ export function TripSection(): ReactElement {
             <button onClick={() => setIsPlaying(!isPlaying)}>
               {isPlaying ? 'Pause' : 'Play'}
             </button>
+            <button onClick={boardNextVehicle}>Board the next vehicle</button>
             <button onClick={() => delay.mutate(trip)}>
               Delay the vehicle
             </button>

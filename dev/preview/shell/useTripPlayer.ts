@@ -49,7 +49,7 @@ export function useTripPlayer({
   isPlaying,
   speed,
   isPositionLost,
-}: PlayerSettings): void {
+}: PlayerSettings): { boardNextVehicle: () => void } {
   const { mutateAsync: setTime } = useClockUpdate();
   const travelledRef = useRef({ itineraryId: '', meters: 0 });
 
@@ -71,6 +71,28 @@ export function useTripPlayer({
     updateFakeDevice({ position: isPositionLost ? null : position });
   }
 
+  async function jumpTo(playedTrip: GuidedTrip, timeMs: number): Promise<void> {
+    const time = new Date(timeMs).toISOString();
+
+    // Together, so that guidance sees no fix of the old position at the new time.
+    setPhoneTime(time);
+    moveDevice(playedTrip);
+    await setTime(time);
+  }
+
+  function boardNextVehicle(): void {
+    const nowMs = getPreviewTimeMs();
+    const routeLeg =
+      trip &&
+      getRoute(trip.itinerary).find(
+        ({ leg, startMs }) => leg.trip && startMs > nowMs,
+      );
+
+    if (trip && routeLeg) {
+      jumpTo(trip, findNextHopTimeMs(trip.itinerary, routeLeg.startMs));
+    }
+  }
+
   const playStep = useEffectEvent(async (elapsedMs: number) => {
     if (!trip) {
       return;
@@ -86,12 +108,7 @@ export function useTripPlayer({
       nowMs + elapsedMs * (speed - 1),
       findNextHopTimeMs(trip.itinerary, nowMs),
     );
-    const time = new Date(timeMs).toISOString();
-
-    // Together, so that guidance sees no fix of the old position at the new time.
-    setPhoneTime(time);
-    moveDevice(trip);
-    await setTime(time);
+    await jumpTo(trip, timeMs);
   });
 
   useEffect(() => {
@@ -112,4 +129,6 @@ export function useTripPlayer({
 
     return () => clearInterval(intervalId);
   }, [isPlaying]);
+
+  return { boardNextVehicle };
 }
