@@ -87,7 +87,9 @@ test('guides a whole trip in airplane mode', async ({ app, device }) => {
   await startGuidance(device, ONE_BUS);
 
   await device.setAirplaneMode(true);
-  await expect(app.getByText(/^No connection/)).toBeVisible();
+  await expect(
+    app.getByRole('group', { name: /^No connection/ }),
+  ).toBeVisible();
   await device.playTrip();
 
   await expect(getInstruction(app, /^You have arrived/)).toBeVisible(PLAYBACK);
