@@ -10,6 +10,7 @@ const MAX_GAP_METERS = 5;
 /** A shape or a street may pass at some distance from its stop. */
 const MAX_TRANSIT_GEOMETRY_GAP_METERS = 300;
 const MAX_SPEEDS_MPS = { walk: 1.4, bike: 6, taxi: 37, carshare: 37 };
+const DEFAULT_WALK_SPEED_MPS = 1.35;
 const MODES_OFF_WITH_STEP_FREE = ['bike', 'carshare', 'carpool'];
 
 function assertNear(first, second, maxMeters, message) {
@@ -75,7 +76,7 @@ function assertTimeRunsForward(
   }
 }
 
-function assertGeometryMatches({ legs }) {
+function assertGeometryMatches({ legs }, { query }) {
   for (const leg of legs) {
     const coordinates = decodePolyline(leg.geometry);
     const maxGapMeters = leg.trip
@@ -95,7 +96,11 @@ function assertGeometryMatches({ legs }) {
     );
 
     const durationSeconds = parseSeconds(leg.endAt) - parseSeconds(leg.startAt);
-    const maxSpeedMps = MAX_SPEEDS_MPS[leg.mode] ?? Infinity;
+    const requestedSpeedMps =
+      leg.mode === 'walk' ? query.walkSpeedMetersPerSecond : undefined;
+    const maxSpeedMps =
+      (MAX_SPEEDS_MPS[leg.mode] ?? Infinity) *
+      Math.max(1, (requestedSpeedMps ?? 0) / DEFAULT_WALK_SPEED_MPS);
     assert.ok(
       leg.distanceMeters <= maxSpeedMps * (durationSeconds + 1),
       `a ${leg.mode} leg is too fast`,
@@ -216,7 +221,17 @@ function assertFareAddsUp({ legs, fareEstimateCents }) {
   );
 }
 
+function assertOtherRunsOnTime({ departAt, arriveAt, otherRuns }, { query }) {
+  assert.ok(
+    otherRuns.every(run =>
+      query.arriveBy ? run.arriveAt <= arriveAt : run.departAt >= departAt,
+    ),
+    'another run is on the wrong side of its itinerary',
+  );
+}
+
 const CHECKS = [
+  assertOtherRunsOnTime,
   assertLegsConnect,
   assertTimeRunsForward,
   assertGeometryMatches,

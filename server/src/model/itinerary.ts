@@ -8,6 +8,7 @@ export const PLAN_PREFERENCES = [
 ] as const;
 export type PlanPreference = (typeof PLAN_PREFERENCES)[number];
 
+export const MAX_CURSOR_LENGTH = 4000;
 export const MIN_WALK_SPEED_MPS = 0.5;
 export const MAX_WALK_SPEED_MPS = 2.5;
 export const MAX_TRANSFER_SLACK_MIN = 30;
@@ -27,6 +28,7 @@ export interface PlanQuery {
   maxWalkMin?: number;
   transferSlackMin?: number;
   preference?: PlanPreference;
+  groupRuns?: boolean;
   cursor?: string;
 }
 

@@ -7,6 +7,7 @@ import {
   longitudeParameter,
 } from '../../http/schemas.js';
 import {
+  MAX_CURSOR_LENGTH,
   MAX_TRANSFER_SLACK_MIN,
   MAX_WALK_SPEED_MPS,
   MIN_WALK_SPEED_MPS,
@@ -17,7 +18,6 @@ import {
 import { legModeSchema, legSchema } from './legSchema.js';
 
 const MAX_WALK_MIN = 120;
-const MAX_CURSOR_LENGTH = 4000;
 const MAX_ITINERARY_ID_LENGTH = 4000;
 
 const ticketRequirementSchema = z
@@ -68,7 +68,7 @@ export const itinerarySchema = z
       }),
     otherRuns: z.array(itineraryRunSchema).meta({
       description:
-        'Up to 3 runs of the same lines between the same stops, in time order: later ones or, with arriveBy, earlier ones. Empty after a refresh.',
+        'Up to 3 runs of the same lines from the same stop, in time order: later ones or, with arriveBy, earlier ones. Empty after a refresh.',
     }),
     legs: z.array(legSchema),
   })
@@ -140,6 +140,10 @@ export const planQuerySchema = z.object({
     .meta({
       description: 'What the ranking favours. The default is balanced.',
     }),
+  groupRuns: z.stringbool().meta({ type: 'boolean' }).optional().meta({
+    description:
+      'With false, each run is an itinerary of its own and otherRuns is empty. The default is true.',
+  }),
   cursor: z.string().max(MAX_CURSOR_LENGTH).optional().meta({
     description:
       'earlierCursor or laterCursor of a search with the same other parameters.',

@@ -92,6 +92,14 @@ export function isBoarding(leg: RouteLeg): boolean {
   return leg.kind === 'transit' ? !leg.staysAboard : !isWalk(leg);
 }
 
+/** A timetabled departure or a booked pickup does not wait for the legs before it. */
+export function hasFixedStart(leg: RouteLeg): boolean {
+  return (
+    leg.kind === 'flex' ||
+    (leg.kind === 'transit' && leg.run.headwaySeconds === null)
+  );
+}
+
 export function getBoardingCall(leg: TransitLeg): TripCall {
   return leg.run.calls[leg.boardPosition];
 }

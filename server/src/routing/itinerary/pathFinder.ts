@@ -1,5 +1,6 @@
 import type { StreetPath, StreetProfile } from '../street/types.js';
 import { type LegSpan, type RouteLeg, VEHICLE_PROFILES } from './legs.js';
+import type { Mobility } from './mobility.js';
 import type { Network } from './network.js';
 import { getWalkProfile, snapWaypoint } from './streets.js';
 
@@ -16,13 +17,13 @@ export class PathFinder {
 
   constructor(
     private readonly network: Network,
-    readonly isStepFree: boolean,
+    readonly mobility: Mobility,
   ) {}
 
   /** Null for a leg that is not routed on streets. */
   getProfile({ kind }: RouteLeg): StreetProfile | null {
     return kind === 'walk'
-      ? getWalkProfile(this.isStepFree)
+      ? getWalkProfile(this.mobility.isStepFree)
       : VEHICLE_PROFILES[kind];
   }
 

@@ -1,4 +1,4 @@
-import type { PlanQuery, TripPlan } from '../../model/itinerary.js';
+import type { Itinerary, PlanQuery, TripPlan } from '../../model/itinerary.js';
 import type { LegMode } from '../../model/leg.js';
 import { createTerritory } from '../territory/territory.js';
 import { listCarshareServices } from './modes/carshare.js';
@@ -20,6 +20,20 @@ import { createTripSearch, type TripSearch } from './tripSearch.js';
 import type { LiveState, Planner, PlannerData, PlanResult } from './types.js';
 
 const ENDPOINT_FIELDS = ['origin', 'destination'] as const;
+/** Lifted when it leaves no itinerary without an obstacle. */
+const STEP_FREE_MAX_WALK_SECONDS = 20 * 60;
+
+function needsDefaultWalkLimit({
+  isStepFree,
+  maxWalkSeconds,
+  modes,
+}: TripSearch): boolean {
+  return isStepFree && maxWalkSeconds === Infinity && modes.length > 0;
+}
+
+function isObstacleFree({ legs }: Itinerary): boolean {
+  return legs.every(leg => leg.obstacles.length === 0);
+}
 
 /** The planner holds mutable search buffers, so each thread creates its own. */
 export function createPlanner(data: PlannerData): Planner {
@@ -38,6 +52,17 @@ export function createPlanner(data: PlannerData): Planner {
     const servicesByProvider = providers
       .filter(([mode]) => search.modes.includes(mode))
       .map(([, listServices]) => listServices(search, live));
+
+    if (needsDefaultWalkLimit(search)) {
+      const limitedSearch = {
+        ...search,
+        maxWalkSeconds: STEP_FREE_MAX_WALK_SECONDS,
+      };
+      const plan = planPage(network, live, limitedSearch, servicesByProvider);
+      if (plan.itineraries.some(isObstacleFree)) {
+        return plan;
+      }
+    }
     return planPage(network, live, search, servicesByProvider);
   }
 

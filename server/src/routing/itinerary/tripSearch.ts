@@ -1,8 +1,9 @@
 import type { LineMode } from '../../model/transit.js';
 import { getDistanceMeters } from '../../geometry/coordinate.js';
 import type { LegMode } from '../../model/leg.js';
-import type { PlanQuery } from '../../model/itinerary.js';
-import type { Cursor } from './search/cursor.js';
+import type { PlanPreference, PlanQuery } from '../../model/itinerary.js';
+import { getWalkTimeFactor, type Mobility } from './mobility.js';
+import { type Cursor, getRequestedSeconds } from './search/cursor.js';
 import { getMinDepartureSeconds } from './search/deadline.js';
 import { createCoordinateWaypoint, type Waypoint } from './waypoints.js';
 
@@ -15,7 +16,7 @@ const ALL_MODES: LegMode[] = [
 ];
 
 /** What one page of a plan request asks for, with the defaults applied. */
-export interface TripSearch {
+export interface TripSearch extends Mobility {
   origin: Waypoint;
   destination: Waypoint;
   /** Great-circle distance from origin to destination. */
@@ -25,7 +26,12 @@ export interface TripSearch {
   /** The allowed modes that the timetable has. */
   lineModes: LineMode[];
   isArriveBy: boolean;
-  isStepFree: boolean;
+  /** The latest arrival; Infinity in a depart-at search. */
+  deadlineSeconds: number;
+  /** The longest single walk, at the user's speed; Infinity without a limit. */
+  maxWalkSeconds: number;
+  preference: PlanPreference;
+  shouldGroupRuns: boolean;
   /** The user cannot make an itinerary that leaves before this. */
   minDepartureSeconds: number;
   hasOwnBike: boolean;
@@ -47,19 +53,40 @@ export function createTripSearch(
     lon: query.toLon,
   });
   const modes = query.modes ?? (query.stepFree ? STEP_FREE_MODES : ALL_MODES);
+  const vehicleModes = modes.filter(mode => mode !== 'walk');
 
   return {
     origin,
     destination,
     distanceMeters: getDistanceMeters(origin, destination),
-    modes: modes.filter(mode => mode !== 'walk'),
+    modes: vehicleModes,
     lineModes: timetableModes.filter(mode => modes.includes(mode)),
     isArriveBy: query.arriveBy,
     isStepFree: query.stepFree,
+    walkSpeedMps: query.walkSpeedMetersPerSecond,
+    transferSlackMin: query.transferSlackMin,
+    deadlineSeconds: query.arriveBy
+      ? getRequestedSeconds(query, nowSeconds)
+      : Infinity,
+    maxWalkSeconds:
+      vehicleModes.length > 0 ? (query.maxWalkMin ?? Infinity) * 60 : Infinity,
+    preference: query.preference ?? 'balanced',
+    shouldGroupRuns: query.groupRuns ?? true,
     minDepartureSeconds: getMinDepartureSeconds(query, nowSeconds),
     hasOwnBike: query.hasOwnBike,
     cursor,
   };
+}
+
+/** The bound of a street search for a walk: `profileSeconds`, or less to meet maxWalkSeconds. */
+export function limitWalkSeconds(
+  search: TripSearch,
+  profileSeconds: number,
+): number {
+  return Math.min(
+    profileSeconds,
+    Math.floor(search.maxWalkSeconds / getWalkTimeFactor(search)),
+  );
 }
 
 /** Whether the user can board and alight at `stop`. */

@@ -20,7 +20,10 @@ async function fetchAlternatives(
 ): Promise<Itinerary[]> {
   async function fetchForSearch(search: TripSearch): Promise<Itinerary[]> {
     const parameters = buildPlanParameters(search, snapshot.position);
-    const plan = parameters && (await fetchTripPlan(parameters, signal));
+    // Grouped, the next run would be dropped with the one that the user cannot take.
+    const plan =
+      parameters &&
+      (await fetchTripPlan({ ...parameters, groupRuns: false }, signal));
 
     return selectAlternatives(plan?.itineraries ?? [], snapshot);
   }

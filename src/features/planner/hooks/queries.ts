@@ -110,14 +110,15 @@ export function fetchCommuteItineraries(
   return queryClient.fetchQuery({
     queryKey: [PLAN_KEY, 'commute', parameters, replacedItineraryId],
     queryFn: async ({ signal }) => {
-      const { itineraries } = await fetchTripPlan(parameters, signal).catch(
-        error => {
-          if (getErrorKind(error) !== 'problem') {
-            throw error;
-          }
-          return { itineraries: [] };
-        },
-      );
+      const { itineraries } = await fetchTripPlan(
+        { ...parameters, groupRuns: false },
+        signal,
+      ).catch(error => {
+        if (getErrorKind(error) !== 'problem') {
+          throw error;
+        }
+        return { itineraries: [] };
+      });
       return { itineraries, updatedAtMs: getCurrentTimeMs() };
     },
     staleTime: COMMUTE_SEARCH_STALE_TIME_MS,

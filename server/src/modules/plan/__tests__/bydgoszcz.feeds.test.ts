@@ -106,10 +106,9 @@ describe("GET /plan on Bydgoszcz's 300 queries", () => {
         cursors.map(cursor => requestPlan(reference, { cursor })),
       );
 
-      const ids = [
-        ...itineraries,
-        ...pages.flatMap(page => page.itineraries),
-      ].map(({ id }) => id);
+      const ids = [...itineraries, ...pages.flatMap(page => page.itineraries)]
+        .flatMap(itinerary => [itinerary, ...itinerary.otherRuns])
+        .map(({ id }) => id);
       expect(new Set(ids).size).toBe(ids.length);
     }
   });
@@ -135,5 +134,40 @@ describe('place search in Bydgoszcz', () => {
     );
 
     expect(Math.min(...stopDistancesMeters)).toBeLessThan(200);
+  });
+});
+
+describe('the ranking in Bydgoszcz', () => {
+  it('recommends the first arrival across the city with an own bike', async () => {
+    const { itineraries } = await requestPlan({
+      fromLat: 53.144,
+      fromLon: 17.92,
+      toLat: 53.1505,
+      toLon: 18.17,
+      dateTime: '2020-05-13T08:00:00+02:00',
+      hasOwnBike: true,
+    });
+
+    const [firstArriveAt] = itineraries.map(({ arriveAt }) => arriveAt).sort();
+    expect(itineraries[0].arriveAt).toBe(firstArriveAt);
+  });
+
+  it('tags as fastest a trip that arrives near the deadline', async () => {
+    const dateTime = '2020-05-13T07:00:00+02:00';
+    const { itineraries } = await requestPlan({
+      fromLat: 53.115,
+      fromLon: 17.96,
+      toLat: 53.1265,
+      toLon: 18.037,
+      dateTime,
+      arriveBy: true,
+    });
+
+    const { arriveAt } = itineraries.find(({ tags }) =>
+      tags.includes('fastest'),
+    );
+    expect(Date.parse(dateTime) - Date.parse(arriveAt)).toBeLessThanOrEqual(
+      15 * 60_000,
+    );
   });
 });

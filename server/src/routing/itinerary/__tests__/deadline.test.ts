@@ -19,10 +19,11 @@ function toDate(clockTime) {
 
 describe('an arrive-by search', () => {
   it('offers only the trips that have not left', () => {
-    expect(formatPlan(planTrip({ arriveBy: true }, { now: '07:30' }))).toEqual([
-      'A 07:40 L1 C 08:00',
-      'A 07:30 L1 C 07:50',
-    ]);
+    expect(
+      formatPlan(
+        planTrip({ arriveBy: true, groupRuns: false }, { now: '07:30' }),
+      ),
+    ).toEqual(['A 07:40 L1 C 08:00', 'A 07:30 L1 C 07:50']);
   });
 
   it('has no earlier page when the earlier trips have left', () => {
@@ -94,7 +95,10 @@ describe('an arrive-by search', () => {
 
 describe('a depart-at search', () => {
   it('does not tag a trip that has left', () => {
-    const { itineraries } = planTrip({ time: '07:20' }, { now: '07:35' });
+    const { itineraries } = planTrip(
+      { time: '07:20', groupRuns: false },
+      { now: '07:35' },
+    );
 
     expect(itineraries.map(({ tags }) => tags)).toEqual([
       [],

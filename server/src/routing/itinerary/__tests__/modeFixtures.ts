@@ -1,6 +1,8 @@
 import { buildBikeStation } from '../../../../test/bikeStationFixture.js';
 import { buildBand, toCoordinate } from '../../../../test/gridPlanner.js';
 import {
+  formatClockTime,
+  parseClockTime,
   TEST_FEED_ID,
   TEST_SERVICE_DAY,
 } from '../../../../test/textTimetable.js';
@@ -111,3 +113,9 @@ export function buildWay(highway, positions) {
   }));
   return { tags: { highway }, nodes };
 }
+
+/** A bus from A to C every 5 min from 06:00 to 09:55, which takes 20 min. */
+export const FREQUENT_LINE = Array.from({ length: 48 }, (_, tripIndex) => {
+  const departureSeconds = parseClockTime('06:00') + tripIndex * 300;
+  return `L1  A ${formatClockTime(departureSeconds)}  C ${formatClockTime(departureSeconds + 1200)}`;
+}).join('\n');

@@ -4,17 +4,7 @@ import {
   formatPlan,
   formatTime,
 } from '../../../../test/gridPlanner.js';
-import {
-  formatClockTime,
-  parseClockTime,
-} from '../../../../test/textTimetable.js';
-import { TAXI } from './modeFixtures.js';
-
-/** A bus from A to C every 5 min from 06:00 to 09:55, which takes 20 min. */
-const FREQUENT_LINE = Array.from({ length: 48 }, (_, tripIndex) => {
-  const departureSeconds = parseClockTime('06:00') + tripIndex * 300;
-  return `L1  A ${formatClockTime(departureSeconds)}  C ${formatClockTime(departureSeconds + 1200)}`;
-}).join('\n');
+import { FREQUENT_LINE, TAXI } from './modeFixtures.js';
 
 function listDepartureTimes({ itineraries }) {
   return itineraries
@@ -23,7 +13,8 @@ function listDepartureTimes({ itineraries }) {
     .join(' ');
 }
 
-function listPages(planTrip, query, cursorName) {
+function listPages(planTrip, options, cursorName) {
+  const query = { ...options, groupRuns: false };
   const firstPage = planTrip(query);
   const secondPage = planTrip({ ...query, cursor: firstPage[cursorName] });
   const thirdPage = planTrip({ ...query, cursor: secondPage[cursorName] });
@@ -90,10 +81,10 @@ describe('paging', () => {
   });
 
   it('continues past the night', () => {
-    const { laterCursor } = planTrip({ time: '09:30' });
+    const { laterCursor } = planTrip({ time: '09:40' });
 
     expect(
-      formatPlan(planTrip({ time: '09:30', cursor: laterCursor }))[0],
+      formatPlan(planTrip({ time: '09:40', cursor: laterCursor }))[0],
     ).toBe('A 06:00+1 L1 C 06:20+1');
   });
 

@@ -42,6 +42,50 @@ describe('ranking', () => {
   });
 });
 
+describe('the best itinerary', () => {
+  it('avoids a tight transfer that saves little', () => {
+    const { planTrip } = createGridPlanner(
+      `
+      L1  A 08:00  B 08:12
+      L2  B 08:14  C 08:30
+      L3  A 08:01  E 08:10
+      L4  E 08:16  C 08:32
+    `,
+      { positions: { E: 3000 } },
+    );
+
+    expect(formatPlan(planTrip())[0]).toContain('L4');
+  });
+
+  it('is the own bike when that is much faster than a bus', () => {
+    const { planTrip } = createGridPlanner('L1  A 08:02  C 08:55');
+
+    expect(formatModes(planTrip({ hasOwnBike: true }).itineraries[0])).toBe(
+      'bike',
+    );
+  });
+});
+
+describe('the fastest tag', () => {
+  function listTags(earlyArrival) {
+    const { planTrip } = createGridPlanner(`
+      L1  A 07:35  C 07:58
+      L2  A 07:05  C ${earlyArrival}
+    `);
+    return planTrip({ arriveBy: true }, { now: '05:00' }).itineraries.map(
+      ({ tags }) => tags,
+    );
+  }
+
+  it('is not on a slightly shorter trip that arrives long before the deadline', () => {
+    expect(listTags('07:25')).toEqual([['best', 'fastest'], []]);
+  });
+
+  it('is absent when such a trip is much shorter than the timely ones', () => {
+    expect(listTags('07:20')).toEqual([['best'], []]);
+  });
+});
+
 describe('the planner never offers', () => {
   it('a walk across water', () => {
     const shoreRoad = buildWay('residential', [

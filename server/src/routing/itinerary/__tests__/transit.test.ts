@@ -72,10 +72,11 @@ describe('walk, bus and train', () => {
       L1  A 07:41  C 08:01
     `);
 
-    expect(formatPlan(planTrip({ arriveBy: true }, { now: '07:00' }))).toEqual([
-      'A 07:40 L1 C 08:00',
-      'A 07:20 L1 C 07:40',
-    ]);
+    expect(
+      formatPlan(
+        planTrip({ arriveBy: true, groupRuns: false }, { now: '07:00' }),
+      ),
+    ).toEqual(['A 07:40 L1 C 08:00', 'A 07:20 L1 C 07:40']);
   });
 
   it("widens the window to the next morning's first bus", () => {

@@ -14,6 +14,7 @@ import {
 } from '../legs.js';
 import { getPageOffset } from '../search/cursor.js';
 import { getEffortCost, getPriceCost } from './cost.js';
+import { getRiskCost } from './risk.js';
 
 /** An itinerary that competes for the page. */
 export interface Candidate {
@@ -40,14 +41,16 @@ function getVehicleKey(leg: TimedLeg): string {
 
 export function createCandidate(
   network: Network,
-  { cursor, isArriveBy, isStepFree }: TripSearch,
+  search: TripSearch,
   legs: TimedLeg[],
   window: StartWindow | null,
 ): Candidate {
+  const { cursor, isArriveBy, deadlineSeconds } = search;
   const vehicleLegs = legs.filter(leg => !isWalk(leg));
   const departureSeconds = getDepartureSeconds(legs);
   const arrivalSeconds = getArrivalSeconds(legs);
-  const effortCost = getEffortCost(network, legs, isStepFree);
+  const effortCost = getEffortCost(network, legs, search);
+  const riskCost = getRiskCost(legs, deadlineSeconds);
   const priceCost = sumBy(listLegFares(network, legs), fare =>
     getPriceCost(fare.cents),
   );
@@ -62,7 +65,8 @@ export function createCandidate(
       cursor,
       isArriveBy ? arrivalSeconds : departureSeconds,
     ),
-    costSeconds: arrivalSeconds - departureSeconds + effortCost + priceCost,
+    costSeconds:
+      arrivalSeconds - departureSeconds + effortCost + riskCost + priceCost,
     boardingCount: legs.filter(isBoarding).length,
     window,
   };

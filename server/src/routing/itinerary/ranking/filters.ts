@@ -46,6 +46,13 @@ export function hasLongWait({ legs }: Candidate): boolean {
     );
 }
 
+function hasLongWalk(
+  { legs }: Candidate,
+  { maxWalkSeconds }: TripSearch,
+): boolean {
+  return legs.some(leg => isWalk(leg) && leg.durationSeconds > maxWalkSeconds);
+}
+
 function hasUnavailableBike(
   { legs, departureSeconds }: Candidate,
   live: LiveState,
@@ -113,6 +120,7 @@ export function createCandidateFilter(
   return candidate =>
     !isTooLateToLeave(candidate, search) &&
     !hasLongWait(candidate) &&
+    !hasLongWalk(candidate, search) &&
     !hasUnavailableBike(candidate, live) &&
     !hasMinorTransitShare(candidate) &&
     !hasLongSharedBikeLeg(candidate) &&

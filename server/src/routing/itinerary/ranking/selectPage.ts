@@ -1,16 +1,8 @@
 import { deduplicateBy, sortBy } from '../../../utils/aggregates.js';
-import type { Itinerary } from '../../../model/itinerary.js';
-import type { Cursor } from '../search/cursor.js';
 import type { TripSearch } from '../tripSearch.js';
-import {
-  type Candidate,
-  getDurationSeconds,
-  getScore,
-  hasDeparted,
-  isDirect,
-  isTaxiFree,
-} from './candidate.js';
+import { type Candidate, getScore, isDirect, isTaxiFree } from './candidate.js';
 import { isRegularMode } from './cost.js';
+import { groupRuns, listRuns, type RunGroup } from './runGroups.js';
 
 const MAX_ITINERARY_COUNT = 6;
 /** How many of the next departures take precedence over variety. */
@@ -18,7 +10,7 @@ const NEXT_DEPARTURE_COUNT = 2;
 
 export interface Page {
   /** The best first. */
-  candidates: Candidate[];
+  groups: RunGroup[];
   /** The offset of the first departure that did not fit; null when all did. */
   nextOffsetSeconds: number | null;
 }
@@ -39,7 +31,9 @@ function getCombination(candidate: Candidate): string {
     : otherModes.join();
 }
 
-function listBestCombination(candidatesByScore: Candidate[]): Candidate[] {
+function listBestCombination<Item extends Candidate>(
+  candidatesByScore: Item[],
+): Item[] {
   return candidatesByScore.filter(
     candidate =>
       getCombination(candidate) === getCombination(candidatesByScore[0]),
@@ -50,7 +44,9 @@ function listBestCombination(candidatesByScore: Candidate[]): Candidate[] {
  * The itineraries that successive pages list in full, in time order: those by bus and train, or
  * else those of the best combination of modes.
  */
-function listPagedCandidates(candidatesByScore: Candidate[]): Candidate[] {
+function listPagedCandidates<Item extends Candidate>(
+  candidatesByScore: Item[],
+): Item[] {
   const timetabled = candidatesByScore.filter(
     candidate => !isDirect(candidate),
   );
@@ -60,49 +56,30 @@ function listPagedCandidates(candidatesByScore: Candidate[]): Candidate[] {
   return sortBy(paged, candidate => candidate.offsetSeconds);
 }
 
-export function selectPage(cursor: Cursor, candidates: Candidate[]): Page {
+export function selectPage(search: TripSearch, candidates: Candidate[]): Page {
   const candidatesByScore = sortBy(candidates, getScore);
-  const paged = listPagedCandidates(candidatesByScore);
+  const groups = groupRuns(search, candidatesByScore);
+  const paged = listPagedCandidates(groups);
   const pagedBySpeed = sortBy(paged, ({ arrivalSeconds, departureSeconds }) =>
-    cursor.direction === 'later' ? arrivalSeconds : -departureSeconds,
+    search.cursor.direction === 'later' ? arrivalSeconds : -departureSeconds,
   );
 
-  const candidatesByPriority = new Set([
-    ...candidatesByScore.slice(0, 1),
+  const groupsByPriority = new Set([
+    ...groups.slice(0, 1),
     ...pagedBySpeed.slice(0, 1),
     ...paged.slice(0, NEXT_DEPARTURE_COUNT),
-    ...deduplicateBy(candidatesByScore, getCombination),
+    ...deduplicateBy(groups, getCombination),
     ...paged,
-    ...listBestCombination(candidatesByScore),
+    ...listBestCombination(groups),
   ]);
-  const selected = [...candidatesByPriority].slice(0, MAX_ITINERARY_COUNT);
+  const selected = [...groupsByPriority].slice(0, MAX_ITINERARY_COUNT);
+  const shownKeys = new Set(listRuns(selected).map(({ key }) => key));
 
   return {
-    candidates: sortBy(selected, getScore),
+    groups: groups.filter(group => selected.includes(group)),
     nextOffsetSeconds:
-      paged.find(candidate => !selected.includes(candidate))?.offsetSeconds ??
-      null,
+      listPagedCandidates(candidatesByScore).find(
+        ({ key }) => !shownKeys.has(key),
+      )?.offsetSeconds ?? null,
   };
-}
-
-/** Only an itinerary that the user can still make is recommended. */
-export function listTags(
-  search: TripSearch,
-  page: Page,
-  candidate: Candidate,
-): Itinerary['tags'] {
-  const candidates = page.candidates.filter(
-    other => !hasDeparted(other, search),
-  );
-  const tags: Itinerary['tags'] = [];
-  if (candidate === candidates[0]) {
-    tags.push('best');
-  }
-  if (
-    candidates.length > 1 &&
-    candidate === sortBy(candidates, getDurationSeconds)[0]
-  ) {
-    tags.push('fastest');
-  }
-  return tags;
 }

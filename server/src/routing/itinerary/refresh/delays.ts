@@ -2,17 +2,10 @@ import {
   getAlightingCall,
   getBoardingCall,
   getEndSeconds,
+  hasFixedStart,
   type RouteLeg,
   type TimedLeg,
 } from '../legs.js';
-
-/** A timetabled departure or a booked pickup does not wait for the legs before it. */
-function hasFixedStart(leg: RouteLeg): boolean {
-  return (
-    leg.kind === 'flex' ||
-    (leg.kind === 'transit' && leg.run.headwaySeconds === null)
-  );
-}
 
 /**
  * How far realtime data moves the start of `legs[legIndex]`. A leg without a fixed start follows

@@ -2,6 +2,7 @@
 // ids, so that any process can read it, also after a new import.
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import type { TimedLeg } from '../legs.js';
+import type { Mobility } from '../mobility.js';
 import { getStartDelaySeconds } from './delays.js';
 import {
   type ItineraryRecord,
@@ -58,9 +59,14 @@ function recordLeg(
 
 export function encodeItineraryId(
   legs: TimedLeg[],
-  isStepFree: boolean,
+  { isStepFree, walkSpeedMps, transferSlackMin }: Mobility,
 ): string {
-  const record: ItineraryRecord = { isStepFree, legs: legs.map(recordLeg) };
+  const record: ItineraryRecord = {
+    isStepFree,
+    walkSpeedMps,
+    transferSlackMin,
+    legs: legs.map(recordLeg),
+  };
   return deflateRawSync(JSON.stringify(record), DEFLATE_OPTIONS).toString(
     'base64url',
   );

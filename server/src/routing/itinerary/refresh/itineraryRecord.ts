@@ -1,4 +1,9 @@
 import * as z from 'zod';
+import {
+  MAX_TRANSFER_SLACK_MIN,
+  MAX_WALK_SPEED_MPS,
+  MIN_WALK_SPEED_MPS,
+} from '../../../model/itinerary.js';
 import { POI_TYPES } from '../../../model/poi.js';
 import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 
@@ -78,6 +83,12 @@ function countStreetVehicles(legs: LegRecord[]): number {
 /** The content of an itinerary id. Clients can forge one, so every value is bounded. */
 export const itineraryRecordSchema = z.object({
   isStepFree: z.boolean(),
+  walkSpeedMps: z
+    .number()
+    .min(MIN_WALK_SPEED_MPS)
+    .max(MAX_WALK_SPEED_MPS)
+    .optional(),
+  transferSlackMin: z.int().min(0).max(MAX_TRANSFER_SLACK_MIN).optional(),
   legs: z
     .array(legRecordSchema)
     .min(1)

@@ -1,5 +1,6 @@
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { getEndSeconds, isWalk, type TimedLeg } from '../legs.js';
+import { scaleWalkSeconds } from '../mobility.js';
 import type { PathFinder } from '../pathFinder.js';
 import { MAX_FEEDER_WALK_SECONDS } from '../search/feeders.js';
 import { getWalkProfile } from '../streets.js';
@@ -23,10 +24,17 @@ function routeWalk(
 ): TimedLeg | null {
   const span = paths.findSpan(
     { from, to },
-    getWalkProfile(paths.isStepFree),
+    getWalkProfile(paths.mobility.isStepFree),
     MAX_FEEDER_WALK_SECONDS,
   );
-  return span && { startSeconds, kind: 'walk', ...span };
+  return (
+    span && {
+      startSeconds,
+      kind: 'walk',
+      ...span,
+      durationSeconds: scaleWalkSeconds(paths.mobility, span.durationSeconds),
+    }
+  );
 }
 
 /** Moves the ends of `walk` to the platforms of the legs around it. */

@@ -84,7 +84,7 @@ export function refreshItinerary(
     return { failure: 'invalid_itinerary_id' };
   }
 
-  const paths = new PathFinder(network, record.isStepFree);
+  const paths = new PathFinder(network, record);
   const legs = record.legs.map(leg => restoreLeg(network, live, leg));
   if (!legs.every(leg => leg !== null) || !hasStreetPaths(paths, legs)) {
     return { failure: 'itinerary_not_found' };

@@ -1,6 +1,10 @@
 import { sumBy } from '../../../utils/aggregates.js';
 import type { Leg, LegFare } from '../../../model/leg.js';
-import type { Itinerary, TicketRequirement } from '../../../model/itinerary.js';
+import type {
+  Itinerary,
+  ItineraryRun,
+  TicketRequirement,
+} from '../../../model/itinerary.js';
 import { listLegFares } from '../fares.js';
 import {
   getArrivalSeconds,
@@ -8,6 +12,7 @@ import {
   isBoarding,
   type TimedLeg,
 } from '../legs.js';
+import type { Mobility } from '../mobility.js';
 import type { Network } from '../network.js';
 import type { PathFinder } from '../pathFinder.js';
 import { encodeItineraryId } from '../refresh/itineraryId.js';
@@ -62,6 +67,17 @@ function isLegStepFree(leg: Leg): boolean {
   );
 }
 
+export function describeRun(
+  mobility: Mobility,
+  legs: TimedLeg[],
+): ItineraryRun {
+  return {
+    id: encodeItineraryId(legs, mobility),
+    departAt: formatInstant(getDepartureSeconds(legs)),
+    arriveAt: formatInstant(getArrivalSeconds(legs)),
+  };
+}
+
 export function describeItinerary(
   network: Network,
   live: LiveState,
@@ -76,9 +92,7 @@ export function describeItinerary(
   );
 
   return {
-    id: encodeItineraryId(timedLegs, paths.isStepFree),
-    departAt: formatInstant(departureSeconds),
-    arriveAt: formatInstant(arrivalSeconds),
+    ...describeRun(paths.mobility, timedLegs),
     durationMin: countClockMinutes(departureSeconds, arrivalSeconds),
     transfers: Math.max(0, timedLegs.filter(isBoarding).length - 1),
     walkMin: sumBy(legs, leg => (leg.mode === 'walk' ? leg.durationMin : 0)),

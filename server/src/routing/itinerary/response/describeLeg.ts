@@ -17,10 +17,14 @@ import {
   sumDurations,
   type TimedLeg,
 } from '../legs.js';
+import {
+  DEFAULT_TRANSFER_SLACK_SECONDS,
+  getTransferSlackSeconds,
+  type Mobility,
+} from '../mobility.js';
 import type { Network } from '../network.js';
 import { listOffPathObstacles } from '../obstacles.js';
 import type { PathFinder } from '../pathFinder.js';
-import { TRANSFER_SLACK_SECONDS } from '../ranking/cost.js';
 import type { LiveState } from '../types.js';
 import type { Waypoint } from '../waypoints.js';
 import {
@@ -85,6 +89,7 @@ function describeEndpoint(
 
 /** Null unless `leg` leaves at a fixed time and follows another vehicle. */
 function describeConnection(
+  mobility: Mobility,
   leg: TimedLeg,
   previousLegs: TimedLeg[],
 ): Connection | null {
@@ -105,10 +110,12 @@ function describeConnection(
   if (waitSeconds < 0) {
     return { state: 'missed', waitMin };
   }
-  return {
-    state: waitSeconds < TRANSFER_SLACK_SECONDS ? 'tight' : 'ok',
-    waitMin,
-  };
+
+  const slackSeconds = Math.max(
+    DEFAULT_TRANSFER_SLACK_SECONDS,
+    getTransferSlackSeconds(mobility),
+  );
+  return { state: waitSeconds < slackSeconds ? 'tight' : 'ok', waitMin };
 }
 
 export function describeLeg(
@@ -140,7 +147,11 @@ export function describeLeg(
       1,
       countClockMinutes(leg.startSeconds, getEndSeconds(leg)),
     ),
-    connection: describeConnection(leg, legs.slice(0, legIndex)),
+    connection: describeConnection(
+      paths.mobility,
+      leg,
+      legs.slice(0, legIndex),
+    ),
     rental: describeRental(live, leg, getDepartureSeconds(legs)),
     booking: describeBooking(network, leg, live.nowSeconds),
     operator: describeOperator(network, leg),

@@ -1,9 +1,7 @@
 import { hash } from 'node:crypto';
-import type { PlanQuery } from '../../../model/itinerary.js';
+import { MAX_CURSOR_LENGTH, type PlanQuery } from '../../../model/itinerary.js';
 
 const DIGEST_LENGTH = 8;
-/** Keeps a cursor within the length that the query schema allows. */
-const MAX_PAGE_STEP_COUNT = 50;
 const FIRST_PAGE_CURSOR = 'first';
 const CURSOR_PATTERN = /^(earlier|later)(~\d{9,10}(\.[\w-]{8})*)+$/;
 
@@ -51,14 +49,12 @@ export function encodeCursor(
   if (steps.length === 0) {
     return FIRST_PAGE_CURSOR;
   }
-  if (steps.length > MAX_PAGE_STEP_COUNT) {
-    return null;
-  }
 
   const encodedSteps = steps.map(({ boundarySeconds, shownDigests }) =>
     [boundarySeconds, ...shownDigests].join('.'),
   );
-  return [direction, ...encodedSteps].join('~');
+  const text = [direction, ...encodedSteps].join('~');
+  return text.length <= MAX_CURSOR_LENGTH ? text : null;
 }
 
 function decodeCursor(text: string): Cursor | null {

@@ -1,6 +1,10 @@
 import type { StopAccess } from '../../transit/search/types.js';
 import type { Network } from '../network.js';
-import { isStopUsable, type TripSearch } from '../tripSearch.js';
+import {
+  isStopUsable,
+  limitWalkSeconds,
+  type TripSearch,
+} from '../tripSearch.js';
 import { type RouteLeg, sumDurations } from '../legs.js';
 import { getEffortCost } from '../ranking/cost.js';
 import {
@@ -46,7 +50,7 @@ export function listWalkFeeders(
       root: getTripEnd(search, side),
       side,
       profile: getWalkProfile(search.isStepFree),
-      maxDurationSeconds,
+      maxDurationSeconds: limitWalkSeconds(search, maxDurationSeconds),
     });
   const nearStops = findStops(walkSeconds);
   const stops =
@@ -55,10 +59,9 @@ export function listWalkFeeders(
       : findStops(MAX_FEEDER_WALK_SECONDS).slice(0, EXTENDED_STOP_COUNT);
 
   return stops.map(({ targetIndex, span }) => {
-    const legs = listWalkLegs(span);
+    const legs = listWalkLegs(search, span);
     const durationSeconds = sumDurations(legs);
-    const costSeconds =
-      durationSeconds + getEffortCost(network, legs, search.isStepFree);
+    const costSeconds = durationSeconds + getEffortCost(network, legs, search);
     return { stopIndex: targetIndex, durationSeconds, costSeconds, legs };
   });
 }

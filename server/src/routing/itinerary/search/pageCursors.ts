@@ -1,6 +1,7 @@
 import type { TripPlan } from '../../../model/itinerary.js';
 import type { TripSearch } from '../tripSearch.js';
 import { isDirect } from '../ranking/candidate.js';
+import { listRuns } from '../ranking/runGroups.js';
 import type { Page } from '../ranking/selectPage.js';
 import {
   type Cursor,
@@ -56,7 +57,7 @@ export function createPageCursors(
   transit: WindowResult,
 ): Pick<TripPlan, 'earlierCursor' | 'laterCursor'> {
   const { cursor } = search;
-  const digests = page.candidates
+  const digests = listRuns(page.groups)
     .filter(candidate => !isDirect(candidate))
     .map(({ key }) => getDigest(key));
   const forwardCursor = createForwardCursor(cursor, page, transit, digests);

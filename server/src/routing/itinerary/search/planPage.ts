@@ -13,8 +13,12 @@ import {
 } from '../ranking/candidate.js';
 import { removeDominated } from '../ranking/dominance.js';
 import { createCandidateFilter } from '../ranking/filters.js';
-import { listTags, selectPage } from '../ranking/selectPage.js';
-import { describeItinerary } from '../response/describeItinerary.js';
+import { selectPage } from '../ranking/selectPage.js';
+import { listTags } from '../ranking/tags.js';
+import {
+  describeItinerary,
+  describeRun,
+} from '../response/describeItinerary.js';
 import type { LiveState } from '../types.js';
 import { isFirstPage } from './cursor.js';
 import { createPageCursors } from './pageCursors.js';
@@ -55,9 +59,12 @@ function scheduleRoute(
   );
 }
 
-function getMaxWalkSeconds(modes: LegMode[], timetabled: Candidate[]): number {
-  if (modes.length === 0) {
-    return Infinity;
+function getMaxDirectWalkSeconds(
+  { modes, maxWalkSeconds }: TripSearch,
+  timetabled: Candidate[],
+): number {
+  if (modes.length === 0 || maxWalkSeconds < Infinity) {
+    return maxWalkSeconds;
   }
 
   const hasPromptService = timetabled.some(
@@ -85,7 +92,7 @@ export function planPage(
   search: TripSearch,
   servicesByProvider: VehicleService[][],
 ): TripPlan {
-  const paths = new PathFinder(network, search.isStepFree);
+  const paths = new PathFinder(network, search);
   const isViable = createCandidateFilter(network, live, paths, search);
 
   function listDirectCandidates(routes: (StreetRoute | null)[]): Candidate[] {
@@ -103,7 +110,7 @@ export function planPage(
     directs: Candidate[],
     transit: WindowResult,
   ): Candidate[] {
-    const maxWalkSeconds = getMaxWalkSeconds(search.modes, transit.candidates);
+    const maxWalkSeconds = getMaxDirectWalkSeconds(search, transit.candidates);
     const walk = findDirectWalk(paths, search, maxWalkSeconds);
     const timelyDirects = directs.filter(
       ({ offsetSeconds }) =>
@@ -121,16 +128,17 @@ export function planPage(
   ]);
   const slices = searchSlices(network, live, search, servicesByProvider);
   const transit = searchWindow(search, slices, directs, isViable);
-  const page = selectPage(search.cursor, [
+  const page = selectPage(search, [
     ...transit.candidates,
     // Itineraries without a timetable are the same at any time, so only the first page has them.
     ...(isFirstPage(search.cursor) ? listOfferedDirects(directs, transit) : []),
   ]);
 
   return {
-    itineraries: page.candidates.map(candidate => ({
-      ...describeItinerary(network, live, paths, candidate.legs),
-      tags: listTags(search, page, candidate),
+    itineraries: page.groups.map(group => ({
+      ...describeItinerary(network, live, paths, group.legs),
+      tags: listTags(search, page.groups, group),
+      otherRuns: group.otherRuns.map(run => describeRun(search, run.legs)),
     })),
     ...createPageCursors(search, page, transit),
     earliestArriveAt: null,

@@ -1,9 +1,18 @@
 import type { StartWindow } from '../../../feeds/gtfs-flex/flexSegments.js';
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { PROFILE_SPEEDS_MPS } from '../../street/speeds.js';
+import {
+  getWalkTimeFactor,
+  type Mobility,
+  scaleWalkSeconds,
+} from '../mobility.js';
 import type { Network } from '../network.js';
 import type { PathFinder } from '../pathFinder.js';
-import { isStopUsable, type TripSearch } from '../tripSearch.js';
+import {
+  isStopUsable,
+  limitWalkSeconds,
+  type TripSearch,
+} from '../tripSearch.js';
 import {
   type LegSpan,
   type RouteLeg,
@@ -42,17 +51,18 @@ interface Terminal {
 }
 
 /** Rounded up to whole minutes, so that the times shown add up and leave the user a margin. */
-function createWalkLeg(span: LegSpan): RouteLeg {
+function createWalkLeg(mobility: Mobility, span: LegSpan): RouteLeg {
   return {
     kind: 'walk',
     ...span,
-    durationSeconds: Math.ceil(span.durationSeconds / 60) * 60,
+    durationSeconds:
+      Math.ceil(scaleWalkSeconds(mobility, span.durationSeconds) / 60) * 60,
   };
 }
 
 /** One walk leg, or none when both ends of `span` are at the same position. */
-export function listWalkLegs(span: LegSpan): RouteLeg[] {
-  return span.distanceMeters > 0 ? [createWalkLeg(span)] : [];
+export function listWalkLegs(mobility: Mobility, span: LegSpan): RouteLeg[] {
+  return span.distanceMeters > 0 ? [createWalkLeg(mobility, span)] : [];
 }
 
 export function getTripEnd(
@@ -98,13 +108,13 @@ export function listTerminals(
       root,
       side,
       profile,
-      maxDurationSeconds: MAX_STATION_WALK_SECONDS,
+      maxDurationSeconds: limitWalkSeconds(search, MAX_STATION_WALK_SECONDS),
       maxTargetCount: MAX_STATION_COUNT,
     },
     nearbyStations,
   ).map(({ target, span }) => ({
     waypoint: target,
-    walkLegs: listWalkLegs(span),
+    walkLegs: listWalkLegs(search, span),
   }));
 }
 
@@ -163,14 +173,19 @@ export function listDirectRoutes(
   );
 }
 
-/** Null when walking the whole way takes longer than `maxDurationSeconds`. */
+/** Null when walking the whole way takes longer than `maxDurationSeconds` or the search's maxWalkSeconds. */
 export function findDirectWalk(
   paths: PathFinder,
-  { origin, destination, distanceMeters, isStepFree }: TripSearch,
+  search: TripSearch,
   maxDurationSeconds: number,
 ): StreetRoute | null {
+  const { origin, destination, distanceMeters, isStepFree } = search;
   const walkProfile = getWalkProfile(isStepFree);
-  if (distanceMeters / PROFILE_SPEEDS_MPS[walkProfile] > maxDurationSeconds) {
+  const maxProfileSeconds = limitWalkSeconds(
+    search,
+    maxDurationSeconds / getWalkTimeFactor(search),
+  );
+  if (distanceMeters / PROFILE_SPEEDS_MPS[walkProfile] > maxProfileSeconds) {
     return null;
   }
 
@@ -180,7 +195,7 @@ export function findDirectWalk(
     walkProfile,
     Infinity,
   );
-  return span && span.durationSeconds <= maxDurationSeconds
-    ? { legs: [createWalkLeg(span)], window: ANY_TIME }
+  return span && span.durationSeconds <= maxProfileSeconds
+    ? { legs: [createWalkLeg(search, span)], window: ANY_TIME }
     : null;
 }

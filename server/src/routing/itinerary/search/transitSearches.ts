@@ -8,11 +8,12 @@ import type {
 } from '../../transit/search/types.js';
 import { getTripRun, type TripRun } from '../../transit/timetable/tripRun.js';
 import { getBookingTimeSeconds, getTimetabledPickup } from '../booking.js';
+import { getTransferSlackSeconds, getWalkTimeFactor } from '../mobility.js';
 import type { Network } from '../network.js';
 import type { TripSearch } from '../tripSearch.js';
 import type { VehicleService } from '../modes/types.js';
 import { type Candidate, createCandidate } from '../ranking/candidate.js';
-import { isRegularMode, TRANSFER_SLACK_SECONDS } from '../ranking/cost.js';
+import { isRegularMode } from '../ranking/cost.js';
 import type { LiveState } from '../types.js';
 import { getBoundaryAtOffset } from './cursor.js';
 import { type Feeder, listWalkFeeders } from './feeders.js';
@@ -95,10 +96,11 @@ export function listOtherSearches(
 function findJourneys(
   network: Network,
   live: LiveState,
-  { cursor, isArriveBy, isStepFree }: TripSearch,
+  search: TripSearch,
   transitSearch: TransitSearch,
   slice: Slice,
 ): TransitResult {
+  const { cursor, isArriveBy, isStepFree, maxWalkSeconds } = search;
   const boundaries = [slice.startOffsetSeconds, slice.endOffsetSeconds].map(
     offset => getBoundaryAtOffset(cursor, offset),
   );
@@ -110,7 +112,9 @@ function findJourneys(
       : Math.min(...boundaries),
     isArriveBy,
     windowSeconds: slice.endOffsetSeconds - slice.startOffsetSeconds,
-    transferSlackSeconds: TRANSFER_SLACK_SECONDS,
+    transferSlackSeconds: getTransferSlackSeconds(search),
+    walkTimeFactor: getWalkTimeFactor(search),
+    maxWalkSeconds,
     maxBoardingCount: MAX_BOARDING_COUNT,
     isStepFree,
     overlay: live.overlay,

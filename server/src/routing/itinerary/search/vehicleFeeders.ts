@@ -1,9 +1,14 @@
 import { deduplicateBy, sortBy, sumBy } from '../../../utils/aggregates.js';
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import type { Network } from '../network.js';
-import { isStopUsable, type TripSearch } from '../tripSearch.js';
+import {
+  isStopUsable,
+  limitWalkSeconds,
+  type TripSearch,
+} from '../tripSearch.js';
 import { getLegPriceCents } from '../fares.js';
 import { type LegSpan, type RouteLeg, sumDurations } from '../legs.js';
+import { getTransferSlackSeconds } from '../mobility.js';
 import type { VehicleService } from '../modes/types.js';
 import { listRoadsideObstacles } from '../obstacles.js';
 import { getEffortCost, getPriceCost } from '../ranking/cost.js';
@@ -25,8 +30,8 @@ import {
 
 const MAX_VEHICLE_SECONDS = 30 * 60;
 const MAX_HANDOVER_WALK_SECONDS = 5 * 60;
-/** Spare time between the vehicle and the transit leg. */
-const HANDOVER_SLACK_SECONDS = 3 * 60;
+/** Spare time between the vehicle and the transit leg, unless the transfer slack is longer. */
+const MIN_HANDOVER_SLACK_SECONDS = 3 * 60;
 /** The share of the trip's distance that a private or rented vehicle may cover. */
 const MAX_DISTANCE_SHARE = 0.6;
 /** Train stops and other stops are counted apart, so that many bus stops never hide a station. */
@@ -83,11 +88,11 @@ function listHandovers(
         root: station.target,
         side,
         profile: getWalkProfile(search.isStepFree),
-        maxDurationSeconds: MAX_HANDOVER_WALK_SECONDS,
+        maxDurationSeconds: limitWalkSeconds(search, MAX_HANDOVER_WALK_SECONDS),
       }).map(walk => ({
         stopIndex: walk.targetIndex,
         vehicleSpan: station.span,
-        walkLegs: listWalkLegs(walk.span),
+        walkLegs: listWalkLegs(search, walk.span),
       })),
   );
 }
@@ -99,9 +104,13 @@ function createFeeder(
   stopIndex: number,
   side: Side,
 ): Feeder {
-  const durationSeconds = sumDurations(legs) + HANDOVER_SLACK_SECONDS;
+  const slackSeconds = Math.max(
+    MIN_HANDOVER_SLACK_SECONDS,
+    getTransferSlackSeconds(search),
+  );
+  const durationSeconds = sumDurations(legs) + slackSeconds;
   const extraCost =
-    getEffortCost(network, legs, search.isStepFree) +
+    getEffortCost(network, legs, search) +
     sumBy(legs, leg => getPriceCost(getLegPriceCents(network, leg)));
 
   return {
@@ -110,8 +119,7 @@ function createFeeder(
     costSeconds: durationSeconds + extraCost,
     legs,
     // An egress starts with the slack, and an access ends with it.
-    window:
-      side === 'egress' ? shiftWindow(window, -HANDOVER_SLACK_SECONDS) : window,
+    window: side === 'egress' ? shiftWindow(window, -slackSeconds) : window,
   };
 }
 

@@ -1,4 +1,16 @@
+import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import type { TransferTable } from '../transfers/types.js';
+import type { TransitQuery } from './types.js';
+
+/** Longer than the span of a search network, so that no run can be boarded after it. */
+const EXCLUDED_TRANSFER_SECONDS = 7 * SECONDS_PER_DAY;
+
+type TransferOptions = Required<
+  Pick<
+    TransitQuery,
+    'transferSlackSeconds' | 'walkTimeFactor' | 'maxWalkSeconds'
+  >
+>;
 
 /** The columns of a transfer graph that the search loops read. */
 export interface TransferEdges extends Pick<
@@ -27,14 +39,19 @@ export function allocateTransferEdges(
 
 export function buildTransferGraph(
   table: TransferTable,
-  slackSeconds: number,
+  { transferSlackSeconds, walkTimeFactor, maxWalkSeconds }: TransferOptions,
 ): TransferGraph {
-  const { edgeOffsets, walkSeconds, minSeconds, timedFlags } = table;
+  const { edgeOffsets, minSeconds, timedFlags } = table;
+  const walkSeconds = table.walkSeconds.map(seconds =>
+    Math.ceil(seconds * walkTimeFactor),
+  );
   const totalSeconds = walkSeconds.map((seconds, edge) =>
-    Math.max(
-      minSeconds[edge],
-      timedFlags[edge] ? seconds : seconds + slackSeconds,
-    ),
+    seconds > maxWalkSeconds
+      ? EXCLUDED_TRANSFER_SECONDS
+      : Math.max(
+          minSeconds[edge],
+          timedFlags[edge] ? seconds : seconds + transferSlackSeconds,
+        ),
   );
 
   const sourceNodes = new Int32Array(walkSeconds.length);
@@ -42,5 +59,5 @@ export function buildTransferGraph(
     sourceNodes.fill(node, edgeOffsets[node], edgeOffsets[node + 1]);
   }
 
-  return { sourceNodes, totalSeconds, ...table };
+  return { ...table, sourceNodes, walkSeconds, totalSeconds };
 }

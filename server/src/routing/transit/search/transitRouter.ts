@@ -18,7 +18,8 @@ import type {
 
 /** Today and two other days, in both directions. */
 const MAX_NETWORK_COUNT = 6;
-const TRANSFER_TABLE_COUNT = 4;
+/** One for each recent combination of direction and walking options. */
+const MAX_TRANSFER_GRAPH_COUNT = 32;
 /** Leaves room for added trips, and for the patterns that overtaking splits into several routes. */
 const CALL_CAPACITY_FACTOR = 4;
 
@@ -51,7 +52,7 @@ export function createTransitRouter(
     max: MAX_NETWORK_COUNT,
   });
   const transferGraphs = new LRUCache<string, TransferGraph>({
-    max: TRANSFER_TABLE_COUNT,
+    max: MAX_TRANSFER_GRAPH_COUNT,
   });
   let search = allocateSearch(
     sumBy(timetable.patterns, pattern => pattern.stops.length),
@@ -88,16 +89,19 @@ export function createTransitRouter(
     isStepFree,
     isArriveBy,
     transferSlackSeconds,
+    walkTimeFactor = 1,
+    maxWalkSeconds = Infinity,
   }: TransitQuery): TransferGraph {
     const tables = isStepFree ? stepFree : walk;
-    const key = `${isStepFree} ${isArriveBy} ${transferSlackSeconds}`;
+    const key = `${isStepFree} ${isArriveBy} ${transferSlackSeconds} ${walkTimeFactor} ${maxWalkSeconds}`;
 
     const graph =
       transferGraphs.get(key) ??
-      buildTransferGraph(
-        isArriveBy ? tables.backward : tables.forward,
+      buildTransferGraph(isArriveBy ? tables.backward : tables.forward, {
         transferSlackSeconds,
-      );
+        walkTimeFactor,
+        maxWalkSeconds,
+      });
     transferGraphs.set(key, graph);
     return graph;
   }

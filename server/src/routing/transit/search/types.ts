@@ -33,6 +33,10 @@ export interface TransitQuery {
    */
   windowSeconds: number;
   transferSlackSeconds: number;
+  /** Multiplies the walking time of each transfer; 1 if absent. */
+  walkTimeFactor?: number;
+  /** The longest walk of a transfer, after walkTimeFactor; no limit if absent. */
+  maxWalkSeconds?: number;
   /** At most 8. An in-seat continuation is not counted. */
   maxBoardingCount: number;
   /** A boarding that must be booked counts as "ondemand", whatever its line's mode. */
