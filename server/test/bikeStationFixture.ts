@@ -22,6 +22,7 @@ export function buildBikeStation(
     docksAvailable: 5,
     isRenting: true,
     isReturning: true,
+    isElectric: false,
     ...overrides,
   };
 }

@@ -52,7 +52,10 @@ function buildDataset(timetableText, options) {
     ]),
   );
   const timetable = parseTimetable(timetableText, { ...options, stops });
-  const streetGraph = buildStreetGraph(options.streets ?? GRID_STREETS);
+  const streetGraph = buildStreetGraph(
+    options.streets ?? GRID_STREETS,
+    options.getElevation,
+  );
   const router = createStreetRouter(streetGraph);
   const geometry = {
     type: 'MultiPolygon',

@@ -136,7 +136,9 @@ export function assertObstaclesNamed({ legs, stepFree }, { query, dataset }) {
     if (leg.obstacles.length > 0) {
       assert.ok(!stepFree, 'a step-free itinerary has an obstacle');
       assert.ok(
-        leg === legs[0] || leg === legs.at(-1),
+        leg === legs[0] ||
+          leg === legs.at(-1) ||
+          leg.obstacles.every(({ kind }) => kind === 'steepIncline'),
         'a step-free search has an obstacle between its first and last legs',
       );
     } else if (leg.mode === 'walk') {

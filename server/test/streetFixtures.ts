@@ -3,7 +3,12 @@ import {
   type Coordinate,
   getDistanceMeters,
 } from '../src/geometry/coordinate.js';
-import { createProjection, unprojectPoint } from '../src/geometry/planar.js';
+import {
+  createProjection,
+  type Point,
+  projectCoordinate,
+  unprojectPoint,
+} from '../src/geometry/planar.js';
 import { buildStreetGraph } from '../src/routing/street/build/buildStreetGraph.js';
 import { createStreetRouter } from '../src/routing/street/streetRouter.js';
 import type { StreetProfile } from '../src/routing/street/types.js';
@@ -55,11 +60,13 @@ export function createGridRouter(size: GridSize) {
  * Builds a router from a drawing, north up, in which each letter or digit is a point and each
  * character cell is `cellMeters` wide and high. A key of `tagsByLabels` with several labels is a
  * way through those points, residential by default; a key with one label is a barrier node.
+ * `getElevation` takes meters east and north of the drawing's top left corner.
  */
 export function parseStreetMap(
   drawing: string,
   tagsByLabels: Record<string, OsmTags>,
   cellMeters = 100,
+  getElevation?: (point: Point) => number,
 ) {
   const lines = drawing.split('\n');
 
@@ -81,7 +88,14 @@ export function parseStreetMap(
       streets.ways.push({ tags: { highway: 'residential', ...tags }, nodes });
     }
   }
-  const router = createStreetRouter(buildStreetGraph(streets));
+  const router = createStreetRouter(
+    buildStreetGraph(
+      streets,
+      getElevation &&
+        (coordinate =>
+          getElevation(projectCoordinate(GRID_PROJECTION, coordinate))),
+    ),
+  );
 
   function snapLabel(label: string, profile: StreetProfile = 'walk') {
     const location = router.snapCoordinate(getCoordinate(label), profile);

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { buildBoundary } from './files/boundary.js';
+import { buildElevationFile } from './files/elevation.js';
 import type { FileSet } from './files/fileSet.js';
 import { buildHeadwayFeed, buildTimetableFeed } from './files/gtfs.js';
 import { buildFlexFeed } from './files/gtfsFlex.js';
@@ -53,6 +54,7 @@ export async function generateSampleRegion({
     'carpool-stops.csv': formatCarpoolStopsCsv(),
     'outlets.csv': formatOutletsCsv(),
   });
+  await writeFile(join(outputDirectory, 'elevation.tif'), buildElevationFile());
 
   return resolve(outputDirectory, REGION_FILE_NAME);
 }

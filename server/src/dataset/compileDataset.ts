@@ -21,6 +21,7 @@ import {
   type ImportProgressListener,
   type ImportReportSection,
 } from './importReport.js';
+import { readElevation } from './readElevation.js';
 
 export interface CompiledDataset {
   dataset: Dataset;
@@ -78,7 +79,16 @@ export async function compileDataset(
     onProgress,
   );
   onProgress('Building the street graph');
-  const streetGraph = buildStreetGraph(osmData);
+  const getElevation = region.elevationSource
+    ? await readElevation(
+        region.elevationSource,
+        territoryData.serviceAreaBounds,
+        osmData.ways
+          .map(({ nodes }) => nodes[0])
+          .filter(node => territory.findMunicipalityName(node)),
+      )
+    : undefined;
+  const streetGraph = buildStreetGraph(osmData, getElevation);
 
   const { sections: transitSections, ...transit } = await compileTransit(
     region.transitFeeds,

@@ -1,6 +1,8 @@
+import { getWeightBounds } from '../routing/street/build/buildProfileNetwork.js';
 import { buildWheelchairNetwork } from '../routing/street/build/buildWheelchairNetwork.js';
 import { encodeObstacleKind } from '../routing/street/obstacles.js';
 import {
+  type Adjacency,
   countNodeArcs,
   getEdgeKind,
   getForwardArc,
@@ -12,9 +14,31 @@ import {
 import type { ObstacleKind } from '../model/directions.js';
 import type { StreetProfile } from '../routing/street/types.js';
 
+interface NetworkVersion1 extends Pick<
+  ProfileNetwork,
+  'arcSpeeds' | 'maxSpeedMps'
+> {
+  forward: Omit<Adjacency, 'costs'>;
+  reverse: Omit<Adjacency, 'costs'>;
+}
+
 /** Its wheelchair network has only the main component. */
 export interface StreetGraphVersion1 extends StreetGeometry {
-  networks: Record<StreetProfile, ProfileNetwork>;
+  networks: Record<Exclude<StreetProfile, 'electricBike'>, NetworkVersion1>;
+}
+
+/** Version 1 stored neither slopes nor road types, so each cost is the duration. */
+function convertNetwork(
+  { arcSpeeds, forward, reverse }: NetworkVersion1,
+  arcCostFactors: Float32Array,
+): ProfileNetwork {
+  const weights = { arcSpeeds, arcCostFactors };
+  return {
+    ...weights,
+    ...getWeightBounds(weights),
+    forward: { ...forward, costs: forward.durations },
+    reverse: { ...reverse, costs: reverse.durations },
+  };
 }
 
 /**
@@ -22,7 +46,14 @@ export interface StreetGraphVersion1 extends StreetGeometry {
  * wheelchair network lacks becomes an obstacle of the kind `other`.
  */
 export function convertStreetGraph(graph: StreetGraphVersion1): StreetGraph {
-  const { walk, wheelchair } = graph.networks;
+  const { networks } = graph;
+  const arcCostFactors = new Float32Array(graph.arcStartNodes.length).fill(1);
+  const [walk, wheelchair, bike, car] = [
+    networks.walk,
+    networks.wheelchair,
+    networks.bike,
+    networks.car,
+  ].map(network => convertNetwork(network, arcCostFactors));
   const isOpen = (network: ProfileNetwork, edgeIndex: number): boolean =>
     network.arcSpeeds[getForwardArc(edgeIndex)] > 0;
 
@@ -46,6 +77,7 @@ export function convertStreetGraph(graph: StreetGraphVersion1): StreetGraph {
 
   return {
     ...graph,
+    edgeElevations: null,
     edgeObstacles: Int8Array.from(edgeIndexes, edgeIndex =>
       encodeObstacleKind(findEdgeObstacle(edgeIndex)),
     ),
@@ -57,13 +89,11 @@ export function convertStreetGraph(graph: StreetGraphVersion1): StreetGraph {
       ),
     ),
     networks: {
-      ...graph.networks,
-      wheelchair: buildWheelchairNetwork(
-        graph,
-        wheelchair.arcSpeeds,
-        blockedNodes,
-        walk,
-      ),
+      walk,
+      bike,
+      electricBike: bike,
+      car,
+      wheelchair: buildWheelchairNetwork(graph, wheelchair, blockedNodes, walk),
     },
   };
 }

@@ -8,12 +8,14 @@ function mapSources(
   region: Region,
   mapSource: (source: string, label: string) => string,
 ): Region {
-  const { carpoolStopsSource, ticketOutletsSource } = region;
+  const { elevationSource, carpoolStopsSource, ticketOutletsSource } = region;
 
   return {
     ...region,
     boundarySource: mapSource(region.boundarySource, 'boundarySource'),
     osmSource: mapSource(region.osmSource, 'osmSource'),
+    elevationSource:
+      elevationSource && mapSource(elevationSource, 'elevationSource'),
     transitFeeds: region.transitFeeds.map(feed => ({
       ...feed,
       gtfsSource: mapSource(feed.gtfsSource, `Transit feed "${feed.id}"`),

@@ -103,6 +103,7 @@ export const regionSchema = z
       .regex(/^[A-Z]{3}$/, 'must be an ISO 4217 code, such as EUR'),
     boundarySource: sourceSchema,
     osmSource: sourceSchema,
+    elevationSource: sourceSchema.optional(),
     transitFeeds: z.array(transitFeedSchema).min(1),
     gbfsFeeds: z.array(gbfsFeedSchema).default([]),
     carpoolStopsSource: sourceSchema.optional(),

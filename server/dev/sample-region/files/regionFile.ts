@@ -52,6 +52,7 @@ export function buildRegion(feedBaseUrl: string): Region {
     currency: 'EUR',
     boundarySource: 'municipalities.geojson',
     osmSource: 'streets.osm.json',
+    elevationSource: 'elevation.tif',
     transitFeeds: [
       {
         id: 'bus',

@@ -63,6 +63,7 @@ export const systemInformationSchema = z.object({
 export const vehicleTypeSchema = z.object({
   vehicle_type_id: idSchema,
   form_factor: z.string(),
+  propulsion_type: z.string().nullish(),
   name: textSchema.nullish(),
   make: textSchema.nullish(),
   model: textSchema.nullish(),

@@ -77,6 +77,9 @@ export function listRentalStations(
     system,
     vehicleTypes.at(0)?.default_pricing_plan_id,
   );
+  const isElectric =
+    vehicleTypes.length > 0 &&
+    vehicleTypes.every(type => type.propulsion_type?.startsWith('electric'));
 
   return listInstalledStations(system).flatMap(({ information, status }) => {
     const vehicleCount = countVehicles(status, vehicleTypes);
@@ -95,6 +98,7 @@ export function listRentalStations(
         : 0,
       isRenting: status.is_renting,
       isReturning: status.is_returning,
+      isElectric,
       operator: buildOperator(system, information.rental_uris),
       pricingPlan,
       updatedAtMs: system.updatedAtMs,

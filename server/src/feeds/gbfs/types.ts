@@ -33,6 +33,8 @@ export interface RentalStation extends RentalPoint {
   docksAvailable: number | null;
   isRenting: boolean;
   isReturning: boolean;
+  /** Whether the whole fleet is electric, so that the user is sure to get such a vehicle. */
+  isElectric: boolean;
 }
 
 export type ReturnConstraint =

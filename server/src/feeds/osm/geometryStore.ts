@@ -8,6 +8,8 @@ export interface GeometryStore {
   addElement(element: OsmElement): boolean;
   /** The runs of consecutive stored nodes, so that a clipped way never bridges its gap. */
   listNodeRuns(way: OsmWay): WayNode[][];
+  /** The node runs of the relation's member ways. */
+  listMemberRuns(relation: OsmRelation): WayNode[][];
   /** The distinct stored nodes of a way, or of a relation's members. */
   listNodes(element: OsmWay | OsmRelation): WayNode[];
   /** A node's coordinate, or the centroid of the distinct nodes of an element that `addElement` accepted. */
@@ -69,7 +71,7 @@ export function createGeometryStore(bounds?: Bounds): GeometryStore {
     return false;
   }
 
-  function listNodeRuns(way: OsmWay): WayNode[][] {
+  function listNodeRuns(way: Pick<OsmWay, 'refs'>): WayNode[][] {
     const runs: WayNode[][] = [[]];
     for (const id of way.refs) {
       const node = findNode(id);
@@ -88,11 +90,19 @@ export function createGeometryStore(bounds?: Bounds): GeometryStore {
     return [...new Set(nodeIds)].map(findNode).filter(node => node !== null);
   }
 
+  function listMemberRuns({ members }: OsmRelation): WayNode[][] {
+    return members
+      .filter(({ type }) => type === 'way')
+      .flatMap(({ ref }) =>
+        listNodeRuns({ refs: nodeIdsByWayId.get(ref) ?? [] }),
+      );
+  }
+
   function locateElement(element: OsmElement): Coordinate {
     return element.type === 'node'
       ? { lat: element.lat, lon: element.lon }
       : getCentroid(listNodes(element));
   }
 
-  return { addElement, listNodeRuns, listNodes, locateElement };
+  return { addElement, listNodeRuns, listMemberRuns, listNodes, locateElement };
 }

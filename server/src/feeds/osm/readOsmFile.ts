@@ -6,6 +6,7 @@ import { getHighwayType } from './highwayType.js';
 import { readLandmark } from './landmarkCollector.js';
 import { readOsmElements } from './readOsmElements.js';
 import type {
+  OsmArea,
   OsmData,
   OsmElement,
   OsmLandmark,
@@ -32,6 +33,7 @@ export async function readOsmFile(
   const geometry = createGeometryStore(bounds);
   const collector = createFeatureCollector(geometry);
   const ways: RoutableWay[] = [];
+  const multipolygons: OsmArea[] = [];
   const barrierTagsByNodeId = new Map<number, OsmTags>();
   const distantTowns: OsmLandmark[] = [];
   const elementCounts = { node: 0, way: 0, relation: 0 };
@@ -40,6 +42,13 @@ export async function readOsmFile(
     collector.addElement(element, tags);
     if (element.type === 'node' && isBarrier(tags)) {
       barrierTagsByNodeId.set(element.id, tags);
+    }
+    if (
+      element.type === 'relation' &&
+      tags.type === 'multipolygon' &&
+      tags.highway
+    ) {
+      multipolygons.push({ tags, outlines: geometry.listMemberRuns(element) });
     }
     if (element.type === 'way' && getHighwayType(tags)) {
       for (const nodes of geometry.listNodeRuns(element)) {
@@ -76,6 +85,7 @@ export async function readOsmFile(
   }
   return {
     ways,
+    multipolygons,
     barrierTagsByNodeId,
     ...collector.listFeatures(),
     distantTowns,

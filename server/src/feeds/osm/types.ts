@@ -38,8 +38,16 @@ export interface RoutableWay {
   nodes: WayNode[];
 }
 
+export interface OsmArea {
+  tags: OsmTags;
+  /** The outer and inner rings. A ring may be split into several runs, in any order. */
+  outlines: WayNode[][];
+}
+
 export interface OsmStreets {
   ways: RoutableWay[];
+  /** The relations that have a `highway` tag, such as a square around a fountain. */
+  multipolygons?: OsmArea[];
   /** Tags of barrier, kerb and elevator nodes. */
   barrierTagsByNodeId: Map<number, OsmTags>;
 }

@@ -21,10 +21,13 @@ export class PathFinder {
   ) {}
 
   /** Null for a leg that is not routed on streets. */
-  getProfile({ kind }: RouteLeg): StreetProfile | null {
-    return kind === 'walk'
+  getProfile(leg: RouteLeg): StreetProfile | null {
+    if (leg.kind === 'sharedBike' && leg.pickupStation?.isElectric) {
+      return 'electricBike';
+    }
+    return leg.kind === 'walk'
       ? getWalkProfile(this.mobility.isStepFree)
-      : VEHICLE_PROFILES[kind];
+      : VEHICLE_PROFILES[leg.kind];
   }
 
   findPath(
@@ -63,6 +66,7 @@ export class PathFinder {
         ...ends,
         durationSeconds: path.durationSeconds,
         distanceMeters: path.distanceMeters,
+        slopePenaltySeconds: path.slopePenaltySeconds,
       }
     );
   }

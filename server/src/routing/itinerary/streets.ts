@@ -71,13 +71,13 @@ function findTargets(
 
   return reachedTargets
     .slice(0, maxTargetCount)
-    .map(({ targetIndex, durationSeconds, distanceMeters }) => {
+    .map(({ targetIndex, ...cost }) => {
       const target = targets[targetIndex];
       const [from, to] = isAccess ? [root, target] : [target, root];
       return {
         targetIndex,
         target,
-        span: { from, to, durationSeconds, distanceMeters },
+        span: { from, to, ...cost },
       };
     });
 }

@@ -2,8 +2,8 @@ import type { Coordinate } from '../../geometry/coordinate.js';
 import { PROFILE_SPEEDS_MPS } from './speeds.js';
 import type { Footpath, StreetRouter } from './types.js';
 
-// Steps are slower than level ground, so a footpath can take longer than its length implies.
-const STEPS_ALLOWANCE_SECONDS = 120;
+// Steps and slopes are slower than level ground, so a footpath can take longer than its length implies.
+const CLIMB_ALLOWANCE_SECONDS = 120;
 
 /** Every walk of at most `maxDistanceMeters` between two different stops, by fromStopIndex. */
 export function computeFootpaths(
@@ -15,7 +15,7 @@ export function computeFootpaths(
   const targetSet = router.createTargetSet(stops, profile);
 
   const maxDurationSeconds =
-    maxDistanceMeters / PROFILE_SPEEDS_MPS[profile] + STEPS_ALLOWANCE_SECONDS;
+    maxDistanceMeters / PROFILE_SPEEDS_MPS[profile] + CLIMB_ALLOWANCE_SECONDS;
 
   return targetSet.locations.flatMap((root, fromStopIndex) => {
     if (!root) {

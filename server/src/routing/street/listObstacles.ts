@@ -3,6 +3,8 @@ import {
   getPointDistance,
   type Point,
 } from '../../geometry/planar.js';
+import { sumBy } from '../../utils/aggregates.js';
+import { listSlopeSegments, sumSteepMeters } from './elevation.js';
 import { NO_OBSTACLE } from './obstacles.js';
 import { findNearestPosition } from './polyline.js';
 import {
@@ -21,6 +23,8 @@ import type { EdgePosition, EdgeSpan } from './types.js';
 import { type Obstacle, OBSTACLE_KINDS } from '../../model/directions.js';
 
 const LINK_HALF_WIDTH_METERS = 1;
+/** Less steep ground than this on a whole path is within the error of the elevation model. */
+const MIN_STEEP_METERS = 25;
 
 /** Whether the straight link from `point` to `position` passes over `otherPoint`. */
 export function isOnLink(
@@ -108,15 +112,28 @@ export function listLinkObstacles(
   return [...wayObstacles, ...listDeadEndObstacles(graph, position)];
 }
 
+/** By span: its meters of steep slope. An edge that is an obstacle already has none. */
+function listSteepMeters(graph: StreetGraph, spans: EdgeSpan[]): number[] {
+  const steepMeters = spans.map(span =>
+    graph.edgeObstacles[span.edgeIndex] === NO_OBSTACLE
+      ? sumSteepMeters(listSlopeSegments(graph, span))
+      : 0,
+  );
+  return sumBy(steepMeters, meters => meters) < MIN_STEEP_METERS
+    ? steepMeters.fill(0)
+    : steepMeters;
+}
+
 /** The obstacles on `spans` and on the nodes between them, in travel order. */
 export function listSpanObstacles(
   graph: StreetGraph,
   spans: EdgeSpan[],
 ): Obstacle[] {
   const obstacles: Obstacle[] = [];
+  const steepMeters = listSteepMeters(graph, spans);
   let previousNode: number | null = null;
 
-  for (const span of spans) {
+  for (const [spanIndex, span] of spans.entries()) {
     const { edgeIndex, fromMeters, toMeters } = span;
     const lengthMeters = getSpanLength(span);
     if (lengthMeters < POSITION_TOLERANCE_METERS) {
@@ -127,6 +144,12 @@ export function listSpanObstacles(
       obstacles.push(...listNodeObstacles(graph, previousNode));
     }
     obstacles.push(...listEdgeObstacles(graph, edgeIndex, lengthMeters));
+    if (steepMeters[spanIndex] > 0) {
+      obstacles.push({
+        kind: 'steepIncline',
+        lengthMeters: steepMeters[spanIndex],
+      });
+    }
 
     const getArc = toMeters > fromMeters ? getForwardArc : getBackwardArc;
     previousNode = getArcEndNode(graph, getArc(edgeIndex));

@@ -2,7 +2,7 @@ import type { OsmTags } from '../../feeds/osm/types.js';
 import { OBSTACLE_KINDS, type ObstacleKind } from '../../model/directions.js';
 
 const MAX_KERB_HEIGHT_METERS = 0.03;
-const MAX_INCLINE_PERCENT = 8;
+export const MAX_INCLINE_PERCENT = 8;
 
 export const NO_OBSTACLE = -1;
 

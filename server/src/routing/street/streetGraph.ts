@@ -43,13 +43,35 @@ export interface Adjacency {
   endNodes: Int32Array;
   /** In seconds. */
   durations: Float32Array;
+  /** The durations multiplied by their cost factors. */
+  costs: Float32Array;
+}
+
+/** Evenly spaced along each edge, both ends included. */
+export interface EdgeElevations {
+  /** Edge `e` has the samples from `offsets[e]` up to `offsets[e + 1]`. */
+  offsets: Int32Array;
+  /** In meters; NaN where the elevation is unknown. */
+  samples: Float32Array;
+}
+
+export interface StreetTerrain extends Pick<StreetGeometry, 'edgeLengths'> {
+  /** Null for a region without elevation data. */
+  edgeElevations: EdgeElevations | null;
+}
+
+/** A search minimizes cost: the duration of each arc multiplied by its cost factor. */
+export interface ArcWeights {
+  /** By arc, in meters per second, slope included; 0 when it is closed or outside the component. */
+  arcSpeeds: Float32Array;
+  /** By arc. Above 1 for an arc to avoid, such as a main road by bike. */
+  arcCostFactors: Float32Array;
 }
 
 /** The arcs that one profile may use, within their largest strongly connected component. */
-export interface ProfileNetwork {
-  /** By arc, in meters per second; 0 when it is closed or outside the component. */
-  arcSpeeds: Float32Array;
+export interface ProfileNetwork extends ArcWeights {
   maxSpeedMps: number;
+  minCostPerMeter: number;
   forward: Adjacency;
   /** Lists an arc when its opposite is open, with the opposite's duration. */
   reverse: Adjacency;
@@ -61,7 +83,7 @@ export interface WheelchairNetwork extends ProfileNetwork {
   edgeComponents: Int32Array;
 }
 
-export interface StreetGraph extends StreetGeometry {
+export interface StreetGraph extends StreetGeometry, StreetTerrain {
   /** By edge: an index into OBSTACLE_KINDS, or NO_OBSTACLE. */
   edgeObstacles: Int8Array;
   /** By node, likewise. */
@@ -70,6 +92,7 @@ export interface StreetGraph extends StreetGeometry {
     walk: ProfileNetwork;
     wheelchair: WheelchairNetwork;
     bike: ProfileNetwork;
+    electricBike: ProfileNetwork;
     car: ProfileNetwork;
   };
 }

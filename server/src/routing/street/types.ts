@@ -2,12 +2,26 @@ import type { Coordinate } from '../../geometry/coordinate.js';
 import type { Point } from '../../geometry/planar.js';
 import type { Obstacle, StreetStep } from '../../model/directions.js';
 
-export type StreetProfile = 'walk' | 'wheelchair' | 'bike' | 'car';
+export type StreetProfile =
+  'walk' | 'wheelchair' | 'bike' | 'electricBike' | 'car';
+
+/** The elevation of the ground in meters, or NaN where it is unknown. */
+export type ElevationModel = (coordinate: Coordinate) => number;
+
+/** Integers, in meters. */
+export interface PathElevation {
+  ascentMeters: number;
+  descentMeters: number;
+  /** The elevations at evenly spaced points, from the start to the end. */
+  profile: number[];
+}
 
 /** Integers that include the straight link between each end and its edge. */
 export interface StreetCost {
   durationSeconds: number;
   distanceMeters: number;
+  /** Only on a wheelchair path with steep slopes: the detour that avoiding them would be worth. */
+  slopePenaltySeconds?: number;
 }
 
 export interface StreetPath extends StreetCost {
@@ -18,6 +32,8 @@ export interface StreetPath extends StreetCost {
   readonly steps: StreetStep[];
   /** What stops a wheelchair, in travel order, the two links included. */
   readonly obstacles: Obstacle[];
+  /** Null without elevation data. */
+  readonly elevation: PathElevation | null;
 }
 
 /** The travelled part of an edge, as offsets from its start node. */
@@ -100,11 +116,11 @@ export interface StreetRouter {
    * one, then those beyond each obstacle on the way to the main component.
    */
   listComponentEntries(location: StreetLocation): StreetLocation[];
-  /** The targets in the root's component, in ascending order of duration. */
+  /** The targets in the root's component, in ascending order of cost: see ArcWeights. */
   findTargets(query: TreeQuery): ReachedTarget[];
   /**
-   * The fastest path, or null when it exceeds `maxDurationSeconds`. A wheelchair path has obstacles
-   * only when its ends share no component.
+   * The path of least cost, or null when it exceeds `maxDurationSeconds`. A wheelchair path has
+   * obstacles only when its ends share no component, or a steep slope has no reasonable detour.
    */
   findPath(
     from: StreetLocation,

@@ -183,3 +183,25 @@ it('keeps the stations when the pricing plans are unreadable', async () => {
     { name: 'Gare', pricingPlan: null },
   ]);
 });
+
+it.each([
+  [['electric_assist'], true],
+  [['electric_assist', 'human'], false],
+  [[], false],
+])(
+  'marks a fleet of %j as electric: %s',
+  async (propulsionTypes, isElectric) => {
+    const system = await readSystemFixture({
+      ...buildFiles(),
+      vehicle_types: {
+        vehicle_types: propulsionTypes.map(type => ({
+          vehicle_type_id: type,
+          form_factor: 'bicycle',
+          propulsion_type: type,
+        })),
+      },
+    });
+
+    expect(system.bikeStations[0].isElectric).toBe(isElectric);
+  },
+);

@@ -39,7 +39,7 @@ export function listSharedBikeServices(
   const systems = groupBy(live.rentals.bikeStations, ({ feedId }) => feedId);
 
   return [...systems.values()].map(stations => ({
-    profile: 'bike',
+    profile: stations[0].isElectric ? 'electricBike' : 'bike',
     pickupArea: createStationArea(
       stations.filter(station => canRentAt(station, isLive)),
     ),

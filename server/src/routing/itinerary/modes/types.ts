@@ -25,7 +25,7 @@ export interface LegOption {
 
 /** A vehicle that travels on streets, without a timetable. */
 export interface VehicleService {
-  profile: 'bike' | 'car';
+  profile: 'bike' | 'electricBike' | 'car';
   pickupArea: VehicleArea;
   dropOffArea: VehicleArea;
   /** Door to door, before transit and after transit. */

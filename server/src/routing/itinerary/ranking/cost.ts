@@ -81,6 +81,7 @@ function countUnknownAccessibility(leg: RouteLeg): number {
 function getAccessibilityCost(network: Network, leg: RouteLeg): number {
   return (
     countUnknownAccessibility(leg) * UNKNOWN_ACCESSIBILITY_COST_SECONDS +
+    (leg.slopePenaltySeconds ?? 0) +
     (hasUnavoidableObstacle(network, leg) ? OBSTACLE_COST_SECONDS : 0)
   );
 }

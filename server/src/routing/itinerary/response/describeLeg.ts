@@ -5,6 +5,7 @@ import type {
   LegFare,
 } from '../../../model/leg.js';
 import { encodePolyline } from '../../../geometry/polyline.js';
+import type { PathElevation } from '../../street/types.js';
 import {
   getAlightingCall,
   getBoardingCall,
@@ -40,6 +41,7 @@ type LegPath = Pick<
   'geometry' | 'distanceMeters' | 'steps' | 'obstacles'
 > & {
   stopOffsetsMeters?: number[];
+  elevation?: PathElevation | null;
 };
 
 function getLegPath(
@@ -77,6 +79,7 @@ function getLegPath(
     distanceMeters: path.distanceMeters,
     steps: profile === 'car' ? [] : path.steps,
     obstacles: leg.kind === 'walk' ? path.obstacles : obstacles,
+    elevation: profile === 'car' ? null : path.elevation,
   };
 }
 
@@ -127,7 +130,11 @@ export function describeLeg(
   fare: LegFare,
 ): Leg {
   const leg = legs[legIndex];
-  const { stopOffsetsMeters = [], ...path } = getLegPath(network, paths, leg);
+  const {
+    stopOffsetsMeters = [],
+    elevation,
+    ...path
+  } = getLegPath(network, paths, leg);
 
   return {
     mode: getLegMode(leg),
@@ -157,9 +164,10 @@ export function describeLeg(
     operator: describeOperator(network, leg),
     fare,
     alerts: [],
-    ascentMeters: null,
-    descentMeters: null,
-    elevationProfile: null,
+    ascentMeters: elevation?.ascentMeters ?? null,
+    descentMeters: elevation?.descentMeters ?? null,
+    elevationProfile:
+      elevation && getLegMode(leg) === 'bike' ? elevation.profile : null,
     ...path,
     ...describeTrip(
       live.overlay,

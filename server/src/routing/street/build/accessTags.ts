@@ -6,6 +6,7 @@ const ACCESS_KEYS: Record<StreetProfile, string[]> = {
   walk: ['foot', 'access'],
   wheelchair: ['foot', 'access'],
   bike: ['bicycle', 'vehicle', 'access'],
+  electricBike: ['bicycle', 'vehicle', 'access'],
   car: ['motorcar', 'motor_vehicle', 'vehicle', 'access'],
 };
 

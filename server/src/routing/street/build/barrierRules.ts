@@ -18,11 +18,14 @@ const CAR_BARRIERS = [
   'sump_buster',
 ];
 
+const BIKE_BARRIERS = [...SOLID_BARRIERS, ...FOOT_ONLY_BARRIERS];
+
 /** Any other barrier, such as a gate, is open unless it is locked or has an access tag. */
 const BLOCKING_BARRIERS: Record<StreetProfile, string[]> = {
   walk: SOLID_BARRIERS,
   wheelchair: SOLID_BARRIERS,
-  bike: [...SOLID_BARRIERS, ...FOOT_ONLY_BARRIERS],
+  bike: BIKE_BARRIERS,
+  electricBike: BIKE_BARRIERS,
   car: [...SOLID_BARRIERS, ...FOOT_ONLY_BARRIERS, ...CAR_BARRIERS],
 };
 

@@ -1,6 +1,7 @@
 import { findMainComponent } from './mainComponent.js';
 import {
   type Adjacency,
+  type ArcWeights,
   getArcEdge,
   getArcEndNode,
   getOppositeArc,
@@ -13,7 +14,8 @@ import {
 function buildAdjacency(
   geometry: StreetGeometry,
   arcs: number[],
-  getSpeedMps: (arc: number) => number,
+  { arcSpeeds, arcCostFactors }: ArcWeights,
+  getTravelledArc: (arc: number) => number,
 ): Adjacency {
   const { arcStartNodes, edgeLengths, nodeXs } = geometry;
   const adjacency: Adjacency = {
@@ -21,6 +23,7 @@ function buildAdjacency(
     arcs: new Int32Array(arcs.length),
     endNodes: new Int32Array(arcs.length),
     durations: new Float32Array(arcs.length),
+    costs: new Float32Array(arcs.length),
   };
 
   for (const arc of arcs) {
@@ -35,17 +38,21 @@ function buildAdjacency(
     const entry = nextEntries[arcStartNodes[arc]]++;
     adjacency.arcs[entry] = arc;
     adjacency.endNodes[entry] = getArcEndNode(geometry, arc);
+    const travelledArc = getTravelledArc(arc);
     adjacency.durations[entry] =
-      edgeLengths[getArcEdge(arc)] / getSpeedMps(arc);
+      edgeLengths[getArcEdge(arc)] / arcSpeeds[travelledArc];
+    adjacency.costs[entry] =
+      adjacency.durations[entry] * arcCostFactors[travelledArc];
   }
   return adjacency;
 }
 
 export function buildAdjacencies(
   geometry: StreetGeometry,
-  arcSpeeds: Float32Array,
+  weights: ArcWeights,
   isNodeIncluded: (node: number) => boolean,
 ): Pick<ProfileNetwork, 'forward' | 'reverse'> {
+  const { arcSpeeds } = weights;
   const arcs = [...arcSpeeds.keys()].filter(
     arc =>
       arcSpeeds[arc] > 0 &&
@@ -54,11 +61,12 @@ export function buildAdjacencies(
   );
 
   return {
-    forward: buildAdjacency(geometry, arcs, arc => arcSpeeds[arc]),
+    forward: buildAdjacency(geometry, arcs, weights, arc => arc),
     reverse: buildAdjacency(
       geometry,
       arcs.map(getOppositeArc),
-      arc => arcSpeeds[getOppositeArc(arc)],
+      weights,
+      getOppositeArc,
     ),
   };
 }
@@ -89,21 +97,36 @@ function closeIsolatedEdges(
   return connectedSpeeds;
 }
 
+/** The bounds on which the A* heuristic relies. */
+export function getWeightBounds({
+  arcSpeeds,
+  arcCostFactors,
+}: ArcWeights): Pick<ProfileNetwork, 'maxSpeedMps' | 'minCostPerMeter'> {
+  return {
+    maxSpeedMps: arcSpeeds.reduce((max, speed) => Math.max(max, speed), 0),
+    minCostPerMeter: arcSpeeds.reduce(
+      (min, speed, arc) => Math.min(min, arcCostFactors[arc] / speed),
+      Infinity,
+    ),
+  };
+}
+
 export function buildProfileNetwork(
   geometry: StreetGeometry,
-  arcSpeeds: Float32Array,
+  weights: ArcWeights,
   blockedNodes: Set<number>,
 ): ProfileNetwork {
   const { forward, reverse } = buildAdjacencies(
     geometry,
-    arcSpeeds,
+    weights,
     node => !blockedNodes.has(node),
   );
   const component = findMainComponent(forward, reverse);
 
   return {
-    arcSpeeds: closeIsolatedEdges(geometry, arcSpeeds, component),
-    maxSpeedMps: arcSpeeds.reduce((max, speed) => Math.max(max, speed), 0),
-    ...buildAdjacencies(geometry, arcSpeeds, node => component.has(node)),
+    arcSpeeds: closeIsolatedEdges(geometry, weights.arcSpeeds, component),
+    arcCostFactors: weights.arcCostFactors,
+    ...getWeightBounds(weights),
+    ...buildAdjacencies(geometry, weights, node => component.has(node)),
   };
 }

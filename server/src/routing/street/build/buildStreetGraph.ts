@@ -1,9 +1,12 @@
-import type { OsmStreets, RoutableWay } from '../../../feeds/osm/types.js';
+import type { OsmStreets } from '../../../feeds/osm/types.js';
 import { InputError } from '../../../InputError.js';
 import { isBarrierPassable } from './barrierRules.js';
+import { buildArcWeights } from './buildArcWeights.js';
+import { buildEdgeElevations } from './buildEdgeElevations.js';
 import { buildProfileNetwork } from './buildProfileNetwork.js';
 import { buildStreetGeometry, listArcStarts } from './buildStreetGeometry.js';
 import { buildWheelchairNetwork } from './buildWheelchairNetwork.js';
+import { addAreaWays } from './crossAreas.js';
 import { inferEdgeNames } from './inferEdgeNames.js';
 import {
   encodeObstacleKind,
@@ -11,37 +14,27 @@ import {
   NO_OBSTACLE,
 } from '../obstacles.js';
 import { splitWays } from './splitWays.js';
-import {
-  getBackwardArc,
-  getForwardArc,
-  type ProfileNetwork,
-  type StreetGraph,
-} from '../streetGraph.js';
-import type { StreetProfile } from '../types.js';
-import { getWaySpeeds } from './wayRules.js';
+import type { ProfileNetwork, StreetGraph } from '../streetGraph.js';
+import type { ElevationModel, StreetProfile } from '../types.js';
 
-function buildArcSpeeds(
-  edges: RoutableWay[],
-  profile: StreetProfile,
-): Float32Array {
-  const arcSpeeds = new Float32Array(edges.length * 2);
-  edges.forEach(({ tags }, edgeIndex) => {
-    const { forward, backward } = getWaySpeeds(tags, profile);
-    arcSpeeds[getForwardArc(edgeIndex)] = forward;
-    arcSpeeds[getBackwardArc(edgeIndex)] = backward;
-  });
-  return arcSpeeds;
-}
-
-export function buildStreetGraph(streets: OsmStreets): StreetGraph {
-  const edges = splitWays(streets);
+export function buildStreetGraph(
+  streets: OsmStreets,
+  getElevation?: ElevationModel,
+): StreetGraph {
+  const edges = splitWays({ ...streets, ways: addAreaWays(streets) });
   if (edges.length === 0) {
     throw new InputError(
       `osmSource has no routable way among its ${streets.ways.length} highways`,
     );
   }
 
-  const geometry = buildStreetGeometry(edges);
+  const planarGeometry = buildStreetGeometry(edges);
+  const geometry = {
+    ...planarGeometry,
+    edgeElevations: getElevation
+      ? buildEdgeElevations(planarGeometry, edges, getElevation)
+      : null,
+  };
   const barriers = listArcStarts(edges).flatMap(({ id }, arc) => {
     const tags = streets.barrierTagsByNodeId.get(id);
     return tags ? [{ node: geometry.arcStartNodes[arc], tags }] : [];
@@ -56,7 +49,7 @@ export function buildStreetGraph(streets: OsmStreets): StreetGraph {
   const buildNetwork = (profile: StreetProfile): ProfileNetwork =>
     buildProfileNetwork(
       geometry,
-      buildArcSpeeds(edges, profile),
+      buildArcWeights(geometry, edges, profile),
       listBlockedNodes(profile),
     );
 
@@ -65,6 +58,7 @@ export function buildStreetGraph(streets: OsmStreets): StreetGraph {
     nodeObstacles[node] = encodeObstacleKind(findObstacleKind(tags));
   }
   const walk = buildNetwork('walk');
+  const bike = buildNetwork('bike');
 
   return {
     ...geometry,
@@ -77,11 +71,13 @@ export function buildStreetGraph(streets: OsmStreets): StreetGraph {
       walk,
       wheelchair: buildWheelchairNetwork(
         geometry,
-        buildArcSpeeds(edges, 'wheelchair'),
+        buildArcWeights(geometry, edges, 'wheelchair'),
         listBlockedNodes('wheelchair'),
         walk,
       ),
-      bike: buildNetwork('bike'),
+      bike,
+      // The two differ only on slopes.
+      electricBike: getElevation ? buildNetwork('electricBike') : bike,
       car: buildNetwork('car'),
     },
   };

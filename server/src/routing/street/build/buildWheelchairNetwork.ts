@@ -3,6 +3,7 @@ import { findReachableNodes } from './mainComponent.js';
 import { PROFILE_SPEEDS_MPS } from '../speeds.js';
 import {
   type Adjacency,
+  type ArcWeights,
   countNodeArcs,
   getForwardArc,
   listEdgeArcs,
@@ -73,7 +74,7 @@ function listEdgeComponents(
 /** The walk network less its obstacles, which cut it into components. */
 export function buildWheelchairNetwork(
   geometry: StreetGeometry,
-  openArcSpeeds: Float32Array,
+  { arcSpeeds: openArcSpeeds, arcCostFactors }: ArcWeights,
   blockedNodes: Set<number>,
   walk: ProfileNetwork,
 ): WheelchairNetwork {
@@ -82,13 +83,15 @@ export function buildWheelchairNetwork(
   );
   const adjacencies = buildAdjacencies(
     geometry,
-    arcSpeeds,
+    { arcSpeeds, arcCostFactors },
     node => countNodeArcs(walk.forward, node) > 0 && !blockedNodes.has(node),
   );
 
   return {
     arcSpeeds,
+    arcCostFactors,
     maxSpeedMps: PROFILE_SPEEDS_MPS.wheelchair,
+    minCostPerMeter: 1 / PROFILE_SPEEDS_MPS.wheelchair,
     ...adjacencies,
     edgeComponents: listEdgeComponents(
       geometry,

@@ -2,7 +2,7 @@ import KDBush from 'kdbush';
 import type { OsmStreets, RoutableWay } from '../../../feeds/osm/types.js';
 import { isRoutableWay } from './wayRules.js';
 
-function findJunctionIds(ways: RoutableWay[]): Set<number> {
+export function findJunctionIds(ways: RoutableWay[]): Set<number> {
   const visitedIds = new Set<number>();
   const junctionIds = new Set<number>();
   for (const { nodes } of ways) {

@@ -36,6 +36,28 @@ const PATH_KINDS = new Map<string, WayKind>([
 const CYCLABLE_PATH_TYPES = new Set(['cycleway', 'path', 'track']);
 const CYCLEWAY_KEYS = ['cycleway', 'cycleway:left', 'cycleway:right'];
 
+/** By highway type: how much longer a minute feels by bike than on a cycleway. */
+const BIKE_COST_FACTORS = new Map([
+  ['cycleway', 1],
+  ['tertiary', 1.25],
+  ['secondary', 1.4],
+  ['primary', 1.6],
+  ['trunk', 2],
+]);
+const QUIET_WAY_COST_FACTOR = 1.1;
+
+export function getBikeCostFactor(tags: OsmTags): number {
+  const cycleways = [...CYCLEWAY_KEYS, 'cycleway:both'].map(key => tags[key]);
+  if (tags.bicycle === 'designated' || cycleways.includes('track')) {
+    return 1;
+  }
+
+  const type = getHighwayType(tags).replace('_link', '');
+  const factor = BIKE_COST_FACTORS.get(type) ?? QUIET_WAY_COST_FACTOR;
+  // A painted lane removes half of the discomfort.
+  return cycleways.includes('lane') ? (1 + factor) / 2 : factor;
+}
+
 /** False for types such as `construction` and `proposed`, which no access tag opens. */
 export function isRoutableWay(tags: OsmTags): boolean {
   const type = getHighwayType(tags);
@@ -120,6 +142,7 @@ export function getWaySpeeds(tags: OsmTags, profile: StreetProfile): WaySpeeds {
         ? CLOSED
         : createSpeeds(PROFILE_SPEEDS_MPS.wheelchair);
     case 'bike':
+    case 'electricBike':
       return isDismountRequired(tags)
         ? createSpeeds(PROFILE_SPEEDS_MPS.walk)
         : createSpeeds(PROFILE_SPEEDS_MPS.bike, getBikeOneway(tags));

@@ -7,6 +7,7 @@ import {
 } from '../../../geometry/planar.js';
 import { encodePolyline } from '../../../geometry/polyline.js';
 import { sumBy } from '../../../utils/aggregates.js';
+import { measureElevation } from '../elevation.js';
 import { isSamePosition } from '../search/arrivals.js';
 import { listSpanObstacles, mergeObstacles } from '../listObstacles.js';
 import { measurePolyline, slicePolyline } from '../polyline.js';
@@ -26,6 +27,7 @@ import {
 } from '../streetGraph.js';
 import type {
   EdgeSpan,
+  PathElevation,
   StreetCost,
   StreetLocation,
   StreetPath,
@@ -39,14 +41,24 @@ interface Route {
   spans: EdgeSpan[];
 }
 
-export function getArrivalCost({
-  seconds,
-  meters,
-}: Pick<Arrival, 'seconds' | 'meters'>): StreetCost {
+function roundCost(seconds: number, meters: number): StreetCost {
   return {
     durationSeconds: Math.round(seconds),
     distanceMeters: Math.round(meters),
   };
+}
+
+export function getArrivalCost({
+  approach,
+  cost,
+  seconds,
+  meters,
+}: Arrival): StreetCost {
+  const streetCost = roundCost(seconds, meters);
+  if (approach.location.profile === 'wheelchair' && cost > seconds) {
+    streetCost.slopePenaltySeconds = Math.round(cost - seconds);
+  }
+  return streetCost;
 }
 
 function traceRoute(
@@ -118,6 +130,8 @@ function listSections(graph: StreetGraph, { from, spans }: Route): Section[] {
 class TracedPath implements StreetPath {
   readonly durationSeconds: number;
   readonly distanceMeters: number;
+  readonly slopePenaltySeconds?: number;
+  private knownElevation?: PathElevation | null;
   private knownPoints: Point[] | null = null;
   private knownPolyline: string | null = null;
   private knownSteps: StreetStep[] | null = null;
@@ -129,6 +143,7 @@ class TracedPath implements StreetPath {
   ) {
     this.durationSeconds = cost.durationSeconds;
     this.distanceMeters = cost.distanceMeters;
+    this.slopePenaltySeconds = cost.slopePenaltySeconds;
   }
 
   get coordinates(): Coordinate[] {
@@ -166,6 +181,11 @@ class TracedPath implements StreetPath {
         ]);
   }
 
+  get elevation(): PathElevation | null {
+    this.knownElevation ??= measureElevation(this.graph, this.route.spans);
+    return this.knownElevation;
+  }
+
   private get points(): Point[] {
     this.knownPoints ??= listRoutePoints(this.graph, this.route);
     return this.knownPoints;
@@ -191,5 +211,5 @@ export function buildSpanPath(graph: StreetGraph, route: Route): StreetPath {
       sumBy(spans, getSpanLength) +
       to.snapDistanceMeters;
   const seconds = meters / getLinkSpeedMps(from.profile);
-  return new TracedPath(graph, route, getArrivalCost({ seconds, meters }));
+  return new TracedPath(graph, route, roundCost(seconds, meters));
 }

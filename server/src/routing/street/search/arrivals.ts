@@ -7,7 +7,7 @@ import {
   getForwardArc,
   NO_COMPONENT,
 } from '../streetGraph.js';
-import type { StreetLocation } from '../types.js';
+import type { StreetLocation, TargetApproach } from '../types.js';
 
 // Closer than this, two positions are the same: no edge is travelled and no one-way rule applies.
 const SAME_POSITION_METERS = 0.5;
@@ -29,46 +29,60 @@ export function isSeparated(
   return a !== null && b !== null && !isSameComponent(a, b);
 }
 
-/** The distance between the coordinate of `location` and its position on the edge. */
-export function getLinkMeters(location: StreetLocation): number {
-  return location.snapDistanceMeters + location.exitMeters;
+/** What the search has spent since its root. */
+type Label = Pick<Arrival, 'cost' | 'seconds' | 'meters'>;
+
+/** The label at the far end of the link of `location`. */
+export function getLinkLabel(location: StreetLocation): Label {
+  const meters = location.snapDistanceMeters + location.exitMeters;
+  const seconds = meters / getLinkSpeedMps(location.profile);
+  return { cost: seconds, seconds, meters };
 }
 
-export function getLinkSeconds(location: StreetLocation): number {
-  return getLinkMeters(location) / getLinkSpeedMps(location.profile);
-}
-
-/** The cost of extending the search along part of an edge; Infinity against a one-way edge. */
-export function getPartialEdgeSeconds(
+/** Extends `label` along part of an edge. Its cost is Infinity against a one-way edge. */
+export function extendLabel(
   { network, query }: Search,
+  label: Label,
   edgeIndex: number,
   offsetDelta: number,
-): number {
+): Label {
   const isForward =
     query.direction === 'forward' ? offsetDelta > 0 : offsetDelta < 0;
   const arc = isForward ? getForwardArc(edgeIndex) : getBackwardArc(edgeIndex);
   const meters = Math.abs(offsetDelta);
-  return meters < SAME_POSITION_METERS ? 0 : meters / network.arcSpeeds[arc];
+  const seconds =
+    meters < SAME_POSITION_METERS ? 0 : meters / network.arcSpeeds[arc];
+
+  return {
+    cost: label.cost + seconds * network.arcCostFactors[arc],
+    seconds: label.seconds + seconds,
+    meters: label.meters + meters,
+  };
 }
 
-/** Extends an arrival that ends on the target's edge at `offsetMeters` to the target. */
+/** Extends a label that ends on the target's edge at `offsetMeters` to the target. */
 function completeArrival(
   search: Search,
-  { approach, lastNode, seconds, meters }: Arrival,
+  approach: TargetApproach,
+  lastNode: number,
+  label: Label,
   offsetMeters: number,
 ): Arrival {
   const { location } = approach;
-  const offsetDelta = location.offsetMeters - offsetMeters;
-  const extraSeconds =
-    getPartialEdgeSeconds(search, location.edgeIndex, offsetDelta) +
-    getLinkSeconds(location);
-  const extraMeters = Math.abs(offsetDelta) + getLinkMeters(location);
+  const { cost, seconds, meters } = extendLabel(
+    search,
+    label,
+    location.edgeIndex,
+    location.offsetMeters - offsetMeters,
+  );
+  const link = getLinkLabel(location);
 
   return {
     approach,
     lastNode,
-    seconds: seconds + extraSeconds,
-    meters: meters + extraMeters,
+    cost: cost + link.cost,
+    seconds: seconds + link.seconds,
+    meters: meters + link.meters,
   };
 }
 
@@ -77,28 +91,27 @@ export function listRootEdgeArrivals(search: Search): Arrival[] {
   const rootArc = getForwardArc(root.edgeIndex);
   const startNode = search.graph.arcStartNodes[rootArc];
   const approaches = targetSet.approachesByNode.get(startNode) ?? [];
-  const seconds = getLinkSeconds(root);
-  const meters = getLinkMeters(root);
 
   return approaches
     .filter(({ arc }) => arc === rootArc)
     .map(approach =>
       isSamePosition(root, approach.location)
-        ? { approach, lastNode: NO_NODE, seconds: 0, meters: 0 }
+        ? { approach, lastNode: NO_NODE, cost: 0, seconds: 0, meters: 0 }
         : completeArrival(
             search,
-            { approach, lastNode: NO_NODE, seconds, meters },
+            approach,
+            NO_NODE,
+            getLinkLabel(root),
             root.offsetMeters,
           ),
     );
 }
 
-/** The arrivals at the targets on the edges that meet at `lastNode`, reached at the given cost. */
+/** The arrivals at the targets on the edges that meet at `lastNode`, reached with `label`. */
 export function listNodeArrivals(
   search: Search,
   lastNode: number,
-  seconds: number,
-  meters: number,
+  label: Label,
 ): Arrival[] {
   const approaches =
     search.query.targetSet.approachesByNode.get(lastNode) ?? [];
@@ -106,7 +119,9 @@ export function listNodeArrivals(
   return approaches.map(approach =>
     completeArrival(
       search,
-      { approach, lastNode, seconds, meters },
+      approach,
+      lastNode,
+      label,
       getArcStartOffset(search.graph, approach.arc),
     ),
   );

@@ -1,9 +1,8 @@
 import FlatQueue from 'flatqueue';
 import { getVectorLength } from '../../../geometry/planar.js';
 import {
-  getLinkMeters,
-  getLinkSeconds,
-  getPartialEdgeSeconds,
+  extendLabel,
+  getLinkLabel,
   isSameComponent,
   listNodeArrivals,
   listRootEdgeArrivals,
@@ -24,7 +23,7 @@ const MAX_GENERATION = 2 ** 30;
 export interface GraphSearch {
   /**
    * Dijkstra's algorithm, or A* when `search` has a goal. Returns the best arrival by target
-   * index, in ascending order of duration.
+   * index, in ascending order of cost.
    */
   findArrivals(search: Search): Map<number, Arrival>;
   /** The arcs from the last search's root to `lastNode`. The first starts part-way along its edge. */
@@ -56,9 +55,10 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
   const nodeCount = nodeXs.length;
 
   // A node is reached while its stamp is `generation` and settled while it is one more, so a new
-  // search clears nothing. Durations and distances count from the root.
+  // search clears nothing. Costs, durations and distances count from the root.
   let generation = 0;
   const stamps = new Int32Array(nodeCount);
+  const costs = new Float64Array(nodeCount);
   const durations = new Float64Array(nodeCount);
   const distances = new Float64Array(nodeCount);
   /** NO_NODE for the ends of the root's edge. */
@@ -68,6 +68,9 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
   /** Holds nodes, and `nodeCount + i` for `queuedArrivals[i]`. */
   const queue = new FlatQueue<number>();
   const queuedArrivals: Arrival[] = [];
+  // The greatest priority of an entry within the duration limit. Entries beyond the limit are
+  // searched up to it, so that the limit never changes which path reaches a target.
+  let maxPriority = 0;
 
   function resetLabels(): void {
     if (generation === MAX_GENERATION) {
@@ -75,23 +78,36 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
       stamps.fill(0);
     }
     generation += 2;
+    maxPriority = 0;
     queue.clear();
     queuedArrivals.length = 0;
   }
 
-  /** The A* heuristic: a lower bound of the seconds from `node` to the goal. */
-  function estimateSeconds({ goal, network }: Search, node: number): number {
+  /** For the A* heuristic: a lower bound of the meters from `node` to the goal. */
+  function estimateMeters({ goal }: Search, node: number): number {
     return goal === null
       ? 0
-      : getVectorLength(nodeXs[node] - goal.x, nodeYs[node] - goal.y) /
-          network.maxSpeedMps;
+      : getVectorLength(nodeXs[node] - goal.x, nodeYs[node] - goal.y);
   }
 
-  function isImprovement(node: number, seconds: number): boolean {
+  function isImprovement(node: number, cost: number): boolean {
     const stamp = stamps[node];
-    return (
-      stamp < generation || (stamp === generation && seconds < durations[node])
-    );
+    return stamp < generation || (stamp === generation && cost < costs[node]);
+  }
+
+  function queueEntry(
+    search: Search,
+    id: number,
+    priority: number,
+    minSeconds: number,
+  ): void {
+    if (priority === Infinity) {
+      return;
+    }
+    queue.push(id, priority);
+    if (priority > maxPriority && isWithinLimit(search, minSeconds)) {
+      maxPriority = priority;
+    }
   }
 
   function queueNode(
@@ -99,28 +115,32 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
     node: number,
     parentNode: number,
     parentArc: number,
+    cost: number,
     seconds: number,
     meters: number,
   ): void {
     stamps[node] = generation;
+    costs[node] = cost;
     durations[node] = seconds;
     distances[node] = meters;
     parentNodes[node] = parentNode;
     parentArcs[node] = parentArc;
 
-    const minSeconds = seconds + estimateSeconds(search, node);
-    if (isWithinLimit(search, minSeconds)) {
-      queue.push(node, minSeconds);
-    }
+    const { minCostPerMeter, maxSpeedMps } = search.network;
+    const remainingMeters = estimateMeters(search, node);
+    queueEntry(
+      search,
+      node,
+      cost + remainingMeters * minCostPerMeter,
+      seconds + remainingMeters / maxSpeedMps,
+    );
   }
 
   function queueArrivals(search: Search, arrivals: Arrival[]): void {
     for (const arrival of arrivals) {
-      if (
-        isSameComponent(search.query.root, arrival.approach.location) &&
-        isWithinLimit(search, arrival.seconds)
-      ) {
-        queue.push(nodeCount + queuedArrivals.length, arrival.seconds);
+      if (isSameComponent(search.query.root, arrival.approach.location)) {
+        const id = nodeCount + queuedArrivals.length;
+        queueEntry(search, id, arrival.cost, arrival.seconds);
         queuedArrivals.push(arrival);
       }
     }
@@ -132,15 +152,17 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
     for (const arc of listEdgeArcs(root.edgeIndex)) {
       const node = getArcEndNode(graph, arc);
       const offsetDelta = getArcEndOffset(graph, arc) - root.offsetMeters;
-      const seconds =
-        getLinkSeconds(root) +
-        getPartialEdgeSeconds(search, root.edgeIndex, offsetDelta);
-      const meters = getLinkMeters(root) + Math.abs(offsetDelta);
+      const { cost, seconds, meters } = extendLabel(
+        search,
+        getLinkLabel(root),
+        root.edgeIndex,
+        offsetDelta,
+      );
       // A barrier has no arcs, and must not connect the edges on its two sides.
       const isPassable = countNodeArcs(search.adjacency, node) > 0;
 
-      if (isPassable && isImprovement(node, seconds)) {
-        queueNode(search, node, NO_NODE, arc, seconds, meters);
+      if (isPassable && isImprovement(node, cost)) {
+        queueNode(search, node, NO_NODE, arc, cost, seconds, meters);
       }
     }
   }
@@ -151,27 +173,30 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
       arcs,
       endNodes,
       durations: arcDurations,
+      costs: arcCosts,
     } = search.adjacency;
     const endEntry = offsets[node + 1];
     stamps[node] = generation + 1;
 
     for (let entry = offsets[node]; entry < endEntry; entry++) {
       const endNode = endNodes[entry];
-      const seconds = durations[node] + arcDurations[entry];
-      if (
-        isImprovement(endNode, seconds) &&
-        !isDeadEnd(search, endNode, node)
-      ) {
+      const cost = costs[node] + arcCosts[entry];
+      if (isImprovement(endNode, cost) && !isDeadEnd(search, endNode, node)) {
         const arc = arcs[entry];
+        const seconds = durations[node] + arcDurations[entry];
         const meters = distances[node] + edgeLengths[getArcEdge(arc)];
-        queueNode(search, endNode, node, arc, seconds, meters);
+        queueNode(search, endNode, node, arc, cost, seconds, meters);
       }
     }
 
     if (isTargetNode(search.query.targetSet, node)) {
       queueArrivals(
         search,
-        listNodeArrivals(search, node, durations[node], distances[node]),
+        listNodeArrivals(search, node, {
+          cost: costs[node],
+          seconds: durations[node],
+          meters: distances[node],
+        }),
       );
     }
   }
@@ -186,8 +211,9 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
     queueRootEdgeNodes(search);
 
     while (bestArrivals.size < targetCount) {
+      const priority = queue.peekValue() ?? Infinity;
       const id = queue.pop();
-      if (id === undefined) {
+      if (id === undefined || priority > maxPriority) {
         break;
       }
 
@@ -198,6 +224,12 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
         }
       } else if (stamps[id] === generation) {
         settleNode(search, id);
+      }
+    }
+
+    for (const [targetIndex, { seconds }] of bestArrivals) {
+      if (!isWithinLimit(search, seconds)) {
+        bestArrivals.delete(targetIndex);
       }
     }
     return bestArrivals;

@@ -4,11 +4,13 @@ import type { TargetApproach, TreeQuery } from '../types.js';
 
 export const NO_NODE = -1;
 
-/** One way of reaching a target. Its cost is not rounded. */
+/** One way of reaching a target. Its values are not rounded. */
 export interface Arrival {
   approach: TargetApproach;
   /** The last node before the target, or NO_NODE when the path stays on the root's edge. */
   lastNode: number;
+  /** See ArcWeights. */
+  cost: number;
   seconds: number;
   meters: number;
 }
