@@ -42,7 +42,7 @@ it('climbs faster with an electric fleet', () => {
 });
 
 it('keeps a stop on a steep hillside for a step-free search, and names the slope', () => {
-  const { planTrip } = createGridPlanner(WESTBOUND_LINE, {
+  const { planTrip } = createGridPlanner('L1  B 08:30  A 08:40', {
     getElevation: createSlope(0.15),
   });
 
