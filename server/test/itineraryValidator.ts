@@ -11,6 +11,7 @@ const MAX_GAP_METERS = 5;
 const MAX_TRANSIT_GEOMETRY_GAP_METERS = 300;
 const MAX_SPEEDS_MPS = { walk: 1.4, bike: 6, taxi: 37, carshare: 37 };
 const DEFAULT_WALK_SPEED_MPS = 1.35;
+const MAX_DOWNHILL_BIKE_SPEED_MPS = 7.5;
 const MODES_OFF_WITH_STEP_FREE = ['bike', 'carshare', 'carpool'];
 
 function assertNear(first, second, maxMeters, message) {
@@ -98,8 +99,12 @@ function assertGeometryMatches({ legs }, { query }) {
     const durationSeconds = parseSeconds(leg.endAt) - parseSeconds(leg.startAt);
     const requestedSpeedMps =
       leg.mode === 'walk' ? query.walkSpeedMetersPerSecond : undefined;
+    const modeSpeedMps =
+      leg.mode === 'bike' && leg.descentMeters > 0
+        ? MAX_DOWNHILL_BIKE_SPEED_MPS
+        : (MAX_SPEEDS_MPS[leg.mode] ?? Infinity);
     const maxSpeedMps =
-      (MAX_SPEEDS_MPS[leg.mode] ?? Infinity) *
+      modeSpeedMps *
       Math.max(1, (requestedSpeedMps ?? 0) / DEFAULT_WALK_SPEED_MPS);
     assert.ok(
       leg.distanceMeters <= maxSpeedMps * (durationSeconds + 1),
