@@ -3,7 +3,6 @@ import {
   getEndSeconds,
   hasFixedStart,
   isBoarding,
-  isWalk,
   type TimedLeg,
 } from '../legs.js';
 
@@ -25,13 +24,13 @@ function getWaitUncertaintySeconds(leg: TimedLeg): number {
  * to absorb a delay before each fixed departure and before `deadlineSeconds`.
  */
 export function getRiskCost(legs: TimedLeg[], deadlineSeconds: number): number {
+  const firstVehicleIndex = legs.findIndex(isBoarding);
   let uncertainSeconds = 0;
   let missingSeconds = 0;
   let pendingDelaySeconds = 0;
 
   for (const [legIndex, leg] of legs.entries()) {
-    const previousLegs = legs.slice(0, legIndex);
-    if (hasFixedStart(leg) && isBoarding(leg) && !previousLegs.every(isWalk)) {
+    if (legIndex > firstVehicleIndex && hasFixedStart(leg) && isBoarding(leg)) {
       const spareSeconds = leg.startSeconds - getEndSeconds(legs[legIndex - 1]);
       missingSeconds += Math.max(
         0,
