@@ -10,6 +10,7 @@ import {
   openWallet,
   validateSingleTicket,
 } from './support/tickets';
+import { createUser } from './support/users';
 
 const ANONYMOUS_RESOURCES = [
   'itineraries',
@@ -19,6 +20,8 @@ const ANONYMOUS_RESOURCES = [
   'schedules',
   'stops',
 ];
+/** Not a stop, because every device stores the names of all stops. */
+const SEARCHED_LANDMARK = 'Belvédère des Côtes';
 const SAVED_PLACE = {
   kind: 'place',
   label: 'Dental clinic',
@@ -76,13 +79,13 @@ test("erases the user's data from storage at sign-out", async ({
     user.email,
     user.token,
     SAVED_PLACE.label,
-    'Technolac',
+    SEARCHED_LANDMARK,
     '"stepFreeDefault":true',
   ];
   await user.api.post('/favourites', SAVED_PLACE);
   await user.api.patch('/account/settings', { stepFreeDefault: true });
   await device.launch({ user });
-  await chooseEndpoint(app, 'To', 'Technolac');
+  await chooseEndpoint(app, 'To', SEARCHED_LANDMARK);
   await openAccount(app);
   await expect.poll(() => findStoredValues(page, userData)).toEqual(userData);
 
@@ -124,6 +127,7 @@ test('keeps an unsynced validation through an offline sign-out', async ({
   device,
   user,
 }) => {
+  const otherSession = await createUser(user.email);
   await device.launch({ user });
   await buySingleTicket(app);
   await device.setAirplaneMode(true);
@@ -132,11 +136,11 @@ test('keeps an unsynced validation through an offline sign-out', async ({
 
   await signOut(app);
   await device.setAirplaneMode(false);
-  expect(await fetchTickets(user)).toMatchObject([{ state: 'unused' }]);
+  expect(await fetchTickets(otherSession)).toMatchObject([{ state: 'unused' }]);
   await openSignIn(device);
   await completeSignIn(device, user.email);
 
   await expect
-    .poll(() => fetchTickets(user))
+    .poll(() => fetchTickets(otherSession))
     .toMatchObject([{ state: 'active' }]);
 });

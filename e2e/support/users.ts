@@ -17,10 +17,10 @@ export function createEmailAddress() {
   return `rider_${randomUUID().slice(0, 8)}@example.org`;
 }
 
-/** Signs a new user in through the API, with the code from the development inbox. */
-export async function createUser(): Promise<TestUser> {
-  const email = createEmailAddress();
-
+/** Signs a user in through the API, with the code from the development inbox. */
+export async function createUser(
+  email = createEmailAddress(),
+): Promise<TestUser> {
   await axios.post(`${API_URL}/auth/code`, { email });
   await expect.poll(() => fetchSignInCode(email)).toBeDefined();
   const { data } = await axios.post(`${API_URL}/auth/verify`, {
