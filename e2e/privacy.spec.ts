@@ -85,7 +85,9 @@ test("erases the user's data from storage at sign-out", async ({
   await user.api.post('/favourites', SAVED_PLACE);
   await user.api.patch('/account/settings', { stepFreeDefault: true });
   await device.launch({ user });
-  await chooseEndpoint(app, 'To', SEARCHED_LANDMARK);
+  await app.getByRole('button', { name: /^To,/ }).click();
+  await app.getByRole('searchbox').fill(SEARCHED_LANDMARK);
+  await app.getByRole('button', { name: /^Belvédère des Côtes,/ }).click();
   await openAccount(app);
   await expect.poll(() => findStoredValues(page, userData)).toEqual(userData);
 
