@@ -1,8 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { View } from 'react-native';
 import {
   IconMarker,
-  LabelledMarker,
+  LabelMarker,
   PositionMarker,
   RingMarker,
 } from '../../../components/map';
@@ -22,8 +21,6 @@ const TRAVELLED_ALPHA = '55';
 /** How much of the way ahead the camera keeps in view. */
 const LOOKAHEAD_METERS = { walk: 150, bike: 400, other: 2500 };
 
-/** Keeps a label clear of the marker that it names. */
-const LABELLED_AREA = { height: 30 };
 
 function slicePath(
   path: Path,
@@ -161,11 +158,7 @@ export function buildProgressMarkers(
   const labelMarker = {
     id: `label-${name}-${theme.isDark}`,
     coordinate,
-    content: (
-      <LabelledMarker label={name} side="above">
-        <View style={LABELLED_AREA} />
-      </LabelledMarker>
-    ),
+    content: <LabelMarker label={name} side="above" />,
   };
   const userMarker = {
     id: `user-${source}`,
