@@ -50,7 +50,7 @@ export function deliverDueNotifications(): void {
   for (const { timeMs, ...notification } of listScheduledNotifications()) {
     if (timeMs <= getCurrentTimeMs()) {
       removeScheduledNotification(notification.id);
-      fakeNotifications.display(notification);
+      fakeNotifications.displayNotification(notification);
     }
   }
 
@@ -63,14 +63,14 @@ export function deliverDueNotifications(): void {
 const pressListeners = new Set<(url: string) => void>();
 
 export const fakeNotifications: NotificationService = {
-  async display(notification) {
+  async displayNotification(notification) {
     if (useFakeDeviceStore.getState().permissions.notifications === 'granted') {
       logDeviceEvent('notification', notification.title);
       useFakeNotificationStore.setState({ latestNotification: notification });
     }
   },
   dismissAll: async () => dismissLatestNotification(),
-  async schedule(notification, timeMs) {
+  async scheduleNotification(notification, timeMs) {
     removeScheduledNotification(notification.id);
     useFakeScheduleStore.setState(({ notifications }) => ({
       notifications: [...notifications, { ...notification, timeMs }],
@@ -80,7 +80,7 @@ export const fakeNotifications: NotificationService = {
   canScheduleExactly: async () => true,
   openExactScheduleSettings: async () =>
     logDeviceEvent('link', 'alarm-settings:'),
-  cancel: async id => removeScheduledNotification(id),
+  cancelNotification: async id => removeScheduledNotification(id),
   listScheduledIds: async () =>
     listScheduledNotifications().map(({ id }) => id),
   showOngoing: async ongoingNotification =>

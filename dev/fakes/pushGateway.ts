@@ -12,7 +12,7 @@ export function createFakePushGateway(): FakePushGateway {
 
   return {
     register: async () => {},
-    poll: async () => {},
+    pollAlerts: async () => {},
     onAlert(handler) {
       alertHandler = handler;
     },

@@ -19,7 +19,7 @@ import { createFakeSecureStorage } from './secureStorage';
 /** Every prompt is accepted. */
 const fakePermissions: PermissionService = {
   getStatus: async name => useFakeDeviceStore.getState().permissions[name],
-  async request(name) {
+  async requestPermission(name) {
     if ((await fakePermissions.getStatus(name)) === 'requestable') {
       setFakePermission(name, 'granted');
     }
@@ -31,8 +31,8 @@ const fakePermissions: PermissionService = {
 const fakeScreenReader: ScreenReaderService = {
   isEnabled: () => useFakeDeviceStore.getState().isScreenReaderEnabled,
   subscribe: useFakeDeviceStore.subscribe,
-  announce: message => logDeviceEvent('announcement', message),
-  focus: () => {},
+  announceMessage: message => logDeviceEvent('announcement', message),
+  focusView: () => {},
 };
 
 const SENTENCE_DURATION_MS = 3000;
@@ -41,7 +41,7 @@ function createFakeSpeech(): SpeechService {
   let finishSpeech: (() => void) | undefined;
 
   return {
-    speak(sentences, { rate }) {
+    speakSentences(sentences, { rate }) {
       finishSpeech?.();
       sentences.forEach(sentence => logDeviceEvent('speech', sentence));
 
@@ -50,7 +50,7 @@ function createFakeSpeech(): SpeechService {
         setTimeout(resolve, (sentences.length * SENTENCE_DURATION_MS) / rate);
       });
     },
-    stop: () => finishSpeech?.(),
+    stopSpeech: () => finishSpeech?.(),
   };
 }
 
@@ -61,14 +61,14 @@ export function createFakeServices(
     apiBaseUrl: 'https://api.example.org',
     MapView: FakeMapView,
     DateTimePicker: FakeDateTimePicker,
-    backgroundTasks: { register: () => {} },
+    backgroundTasks: { registerTask: () => {} },
     connectivity: fakeConnectivity,
     database: createFakeDatabase(),
     display: {
       setKeepAwake: async () => {},
       setFullBrightness: async () => {},
     },
-    haptics: { play: effect => logDeviceEvent('haptic', effect) },
+    haptics: { playEffect: effect => logDeviceEvent('haptic', effect) },
     links: {
       openUrl: async url => logDeviceEvent('link', url),
       shareText: async text => logDeviceEvent('share', text),

@@ -16,7 +16,7 @@ import { buildItinerary, buildLegLine } from '../fixtures/itineraries';
 import {
   buildIntermediateStop,
   buildLeg,
-  buildRideLeg,
+  buildTransitLeg,
   toFixtureInstant,
 } from '../fixtures/legs';
 
@@ -86,7 +86,7 @@ export function buildBusLeg(
 ): Leg {
   const points = stops.map(([, point]) => point);
   const offsets = listOffsets(points);
-  const leg = buildRideLeg(
+  const leg = buildTransitLeg(
     buildLegLine('bus', '1', '#D6246E'),
     ['Thermes', stops[0][0]],
     ['Technolac', stops[stops.length - 1][0]],

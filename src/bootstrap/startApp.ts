@@ -17,7 +17,7 @@ async function connectApp(services: Services): Promise<Unsubscribe> {
 export function startApp(services: Services): Promise<Unsubscribe> {
   const initialization = connectApp(services);
 
-  services.backgroundTasks.register(async () => {
+  services.backgroundTasks.registerTask(async () => {
     await initialization;
     await runBackgroundTasks(services);
   });

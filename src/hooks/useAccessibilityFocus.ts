@@ -15,7 +15,7 @@ export function useAccessibilityFocus(): RefObject<View | null> {
     useCallback(() => {
       const timeoutId = setTimeout(() => {
         if (viewRef.current) {
-          screenReader.focus(viewRef.current);
+          screenReader.focusView(viewRef.current);
         }
       }, FOCUS_DELAY_MS);
 

@@ -9,7 +9,7 @@ export function useAnnouncement(message: string | null | undefined): void {
 
   useEffect(() => {
     if (message && !isCovered) {
-      screenReader.announce(message);
+      screenReader.announceMessage(message);
     }
   }, [isCovered, message, screenReader]);
 }

@@ -29,7 +29,7 @@ export function usePermission(name: PermissionName): Permission {
       return 'blocked';
     }
 
-    const newStatus = await permissions.request(name);
+    const newStatus = await permissions.requestPermission(name);
     queryClient.setQueryData(['permission', name], newStatus);
     return newStatus;
   }, [name, permissions, queryClient]);

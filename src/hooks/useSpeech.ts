@@ -26,7 +26,10 @@ export function useSpeech(): Speech {
       pendingCountRef.current += 1;
       setIsSpeaking(true);
       try {
-        await speech.speak(sentences, { language: getLanguage(), rate });
+        await speech.speakSentences(sentences, {
+          language: getLanguage(),
+          rate,
+        });
       } catch {
         showToast({ message: t('speechUnavailable'), isError: true });
       }
@@ -38,7 +41,7 @@ export function useSpeech(): Speech {
 
   const stop = useCallback(() => {
     if (pendingCountRef.current > 0) {
-      speech.stop();
+      speech.stopSpeech();
     }
   }, [speech]);
 

@@ -34,7 +34,7 @@ export function createPushGateway(): PushGateway {
       alertHandler = handler;
     },
 
-    async poll() {
+    async pollAlerts() {
       if (!alertHandler) {
         return;
       }

@@ -29,7 +29,7 @@ export function Stepper({
 
   function changeValue(nextValue: number): void {
     onChange(nextValue);
-    screenReader.announce(`${label}, ${nextValue}`);
+    screenReader.announceMessage(`${label}, ${nextValue}`);
   }
 
   return (

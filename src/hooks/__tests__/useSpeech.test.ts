@@ -4,7 +4,7 @@ import { updateSettings } from '../../store/settings';
 import { useSpeech } from '../useSpeech';
 
 async function startSpeech(speak: () => Promise<void>) {
-  const speech = { speak: jest.fn(speak), stop: jest.fn() };
+  const speech = { speakSentences: jest.fn(speak), stopSpeech: jest.fn() };
   const { result } = renderHookWithProviders(useSpeech, {
     services: { speech },
   });
@@ -20,7 +20,7 @@ it('speaks at the speechRate setting', async () => {
 
   const speech = await startSpeech(async () => {});
 
-  expect(speech.speak).toHaveBeenCalledWith(['Line 1'], {
+  expect(speech.speakSentences).toHaveBeenCalledWith(['Line 1'], {
     language: 'en',
     rate: 1.5,
   });
@@ -31,7 +31,7 @@ it('stops when its screen closes', async () => {
 
   screen.unmount();
 
-  expect(speech.stop).toHaveBeenCalledTimes(1);
+  expect(speech.stopSpeech).toHaveBeenCalledTimes(1);
 });
 
 it('tells the user when the device cannot speak', async () => {

@@ -61,7 +61,7 @@ describe('poll', () => {
   it('delivers and acknowledges a pending alert', async () => {
     const { gateway, mockHandler } = createGatewayWithHandler();
 
-    await gateway.poll();
+    await gateway.pollAlerts();
 
     expect(mockHandler.mock.calls).toEqual([[floodAlert]]);
     expect(listAcknowledgedIds()).toEqual(['bus:flood']);
@@ -69,13 +69,13 @@ describe('poll', () => {
 
   it('repeats only the acknowledgement when it was lost before a restart', async () => {
     privateApiMock.onPost('/notifications/acknowledge').networkError();
-    await expect(createGatewayWithHandler().gateway.poll()).rejects.toThrow(
-      'offline',
-    );
+    await expect(
+      createGatewayWithHandler().gateway.pollAlerts(),
+    ).rejects.toThrow('offline');
     mockPendingAlerts([floodAlert]);
     const { gateway, mockHandler } = createGatewayWithHandler();
 
-    await gateway.poll();
+    await gateway.pollAlerts();
 
     expect(mockHandler).not.toHaveBeenCalled();
     expect(listAcknowledgedIds()).toEqual(['bus:flood', 'bus:flood']);
@@ -83,21 +83,21 @@ describe('poll', () => {
 
   it('does not deliver an edited alert again', async () => {
     const { gateway, mockHandler } = createGatewayWithHandler();
-    await gateway.poll();
+    await gateway.pollAlerts();
 
     mockPendingAlerts([{ ...floodAlert, title: 'Edited title' }]);
-    await gateway.poll();
+    await gateway.pollAlerts();
 
     expect(mockHandler).toHaveBeenCalledTimes(1);
   });
 
   it('delivers an alert to a second user of the device', async () => {
     const { gateway, mockHandler } = createGatewayWithHandler();
-    await gateway.poll();
+    await gateway.pollAlerts();
 
     startSession({ token: 'second-token', userId: 'second-user' });
     mockPendingAlerts([floodAlert]);
-    await gateway.poll();
+    await gateway.pollAlerts();
 
     expect(mockHandler).toHaveBeenCalledTimes(2);
   });
@@ -106,7 +106,7 @@ describe('poll', () => {
     await AsyncStorage.setItem('deliveredAlertIds', '["bus:flood"]');
     const { gateway, mockHandler } = createGatewayWithHandler();
 
-    await gateway.poll();
+    await gateway.pollAlerts();
 
     expect(mockHandler).not.toHaveBeenCalled();
   });
@@ -114,7 +114,7 @@ describe('poll', () => {
   it('delivers once during concurrent polls', async () => {
     const { gateway, mockHandler } = createGatewayWithHandler();
 
-    await Promise.all([gateway.poll(), gateway.poll()]);
+    await Promise.all([gateway.pollAlerts(), gateway.pollAlerts()]);
 
     expect(mockHandler).toHaveBeenCalledTimes(1);
   });
@@ -124,7 +124,7 @@ describe('poll', () => {
     const { gateway, mockHandler } = createGatewayWithHandler();
     mockHandler.mockRejectedValueOnce(new Error('display failed'));
 
-    await gateway.poll();
+    await gateway.pollAlerts();
 
     expect(listAcknowledgedIds()).toEqual(['bus:snow']);
   });
@@ -133,8 +133,8 @@ describe('poll', () => {
     const { gateway, mockHandler } = createGatewayWithHandler();
     mockHandler.mockRejectedValueOnce(new Error('display failed'));
 
-    await gateway.poll();
-    await gateway.poll();
+    await gateway.pollAlerts();
+    await gateway.pollAlerts();
 
     expect(mockHandler).toHaveBeenCalledTimes(2);
   });
@@ -142,7 +142,7 @@ describe('poll', () => {
   it('drops a response that arrives after sign-out', async () => {
     const { gateway, mockHandler } = createGatewayWithHandler();
 
-    const pendingPoll = gateway.poll();
+    const pendingPoll = gateway.pollAlerts();
     clearSession();
     await pendingPoll;
 

@@ -11,7 +11,7 @@ export type PermissionName = 'location' | 'notifications';
 
 export interface PermissionService {
   getStatus(name: PermissionName): Promise<PermissionStatus>;
-  request(name: PermissionName): Promise<PermissionStatus>;
+  requestPermission(name: PermissionName): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
 }
 
@@ -44,8 +44,8 @@ export interface SpeechService {
    * Replaces any speech in progress. Resolves once finished, stopped or
    * interrupted by the system, and rejects when the device has no speech engine.
    */
-  speak(sentences: string[], options: SpeechOptions): Promise<void>;
-  stop(): void;
+  speakSentences(sentences: string[], options: SpeechOptions): Promise<void>;
+  stopSpeech(): void;
 }
 
 export interface LocalNotification {
@@ -60,20 +60,23 @@ export interface LocalNotification {
 
 export interface NotificationService {
   /** Replaces the displayed notification with the same id, and leaves a scheduled one. */
-  display(notification: LocalNotification): Promise<void>;
+  displayNotification(notification: LocalNotification): Promise<void>;
   /** Removes the notifications that are on display. */
   dismissAll(): Promise<void>;
   /**
    * The system displays it at `timeMs`, in the app's time, even if the app is closed. Replaces the
    * scheduled notification with the same id. A past `timeMs` displays it at once. iOS keeps 64.
    */
-  schedule(notification: LocalNotification, timeMs: number): Promise<void>;
+  scheduleNotification(
+    notification: LocalNotification,
+    timeMs: number,
+  ): Promise<void>;
   /** False on Android until the user allows "Alarms & reminders". `schedule` can then be many minutes late. */
   canScheduleExactly(): Promise<boolean>;
   /** After a grant, schedule again. */
   openExactScheduleSettings(): Promise<void>;
   /** Cancels a scheduled notification, and leaves a displayed one. An unknown id is ignored. */
-  cancel(id: string): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
   /** The ids that are scheduled and not yet displayed, including those of earlier launches. */
   listScheduledIds(): Promise<string[]>;
   /**
@@ -90,7 +93,7 @@ export interface NotificationService {
 
 export interface BackgroundTaskService {
   /** The system runs `task` at most every 15 minutes, possibly with no UI mounted. */
-  register(task: () => Promise<void>): void;
+  registerTask(task: () => Promise<void>): void;
 }
 
 export interface DisplayService {
@@ -104,7 +107,7 @@ export type HapticEffect =
   'selection' | 'impact' | 'success' | 'error' | 'alert';
 
 export interface HapticsService {
-  play(effect: HapticEffect): void;
+  playEffect(effect: HapticEffect): void;
 }
 
 export interface ConnectivityService {
@@ -115,8 +118,8 @@ export interface ConnectivityService {
 export interface ScreenReaderService {
   isEnabled: () => boolean;
   subscribe: (listener: () => void) => Unsubscribe;
-  announce(message: string): void;
-  focus(view: View): void;
+  announceMessage(message: string): void;
+  focusView(view: View): void;
 }
 
 export interface LinkService {

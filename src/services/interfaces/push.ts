@@ -11,5 +11,5 @@ export interface PushGateway {
    */
   onAlert(handler: AlertHandler): void;
   /** Passes the pending alerts to the handler. */
-  poll(): Promise<void>;
+  pollAlerts(): Promise<void>;
 }

@@ -11,7 +11,7 @@ const FETCH_CONFIG = {
 };
 
 export const backgroundTasks: BackgroundTaskService = {
-  register(task) {
+  registerTask(task) {
     async function runTask(taskId: string): Promise<void> {
       try {
         await task();

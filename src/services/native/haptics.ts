@@ -26,5 +26,5 @@ const EFFECT_PLAYERS: Record<HapticEffect, () => void> = {
 };
 
 export const haptics: HapticsService = {
-  play: effect => EFFECT_PLAYERS[effect](),
+  playEffect: effect => EFFECT_PLAYERS[effect](),
 };

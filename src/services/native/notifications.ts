@@ -64,10 +64,11 @@ export function createNotifications(): NotificationService {
 
   return {
     dismissAll: () => notifee.cancelDisplayedNotifications(),
-    display: displayNotification,
-    schedule: (notification, timeMs) =>
+    displayNotification,
+    scheduleNotification: (notification, timeMs) =>
       enqueue(() => scheduleNotification(notification, timeMs)),
-    cancel: id => enqueue(() => notifee.cancelTriggerNotification(id)),
+    cancelNotification: id =>
+      enqueue(() => notifee.cancelTriggerNotification(id)),
     listScheduledIds: () => enqueue(() => notifee.getTriggerNotificationIds()),
     canScheduleExactly,
     openExactScheduleSettings: () => notifee.openAlarmPermissionSettings(),

@@ -35,7 +35,7 @@ export function createPermissions(): PermissionService {
         ? 'blocked'
         : status;
     },
-    async request(name) {
+    async requestPermission(name) {
       const status = combineStatuses(await requestSystemStatuses(name));
       if (status === 'blocked' && Platform.OS === 'android') {
         blockedNames.add(name);

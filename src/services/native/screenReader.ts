@@ -15,10 +15,10 @@ export function createScreenReader(): ScreenReaderService {
   return {
     isEnabled: isEnabledStore.getState,
     subscribe: isEnabledStore.subscribe,
-    announce: message =>
+    announceMessage: message =>
       AccessibilityInfo.announceForAccessibilityWithOptions(message, {
         queue: true,
       }),
-    focus: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+    focusView: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   };
 }

@@ -69,7 +69,7 @@ export function createSpeech(): SpeechService {
     }
   }
 
-  return { speak: speakSentences, stop: stopSpeech };
+  return { speakSentences, stopSpeech };
 }
 
 async function configureEngine({

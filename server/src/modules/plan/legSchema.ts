@@ -76,7 +76,7 @@ const legTripSchema = z
     serviceDate: z.string().meta({ format: 'date' }),
     headsign: z
       .string()
-      .meta({ description: 'Empty for a ride within an on-demand zone.' }),
+      .meta({ description: 'Empty for a leg within an on-demand zone.' }),
     scheduledStartAt: instantSchema,
     scheduledEndAt: instantSchema,
     realtime: z.boolean(),
@@ -212,5 +212,5 @@ export const legSchema = z
   .meta({
     id: 'Leg',
     description:
-      "startAt and endAt include realtime delays. A bike leg without rental uses the rider's own bike.",
+      "startAt and endAt include realtime delays. A bike leg without rental uses the user's own bike.",
   }) satisfies z.ZodType<Leg>;

@@ -101,7 +101,7 @@ export const planQuerySchema = z.object({
   arriveBy: flagParameter,
   earliestDepartAt: instantParameter.optional().meta({
     description:
-      'With arriveBy: when the rider will be at the origin, if later than now.',
+      'With arriveBy: when the user will be at the origin, if later than now.',
   }),
   modes: createListParameter(legModeSchema, legModeSchema.options.length)
     .optional()

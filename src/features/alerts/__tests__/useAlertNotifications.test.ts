@@ -14,7 +14,7 @@ import { useAlertNotifications } from '../hooks/useAlertNotifications';
 
 async function renderAlertNotifications() {
   const pushGateway = createFakePushGateway();
-  const mockPoll = jest.spyOn(pushGateway, 'poll');
+  const mockPoll = jest.spyOn(pushGateway, 'pollAlerts');
   const mockRegister = jest.spyOn(pushGateway, 'register');
 
   renderHookWithProviders(useAlertNotifications, { services: { pushGateway } });

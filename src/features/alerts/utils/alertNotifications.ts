@@ -20,7 +20,7 @@ export async function syncAlertNotifications(
 
   pushGateway.onAlert(alert => displayAlert(services, alert));
   await pushGateway.register(await loadInstallationToken(services));
-  await pushGateway.poll();
+  await pushGateway.pollAlerts();
 }
 
 async function canDisplayNotifications({
@@ -53,7 +53,7 @@ async function displayAlert(
   alert: Schemas['Alert'],
 ): Promise<void> {
   const { id, title, body } = alert;
-  await notifications.display({
+  await notifications.displayNotification({
     channel: 'alerts',
     id,
     title,

@@ -37,7 +37,7 @@ export function useBookingActions(): BookingActions {
 
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, booking);
-      haptics.play('success');
+      haptics.playEffect('success');
     },
     // After a refusal or a lost response, the server can hold a booking that the cache lacks.
     onError: () => {

@@ -52,7 +52,7 @@ export function useFavouriteToggle(): FavouriteToggle {
         isAvailable: true,
       },
     });
-    haptics.play('selection');
+    haptics.playEffect('selection');
     showToast({ message: t('added', { name: getFavouriteName(draft) }) });
   }
 

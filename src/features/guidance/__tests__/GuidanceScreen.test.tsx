@@ -16,7 +16,10 @@ import {
   buildTripPlan,
   searchFixture,
 } from '../../../../dev/fixtures/itineraries';
-import { buildRideLeg, toFixtureInstant } from '../../../../dev/fixtures/legs';
+import {
+  buildTransitLeg,
+  toFixtureInstant,
+} from '../../../../dev/fixtures/legs';
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { clearSession } from '../../../store/session';
@@ -26,7 +29,7 @@ import { useStoredGuidanceStore } from '../store/guidanceStore';
 
 const brokenItinerary = buildTransferItinerary({ trip: { cancelled: true } });
 const alternative = buildItinerary([
-  buildRideLeg(
+  buildTransitLeg(
     buildLegLine('bus', '1', '#D6246E'),
     ['Viviers', '08:48'],
     ['Technolac', '09:04'],

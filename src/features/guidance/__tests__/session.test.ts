@@ -20,7 +20,7 @@ import {
   buildTransferItinerary,
   searchFixture,
 } from '../../../../dev/fixtures/itineraries';
-import { buildRideLeg } from '../../../../dev/fixtures/legs';
+import { buildTransitLeg } from '../../../../dev/fixtures/legs';
 import { trainItineraryFixture } from '../../../../dev/fixtures/multimodalItineraries';
 import {
   privateApiMock,
@@ -146,7 +146,7 @@ describe('speech', () => {
   });
 
   it('is on by default with a screen reader, at speechRate', async () => {
-    const speak = jest.spyOn(services.speech, 'speak');
+    const speak = jest.spyOn(services.speech, 'speakSentences');
     updateFakeDevice({ isScreenReaderEnabled: true });
     updateSettings({ speechRate: 1.5 });
     await startTrip();
@@ -161,7 +161,7 @@ describe('speech', () => {
 
   it('leaves the notification working when the device cannot speak', async () => {
     jest
-      .spyOn(services.speech, 'speak')
+      .spyOn(services.speech, 'speakSentences')
       .mockRejectedValue(new Error('No speech engine'));
     setSpeechEnabled(true);
     await startTrip();
@@ -288,7 +288,7 @@ it('stores no position', async () => {
 it('keeps the current leg and its get-off cue after a switch on board', async () => {
   const itinerary = buildTransferItinerary({ trip: { cancelled: true } });
   const alternative = buildItinerary([
-    buildRideLeg(
+    buildTransitLeg(
       buildLegLine('bus', '1', '#D6246E'),
       ['Viviers', '08:48'],
       ['Technolac', '09:04'],

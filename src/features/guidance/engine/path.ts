@@ -27,12 +27,12 @@ export interface Projection {
   toleranceMeters: number;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
 /** Piecewise linear, and constant beyond both ends. `inputs` does not decrease. */
-export function interpolate(
+export function interpolateValue(
   input: number,
   inputs: number[],
   getOutput: (index: number) => number,
@@ -89,8 +89,16 @@ export function getPointAt(
   offsetMeters: number,
 ): Coordinate {
   return {
-    lat: interpolate(offsetMeters, offsets, index => coordinates[index].lat),
-    lon: interpolate(offsetMeters, offsets, index => coordinates[index].lon),
+    lat: interpolateValue(
+      offsetMeters,
+      offsets,
+      index => coordinates[index].lat,
+    ),
+    lon: interpolateValue(
+      offsetMeters,
+      offsets,
+      index => coordinates[index].lon,
+    ),
   };
 }
 
@@ -119,7 +127,7 @@ export function listProjections(
     isPastPreviousSegment = isPastSegment;
 
     if (isLocalMinimum) {
-      const footMeters = clamp(alongMeters, 0, segment.lengthMeters);
+      const footMeters = clampValue(alongMeters, 0, segment.lengthMeters);
       const distanceMeters = Math.hypot(
         x - footMeters * segment.directionX,
         y - footMeters * segment.directionY,

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../../../constants/time';
 import { decodePolyline } from '../../../utils/geometry';
-import { buildPath, interpolate, type Path } from './path';
+import { buildPath, interpolateValue, type Path } from './path';
 import type { Itinerary, Leg, LegOffset } from './types';
 
 /** Timetables in whole minutes give some consecutive stops the same time. */
@@ -172,7 +172,7 @@ export function getPlannedTimeMs({
   routeLeg,
   offsetMeters,
 }: RouteLocation): number {
-  return interpolate(
+  return interpolateValue(
     offsetMeters,
     routeLeg.stopOffsets,
     index => routeLeg.stopTimesMs[index],
@@ -183,7 +183,7 @@ export function getPlannedOffsetMeters(
   routeLeg: RouteLeg,
   timeMs: number,
 ): number {
-  return interpolate(
+  return interpolateValue(
     timeMs,
     routeLeg.stopTimesMs,
     index => routeLeg.stopOffsets[index],

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import type { PositionFix } from '../../../services';
 import { getMarginMeters } from './candidates';
-import { clamp } from './path';
+import { clampValue } from './path';
 import {
   isBoardingLeg,
   isContinuationLeg,
@@ -117,7 +117,7 @@ export function buildTrack(
   const hypotheses = orderCautiously(route, rankedHypotheses, previous, fix);
   const meters = toRouteMeters(locateLegOffset(route, hypotheses[0]));
   const routeLeg = selectLeg(route, meters, fix.accuracyMeters, previous);
-  const offsetMeters = clamp(
+  const offsetMeters = clampValue(
     meters - routeLeg.startMeters,
     0,
     routeLeg.path.lengthMeters,

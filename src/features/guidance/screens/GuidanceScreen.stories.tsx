@@ -18,7 +18,7 @@ import {
 import {
   buildIntermediateStop,
   buildLeg,
-  buildRideLeg,
+  buildTransitLeg,
   buildWalkLeg,
 } from '../../../../dev/fixtures/legs';
 import {
@@ -40,7 +40,7 @@ import { GuidanceView, NoTripView } from './GuidanceScreen.view';
 const busItinerary = buildBusItinerary();
 const transferItinerary = buildItinerary([
   buildWalkLeg(['origin', '08:24'], ['Casino', '08:26']),
-  buildRideLeg(
+  buildTransitLeg(
     buildLegLine('bus', '3', '#F5B400', '#1A1A1A'),
     ['Casino', '08:26'],
     ['Viviers', '08:35'],
@@ -97,7 +97,7 @@ const missedConnection = {
 
 const alternatives = [
   buildItinerary([
-    buildRideLeg(
+    buildTransitLeg(
       buildLegLine('bus', '1', '#D6246E'),
       ['Viviers', '08:48'],
       ['Technolac', '09:04'],

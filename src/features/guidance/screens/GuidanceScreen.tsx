@@ -107,7 +107,7 @@ function ActiveGuidance({
     if (isEnabled) {
       speakStatus();
     } else {
-      speech.stop();
+      speech.stopSpeech();
     }
   }
 

@@ -60,7 +60,7 @@ async function eraseSession(
 
   if (!useSnapshotStore.getState().snapshot?.status.isEnded) {
     clearSnapshot();
-    speech.stop();
+    speech.stopSpeech();
   }
 
   // The last update may still be scheduling notifications.

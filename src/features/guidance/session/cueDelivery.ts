@@ -65,12 +65,12 @@ export function deliverCues(
   const listCueSentences = (cue: Cue): string[] =>
     listSentences(describeCue(cue, snapshot, SPOKEN));
   const requests = notifiedCues.map(cue =>
-    notifications.display(
+    notifications.displayNotification(
       buildNotification(cue.id, describeCue(cue, snapshot, VISIBLE)),
     ),
   );
 
-  haptics.play(notifiedCues.length > 0 ? 'alert' : 'impact');
+  haptics.playEffect(notifiedCues.length > 0 ? 'alert' : 'impact');
 
   if (
     useStoredGuidanceStore.getState().isSpeechEnabled ??
@@ -78,12 +78,16 @@ export function deliverCues(
   ) {
     const rate = useSettingsStore.getState().speechRate;
     const sentences = [...new Set(cues.flatMap(listCueSentences))];
-    requests.push(speech.speak(sentences, { language: getLanguage(), rate }));
+    requests.push(
+      speech.speakSentences(sentences, { language: getLanguage(), rate }),
+    );
   } else {
     // A screen reader already reads the notifications.
     cues
       .filter(cue => !needsNotification(cue))
-      .forEach(cue => screenReader.announce(listCueSentences(cue).join(' ')));
+      .forEach(cue =>
+        screenReader.announceMessage(listCueSentences(cue).join(' ')),
+      );
   }
 
   Promise.allSettled(requests);

@@ -53,14 +53,17 @@ export async function syncFallbacks(
       const message = describePredictedCue(cue, snapshot);
       timesMs[cue.id] = timeMs;
       requests.push(
-        notifications.schedule(buildNotification(cue.id, message), timeMs),
+        notifications.scheduleNotification(
+          buildNotification(cue.id, message),
+          timeMs,
+        ),
       );
     }
   }
 
   for (const cueId of Object.keys(previousTimesMs)) {
     if (!(cueId in timesMs)) {
-      requests.push(notifications.cancel(getNotificationId(cueId)));
+      requests.push(notifications.cancelNotification(getNotificationId(cueId)));
     }
   }
 
@@ -77,6 +80,6 @@ export async function cancelFallbacks(
   await Promise.all(
     ids
       .filter(id => id.startsWith(NOTIFICATION_ID_PREFIX))
-      .map(id => notifications.cancel(id)),
+      .map(id => notifications.cancelNotification(id)),
   );
 }

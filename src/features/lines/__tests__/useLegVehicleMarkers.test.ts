@@ -1,4 +1,4 @@
-import { buildRideLeg } from '../../../../dev/fixtures/legs';
+import { buildTransitLeg } from '../../../../dev/fixtures/legs';
 import { buildVehicle } from '../../../../dev/fixtures/lines';
 import { lineFixtures } from '../../../../dev/fixtures/stops';
 import {
@@ -11,7 +11,7 @@ import { useLegVehicleMarkers } from '../hooks/useLegVehicleMarkers';
 const VEHICLES_URL = '/lines/bus%3A1/vehicles';
 
 async function renderMarkers(startTime: string, endTime: string) {
-  const leg = buildRideLeg(
+  const leg = buildTransitLeg(
     lineFixtures[1],
     ['Thermes', startTime],
     ['Technolac', endTime],

@@ -70,7 +70,7 @@ async function applyReminders(
   );
 
   await Promise.allSettled([
-    ...obsoleteIds.map(id => notifications.cancel(id)),
+    ...obsoleteIds.map(id => notifications.cancelNotification(id)),
     ...reminders.map(reminder =>
       applyReminder(
         notifications,
@@ -110,7 +110,7 @@ async function applyReminder(
       !isPending ||
       !areDeeplyEqual(notification, scheduledNotification ?? {})
     ) {
-      await notifications.schedule(
+      await notifications.scheduleNotification(
         { id, title: next.title, body: next.body, url: PLAN_URL },
         next.displayAtMs,
       );
@@ -123,11 +123,11 @@ async function applyReminder(
   }
 
   if (isPending) {
-    await notifications.cancel(id);
+    await notifications.cancelNotification(id);
   }
   if (next) {
     // A disruption has its own id, so that the reminder of a replacement trip does not hide it.
-    await notifications.display({
+    await notifications.displayNotification({
       id: next.kind === 'leave' ? id : `${id}:disruption`,
       title: next.title,
       body: next.body,

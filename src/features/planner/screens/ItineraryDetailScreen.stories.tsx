@@ -23,7 +23,10 @@ import {
   trainItineraryFixture,
   walkItineraryFixture,
 } from '../../../../dev/fixtures/multimodalItineraries';
-import { buildRideLeg, toFixtureInstant } from '../../../../dev/fixtures/legs';
+import {
+  buildTransitLeg,
+  toFixtureInstant,
+} from '../../../../dev/fixtures/legs';
 import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import { walletTicketFixtures } from '../../../../dev/fixtures/walletTickets';
 import { ApiError } from '../../../api/errors';
@@ -204,7 +207,7 @@ export const Cancelled: Story = {
 export const Departed: Story = {
   args: {
     itinerary: buildItinerary([
-      buildRideLeg(
+      buildTransitLeg(
         buildLegLine('bus', '1', '#D6246E'),
         ['Thermes', '08:10'],
         ['Technolac', '08:30'],

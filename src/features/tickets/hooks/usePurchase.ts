@@ -74,7 +74,7 @@ export function usePurchase(): Purchase {
       const walletRefresh = refreshWallet();
       if (finalState.status === 'paid') {
         await walletRefresh;
-        services.haptics.play('success');
+        services.haptics.playEffect('success');
       }
       setState(finalState);
     },

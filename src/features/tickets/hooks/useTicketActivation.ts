@@ -26,9 +26,9 @@ export function useTicketActivation(ticketId: string): {
 
     try {
       await activateTicket(database, userId, ticketId);
-      haptics.play('success');
+      haptics.playEffect('success');
     } catch {
-      haptics.play('error');
+      haptics.playEffect('error');
       showToast({ message: t('validation.failed'), isError: true });
     }
 

@@ -27,13 +27,19 @@ beforeEach(() => {
 it("schedules by the device's clock when that is an hour ahead", async () => {
   useClockStore.setState({ clockOffsetMs: 3_600_000 });
 
-  await createNotifications().schedule(notification, Date.now() - 3_000_000);
+  await createNotifications().scheduleNotification(
+    notification,
+    Date.now() - 3_000_000,
+  );
 
   expect(getLastTrigger()).toMatchObject({ timestamp: Date.now() + 600_000 });
 });
 
 it('displays a past notification at once, in place of the scheduled one', async () => {
-  await createNotifications().schedule(notification, Date.now() - 1);
+  await createNotifications().scheduleNotification(
+    notification,
+    Date.now() - 1,
+  );
 
   expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith('getOff');
   expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
@@ -43,8 +49,8 @@ it('displays a past notification at once, in place of the scheduled one', async 
 it('cancels only after the scheduling that came before', async () => {
   const notifications = createNotifications();
 
-  notifications.schedule(notification, Date.now() + 60_000);
-  await notifications.cancel('getOff');
+  notifications.scheduleNotification(notification, Date.now() + 60_000);
+  await notifications.cancelNotification('getOff');
 
   expect(
     jest.mocked(notifee.createTriggerNotification).mock.invocationCallOrder[0],
@@ -55,7 +61,7 @@ it('cancels only after the scheduling that came before', async () => {
 
 describeOnPlatform('ios', () => {
   it('marks a trip notification as time-sensitive', async () => {
-    await createNotifications().display(notification);
+    await createNotifications().displayNotification(notification);
 
     expect(
       jest.mocked(notifee.displayNotification).mock.lastCall?.[0],
@@ -73,7 +79,10 @@ describeOnPlatform('ios', () => {
 
 describeOnPlatform('android', () => {
   it('sets an exact alarm that fires in Doze', async () => {
-    await createNotifications().schedule(notification, Date.now() + 60_000);
+    await createNotifications().scheduleNotification(
+      notification,
+      Date.now() + 60_000,
+    );
 
     expect(getLastTrigger()).toMatchObject({
       alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
@@ -86,7 +95,10 @@ describeOnPlatform('android', () => {
       android: { alarm: AndroidNotificationSetting.DISABLED },
     });
 
-    await createNotifications().schedule(notification, Date.now() + 60_000);
+    await createNotifications().scheduleNotification(
+      notification,
+      Date.now() + 60_000,
+    );
 
     expect(getLastTrigger()).toMatchObject({
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },

@@ -2,7 +2,7 @@ import BackgroundFetch from 'react-native-background-fetch';
 import { backgroundTasks } from '../backgroundTasks';
 
 function registerTask(task: () => Promise<void>) {
-  backgroundTasks.register(task);
+  backgroundTasks.registerTask(task);
 
   const [config, handleFetch] = jest.mocked(BackgroundFetch.configure).mock
     .calls[0];

@@ -55,7 +55,7 @@ it('returns a press that arrived before any listener as the initial URL, once', 
 
 describeOnPlatform('ios', () => {
   it('displays the text unchanged', async () => {
-    await createNotifications().display(notification);
+    await createNotifications().displayNotification(notification);
 
     expect(notifee.displayNotification).toHaveBeenCalledWith(
       expect.objectContaining({
@@ -69,7 +69,7 @@ describeOnPlatform('ios', () => {
 
 describeOnPlatform('android', () => {
   it('escapes the text, which is parsed as HTML', async () => {
-    await createNotifications().display(notification);
+    await createNotifications().displayNotification(notification);
 
     expect(notifee.displayNotification).toHaveBeenCalledWith(
       expect.objectContaining({
@@ -80,7 +80,10 @@ describeOnPlatform('android', () => {
   });
 
   it('posts to the alerts channel with an action that opens the app', async () => {
-    await createNotifications().display({ ...notification, channel: 'alerts' });
+    await createNotifications().displayNotification({
+      ...notification,
+      channel: 'alerts',
+    });
 
     expect(
       jest.mocked(notifee.displayNotification).mock.calls[0][0],

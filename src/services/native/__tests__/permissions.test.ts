@@ -18,7 +18,7 @@ it.each([
 
 describeOnPlatform('ios', () => {
   it('requests location only while the app is in use', async () => {
-    await createPermissions().request('location');
+    await createPermissions().requestPermission('location');
 
     expect(mockLibrary.requestMultiple).toHaveBeenCalledWith([
       'ios.permission.LOCATION_WHEN_IN_USE',
@@ -33,7 +33,9 @@ describeOnPlatform('android', () => {
       'android.permission.ACCESS_COARSE_LOCATION': 'granted',
     });
 
-    expect(await createPermissions().request('location')).toBe('granted');
+    expect(await createPermissions().requestPermission('location')).toBe(
+      'granted',
+    );
   });
 
   it('remembers that a request was blocked, which a check cannot tell', async () => {
@@ -43,7 +45,7 @@ describeOnPlatform('android', () => {
     });
     const permissions = createPermissions();
 
-    await permissions.request('notifications');
+    await permissions.requestPermission('notifications');
 
     expect(await permissions.getStatus('notifications')).toBe('blocked');
   });

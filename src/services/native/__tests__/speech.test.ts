@@ -6,7 +6,7 @@ import { createSpeech } from '../speech';
 const OPTIONS = { language: 'en', rate: 1 } as const;
 
 it('speaks the sentences in order and resolves after the last', async () => {
-  const speaking = createSpeech().speak(['First', 'Second'], OPTIONS);
+  const speaking = createSpeech().speakSentences(['First', 'Second'], OPTIONS);
   await jest.advanceTimersByTimeAsync(2000);
   await speaking;
 
@@ -14,7 +14,7 @@ it('speaks the sentences in order and resolves after the last', async () => {
 });
 
 it('asks other audio to duck', async () => {
-  createSpeech().speak(['First'], OPTIONS);
+  createSpeech().speakSentences(['First'], OPTIONS);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(Tts.setDucking).toHaveBeenCalledWith(true);
@@ -22,10 +22,10 @@ it('asks other audio to duck', async () => {
 
 it('drops the remaining sentences when stopped', async () => {
   const speech = createSpeech();
-  const speaking = speech.speak(['First', 'Second'], OPTIONS);
+  const speaking = speech.speakSentences(['First', 'Second'], OPTIONS);
   await jest.advanceTimersByTimeAsync(500);
 
-  speech.stop();
+  speech.stopSpeech();
   await speaking;
 
   expect(Tts.stop).toHaveBeenLastCalledWith(false);
@@ -34,10 +34,10 @@ it('drops the remaining sentences when stopped', async () => {
 
 it('replaces the speech in progress', async () => {
   const speech = createSpeech();
-  speech.speak(['First', 'Second'], OPTIONS);
+  speech.speakSentences(['First', 'Second'], OPTIONS);
   await jest.advanceTimersByTimeAsync(500);
 
-  speech.speak(['Other'], OPTIONS);
+  speech.speakSentences(['Other'], OPTIONS);
   await jest.advanceTimersByTimeAsync(3000);
 
   expect(jest.mocked(Tts.speak).mock.calls).toEqual([['First'], ['Other']]);
@@ -47,7 +47,9 @@ it.each(['tts-cancel', 'tts-pause'])(
   'ends when the system interrupts a sentence with %s',
   async eventName => {
     const mockOnEnded = jest.fn();
-    createSpeech().speak(['First', 'Second'], OPTIONS).then(mockOnEnded);
+    createSpeech()
+      .speakSentences(['First', 'Second'], OPTIONS)
+      .then(mockOnEnded);
     await jest.advanceTimersByTimeAsync(500);
 
     DeviceEventEmitter.emit(eventName, { utteranceId: 'First' });
@@ -59,9 +61,9 @@ it.each(['tts-cancel', 'tts-pause'])(
 
 it('ignores a late cancellation of the speech that it replaced', async () => {
   const speech = createSpeech();
-  speech.speak(['Replaced'], OPTIONS);
+  speech.speakSentences(['Replaced'], OPTIONS);
   await jest.advanceTimersByTimeAsync(100);
-  speech.speak(['First', 'Second'], OPTIONS);
+  speech.speakSentences(['First', 'Second'], OPTIONS);
   await jest.advanceTimersByTimeAsync(100);
 
   DeviceEventEmitter.emit('tts-cancel', { utteranceId: 'Replaced' });
@@ -71,7 +73,7 @@ it('ignores a late cancellation of the speech that it replaced', async () => {
 });
 
 it('selects a French voice for French', async () => {
-  await createSpeech().speak([], { language: 'fr', rate: 1 });
+  await createSpeech().speakSentences([], { language: 'fr', rate: 1 });
 
   expect(Tts.setDefaultLanguage).toHaveBeenCalledWith('fr-FR');
 });
@@ -79,9 +81,9 @@ it('selects a French voice for French', async () => {
 it('rejects when the device has no speech engine', async () => {
   jest.mocked(Tts.getInitStatus).mockRejectedValueOnce(new Error('no_engine'));
 
-  await expect(createSpeech().speak(['First'], OPTIONS)).rejects.toThrow(
-    'no_engine',
-  );
+  await expect(
+    createSpeech().speakSentences(['First'], OPTIONS),
+  ).rejects.toThrow('no_engine');
 });
 
 describeOnPlatform('ios', () => {
@@ -90,7 +92,7 @@ describeOnPlatform('ios', () => {
     [1, 0.5],
     [2, 0.75],
   ])('converts rate %d to %d', async (rate, expectedRate) => {
-    await createSpeech().speak([], { language: 'en', rate });
+    await createSpeech().speakSentences([], { language: 'en', rate });
 
     expect(Tts.setDefaultRate).toHaveBeenCalledWith(expectedRate, true);
   });
@@ -98,13 +100,13 @@ describeOnPlatform('ios', () => {
 
 describeOnPlatform('android', () => {
   it('passes the rate unconverted', async () => {
-    await createSpeech().speak([], { language: 'en', rate: 1.5 });
+    await createSpeech().speakSentences([], { language: 'en', rate: 1.5 });
 
     expect(Tts.setDefaultRate).toHaveBeenCalledWith(1.5, true);
   });
 
   it('rejects when the engine fails during a sentence', async () => {
-    const speaking = createSpeech().speak(['First'], OPTIONS);
+    const speaking = createSpeech().speakSentences(['First'], OPTIONS);
     await jest.advanceTimersByTimeAsync(500);
 
     DeviceEventEmitter.emit('tts-error');

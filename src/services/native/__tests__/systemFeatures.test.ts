@@ -11,7 +11,7 @@ import { createLinks } from '../links';
 import { createScreenReader } from '../screenReader';
 
 it("plays the system's success haptic", () => {
-  haptics.play('success');
+  haptics.playEffect('success');
 
   expect(notificationAsync).toHaveBeenCalledWith('success');
 });
@@ -19,7 +19,7 @@ it("plays the system's success haptic", () => {
 it('plays an alert as three vibrations, which need no foreground', () => {
   const mockVibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
 
-  haptics.play('alert');
+  haptics.playEffect('alert');
 
   expect(mockVibrate).toHaveBeenCalledWith(
     Platform.OS === 'ios' ? [0, 750, 750] : [0, 500, 250, 500, 250, 500],

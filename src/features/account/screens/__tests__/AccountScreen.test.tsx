@@ -44,7 +44,7 @@ it.each([
 
 it('speaks the sample at the chosen rate', async () => {
   const { services } = await renderAccountTab({ isSignedIn: false });
-  const speakSpy = jest.spyOn(services.speech, 'speak');
+  const speakSpy = jest.spyOn(services.speech, 'speakSentences');
   adjustSpeechRate('increment', 2);
 
   await pressControl('Listen to a sample');
@@ -93,7 +93,7 @@ it('leads to the system settings when notifications are blocked', async () => {
 it('requests the notification permission only when alerts are turned on', async () => {
   setFakePermission('notifications', 'requestable');
   const { services } = await renderAccountTab();
-  const requestSpy = jest.spyOn(services.permissions, 'request');
+  const requestSpy = jest.spyOn(services.permissions, 'requestPermission');
 
   await pressControl('Disruption alerts', 'switch');
   expect(requestSpy).not.toHaveBeenCalled();

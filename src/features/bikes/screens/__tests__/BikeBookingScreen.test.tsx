@@ -169,7 +169,7 @@ describe('held booking', () => {
     expect(listDeviceEvents('link')).toEqual(['https://bikes.example.org']);
   });
 
-  it('is kept when the rider declines to cancel', async () => {
+  it('is kept when the user declines to cancel', async () => {
     await openHeldBooking();
 
     await pressControl('Cancel booking');

@@ -63,7 +63,7 @@ export function SortableSection({
     ids.splice(toIndex, 0, favourite.id);
 
     onReorder(ids);
-    screenReader.announce(
+    screenReader.announceMessage(
       t('edit.moved', {
         name: getFavouriteName(favourite),
         position: toIndex + 1,
@@ -89,8 +89,8 @@ export function SortableSection({
         dropAnimationDuration={DROP_DURATION_MS}
         enableActiveItemSnap={false}
         overDrag="vertical"
-        onDragStart={() => haptics.play('impact')}
-        onOrderChange={() => haptics.play('selection')}
+        onDragStart={() => haptics.playEffect('impact')}
+        onOrderChange={() => haptics.playEffect('selection')}
         onDragEnd={({ data, fromIndex, toIndex }) => {
           setDroppedOrder(data);
           moveFavourite(fromIndex, toIndex);

@@ -40,7 +40,7 @@ describe.each([
 it('stops speaking when a detail opens', async () => {
   const { services } = await openNearby();
   await pressControl('Speak what is nearby');
-  const mockStop = jest.spyOn(services.speech, 'stop');
+  const mockStop = jest.spyOn(services.speech, 'stopSpeech');
 
   await pressControl(STOP_CARD.name);
 
@@ -65,7 +65,7 @@ it.each([/^Thermes,/, /^Hôtel de Ville,/])(
   async name => {
     updateFakeDevice({ isScreenReaderEnabled: true });
     const { services } = await openNearby();
-    const mockFocus = jest.spyOn(services.screenReader, 'focus');
+    const mockFocus = jest.spyOn(services.screenReader, 'focusView');
     await pressControl(name);
 
     await pressControl('Close');

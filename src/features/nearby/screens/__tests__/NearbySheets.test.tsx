@@ -93,7 +93,7 @@ describe('stop', () => {
 
   it.each(['Stop speaking', 'Close'])('ends speech on %s', async buttonName => {
     const { services } = await openSheet('Thermes');
-    const mockStop = jest.spyOn(services.speech, 'stop');
+    const mockStop = jest.spyOn(services.speech, 'stopSpeech');
     await pressControl('Speak');
 
     await pressControl(buttonName);

@@ -16,7 +16,7 @@ import {
   searchFixture,
 } from '../../../../../dev/fixtures/itineraries';
 import {
-  buildRideLeg,
+  buildTransitLeg,
   buildWalkLeg,
   toFixtureInstant,
   type RideOverrides,
@@ -48,7 +48,7 @@ function buildTrip(minute = 30, overrides: RideOverrides = {}): Itinerary {
 
   return buildItinerary([
     buildWalkLeg(['origin', `08:${minute}`], ['Thermes', boardingTime]),
-    buildRideLeg(
+    buildTransitLeg(
       buildLegLine('bus', '1', '#D6246E'),
       ['Thermes', boardingTime],
       ['Technolac', '08:55'],
@@ -185,7 +185,10 @@ describe('the reminder of a trip', () => {
 
   it("is scheduled again when the device's clock turns out to be wrong", async () => {
     await requestReminder();
-    const mockSchedule = jest.spyOn(services.notifications, 'schedule');
+    const mockSchedule = jest.spyOn(
+      services.notifications,
+      'scheduleNotification',
+    );
 
     useClockStore.setState({ clockOffsetMs: 240_000 });
     await advanceTime(0);

@@ -17,7 +17,7 @@ const DEADLINE = {
   dateTime: toFixtureInstant('09:00'),
 } as const;
 
-function replan(
+function buildSearch(
   progress: TripProgress,
   search: Partial<TripSearch> = {},
   { itinerary = buildTransferItinerary(), now = FIXTURE_NOW } = {},
@@ -32,13 +32,13 @@ function replan(
 
 describe('before the trip', () => {
   it('plans an imminent trip again for now', () => {
-    expect(replan(NOT_STARTED)).toEqual(searchFixture);
+    expect(buildSearch(NOT_STARTED)).toEqual(searchFixture);
   });
 
   it('plans a later trip again for its own departure time', () => {
     const now = new Date(toFixtureInstant('06:00'));
 
-    expect(replan(NOT_STARTED, {}, { now }).time).toEqual({
+    expect(buildSearch(NOT_STARTED, {}, { now }).time).toEqual({
       kind: 'departAt',
       dateTime: toFixtureInstant('08:24'),
     });
@@ -50,24 +50,24 @@ describe('before the trip', () => {
       dateTime: toFixtureInstant('08:20'),
     } as const;
 
-    expect(replan(NOT_STARTED, { time }).time).toEqual(time);
+    expect(buildSearch(NOT_STARTED, { time }).time).toEqual(time);
   });
 
   it('keeps the deadline', () => {
-    expect(replan(NOT_STARTED, { time: DEADLINE }).time).toEqual(DEADLINE);
+    expect(buildSearch(NOT_STARTED, { time: DEADLINE }).time).toEqual(DEADLINE);
   });
 });
 
 describe('on board', () => {
   it('leaves from the alighting stop, two minutes after the arrival there', () => {
-    expect(replan(ON_FIRST_BUS)).toMatchObject({
+    expect(buildSearch(ON_FIRST_BUS)).toMatchObject({
       origin: { name: 'Viviers', lat: 45.649, lon: 5.903 },
       time: { kind: 'departAt', dateTime: '2027-01-11T07:37:00.000Z' },
     });
   });
 
   it('keeps the deadline, without trips that leave before the alighting', () => {
-    expect(replan(ON_FIRST_BUS, { time: DEADLINE }).time).toEqual({
+    expect(buildSearch(ON_FIRST_BUS, { time: DEADLINE }).time).toEqual({
       ...DEADLINE,
       earliestDepartAt: '2027-01-11T07:37:00.000Z',
     });
@@ -80,13 +80,13 @@ describe('on board', () => {
       hasOwnBike: false,
     };
 
-    expect(replan(ON_FIRST_BUS, { options }).options).toEqual(options);
+    expect(buildSearch(ON_FIRST_BUS, { options }).options).toEqual(options);
   });
 
   it('does not get off where the vehicle continues as the next leg', () => {
     const itinerary = buildTransferItinerary({ trip: { staysAboard: true } });
 
-    expect(replan(ON_FIRST_BUS, {}, { itinerary }).origin).toMatchObject({
+    expect(buildSearch(ON_FIRST_BUS, {}, { itinerary }).origin).toMatchObject({
       name: 'Technolac',
     });
   });
@@ -96,13 +96,15 @@ describe('on foot', () => {
   it('leaves from the current position instead of the typed origin', () => {
     const search = { origin: searchFixture.destination };
 
-    expect(replan({ kind: 'atPosition' }, search).origin).toEqual(
+    expect(buildSearch({ kind: 'atPosition' }, search).origin).toEqual(
       CURRENT_POSITION,
     );
   });
 
   it('leaves from the start of the present leg without location', () => {
-    expect(replan({ kind: 'atLegStart', legIndex: 2 }).origin).toMatchObject({
+    expect(
+      buildSearch({ kind: 'atLegStart', legIndex: 2 }).origin,
+    ).toMatchObject({
       name: 'Viviers',
     });
   });
@@ -111,12 +113,12 @@ describe('on foot', () => {
     const now = new Date(toFixtureInstant('09:05'));
 
     expect(
-      replan({ kind: 'atPosition' }, { time: DEADLINE }, { now }).time,
+      buildSearch({ kind: 'atPosition' }, { time: DEADLINE }, { now }).time,
     ).toEqual({ kind: 'now' });
   });
 
   it('still goes to where "Current position" was at the search', () => {
-    const { destination } = replan(
+    const { destination } = buildSearch(
       { kind: 'atPosition' },
       { destination: CURRENT_POSITION },
       { itinerary: buildBusItinerary() },

@@ -203,7 +203,7 @@ it.each([
   ['Back', 'button'],
 ])('ends speech on %s', async (name, role) => {
   const { services } = await openTimetable();
-  const mockStop = jest.spyOn(services.speech, 'stop');
+  const mockStop = jest.spyOn(services.speech, 'stopSpeech');
   await pressControl('Read aloud');
 
   await pressControl(name, role);
