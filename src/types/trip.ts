@@ -1,4 +1,4 @@
-import type { Schemas } from '../api/types';
+import type { QueryParameters, Schemas } from '../api/types';
 import type { Endpoint } from './geometry';
 
 export type VehicleMode = Exclude<Schemas['LegMode'], 'walk'>;
@@ -18,11 +18,22 @@ export type TripTime =
       earliestDepartAt?: string;
     };
 
-export interface TripOptions {
+/** Only the values that the user has changed from the planner's defaults. */
+export type TripPreferences = Pick<
+  QueryParameters<'planTrip'>,
+  'preference' | 'walkSpeedMetersPerSecond' | 'maxWalkMin' | 'transferSlackMin'
+>;
+
+/** The options that a saved journey has of its own. */
+export interface JourneyOptions {
   /** Only the modes that the user has switched away from their default: see `isModeEnabled`. */
   modeChoices: Partial<Record<VehicleMode, boolean>>;
   stepFree: boolean;
   hasOwnBike: boolean;
+}
+
+export interface TripOptions extends JourneyOptions {
+  preferences: TripPreferences;
 }
 
 export interface TripSearch extends Journey {

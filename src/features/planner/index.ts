@@ -17,6 +17,7 @@ export {
   describeRealtimeStatus,
   describeStep,
   describeVehicle,
+  getHeadingName,
   getLegName,
 } from './utils/legText';
 export { buildPlanParameters } from './utils/planParameters';

@@ -5,8 +5,10 @@ import type { Journey, OpenedTrip } from '../../types/trip';
 
 export type {
   Journey,
+  JourneyOptions,
   OpenedTrip,
   TripOptions,
+  TripPreferences,
   TripSearch,
   TripTime,
   VehicleMode,

@@ -1,6 +1,7 @@
 import type { Schemas } from '../../../api/types';
 import { formatClockTime } from '../../../utils/dateFormat';
 import {
+  getHeadingName,
   describeHeadsign,
   describeVehicle,
   getLegName,
@@ -31,7 +32,7 @@ export function describeWay({ streetName, wayKind }: Step): string {
 /** "Head south-west: Rue de Genève" */
 export function describeHeading(step: Step): string {
   return t('street.heading', {
-    heading: t(`street.headings.${step.heading}`),
+    heading: getHeadingName(step.heading),
     way: describeWay(step),
   });
 }

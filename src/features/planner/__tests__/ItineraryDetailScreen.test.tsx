@@ -28,7 +28,7 @@ it('opens from the result without another request', async () => {
   await openItinerary();
 
   expect(
-    screen.getByLabelText('08:20, Thermes, delayed by 2 minutes'),
+    screen.getByLabelText('08:20, board at Thermes, delayed by 2 minutes'),
   ).toBeOnTheScreen();
   expect(listRequests('/itineraries')).toHaveLength(0);
 });
@@ -113,7 +113,7 @@ it('stops saying "On time" after three minutes without a refresh', async () => {
 
 it.each([
   [/^4 stops/, 'Marlioz, 08:26'],
-  [/^Walk 4 minutes/, 'Start: Rue de Genève, 240 metres'],
+  [/^Walk 4 minutes/, 'Head south-west: Rue de Genève, 240 metres'],
 ])('expands %s to "%s"', async (legLabel, expectedLabel) => {
   await renderApp();
   await openItinerary();

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { listDeviceEvents, updateFakeDevice } from '../../../../dev/fakes';
 import {
+  addOtherRuns,
   buildBusItinerary,
   buildTripPlan,
 } from '../../../../dev/fixtures/itineraries';
 import { toFixtureInstant } from '../../../../dev/fixtures/legs';
+import { taxiItineraryFixture } from '../../../../dev/fixtures/multimodalItineraries';
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -100,6 +102,44 @@ it('keeps only the last opened itinerary of a journey', async () => {
   ]);
 });
 
+it('lists a taxi under "Other ways" with its mode, changes, walk, duration and price', async () => {
+  publicApiMock
+    .onGet('/plan')
+    .reply(200, buildTripPlan([taxiItineraryFixture, buildBusItinerary()]));
+  await renderApp();
+
+  await searchTrips();
+
+  expect(screen.getByRole('heading', { name: 'Other ways' })).toBeOnTheScreen();
+  expect(
+    screen.getAllByRole('button', { name: /Leave at/ })[1],
+  ).toHaveTextContent(/Taxi.*Direct.*walk.*\d+ min.*€/);
+});
+
+it('opens a later run after the first one has left', async () => {
+  publicApiMock
+    .onGet('/plan')
+    .reply(200, buildTripPlan([addOtherRuns(buildBusItinerary(), [10, 20])]));
+  jest.setSystemTime(new Date(toFixtureInstant('08:22')));
+  await renderApp();
+  await searchTrips();
+
+  await pressControl('Same trip: 08:26, arriving at 08:53');
+
+  expect(listRequests('/itineraries')[0].url).toBe('/itineraries/run10');
+});
+
+it('names the day once for trips that leave tomorrow', async () => {
+  jest.setSystemTime(new Date('2027-01-10T20:00:00+01:00'));
+  await renderApp();
+
+  await searchTrips();
+
+  expect(screen.getAllByText(/Tomorrow/)).toEqual([
+    screen.getByRole('heading', { name: 'Tomorrow' }),
+  ]);
+});
+
 it('names a mode whose feed is down beside the other results', async () => {
   publicApiMock
     .onGet('/plan')
@@ -149,7 +189,7 @@ it('shows "No connection" offline, then the results on reconnection', async () =
   expect(await screen.findByText('08:16 – 08:43')).toBeOnTheScreen();
 });
 
-it('counts down on the corrected clock when the phone is 4 minutes fast', async () => {
+it('counts down on the corrected clock when the device is 4 minutes fast', async () => {
   jest.setSystemTime(new Date(toFixtureInstant('08:16')));
   await renderApp();
   await act(async () =>

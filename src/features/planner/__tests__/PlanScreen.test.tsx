@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setFakePermission } from '../../../../dev/fakes';
@@ -124,13 +125,44 @@ describe('with a departure at 08:15, chosen at 08:12', () => {
 it('leaves out a mode that is unchecked in the filter', async () => {
   await renderApp();
 
-  await pressControl('Modes: All modes');
+  await pressControl('Options: All modes');
   await pressControl('Taxi', 'checkbox');
   await pressControl('Done');
   await searchTrips();
 
   expect(getLastPlanParameters().modes).toBe(
     'walk,bus,train,bike,ondemand,carpool,carshare',
+  );
+});
+
+it('sends the preferences chosen in the options', async () => {
+  await renderApp();
+
+  await pressControl('Options: All modes');
+  await pressControl('Prefer, Fewest changes', 'radio');
+  await pressControl('Walking speed, Slow', 'radio');
+  await pressControl('Longest walk, 10 minutes', 'radio');
+  await pressControl('Time to change, 5 minutes', 'radio');
+  await pressControl('Done');
+  await searchTrips();
+
+  expect(getLastPlanParameters()).toMatchObject({
+    preference: 'fewestTransfers',
+    walkSpeedMetersPerSecond: 0.9,
+    maxWalkMin: 10,
+    transferSlackMin: 5,
+  });
+});
+
+it('stores a preference when the options are closed without Done', async () => {
+  await renderApp();
+  await pressControl(/Choose your modes$/);
+  await pressControl('Longest walk, 10 minutes', 'radio');
+
+  await pressControl('Close');
+
+  expect(await AsyncStorage.getItem('tripOptions')).toContain(
+    '"maxWalkMin":10',
   );
 });
 

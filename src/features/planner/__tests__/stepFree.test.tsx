@@ -45,6 +45,7 @@ it('keeps only the excluded modes and the own bike of options stored by release 
   expect(useRememberedOptionsStore.getState()).toEqual({
     modeChoices: { taxi: false },
     hasOwnBike: true,
+    preferences: {},
     stepFree: null,
   });
 });
@@ -105,9 +106,11 @@ describe('an itinerary with barriers', () => {
 
     expect(
       await screen.findByRole('button', {
-        name: /Not step-free: Thermes, steps \(80 metres\), raised kerb/,
+        name: /Thermes is not step-free\. The way has steps \(80 metres\) and a raised kerb/,
       }),
-    ).toHaveTextContent(/Not step-free: Thermes, steps \(80 m\), raised kerb/);
+    ).toHaveTextContent(
+      /Thermes is not step-free\. The way has steps \(80 m\) and a raised kerb/,
+    );
   });
 
   it('names every barrier at the top of its detail while the default is on', async () => {
@@ -118,7 +121,7 @@ describe('an itinerary with barriers', () => {
 
     expect(
       screen.getByLabelText(
-        'Not step-free: Thermes, steps (80 metres), raised kerb',
+        'Thermes is not step-free. The way has steps (80 metres) and a raised kerb',
       ),
     ).toBeOnTheScreen();
   });
@@ -129,7 +132,7 @@ describe('an itinerary with barriers', () => {
     await openItinerary();
 
     expect(
-      screen.getByLabelText('Not step-free: steps (80 metres), raised kerb'),
+      screen.getByLabelText('The way has steps (80 metres) and a raised kerb'),
     ).toBeOnTheScreen();
   });
 });

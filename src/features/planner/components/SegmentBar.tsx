@@ -7,6 +7,7 @@ import { sizes, spacing, tones, useTheme } from '../../../theme';
 import { formatDuration } from '../../../utils/quantityFormat';
 import type { Leg } from '../types';
 import { listSegmentLegs } from '../utils/legs';
+import { getLegName } from '../utils/legText';
 
 /** With more segments, a mode's name would wrap the bar, and its duration replaces it. */
 const MAX_SEGMENT_COUNT_WITH_NAMES = 4;
@@ -40,7 +41,8 @@ function Segment({ leg, segmentCount }: SegmentProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { icon: Glyph, tone } = MODE_APPEARANCES[leg.mode];
-  const line = leg.mode === 'carpool' ? null : leg.line;
+  // Only a bus or train has its line's colours, so that no other service is mistaken for one.
+  const line = leg.mode === 'bus' || leg.mode === 'train' ? leg.line : null;
   const color = line?.textColor ?? colors[tones[tone].foreground];
   const backgroundColor = line?.color ?? colors[tones[tone].background];
   const isOnlyLeg = segmentCount === 1;
@@ -50,13 +52,18 @@ function Segment({ leg, segmentCount }: SegmentProps): ReactElement {
     if (isCompact) {
       return String(leg.durationMin);
     }
-    if (line && leg.mode !== 'ondemand') {
+    if (line) {
       return line.shortName;
     }
 
+    const hasRoom = segmentCount <= MAX_SEGMENT_COUNT_WITH_NAMES;
+
+    if (leg.mode === 'carpool' && leg.line) {
+      return hasRoom ? getLegName(leg) : leg.line.shortName;
+    }
+
     const hasName =
-      isOnlyLeg ||
-      (leg.mode !== 'bike' && segmentCount <= MAX_SEGMENT_COUNT_WITH_NAMES);
+      isOnlyLeg || leg.mode === 'ondemand' || (leg.mode !== 'bike' && hasRoom);
     return hasName ? t(`modes.${leg.mode}`) : formatDuration(leg.durationMin);
   }
 
@@ -65,7 +72,12 @@ function Segment({ leg, segmentCount }: SegmentProps): ReactElement {
       style={[
         styles.segment,
         isCompact && styles.compactSegment,
-        { flexGrow: Math.max(1, leg.durationMin), backgroundColor },
+        leg.mode === 'ondemand' && styles.onDemandSegment,
+        {
+          flexGrow: Math.max(1, leg.durationMin),
+          backgroundColor,
+          borderColor: color,
+        },
       ]}
     >
       <Glyph
@@ -96,5 +108,6 @@ const styles = StyleSheet.create({
     borderRadius: spacing.sm,
   },
   compactSegment: { gap: spacing.xxs, paddingHorizontal: 5 },
+  onDemandSegment: { borderWidth: 1, borderStyle: 'dashed' },
   label: { flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { useFavourites } from '../../favourites';
 import type { PlanForm } from '../store/planForm';
 import { buildJourneySearch } from '../utils/commutes';
 import { toPlanForm } from '../utils/favouriteJourneys';
-import { useStepFreeDefault } from './useTripOptions';
+import { useStepFreeDefault, useTripPreferences } from './useTripOptions';
 
 /** Submits the search that another screen passes to Plan, once. */
 export function usePlanRouteParams(
@@ -16,6 +16,7 @@ export function usePlanRouteParams(
 ): void {
   const { origin, destination, favouriteJourneyId } = route.params ?? {};
   const stepFreeDefault = useStepFreeDefault();
+  const preferences = useTripPreferences();
   const position = useCurrentPosition().coordinate;
   const favourites = useFavourites();
   const journey = favourites
@@ -29,6 +30,7 @@ export function usePlanRouteParams(
           favourites,
           position,
           stepFreeDefault,
+          preferences,
           nowMs: getCurrentTimeMs(),
         }),
       ),

@@ -1,10 +1,19 @@
 import { useSettingsStore } from '../../../store/settings';
 import { updatePlanForm, usePlanFormStore } from '../store/planForm';
 import { useRememberedOptionsStore } from '../store/rememberedOptions';
-import type { TripOptions } from '../types';
+import type { JourneyOptions, TripOptions, TripPreferences } from '../types';
 
 export function useStepFreeDefault(): boolean {
   return useSettingsStore(settings => settings.stepFreeDefault);
+}
+
+export function useTripPreferences(): TripPreferences {
+  return useRememberedOptionsStore(options => options.preferences);
+}
+
+/** The preferences are the user's, so they are remembered even while `journeyOptions` is set. */
+export function setTripPreferences(preferences: TripPreferences): void {
+  useRememberedOptionsStore.setState({ preferences });
 }
 
 export function useTripOptions(): TripOptions {
@@ -12,15 +21,15 @@ export function useTripOptions(): TripOptions {
   const rememberedOptions = useRememberedOptionsStore();
   const stepFreeDefault = useStepFreeDefault();
 
-  return (
-    journeyOptions ?? {
-      ...rememberedOptions,
-      stepFree: rememberedOptions.stepFree ?? stepFreeDefault,
-    }
-  );
+  return {
+    ...rememberedOptions,
+    stepFree: rememberedOptions.stepFree ?? stepFreeDefault,
+    ...journeyOptions,
+    preferences: rememberedOptions.preferences,
+  };
 }
 
-export function updateTripOptions(changes: Partial<TripOptions>): void {
+export function updateTripOptions(changes: Partial<JourneyOptions>): void {
   const { journeyOptions } = usePlanFormStore.getState();
 
   if (journeyOptions) {

@@ -18,6 +18,7 @@ import {
   fetchCommuteItineraries,
   fetchRecentItinerary,
 } from '../hooks/queries';
+import { useRememberedOptionsStore } from '../store/rememberedOptions';
 import {
   buildCommuteSearch,
   excludeHiredCars,
@@ -96,6 +97,7 @@ async function planCommutes(position: Coordinate | null): Promise<void> {
     favourites: getCachedFavourites() ?? [],
     position,
     stepFreeDefault: useSettingsStore.getState().stepFreeDefault,
+    preferences: useRememberedOptionsStore.getState().preferences,
     nowMs: getCurrentTimeMs(),
   };
   const occurrences = listOccurrences(context.favourites, context.nowMs)

@@ -5,7 +5,10 @@ import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { useServices } from '../../../services';
 import { useReminderStore } from '../../../store/reminders';
 import { useSessionStore } from '../../../store/session';
-import { useStepFreeDefault } from '../hooks/useTripOptions';
+import {
+  useStepFreeDefault,
+  useTripPreferences,
+} from '../hooks/useTripOptions';
 import { syncReminders } from './reminderSync';
 
 /** A sync makes requests only for a reminder that is near or not yet planned. */
@@ -16,6 +19,7 @@ export function useReminderSync(): void {
   const services = useServices();
   const { coordinate, status } = useCurrentPosition();
   const stepFreeDefault = useStepFreeDefault();
+  const preferences = useTripPreferences();
   const userId = useSessionStore(session => session.userId);
   const commuteIds = useReminderStore(state => state.commuteIds);
   const hasReminders = useReminderStore(state => state.reminders.length > 0);
@@ -31,6 +35,7 @@ export function useReminderSync(): void {
       favourites,
       coordinate,
       stepFreeDefault,
+      preferences,
     ],
     queryFn: async () => {
       await syncReminders(services, coordinate);

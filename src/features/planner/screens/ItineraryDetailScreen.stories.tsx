@@ -15,6 +15,7 @@ import {
 import {
   carpoolItineraryFixture,
   carshareItineraryFixture,
+  hillItineraryFixture,
   laterCarshareItineraryFixture,
   onDemandItineraryFixture,
   ownBikeItineraryFixture,
@@ -124,6 +125,20 @@ export const SharedBike: Story = {
 };
 
 export const OwnBike: Story = { args: { itinerary: ownBikeItineraryFixture } };
+
+export const BikeOverHill: Story = {
+  args: { itinerary: hillItineraryFixture },
+};
+
+export const BetweenChosenStops: Story = {
+  args: {
+    itinerary: buildItinerary(
+      buildTransferItinerary().legs.map(leg =>
+        leg.mode === 'walk' ? { ...leg, distanceMeters: 10 } : leg,
+      ),
+    ),
+  },
+};
 
 export const OnDemand: Story = {
   args: { itinerary: onDemandItineraryFixture },

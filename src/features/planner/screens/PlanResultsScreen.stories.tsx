@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
 import {
+  addOtherRuns,
   barrierItineraryFixture,
   buildBusItinerary,
   buildTransferItinerary,
@@ -13,6 +14,7 @@ import { toFixtureInstant } from '../../../../dev/fixtures/legs';
 import {
   carpoolItineraryFixture,
   carshareItineraryFixture,
+  hillItineraryFixture,
   laterCarshareItineraryFixture,
   onDemandItineraryFixture,
   ownBikeItineraryFixture,
@@ -26,10 +28,11 @@ import { MINUTE_MS } from '../../../constants/time';
 import { PlanResultsView } from './PlanResultsScreen.view';
 
 const itineraries = [
-  buildBusItinerary(),
+  addOtherRuns(buildBusItinerary(), [10, 20]),
   sharedBikeItineraryFixture,
-  buildTransferItinerary(),
   carpoolItineraryFixture,
+  hillItineraryFixture,
+  taxiItineraryFixture,
 ];
 const successState = {
   status: 'success',
@@ -52,6 +55,7 @@ const meta = {
     onShowPage: action('onShowPage'),
     onShowSoonestTrips: action('onShowSoonestTrips'),
     onOpenItinerary: action('onOpenItinerary'),
+    onOpenRun: action('onOpenRun'),
     onEditEndpoint: action('onEditEndpoint'),
     onOpenSheet: action('onOpenSheet'),
     onRequestLocation: action('onRequestLocation'),
@@ -76,6 +80,37 @@ export const OtherModes: Story = {
         walkItineraryFixture,
         ownBikeItineraryFixture,
       ]),
+    },
+  },
+};
+
+export const ArriveBy: Story = {
+  args: {
+    search: {
+      ...searchFixture,
+      time: { kind: 'arriveBy', dateTime: toFixtureInstant('09:00') },
+    },
+    state: {
+      ...successState,
+      plan: buildTripPlan(
+        [
+          addOtherRuns(buildTransferItinerary(), [-10, -5]),
+          buildBusItinerary(),
+        ],
+        { laterCursor: null },
+      ),
+    },
+  },
+};
+
+export const WithoutTransit: Story = {
+  args: {
+    state: {
+      ...successState,
+      plan: buildTripPlan(
+        [{ ...hillItineraryFixture, tags: ['best'] }, walkItineraryFixture],
+        { earlierCursor: null, laterCursor: null },
+      ),
     },
   },
 };

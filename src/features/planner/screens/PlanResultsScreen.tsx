@@ -10,10 +10,7 @@ import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { getCurrentTime } from '../../../store/clock';
 import type { PlanStackScreenProps } from '../../../types/navigation';
 import { EndpointSearchModal } from '../components/form/EndpointSearchModal';
-import {
-  OptionSheet,
-  type OptionSheetName,
-} from '../components/form/OptionSheet';
+import { FormSheet, type FormSheetName } from '../components/form/FormSheet';
 import { pruneCachedItineraries } from '../hooks/queries';
 import {
   updateTripOptions,
@@ -90,7 +87,7 @@ function JourneyResults({
   const stepFreeDefault = useStepFreeDefault();
   const { state, refresh, showPage, cacheResult } = useTripResults(search);
   const [editedField, setEditedField] = useState<EndpointField | null>(null);
-  const [sheetName, setSheetName] = useState<OptionSheetName | null>(null);
+  const [sheetName, setSheetName] = useState<FormSheetName | null>(null);
   const isSuccess = state.status === 'success';
 
   useEffect(() => {
@@ -100,9 +97,13 @@ function JourneyResults({
   }, [isSuccess, origin, destination]);
 
   function openItinerary(itinerary: Itinerary): void {
-    const trip = { itineraryId: itinerary.id, ...search };
-
     cacheResult(itinerary);
+    openDetail(itinerary.id);
+  }
+
+  function openDetail(itineraryId: string): void {
+    const trip = { itineraryId, ...search };
+
     addOpenedTrip(trip);
     pruneCachedItineraries();
     navigation.navigate('ItineraryDetail', trip);
@@ -132,9 +133,10 @@ function JourneyResults({
         onShowPage={showPage}
         onRefresh={refresh}
         onOpenItinerary={openItinerary}
+        onOpenRun={openDetail}
       />
       {sheetName && (
-        <OptionSheet name={sheetName} onClose={() => setSheetName(null)} />
+        <FormSheet name={sheetName} onClose={() => setSheetName(null)} />
       )}
       {editedField && (
         <EndpointSearchModal

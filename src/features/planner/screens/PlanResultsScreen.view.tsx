@@ -10,6 +10,7 @@ import {
 } from '../components/results/ResultsContent';
 import { ResultsHeader } from '../components/results/ResultsHeader';
 import { ResultsPager } from '../components/results/ResultsPager';
+import { isTransitItinerary } from '../utils/resultGroups';
 import { useStyles } from './PlanResultsScreen.styles';
 
 interface PlanResultsViewProps extends ResultsContentProps {
@@ -17,7 +18,6 @@ interface PlanResultsViewProps extends ResultsContentProps {
   onEditSearch: () => void;
   onSwap: () => void;
   onChangeStepFree: (stepFree: boolean) => void;
-  onShowPage: (cursor: string) => void;
 }
 
 export function PlanResultsView({
@@ -25,18 +25,20 @@ export function PlanResultsView({
   onEditSearch,
   onSwap,
   onChangeStepFree,
-  onShowPage,
   ...contentProps
 }: PlanResultsViewProps): ReactElement {
   const styles = useStyles();
-  const { search, state, onOpenSheet, onRefresh } = contentProps;
+  const { search, state, onOpenSheet, onShowPage, onRefresh } = contentProps;
   const { time, options } = search;
-  const { earlierCursor = null, laterCursor = null } =
-    state.status === 'success' ? state.plan : {};
+  const {
+    earlierCursor = null,
+    laterCursor = null,
+    itineraries = [],
+  } = state.status === 'success' ? state.plan : {};
+  // With a bus or train itinerary, `ItineraryList` has the page links.
   const hasPager =
-    state.status === 'searching' ||
-    earlierCursor !== null ||
-    laterCursor !== null;
+    (earlierCursor !== null || laterCursor !== null) &&
+    !itineraries.some(isTransitItinerary);
 
   return (
     <View style={styles.screen}>

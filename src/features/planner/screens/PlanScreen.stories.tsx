@@ -21,7 +21,7 @@ import { ListCard, SectionHeader } from '../../../components/ui';
 import { MINUTE_MS } from '../../../constants/time';
 import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
 import { describeSchedule } from '../../favourites';
-import { ModeSheet } from '../components/form/ModeSheet';
+import { OptionsSheet } from '../components/form/OptionsSheet';
 import { TimeSheet } from '../components/form/TimeSheet';
 import { JourneyRow } from '../components/home/JourneyRow';
 import { ReminderBell } from '../components/home/ReminderBell';
@@ -30,7 +30,12 @@ import { ReminderProblemBanner } from '../components/ReminderPermissionBanner';
 import type { Itinerary, ResultsState } from '../types';
 import { PlanView } from './PlanScreen.view';
 
-const options = { modeChoices: {}, stepFree: false, hasOwnBike: false };
+const options = {
+  modeChoices: {},
+  stepFree: false,
+  hasOwnBike: false,
+  preferences: {},
+};
 const sheetHandlers = {
   onApply: action('onApply'),
   onClose: action('onClose'),
@@ -172,13 +177,17 @@ export const ChoosingTime: Story = {
   },
 };
 
-export const ChoosingModes: Story = {
+export const ChoosingOptions: Story = {
   args: {
     children: (
-      <ModeSheet
-        initialOptions={{ ...options, modeChoices: { taxi: false } }}
+      <OptionsSheet
+        initialOptions={{
+          ...options,
+          modeChoices: { taxi: false },
+          preferences: { maxWalkMin: 10 },
+        }}
         region={regionFixture}
-        {...sheetHandlers}
+        onApply={sheetHandlers.onApply}
       />
     ),
   },
@@ -187,7 +196,7 @@ export const ChoosingModes: Story = {
 export const ChoosingRestrictedModes: Story = {
   args: {
     children: (
-      <ModeSheet
+      <OptionsSheet
         initialOptions={{ ...options, stepFree: true }}
         region={{
           ...regionFixture,
@@ -197,7 +206,7 @@ export const ChoosingRestrictedModes: Story = {
             taxi: 'absent',
           },
         }}
-        {...sheetHandlers}
+        onApply={sheetHandlers.onApply}
       />
     ),
   },

@@ -6,10 +6,7 @@ import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import type { PlanStackScreenProps } from '../../../types/navigation';
 import { useFavourites } from '../../favourites';
 import { EndpointSearchModal } from '../components/form/EndpointSearchModal';
-import {
-  OptionSheet,
-  type OptionSheetName,
-} from '../components/form/OptionSheet';
+import { FormSheet, type FormSheetName } from '../components/form/FormSheet';
 import { FavouriteTrips } from '../components/home/FavouriteTrips';
 import { PlanActivity } from '../components/home/PlanActivity';
 import { usePlanRouteParams } from '../hooks/usePlanRouteParams';
@@ -42,7 +39,7 @@ export function PlanScreen({
   const hasLocation = position.status !== 'unavailable';
   const { editedField, setEditedField, submitForm } =
     usePlanSubmission(hasLocation);
-  const [sheetName, setSheetName] = useState<OptionSheetName | null>(null);
+  const [sheetName, setSheetName] = useState<FormSheetName | null>(null);
 
   usePlanRouteParams({ navigation, route }, submitForm);
 
@@ -87,7 +84,7 @@ export function PlanScreen({
         />
       </PlanView>
       {sheetName && (
-        <OptionSheet name={sheetName} onClose={() => setSheetName(null)} />
+        <FormSheet name={sheetName} onClose={() => setSheetName(null)} />
       )}
       {editedField && (
         <EndpointSearchModal

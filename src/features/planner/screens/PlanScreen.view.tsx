@@ -24,7 +24,10 @@ import type { Journey, OpenedTrip, ViewedTrip } from '../types';
 import { useStyles } from './PlanScreen.styles';
 
 interface PlanViewProps
-  extends EndpointFieldsProps, OptionChipsProps, PlannerIntroProps {
+  extends
+    EndpointFieldsProps,
+    OptionChipsProps,
+    Omit<PlannerIntroProps, 'onOpenOptions'> {
   hasLocation: boolean;
   recentSearches: Journey[];
   viewedTrips: ViewedTrip[];
@@ -117,6 +120,7 @@ export function PlanView({
           )}
           {!hasHistory && !hasFavourites && (
             <PlannerIntro
+              onOpenOptions={() => onOpenSheet('options')}
               onOpenNearby={onOpenNearby}
               onOpenTickets={onOpenTickets}
             />

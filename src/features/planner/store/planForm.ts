@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../../constants/time';
 import { getCurrentTimeMs } from '../../../store/clock';
 import type { Endpoint } from '../../../types/geometry';
 import { CURRENT_POSITION } from '../../../utils/endpoints';
-import type { TripOptions, TripSearch, TripTime } from '../types';
+import type { JourneyOptions, TripSearch, TripTime } from '../types';
 
 /** Keeps a past time that the user has chosen deliberately. */
 const MIN_TIME_RETENTION_MS = 30 * MINUTE_MS;
@@ -13,7 +13,7 @@ export interface PlanForm {
   destination: Endpoint | null;
   time: TripTime;
   /** Replaces the remembered options while the results of a favourite journey or of Plan again are open. */
-  journeyOptions: TripOptions | null;
+  journeyOptions: JourneyOptions | null;
 }
 
 interface PlanFormState extends PlanForm {

@@ -12,13 +12,19 @@ interface RememberedOptions extends StoredOptions {
 
 export const useRememberedOptionsStore = create<RememberedOptions>()(
   persist<RememberedOptions, [], [], StoredOptions>(
-    () => ({ modeChoices: {}, hasOwnBike: false, stepFree: null }),
+    () => ({
+      modeChoices: {},
+      hasOwnBike: false,
+      preferences: {},
+      stepFree: null,
+    }),
     {
       name: 'tripOptions',
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ modeChoices, hasOwnBike }) => ({
+      partialize: ({ modeChoices, hasOwnBike, preferences }) => ({
         modeChoices,
         hasOwnBike,
+        preferences,
       }),
       version: 1,
       migrate: stored => convertVersion0(stored as StoredOptions),
@@ -26,7 +32,7 @@ export const useRememberedOptionsStore = create<RememberedOptions>()(
   ),
 );
 
-/** Version 0 also stored `stepFree`, and `true` for a mode that was only switched back on. */
+/** Version 0 had no `preferences`. It also stored `stepFree`, and `true` for a mode that was only switched back on. */
 function convertVersion0({
   modeChoices,
   hasOwnBike,
@@ -35,5 +41,9 @@ function convertVersion0({
     ([, isEnabled]) => !isEnabled,
   );
 
-  return { modeChoices: Object.fromEntries(exclusions), hasOwnBike };
+  return {
+    modeChoices: Object.fromEntries(exclusions),
+    hasOwnBike,
+    preferences: {},
+  };
 }

@@ -1,7 +1,7 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import type { Schemas } from '../../../api/types';
 import type { ColorName } from '../../../theme';
-import { joinPhrases } from '../../../utils/textJoin';
+import { joinPhrases, joinSentences } from '../../../utils/textJoin';
 import type { Itinerary, Leg, Note } from '../types';
 import { getLegName } from './legText';
 import { t, type TextFormat } from './translate';
@@ -37,13 +37,13 @@ export function listAccessibilityNotes(
     : ['no'];
 
   return listedStates.flatMap(state =>
-    listNotes(state, listNames(parts, state)),
+    listNotes(state, [describeParts(parts, state)]),
   );
 }
 
-/** "Not step-free: steps (80 m), raised kerb", or nothing. */
+/** "The way has steps (80 m) and a raised kerb", or nothing. */
 export function listObstacleNotes(leg: Leg, format: TextFormat): Note[] {
-  return listNotes('no', listObstacleNames(leg.obstacles, format));
+  return listNotes('no', [describeObstacles(leg.obstacles, format)]);
 }
 
 /** One note that names every inaccessible stop and vehicle, and every obstacle, or nothing. */
@@ -57,8 +57,8 @@ export function listBarrierNotes(
   const obstacles = legs.flatMap(leg => leg.obstacles);
 
   return listNotes('no', [
-    ...listNames(parts, 'no'),
-    ...listObstacleNames(obstacles, format),
+    describeParts(parts, 'no'),
+    describeObstacles(obstacles, format),
   ]);
 }
 
@@ -85,20 +85,33 @@ function listLegParts(
   return parts;
 }
 
-function listNames(parts: LegPart[], state: AccessibilityState): string[] {
+/** "The vehicle and Gare are step-free"; null when no part is in `state`. */
+function describeParts(
+  parts: LegPart[],
+  state: AccessibilityState,
+): string | null {
   const matchingParts = parts.filter(part => part.state === state);
+  const names = [...new Set(matchingParts.map(part => part.name))];
 
-  return [...new Set(matchingParts.map(part => part.name))];
+  if (names.length === 0) {
+    return null;
+  }
+
+  const sentence = t(`accessibility.${state}`, {
+    names: joinNames(names),
+    count: names.length,
+  });
+  return sentence[0].toUpperCase() + sentence.slice(1);
 }
 
-/** One name for each kind of obstacle, with its total length. */
-function listObstacleNames(
+/** Names each kind of obstacle once, with its total length; null without obstacles. */
+function describeObstacles(
   obstacles: Leg['obstacles'],
   format: TextFormat,
-): string[] {
+): string | null {
   const kinds = [...new Set(obstacles.map(obstacle => obstacle.kind))];
 
-  return kinds.map(kind => {
+  const names = kinds.map(kind => {
     const name = t(`obstacles.${kind}`);
     const lengthMeters = obstacles
       .filter(obstacle => obstacle.kind === kind)
@@ -108,17 +121,29 @@ function listObstacleNames(
       ? `${name} (${format.formatDistance(lengthMeters)})`
       : name;
   });
+
+  return names.length > 0
+    ? t('accessibility.obstacles', { names: joinNames(names) })
+    : null;
 }
 
-function listNotes(state: AccessibilityState, names: string[]): Note[] {
-  if (names.length === 0) {
-    return [];
-  }
-  return [
-    {
-      icon: Accessibility,
-      text: t(`accessibility.${state}`, { names: joinPhrases(names) }),
-      color: ACCESSIBILITY_COLORS[state],
-    },
-  ];
+/** "a, b and c". Hermes has no `Intl.ListFormat`. */
+function joinNames(names: string[]): string {
+  return names.length === 1
+    ? names[0]
+    : t('accessibility.list', {
+        names: joinPhrases(names.slice(0, -1)),
+        lastName: names[names.length - 1],
+      });
+}
+
+function listNotes(
+  state: AccessibilityState,
+  sentences: (string | null)[],
+): Note[] {
+  const text = joinSentences(sentences);
+
+  return text
+    ? [{ icon: Accessibility, text, color: ACCESSIBILITY_COLORS[state] }]
+    : [];
 }

@@ -4,7 +4,12 @@ import { moment } from '../../../i18n/moment';
 import type { Coordinate, Endpoint } from '../../../types/geometry';
 import { toEndpoint } from '../../../utils/endpoints';
 import { getDistanceMeters } from '../../../utils/geometry';
-import type { Itinerary, TripOptions, TripSearch } from '../types';
+import type {
+  Itinerary,
+  TripOptions,
+  TripPreferences,
+  TripSearch,
+} from '../types';
 import { hasDeparted } from './departureText';
 import { toTripOptions } from './favouriteJourneys';
 import { isArrivalKnown } from './legs';
@@ -33,6 +38,7 @@ export interface CommuteContext {
   favourites: Favourite[];
   position: Coordinate | null;
   stepFreeDefault: boolean;
+  preferences: TripPreferences;
   nowMs: number;
 }
 
@@ -97,7 +103,7 @@ export function buildCommuteSearch(
       timeMs <= context.nowMs
         ? { kind: 'now' }
         : { kind: schedule.kind, dateTime: new Date(timeMs).toISOString() },
-    options: toTripOptions(journey.journeyQuery, context.stepFreeDefault),
+    options: getSearchOptions(journey, context),
   };
 }
 
@@ -115,7 +121,7 @@ export function buildJourneySearch(
         origin,
         destination,
         time: { kind: 'now' },
-        options: toTripOptions(journey.journeyQuery, context.stepFreeDefault),
+        options: getSearchOptions(journey, context),
       };
 }
 
@@ -142,6 +148,13 @@ export function selectNextItinerary(
       Date.parse(itinerary.arriveAt) > now.getTime() &&
       (!occurrence || isNearScheduledTime(itinerary, occurrence)),
   );
+}
+
+function getSearchOptions(
+  { journeyQuery }: Schemas['JourneyFavourite'],
+  { stepFreeDefault, preferences }: CommuteContext,
+): TripOptions {
+  return { ...toTripOptions(journeyQuery, stepFreeDefault), preferences };
 }
 
 function isNearScheduledTime(

@@ -40,23 +40,32 @@ export function getMinutesUntilDeparture(
   return Math.max(0, minutes);
 }
 
-/** "Leave in 4 min", "Leave now", "Departed", or the day when it is not today. */
-export function describeWhenToLeave(
+/** "Leave in 4 min", "Leave now" or "Departed". */
+export function describeCountdown(
   itinerary: Itinerary,
   now: Date,
   format: TextFormat,
 ): string | null {
   const minutes = getMinutesUntilDeparture(itinerary, now);
 
-  if (minutes !== null) {
-    return minutes === 0
-      ? t('departure.leaveNow')
-      : t('departure.leaveIn', { duration: format.formatDuration(minutes) });
+  if (minutes === null) {
+    return hasDeparted(itinerary, now) ? t('departure.departed') : null;
   }
-  if (getDayOffset(itinerary.departAt, now) !== 0) {
-    return formatDay(itinerary.departAt, now, format.formatDate);
-  }
-  return hasDeparted(itinerary, now) ? t('departure.departed') : null;
+  return minutes === 0
+    ? t('departure.leaveNow')
+    : t('departure.leaveIn', { duration: format.formatDuration(minutes) });
+}
+
+/** The countdown, or the day when it is not today and the departure is not within the hour. */
+export function describeWhenToLeave(
+  itinerary: Itinerary,
+  now: Date,
+  format: TextFormat,
+): string | null {
+  return getMinutesUntilDeparture(itinerary, now) === null &&
+    getDayOffset(itinerary.departAt, now) !== 0
+    ? formatDay(itinerary.departAt, now, format.formatDate)
+    : describeCountdown(itinerary, now, format);
 }
 
 /** "08:20 from Thermes", "Usual wait about 6 min at Pont Rouge" or "1.2 km on foot". */

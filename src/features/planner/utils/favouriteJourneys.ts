@@ -2,7 +2,7 @@ import { hashKey } from '@tanstack/react-query';
 import type { Schemas } from '../../../api/types';
 import { isSameJourney } from '../../../utils/endpoints';
 import type { PlanForm } from '../store/planForm';
-import type { Journey, TripOptions, TripSearch } from '../types';
+import type { Journey, JourneyOptions, TripSearch } from '../types';
 import {
   listRequestedModes,
   setModeEnabled,
@@ -13,7 +13,7 @@ type JourneyQuery = Schemas['JourneyFavourite']['journeyQuery'];
 
 function toJourneyQuery(
   { origin, destination }: Journey,
-  options: TripOptions,
+  options: JourneyOptions,
 ): JourneyQuery {
   return {
     origin,
@@ -28,8 +28,8 @@ function toJourneyQuery(
 export function toTripOptions(
   { modes, stepFree, hasOwnBike }: JourneyQuery,
   stepFreeDefault: boolean,
-): TripOptions {
-  let options: TripOptions = { modeChoices: {}, stepFree, hasOwnBike };
+): JourneyOptions {
+  let options: JourneyOptions = { modeChoices: {}, stepFree, hasOwnBike };
 
   if (modes) {
     for (const mode of VEHICLE_MODES) {
@@ -55,8 +55,9 @@ export function getJourneyQuery(
     .find(
       query =>
         isSameJourney(query, search) &&
-        hashKey([toTripOptions(query, stepFreeDefault)]) ===
-          hashKey([search.options]),
+        hashKey([
+          { ...search.options, ...toTripOptions(query, stepFreeDefault) },
+        ]) === hashKey([search.options]),
     );
 
   return savedQuery ?? toJourneyQuery(search, search.options);

@@ -6,7 +6,12 @@ import { listObstacleNotes } from './accessibilityNotes';
 import { describeBoarding, describeWhenToLeave } from './departureText';
 import { describeTimes } from './itineraryText';
 import { listLegNotes } from './legNotes';
-import { isVehicleLeg, listNamedLegs } from './legs';
+import {
+  isAlighting,
+  isVehicleLeg,
+  listNamedLegs,
+  omitNegligibleWalks,
+} from './legs';
 import {
   describeLegLength,
   describeRealtimeStatus,
@@ -20,7 +25,7 @@ export function buildItinerarySpeech(
   journey: Journey,
   now: Date,
 ): string[] {
-  const legs = listNamedLegs(itinerary, journey);
+  const legs = omitNegligibleWalks(listNamedLegs(itinerary, journey));
 
   return [
     t('speech.title', { name: getEndpointName(journey.destination) }),
@@ -48,7 +53,9 @@ function listVehicleSentences(leg: Leg, nextLeg: Leg | undefined): string[] {
   const boarding = leg.trip?.staysAboard
     ? t('leg.staysAboard', { name: describeVehicle(leg) })
     : joinPhrases([
-        describeVehicle(leg),
+        leg.trip
+          ? t('speech.board', { vehicle: describeVehicle(leg) })
+          : describeVehicle(leg),
         describeBoarding(leg, SPOKEN),
         describeRealtimeStatus(leg),
       ]);
@@ -56,7 +63,7 @@ function listVehicleSentences(leg: Leg, nextLeg: Leg | undefined): string[] {
   return [
     boarding,
     ...listLegNotes(leg, nextLeg, false, SPOKEN).map(note => note.text),
-    t('speech.arrival', {
+    t(isAlighting(leg, nextLeg) ? 'speech.alight' : 'speech.arrival', {
       length: describeLegLength(leg, SPOKEN),
       name: leg.toName,
       time: formatClockTime(leg.endAt),

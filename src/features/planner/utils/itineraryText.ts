@@ -13,9 +13,15 @@ import {
   describeWhenToLeave,
   findBoardingLeg,
 } from './departureText';
+import { describeAscent } from './elevation';
 import { describeItineraryFare } from './fares';
 import { listItineraryNotes } from './itineraryNotes';
-import { isArrivalKnown, isVehicleLeg, listNamedLegs } from './legs';
+import {
+  isArrivalKnown,
+  isVehicleLeg,
+  listNamedLegs,
+  omitNegligibleWalks,
+} from './legs';
 import {
   describeLegLength,
   describeRealtimeStatus,
@@ -61,8 +67,18 @@ export function describeItineraryFacts(
     legs.some(leg => leg.trip?.staysAboard) && t('summary.staysAboard'),
     walkMin > 0 &&
       t('summary.walk', { duration: format.formatDuration(walkMin) }),
+    describeAscent(legs, format),
     bikeCount > 0 && t('summary.bikes', { count: bikeCount }),
   ]);
+}
+
+/** "Bike + Carpool C1", or "Walk" without a vehicle. */
+export function describeModeSequence({ legs }: Itinerary): string {
+  const vehicleLegs = legs.filter(isVehicleLeg);
+
+  return vehicleLegs.length > 0
+    ? vehicleLegs.map(getLegName).join(' + ')
+    : getLegName(legs[0]);
 }
 
 export function hasDisruption({ legs }: Itinerary): boolean {
@@ -117,7 +133,9 @@ export function buildShareText(itinerary: Itinerary, journey: Journey): string {
       ? `${formatTimeRange(itinerary)} (${VISIBLE.formatDuration(itinerary.durationMin)})`
       : formatTimeRange(itinerary),
     '',
-    ...listNamedLegs(itinerary, journey).map(formatSharedLeg),
+    ...omitNegligibleWalks(listNamedLegs(itinerary, journey)).map(
+      formatSharedLeg,
+    ),
     ...(isArrivalKnown(itinerary) ? [arrival] : []),
   ].join('\n');
 }

@@ -2,7 +2,8 @@ import type { Schemas } from '../../../api/types';
 import { i18n } from '../../../i18n';
 import { moment } from '../../../i18n/moment';
 import type { Leg } from '../types';
-import { isOwnBikeLeg, isTimetabledLeg } from './legs';
+import { describeAscent, describeDescent } from './elevation';
+import { isOwnBikeLeg, isSameStop, isTimetabledLeg } from './legs';
 import { SPOKEN, t, type TextFormat } from './translate';
 
 /** "Bus 1", "Train TER", "Carpool" or "Your bike". */
@@ -25,7 +26,7 @@ export function describeVehicle(leg: Leg): string {
   return [getLegName(leg), describeHeadsign(leg)].filter(Boolean).join(' ');
 }
 
-/** "11 stops · 20 min" or "Walk 4 min · 280 m". */
+/** "11 stops · 20 min" or "Walk 4 min · 280 m · 35 m climb". */
 export function describeLegLength(leg: Leg, format: TextFormat): string {
   const duration = format.formatDuration(leg.durationMin);
 
@@ -41,10 +42,12 @@ export function describeLegLength(leg: Leg, format: TextFormat): string {
   return format.join([
     t(`leg.${getActivity(leg)}`, { duration }),
     format.formatDistance(leg.distanceMeters),
+    describeAscent([leg], format),
+    describeDescent(leg, format),
   ]);
 }
 
-/** "Change · 5 min" or "Stay on board: it continues as Bus 12", between two vehicle legs. */
+/** "Get off at Liberté, same stop · 5 min wait" or "Stay on board: it continues as Bus 12", between two vehicle legs. */
 export function describeTransfer(
   previousLeg: Leg,
   leg: Leg,
@@ -59,8 +62,11 @@ export function describeTransfer(
     'minutes',
   );
   return format.join([
-    t('leg.transfer'),
-    waitMin > 0 && format.formatDuration(waitMin),
+    isSameStop(previousLeg.to, leg.from)
+      ? t('leg.sameStopTransfer', { name: previousLeg.toName })
+      : t('leg.transfer'),
+    waitMin > 0 &&
+      t('leg.transferWait', { duration: format.formatDuration(waitMin) }),
   ]);
 }
 
@@ -83,9 +89,14 @@ export function describeRealtimeStatus(leg: Leg): string | null {
   });
 }
 
-/** "Turn left: Rue de Genève" or "Continue: Montée des Thermes (steps)". */
+export function getHeadingName(heading: Schemas['Step']['heading']): string {
+  return t(`steps.headings.${heading}`);
+}
+
+/** "Head north: Rue du Lac", "Turn left: Rue de Genève" or "Continue: Montée des Thermes (steps)". */
 export function describeStep({
   direction,
+  heading,
   streetName,
   wayKind,
 }: Schemas['Step']): string {
@@ -97,7 +108,10 @@ export function describeStep({
       : (streetName ?? kindName);
 
   return t('steps.instruction', {
-    direction: t(`steps.directions.${direction}`),
+    direction:
+      direction === 'depart'
+        ? t('steps.directions.depart', { heading: getHeadingName(heading) })
+        : t(`steps.directions.${direction}`),
     way,
   });
 }

@@ -5,6 +5,7 @@ import type { Itinerary, Journey, Leg } from '../types';
 import { t } from './translate';
 
 const MAX_SEGMENT_COUNT = 5;
+const MAX_NEGLIGIBLE_WALK_METERS = 30;
 
 export function isVehicleLeg(leg: Leg): boolean {
   return leg.mode !== 'walk';
@@ -28,6 +29,11 @@ export function isBrokenLeg({ trip, connection, rental }: Leg): boolean {
   );
 }
 
+/** True when the user gets off a transit vehicle at the end of `leg`. */
+export function isAlighting(leg: Leg, nextLeg: Leg | undefined): boolean {
+  return leg.trip !== null && !nextLeg?.trip?.staysAboard;
+}
+
 export function isArrivalKnown({ legs }: Itinerary): boolean {
   return !legs.some(isBrokenLeg);
 }
@@ -40,8 +46,34 @@ export function isStepFreeLeg({ from, to, trip }: Leg): boolean {
   ].every(state => state === 'yes');
 }
 
+/** Omits a few metres without an obstacle at either end of the trip or within one stop. */
+export function omitNegligibleWalks(legs: Leg[]): Leg[] {
+  if (!legs.some(isVehicleLeg)) {
+    return legs;
+  }
+  return legs.filter(
+    (leg, legIndex) =>
+      isVehicleLeg(leg) ||
+      leg.distanceMeters > MAX_NEGLIGIBLE_WALK_METERS ||
+      leg.obstacles.length > 0 ||
+      (legIndex > 0 &&
+        legIndex < legs.length - 1 &&
+        !isSameStop(leg.from, leg.to)),
+  );
+}
+
+export function isSameStop(first: Leg['to'], second: Leg['from']): boolean {
+  return (
+    first.stopId !== null &&
+    first.stopId === second.stopId &&
+    first.platformCode === second.platformCode
+  );
+}
+
 /** The legs to draw in a segment bar. A long itinerary omits its walks between vehicles. */
-export function listSegmentLegs(legs: Leg[]): Leg[] {
+export function listSegmentLegs(allLegs: Leg[]): Leg[] {
+  const legs = omitNegligibleWalks(allLegs);
+
   if (legs.length <= MAX_SEGMENT_COUNT) {
     return legs;
   }

@@ -27,5 +27,6 @@ export function buildPlanParameters(
     modes: listRequestedModes(options)?.join(','),
     stepFree: options.stepFree,
     hasOwnBike: options.hasOwnBike,
+    ...options.preferences,
   };
 }

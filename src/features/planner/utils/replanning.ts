@@ -4,10 +4,8 @@ import { CURRENT_POSITION, toEndpoint } from '../../../utils/endpoints';
 import type { Itinerary, Leg, TripSearch, TripTime } from '../types';
 import { listNamedLegs } from './legs';
 import { t } from './translate';
+import { DEFAULT_TRANSFER_SLACK_MIN } from './tripPreferences';
 import type { TripProgress } from './tripProgress';
-
-/** The planner's own allowance for a transfer. */
-const TRANSFER_SLACK_MS = 2 * MINUTE_MS;
 
 /**
  * The search that replaces `itinerary`: from where the user is or will next get off, with the
@@ -24,7 +22,8 @@ export function buildReplanningSearch(
   }
 
   const legs = listNamedLegs(itinerary, search);
-  const { origin, readyAt } = findNextOrigin(legs, progress);
+  const { transferSlackMin = DEFAULT_TRANSFER_SLACK_MIN } = search.options.preferences;
+  const { origin, readyAt } = findNextOrigin(legs, progress, transferSlackMin);
 
   return {
     origin,
@@ -82,6 +81,7 @@ function getInitialTime(
 function findNextOrigin(
   legs: Leg[],
   progress: Exclude<TripProgress, { kind: 'notStarted' }>,
+  transferSlackMin: number,
 ): { origin: Endpoint; readyAt?: string } {
   if (progress.kind === 'atPosition') {
     return { origin: CURRENT_POSITION };
@@ -94,7 +94,7 @@ function findNextOrigin(
   const { toName, to, endAt } = findAlightingLeg(legs, progress.legIndex);
   return {
     origin: toPlace(toName, to),
-    readyAt: new Date(Date.parse(endAt) + TRANSFER_SLACK_MS).toISOString(),
+    readyAt: new Date(Date.parse(endAt) + transferSlackMin * MINUTE_MS).toISOString(),
   };
 }
 

@@ -12,6 +12,8 @@ import { joinDetails, joinPhrases } from '../../../utils/textJoin';
 export const t = i18n.getFixedT(null, 'planner');
 
 export const VISIBLE = {
+  formatHeight: (heightMeters: number): string =>
+    t('elevation.height', { count: Math.round(heightMeters) }),
   formatDuration,
   formatDistance,
   formatDate: formatShortDate,
@@ -22,6 +24,8 @@ export const VISIBLE = {
 export type TextFormat = typeof VISIBLE;
 
 export const SPOKEN: TextFormat = {
+  formatHeight: heightMeters =>
+    t('elevation.spokenHeight', { count: Math.round(heightMeters) }),
   formatDuration: formatSpokenDuration,
   formatDistance: formatSpokenDistance,
   formatDate: formatLongDate,

@@ -1,6 +1,6 @@
 import type { Schemas } from '../../../api/types';
 import { i18n } from '../../../i18n';
-import type { TripOptions, VehicleMode } from '../types';
+import type { JourneyOptions, VehicleMode } from '../types';
 import { t } from './translate';
 
 export const VEHICLE_MODES: VehicleMode[] = [
@@ -27,7 +27,7 @@ function isEnabledByDefault(mode: VehicleMode, stepFree: boolean): boolean {
 
 export function isModeEnabled(
   mode: VehicleMode,
-  { modeChoices, stepFree, hasOwnBike }: TripOptions,
+  { modeChoices, stepFree, hasOwnBike }: JourneyOptions,
 ): boolean {
   if (mode === 'bike' && hasOwnBike) {
     return true;
@@ -37,10 +37,10 @@ export function isModeEnabled(
 
 /** A mode that returns to its default keeps no choice, so that it follows a later change of `stepFree`. */
 export function setModeEnabled(
-  options: TripOptions,
+  options: JourneyOptions,
   mode: VehicleMode,
   isEnabled: boolean,
-): TripOptions {
+): JourneyOptions {
   const modeChoices = { ...options.modeChoices, [mode]: isEnabled };
 
   if (isEnabled === isEnabledByDefault(mode, options.stepFree)) {
@@ -55,7 +55,7 @@ export function setModeEnabled(
 
 /** The modes to send to the planner, or null when its default applies. */
 export function listRequestedModes(
-  options: TripOptions,
+  options: JourneyOptions,
 ): Schemas['LegMode'][] | null {
   if (Object.keys(options.modeChoices).length === 0 && !options.hasOwnBike) {
     return null;
@@ -67,7 +67,7 @@ export function listRequestedModes(
 }
 
 export function hasExcludedMode(
-  options: TripOptions,
+  options: JourneyOptions,
   offeredModes: VehicleMode[],
 ): boolean {
   return offeredModes.some(
@@ -77,7 +77,7 @@ export function hasExcludedMode(
 }
 
 export function describeModes(
-  options: TripOptions,
+  options: JourneyOptions,
   offeredModes: VehicleMode[],
 ): string {
   if (!hasExcludedMode(options, offeredModes)) {

@@ -18,7 +18,7 @@ import {
 import { VISIBLE } from '../../utils/translate';
 import { formatInlineTime } from '../../utils/tripTime';
 
-/** The booking deadline of an on-demand ride, and the ways to book it until then. */
+/** The booking deadline of an on-demand leg, and the ways to book it until then. */
 export function BookingPanel({
   booking,
 }: {

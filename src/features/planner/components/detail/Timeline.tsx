@@ -6,13 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { IconText, LabelledGroup, Text } from '../../../../components/ui';
 import { sizes, spacing, useTheme } from '../../../../theme';
 import { getEndpointName } from '../../../../utils/endpoints';
+import { joinDetails } from '../../../../utils/textJoin';
 import type { Itinerary, Journey, Leg } from '../../types';
 import { listObstacleNotes } from '../../utils/accessibilityNotes';
 import {
   getLegColor,
+  isAlighting,
   isArrivalKnown,
   isVehicleLeg,
   listNamedLegs,
+  omitNegligibleWalks,
 } from '../../utils/legs';
 import { describeTransfer } from '../../utils/legText';
 import { SPOKEN, VISIBLE } from '../../utils/translate';
@@ -36,8 +39,16 @@ export function Timeline({
 }: TimelineProps): ReactElement {
   const { t } = useTranslation('planner');
   const { colors } = useTheme();
-  const legs = listNamedLegs(itinerary, journey);
+  const legs = omitNegligibleWalks(listNamedLegs(itinerary, journey));
+  const lastLeg = legs[legs.length - 1];
   const { destination } = journey;
+  const destinationName = getEndpointName(destination);
+  // After an omitted walk, the last row is the stop and the destination is its subtitle.
+  const arrivalName = lastLeg.trip ? lastLeg.toName : destinationName;
+  const arrivalDetails = joinDetails([
+    arrivalName !== destinationName && destinationName,
+    destination.kind === 'place' && destination.locality,
+  ]);
   const isArrivalVoid = !isArrivalKnown(itinerary);
 
   return (
@@ -63,17 +74,18 @@ export function Timeline({
         );
       })}
       <TimelineRow
-        time={itinerary.arriveAt}
-        scheduledTime={legs[legs.length - 1].trip?.scheduledEndAt}
+        time={lastLeg.endAt}
+        scheduledTime={lastLeg.trip?.scheduledEndAt}
         isTimeVoid={isArrivalVoid}
-        name={getEndpointName(destination)}
+        name={arrivalName}
+        action={lastLeg.trip && 'alight'}
         spokenStatus={isArrivalVoid ? t('summary.arrivalUnknown') : null}
         ringColor={colors.foreground}
         rail="none"
       >
-        {destination.kind === 'place' && destination.locality !== null && (
+        {arrivalDetails !== '' && (
           <Text variant="secondary" color="foregroundMuted">
-            {destination.locality}
+            {arrivalDetails}
           </Text>
         )}
       </TimelineRow>
@@ -97,6 +109,7 @@ function WalkLeg({
       time={previousLeg?.endAt ?? leg.startAt}
       scheduledTime={previousLeg?.trip?.scheduledEndAt}
       name={leg.fromName}
+      action={previousLeg?.trip && 'alight'}
       ringColor={
         previousLeg ? getLegColor(previousLeg, theme) : theme.colors.accent
       }
@@ -130,6 +143,7 @@ function Transfer({
       time={previousLeg.endAt}
       scheduledTime={previousLeg.trip?.scheduledEndAt}
       name={previousLeg.toName}
+      action={isAlighting(previousLeg, leg) ? 'alight' : null}
       ringColor={getLegColor(previousLeg, theme)}
       rail={leg.trip?.staysAboard ? 'solid' : 'dotted'}
     >

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { LabelledGroup, Text } from '../../../../components/ui';
@@ -22,6 +23,8 @@ interface TimelineRowProps {
   /** Strikes `time` through, for a point that the trip no longer reaches then. */
   isTimeVoid?: boolean;
   name: string;
+  /** What the user does here, which the rail shows and the spoken label says. */
+  action?: 'board' | 'alight' | null;
   badge?: ReactNode;
   /** The meaning of `badge` in words. */
   spokenStatus?: string | null;
@@ -37,12 +40,14 @@ export function TimelineRow({
   scheduledTime = time,
   isTimeVoid = false,
   name,
+  action,
   badge,
   spokenStatus,
   ringColor,
   rail,
   children,
 }: TimelineRowProps): ReactElement {
+  const { t } = useTranslation('planner');
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const clockTime = formatClockTime(time);
@@ -90,7 +95,7 @@ export function TimelineRow({
         <LabelledGroup
           accessibilityLabel={joinPhrases([
             !isTimeVoid && clockTime,
-            name,
+            action ? t(`leg.${action}`, { name }) : name,
             spokenStatus,
           ])}
           style={styles.heading}

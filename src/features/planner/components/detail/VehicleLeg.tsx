@@ -24,11 +24,11 @@ import {
   describeHeadsign,
   describeRealtimeStatus,
   describeVehicle,
-  getLegName,
 } from '../../utils/legText';
 import { SPOKEN, VISIBLE } from '../../utils/translate';
 import { NoteList } from '../NoteList';
 import { BookingPanel } from './BookingPanel';
+import { ElevationProfile } from './ElevationProfile';
 import { LegAction } from './LegAction';
 import { LegDisclosure } from './LegDisclosure';
 import { LegLink } from './LegLink';
@@ -72,6 +72,7 @@ export function VehicleLeg({
       time={leg.startAt}
       scheduledTime={leg.trip?.scheduledStartAt}
       name={leg.fromName}
+      action={leg.trip && !leg.trip.staysAboard ? 'board' : null}
       badge={<RealtimeStatus leg={leg} />}
       spokenStatus={describeRealtimeStatus(leg)}
       ringColor={getLegColor(leg, theme)}
@@ -92,6 +93,9 @@ export function VehicleLeg({
             notes={listLegNotes(leg, nextLeg, isStepFreeRequested, VISIBLE)}
           />
         </LegLink>
+        {leg.elevationProfile && (
+          <ElevationProfile elevations={leg.elevationProfile} />
+        )}
         {isTimetabledLeg(leg) && <FollowingDepartures leg={leg} />}
         {leg.alerts.map(alert => (
           <Banner
@@ -116,14 +120,16 @@ export function VehicleLeg({
 function VehicleSign({ leg }: { leg: Leg }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const title = leg.line
+  // An on-demand service is named in words, because a badge would pass for a bus line.
+  const line = leg.mode === 'ondemand' ? null : leg.line;
+  const title = line
     ? (describeHeadsign(leg) ?? t(`modes.${leg.mode}`))
-    : joinDetails([getLegName(leg), leg.operator?.name]);
+    : joinDetails([describeVehicle(leg), leg.operator?.name]);
 
   return (
     <View style={styles.sign}>
       <Icon icon={MODE_APPEARANCES[leg.mode].icon} size={18} />
-      {leg.line && <LineBadge line={leg.line} />}
+      {line && <LineBadge line={line} />}
       <Text
         variant="label"
         weight="medium"

@@ -16,12 +16,12 @@ import {
   listOfferedModes,
 } from '../../utils/tripOptions';
 import { describeTripTime } from '../../utils/tripTime';
-import type { OptionSheetName } from './OptionSheet';
+import type { FormSheetName } from './FormSheet';
 
 export interface OptionChipsProps {
   time: TripTime;
   options: TripOptions;
-  onOpenSheet: (name: OptionSheetName) => void;
+  onOpenSheet: (name: FormSheetName) => void;
   onChangeStepFree: (stepFree: boolean) => void;
 }
 
@@ -35,6 +35,8 @@ export function OptionChips({
   const now = useCurrentTime(MINUTE_MS);
   const offeredModes = listOfferedModes(useRegion().data);
   const modesLabel = describeModes(options, offeredModes);
+  const isModeExcluded = hasExcludedMode(options, offeredModes);
+  const preferenceCount = Object.keys(options.preferences).length;
 
   return (
     <View style={styles.chips}>
@@ -49,12 +51,16 @@ export function OptionChips({
       />
       <Chip
         icon={SlidersHorizontal}
-        label={modesLabel}
-        accessibilityLabel={t('modes.chipLabel', { value: modesLabel })}
-        isSelected={
-          options.hasOwnBike || hasExcludedMode(options, offeredModes)
-        }
-        onPress={() => onOpenSheet('modes')}
+        label={isModeExcluded ? modesLabel : t('options.title')}
+        accessibilityLabel={t('options.chipLabel', {
+          value: SPOKEN.join([
+            modesLabel,
+            preferenceCount > 0 &&
+              t('options.count', { count: preferenceCount }),
+          ]),
+        })}
+        isSelected={options.hasOwnBike || isModeExcluded || preferenceCount > 0}
+        onPress={() => onOpenSheet('options')}
       />
       <Chip
         icon={Accessibility}

@@ -43,6 +43,7 @@ export function FavouriteTrips({
     favourites,
     position: useFreshPosition().coordinate,
     stepFreeDefault: useStepFreeDefault(),
+    preferences: options.preferences,
     nowMs: useCurrentTime(MINUTE_MS).getTime(),
   };
   const occurrence = findNextOccurrence(context);

@@ -16,12 +16,14 @@ import { spacing } from '../../../../theme';
 import { listOfferedModes } from '../../utils/tripOptions';
 
 export interface PlannerIntroProps {
+  onOpenOptions: () => void;
   onOpenNearby: () => void;
   onOpenTickets: () => void;
 }
 
 /** Fills Plan until the first search. */
 export function PlannerIntro({
+  onOpenOptions,
   onOpenNearby,
   onOpenTickets,
 }: PlannerIntroProps): ReactElement {
@@ -36,7 +38,9 @@ export function PlannerIntro({
           t('intro.title'),
           modeNames,
           t('intro.message'),
+          t('intro.chooseModes'),
         ].join('. ')}
+        onPress={onOpenOptions}
         style={styles.card}
       >
         <Text variant="rowTitle">{t('intro.title')}</Text>
@@ -48,6 +52,9 @@ export function PlannerIntro({
             <ModeIcon key={mode} mode={mode} />
           ))}
         </View>
+        <Text variant="label" color="accent" style={styles.action}>
+          {t('intro.chooseModes')}
+        </Text>
       </Card>
       <SectionHeader title={t('intro.shortcuts')} />
       <ListCard>
@@ -72,6 +79,7 @@ export function PlannerIntro({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs },
+  action: { marginTop: spacing.md },
   modes: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,22 +1,19 @@
-import Phone from 'lucide-react-native/icons/phone';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DelayBadge, RealtimeMark } from '../../../../components/transit';
-import { Badge, Text } from '../../../../components/ui';
+import { Text } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
 import type { Itinerary } from '../../types';
 import {
   describeBoarding,
-  describeBookingDeadline,
-  describeWhenToLeave,
+  describeCountdown,
   findBoardingLeg,
   getMinutesUntilDeparture,
 } from '../../utils/departureText';
-import { findBooking, hasDisruption } from '../../utils/itineraryText';
 import { isTimetabledLeg } from '../../utils/legs';
 import { VISIBLE } from '../../utils/translate';
+import { WarningBadges } from './ItineraryBadges';
 
 interface DepartureSummaryProps {
   itinerary: Itinerary;
@@ -30,8 +27,7 @@ export function DepartureSummary({
 }: DepartureSummaryProps): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
   const leg = findBoardingLeg(itinerary);
-  const booking = findBooking(itinerary);
-  const whenToLeave = describeWhenToLeave(itinerary, now, VISIBLE);
+  const whenToLeave = describeCountdown(itinerary, now, VISIBLE);
   const hasRealtime = leg.delayMin !== null;
   const isScheduled = isTimetabledLeg(leg) && !hasRealtime;
   const hasCountdown = getMinutesUntilDeparture(itinerary, now) !== null;
@@ -63,20 +59,7 @@ export function DepartureSummary({
       {leg.delayMin ? (
         <DelayBadge delayMin={leg.delayMin} hasIcon={false} />
       ) : null}
-      {booking && (
-        <Badge
-          tone="warning"
-          icon={Phone}
-          label={describeBookingDeadline(booking, now, VISIBLE)}
-        />
-      )}
-      {hasDisruption(itinerary) && (
-        <Badge
-          tone="warning"
-          icon={TriangleAlert}
-          label={t('summary.disruption')}
-        />
-      )}
+      <WarningBadges itinerary={itinerary} now={now} />
     </View>
   );
 }

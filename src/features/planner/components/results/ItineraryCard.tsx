@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Text } from '../../../../components/ui';
+import { Card, ScalePressable, Text } from '../../../../components/ui';
 import { useCurrency } from '../../../../hooks/useCurrency';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { spacing } from '../../../../theme';
@@ -18,11 +17,14 @@ import { NoteList } from '../NoteList';
 import { SegmentBar } from '../SegmentBar';
 import { TripDuration } from '../TripDuration';
 import { DepartureSummary } from './DepartureSummary';
+import { ItineraryTag } from './ItineraryBadges';
+import { OtherRuns } from './OtherRuns';
 
-interface ItineraryCardProps {
+export interface ItineraryCardProps {
   itinerary: Itinerary;
   isStepFreeNeeded?: boolean;
   onPress: (itinerary: Itinerary) => void;
+  onOpenRun: (itineraryId: string) => void;
 }
 
 /** The label and `DepartureSummary` share one clock. The other parts are memoised, so a tick skips them. */
@@ -30,65 +32,63 @@ export function ItineraryCard({
   itinerary,
   isStepFreeNeeded = false,
   onPress,
+  onOpenRun,
 }: ItineraryCardProps): ReactElement {
   const now = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const currency = useCurrency();
 
   return (
-    <Card
-      accessibilityLabel={buildItineraryLabel(
-        itinerary,
-        now,
-        currency,
-        isStepFreeNeeded,
-      )}
-      onPress={() => onPress(itinerary)}
-      style={styles.card}
-    >
-      <TimesAndSegments itinerary={itinerary} />
-      <View style={styles.details}>
-        <DepartureSummary itinerary={itinerary} now={now} />
-        <ItineraryFacts itinerary={itinerary} />
-        <NoteList
-          notes={listItineraryNotes(itinerary, isStepFreeNeeded, VISIBLE)}
-        />
-      </View>
+    <Card hasPadding={false}>
+      <ScalePressable
+        accessibilityLabel={buildItineraryLabel(
+          itinerary,
+          now,
+          currency,
+          isStepFreeNeeded,
+        )}
+        onPress={() => onPress(itinerary)}
+        style={styles.summary}
+      >
+        <TimesAndSegments itinerary={itinerary} />
+        <View style={styles.details}>
+          <DepartureSummary itinerary={itinerary} now={now} />
+          <ItineraryFacts itinerary={itinerary} />
+          <NoteList
+            notes={listItineraryNotes(itinerary, isStepFreeNeeded, VISIBLE)}
+          />
+        </View>
+      </ScalePressable>
+      <OtherRuns itinerary={itinerary} now={now} onOpenRun={onOpenRun} />
     </Card>
   );
 }
 
 const TimesAndSegments = memo(
-  ({ itinerary }: { itinerary: Itinerary }): ReactElement => {
-    const { t } = useTranslation('planner');
-    const [tag] = itinerary.tags;
-
-    return (
-      <>
-        <View style={styles.row}>
-          <View style={styles.times}>
-            <Text variant="section" isTabular>
-              {formatTimeRange(itinerary)}
-            </Text>
-            {tag && (
-              <Badge
-                label={t(`tags.${tag}`)}
-                tone={tag === 'best' ? 'accent' : 'neutral'}
-              />
-            )}
-          </View>
-          <TripDuration
-            variant="sheetTitle"
-            durationMin={itinerary.durationMin}
-          />
+  ({ itinerary }: { itinerary: Itinerary }): ReactElement => (
+    <>
+      <View style={styles.row}>
+        <View style={styles.times}>
+          <Text variant="section" isTabular>
+            {formatTimeRange(itinerary)}
+          </Text>
+          <ItineraryTag itinerary={itinerary} />
         </View>
-        <SegmentBar legs={itinerary.legs} />
-      </>
-    );
-  },
+        <TripDuration
+          variant="sheetTitle"
+          durationMin={itinerary.durationMin}
+        />
+      </View>
+      <SegmentBar legs={itinerary.legs} />
+    </>
+  ),
 );
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingVertical: spacing.md },
+  summary: {
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

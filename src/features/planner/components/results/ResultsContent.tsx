@@ -5,7 +5,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Entrance, ErrorState, StateMessage } from '../../../../components/ui';
+import { ErrorState, StateMessage } from '../../../../components/ui';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { getCurrentTime } from '../../../../store/clock';
 import type {
@@ -16,8 +16,8 @@ import type {
 } from '../../types';
 import { VISIBLE } from '../../utils/translate';
 import { formatInlineTime } from '../../utils/tripTime';
-import type { OptionSheetName } from '../form/OptionSheet';
-import { ItineraryCard } from './ItineraryCard';
+import type { FormSheetName } from '../form/FormSheet';
+import { ItineraryList } from './ItineraryList';
 import { ResultsSkeleton } from './ResultsSkeleton';
 
 export interface ResultsContentProps {
@@ -26,8 +26,10 @@ export interface ResultsContentProps {
   stepFreeDefault: boolean;
   onShowSoonestTrips: () => void;
   onOpenItinerary: (itinerary: Itinerary) => void;
+  onOpenRun: (itineraryId: string) => void;
+  onShowPage: (cursor: string) => void;
   onEditEndpoint: (field: EndpointField) => void;
-  onOpenSheet: (name: OptionSheetName) => void;
+  onOpenSheet: (name: FormSheetName) => void;
   onRequestLocation: () => void;
   onRefresh: () => Promise<unknown>;
 }
@@ -39,6 +41,8 @@ export function ResultsContent({
   stepFreeDefault,
   onShowSoonestTrips,
   onOpenItinerary,
+  onOpenRun,
+  onShowPage,
   onEditEndpoint,
   onOpenSheet,
   onRequestLocation,
@@ -142,25 +146,20 @@ export function ResultsContent({
         )}
         action={changeTime}
         secondaryAction={{
-          label: t('results.empty.changeModes'),
-          onPress: () => onOpenSheet('modes'),
+          label: t('results.empty.changeOptions'),
+          onPress: () => onOpenSheet('options'),
         }}
       />
     );
   }
 
   return (
-    <>
-      {itineraries.map((itinerary, index) => (
-        // Keyed by index, so that a refresh updates the cards without replaying their entrance.
-        <Entrance key={index} index={index}>
-          <ItineraryCard
-            itinerary={itinerary}
-            isStepFreeNeeded={options.stepFree || stepFreeDefault}
-            onPress={onOpenItinerary}
-          />
-        </Entrance>
-      ))}
-    </>
+    <ItineraryList
+      plan={state.plan}
+      isStepFreeNeeded={options.stepFree || stepFreeDefault}
+      onPress={onOpenItinerary}
+      onOpenRun={onOpenRun}
+      onShowPage={onShowPage}
+    />
   );
 }

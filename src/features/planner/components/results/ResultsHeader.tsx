@@ -4,12 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  ChipRow,
-  IconButton,
-  ScalePressable,
-  Text,
-} from '../../../../components/ui';
+import { IconButton, ScalePressable, Text } from '../../../../components/ui';
 import { useAccessibilityFocus } from '../../../../hooks/useAccessibilityFocus';
 import { createThemedStyles, sizes, spacing } from '../../../../theme';
 import { getEndpointName } from '../../../../utils/endpoints';
@@ -66,7 +61,7 @@ export function ResultsHeader({
           onPress={onSwap}
         />
       </View>
-      <ChipRow>{children}</ChipRow>
+      <View style={styles.chips}>{children}</View>
     </View>
   );
 }
@@ -86,5 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
+  chips: { paddingHorizontal: spacing.lg },
   title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 }));

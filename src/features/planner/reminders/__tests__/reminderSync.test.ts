@@ -19,7 +19,7 @@ import {
   buildTransitLeg,
   buildWalkLeg,
   toFixtureInstant,
-  type RideOverrides,
+  type TransitLegOverrides,
 } from '../../../../../dev/fixtures/legs';
 import { advanceTime, publicApiMock } from '../../../../../dev/testing';
 import {
@@ -34,6 +34,7 @@ import { setGuidedTrip } from '../../../../store/guidedTrip';
 import { saveReminder, setCommuteReminder } from '../../../../store/reminders';
 import { clearSession, expireSession } from '../../../../store/session';
 import { formatClockTime } from '../../../../utils/dateFormat';
+import { setTripPreferences } from '../../hooks/useTripOptions';
 import type { Itinerary } from '../../types';
 import { syncNotifications, watchReminders } from '../notificationSync';
 import { buildTripReminder } from '../reminderRules';
@@ -43,7 +44,10 @@ const services = createFakeServices();
 let stopWatching: () => void;
 
 /** Leaves at 08:`minute`, and boards 4 min later. */
-function buildTrip(minute = 30, overrides: RideOverrides = {}): Itinerary {
+function buildTrip(
+  minute = 30,
+  overrides: TransitLegOverrides = {},
+): Itinerary {
   const boardingTime = `08:${minute + 4}`;
 
   return buildItinerary([
@@ -248,6 +252,16 @@ describe('the reminders of a commute', () => {
     ]);
     setCommuteReminder(commute.id, true);
     await syncReminders(services);
+  });
+
+  afterEach(() => setTripPreferences({}));
+
+  it('are planned again when a preference changes', async () => {
+    setTripPreferences({ walkSpeedMetersPerSecond: 0.9 });
+
+    await syncReminders(services);
+
+    expect(listPlanRequests()[2].params).toMatchObject({ dateTime: '2027-01-11T08:00:00.000Z', walkSpeedMetersPerSecond: 0.9 });
   });
 
   it('are planned for a week, from Home when there is no position', () => {

@@ -19,7 +19,17 @@ function listTexts(itinerary: Itinerary, isStepFreeNeeded = true) {
 
 it('names the inaccessible stop and each obstacle', () => {
   expect(listTexts(barrierItineraryFixture)).toEqual([
-    'Not step-free: Thermes, steps (80 metres), raised kerb',
+    'Thermes is not step-free. The way has steps (80 metres) and a raised kerb',
+  ]);
+});
+
+it('names a steep slope with its length', () => {
+  const itinerary = buildBusItinerary({
+    obstacles: [{ kind: 'steepIncline', lengthMeters: 120 }],
+  });
+
+  expect(listTexts(itinerary)).toEqual([
+    'The way has a steep slope (120 metres)',
   ]);
 });
 
@@ -30,18 +40,18 @@ it('names no barrier to a user who does not need step-free trips', () => {
 it('names an inaccessible vehicle', () => {
   const itinerary = buildBusItinerary({ trip: { wheelchairAccessible: 'no' } });
 
-  expect(listTexts(itinerary)).toEqual(['Not step-free: Bus 1']);
+  expect(listTexts(itinerary)).toEqual(['Bus 1 is not step-free']);
 });
 
 it('does not name an inaccessible stop where the user stays on board', () => {
   const stop = buildLegEndpoint('Viviers', { wheelchairBoarding: 'no' });
-  const [, firstRide, secondRide] = buildTransferItinerary({
+  const [, firstLeg, secondLeg] = buildTransferItinerary({
     from: stop,
     trip: { staysAboard: true },
   }).legs;
 
   expect(
-    listTexts(buildItinerary([{ ...firstRide, to: stop }, secondRide])),
+    listTexts(buildItinerary([{ ...firstLeg, to: stop }, secondLeg])),
   ).toEqual([]);
 });
 

@@ -49,8 +49,8 @@ it('says that a named way has steps', () => {
 it('states what is known about the stops and the vehicle in a step-free search', () => {
   expect(listNoteTexts(trainLeg, true)).toEqual([
     'Platform B',
-    'Accessibility unknown: Viviers',
-    'Step-free: vehicle, Gare',
+    'We do not know if Viviers is step-free',
+    'The vehicle and Gare are step-free',
   ]);
 });
 
@@ -60,7 +60,7 @@ it('states a known obstacle in any search', () => {
     to: { ...trainLeg.to, wheelchairBoarding: 'no' },
   };
 
-  expect(listNoteTexts(leg)).toContain('Not step-free: Viviers');
+  expect(listNoteTexts(leg)).toContain('Viviers is not step-free');
 });
 
 it('gives the bikes and the docks of a shared bike leg', () => {

@@ -66,6 +66,12 @@ describe('on board', () => {
     });
   });
 
+  it("allows the user's own transfer time", () => {
+    const options = { ...searchFixture.options, preferences: { transferSlackMin: 10 } };
+
+    expect(replan(ON_FIRST_BUS, { options }).time.dateTime).toBe('2027-01-11T07:45:00.000Z');
+  });
+
   it('keeps the deadline, without trips that leave before the alighting', () => {
     expect(buildSearch(ON_FIRST_BUS, { time: DEADLINE }).time).toEqual({
       ...DEADLINE,
@@ -78,6 +84,7 @@ describe('on board', () => {
       modeChoices: { taxi: false },
       stepFree: true,
       hasOwnBike: false,
+      preferences: { maxWalkMin: 10 },
     };
 
     expect(buildSearch(ON_FIRST_BUS, { options }).options).toEqual(options);

@@ -23,7 +23,7 @@ it.each([
   ['Thermes', 'its boarding stop', { kind: 'atPosition' }],
   ['Pont Rouge', 'away from its route', { kind: 'atPosition' }],
 ] as const)(
-  'during a ride, places a user at %s, %s, as %o',
+  'during a leg, places a user at %s, %s, as %o',
   (pointName, _description, expectedProgress) => {
     const position = buildLegEndpoint(pointName);
 
@@ -38,7 +38,7 @@ describe('without location', () => {
     connection: { state: 'missed', waitMin: -1 },
   });
 
-  it('takes the first ride as missed when nothing else is wrong', () => {
+  it('takes the first leg as missed when nothing else is wrong', () => {
     expect(
       estimateProgress(buildTransferItinerary(), toDate('08:30'), null),
     ).toEqual({ kind: 'atLegStart', legIndex: 1 });

@@ -89,13 +89,13 @@ describe('after the first departure', () => {
     });
   });
 
-  it('sells no ticket for a ride that has left', () => {
+  it('sells no ticket for a leg that has left', () => {
     expect(
       restrictTicketOffer(offer, buildBusItinerary(), tripState).purchases,
     ).toEqual([]);
   });
 
-  it('still sells the ticket of a later ride', () => {
+  it('still sells the ticket of a later leg', () => {
     expect(
       restrictTicketOffer(offer, trainItineraryFixture, tripState),
     ).toEqual(offer);

@@ -12,21 +12,22 @@ import {
   listOfferedModes,
   setModeEnabled,
 } from '../../utils/tripOptions';
+import { PREFERENCE_NAMES } from '../../utils/tripPreferences';
 import { ModeTile } from './ModeTile';
+import { PreferenceChips } from './PreferenceChips';
 
-interface ModeSheetProps {
+interface OptionsSheetProps {
   initialOptions: TripOptions;
   region: Schemas['Region'] | undefined;
+  /** Also called on close, because Done can be off screen. */
   onApply: (options: TripOptions) => void;
-  onClose: () => void;
 }
 
-export function ModeSheet({
+export function OptionsSheet({
   initialOptions,
   region,
   onApply,
-  onClose,
-}: ModeSheetProps): ReactElement {
+}: OptionsSheetProps): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
   const [options, setOptions] = useState(initialOptions);
 
@@ -41,7 +42,7 @@ export function ModeSheet({
   }
 
   return (
-    <ModalSheet title={t('modes.title')} onClose={onClose}>
+    <ModalSheet title={t('options.title')} onClose={() => onApply(options)}>
       <View style={styles.grid}>
         {listOfferedModes(region).map(mode => (
           <ModeTile
@@ -50,7 +51,10 @@ export function ModeSheet({
             note={getModeNote(mode)}
             isChecked={isModeEnabled(mode, options)}
             onChange={isEnabled =>
-              setOptions(setModeEnabled(options, mode, isEnabled))
+              setOptions({
+                ...options,
+                ...setModeEnabled(options, mode, isEnabled),
+              })
             }
           />
         ))}
@@ -64,12 +68,25 @@ export function ModeSheet({
           onValueChange={hasOwnBike => setOptions({ ...options, hasOwnBike })}
         />
       </ListCard>
+      {PREFERENCE_NAMES.map(name => (
+        <PreferenceChips
+          key={name}
+          name={name}
+          options={options}
+          onChange={preferences => setOptions({ ...options, preferences })}
+        />
+      ))}
       <View style={styles.grid}>
         <Button
           label={t('modes.reset')}
           variant="text"
           onPress={() =>
-            setOptions({ ...options, modeChoices: {}, hasOwnBike: false })
+            setOptions({
+              ...options,
+              modeChoices: {},
+              hasOwnBike: false,
+              preferences: {},
+            })
           }
           style={styles.resetButton}
         />

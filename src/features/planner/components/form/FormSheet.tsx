@@ -1,20 +1,24 @@
 import type { ReactElement } from 'react';
 import { useRegion } from '../../../../api/region';
-import { updateTripOptions, useTripOptions } from '../../hooks/useTripOptions';
+import {
+  setTripPreferences,
+  updateTripOptions,
+  useTripOptions,
+} from '../../hooks/useTripOptions';
 import { updatePlanForm, usePlanFormStore } from '../../store/planForm';
 import type { TripOptions, TripTime } from '../../types';
-import { ModeSheet } from './ModeSheet';
+import { OptionsSheet } from './OptionsSheet';
 import { TimeSheet } from './TimeSheet';
 
-export type OptionSheetName = 'time' | 'modes';
+export type FormSheetName = 'time' | 'options';
 
-interface OptionSheetProps {
-  name: OptionSheetName;
+interface FormSheetProps {
+  name: FormSheetName;
   onClose: () => void;
 }
 
-/** Connects the time sheet or the mode sheet to the plan form. */
-export function OptionSheet({ name, onClose }: OptionSheetProps): ReactElement {
+/** Connects the time sheet or the options sheet to the plan form. */
+export function FormSheet({ name, onClose }: FormSheetProps): ReactElement {
   const currentTime = usePlanFormStore(form => form.time);
   const options = useTripOptions();
   const region = useRegion().data;
@@ -24,7 +28,12 @@ export function OptionSheet({ name, onClose }: OptionSheetProps): ReactElement {
     onClose();
   }
 
-  function applyModes({ modeChoices, hasOwnBike }: TripOptions): void {
+  function applyOptions({
+    modeChoices,
+    hasOwnBike,
+    preferences,
+  }: TripOptions): void {
+    setTripPreferences(preferences);
     updateTripOptions({ modeChoices, hasOwnBike });
     onClose();
   }
@@ -36,11 +45,10 @@ export function OptionSheet({ name, onClose }: OptionSheetProps): ReactElement {
       onClose={onClose}
     />
   ) : (
-    <ModeSheet
+    <OptionsSheet
       initialOptions={options}
       region={region}
-      onApply={applyModes}
-      onClose={onClose}
+      onApply={applyOptions}
     />
   );
 }
