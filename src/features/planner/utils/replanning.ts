@@ -22,7 +22,8 @@ export function buildReplanningSearch(
   }
 
   const legs = listNamedLegs(itinerary, search);
-  const { transferSlackMin = DEFAULT_TRANSFER_SLACK_MIN } = search.options.preferences;
+  const { transferSlackMin = DEFAULT_TRANSFER_SLACK_MIN } =
+    search.options.preferences;
   const { origin, readyAt } = findNextOrigin(legs, progress, transferSlackMin);
 
   return {
@@ -94,7 +95,9 @@ function findNextOrigin(
   const { toName, to, endAt } = findAlightingLeg(legs, progress.legIndex);
   return {
     origin: toPlace(toName, to),
-    readyAt: new Date(Date.parse(endAt) + transferSlackMin * MINUTE_MS).toISOString(),
+    readyAt: new Date(
+      Date.parse(endAt) + transferSlackMin * MINUTE_MS,
+    ).toISOString(),
   };
 }
 

@@ -261,7 +261,10 @@ describe('the reminders of a commute', () => {
 
     await syncReminders(services);
 
-    expect(listPlanRequests()[2].params).toMatchObject({ dateTime: '2027-01-11T08:00:00.000Z', walkSpeedMetersPerSecond: 0.9 });
+    expect(listPlanRequests()[2].params).toMatchObject({
+      dateTime: '2027-01-11T08:00:00.000Z',
+      walkSpeedMetersPerSecond: 0.9,
+    });
   });
 
   it('are planned for a week, from Home when there is no position', () => {

@@ -15,7 +15,9 @@ import { VISIBLE } from '../translate';
 const trainLeg = trainItineraryFixture.legs[1];
 
 function listNoteTexts(leg: Leg, isStepFreeRequested = false) {
-  return listLegNotes(leg, isStepFreeRequested, VISIBLE).map(note => note.text);
+  return listLegNotes(leg, undefined, isStepFreeRequested, VISIBLE).map(
+    note => note.text,
+  );
 }
 
 it('omits the transfer walks from the bar of a long itinerary', () => {
@@ -73,5 +75,6 @@ it('gives the bikes and the docks of a shared bike leg', () => {
 it('names the station that a round-trip car returns to', () => {
   expect(listNoteTexts(carshareItineraryFixture.legs[1])).toEqual([
     'Round trip: return the car to Casino',
+    'Price for the drive there and back, excluding your stay',
   ]);
 });

@@ -67,9 +67,14 @@ describe('on board', () => {
   });
 
   it("allows the user's own transfer time", () => {
-    const options = { ...searchFixture.options, preferences: { transferSlackMin: 10 } };
+    const options = {
+      ...searchFixture.options,
+      preferences: { transferSlackMin: 10 },
+    };
 
-    expect(replan(ON_FIRST_BUS, { options }).time.dateTime).toBe('2027-01-11T07:45:00.000Z');
+    expect(replan(ON_FIRST_BUS, { options }).time.dateTime).toBe(
+      '2027-01-11T07:45:00.000Z',
+    );
   });
 
   it('keeps the deadline, without trips that leave before the alighting', () => {
