@@ -100,13 +100,11 @@ it("follows a change of the device's language on resume", async () => {
 
 it("formats times in the region's time zone", async () => {
   queryClient.clear();
-  publicApiMock
-    .onGet('/region')
-    .reply(200, {
-      ...regionFixture,
-      timeZone: 'Etc/GMT-2',
-      timeZoneRules: 'Etc/GMT-2|+02|-20|0||',
-    });
+  publicApiMock.onGet('/region').reply(200, {
+    ...regionFixture,
+    timeZone: 'Etc/GMT-2',
+    timeZoneRules: 'Etc/GMT-2|+02|-20|0||',
+  });
 
   stopApp = await initializeApp(createFakeServices());
   await jest.advanceTimersByTimeAsync(0);

@@ -21,7 +21,6 @@ const TRAVELLED_ALPHA = '55';
 /** How much of the way ahead the camera keeps in view. */
 const LOOKAHEAD_METERS = { walk: 150, bike: 400, other: 2500 };
 
-
 function slicePath(
   path: Path,
   fromMeters: number,

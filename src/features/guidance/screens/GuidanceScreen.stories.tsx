@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { action } from 'storybook/actions';
 import { getPlannedPosition } from '../../../../dev/fakes/tripPosition';
 import {
@@ -312,7 +312,7 @@ export const WithoutMap: Story = {
 
 export const Bar: Story = {
   render: ({ snapshot }) => (
-    <View style={{ flex: 1, justifyContent: 'center', gap: 16 }}>
+    <View style={styles.barList}>
       {[snapshot, onBoardSnapshot, missedConnection.snapshot].map(
         (barSnapshot, index) => (
           <GuidanceBarView
@@ -331,3 +331,7 @@ export const NoTrip: Story = {
     <NoTripView onClose={action('onClose')} onPlan={action('onPlan')} />
   ),
 };
+
+const styles = StyleSheet.create({
+  barList: { flex: 1, justifyContent: 'center', gap: 16 },
+});
