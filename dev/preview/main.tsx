@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { App } from '../../App';
 import { startApp } from '../../src/bootstrap/startApp';
 import { MINUTE_MS } from '../../src/constants/time';
+import { areDeeplyEqual } from '../../src/utils/deepEquality';
 import { setFakePaymentOutcome } from '../fakes/billing';
 import { installAirplaneMode } from '../fakes/connectivity';
 import { useFakeDeviceStore } from '../fakes/device';
@@ -13,6 +14,7 @@ import {
   FixedSafeAreaProvider,
   PHONE_INSETS,
 } from '../fakes/FixedSafeAreaProvider';
+import { countPositionWatchers } from '../fakes/location';
 import { installClock } from './clock';
 import { loadFonts } from './fonts';
 import { NotificationBanner } from './NotificationBanner';
@@ -40,7 +42,16 @@ installClock(
     usePreviewStore.getState().clockOffsetMin * MINUTE_MS,
 );
 usePreviewStore.subscribe(applySettings);
-useFakeDeviceStore.subscribe(applySettings);
+useFakeDeviceStore.subscribe((device, previousDevice) => {
+  // Moving during guidance changes no setting.
+  const isOnlyMoving =
+    countPositionWatchers() > 0 &&
+    areDeeplyEqual({ ...previousDevice, position: device.position }, device);
+
+  if (!isOnlyMoving) {
+    applySettings();
+  }
+});
 
 const services = createPreviewServices();
 const initialization = Promise.all([startApp(services), loadFonts()]).then(

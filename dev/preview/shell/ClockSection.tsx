@@ -2,7 +2,7 @@ import { useIsMutating, useQuery } from '@tanstack/react-query';
 import moment from 'moment';
 import { useEffect, useState, type ReactElement } from 'react';
 import { SECOND_MS } from '../../../src/constants/time';
-import { useServerClockStore } from '../sharedState';
+import { resumeApp, useServerClockStore } from '../sharedState';
 import { fetchClock } from './controlApi';
 import { Section, TextField } from './fields';
 import { CLOCK_KEY, useClockUpdate } from './useClockUpdate';
@@ -15,7 +15,7 @@ export function ClockSection(): ReactElement {
     queryFn: fetchClock,
     refetchInterval: SECOND_MS,
   });
-  const update = useClockUpdate();
+  const update = useClockUpdate(resumeApp);
   const isUpdating = useIsMutating({ mutationKey: CLOCK_KEY }) > 0;
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { resumeApp, useServerClockStore } from '../sharedState';
+import { useServerClockStore } from '../sharedState';
 import { updateClock } from './controlApi';
 
 export const CLOCK_KEY = ['clock'];
@@ -17,12 +17,10 @@ export function setPhoneTime(time: string | null): void {
   useServerClockStore.setState({ offsetMs });
 }
 
-/** Sets the server's clock and the phone's, then resumes the app. */
-export function useClockUpdate(): UseMutationResult<
-  void,
-  Error,
-  string | null
-> {
+/** Sets the server's clock and the phone's. */
+export function useClockUpdate(
+  onUpdated?: () => void,
+): UseMutationResult<void, Error, string | null> {
   const queryClient = useQueryClient();
 
   return useMutation({
@@ -31,6 +29,6 @@ export function useClockUpdate(): UseMutationResult<
     // Before the response: the app would measure a difference between the two clocks as its own error.
     onMutate: setPhoneTime,
     onSuccess: () =>
-      queryClient.refetchQueries({ queryKey: CLOCK_KEY }).then(resumeApp),
+      queryClient.refetchQueries({ queryKey: CLOCK_KEY }).then(onUpdated),
   });
 }
