@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { startHttpServer } from '../../../../test/httpServer.js';
-import { downloadFeedJson } from '../../../live/feedDownload.js';
+import { createFeedDownloader } from '../../../live/feedDownload.js';
 import { readRentalSystem } from '../readRentalSystem.js';
 
 /** Serves a capture on loopback, with the discovery file's URLs rewritten to that server. */
@@ -18,13 +18,15 @@ async function readCapture(name: string) {
     response.end(JSON.stringify(content, rewriteUrls));
   });
 
+  const downloadFeed = createFeedDownloader();
+
   return readRentalSystem(
     {
       feedId: name,
       discoveryUrl: `${baseUrl}/gbfs.json`,
       operatorUrlSchemes: [],
     },
-    downloadFeedJson,
+    async url => JSON.parse(String(await downloadFeed(url))),
   );
 }
 

@@ -72,7 +72,7 @@ describe('on board', () => {
       preferences: { transferSlackMin: 10 },
     };
 
-    expect(replan(ON_FIRST_BUS, { options }).time.dateTime).toBe(
+    expect(buildSearch(ON_FIRST_BUS, { options }).time.dateTime).toBe(
       '2027-01-11T07:45:00.000Z',
     );
   });
