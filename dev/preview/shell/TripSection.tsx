@@ -16,14 +16,14 @@ const SPEEDS = ['1', '5', '20', '60'].map(value => ({
 /** The phone's frame and the panel share their storage. */
 function useGuidedTrip(): GuidedTrip | null {
   useEffect(() => {
-    function reload({ key }: StorageEvent): void {
+    function reloadTrip({ key }: StorageEvent): void {
       if (key === useGuidedTripStore.persist.getOptions().name) {
         useGuidedTripStore.persist.rehydrate();
       }
     }
 
-    addEventListener('storage', reload);
-    return () => removeEventListener('storage', reload);
+    addEventListener('storage', reloadTrip);
+    return () => removeEventListener('storage', reloadTrip);
   }, []);
 
   return useGuidedTripStore(state => state.trip);

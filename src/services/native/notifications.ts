@@ -35,7 +35,9 @@ export function createNotifications(): NotificationService {
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   /** Keeps a cancellation from overtaking the scheduling that it follows. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
     const result = lastOperation.then(operation, operation);
     lastOperation = result;
     return result;
@@ -66,10 +68,11 @@ export function createNotifications(): NotificationService {
     dismissAll: () => notifee.cancelDisplayedNotifications(),
     displayNotification,
     scheduleNotification: (notification, timeMs) =>
-      enqueue(() => scheduleNotification(notification, timeMs)),
+      enqueueOperation(() => scheduleNotification(notification, timeMs)),
     cancelNotification: id =>
-      enqueue(() => notifee.cancelTriggerNotification(id)),
-    listScheduledIds: () => enqueue(() => notifee.getTriggerNotificationIds()),
+      enqueueOperation(() => notifee.cancelTriggerNotification(id)),
+    listScheduledIds: () =>
+      enqueueOperation(() => notifee.getTriggerNotificationIds()),
     canScheduleExactly,
     openExactScheduleSettings: () => notifee.openAlarmPermissionSettings(),
     ...(Platform.OS === 'android'

@@ -57,11 +57,11 @@ export function startSession(services: Services): StopSession {
 
   /** Updates run one after another, so that no two of them see the same cue as due. */
   function enqueueUpdate(fix: PositionFix | null = null): void {
-    const runUpdate = (): Promise<void> => update(fix);
+    const runUpdate = (): Promise<void> => applyUpdate(fix);
     lastUpdate = lastUpdate.then(runUpdate, runUpdate);
   }
 
-  async function update(fix: PositionFix | null): Promise<void> {
+  async function applyUpdate(fix: PositionFix | null): Promise<void> {
     const { trip } = useGuidedTripStore.getState();
     const nowMs = getCurrentTimeMs();
 
@@ -139,7 +139,7 @@ export function startSession(services: Services): StopSession {
     const isDue = Date.parse(trip.itinerary.departAt) - nowMs <= WATCH_LEAD_MS;
 
     if (!watch.isActive() && isDue && focusManager.isFocused()) {
-      watch.start(nowMs);
+      watch.startWatch(nowMs);
     }
     if (watch.isActive()) {
       showOngoing(snapshot);
@@ -159,7 +159,7 @@ export function startSession(services: Services): StopSession {
   /** The user may be back from granting the permission or switching location on. */
   function handleFocusChange(isFocused: boolean): void {
     if (isFocused && !watch.getPosition(getCurrentTimeMs())) {
-      watch.stop();
+      watch.stopWatch();
       ongoingText = null;
     }
     enqueueUpdate();
@@ -177,7 +177,7 @@ export function startSession(services: Services): StopSession {
     isStopped = true;
     clearInterval(intervalId);
     subscriptions.forEach(unsubscribe => unsubscribe());
-    watch.stop();
+    watch.stopWatch();
     notifications.hideOngoing();
     return lastUpdate;
   };

@@ -47,7 +47,7 @@ export function createItineraryRefresher(): ItineraryRefresher {
   let attemptedAtMs = -Infinity;
   let latestError: Error | null = null;
 
-  async function refresh(trip: GuidedTrip): Promise<void> {
+  async function refreshTrip(trip: GuidedTrip): Promise<void> {
     try {
       const updatedTrip = await fetchTrip(trip);
 
@@ -66,7 +66,7 @@ export function createItineraryRefresher(): ItineraryRefresher {
       // The absolute value also covers a clock that was corrected backwards.
       if (Math.abs(nowMs - attemptedAtMs) >= REFRESH_INTERVAL_MS) {
         attemptedAtMs = nowMs;
-        refresh(trip);
+        refreshTrip(trip);
       }
     },
     expire() {

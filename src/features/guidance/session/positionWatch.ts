@@ -12,8 +12,8 @@ const FIRST_FIX_TIMEOUT_MS = 5 * SECOND_MS;
 export interface PositionWatch {
   isActive(): boolean;
   /** Replaces a watch that is active. */
-  start(nowMs: number): void;
-  stop(): void;
+  startWatch(nowMs: number): void;
+  stopWatch(): void;
   /** The latest fix, while it is recent. */
   getPosition(nowMs: number): Coordinate | null;
   /** True once a first fix has had time to arrive. */
@@ -28,22 +28,22 @@ export function createPositionWatch(
   let firstStartMs = Infinity;
   let latestFix: PositionFix | null = null;
 
-  function stop(): void {
+  function stopWatch(): void {
     unsubscribe?.();
     unsubscribe = null;
   }
 
   return {
     isActive: () => unsubscribe !== null,
-    start(nowMs) {
-      stop();
+    startWatch(nowMs) {
+      stopWatch();
       firstStartMs = Math.min(firstStartMs, nowMs);
       unsubscribe = location.watchPosition(fix => {
         latestFix = fix;
         onFix(fix);
       });
     },
-    stop,
+    stopWatch,
     getPosition: nowMs =>
       latestFix && nowMs - latestFix.timeMs <= MAX_FIX_AGE_MS
         ? { lat: latestFix.lat, lon: latestFix.lon }
