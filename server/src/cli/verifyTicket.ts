@@ -9,6 +9,7 @@ import {
   ticketKeyListSchema,
   type TicketKeyList,
 } from '../modules/tickets/schemas.js';
+import { getTicketNumber } from '../modules/tickets/ticketNumber.js';
 import { isUrlSource, readSource } from '../region/localSources.js';
 import { runCommand } from './runCommand.js';
 import { resolveUserPath } from './userPath.js';
@@ -75,6 +76,7 @@ await runCommand(async () => {
   const { credential, proof } = result.code;
   console.log('VALID');
   console.log(`Ticket     ${credential.ticketId}`);
+  console.log(`Number     ${getTicketNumber(credential.ticketId)}`);
   console.log(`Product    ${credential.productId}`);
   console.log(`Trip       ${proof.activationIndex + 1} of ${credential.trips}`);
   console.log(`Activated  ${proof.activatedAt.toISOString()}`);

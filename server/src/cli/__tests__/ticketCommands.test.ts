@@ -40,6 +40,7 @@ describe('verify-ticket', () => {
       stdout: [
         'VALID',
         'Ticket     3f2b8c1e-5a47-4d09-9b6e-7c0d1a2e4f58',
+        'Number     3F2B8C',
         'Product    multi',
         'Trip       3 of 10',
         'Activated  2027-01-11T07:04:00.000Z',
