@@ -1,24 +1,24 @@
 import { systemClock } from '../clock.js';
 import { importRegion } from '../dataset/importRegion.js';
 import { formatImportReport } from '../dataset/importReport.js';
-import { assertMigrated } from '../db/database.js';
-import { InputError } from '../InputError.js';
+import { createCommand } from './commandLine.js';
 import { createProgressDisplay } from './progressDisplay.js';
-import { runDatabaseCommand } from './runDatabaseCommand.js';
+import { runMigratedDatabaseCommand } from './runDatabaseCommand.js';
 import { resolveUserPath } from './userPath.js';
 
-await runDatabaseCommand(async database => {
-  const paths = process.argv.slice(2);
-  if (paths.length !== 1) {
-    throw new InputError('Usage: npm run import -- <region.json>');
-  }
-  await assertMigrated(database);
+const command = createCommand(
+  'import',
+  "Compiles a region's sources into a dataset and activates it.",
+)
+  .argument('<region.json>', 'the region file')
+  .parse();
 
+await runMigratedDatabaseCommand(async database => {
   const { onProgress, clearLine } = createProgressDisplay();
   const report = await importRegion({
     database,
     clock: systemClock,
-    regionFilePath: resolveUserPath(paths[0]),
+    regionFilePath: resolveUserPath(command.args[0]),
     onProgress,
   }).finally(clearLine);
   console.log(formatImportReport(report));

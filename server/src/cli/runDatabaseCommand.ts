@@ -1,7 +1,11 @@
 import { pino } from 'pino';
 import { parseDatabaseUrl } from '../config.js';
 import { checkConnection } from '../db/connectivity.js';
-import { createDatabase, type Database } from '../db/database.js';
+import {
+  assertMigrated,
+  createDatabase,
+  type Database,
+} from '../db/database.js';
 import { runCommand } from './runCommand.js';
 
 /** Runs a command's body with a connection pool for DATABASE_URL. */
@@ -18,5 +22,15 @@ export function runDatabaseCommand(
     } finally {
       await database.$client.end();
     }
+  });
+}
+
+/** Like runDatabaseCommand, but refuses a database with pending migrations. */
+export function runMigratedDatabaseCommand(
+  command: (database: Database) => Promise<void>,
+): Promise<void> {
+  return runDatabaseCommand(async database => {
+    await assertMigrated(database);
+    await command(database);
   });
 }

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import type pg from 'pg';
 import type { Logger } from 'pino';
 import { InputError } from '../InputError.js';
 import { connectPool, type Database } from './pool.js';
@@ -65,26 +66,29 @@ export function createBestEffortDatabase(
   });
 }
 
-/** Applies pending migrations. The advisory lock serializes concurrent callers. */
-export async function migrateDatabase(database: Database): Promise<void> {
+/** Applies pending migrations and returns their count. The advisory lock serializes concurrent callers. */
+export async function migrateDatabase(database: Database): Promise<number> {
   const client = await database.$client.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    const previousCount = await countAppliedMigrations(client);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    return (await countAppliedMigrations(client)) - previousCount;
   } finally {
     // Destroying the connection releases the lock.
     client.release(true);
   }
 }
 
-async function countAppliedMigrations({
-  $client: pool,
-}: Database): Promise<number> {
-  const { rowCount } = await pool.query(
+async function countAppliedMigrations(
+  client: pg.Pool | pg.PoolClient,
+): Promise<number> {
+  const { rowCount } = await client.query(
     "select where to_regclass('drizzle.__drizzle_migrations') is not null",
   );
   return rowCount
-    ? (await pool.query('select from drizzle.__drizzle_migrations')).rows.length
+    ? (await client.query('select from drizzle.__drizzle_migrations')).rows
+        .length
     : 0;
 }
 
@@ -92,7 +96,7 @@ export async function assertMigrated(database: Database): Promise<void> {
   const migrationCount = readMigrationFiles({
     migrationsFolder: MIGRATIONS_DIRECTORY,
   }).length;
-  if ((await countAppliedMigrations(database)) < migrationCount) {
+  if ((await countAppliedMigrations(database.$client)) < migrationCount) {
     throw new InputError(
       'The database has pending migrations. Run `npm run migrate` first.',
     );

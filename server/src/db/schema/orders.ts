@@ -3,6 +3,7 @@ import {
   bigint,
   boolean,
   check,
+  foreignKey,
   index,
   integer,
   jsonb,
@@ -58,6 +59,8 @@ export const orders = pgTable(
     status: orderStatusEnum().notNull().default('pending'),
     failureReason: failureReasonEnum(),
     paymentRef: text().unique('orders_payment_ref_unique'),
+    /** Given free by an operator: paid from its creation, with no payment and every price 0. */
+    isGranted: boolean().notNull().default(false),
     createdAt: timestamp({ withTimezone: true }).notNull(),
     paidAt: timestamp({ withTimezone: true }),
     refundedAt: timestamp({ withTimezone: true }),
@@ -77,7 +80,7 @@ export const orders = pgTable(
       .where(sql`${table.status} = 'refunded'`),
     check(
       'orders_paid_has_payment_ref',
-      sql`(${table.status} in ('paid', 'refunded')) = (${table.paymentRef} is not null)`,
+      sql`(${table.status} in ('paid', 'refunded')) = (${table.paymentRef} is not null or ${table.isGranted})`,
     ),
     check(
       'orders_failed_has_reason',
@@ -139,4 +142,25 @@ export const issuedTickets = pgTable(
       .references(() => orders.id),
   },
   table => [index('issued_tickets_order_index').on(table.orderId)],
+);
+
+/** The tickets of a partial refund, whose order stays paid. A refund of a whole order has no rows here. */
+export const ticketRefunds = pgTable(
+  'ticket_refunds',
+  {
+    ticketId: uuid()
+      .primaryKey()
+      .references(() => issuedTickets.ticketId),
+    orderId: uuid().notNull(),
+    productId: text().notNull(),
+    refundedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  table => [
+    foreignKey({
+      name: 'ticket_refunds_order_item_fk',
+      columns: [table.orderId, table.productId],
+      foreignColumns: [orderItems.orderId, orderItems.productId],
+    }),
+    index('ticket_refunds_order_index').on(table.orderId),
+  ],
 );
