@@ -36,6 +36,9 @@ export function mockTicketApi(
     200,
     {
       tickets: tickets.map(bindToFirstRegisteredKey),
+      networkNames: Object.fromEntries(
+        tickets.map(({ productId }) => [productId, 'Bus du Lac']),
+      ),
       isDeviceKeyUsable: true,
       transferBlockedUntil: null,
       ...overrides,

@@ -23,6 +23,7 @@ import { createOrdersRouter } from './modules/orders/routes.js';
 import { createPlacesRouter } from './modules/places/routes.js';
 import { createPlanRouter } from './modules/plan/routes.js';
 import { createPoisRouter } from './modules/pois/routes.js';
+import { listNetworks, type Network } from './modules/products/networks.js';
 import { createProductsRouter } from './modules/products/routes.js';
 import { createRegionRouter } from './modules/region/routes.js';
 import { createSchedulesRouter } from './modules/schedules/routes.js';
@@ -105,11 +106,13 @@ function createUserRouters(dependencies: AppDependencies): Router[] {
 function createTicketingRouters(dependencies: AppDependencies): Router[] {
   const getRegion = (): Region =>
     dependencies.activeRegion.getRuntime().dataset.region;
+  const getNetworks = (): Network[] =>
+    listNetworks(dependencies.activeRegion.getRuntime().dataset);
 
   return [
-    createProductsRouter({ ...dependencies, getRegion }),
+    createProductsRouter({ ...dependencies, getRegion, getNetworks }),
     createOrdersRouter({ ...dependencies, getRegion }),
-    createTicketsRouter(dependencies),
+    createTicketsRouter({ ...dependencies, getRegion, getNetworks }),
   ];
 }
 

@@ -6,6 +6,7 @@ import {
 import type { Database } from '../src/db/database.js';
 import type { ReceiptVerifier } from '../src/modules/orders/receiptVerifier.js';
 import { createOrdersRouter } from '../src/modules/orders/routes.js';
+import type { Network } from '../src/modules/products/networks.js';
 import { createProductsRouter } from '../src/modules/products/routes.js';
 import { createTicketsRouter } from '../src/modules/tickets/routes.js';
 import { registerSigningKey } from '../src/modules/tickets/ticketKeys.js';
@@ -35,19 +36,42 @@ const PRODUCTS: ProductConfig[] = [
   },
 ];
 
+const NETWORKS: Network[] = [
+  {
+    name: 'Bus du Lac',
+    fareProductId: 'single',
+    lines: [
+      {
+        id: 'bus:1',
+        shortName: '1',
+        longName: 'Plage',
+        mode: 'bus',
+        color: '#D6246E',
+        textColor: '#FFFFFF',
+      },
+    ],
+  },
+  { name: 'Trains des Alpes', fareProductId: null, lines: [] },
+];
+
 /** The products, orders and tickets routes with a new signing key and a signed-in user, at 2027-01-11T07:00Z. */
 export async function createTicketingApi(
   database: Database,
   receiptVerifier: ReceiptVerifier | null = fakeReceiptVerifier,
 ) {
   const clock = createFakeClock();
-  const region = { currency: 'EUR', products: structuredClone(PRODUCTS) };
+  const region = {
+    name: 'Grand Lac',
+    currency: 'EUR',
+    products: structuredClone(PRODUCTS),
+  };
   const { privateKey } = generateKeyPairSync('ed25519');
   const dependencies = {
     database,
     clock,
     receiptVerifier,
     getRegion: () => region,
+    getNetworks: () => NETWORKS,
     ticketSigner: await registerSigningKey(database, privateKey),
   };
   const client = createTestClient(

@@ -17,6 +17,8 @@ export const ticketsPaths: ZodOpenApiPathsObject = {
   '/tickets': {
     get: {
       operationId: 'getWallet',
+      description:
+        'Signs again the unused and active tickets whose signing key was withdrawn.',
       security: BEARER_SECURITY,
       responses: {
         200: describeJsonResponse("The user's tickets", walletSchema),

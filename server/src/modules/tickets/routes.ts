@@ -8,11 +8,11 @@ import {
 import { recordActivation } from './activations.js';
 import { activationRequestSchema, ticketPathSchema } from './schemas.js';
 import { listTicketKeys } from './ticketKeys.js';
-import { getWallet, type TicketDependencies } from './ticketService.js';
+import { getWallet, type WalletDependencies } from './ticketService.js';
 import { serializeTicket } from './ticketState.js';
 import { transferTickets } from './transfer.js';
 
-export function createTicketsRouter(dependencies: TicketDependencies): Router {
+export function createTicketsRouter(dependencies: WalletDependencies): Router {
   const { database, clock } = dependencies;
   const authenticate = requireSession(dependencies);
   const router = Router();

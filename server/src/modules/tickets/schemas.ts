@@ -61,6 +61,9 @@ export const walletSchema = z
       description:
         'On all devices, oldest first. A ticket is left out 90 days after it expired.',
     }),
+    networkNames: z.record(z.string(), z.string()).meta({
+      description: 'By productId, the network that a validated ticket names.',
+    }),
     isDeviceKeyUsable: z.boolean().meta({
       description:
         "False when the session's key is missing, revoked or another user's. The client must register a new one.",

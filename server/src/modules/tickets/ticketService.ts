@@ -7,9 +7,12 @@ import type { Language } from '../../model/language.js';
 import type { SessionDependencies } from '../auth/authentication.js';
 import type { Session } from '../auth/sessions.js';
 import type { OrderItemRecord } from '../orders/orderQueries.js';
+import { getNetworkName } from '../products/networks.js';
+import type { CoverageDependencies } from '../products/routes.js';
 import type { TicketSigner } from './code/ticketSigner.js';
 import { findDeviceKey, getUsableDeviceKey } from './deviceKeys.js';
 import type { Wallet } from './schemas.js';
+import { renewWithdrawnSignatures } from './signatureRenewal.js';
 import { selectTickets, type TicketRecord } from './ticketQueries.js';
 import { computeTicketStatus, serializeTicket } from './ticketState.js';
 import { getTransferBlockedUntil } from './transferLimit.js';
@@ -19,6 +22,8 @@ const EXPIRED_TICKET_LISTING_MS = 90 * 24 * 60 * 60_000;
 export interface TicketDependencies extends SessionDependencies {
   ticketSigner: TicketSigner;
 }
+
+export type WalletDependencies = TicketDependencies & CoverageDependencies;
 
 /** Creates `qty` tickets for each item, bound to the session's device. */
 export async function issueTickets(
@@ -54,15 +59,33 @@ function isListed(ticket: TicketRecord, now: Date): boolean {
   return computeTicketStatus(ticket, listingStart).state !== 'expired';
 }
 
+function getNetworkNames(
+  { getRegion, getNetworks }: CoverageDependencies,
+  records: TicketRecord[],
+): Wallet['networkNames'] {
+  const networks = getNetworks();
+  const productIds = new Set(records.map(ticket => ticket.productId));
+
+  return Object.fromEntries(
+    [...productIds].map(productId => [
+      productId,
+      getNetworkName(networks, productId, getRegion().name),
+    ]),
+  );
+}
+
 export async function getWallet(
-  { database, clock }: SessionDependencies,
+  dependencies: WalletDependencies,
   session: Session,
   language: Language,
 ): Promise<Wallet> {
+  const { database, clock, ticketSigner } = dependencies;
   const now = clock.getCurrentTime();
-  const records = await selectTickets(
+  const records = await renewWithdrawnSignatures(
     database,
-    eq(tickets.userId, session.userId),
+    ticketSigner,
+    await selectTickets(database, eq(tickets.userId, session.userId)),
+    now,
   );
   const deviceKey = await findDeviceKey(database, session);
   const blockedUntil = await getTransferBlockedUntil(
@@ -75,6 +98,7 @@ export async function getWallet(
     tickets: records
       .filter(ticket => isListed(ticket, now))
       .map(ticket => serializeTicket(ticket, language, now)),
+    networkNames: getNetworkNames(dependencies, records),
     isDeviceKeyUsable: deviceKey?.isUsable ?? false,
     transferBlockedUntil: blockedUntil?.toISOString() ?? null,
   };

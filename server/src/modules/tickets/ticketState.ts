@@ -37,6 +37,11 @@ export function computeTicketStatus(
   };
 }
 
+/** True for an unused or an active ticket. */
+export function isTicketUsable(ticket: TicketRecord, now: Date): boolean {
+  return ['unused', 'active'].includes(computeTicketStatus(ticket, now).state);
+}
+
 export function serializeTicket(
   ticket: TicketRecord,
   language: Language,

@@ -11,7 +11,7 @@ import { endOtherSessions, type Session } from '../auth/sessions.js';
 import { getUsableDeviceKey } from './deviceKeys.js';
 import { selectTickets, type TicketRecord } from './ticketQueries.js';
 import type { TicketDependencies } from './ticketService.js';
-import { computeTicketStatus } from './ticketState.js';
+import { isTicketUsable } from './ticketState.js';
 import { getTransferBlockedUntil } from './transferLimit.js';
 
 async function listTransferableTickets(
@@ -27,9 +27,7 @@ async function listTransferableTickets(
       ne(tickets.devicePublicKey, devicePublicKey),
     ),
   );
-  return otherDeviceTickets.filter(ticket =>
-    ['unused', 'active'].includes(computeTicketStatus(ticket, now).state),
-  );
+  return otherDeviceTickets.filter(ticket => isTicketUsable(ticket, now));
 }
 
 async function recordTransfer(

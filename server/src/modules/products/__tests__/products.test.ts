@@ -22,6 +22,21 @@ describe('GET /products', () => {
     });
   });
 
+  it('lists the products that are valid on each network', async () => {
+    const { client } = await createTicketingApi(database);
+
+    const { body } = await client.get('/products');
+
+    expect(body.networks).toMatchObject([
+      {
+        name: 'Bus du Lac',
+        productIds: ['single', 'multi'],
+        lines: [{ shortName: '1' }],
+      },
+      { name: 'Trains des Alpes', productIds: [] },
+    ]);
+  });
+
   it('reports payment as unavailable without a receipt verifier', async () => {
     const { client } = await createTicketingApi(database, null);
 

@@ -156,3 +156,27 @@ describe('GET /tickets', () => {
     ]);
   });
 });
+
+describe('a group on a 10-trip ticket', () => {
+  it('has one activation for each traveller, however often they are reported', async () => {
+    const api = await createTicketingApi(database);
+    const ticket = await api.buyTicket('multi');
+
+    await Promise.all(
+      [0, 1, 2, 2, 1, 0].map(index =>
+        api.activateTicket(ticket.id, index).expect(200),
+      ),
+    );
+
+    expect(await api.listTickets()).toMatchObject([{ tripsLeft: 7 }]);
+  });
+});
+
+it("names the network of each of the wallet's products", async () => {
+  const api = await createTicketingApi(database);
+  await api.buyTicket('multi');
+
+  const { body } = await api.get('/tickets');
+
+  expect(body.networkNames).toEqual({ multi: 'Bus du Lac' });
+});

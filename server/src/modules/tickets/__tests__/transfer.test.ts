@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import {
   createSignedInDevice,
@@ -9,6 +10,8 @@ import { createTestDatabase } from '../../../../test/testDatabase.js';
 import { createTicketCode } from '../../../../test/ticketCodes.js';
 import { createTicketingApi } from '../../../../test/ticketingApi.js';
 import { createDevicesRouter } from '../../devices/routes.js';
+import { ticketKeys } from '../../../db/schema/tickets.js';
+import { readKeyId } from '../code/format.js';
 import { verifyTicketCode } from '../code/verifyTicketCode.js';
 
 const { database } = await createTestDatabase();
@@ -157,5 +160,68 @@ describe('signing key rotation', () => {
     expect(
       await verifyTicket(apiWithNewKey, ticket, previousApi.user),
     ).toMatchObject({ isValid: true });
+  });
+});
+
+describe('a withdrawn signing key', () => {
+  function withdrawKey({ signature }) {
+    return database
+      .delete(ticketKeys)
+      .where(eq(ticketKeys.id, readKeyId(signature)));
+  }
+
+  /** The first ticket of `previousApi`'s user, as a process with a new key lists it. */
+  async function syncWithNewKey(previousApi) {
+    const api = await createTicketingApi(database);
+    api.clock.setTime(previousApi.clock.getCurrentTime().toISOString());
+    const [ticket] = await api
+      .createSessionClient(previousApi.user)
+      .listTickets();
+    return { api, ticket };
+  }
+
+  it.each([
+    ['an unused', 0],
+    ['an active', 1],
+  ])(
+    'is replaced on %s ticket at the next sync',
+    async (_state, activationCount) => {
+      const previousApi = await createTicketingApi(database);
+      const previousTicket = await previousApi.buyTicket();
+      if (activationCount > 0) {
+        await previousApi.activateTicket(previousTicket.id).expect(200);
+      }
+      await withdrawKey(previousTicket);
+
+      const { api, ticket } = await syncWithNewKey(previousApi);
+
+      expect(ticket.activations).toHaveLength(activationCount);
+      expect(await verifyTicket(api, ticket, previousApi.user)).toMatchObject({
+        isValid: true,
+      });
+      expect(
+        await verifyTicket(api, previousTicket, previousApi.user),
+      ).toMatchObject({ reason: 'unknown_key' });
+    },
+  );
+
+  it('stays on an expired ticket', async () => {
+    const previousApi = await createTicketingApi(database);
+    const previousTicket = await previousApi.buyTicket();
+    await previousApi.activateTicket(previousTicket.id).expect(200);
+    previousApi.clock.setTime('2027-01-11T08:01:00Z');
+    await withdrawKey(previousTicket);
+
+    const { ticket } = await syncWithNewKey(previousApi);
+
+    expect(ticket.signature).toBe(previousTicket.signature);
+  });
+
+  it('is not put back by a process that still holds it', async () => {
+    const previousApi = await createTicketingApi(database);
+    await withdrawKey(await previousApi.buyTicket());
+    const { ticket } = await syncWithNewKey(previousApi);
+
+    expect(await previousApi.listTickets()).toEqual([ticket]);
   });
 });

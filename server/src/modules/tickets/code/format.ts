@@ -74,6 +74,12 @@ export function encodeSignedCredential(
   return Buffer.concat([bytes, signature]);
 }
 
+/** The id of the key that made `signature`, a signed credential in base64url. */
+export function readKeyId(signature: string): string {
+  const { keyId, ticketId } = CREDENTIAL_OFFSETS;
+  return Buffer.from(signature, 'base64url').toString('hex', keyId, ticketId);
+}
+
 function formatUuid(hex: string): string {
   return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }
