@@ -129,7 +129,12 @@ export const payments = pgTable(
     /** Why the last settlement attempt issued no tickets. */
     unmatchedReason: unmatchedReasonEnum(),
   },
-  table => [index('payments_user_index').on(table.userId)],
+  table => [
+    index('payments_user_index').on(table.userId),
+    index('payments_unmatched_index')
+      .on(table.receiptOrderId)
+      .where(sql`${table.unmatchedReason} is not null`),
+  ],
 );
 
 /** Has no user id and outlives the ticket's row, so that a refund applies after account deletion. */

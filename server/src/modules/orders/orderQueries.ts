@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { orderItems, orders, payments } from '../../db/schema/orders.js';
 import { HttpProblem } from '../../http/problem.js';
@@ -12,6 +12,8 @@ export type OrderItemRecord = typeof orderItems.$inferSelect;
 export type OrderRecord = typeof orders.$inferSelect & {
   items: OrderItemRecord[];
   payment: PaymentRecord | null;
+  /** Of a payment that names this order and has issued no tickets. */
+  unmatchedPaymentRef?: string;
 };
 
 /** Newest first. */
@@ -33,10 +35,22 @@ export async function selectOrders(
     .from(orderItems)
     .where(inArray(orderItems.orderId, orderIds))
     .orderBy(orderItems.productId);
+  const unmatchedPayments = await database
+    .select()
+    .from(payments)
+    .where(
+      and(
+        inArray(payments.receiptOrderId, orderIds),
+        isNotNull(payments.unmatchedReason),
+      ),
+    );
 
   return orderRows.map(({ order, payment }) => ({
     ...order,
     payment,
+    unmatchedPaymentRef: unmatchedPayments.find(
+      ({ receiptOrderId }) => receiptOrderId === order.id,
+    )?.paymentRef,
     items: itemRows.filter(item => item.orderId === order.id),
   }));
 }
@@ -107,6 +121,7 @@ export function serializeOrder(order: OrderRecord, language: Language): Order {
     status: order.status,
     failureReason: order.failureReason,
     paymentRef: order.paymentRef,
+    unmatchedPaymentRef: order.unmatchedPaymentRef,
     createdAt: order.createdAt.toISOString(),
   };
 }

@@ -86,6 +86,10 @@ export const orderSchema = z
     status: z.enum(orderStatusEnum.enumValues),
     failureReason: failureReasonSchema.nullable(),
     paymentRef: z.string().nullable(),
+    unmatchedPaymentRef: z.string().optional().meta({
+      description:
+        'A payment for this order that issued no tickets and is kept for support. The user was charged, whatever failureReason says.',
+    }),
     createdAt: instantSchema,
   })
   .meta({ id: 'Order' });

@@ -12,7 +12,8 @@ export interface CoverageDependencies {
   getNetworks: () => Network[];
 }
 
-export interface ProductDependencies extends CoverageDependencies {
+export interface ProductDependencies {
+  getRegion: () => Catalogue;
   /** Null when no payment provider is configured. */
   receiptVerifier: ReceiptVerifier | null;
 }
@@ -39,7 +40,7 @@ export function createProductsRouter({
   getRegion,
   getNetworks,
   receiptVerifier,
-}: ProductDependencies): Router {
+}: ProductDependencies & CoverageDependencies): Router {
   const router = Router();
 
   router.get('/products', (request, response) => {

@@ -30,6 +30,18 @@ it('issues the tickets of a transaction without an order id', async () => {
   expect(await api.listTickets()).toHaveLength(1);
 });
 
+it('names on its order a payment that is kept for support', async () => {
+  const api = await createAppStoreApi(database);
+  const { body: payment } = await api.submitTransaction({ quantity: 2 });
+
+  const { body } = await api.get(`/orders/${api.order.id}`);
+
+  expect(body).toMatchObject({
+    status: 'failed',
+    unmatchedPaymentRef: payment.paymentRef,
+  });
+});
+
 describe('a receipt whose order is missing after a restore', () => {
   it('recreates the order under the same id', async () => {
     const api = await createAppStoreApi(database);

@@ -1,0 +1,1 @@
+CREATE INDEX "payments_unmatched_index" ON "payments" USING btree ("receipt_order_id") WHERE "payments"."unmatched_reason" is not null;
