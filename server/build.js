@@ -9,6 +9,7 @@ await build({
   entryPoints: [
     'src/main.ts',
     'src/runtime/plannerWorker.ts',
+    'src/cli/activateDataset.ts',
     'src/cli/import.ts',
     'src/cli/migrate.ts',
     'src/cli/refundOrder.ts',

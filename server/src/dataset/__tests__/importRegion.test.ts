@@ -62,14 +62,21 @@ it('downloads a source that is a URL', async () => {
   expect(report.sections).toEqual(firstReport.sections);
 });
 
-it('keeps only the active dataset and its predecessor', async () => {
-  const previous = await importCopy({});
+it('keeps only the active dataset and its three predecessors', async () => {
+  const predecessors = [
+    await importCopy({}),
+    await importCopy({}),
+    await importCopy({}),
+  ];
   const latest = await importCopy({});
 
   expect(
     await database.select().from(datasets).orderBy(datasets.id),
   ).toMatchObject([
-    { id: previous.datasetId, isActive: false },
+    ...predecessors.map(({ datasetId }) => ({
+      id: datasetId,
+      isActive: false,
+    })),
     { id: latest.datasetId, isActive: true },
   ]);
 });
