@@ -8,7 +8,11 @@ import {
   PrivacyScreen,
   SignInScreen,
 } from '../features/account';
-import { AlertDetailScreen, AlertsScreen } from '../features/alerts';
+import {
+  AlertDetailScreen,
+  AlertsScreen,
+  LineAlertsScreen,
+} from '../features/alerts';
 import { BikeBookingScreen } from '../features/bikes';
 import { GuidanceScreen } from '../features/guidance';
 import { LineScreen } from '../features/lines';
@@ -74,6 +78,7 @@ export function RootNavigator({
               component={PurchaseHistoryScreen}
             />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="LineAlerts" component={LineAlertsScreen} />
             <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
             <Stack.Screen
               name="ContactDetails"

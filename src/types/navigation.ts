@@ -48,6 +48,7 @@ export type RootStackParamList = {
   PurchaseHistory: undefined;
   AddFavouritePlace: undefined;
   Alerts: undefined;
+  LineAlerts: { lineId: string; lineName: string };
   AlertDetail: { alertId: string };
   SignIn: undefined;
   ContactDetails: undefined;

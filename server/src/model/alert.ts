@@ -11,6 +11,13 @@ export const ALERT_EFFECTS = [
   'information',
 ] as const;
 
+/** In ascending order. */
+export const ALERT_SEVERITIES = ['info', 'warning', 'severe'] as const;
+
+/** A leg repeats its alerts in every itinerary and every refresh, so it carries only this many. */
+export const MAX_LEG_ALERT_COUNT = 2;
+export const MAX_SUMMARY_TITLE_LENGTH = 120;
+
 export interface Alert {
   id: string;
   lineIds: string[];
@@ -21,9 +28,11 @@ export interface Alert {
   url: string | null;
   activeFrom: string;
   activeTo: string | null;
-  severity: 'info' | 'warning' | 'severe';
+  severity: (typeof ALERT_SEVERITIES)[number];
   effect: (typeof ALERT_EFFECTS)[number];
 }
+
+export type AlertSummary = Pick<Alert, 'id' | 'title' | 'severity'>;
 
 /** Epoch seconds; `endSeconds` is exclusive. An open end is infinite. */
 export interface AlertPeriod {

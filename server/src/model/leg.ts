@@ -1,5 +1,5 @@
 import type { Coordinate } from '../geometry/coordinate.js';
-import type { Alert } from './alert.js';
+import type { AlertSummary } from './alert.js';
 import type { Obstacle, StreetStep } from './directions.js';
 import type { Operator, PoiType } from './poi.js';
 import type { Accessibility, Line } from './transit.js';
@@ -99,5 +99,6 @@ export interface Leg {
   booking: LegBooking | null;
   operator: Operator | null;
   fare: LegFare;
-  alerts: Alert[];
+  alerts: AlertSummary[];
+  otherAlertCount?: number;
 }

@@ -1,25 +1,22 @@
 import { getEpochSeconds, type Clock } from '../clock.js';
 import {
-  type AlertPeriod,
+  ALERT_SEVERITIES,
   findOverlappingPeriod,
   type Alert,
+  type AlertPeriod,
+  type AlertSummary,
 } from '../model/alert.js';
 import type { Language } from '../model/language.js';
+import { SECONDS_PER_DAY } from '../model/serviceDay.js';
+import {
+  matchLegAlerts,
+  type LegSelection,
+} from '../routing/transit/alerts/legAlerts.js';
+import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
 import type { Timetable } from '../routing/transit/timetable/types.js';
 import { filterUrl } from '../utils/urlFilter.js';
-import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
-import type { AlertScope } from '../routing/transit/alerts/resolveSelector.js';
 
-const SEVERITY_ORDER: Alert['severity'][] = ['severe', 'warning', 'info'];
-
-/** All ids are feed-scoped. */
-interface LegAlertQuery {
-  lineId: string;
-  tripId: string;
-  /** YYYY-MM-DD */
-  serviceDate: string;
-  /** The boarding and alighting stops, and the cancelled stops between them. */
-  stopIds: string[];
+interface LegAlertQuery extends LegSelection {
   startAt: Date;
   endAt: Date;
 }
@@ -27,67 +24,61 @@ interface LegAlertQuery {
 export interface AlertService {
   /** Current and upcoming alerts, optionally only those that affect one of `lineIds`. */
   listAlerts(language: Language, lineIds?: string[]): Alert[];
-  /** Alerts whose selectors match the leg and whose periods overlap it. */
-  listLegAlerts(language: Language, leg: LegAlertQuery): Alert[];
+  /** Alerts whose selectors match the leg and whose periods overlap it, most relevant first. */
+  listLegAlerts(language: Language, leg: LegAlertQuery): AlertSummary[];
+}
+
+function getTitle({ title, body }: ResolvedAlert, language: Language): string {
+  return title[language] || body[language].split('\n', 1)[0];
+}
+
+function formatInstant(epochSeconds: number): string {
+  return new Date(epochSeconds * 1000).toISOString();
 }
 
 function serializeAlert(
   alert: ResolvedAlert,
-  period: AlertPeriod,
+  { startSeconds, endSeconds }: AlertPeriod,
   language: Language,
-  now: Date,
+  nowSeconds: number,
 ): Alert {
-  const formatBound = (seconds: number): string | null =>
-    Number.isFinite(seconds) ? new Date(seconds * 1000).toISOString() : null;
+  // Not nowSeconds itself, which would give every response a new ETag.
+  const utcMidnightSeconds = nowSeconds - (nowSeconds % SECONDS_PER_DAY);
 
   return {
     id: alert.id,
     lineIds: alert.lines.map(line => line.id),
     lines: alert.lines,
     stopIds: alert.stopGroupIds,
-    title: alert.title[language] || alert.body[language].split('\n')[0],
+    title: getTitle(alert, language),
     body: alert.body[language],
     url: filterUrl(alert.url[language]),
-    activeFrom: formatBound(period.startSeconds) ?? now.toISOString(),
-    activeTo: formatBound(period.endSeconds),
+    activeFrom: formatInstant(
+      Number.isFinite(startSeconds) ? startSeconds : utcMidnightSeconds,
+    ),
+    activeTo: Number.isFinite(endSeconds) ? formatInstant(endSeconds) : null,
     severity: alert.severity,
     effect: alert.effect,
   };
 }
 
-function isLegInScope(
-  timetable: Timetable,
-  scope: AlertScope,
-  leg: LegAlertQuery,
-): boolean {
-  const tripIndex = timetable.tripIndexById.get(leg.tripId);
-  // An added trip is not in the timetable, so its line stands for its pattern.
-  const isPatternSelected =
-    tripIndex === undefined
-      ? scope.patternIndexes.some(
-          index =>
-            timetable.routes[timetable.patterns[index].routeIndex].line.id ===
-            leg.lineId,
-        )
-      : scope.patternIndexes.includes(timetable.trips[tripIndex].patternIndex);
-
+function compareAlerts(left: Alert, right: Alert): number {
   return (
-    (isPatternSelected ||
-      scope.flexTrips.some(trip => trip.id === leg.tripId)) &&
-    (scope.serviceDate === null || scope.serviceDate === leg.serviceDate) &&
-    (scope.tripIds?.has(leg.tripId) ?? true) &&
-    (scope.stopIndexes?.some(stopIndex =>
-      leg.stopIds.includes(timetable.stops[stopIndex].id),
-    ) ??
-      true)
+    ALERT_SEVERITIES.indexOf(right.severity) -
+      ALERT_SEVERITIES.indexOf(left.severity) ||
+    left.activeFrom.localeCompare(right.activeFrom)
   );
 }
 
-function compareAlerts(left: Alert, right: Alert): number {
+/** The first impact period that overlaps `interval`; undefined too if `alert` may not be shown at `nowSeconds`. */
+function findShownPeriod(
+  { communicationPeriods, impactPeriods }: ResolvedAlert,
+  { startSeconds, endSeconds }: AlertPeriod,
+  nowSeconds: number,
+): AlertPeriod | undefined {
   return (
-    SEVERITY_ORDER.indexOf(left.severity) -
-      SEVERITY_ORDER.indexOf(right.severity) ||
-    left.activeFrom.localeCompare(right.activeFrom)
+    findOverlappingPeriod(communicationPeriods, nowSeconds, nowSeconds) &&
+    findOverlappingPeriod(impactPeriods, startSeconds, endSeconds)
   );
 }
 
@@ -96,62 +87,39 @@ export function createAlertService(
   clock: Clock,
   listResolvedAlerts: () => ResolvedAlert[],
 ): AlertService {
-  /** Of `alerts`, those that may be shown now and affect service during `interval`. */
-  function selectAlerts(
-    alerts: ResolvedAlert[],
-    interval: AlertPeriod,
-    language: Language,
-  ): Alert[] {
-    const now = clock.getCurrentTime();
-    const nowSeconds = getEpochSeconds(now);
-
-    return alerts
-      .filter(alert =>
-        findOverlappingPeriod(
-          alert.communicationPeriods,
-          nowSeconds,
-          nowSeconds,
-        ),
-      )
-      .flatMap(alert => {
-        const period = findOverlappingPeriod(
-          alert.impactPeriods,
-          interval.startSeconds,
-          interval.endSeconds,
-        );
-        return period ? serializeAlert(alert, period, language, now) : [];
-      })
-      .sort(compareAlerts);
-  }
-
   return {
     listAlerts(language, lineIds) {
-      const alerts = listResolvedAlerts().filter(
-        alert =>
-          !lineIds || alert.lines.some(line => lineIds.includes(line.id)),
-      );
-      return selectAlerts(
-        alerts,
-        {
-          startSeconds: getEpochSeconds(clock.getCurrentTime()),
-          endSeconds: Infinity,
-        },
-        language,
-      );
+      const nowSeconds = getEpochSeconds(clock.getCurrentTime());
+      const interval = { startSeconds: nowSeconds, endSeconds: Infinity };
+
+      return listResolvedAlerts()
+        .filter(
+          alert =>
+            !lineIds || alert.lines.some(line => lineIds.includes(line.id)),
+        )
+        .flatMap(alert => {
+          const period = findShownPeriod(alert, interval, nowSeconds);
+          return period
+            ? serializeAlert(alert, period, language, nowSeconds)
+            : [];
+        })
+        .sort(compareAlerts);
     },
 
     listLegAlerts(language, leg) {
-      const alerts = listResolvedAlerts().filter(alert =>
-        alert.scopes.some(scope => isLegInScope(timetable, scope, leg)),
-      );
-      return selectAlerts(
-        alerts,
-        {
-          startSeconds: getEpochSeconds(leg.startAt),
-          endSeconds: getEpochSeconds(leg.endAt),
-        },
-        language,
-      );
+      const nowSeconds = getEpochSeconds(clock.getCurrentTime());
+      const interval = {
+        startSeconds: getEpochSeconds(leg.startAt),
+        endSeconds: getEpochSeconds(leg.endAt),
+      };
+
+      return matchLegAlerts(timetable, listResolvedAlerts(), leg)
+        .filter(alert => findShownPeriod(alert, interval, nowSeconds))
+        .map(alert => ({
+          id: alert.id,
+          title: getTitle(alert, language),
+          severity: alert.severity,
+        }));
     },
   };
 }

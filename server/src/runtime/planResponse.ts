@@ -7,7 +7,11 @@ import type {
 } from '../routing/itinerary/types.js';
 import type { AlertService } from './alertService.js';
 import type { Leg } from '../model/leg.js';
-import type { Alert } from '../model/alert.js';
+import {
+  MAX_LEG_ALERT_COUNT,
+  MAX_SUMMARY_TITLE_LENGTH,
+  type AlertSummary,
+} from '../model/alert.js';
 
 export interface ResponseFormat {
   language: Language;
@@ -20,7 +24,7 @@ function listAlerts(
   alerts: AlertService,
   leg: Leg,
   language: Language,
-): Alert[] {
+): AlertSummary[] {
   if (!leg.line || !leg.trip) {
     return [];
   }
@@ -40,6 +44,23 @@ function listAlerts(
   });
 }
 
+function truncateTitle(alert: AlertSummary): AlertSummary {
+  const characters = [...alert.title];
+  if (characters.length <= MAX_SUMMARY_TITLE_LENGTH) {
+    return alert;
+  }
+
+  const prefix = characters.slice(0, MAX_SUMMARY_TITLE_LENGTH - 1).join('');
+  return { ...alert, title: `${prefix}…` };
+}
+
+function attachAlerts(leg: Leg, alerts: AlertSummary[]): void {
+  leg.alerts = alerts.slice(0, MAX_LEG_ALERT_COUNT).map(truncateTitle);
+  if (alerts.length > MAX_LEG_ALERT_COUNT) {
+    leg.otherAlertCount = alerts.length - MAX_LEG_ALERT_COUNT;
+  }
+}
+
 /** Adds each leg's alerts. Runs on a planner thread, so that the main thread only has to send the bytes. */
 export function encodePlanResponse(
   result: PlanResult | RefreshResult,
@@ -52,7 +73,7 @@ export function encodePlanResponse(
 
   const itineraries = 'itineraries' in result ? result.itineraries : [result];
   for (const leg of itineraries.flatMap(({ legs }) => legs)) {
-    leg.alerts = listAlerts(alerts, leg, language);
+    attachAlerts(leg, listAlerts(alerts, leg, language));
   }
   return encodeJsonBody(result, isGzipped);
 }

@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { ALERT_EFFECTS, type Alert } from '../../model/alert.js';
+import {
+  ALERT_EFFECTS,
+  ALERT_SEVERITIES,
+  MAX_SUMMARY_TITLE_LENGTH,
+  type Alert,
+} from '../../model/alert.js';
 import { feedScopedIdSchema } from '../../model/ids.js';
 import { instantSchema } from '../../http/schemas.js';
 import { lineSchema } from '../stops/schemas.js';
@@ -18,13 +23,21 @@ export const alertSchema = z
     body: z.string(),
     url: z.string().nullable(),
     activeFrom: instantSchema.meta({
-      description: 'Start of the current period, else of the next one.',
+      description:
+        'Start of the current period, else of the next one. The last midnight UTC if the period has no start.',
     }),
     activeTo: instantSchema.nullable(),
-    severity: z.enum(['info', 'warning', 'severe']),
+    severity: z.enum(ALERT_SEVERITIES),
     effect: z.enum(ALERT_EFFECTS),
   })
   .meta({ id: 'Alert' }) satisfies z.ZodType<Alert>;
+
+export const alertSummarySchema = alertSchema
+  .pick({ id: true, title: true, severity: true })
+  .meta({
+    id: 'AlertSummary',
+    description: `The title is cut at ${MAX_SUMMARY_TITLE_LENGTH} characters. GET /alerts/{id} has the full alert.`,
+  });
 
 export const alertListSchema = z
   .object({

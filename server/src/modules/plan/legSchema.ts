@@ -7,7 +7,8 @@ import {
   WAY_KINDS,
 } from '../../model/directions.js';
 import { LEG_MODES, type Leg } from '../../model/leg.js';
-import { alertSchema } from '../alerts/schemas.js';
+import { MAX_LEG_ALERT_COUNT } from '../../model/alert.js';
+import { alertSummarySchema } from '../alerts/schemas.js';
 import { operatorSchema, poiTypeSchema } from '../pois/schemas.js';
 import {
   accessibilitySchema,
@@ -207,7 +208,14 @@ export const legSchema = z
     booking: legBookingSchema.nullable(),
     operator: operatorSchema.nullable(),
     fare: legFareSchema,
-    alerts: z.array(alertSchema),
+    alerts: z.array(alertSummarySchema).max(MAX_LEG_ALERT_COUNT).meta({
+      description:
+        'The most severe first, then those that name the fewest lines.',
+    }),
+    otherAlertCount: z.int().optional().meta({
+      description:
+        'How many more alerts affect the leg; absent if none. GET /alerts lists them among those of its line.',
+    }),
   })
   .meta({
     id: 'Leg',

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PullToRefresh } from '../../../components/layout';
 import { CardList } from '../../../components/layout/CardList';
-import { SectionHeader } from '../../../components/ui';
+import { Banner, SectionHeader } from '../../../components/ui';
 import { spacing } from '../../../theme';
+import { StaleDataBanner } from '../../stops';
 import type { AlertGroups } from '../utils/alertRules';
 import { AlertCard } from './AlertCard';
 
@@ -13,7 +14,9 @@ const GROUP_NAMES = ['current', 'upcoming'] as const;
 interface AlertListProps {
   groups: AlertGroups;
   now: Date;
-  header: ReactElement;
+  isFeedUnavailable: boolean;
+  error: Error | null;
+  updatedAtMs: number;
   onOpenAlert: (alertId: string) => void;
   onRefresh: () => Promise<unknown>;
 }
@@ -21,7 +24,9 @@ interface AlertListProps {
 export function AlertList({
   groups,
   now,
-  header,
+  isFeedUnavailable,
+  error,
+  updatedAtMs,
   onOpenAlert,
   onRefresh,
 }: AlertListProps): ReactElement {
@@ -47,7 +52,13 @@ export function AlertList({
           />
         )
       }
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        isFeedUnavailable && !error ? (
+          <Banner variant="warning" message={t('list.incomplete')} />
+        ) : (
+          <StaleDataBanner error={error} updatedAtMs={updatedAtMs} />
+        )
+      }
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={styles.content}
     />

@@ -1,4 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type FetchQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { fetchAlerts } from '../../../api/alerts';
 import { PERSISTED_QUERY_OPTIONS } from '../../../api/queryPersistence';
 import type { Schemas } from '../../../api/types';
@@ -13,14 +17,22 @@ interface AlertsQueryOptions {
   refetchOnMount?: 'always';
 }
 
+export function getAlertsQueryOptions(
+  language: string,
+): FetchQueryOptions<Schemas['AlertList']> {
+  return {
+    queryKey: [ALERTS_QUERY_KEY, language],
+    queryFn: fetchAlerts,
+    ...PERSISTED_QUERY_OPTIONS,
+  };
+}
+
 /** The current and upcoming alerts of the whole network, most severe first. */
 export function useAlertsQuery(
   options?: AlertsQueryOptions,
 ): UseQueryResult<Schemas['AlertList']> {
   return useQuery({
-    queryKey: [ALERTS_QUERY_KEY, useLanguage()],
-    queryFn: fetchAlerts,
-    ...PERSISTED_QUERY_OPTIONS,
+    ...getAlertsQueryOptions(useLanguage()),
     ...usePollingOptions(MINUTE_MS),
     ...options,
   });

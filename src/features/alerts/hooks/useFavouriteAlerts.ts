@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Schemas } from '../../../api/types';
 import { correctDeviceTimeMs } from '../../../store/clock';
-import { filterAlertsByLines } from '../utils/alertRules';
+import { listLineAlerts } from '../utils/alertRules';
 import { useAlertsQuery } from './useAlertsQuery';
 
 type Alert = Schemas['Alert'];
@@ -42,12 +42,7 @@ export function useFavouriteAlerts(
   });
 
   const alerts = useMemo(
-    () =>
-      lineIds &&
-      data &&
-      filterAlertsByLines(data.alerts, lineIds).map(alert =>
-        prioritizeLines(alert, lineIds),
-      ),
+    () => lineIds && data && listLineAlerts(data.alerts, lineIds),
     [data, lineIds],
   );
 
@@ -58,16 +53,5 @@ export function useFavouriteAlerts(
     error: favourites ? error : favouritesQuery.error,
     updatedAtMs: correctDeviceTimeMs(dataUpdatedAt),
     refetch: () => Promise.all([favouritesQuery.refetch(), refetch()]),
-  };
-}
-
-/** Moves the lines in `lineIds` first, because a card shows only the first lines of an alert. */
-function prioritizeLines(alert: Alert, lineIds: string[]): Alert {
-  return {
-    ...alert,
-    lines: [
-      ...alert.lines.filter(({ id }) => lineIds.includes(id)),
-      ...alert.lines.filter(({ id }) => !lineIds.includes(id)),
-    ],
   };
 }

@@ -6,12 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { Screen } from '../../../components/layout';
-import {
-  Banner,
-  ErrorState,
-  ListSkeleton,
-  StateMessage,
-} from '../../../components/ui';
+import { ErrorState, ListSkeleton, StateMessage } from '../../../components/ui';
 import { MINUTE_MS } from '../../../constants/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { StaleDataBanner } from '../../stops';
@@ -36,16 +31,7 @@ interface AlertsViewProps {
 
 export function AlertsView(props: AlertsViewProps): ReactElement {
   const { t } = useTranslation('alerts');
-  const {
-    isSignedIn,
-    alerts = [],
-    isFeedUnavailable,
-    error,
-    updatedAtMs,
-    onOpenAlert,
-    onRefresh,
-    onBack,
-  } = props;
+  const { isSignedIn, alerts = [], onRefresh, onBack } = props;
   const now = useCurrentTime(MINUTE_MS);
   const groups = groupAlerts(alerts, now);
 
@@ -63,19 +49,7 @@ export function AlertsView(props: AlertsViewProps): ReactElement {
 
   return (
     <Screen title={t('list.title')} onBack={onBack} isScrollable={false}>
-      <AlertList
-        groups={groups}
-        now={now}
-        header={
-          isFeedUnavailable && !error ? (
-            <Banner variant="warning" message={t('list.incomplete')} />
-          ) : (
-            <StaleDataBanner error={error} updatedAtMs={updatedAtMs} />
-          )
-        }
-        onOpenAlert={onOpenAlert}
-        onRefresh={onRefresh}
-      />
+      <AlertList {...props} groups={groups} now={now} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import type { Schemas } from '../../../api/types';
 import { MINUTE_MS } from '../../../constants/time';
 
-// An alert without a start has the server's time of the request as activeFrom,
-// which can be ahead of `now` by a clock tick plus the device's clock skew.
+// An alert that starts when it is published can be ahead of `now`
+// by a clock tick plus the device's clock skew.
 const START_TOLERANCE_MS = 5 * MINUTE_MS;
 
 type Alert = Schemas['Alert'];
@@ -48,6 +48,17 @@ export function filterAlertsByLines(
   return alerts.filter(alert =>
     alert.lineIds.some(lineId => lineIds.includes(lineId)),
   );
+}
+
+/** Moves `lineIds` first among the lines of each alert, because a card shows only the first lines. */
+export function listLineAlerts(alerts: Alert[], lineIds: string[]): Alert[] {
+  return filterAlertsByLines(alerts, lineIds).map(alert => ({
+    ...alert,
+    lines: [
+      ...alert.lines.filter(({ id }) => lineIds.includes(id)),
+      ...alert.lines.filter(({ id }) => !lineIds.includes(id)),
+    ],
+  }));
 }
 
 /** The alerts that name `stop`, then the other alerts on its lines. */

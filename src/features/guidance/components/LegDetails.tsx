@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Text } from '../../../components/ui';
+import { Text } from '../../../components/ui';
+import { LegAlertBanners, type LegAlertActions } from '../../alerts';
 import { LegAction, SegmentBar } from '../../planner';
 import type { GuidanceSnapshot } from '../types';
 import { findNextVehicleLegIndex } from '../utils/legProgress';
@@ -8,11 +9,10 @@ import { BoardingCard } from './BoardingCard';
 import { StepList } from './StepList';
 import { StopList } from './StopList';
 
-export interface LegDetailsProps {
+export interface LegDetailsProps extends LegAlertActions {
   snapshot: GuidanceSnapshot;
   followingTimesMs: number[];
   onBookBike: (stationId: string) => void;
-  onOpenAlert: (alertId: string) => void;
 }
 
 /** The rest of the current leg and the next vehicle, the more pressing one first. */
@@ -21,6 +21,7 @@ export function LegDetails({
   followingTimesMs,
   onBookBike,
   onOpenAlert,
+  onOpenLineAlerts,
 }: LegDetailsProps): ReactElement {
   const { t } = useTranslation('guidance');
   const { legs, status } = snapshot;
@@ -28,11 +29,6 @@ export function LegDetails({
   const leg = legs[legIndex];
   const remainingLegs = legs.slice(legIndex);
   const vehicleLegIndex = findNextVehicleLegIndex(snapshot);
-  const alertsById = new Map(
-    remainingLegs
-      .flatMap(({ alerts }) => alerts)
-      .map(alert => [alert.id, alert]),
-  );
 
   const boardingCard = vehicleLegIndex !== null && (
     <BoardingCard
@@ -65,14 +61,11 @@ export function LegDetails({
           )}
         </>
       )}
-      {[...alertsById.values()].map(({ id, title }) => (
-        <Banner
-          key={id}
-          variant="warning"
-          message={title}
-          onPress={() => onOpenAlert(id)}
-        />
-      ))}
+      <LegAlertBanners
+        legs={remainingLegs}
+        onOpenAlert={onOpenAlert}
+        onOpenLineAlerts={onOpenLineAlerts}
+      />
     </>
   );
 }

@@ -143,6 +143,7 @@ const meta = {
     onKeepTrip: action('onKeepTrip'),
     onMinimize: action('onMinimize'),
     onOpenAlert: action('onOpenAlert'),
+    onOpenLineAlerts: action('onOpenLineAlerts'),
     onOpenTicket: action('onOpenTicket'),
     onPlanAgain: action('onPlanAgain'),
     onRequestPermission: action('onRequestPermission'),

@@ -13,6 +13,7 @@ import {
 } from '../../../store/guidedTrip';
 import type { RootScreenProps } from '../../../types/navigation';
 import { formatClockTime } from '../../../utils/dateFormat';
+import { useLegAlerts } from '../../alerts';
 import { useLegVehicleMarkers } from '../../lines';
 import {
   removeCachedPlans,
@@ -92,6 +93,7 @@ function ActiveGuidance({
   const vehicleMarkers = useLegVehicleMarkers(
     snapshot.trip.itinerary.legs.slice(snapshot.status.legIndex),
   );
+  const alertActions = useLegAlerts(snapshot.legs);
   const ticketOffer = useTicketOffer(applyEstimatedEnds(snapshot));
   const ticketExpiryMs = useTicketExpiryMs(ticketOffer.heldTicket?.ticketId);
   const speechChoice = useStoredGuidanceStore(state => state.isSpeechEnabled);
@@ -151,7 +153,7 @@ function ActiveGuidance({
         onBuyTickets={({ productId, qty }) =>
           navigation.navigate('BuyTickets', { productId, quantity: qty })
         }
-        onOpenAlert={alertId => navigation.navigate('AlertDetail', { alertId })}
+        {...alertActions}
         onOpenTicket={ticketId =>
           navigation.navigate('TicketValidation', { ticketId })
         }

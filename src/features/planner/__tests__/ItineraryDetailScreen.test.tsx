@@ -2,6 +2,11 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { listDeviceEvents, updateFakeDevice } from '../../../../dev/fakes';
 import {
+  detourAlertFixture,
+  festivalAlertFixture,
+  strikeAlertFixture,
+} from '../../../../dev/fixtures/alerts';
+import {
   buildBusItinerary,
   buildTransferItinerary,
   buildTripPlan,
@@ -13,6 +18,7 @@ import {
   sharedBikeItineraryFixture,
   taxiItineraryFixture,
 } from '../../../../dev/fixtures/multimodalItineraries';
+import { lineFixtures } from '../../../../dev/fixtures/stops';
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -31,6 +37,64 @@ it('opens from the result without another request', async () => {
     screen.getByLabelText('08:20, board at Thermes, delayed by 2 minutes'),
   ).toBeOnTheScreen();
   expect(listRequests('/itineraries')).toHaveLength(0);
+});
+
+describe('with more alerts than a leg carries', () => {
+  const alerts = [
+    strikeAlertFixture,
+    detourAlertFixture,
+    festivalAlertFixture,
+  ].map(alert => ({
+    ...alert,
+    lines: [lineFixtures[1]],
+    lineIds: [lineFixtures[1].id],
+  }));
+
+  async function openItineraryThenDisconnect() {
+    const itinerary = buildBusItinerary({
+      alerts: alerts
+        .slice(0, 2)
+        .map(({ id, title, severity }) => ({ id, title, severity })),
+      otherAlertCount: 1,
+    });
+    publicApiMock.onGet('/plan').reply(200, buildTripPlan([itinerary]));
+    await renderApp();
+    await openItinerary();
+    await advanceTime(1);
+    act(() => updateFakeDevice({ isAirplaneMode: true }));
+  }
+
+  it("opens an alert's text offline", async () => {
+    publicApiMock.onGet('/alerts').reply(200, { alerts });
+    await openItineraryThenDisconnect();
+
+    await pressControl('Line 2 diverted until Friday');
+
+    expect(screen.getByText(/^Casino and Liberté/)).toBeOnTheScreen();
+  });
+
+  it('lists the others offline', async () => {
+    publicApiMock.onGet('/alerts').reply(200, { alerts });
+    await openItineraryThenDisconnect();
+
+    await pressControl('1 more alert on line 1');
+
+    expect(
+      screen.getByText('Later buses for the lake festival'),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not call the line clear offline when the stored list predates them', async () => {
+    publicApiMock.onGet('/alerts').reply(200, { alerts: [] });
+    await openItineraryThenDisconnect();
+
+    await pressControl('1 more alert on line 1');
+
+    expect(
+      await screen.findByRole('heading', { name: 'No connection' }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('All clear')).toBeNull();
+  });
 });
 
 it('shows a new delay after 30 seconds', async () => {

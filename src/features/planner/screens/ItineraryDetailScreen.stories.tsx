@@ -1,7 +1,10 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import type { ComponentProps } from 'react';
 import { action } from 'storybook/actions';
-import { buildAlert } from '../../../../dev/fixtures/alerts';
+import {
+  buildAlert,
+  strikeAlertFixture,
+} from '../../../../dev/fixtures/alerts';
 import {
   barrierItineraryFixture,
   buildBusItinerary,
@@ -102,6 +105,7 @@ const meta = {
     onShare: action('onShare'),
     onPlanAgain: action('onPlanAgain'),
     onOpenAlert: action('onOpenAlert'),
+    onOpenLineAlerts: action('onOpenLineAlerts'),
     onBookBike: action('onBookBike'),
     onBuyTickets: action('onBuyTickets'),
     onOpenTicket: action('onOpenTicket'),
@@ -211,6 +215,18 @@ export const Disrupted: Story = {
   args: {
     itinerary: buildBusItinerary({
       alerts: [buildAlert({ title: 'Line 1 diverted until Friday' })],
+    }),
+  },
+};
+
+export const ManyAlerts: Story = {
+  args: {
+    itinerary: buildBusItinerary({
+      alerts: [
+        strikeAlertFixture,
+        buildAlert({ title: 'Line 1 diverted until Friday' }),
+      ],
+      otherAlertCount: 3,
     }),
   },
 };

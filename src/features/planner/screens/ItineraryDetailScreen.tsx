@@ -4,6 +4,7 @@ import { useLinks } from '../../../hooks/useLinks';
 import { correctDeviceTimeMs } from '../../../store/clock';
 import { useGuidedTripStore, type GuidedTrip } from '../../../store/guidedTrip';
 import type { RootScreenProps } from '../../../types/navigation';
+import { useLegAlerts } from '../../alerts';
 import {
   buildJourneyDraft,
   JourneyStar,
@@ -79,6 +80,7 @@ function LoadedDetail({ trip, ...viewProps }: LoadedDetailProps): ReactElement {
     useStepFreeDefault(),
   );
   const vehicleMarkers = useLegVehicleMarkers(itinerary.legs);
+  const alertActions = useLegAlerts(itinerary.legs);
   const ticketOffer = useTicketOffer(itinerary);
   const { reminderAtMs, setReminder } = useTripReminder(trip);
   const { startGuidance } = useTripNavigation();
@@ -90,6 +92,7 @@ function LoadedDetail({ trip, ...viewProps }: LoadedDetailProps): ReactElement {
     <ItineraryDetailView
       vehicleMarkers={vehicleMarkers}
       {...viewProps}
+      {...alertActions}
       itinerary={itinerary}
       journey={search}
       time={search.time}
@@ -116,7 +119,6 @@ function LoadedDetail({ trip, ...viewProps }: LoadedDetailProps): ReactElement {
         navigation.navigate('TicketValidation', { ticketId })
       }
       onShare={() => shareText(buildShareText(itinerary, search))}
-      onOpenAlert={alertId => navigation.navigate('AlertDetail', { alertId })}
       onBookBike={stationId =>
         navigation.navigate('BikeBooking', { stationId })
       }

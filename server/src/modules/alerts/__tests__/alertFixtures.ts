@@ -35,14 +35,21 @@ export function buildText(text: string) {
 
 /** The service for a feed with one alert on line L1, at 07:00 on the timetable's day. */
 export function createServiceWithAlert(overrides, flexFeeds = []) {
-  const alert = {
-    informedEntity: [{ routeId: 'L1' }],
-    headerText: buildText('Roadworks'),
-    ...overrides,
-  };
+  return createServiceWithAlerts([overrides], flexFeeds);
+}
+
+/** The alerts have the ids t:a1, t:a2 and so on. */
+export function createServiceWithAlerts(overridesByAlert, flexFeeds = []) {
   const message = FeedMessage.fromObject({
     header: { gtfsRealtimeVersion: '2.0' },
-    entity: [{ id: 'a1', alert }],
+    entity: overridesByAlert.map((overrides, index) => ({
+      id: `a${index + 1}`,
+      alert: {
+        informedEntity: [{ routeId: 'L1' }],
+        headerText: buildText('Roadworks'),
+        ...overrides,
+      },
+    })),
   });
   const alerts = resolveAlerts(
     { timetable, flexFeeds },

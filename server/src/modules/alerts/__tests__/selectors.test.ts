@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { parseClockTime } from '../../../../test/textTimetable.js';
-import { createServiceWithAlert, findAlert } from './alertFixtures.js';
+import {
+  createServiceWithAlert,
+  createServiceWithAlerts,
+  findAlert,
+} from './alertFixtures.js';
 
 function listLineIds(...informedEntity) {
   return findAlert({ informedEntity })?.lineIds;
@@ -96,6 +100,33 @@ describe('alerts of a leg', () => {
     ['a later period', { activePeriod: [{ start: parseClockTime('08:30') }] }],
   ])('omits an alert on %s', (_name, alert) => {
     expect(createServiceWithAlert(alert).listLegAlerts('en', leg)).toEqual([]);
+  });
+
+  it('summarizes an alert once, however many of its selectors match', () => {
+    const service = createServiceWithAlert({
+      informedEntity: [{ routeId: 'L1' }, { stopId: 'A' }],
+    });
+
+    expect(service.listLegAlerts('en', leg)).toEqual([
+      { id: 't:a1', title: 'Roadworks', severity: 'info' },
+    ]);
+  });
+
+  it('orders alerts by severity, then by how few lines they name', () => {
+    const network = [{ agencyId: 'agency' }];
+    const service = createServiceWithAlerts([
+      { severityLevel: 'INFO' },
+      { severityLevel: 'WARNING', informedEntity: network },
+      { severityLevel: 'WARNING' },
+      { severityLevel: 'SEVERE', informedEntity: network },
+    ]);
+
+    expect(service.listLegAlerts('en', leg).map(({ id }) => id)).toEqual([
+      't:a4',
+      't:a3',
+      't:a2',
+      't:a1',
+    ]);
   });
 });
 

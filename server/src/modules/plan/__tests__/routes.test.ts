@@ -13,7 +13,8 @@ const { planner } = createGridPlanner(`
   L1  A 07:40  C 08:00
   L1  A 18:10  C 18:30
 `);
-const mockListLegAlerts = vi.fn(() => [{ id: 't:works' }]);
+const alertFixture = { id: 't:works', title: 'Roadworks', severity: 'info' };
+const mockListLegAlerts = vi.fn(() => [alertFixture]);
 const alerts = { listLegAlerts: mockListLegAlerts };
 const plannerPool = {
   planTrip: (query, format) =>
@@ -72,7 +73,7 @@ describe('GET /plan', () => {
 
     expect(response.body.itineraries[0].legs.map(leg => leg.alerts)).toEqual([
       [],
-      [{ id: 't:works' }],
+      [alertFixture],
     ]);
     expect(mockListLegAlerts).toHaveBeenLastCalledWith('fr', {
       lineId: 't:L1',
@@ -82,6 +83,34 @@ describe('GET /plan', () => {
       startAt: new Date('2027-03-01T07:40:00Z'),
       endAt: new Date('2027-03-01T08:00:00Z'),
     });
+  });
+
+  it('attaches the first two of 1,000 alerts and counts the others', async () => {
+    mockListLegAlerts.mockReturnValueOnce(
+      Array.from({ length: 1000 }, (_, index) => ({
+        ...alertFixture,
+        id: `t:${index}`,
+      })),
+    );
+
+    const response = await requestPlan();
+
+    expect(response.body.itineraries[0].legs[0]).toMatchObject({
+      alerts: [{ id: 't:0' }, { id: 't:1' }],
+      otherAlertCount: 998,
+    });
+  });
+
+  it("cuts an alert's title at 120 characters", async () => {
+    mockListLegAlerts.mockReturnValueOnce([
+      { ...alertFixture, title: '🚧'.repeat(500) },
+    ]);
+
+    const response = await requestPlan();
+
+    expect(response.body.itineraries[0].legs[0].alerts[0].title).toBe(
+      `${'🚧'.repeat(119)}…`,
+    );
   });
 
   it.each([
@@ -133,7 +162,7 @@ describe('GET /itineraries/:id', () => {
     const response = await client.get(`/itineraries/${id}`);
 
     expect(formatItinerary(response.body)).toBe('A 07:40 L1 C 08:00');
-    expect(response.body.legs[0].alerts).toEqual([{ id: 't:works' }]);
+    expect(response.body.legs[0].alerts).toEqual([alertFixture]);
   });
 
   it('refuses a malformed id', async () => {

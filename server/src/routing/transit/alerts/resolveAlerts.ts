@@ -32,13 +32,8 @@ function resolveAlert(
   const { timetable } = network;
   const scopes = alert.selectors
     .map(selector => resolveSelector(network, feedId, selector))
-    .filter(scope => scope.patternIndexes.length + scope.flexTrips.length > 0);
-  const lines = scopes.flatMap(({ patternIndexes, flexTrips }) => [
-    ...patternIndexes.map(
-      index => timetable.routes[timetable.patterns[index].routeIndex].line,
-    ),
-    ...flexTrips.map(trip => trip.line),
-  ]);
+    .filter(scope => scope.lines.length > 0);
+  const lines = scopes.flatMap(scope => scope.lines);
   const groupIndexes = scopes
     .flatMap(scope => scope.stopIndexes ?? [])
     .map(index => timetable.stops[index].groupIndex);

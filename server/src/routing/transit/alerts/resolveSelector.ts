@@ -3,6 +3,8 @@ import type { AlertSelector } from '../../../feeds/gtfs-realtime/alerts.js';
 import { toModeVariantId } from '../../../feeds/gtfs/routeTypes.js';
 import { listEquivalentTrips } from '../timetable/duplicateTrips.js';
 import { toScopedId } from '../../../model/ids.js';
+import type { Line } from '../../../model/transit.js';
+import { deduplicateBy } from '../../../utils/aggregates.js';
 import { hasTripHash } from '../timetable/outsideTrips.js';
 import type { Pattern, Timetable, TransitRoute } from '../timetable/types.js';
 
@@ -16,6 +18,8 @@ export interface AlertNetwork {
 export interface AlertScope {
   patternIndexes: number[];
   flexTrips: FlexTrip[];
+  /** The lines of `patternIndexes` and `flexTrips`. */
+  lines: Line[];
   tripIds: Set<string> | null;
   serviceDate: string | null;
   stopIndexes: number[] | null;
@@ -144,11 +148,21 @@ export function resolveSelector(
     );
   }
 
-  return {
-    patternIndexes: [...timetable.patterns.keys()].filter(patternIndex =>
-      isSelected(timetable.patterns[patternIndex]),
+  const patternIndexes = [...timetable.patterns.keys()].filter(patternIndex =>
+    isSelected(timetable.patterns[patternIndex]),
+  );
+  const flexTrips = findFlexTrips(flexFeeds, feedId, selector);
+  const lines = [
+    ...patternIndexes.map(
+      index => timetable.routes[timetable.patterns[index].routeIndex].line,
     ),
-    flexTrips: findFlexTrips(flexFeeds, feedId, selector),
+    ...flexTrips.map(trip => trip.line),
+  ];
+
+  return {
+    patternIndexes,
+    flexTrips,
+    lines: deduplicateBy(lines, line => line.id),
     tripIds,
     serviceDate,
     stopIndexes,

@@ -8,7 +8,7 @@ import {
   LineBadge,
   MODE_APPEARANCES,
 } from '../../../../components/transit';
-import { Badge, Banner, Icon, Text } from '../../../../components/ui';
+import { Badge, Icon, Text } from '../../../../components/ui';
 import {
   createThemedStyles,
   radius,
@@ -17,6 +17,7 @@ import {
   useTheme,
 } from '../../../../theme';
 import { joinDetails, joinSentences } from '../../../../utils/textJoin';
+import { LegAlertBanners, type LegAlertActions } from '../../../alerts';
 import type { Leg } from '../../types';
 import { listLegNotes } from '../../utils/legNotes';
 import { getLegColor, isStepFreeLeg, isTimetabledLeg } from '../../utils/legs';
@@ -34,18 +35,11 @@ import { LegDisclosure } from './LegDisclosure';
 import { LegLink } from './LegLink';
 import { TimelineRow } from './TimelineRow';
 
-const ALERT_VARIANTS = {
-  info: 'info',
-  warning: 'warning',
-  severe: 'error',
-} as const;
-
-export interface VehicleLegProps {
+export interface VehicleLegProps extends LegAlertActions {
   leg: Leg;
   nextLeg: Leg | undefined;
   isStepFreeRequested: boolean;
   FollowingDepartures: ComponentType<{ leg: Leg }>;
-  onOpenAlert: (alertId: string) => void;
   onBookBike: (stationId: string) => void;
 }
 
@@ -55,6 +49,7 @@ export function VehicleLeg({
   isStepFreeRequested,
   FollowingDepartures,
   onOpenAlert,
+  onOpenLineAlerts,
   onBookBike,
 }: VehicleLegProps): ReactElement {
   const { t } = useTranslation();
@@ -97,14 +92,11 @@ export function VehicleLeg({
           <ElevationProfile elevations={leg.elevationProfile} />
         )}
         {isTimetabledLeg(leg) && <FollowingDepartures leg={leg} />}
-        {leg.alerts.map(alert => (
-          <Banner
-            key={alert.id}
-            variant={ALERT_VARIANTS[alert.severity]}
-            message={alert.title}
-            onPress={() => onOpenAlert(alert.id)}
-          />
-        ))}
+        <LegAlertBanners
+          legs={[leg]}
+          onOpenAlert={onOpenAlert}
+          onOpenLineAlerts={onOpenLineAlerts}
+        />
         {leg.booking ? (
           <BookingPanel booking={leg.booking} />
         ) : (
