@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useSessionStore } from '../store/session';
+import type { SignInReason } from '../types/navigation';
 
 type Action = () => void;
 
@@ -10,10 +11,10 @@ function hasToken(): boolean {
 
 /**
  * Returns a function that runs `action` at once for a signed-in user. A guest
- * is sent to SignIn, and `action` runs if they return signed in. The calling
- * component must stay mounted meanwhile.
+ * is sent to SignIn, which states `reason`, and `action` runs if they return
+ * signed in. The calling component must stay mounted meanwhile.
  */
-export function useRunSignedIn(): (action: Action) => void {
+export function useRunSignedIn(reason: SignInReason): (action: Action) => void {
   const navigation = useNavigation();
   const pendingActionRef = useRef<Action | null>(null);
 
@@ -36,8 +37,8 @@ export function useRunSignedIn(): (action: Action) => void {
       }
 
       pendingActionRef.current = action;
-      navigation.navigate('SignIn');
+      navigation.navigate('SignIn', { reason });
     },
-    [navigation],
+    [navigation, reason],
   );
 }

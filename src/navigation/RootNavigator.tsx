@@ -5,6 +5,7 @@ import {
   AttributionsScreen,
   ChangeEmailScreen,
   ContactDetailsScreen,
+  HelpScreen,
   PrivacyScreen,
   SignInScreen,
 } from '../features/account';
@@ -85,6 +86,7 @@ export function RootNavigator({
               component={ContactDetailsScreen}
             />
             <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+            <Stack.Screen name="Help" component={HelpScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Attributions" component={AttributionsScreen} />
             {/* Cards and not native modals, which would cover the toasts on iOS. */}

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Coordinate, Endpoint } from './geometry';
+import type { HelpRequest } from './help';
 import type { OpenedTrip } from './trip';
 
 /** A trip, and the departure of it that the user chose. */
@@ -14,6 +15,19 @@ export interface SelectedTrip {
   stop: Coordinate;
   scheduledAtMs: number;
 }
+
+/** What the user was doing when an account became necessary. */
+export type SignInReason =
+  | 'addFavourite'
+  | 'favourites'
+  | 'alerts'
+  | 'purchase'
+  | 'tickets'
+  | 'transfer'
+  | 'purchaseHistory'
+  | 'book'
+  | 'booking'
+  | 'contactDetails';
 
 export type PlanStackParamList = {
   /** Each given endpoint replaces that field of the form; the search runs once both are set. */
@@ -50,7 +64,8 @@ export type RootStackParamList = {
   Alerts: undefined;
   LineAlerts: { lineId: string; lineName: string };
   AlertDetail: { alertId: string };
-  SignIn: undefined;
+  SignIn: { reason: SignInReason } | undefined;
+  Help: HelpRequest | undefined;
   ContactDetails: undefined;
   ChangeEmail: undefined;
   Privacy: undefined;

@@ -32,6 +32,11 @@ it('describes the region in GET /region', async () => {
     timeZone: 'Europe/Paris',
     currency: 'EUR',
     municipalityCount: 28,
+    support: {
+      phone: '+33 4 65 71 00 00',
+      email: 'help@example.org',
+      url: 'https://help.example.org',
+    },
   });
   expect(Object.values(region.modes)).toEqual(Array(7).fill('available'));
 });

@@ -69,6 +69,25 @@ const taxiSchema = z.strictObject({
   pickupDelayMin: z.int().min(0),
 });
 
+const supportSchema = z
+  .strictObject({
+    phone: z
+      .string()
+      .regex(
+        /^\+?(?:[\s().-]*\d){3,16}$/,
+        'must be one telephone number, such as +33 4 65 71 00 00',
+      )
+      .optional(),
+    email: z
+      .email('must be an e-mail address, such as help@example.org')
+      .optional(),
+    url: httpUrlSchema.optional(),
+  })
+  .refine(
+    ({ phone, email, url }) => phone ?? email ?? url,
+    'must have at least one of phone, email and url',
+  );
+
 const productSchema = z.strictObject({
   id: idSchema,
   name: z.strictObject({ en: z.string().min(1), fr: z.string().min(1) }),
@@ -109,6 +128,8 @@ export const regionSchema = z
     carpoolStopsSource: sourceSchema.optional(),
     ticketOutletsSource: sourceSchema.optional(),
     taxi: taxiSchema.optional(),
+    /** The customer service that users contact. */
+    support: supportSchema.optional(),
     products: z
       .array(productSchema)
       .refine(hasUniqueIds, 'product ids must be unique')

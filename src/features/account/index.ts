@@ -5,6 +5,7 @@ export { AttributionsScreen } from './screens/AttributionsScreen';
 export { ChangeEmailScreen } from './screens/ChangeEmailScreen';
 export { ContactDetailsScreen } from './screens/ContactDetailsScreen';
 export { DeletionNotice } from './screens/DeletionNotice';
+export { HelpScreen } from './screens/HelpScreen';
 export { PrivacyScreen } from './screens/PrivacyScreen';
 export { SignInScreen } from './screens/SignInScreen';
 export { sendPendingSignOuts } from './store/pendingSignOuts';

@@ -24,7 +24,9 @@ function Navigator({ children }: { children: ReactNode }) {
 
 function runAction() {
   const mockAction = jest.fn();
-  const { result } = renderHook(useRunSignedIn, { wrapper: Navigator });
+  const { result } = renderHook(() => useRunSignedIn('purchase'), {
+    wrapper: Navigator,
+  });
 
   act(() => result.current(mockAction));
   return mockAction;
@@ -39,7 +41,10 @@ it('runs the action at once for a signed-in user', () => {
 it('sends a guest to SignIn first', () => {
   const mockAction = runAction();
 
-  expect(navigation.getCurrentRoute()?.name).toBe('SignIn');
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'SignIn',
+    params: { reason: 'purchase' },
+  });
   expect(mockAction).not.toHaveBeenCalled();
 });
 

@@ -44,3 +44,9 @@ export const OPERATORS = {
     phone: '+33465710007',
   },
 } satisfies Record<string, OperatorDescription>;
+
+export const SUPPORT_CONTACTS = {
+  phone: '+33 4 65 71 00 00',
+  email: 'help@example.org',
+  url: 'https://help.example.org',
+};

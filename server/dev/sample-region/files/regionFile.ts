@@ -2,7 +2,11 @@ import type {
   ProductConfig,
   Region,
 } from '../../../src/region/regionSchema.js';
-import { OPERATORS, TIME_ZONE } from '../description/operators.js';
+import {
+  OPERATORS,
+  SUPPORT_CONTACTS,
+  TIME_ZONE,
+} from '../description/operators.js';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -88,6 +92,7 @@ export function buildRegion(feedBaseUrl: string): Region {
       centsPerKm: 220,
       pickupDelayMin: 10,
     },
+    support: SUPPORT_CONTACTS,
     products: PRODUCTS,
     operatorUrlSchemes: [],
     attributions: [

@@ -127,3 +127,9 @@ describe('a dataset of format version 1, after the migrations', () => {
     },
   );
 });
+
+it('serves no support contact for a dataset that was stored without one', async () => {
+  const { support } = await requestBody('/region', {});
+
+  expect(support).toEqual({ phone: null, email: null, url: null });
+});

@@ -8,7 +8,7 @@ const TEXTS = {
     introduction:
       'Your Rivelac account now uses another e-mail address. This one no longer signs in to it.',
     advice:
-      'If you did not make this change, contact your transport network’s customer service now. If one of your phones is still signed in, open Account, choose “Sign out other phones”, then change the address back.',
+      'If you did not make this change, contact your transport network’s customer service now: the app lists it under Account, then Help. If one of your phones is still signed in, open Account, choose “Sign out other phones”, then change the address back.',
     footer: 'If you made this change, there is nothing more to do.',
   },
   fr: {
@@ -16,7 +16,7 @@ const TEXTS = {
     introduction:
       'Votre compte Rivelac utilise désormais une autre adresse e-mail. Celle-ci ne permet plus de vous y connecter.',
     advice:
-      'Si ce n’est pas vous, contactez sans attendre le service client de votre réseau de transport. Si l’un de vos téléphones est encore connecté, ouvrez Compte, choisissez « Déconnecter les autres téléphones », puis rétablissez votre adresse.',
+      'Si ce n’est pas vous, contactez sans attendre le service client de votre réseau de transport, indiqué dans l’application sous Compte, puis Aide. Si l’un de vos téléphones est encore connecté, ouvrez Compte, choisissez « Déconnecter les autres téléphones », puis rétablissez votre adresse.',
     footer: 'Si c’est bien vous, vous n’avez rien à faire.',
   },
 };

@@ -87,6 +87,7 @@ export function buildRegionSettings(
     },
     stopKinds: listStopKinds(dataset),
     poiTypes: listPoiTypes(dataset, rentals),
+    support: { phone: null, email: null, url: null, ...region.support },
     attributions: listAttributions(dataset),
   };
 }

@@ -9,6 +9,17 @@ const serviceStateSchema = z.enum(['available', 'unavailable', 'absent']).meta({
     'absent: the region has no such service. unavailable: its feed is failing.',
 });
 
+const supportContactsSchema = z
+  .object({
+    phone: z.string().nullable(),
+    email: z.string().nullable(),
+    url: z.string().nullable(),
+  })
+  .meta({
+    id: 'SupportContacts',
+    description: 'The customer service. All null if the region lists none.',
+  });
+
 export const regionSettingsSchema = z
   .object({
     name: z.string(),
@@ -44,6 +55,7 @@ export const regionSettingsSchema = z
     }),
     stopKinds: z.array(stopSchema.shape.kind),
     poiTypes: z.array(poiTypeSchema),
+    support: supportContactsSchema,
     attributions: z.array(
       z
         .object({

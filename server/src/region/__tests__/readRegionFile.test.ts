@@ -46,3 +46,21 @@ it('describes the two forms of a fare', async () => {
     'transitFeeds.0.fare: must have either productId, or baseCents',
   );
 });
+
+it.each([
+  [{}, 'support: must have at least one of phone, email and url'],
+  [{ phone: '04 65 71 00 00 (free)' }, 'support.phone: must be one telephone'],
+  [{ email: 'help@example.org?bcc=a' }, 'support.email: must be an e-mail'],
+  [{ url: 'ftp://example.org' }, 'support.url: '],
+])('refuses the support contacts %j', async (support, expectedMessage) => {
+  await expect(readRegion({ support })).rejects.toThrow(expectedMessage);
+});
+
+it.each(['+33 (0)4 65 71 00 00', '04.65.71.00.00', '(555) 555-0100'])(
+  'accepts the support number %s',
+  async phone => {
+    await expect(readRegion({ support: { phone } })).resolves.toMatchObject({
+      support: { phone },
+    });
+  },
+);

@@ -1,16 +1,15 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConnectionError } from '../../../api/errors';
-import { Banner, getErrorVariant } from '../../../components/ui';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { joinSentences } from '../../../utils/textJoin';
+import { getErrorVariant } from '../../../components/ui';
 import type { SubmissionStatus } from '../hooks/useSubmission';
 import {
   describeCodeError,
   describeRequestError,
   type ErrorText,
 } from '../utils/requestErrors';
+import { AnnouncedBanner } from './AnnouncedBanner';
 
 interface SubmissionBannerProps {
   status: SubmissionStatus;
@@ -50,10 +49,4 @@ export function SubmissionBanner({
       detail={message}
     />
   );
-}
-
-function AnnouncedBanner(props: ComponentProps<typeof Banner>): ReactElement {
-  useAnnouncement(joinSentences([props.message, props.detail]));
-
-  return <Banner {...props} />;
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../hooks/usePermission';
 import { useSignOutEffect } from '../../../hooks/useSignOutEffect';
 import { useSpeech } from '../../../hooks/useSpeech';
-import { useSessionStore } from '../../../store/session';
 import { updateSettings, useSettingsStore } from '../../../store/settings';
 import type { HomeTabScreenProps } from '../../../types/navigation';
+import { useSessionStatus } from '../hooks/useSessionStatus';
 import { useUser } from '../hooks/useUser';
 import {
   DeletionModal,
@@ -13,11 +13,7 @@ import {
   OtherDevicesModal,
   SignOutModal,
 } from './AccountModals';
-import {
-  AccountScreenView,
-  type AccountModalName,
-  type SessionStatus,
-} from './AccountScreen.view';
+import { AccountScreenView, type AccountModalName } from './AccountScreen.view';
 
 export function AccountScreen({
   navigation,
@@ -58,16 +54,4 @@ export function AccountScreen({
       {openModal === 'deletion' && <DeletionModal onClose={closeModal} />}
     </>
   );
-}
-
-function useSessionStatus(): SessionStatus {
-  return useSessionStore(({ token, userId, endedToken }) => {
-    if (token !== null) {
-      return 'signedIn';
-    }
-    if (endedToken) {
-      return 'ended';
-    }
-    return userId === null ? 'guest' : 'expired';
-  });
 }

@@ -1,6 +1,7 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import Languages from 'lucide-react-native/icons/languages';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -26,9 +27,9 @@ import { ContactCard } from '../components/settings/ContactCard';
 import { ExpiredSessionCard } from '../components/settings/ExpiredSessionCard';
 import { SignInCard } from '../components/settings/SignInCard';
 import { SpeechRateRow } from '../components/settings/SpeechRateRow';
+import type { SessionStatus } from '../hooks/useSessionStatus';
 import { styles } from './AccountScreen.styles';
 
-export type SessionStatus = 'guest' | 'signedIn' | 'expired' | 'ended';
 export type AccountModalName =
   'language' | 'signOut' | 'otherDevices' | 'deletion';
 
@@ -44,6 +45,7 @@ interface AccountScreenViewProps {
       | 'SignIn'
       | 'ContactDetails'
       | 'PurchaseHistory'
+      | 'Help'
       | 'Privacy'
       | 'Attributions',
   ) => void;
@@ -153,6 +155,11 @@ function PrivacySection({
             onRequestPermission={onRequestNotifications}
           />
         )}
+        <ListRow
+          icon={LifeBuoy}
+          title={t('help.title')}
+          onPress={() => onNavigate('Help')}
+        />
         <ListRow
           icon={ShieldCheck}
           title={t('privacy.title')}

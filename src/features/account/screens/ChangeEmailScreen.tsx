@@ -33,6 +33,10 @@ export function ChangeEmailScreen({
         <EmailVerificationView
           {...verification}
           purpose="changeEmail"
+          prompt={{
+            heading: t('changeEmail.heading'),
+            message: t('changeEmail.message'),
+          }}
           currentEmail={user?.email}
           onClose={navigation.goBack}
         />
@@ -40,7 +44,9 @@ export function ChangeEmailScreen({
         <SessionExpiredView
           title={t('changeEmail.title')}
           onBack={navigation.goBack}
-          onSignIn={() => navigation.navigate('SignIn')}
+          onSignIn={() =>
+            navigation.navigate('SignIn', { reason: 'contactDetails' })
+          }
         />
       )}
       <DiscardGuard isDirty={isDirty && !isVerified} />

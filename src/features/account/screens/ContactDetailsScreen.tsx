@@ -71,7 +71,9 @@ function ContactDetailsEditor({ navigation }: ScreenProps): ReactElement {
         <SessionExpiredView
           title={t('contact.title')}
           onBack={navigation.goBack}
-          onSignIn={() => navigation.navigate('SignIn')}
+          onSignIn={() =>
+            navigation.navigate('SignIn', { reason: 'contactDetails' })
+          }
         />
       )}
       <DiscardGuard isDirty={isDirty && !isSuccess} />

@@ -1,16 +1,22 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { action } from 'storybook/actions';
 import { userFixture } from '../../../../dev/fixtures/account';
 import { ApiError } from '../../../api/errors';
 import { SECOND_MS } from '../../../constants/time';
 import { getCurrentTimeMs } from '../../../store/clock';
+import type { SignInReason } from '../../../types/navigation';
+import type { SessionStatus } from '../hooks/useSessionStatus';
 import { describeCodeError } from '../utils/requestErrors';
+import { getSignInPrompt } from '../utils/signInPrompt';
 import { EmailVerificationView } from './EmailVerification.view';
 
 interface StoryProps {
   purpose: 'signIn' | 'changeEmail';
+  reason?: SignInReason;
+  sessionStatus: SessionStatus;
   email: string;
   /** Selects the code step. */
   code?: string;
@@ -25,6 +31,8 @@ interface StoryProps {
 
 function VerificationWithForms({
   purpose,
+  reason,
+  sessionStatus,
   email,
   code,
   resendInSeconds,
@@ -33,6 +41,7 @@ function VerificationWithForms({
   isValidated,
   ...status
 }: StoryProps): ReactElement {
+  const { t } = useTranslation('account');
   const emailForm = useForm({ defaultValues: { email } });
   const codeForm = useForm({ defaultValues: { code: code ?? '' } });
   const isCodeStep = code !== undefined;
@@ -51,6 +60,11 @@ function VerificationWithForms({
   return (
     <EmailVerificationView
       purpose={purpose}
+      prompt={
+        purpose === 'signIn'
+          ? getSignInPrompt(reason, sessionStatus)
+          : t('changeEmail', { returnObjects: true })
+      }
       emailForm={{
         control: emailForm.control,
         status: isCodeStep ? idleStatus : status,
@@ -77,6 +91,7 @@ const meta = {
   component: VerificationWithForms,
   args: {
     purpose: 'signIn',
+    sessionStatus: 'guest',
     email: userFixture.email,
     resendInSeconds: 24,
     isResent: false,
@@ -90,6 +105,16 @@ export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const Email: Story = { args: { email: '' } };
+
+export const ForPurchase: Story = { args: { email: '', reason: 'purchase' } };
+
+export const ForBookingAfterEndedSession: Story = {
+  args: { email: '', reason: 'book', sessionStatus: 'ended' },
+};
+
+export const AfterExpiredSession: Story = {
+  args: { email: '', sessionStatus: 'expired' },
+};
 
 export const EmailInvalid: Story = {
   args: { email: 'rider@example', isValidated: true },

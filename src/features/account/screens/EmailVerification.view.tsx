@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isConnectionError } from '../../../api/errors';
+import { getProblemCode, isConnectionError } from '../../../api/errors';
 import { Screen } from '../../../components/layout';
 import { Button, LinkButton } from '../../../components/ui';
+import { useHelpAction } from '../../../hooks/useHelpAction';
 import { SubmissionBanner } from '../components/SubmissionBanner';
 import { CodeStep } from '../components/verification/CodeStep';
 import {
@@ -18,6 +19,7 @@ interface EmailVerificationViewProps extends EmailVerification, EmailStepProps {
 /** The view of both SignInScreen and ChangeEmailScreen. */
 export function EmailVerificationView({
   purpose,
+  prompt,
   currentEmail,
   emailForm,
   codeForm,
@@ -32,6 +34,17 @@ export function EmailVerificationView({
   const connectionErrorText = isSignIn
     ? t('signIn.unreachable', { returnObjects: true })
     : undefined;
+  const helpAction = useHelpAction({
+    topic: 'signIn',
+    // During an address change, only the current address identifies the account.
+    reference:
+      isSignIn && sentCode
+        ? { type: 'email', value: sentCode.email }
+        : undefined,
+  });
+  // The server has refused to send a code, or has sent one that may never arrive.
+  const isHelpOffered =
+    sentCode !== null || getProblemCode(status.error) !== null;
 
   return (
     <Screen
@@ -67,6 +80,7 @@ export function EmailVerificationView({
       ) : (
         <EmailStep
           purpose={purpose}
+          prompt={prompt}
           currentEmail={currentEmail}
           emailForm={emailForm}
         />
@@ -74,6 +88,7 @@ export function EmailVerificationView({
       {isSignIn && isConnectionError(status.error) && (
         <LinkButton label={t('signIn.continueAsGuest')} onPress={onClose} />
       )}
+      {isHelpOffered && <LinkButton {...helpAction} />}
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export function AlertsScreen({
       onOpenAlert={alertId => navigation.navigate('AlertDetail', { alertId })}
       onRefresh={refetch}
       onFindStops={() => navigation.popTo('Home', { screen: 'Nearby' })}
-      onSignIn={() => navigation.navigate('SignIn')}
+      onSignIn={() => navigation.navigate('SignIn', { reason: 'alerts' })}
       onBack={navigation.goBack}
     />
   );

@@ -14,7 +14,7 @@ export function BikeBookingScreen({
 }: RootScreenProps<'BikeBooking'>): ReactElement {
   const { openOperator } = useLinks();
   const isSignedIn = useIsSignedIn();
-  const runSignedIn = useRunSignedIn();
+  const runSignedIn = useRunSignedIn('book');
   const [startDelayMin, setStartDelayMin] = useState(0);
 
   const step = useBookingStep(route.params?.stationId);
@@ -55,7 +55,7 @@ export function BikeBookingScreen({
       onBookAgain={selectStation}
       onOpenOperator={openOperator}
       onFindStation={() => navigation.popTo('Home', { screen: 'Nearby' })}
-      onSignIn={() => navigation.navigate('SignIn')}
+      onSignIn={() => navigation.navigate('SignIn', { reason: 'booking' })}
       onBack={navigation.goBack}
     />
   );

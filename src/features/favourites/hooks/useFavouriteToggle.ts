@@ -31,7 +31,7 @@ export function useFavouriteToggle(): FavouriteToggle {
   const favourites = useFavourites();
   const submitChange = useSubmitChange();
   const removeFavourite = useFavouriteRemoval();
-  const runSignedIn = useRunSignedIn();
+  const runSignedIn = useRunSignedIn('addFavourite');
 
   function saveDraft(draft: FavouriteDraft): void {
     const { userId } = useSessionStore.getState();

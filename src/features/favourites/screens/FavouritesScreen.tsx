@@ -87,7 +87,7 @@ export function FavouritesScreen({
         onEditSchedule={setScheduledJourney}
         onAddPlace={() => navigation.navigate('AddFavouritePlace')}
         onFindStops={() => navigation.navigate('Nearby')}
-        onSignIn={() => navigation.navigate('SignIn')}
+        onSignIn={() => navigation.navigate('SignIn', { reason: 'favourites' })}
       />
       {scheduledJourney && (
         <ScheduleSheet

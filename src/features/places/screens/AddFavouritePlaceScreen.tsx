@@ -16,7 +16,7 @@ export function AddFavouritePlaceScreen({
   const { t } = useTranslation('places');
   const [icon, setIcon] = useState<PlaceIcon>(null);
   const { isFavourite, addFavourite } = useFavouriteToggle();
-  const runSignedIn = useRunSignedIn();
+  const runSignedIn = useRunSignedIn('addFavourite');
   const { mapPicker, ...search } = usePlaceSearch(place =>
     runSignedIn(() => savePlace(place)),
   );

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { ModalSheet } from '../../../components/modals';
 import { Button, Card, Text } from '../../../components/ui';
+import { useHelpAction } from '../../../hooks/useHelpAction';
 import { useLinks } from '../../../hooks/useLinks';
 import { spacing } from '../../../theme';
 import { OrderCard } from './OrderCard';
@@ -18,6 +19,10 @@ interface OrderSheetProps {
 export function OrderSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { shareText } = useLinks();
+  const helpAction = useHelpAction({
+    topic: 'order',
+    reference: { type: 'order', value: order.id },
+  });
 
   return (
     <ModalSheet title={t('history.order')} onClose={onClose}>
@@ -39,6 +44,7 @@ export function OrderSheet({ order, onClose }: OrderSheetProps): ReactElement {
         label={t('history.shareReference')}
         onPress={() => shareText(order.id)}
       />
+      <Button variant="text" {...helpAction} />
     </ModalSheet>
   );
 }

@@ -8,6 +8,7 @@ import {
   ListRow,
   SectionHeader,
 } from '../../../components/ui';
+import { useHelpAction } from '../../../hooks/useHelpAction';
 import { formatClockTime, formatLongDate } from '../../../utils/dateFormat';
 import {
   buildGroupLabel,
@@ -29,6 +30,7 @@ export function OtherDeviceTickets({
   onTransfer,
 }: OtherDeviceTicketsProps): ReactElement {
   const { t } = useTranslation('tickets');
+  const helpAction = useHelpAction({ topic: 'transferLimit' });
 
   return (
     <>
@@ -52,6 +54,7 @@ export function OtherDeviceTickets({
             date: formatLongDate(transferBlockedUntil),
             time: formatClockTime(transferBlockedUntil),
           })}
+          action={helpAction}
         />
       ) : (
         <Button

@@ -8,6 +8,7 @@ import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/ui';
+import { useHelpAction } from '../../../hooks/useHelpAction';
 import type { DiscTone } from '../../../theme';
 import type { PaymentErrorReason } from '../payment/paymentError';
 
@@ -34,6 +35,7 @@ interface PurchaseOutcomeProps {
   status: OutcomeStatus;
   /** For example "2 × Single ticket". */
   items?: string;
+  orderId?: string;
   onClose: () => void;
   onFindOutlet: () => void;
   onOpenHistory: () => void;
@@ -45,6 +47,7 @@ interface PurchaseOutcomeProps {
 export function PurchaseOutcome({
   status,
   items,
+  orderId,
   onClose,
   onFindOutlet,
   onOpenHistory,
@@ -57,6 +60,10 @@ export function PurchaseOutcome({
   const retryAction = { label: t('common:actions.retry'), onPress: onTryAgain };
   const outletAction = { label: t('buy.findOutlet'), onPress: onFindOutlet };
   const historyAction = { label: t('history.title'), onPress: onOpenHistory };
+  const helpAction = useHelpAction({
+    topic: 'payment',
+    reference: orderId ? { type: 'order', value: orderId } : undefined,
+  });
 
   const propsByStatus = {
     paid: { icon: TicketCheck, action: doneAction },
@@ -66,22 +73,31 @@ export function PurchaseOutcome({
       secondaryAction: outletAction,
     },
     pending: { icon: Hourglass },
-    stillPending: { icon: Hourglass, action: doneAction },
+    stillPending: {
+      icon: Hourglass,
+      action: doneAction,
+      secondaryAction: helpAction,
+    },
     notDownloaded: {
       icon: CloudDownload,
       action: { label: t('buy.download'), onPress: onRefreshWallet },
-      secondaryAction: doneAction,
+      secondaryAction: helpAction,
     },
     earlierPayment: {
       icon: Hourglass,
       action: doneAction,
-      secondaryAction: historyAction,
+      secondaryAction: helpAction,
     },
     sessionEnded: {
       icon: LogIn,
       action: { label: t('wallet.signIn'), onPress: onSignIn },
+      secondaryAction: helpAction,
     },
-    unmatched: { icon: CircleAlert, action: historyAction },
+    unmatched: {
+      icon: CircleAlert,
+      action: helpAction,
+      secondaryAction: historyAction,
+    },
     unavailable: {
       icon: Store,
       action: outletAction,

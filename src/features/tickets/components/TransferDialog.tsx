@@ -7,6 +7,7 @@ import {
   getErrorVariant,
   showToast,
 } from '../../../components/ui';
+import { useHelpAction } from '../../../hooks/useHelpAction';
 import { useTicketTransfer } from '../hooks/useTicketTransfer';
 import { AnnouncedBanner } from './AnnouncedBanner';
 
@@ -17,16 +18,17 @@ export function TransferDialog({
 }): ReactElement {
   const { t } = useTranslation(['tickets', 'common']);
   const { mutate: startTransfer, isPending, error } = useTicketTransfer();
+  const helpAction = useHelpAction({ topic: 'transferLimit' });
 
   function handleSuccess(): void {
     onClose();
     showToast({ message: t('transfer.done') });
   }
 
-  const errorMessage =
-    getProblemCode(error) === 'transfer_limit_reached'
-      ? t('transfer.limitReached')
-      : t(`common:errors.${categorizeError(error)}.title`);
+  const isLimitReached = getProblemCode(error) === 'transfer_limit_reached';
+  const errorMessage = isLimitReached
+    ? t('transfer.limitReached')
+    : t(`common:errors.${categorizeError(error)}.title`);
 
   return (
     <ConfirmDialog
@@ -41,6 +43,7 @@ export function TransferDialog({
         <AnnouncedBanner
           variant={getErrorVariant(error)}
           message={errorMessage}
+          action={isLimitReached ? helpAction : undefined}
         />
       )}
     </ConfirmDialog>

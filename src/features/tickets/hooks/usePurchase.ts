@@ -61,7 +61,7 @@ export function usePurchase(): Purchase {
       return { status };
     } catch (error) {
       return error instanceof PaymentError
-        ? { status: error.reason }
+        ? { status: error.reason, orderId: error.orderId }
         : { status: 'error', error };
     }
   }

@@ -74,7 +74,7 @@ export async function settleOrder(
 
     if (result.transaction.orderId !== orderId) {
       await cancelUnpaidOrder({ orderId, reason: 'cancelled' });
-      throw new PaymentError('earlierPayment');
+      throw new PaymentError('earlierPayment', result.transaction.orderId);
     }
   } else if (result.status !== 'pending') {
     return failOrder(orderId, result.status);
@@ -88,5 +88,8 @@ export async function settleOrder(
   if (status === 'paid' || status === 'failed') {
     return status;
   }
-  throw new PaymentError(status === 'pending' ? 'stillPending' : status);
+  throw new PaymentError(
+    status === 'pending' ? 'stillPending' : status,
+    orderId,
+  );
 }

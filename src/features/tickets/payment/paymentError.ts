@@ -14,10 +14,13 @@ export type PaymentErrorReason =
 
 export class PaymentError extends Error {
   readonly reason: PaymentErrorReason;
+  /** The order that the user may have been charged for. */
+  readonly orderId?: string;
 
-  constructor(reason: PaymentErrorReason) {
+  constructor(reason: PaymentErrorReason, orderId?: string) {
     super(`Payment has no outcome: ${reason}`);
     this.name = 'PaymentError';
     this.reason = reason;
+    this.orderId = orderId;
   }
 }

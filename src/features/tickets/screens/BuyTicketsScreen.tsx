@@ -17,7 +17,7 @@ export function BuyTicketsScreen({
   route,
 }: RootScreenProps<'BuyTickets'>): ReactElement {
   const { paymentGateway } = useServices();
-  const runSignedIn = useRunSignedIn();
+  const runSignedIn = useRunSignedIn('purchase');
   const productsQuery = useProducts();
   const purchase = usePurchase();
   const pendingOrders = useRecentPendingOrders();
@@ -61,7 +61,7 @@ export function BuyTicketsScreen({
       }
       onRefreshWallet={purchase.refreshWallet}
       onSelectProduct={productId => updateSelection({ productId })}
-      onSignIn={() => navigation.navigate('SignIn')}
+      onSignIn={() => navigation.navigate('SignIn', { reason: 'tickets' })}
       onTryAgain={returnToForm}
     />
   );

@@ -87,6 +87,7 @@ export function BuyTicketsScreenView(
       >
         <PurchaseOutcome
           status={outcomeStatus}
+          orderId={props.purchase.orderId}
           items={
             selectedProduct &&
             formatItems([{ productName: selectedProduct.name, qty: quantity }])

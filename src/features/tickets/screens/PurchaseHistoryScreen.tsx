@@ -37,7 +37,9 @@ export function PurchaseHistoryScreen({
         onEndReached={loadNextPage}
         onOpenOrder={setOpenOrderId}
         onRefresh={() => refetch()}
-        onSignIn={() => navigation.navigate('SignIn')}
+        onSignIn={() =>
+          navigation.navigate('SignIn', { reason: 'purchaseHistory' })
+        }
       />
       {openOrder && (
         <OrderSheet order={openOrder} onClose={() => setOpenOrderId(null)} />

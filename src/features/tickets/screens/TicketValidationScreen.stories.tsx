@@ -38,6 +38,7 @@ const meta = {
   title: 'Tickets/Validation',
   component: TicketValidationScreenView,
   args: {
+    ticketId: '3f2b8c1e-7d4a-4b69-9e05-c81a6f2d47b3',
     state: buildState(unusedSingle),
     isActivating: false,
     hasSyncFailed: false,

@@ -55,6 +55,7 @@ export function TicketValidationScreen({
 
   return (
     <TicketValidationScreenView
+      ticketId={ticketId}
       state={state}
       isActivating={activation.isRunning}
       hasSyncFailed={sync.isError}

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout';
@@ -8,11 +7,11 @@ import {
   Button,
   Skeleton,
   SkeletonBlock,
-  StateMessage,
 } from '../../../components/ui';
 import { radius } from '../../../theme';
 import { AnnouncedBanner } from '../components/AnnouncedBanner';
 import { BlockingTicketMessage } from '../components/BlockingTicketMessage';
+import { MissingTicketMessage } from '../components/MissingTicketMessage';
 import { StorageErrorState } from '../components/StorageErrorState';
 import { TicketSummaryCard } from '../components/TicketSummaryCard';
 import { WrongClockBanner } from '../components/WrongClockBanner';
@@ -25,6 +24,7 @@ export type ValidationScreenState =
   | (ValidationState & { deviceKey: DeviceKey });
 
 interface TicketValidationScreenViewProps {
+  ticketId: string;
   state: ValidationScreenState;
   isActivating: boolean;
   hasSyncFailed: boolean;
@@ -38,6 +38,7 @@ interface TicketValidationScreenViewProps {
 }
 
 export function TicketValidationScreenView({
+  ticketId,
   state,
   isActivating,
   hasSyncFailed,
@@ -49,7 +50,7 @@ export function TicketValidationScreenView({
   onOpenWallet,
   onRetry,
 }: TicketValidationScreenViewProps): ReactElement {
-  const { t } = useTranslation(['tickets', 'common']);
+  const { t } = useTranslation('tickets');
   const screenProps = { title: t('validation.title'), onClose };
 
   switch (state.status) {
@@ -117,12 +118,7 @@ export function TicketValidationScreenView({
     case 'notOnThisDevice':
       return (
         <Screen {...screenProps}>
-          <StateMessage
-            icon={Smartphone}
-            title={t('validation.missingTitle')}
-            message={t('validation.missingMessage')}
-            action={{ label: t('common:actions.back'), onPress: onClose }}
-          />
+          <MissingTicketMessage ticketId={ticketId} onClose={onClose} />
         </Screen>
       );
     case 'storageError':

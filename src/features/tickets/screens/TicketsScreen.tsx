@@ -36,7 +36,7 @@ export function TicketsScreen({
   navigation,
 }: HomeTabScreenProps<'Tickets'>): ReactElement {
   const isSignedIn = useIsSignedIn();
-  const runSignedIn = useRunSignedIn();
+  const runSignedIn = useRunSignedIn('transfer');
   const wallet = useWallet();
   const { tickets, nowMs } = useWalletTickets();
   const sync = useWalletSync({ subscribed: useIsScreenVisible() });
@@ -59,7 +59,7 @@ export function TicketsScreen({
           navigation.navigate('TicketValidation', { ticketId })
         }
         onRefresh={() => Promise.all([wallet.refetch(), sync.refetch()])}
-        onSignIn={() => navigation.navigate('SignIn')}
+        onSignIn={() => navigation.navigate('SignIn', { reason: 'tickets' })}
         onTransfer={() => runSignedIn(() => setIsTransferOpen(true))}
       />
       {isTransferOpen && (

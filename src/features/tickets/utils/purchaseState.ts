@@ -12,9 +12,11 @@ export type PurchaseState =
         | 'notDownloaded'
         | PaymentOutcome
         | PaymentErrorReason;
+      /** The order of an unresolved payment. */
+      orderId?: string;
     }
   /** A request failed before any payment. */
-  | { status: 'error'; error: unknown };
+  | { status: 'error'; error: unknown; orderId?: never };
 
 /** What is being bought, and the wallet's tickets just before the payment. */
 export interface PurchaseBaseline {
@@ -48,7 +50,10 @@ export function resolvePurchaseState(
     return { status: 'paid' };
   }
   if (!isSignedIn) {
-    return { status: 'sessionEnded' };
+    return { status: 'sessionEnded', orderId: state.orderId };
   }
-  return { status: state.status === 'paid' ? 'notDownloaded' : 'stillPending' };
+  return {
+    status: state.status === 'paid' ? 'notDownloaded' : 'stillPending',
+    orderId: state.orderId,
+  };
 }

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EmailForm } from '../../hooks/useEmailVerification';
 import { validateEmail } from '../../utils/fieldRules';
+import type { EmailPrompt } from '../../utils/signInPrompt';
 import { FormTextField } from '../FormTextField';
 import { StepHeading } from './StepHeading';
 
 export interface EmailStepProps {
   purpose: 'signIn' | 'changeEmail';
+  prompt: EmailPrompt;
   /** Refused as the new address. */
   currentEmail?: string;
   emailForm: EmailForm;
@@ -15,6 +17,7 @@ export interface EmailStepProps {
 
 export function EmailStep({
   purpose,
+  prompt,
   currentEmail,
   emailForm,
 }: EmailStepProps): ReactElement {
@@ -22,8 +25,8 @@ export function EmailStep({
 
   return (
     <>
-      <StepHeading icon={Mail} title={t(`${purpose}.heading`)}>
-        {t(`${purpose}.message`)}
+      <StepHeading icon={Mail} title={prompt.heading}>
+        {prompt.message}
       </StepHeading>
       <FormTextField
         control={emailForm.control}

@@ -132,6 +132,7 @@ describe('buy', () => {
 
     await expect(gateway.buy('single', 2)).rejects.toMatchObject({
       reason: 'earlierPayment',
+      orderId: 'o0',
     });
 
     expect(listPostedBodies('/orders/o1/cancel')).toHaveLength(1);

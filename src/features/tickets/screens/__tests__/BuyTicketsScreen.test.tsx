@@ -128,6 +128,17 @@ it('shows an order in the wallet while it is still pending after 2 minutes', asy
   ).toBeOnTheScreen();
 });
 
+it('opens Help with the order reference for a payment that issued no tickets', async () => {
+  await openBuyScreen();
+  privateApiMock.onPost('/orders/o1/payment').reply(202, { paymentRef: 't1' });
+  await pressButton('Pay €1.50');
+
+  await pressButton('Get help');
+
+  expect(screen.getByText('Payment without tickets')).toBeOnTheScreen();
+  expect(screen.getByText('o1')).toBeOnTheScreen();
+});
+
 it('submits the receipt again when its route recovers after 2 minutes', async () => {
   await openBuyScreen();
   privateApiMock.onPost('/orders/o1/payment').reply(503);

@@ -1,0 +1,13 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Banner } from '../../../components/ui';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { joinSentences } from '../../../utils/textJoin';
+
+/** The screen reader speaks its message and its detail when it appears. */
+export function AnnouncedBanner(
+  props: ComponentProps<typeof Banner>,
+): ReactElement {
+  useAnnouncement(joinSentences([props.message, props.detail]));
+
+  return <Banner {...props} />;
+}
