@@ -3,6 +3,7 @@ import type { Schemas } from '../../../api/types';
 import { MODE_APPEARANCES } from '../../../components/transit';
 import type { NamedCoordinate } from '../../../types/geometry';
 import { describeFavourite, getPlaceIcon } from '../../favourites';
+import { normalizeText } from './normalizeText';
 
 export interface SavedPlace extends NamedCoordinate {
   id: string;
@@ -50,13 +51,4 @@ function toSavedPlace(favourite: Schemas['Favourite']): SavedPlace | null {
     };
   }
   return null;
-}
-
-/** Ignores case and accents. */
-export function normalizeText(text: string): string {
-  return text
-    .trim()
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
 }

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../../api/types';
 import type { Coordinate } from '../../../types/geometry';
 import { getDistanceMeters } from '../../../utils/geometry';
-import { normalizeText } from './savedPlaces';
+import { normalizeText } from './normalizeText';
 
 const MAX_MATCH_COUNT = 10;
 
