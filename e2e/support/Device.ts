@@ -172,6 +172,7 @@ export class Device {
   async readSignInCode(email: string) {
     const newestMessage = this.getLogItems('Inbox')
       .filter({ hasText: email })
+      .filter({ hasNotText: 'Order reference' })
       .first();
     const code = (await newestMessage.innerText()).match(SIGN_IN_CODE)?.[0];
 

@@ -35,10 +35,17 @@ export async function createUser(
   return { id: data.user.id, email, token: data.token, api };
 }
 
+/** Newest first. */
+export async function fetchMails(email: string) {
+  const { data } = await axios.get<{
+    messages: { subject: string; text: string }[];
+  }>(`${CONTROL_URL}/mail`, { params: { to: email } });
+  return data.messages;
+}
+
+/** A purchase's receipt may be newer than the code. */
 export async function fetchSignInCode(email: string) {
-  const { data } = await axios.get<{ messages: { text: string }[] }>(
-    `${CONTROL_URL}/mail`,
-    { params: { to: email } },
-  );
-  return data.messages[0]?.text.match(SIGN_IN_CODE)?.[0];
+  return (await fetchMails(email))
+    .map(({ subject }) => subject.match(SIGN_IN_CODE)?.[0])
+    .find(Boolean);
 }

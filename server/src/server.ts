@@ -4,6 +4,7 @@ import type { ServerConfig } from './config.js';
 import {
   createBackgroundDatabase,
   createBestEffortDatabase,
+  createMailDatabase,
 } from './db/database.js';
 import { createDatabaseMonitor } from './db/databaseMonitor.js';
 import { createRateLimiter } from './http/rateLimiter.js';
@@ -11,6 +12,7 @@ import { createHoldCounts } from './live/holdCounts.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { createMetrics } from './metrics.js';
 import { findSession } from './modules/auth/sessions.js';
+import { sendDueReceiptMails } from './modules/receipt-mails/receiptOutbox.js';
 import { registerSigningKey } from './modules/tickets/ticketKeys.js';
 import { createActiveRegion } from './runtime/activeRegion.js';
 import { deleteExpiredRows } from './modules/expiredRows.js';
@@ -50,6 +52,7 @@ export async function createServer(
     config.databaseUrl,
     logger,
   );
+  const mailDatabase = createMailDatabase(config.databaseUrl, logger);
   const databaseMonitor = createDatabaseMonitor(
     database,
     config.databaseUrl,
@@ -73,6 +76,11 @@ export async function createServer(
     activeRegion,
     databaseMonitor,
   );
+  const mailer = createSmtpMailer({
+    smtpUrl: config.smtpUrl,
+    from: config.mailFrom,
+    logger,
+  });
   const app = createApp({
     ...dependencies,
     ...config,
@@ -81,11 +89,7 @@ export async function createServer(
     databaseMonitor,
     holdCounts,
     measureRequest,
-    mailer: createSmtpMailer({
-      smtpUrl: config.smtpUrl,
-      from: config.mailFrom,
-      logger,
-    }),
+    mailer,
     limitRequestRate: createRateLimiter({
       ...config,
       database: bestEffortDatabase,
@@ -120,6 +124,19 @@ export async function createServer(
       runTask: holdCounts.refreshCounts,
     },
     {
+      name: 'sendDueReceiptMails',
+      intervalMs: 3000,
+      async runTask() {
+        const region = activeRegion.findRuntime()?.dataset.region;
+        if (region) {
+          await sendDueReceiptMails(
+            { database: mailDatabase, clock, mailer, region },
+            shutdownController.signal,
+          );
+        }
+      },
+    },
+    {
       name: 'deleteExpiredRows',
       intervalMs: 10 * 60_000,
       runTask: () =>
@@ -139,6 +156,7 @@ export async function createServer(
       await databaseMonitor.close();
       await bestEffortDatabase.$client.end();
       await backgroundDatabase.$client.end();
+      await mailDatabase.$client.end();
     },
   };
 }

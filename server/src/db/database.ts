@@ -49,6 +49,20 @@ export function createBackgroundDatabase(
   });
 }
 
+/** One connection, whose transaction stays open during an SMTP exchange. */
+export function createMailDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Database {
+  return connectPool(databaseUrl, logger, {
+    max: 1,
+    statement_timeout: 4000,
+    query_timeout: 5000,
+    // Above the sum of the mailer's timeouts. Releases the row of a process that has frozen.
+    idle_in_transaction_session_timeout: 5 * 60_000,
+  });
+}
+
 /**
  * A separate pool for queries that public routes can do without, such as counting a session's requests. It
  * times out quickly, so a slow PostgreSQL does not stall them, and its commits are not flushed.

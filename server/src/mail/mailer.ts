@@ -1,4 +1,6 @@
 export interface Mail {
+  /** The local part of the Message-ID, by which a mailbox recognizes a repeated mail. Random by default. */
+  id?: string;
   to: string;
   subject: string;
   text: string;

@@ -37,12 +37,15 @@ export function createSmtpMailer({
     socketTimeout: SOCKET_TIMEOUT_MS,
   });
 
+  const senderDomain = from.match(/@([\w.-]+)>?$/)?.[1] ?? 'localhost';
+
   return {
-    async sendMail(mail) {
+    async sendMail({ id, ...mail }) {
       await transport
         .sendMail({
           ...mail,
           from,
+          messageId: id && `<${id}@${senderDomain}>`,
           // RFC 3834: suppresses out-of-office replies.
           headers: { 'Auto-Submitted': 'auto-generated' },
         })

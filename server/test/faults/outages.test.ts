@@ -1,4 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { LOOPBACK_HOST } from '../../dev/httpListener.js';
+import { receiptMails } from '../../src/db/schema/receiptMails.js';
+import { bindServer } from '../../src/http/bindServer.js';
 import {
   createProductionDeployment,
   DEPARTURES_PATH,
@@ -7,8 +12,15 @@ import {
 } from './productionDeployment.js';
 import { startTcpProxy } from './tcpProxy.js';
 
-const { environment, startServer, createUser, lockTable } =
-  await createProductionDeployment();
+const {
+  database,
+  environment,
+  inbox,
+  startServer,
+  createUser,
+  lockTable,
+  signReceipt,
+} = await createProductionDeployment();
 const { headers } = await createUser();
 
 describe('while PostgreSQL is down', () => {
@@ -82,4 +94,31 @@ it('says that mail is unavailable while SMTP is down', async () => {
     status: 503,
     code: 'mail_unavailable',
   });
+});
+
+it('mails a receipt once after its process was killed while SMTP did not answer', async () => {
+  const silentSmtpServer = createServer();
+  const smtpPort = await bindServer(silentSmtpServer, 0, LOOPBACK_HOST);
+  onTestFinished(() => void silentSmtpServer.close());
+  const smtpConnection = once(silentSmtpServer, 'connection');
+  const { client, stopProcess } = await startServer({
+    SMTP_URL: `smtp://${LOOPBACK_HOST}:${smtpPort}`,
+  });
+  const buyer = await createUser();
+  const { body: order } = await client
+    .post('/orders')
+    .set(buyer.headers)
+    .send(SINGLE_TICKET_ORDER);
+  await client
+    .post(`/orders/${order.id}/payment`)
+    .set(buyer.headers)
+    .send({ receipt: await signReceipt(order.id) })
+    .expect(200);
+  await smtpConnection;
+
+  await stopProcess('SIGKILL');
+  await Promise.all([startServer(), startServer()]);
+
+  await expect.poll(() => database.$count(receiptMails)).toBe(0);
+  expect(inbox.listMessages(buyer.email)).toHaveLength(1);
 });

@@ -17,7 +17,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { Language } from '../../model/language.js';
 import { devices } from './devices.js';
-import { users } from './users.js';
+import { languageEnum, users } from './users.js';
 
 export const orderStatusEnum = pgEnum('order_status', [
   'pending',
@@ -54,6 +54,8 @@ export const orders = pgTable(
     /** The device that placed the order. */
     deviceId: uuid().references(() => devices.id, { onDelete: 'set null' }),
     idempotencyKey: text(),
+    /** The app's language when it placed the order. Null if unknown. */
+    language: languageEnum(),
     totalCents: integer().notNull(),
     currency: text().notNull(),
     status: orderStatusEnum().notNull().default('pending'),

@@ -58,6 +58,20 @@ describe('createSmtpMailer', () => {
     ]);
   });
 
+  it("builds the Message-ID from the mail's id and the sender's domain", async () => {
+    const messageIds: unknown[] = [];
+    const { mailer } = await createConnectedMailer({
+      async onData(stream, _session, callback) {
+        messageIds.push((await simpleParser(stream)).messageId);
+        callback();
+      },
+    });
+
+    await mailer.sendMail({ ...mailFixture, id: 'receipt-1' });
+
+    expect(messageIds).toEqual(['<receipt-1@example.org>']);
+  });
+
   it('rejects when the server is down', async () => {
     const { mailer, listener } = await createConnectedMailer({});
 

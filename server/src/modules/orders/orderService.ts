@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { orderItems, orders } from '../../db/schema/orders.js';
 import { HttpProblem } from '../../http/problem.js';
+import type { Language } from '../../model/language.js';
 import { sumBy } from '../../utils/aggregates.js';
 import { lockUser } from '../auth/authentication.js';
 import type { Catalogue } from '../products/routes.js';
@@ -18,6 +19,7 @@ interface OrderRequest {
   userId: string;
   deviceId: string | null;
   idempotencyKey: string | undefined;
+  language: Language;
   items: RequestedItem[];
 }
 
@@ -111,11 +113,11 @@ export function createOrder(
       return repeatedOrder;
     }
 
-    const { userId, deviceId, idempotencyKey } = request;
+    const { userId, deviceId, idempotencyKey, language } = request;
     const { currency } = catalogue;
     const order = await insertOrder(
       transaction,
-      { userId, deviceId, idempotencyKey, currency, createdAt: now },
+      { userId, deviceId, idempotencyKey, language, currency, createdAt: now },
       request.items.map(item => priceItem(item, catalogue)),
     );
 

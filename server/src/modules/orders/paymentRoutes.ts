@@ -37,6 +37,7 @@ export function createPaymentsRouter(
       const session = getSession(request);
       const { id } = orderPathSchema.parse(request.params);
       const { receipt } = paymentRequestSchema.parse(request.body);
+      const language = getRequestLanguage(request);
       const receiptVerifier = getReceiptVerifier(dependencies);
 
       const payment = await receiptVerifier.verifyReceipt(receipt);
@@ -48,9 +49,10 @@ export function createPaymentsRouter(
         { ...dependencies, receiptVerifier },
         payment,
         session,
+        language,
       );
       if (order?.userId === session.userId) {
-        response.json(serializeOrder(order, getRequestLanguage(request)));
+        response.json(serializeOrder(order, language));
       } else {
         const { paymentRef } = payment;
         response.status(202).json({ paymentRef } satisfies StoredPayment);

@@ -26,16 +26,21 @@ export function createOrdersRouter(
     const { userId, deviceId } = getSession(request);
     const { items } = orderRequestSchema.parse(request.body);
     const headers = orderHeadersSchema.parse(request.headers);
+    const language = getRequestLanguage(request);
 
     const order = await createOrder(
       database,
-      { userId, deviceId, items, idempotencyKey: headers['idempotency-key'] },
+      {
+        userId,
+        deviceId,
+        items,
+        language,
+        idempotencyKey: headers['idempotency-key'],
+      },
       getRegion(),
       clock.getCurrentTime(),
     );
-    response
-      .status(201)
-      .json(serializeOrder(order, getRequestLanguage(request)));
+    response.status(201).json(serializeOrder(order, language));
   });
 
   router.get('/orders', authenticate, async (request, response) => {

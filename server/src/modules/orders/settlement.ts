@@ -1,9 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { orders, payments } from '../../db/schema/orders.js';
+import type { Language } from '../../model/language.js';
 import { lockUser } from '../auth/authentication.js';
 import type { Session } from '../auth/sessions.js';
 import type { Catalogue } from '../products/routes.js';
+import { enqueueReceiptMail } from '../receipt-mails/receiptOutbox.js';
 import type { TicketSigner } from '../tickets/code/ticketSigner.js';
 import {
   issueTickets,
@@ -75,6 +77,7 @@ async function applyPayment(
   transaction: Transaction,
   ticketSigner: TicketSigner,
   context: MatchContext,
+  requestLanguage: Language,
 ): Promise<void> {
   const { payment, receiptOrder, now } = context;
   const { paymentRef } = payment;
@@ -87,6 +90,15 @@ async function applyPayment(
       .set({ status: 'paid', failureReason: null, paymentRef, paidAt: now })
       .where(eq(orders.id, order.id));
     await issueTickets(transaction, ticketSigner, recipient, order.items);
+    await enqueueReceiptMail(
+      transaction,
+      {
+        orderId: order.id,
+        userId: recipient.userId,
+        language: receiptOrder?.language ?? requestLanguage,
+      },
+      now,
+    );
   } else if (receiptOrder) {
     // No other payment will arrive for this order.
     await transaction
@@ -102,16 +114,19 @@ async function applyPayment(
 }
 
 /**
- * Stores the payment, then marks an order paid and issues its tickets, in one transaction and at
- * most once. A failed order is settled too, because a verified payment means a charge.
+ * Stores the payment, then marks an order paid, issues its tickets and queues its receipt mail, in
+ * one transaction and at most once. A failed order is settled too, because a verified payment means
+ * a charge.
  *
  * @param session Null for a provider's notification.
+ * @param requestLanguage The receipt mail's language, unless the order has one.
  * @returns The order that the payment has settled, or undefined if it is kept for support.
  */
 export async function settlePayment(
   dependencies: SettlementDependencies,
   verifiedPayment: VerifiedPayment,
   session: Session | null,
+  requestLanguage: Language = 'en',
 ): Promise<OrderRecord | undefined> {
   const { database, clock, ticketSigner, receiptVerifier } = dependencies;
   const { paymentRef } = verifiedPayment;
@@ -129,14 +144,19 @@ export async function settlePayment(
       return;
     }
 
-    await applyPayment(transaction, ticketSigner, {
-      payment,
-      receiptOrder,
-      session,
-      catalogue: dependencies.getRegion(),
-      receiptVerifier,
-      now,
-    });
+    await applyPayment(
+      transaction,
+      ticketSigner,
+      {
+        payment,
+        receiptOrder,
+        session,
+        catalogue: dependencies.getRegion(),
+        receiptVerifier,
+        now,
+      },
+      requestLanguage,
+    );
   });
 
   return findSettledOrder(database, paymentRef);
