@@ -9,6 +9,10 @@ import {
 import { createDatabaseMonitor } from './db/databaseMonitor.js';
 import { createRateLimiter } from './http/rateLimiter.js';
 import { createHoldCounts } from './live/holdCounts.js';
+import {
+  createOperatorAlertCache,
+  OPERATOR_ALERT_REFRESH_INTERVAL_MS,
+} from './live/operatorAlerts.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { createMetrics } from './metrics.js';
 import { findSession } from './modules/auth/sessions.js';
@@ -44,6 +48,8 @@ export async function createServer(
     database,
     config.ticketSigningKey,
   );
+  const operatorAlerts = createOperatorAlertCache(database, clock);
+  await operatorAlerts.refreshAlerts();
   const bestEffortDatabase = createBestEffortDatabase(
     config.databaseUrl,
     logger,
@@ -68,6 +74,7 @@ export async function createServer(
     clock,
     logger,
     holdCounts,
+    operatorAlerts,
     plannerPool,
   });
   await activeRegion.loadActiveDataset();
@@ -135,6 +142,11 @@ export async function createServer(
           );
         }
       },
+    },
+    {
+      name: 'refreshOperatorAlerts',
+      intervalMs: OPERATOR_ALERT_REFRESH_INTERVAL_MS,
+      runTask: operatorAlerts.refreshAlerts,
     },
     {
       name: 'deleteExpiredRows',

@@ -1,3 +1,4 @@
+import type { LocalizedText } from './language.js';
 import type { Line } from './transit.js';
 
 export const ALERT_EFFECTS = [
@@ -33,6 +34,17 @@ export interface Alert {
 }
 
 export type AlertSummary = Pick<Alert, 'id' | 'title' | 'severity'>;
+
+/** An alert of publish-alert. It affects the calls of `lineIds` at `stopIds`; an empty list places no restriction. */
+export interface OperatorAlert extends Pick<
+  Alert,
+  'id' | 'lineIds' | 'stopIds' | 'url' | 'severity' | 'effect'
+> {
+  title: LocalizedText;
+  body: LocalizedText;
+  activeFrom: Date;
+  activeTo: Date | null;
+}
 
 /** Epoch seconds; `endSeconds` is exclusive. An open end is infinite. */
 export interface AlertPeriod {

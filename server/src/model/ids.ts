@@ -16,6 +16,11 @@ export function toScopedId(feedId: string, sourceId: string): string {
   return `${feedId}:${sourceId}`;
 }
 
+/** The inverse of toScopedId. */
+export function removeFeedScope(scopedId: string): string {
+  return scopedId.slice(scopedId.indexOf(':') + 1);
+}
+
 /** The id of a trip that frequencies.txt generates from the trip `tripId`. */
 export function toFrequencyTripId(
   tripId: string,

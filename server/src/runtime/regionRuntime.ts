@@ -8,6 +8,9 @@ import type { RentalSnapshot } from '../feeds/gbfs/types.js';
 import { createGeocoder, type Geocoder } from '../geocoding/geocoder.js';
 import type { HoldCounts } from '../live/holdCounts.js';
 import { createLiveFeeds, type LiveFeeds } from '../live/liveFeeds.js';
+import type { OperatorAlertCache } from '../live/operatorAlerts.js';
+import type { OperatorAlert } from '../model/alert.js';
+import { resolveOperatorAlert } from '../routing/transit/alerts/resolveOperatorAlert.js';
 import { createAlertService, type AlertService } from './alertService.js';
 import { applyClosures } from '../routing/transit/alerts/applyClosures.js';
 import type { ResolvedAlert } from '../routing/transit/alerts/resolveAlerts.js';
@@ -45,6 +48,8 @@ export interface RegionRuntime extends Pick<
   pois: PoiService;
   alerts: AlertService;
   planner: PlannerPool;
+  /** A source of alerts is failing or has not loaded yet. */
+  areAlertsIncomplete(): boolean;
   /** The rental inventory, less the bikes that bookings hold. */
   getUnheldRentals(): RentalSnapshot;
   close(): Promise<void>;
@@ -54,6 +59,7 @@ export interface RuntimeDependencies {
   clock: Clock;
   logger: Logger;
   holdCounts: HoldCounts;
+  operatorAlerts: OperatorAlertCache;
   plannerPool: PlannerPoolOptions;
 }
 
@@ -71,15 +77,23 @@ async function createRuntime(
   dependencies: RuntimeDependencies,
 ): Promise<RegionRuntime> {
   const dataset = decodeDataset(encodedDataset);
-  const { clock, holdCounts } = dependencies;
+  const { clock, holdCounts, operatorAlerts } = dependencies;
 
   const { region, timetable, carpoolStops, staticPois } = dataset;
   const territory = createTerritory(dataset.territoryData);
   const geocoder = createGeocoder(dataset.placeIndex, territory);
   const linesById = indexLines(dataset);
   const liveFeeds = createLiveFeeds(dataset, dependencies);
-  const { isRealtimeUnavailable, listResolvedAlerts } = liveFeeds;
+  const { isRealtimeUnavailable } = liveFeeds;
 
+  const mergeAlerts = memoizeLastCall(
+    (published: OperatorAlert[], feedAlerts: ResolvedAlert[]) => [
+      ...published.flatMap(alert => resolveOperatorAlert(dataset, alert) ?? []),
+      ...feedAlerts,
+    ],
+  );
+  const listResolvedAlerts = (): ResolvedAlert[] =>
+    mergeAlerts(operatorAlerts.listAlerts(), liveFeeds.listResolvedAlerts());
   const buildOverlay = memoizeLastCall(
     (overlay: RealtimeOverlay, alerts: ResolvedAlert[]) =>
       applyClosures({ timetable, overlay }, alerts),
@@ -128,6 +142,8 @@ async function createRuntime(
     }),
     pois: createPoiService(staticPois, importedAt, geocoder.findAddress),
     alerts: createAlertService(timetable, clock, listResolvedAlerts),
+    areAlertsIncomplete: () =>
+      liveFeeds.isAlertFeedUnavailable() || operatorAlerts.isUnavailable(),
     getUnheldRentals,
 
     async close() {

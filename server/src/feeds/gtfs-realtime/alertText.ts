@@ -1,8 +1,6 @@
 import type { transit_realtime } from '#gtfs-realtime';
 import { compile } from 'html-to-text';
-import type { Language } from '../../model/language.js';
-
-export type LocalizedText = Record<Language, string>;
+import type { Language, LocalizedText } from '../../model/language.js';
 
 type Translation = transit_realtime.TranslatedString.ITranslation;
 

@@ -1,12 +1,13 @@
 import { transit_realtime } from '#gtfs-realtime';
 import type { Alert, AlertPeriod } from '../../model/alert.js';
+import type { LocalizedText } from '../../model/language.js';
 import {
   formatServiceDay,
   parseGtfsTime,
   parseServiceDay,
 } from '../../model/serviceDay.js';
 import { readAlertPeriods } from './alertPeriods.js';
-import { readLocalizedText, type LocalizedText } from './alertText.js';
+import { readLocalizedText } from './alertText.js';
 import { decodeFeedMessage, getOptionalNumber } from './feedMessage.js';
 
 const { Effect, SeverityLevel } = transit_realtime.Alert;

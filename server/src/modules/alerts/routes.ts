@@ -15,24 +15,24 @@ export function createAlertsRouter({ getRuntime }: ActiveRegion): Router {
 
   router.get('/alerts', (request, response) => {
     const { lineIds } = alertsQuerySchema.parse(request.query);
-    const { alerts, liveFeeds } = getRuntime();
+    const { alerts, areAlertsIncomplete } = getRuntime();
     response.json({
       alerts: alerts.listAlerts(getRequestLanguage(request), lineIds),
-      isFeedUnavailable: liveFeeds.isAlertFeedUnavailable(),
+      isFeedUnavailable: areAlertsIncomplete(),
     } satisfies AlertList);
   });
 
   router.get('/alerts/:id', (request, response) => {
     const { id } = alertPathSchema.parse(request.params);
-    const { alerts, liveFeeds } = getRuntime();
+    const { alerts, areAlertsIncomplete } = getRuntime();
     const alert = alerts
       .listAlerts(getRequestLanguage(request))
       .find(candidate => candidate.id === id);
-    if (!alert && liveFeeds.isAlertFeedUnavailable()) {
+    if (!alert && areAlertsIncomplete()) {
       throw new HttpProblem(
         503,
         'alerts_unavailable',
-        'An alert feed is failing or has not loaded yet',
+        'A source of alerts is failing or has not loaded yet',
         RETRY_AFTER_SECONDS,
       );
     }

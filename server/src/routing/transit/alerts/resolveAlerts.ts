@@ -3,14 +3,18 @@ import { deduplicateBy } from '../../../utils/aggregates.js';
 import type { FeedAlert } from '../../../feeds/gtfs-realtime/alerts.js';
 import { feedScopedIdSchema, toScopedId } from '../../../model/ids.js';
 import type { Line } from '../../../model/transit.js';
+import type { Timetable } from '../timetable/types.js';
 import {
   resolveSelector,
   type AlertNetwork,
   type AlertScope,
 } from './resolveSelector.js';
 
-export interface ResolvedAlert extends FeedAlert {
+interface IdentifiedAlert extends Omit<FeedAlert, 'sourceId'> {
   id: string;
+}
+
+export interface ResolvedAlert extends IdentifiedAlert {
   scopes: AlertScope[];
   lines: Line[];
   stopGroupIds: string[];
@@ -24,15 +28,17 @@ function buildAlertId(feedId: string, sourceId: string): string {
     : toScopedId(feedId, hash('sha256', sourceId));
 }
 
-function resolveAlert(
-  network: AlertNetwork,
-  feedId: string,
-  alert: FeedAlert,
-): ResolvedAlert {
-  const { timetable } = network;
-  const scopes = alert.selectors
-    .map(selector => resolveSelector(network, feedId, selector))
-    .filter(scope => scope.lines.length > 0);
+/** Null if no scope has a line. */
+export function attachScopes(
+  timetable: Timetable,
+  alert: IdentifiedAlert,
+  candidateScopes: AlertScope[],
+): ResolvedAlert | null {
+  const scopes = candidateScopes.filter(scope => scope.lines.length > 0);
+  if (scopes.length === 0) {
+    return null;
+  }
+
   const lines = scopes.flatMap(scope => scope.lines);
   const groupIndexes = scopes
     .flatMap(scope => scope.stopIndexes ?? [])
@@ -40,7 +46,6 @@ function resolveAlert(
 
   return {
     ...alert,
-    id: buildAlertId(feedId, alert.sourceId),
     scopes,
     lines: deduplicateBy(lines, line => line.id),
     stopGroupIds: [...new Set(groupIndexes)].map(
@@ -55,7 +60,14 @@ export function resolveAlerts(
   feedId: string,
   alerts: FeedAlert[],
 ): ResolvedAlert[] {
-  return alerts
-    .map(alert => resolveAlert(network, feedId, alert))
-    .filter(alert => alert.lines.length > 0);
+  return alerts.flatMap(
+    ({ sourceId, ...alert }) =>
+      attachScopes(
+        network.timetable,
+        { ...alert, id: buildAlertId(feedId, sourceId) },
+        alert.selectors.map(selector =>
+          resolveSelector(network, feedId, selector),
+        ),
+      ) ?? [],
+  );
 }

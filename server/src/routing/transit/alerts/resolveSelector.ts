@@ -120,6 +120,26 @@ function findFlexTrips(
   );
 }
 
+export function selectService(
+  { patterns, routes }: Timetable,
+  isSelected: (pattern: Pattern) => boolean,
+  flexTrips: FlexTrip[],
+): Pick<AlertScope, 'patternIndexes' | 'flexTrips' | 'lines'> {
+  const patternIndexes = [...patterns.keys()].filter(index =>
+    isSelected(patterns[index]),
+  );
+  const lines = [
+    ...patternIndexes.map(index => routes[patterns[index].routeIndex].line),
+    ...flexTrips.map(trip => trip.line),
+  ];
+
+  return {
+    patternIndexes,
+    flexTrips,
+    lines: deduplicateBy(lines, line => line.id),
+  };
+}
+
 export function resolveSelector(
   { timetable, flexFeeds }: AlertNetwork,
   feedId: string,
@@ -148,21 +168,12 @@ export function resolveSelector(
     );
   }
 
-  const patternIndexes = [...timetable.patterns.keys()].filter(patternIndex =>
-    isSelected(timetable.patterns[patternIndex]),
-  );
-  const flexTrips = findFlexTrips(flexFeeds, feedId, selector);
-  const lines = [
-    ...patternIndexes.map(
-      index => timetable.routes[timetable.patterns[index].routeIndex].line,
-    ),
-    ...flexTrips.map(trip => trip.line),
-  ];
-
   return {
-    patternIndexes,
-    flexTrips,
-    lines: deduplicateBy(lines, line => line.id),
+    ...selectService(
+      timetable,
+      isSelected,
+      findFlexTrips(flexFeeds, feedId, selector),
+    ),
     tripIds,
     serviceDate,
     stopIndexes,
