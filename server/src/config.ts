@@ -131,6 +131,13 @@ export function parseDatabaseUrl(environment: Environment): string {
   return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
 }
 
+export function parseTicketSigningKey(environment: Environment): KeyObject {
+  return parseEnvironment(
+    serverEnvironmentSchema.pick({ TICKET_SIGNING_KEY: true }),
+    environment,
+  ).TICKET_SIGNING_KEY;
+}
+
 export function parseServerConfig(environment: Environment): ServerConfig {
   const variables = parseEnvironment(serverEnvironmentSchema, environment);
 

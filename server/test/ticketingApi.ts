@@ -138,6 +138,8 @@ export async function createTicketingApi(
     database,
     clock,
     region,
+    ticketSigner: dependencies.ticketSigner,
+    signingKey: privateKey,
     user,
   };
 }

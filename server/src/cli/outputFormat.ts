@@ -13,3 +13,9 @@ export function formatTime(instant: Date, timeZone: string): string {
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+export function formatItems(
+  items: { productId: string; qty: number }[],
+): string {
+  return items.map(({ productId, qty }) => `${qty} × ${productId}`).join(', ');
+}

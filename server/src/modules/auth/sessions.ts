@@ -51,6 +51,25 @@ export async function findSession(
   return session;
 }
 
+/** The sessions that are neither ended nor expired, the most recently used first, to within a day. */
+export function listCurrentSessions(
+  database: Database | Transaction,
+  userId: string,
+  now: Date,
+): Promise<Session[]> {
+  return database
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        isNull(sessions.endedAt),
+        gt(sessions.expiresAt, now),
+      ),
+    )
+    .orderBy(desc(sessions.expiresAt));
+}
+
 export async function extendSession(
   database: Database,
   session: Session,

@@ -1,8 +1,14 @@
 import { and, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
-import { orderItems, orders, payments } from '../../db/schema/orders.js';
+import {
+  orderItems,
+  orders,
+  payments,
+  ticketRefunds,
+} from '../../db/schema/orders.js';
 import { HttpProblem } from '../../http/problem.js';
 import type { Language } from '../../model/language.js';
+import { sumBy } from '../../utils/aggregates.js';
 import type { PaymentRecord } from './paymentRecords.js';
 import type { Order } from './schemas.js';
 
@@ -12,6 +18,7 @@ export type OrderItemRecord = typeof orderItems.$inferSelect;
 export type OrderRecord = typeof orders.$inferSelect & {
   items: OrderItemRecord[];
   payment: PaymentRecord | null;
+  ticketRefunds: (typeof ticketRefunds.$inferSelect)[];
   /** Of a payment that names this order and has issued no tickets. */
   unmatchedPaymentRef?: string;
 };
@@ -35,6 +42,10 @@ export async function selectOrders(
     .from(orderItems)
     .where(inArray(orderItems.orderId, orderIds))
     .orderBy(orderItems.productId);
+  const refundRows = await database
+    .select()
+    .from(ticketRefunds)
+    .where(inArray(ticketRefunds.orderId, orderIds));
   const unmatchedPayments = await database
     .select()
     .from(payments)
@@ -52,7 +63,20 @@ export async function selectOrders(
       ({ receiptOrderId }) => receiptOrderId === order.id,
     )?.paymentRef,
     items: itemRows.filter(item => item.orderId === order.id),
+    ticketRefunds: refundRows.filter(refund => refund.orderId === order.id),
   }));
+}
+
+/** Serializes the changes of an order's status until `transaction` ends. */
+export async function lockOrder(
+  transaction: Transaction,
+  orderId: string,
+): Promise<void> {
+  await transaction
+    .select({ id: orders.id })
+    .from(orders)
+    .where(eq(orders.id, orderId))
+    .for('update');
 }
 
 export async function getOrder(
@@ -95,7 +119,20 @@ export async function listOrders(
   };
 }
 
-function serializeCharge(payment: PaymentRecord | null): Order['charge'] {
+/** The amount of the order's partial refund. */
+export function computeTicketRefundCents(order: OrderRecord): number {
+  return sumBy(
+    order.items,
+    ({ productId, priceCents }) =>
+      priceCents *
+      order.ticketRefunds.filter(refund => refund.productId === productId)
+        .length,
+  );
+}
+
+export function serializeCharge(
+  payment: PaymentRecord | null,
+): Order['charge'] {
   return payment?.currency && payment.priceMilliunits !== null
     ? {
         totalCents: Math.round(payment.priceMilliunits / 10),
@@ -118,6 +155,11 @@ export function serializeOrder(order: OrderRecord, language: Language): Order {
     totalCents: order.totalCents,
     currency: order.currency,
     charge: serializeCharge(order.payment),
+    refundedCents:
+      order.status === 'refunded'
+        ? order.totalCents
+        : computeTicketRefundCents(order),
+    isGranted: order.isGranted,
     status: order.status,
     failureReason: order.failureReason,
     paymentRef: order.paymentRef,

@@ -15,6 +15,8 @@ import {
 import type { OrderFailureReason, RequestedItem } from './schemas.js';
 import { deleteStaleUnpaidOrders } from './unpaidOrderCleanup.js';
 
+export type PricedItem = Omit<OrderItemRecord, 'orderId'>;
+
 interface OrderRequest {
   userId: string;
   deviceId: string | null;
@@ -26,7 +28,7 @@ interface OrderRequest {
 function priceItem(
   { productId, qty }: RequestedItem,
   catalogue: Catalogue,
-): Omit<OrderItemRecord, 'orderId'> {
+): PricedItem {
   const product = catalogue.products.find(({ id }) => id === productId);
   if (!product) {
     throw new HttpProblem(
@@ -83,7 +85,7 @@ export function hasSameQuantities<
 export async function insertOrder(
   transaction: Transaction,
   fields: Omit<typeof orders.$inferInsert, 'totalCents'>,
-  pricedItems: Omit<OrderItemRecord, 'orderId'>[],
+  pricedItems: PricedItem[],
 ): Promise<OrderRecord> {
   const totalCents = sumBy(pricedItems, item => item.priceCents * item.qty);
 
@@ -96,7 +98,7 @@ export async function insertOrder(
     .values(pricedItems.map(item => ({ ...item, orderId: order.id })))
     .returning();
 
-  return { ...order, items, payment: null };
+  return { ...order, items, payment: null, ticketRefunds: [] };
 }
 
 export function createOrder(

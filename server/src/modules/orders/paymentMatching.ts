@@ -6,7 +6,11 @@ import type { Session } from '../auth/sessions.js';
 import type { Catalogue } from '../products/routes.js';
 import { findDeviceKey } from '../tickets/deviceKeys.js';
 import type { OrderRecord } from './orderQueries.js';
-import { hasSameQuantities, insertOrder } from './orderService.js';
+import {
+  hasSameQuantities,
+  insertOrder,
+  type PricedItem,
+} from './orderService.js';
 import {
   isPaymentRefunded,
   type PaymentRecord,
@@ -68,6 +72,20 @@ async function findRecipient(
   return undefined;
 }
 
+/** Undefined if the catalogue lacks one of the store's products. */
+export function priceStoreItems(
+  storeItems: PaymentRecord['items'],
+  catalogue: Catalogue,
+): PricedItem[] | undefined {
+  const items = storeItems.flatMap(({ storeProductId, qty }) => {
+    const product = catalogue.products.find(
+      candidate => candidate.storeProductId === storeProductId,
+    );
+    return product ? { ...product, productId: product.id, qty } : [];
+  });
+  return items.length === storeItems.length ? items : undefined;
+}
+
 /** The named order if it is the recipient's and unpaid, else a new one. Undefined for an unknown product. */
 async function findOrCreateOrder(
   transaction: Transaction,
@@ -83,13 +101,8 @@ async function findOrCreateOrder(
       : insertOrder(transaction, { ...fields, currency }, items);
   }
 
-  const items = payment.items.flatMap(({ storeProductId, qty }) => {
-    const product = catalogue.products.find(
-      candidate => candidate.storeProductId === storeProductId,
-    );
-    return product ? { ...product, productId: product.id, qty } : [];
-  });
-  if (items.length < payment.items.length) {
+  const items = priceStoreItems(payment.items, catalogue);
+  if (!items) {
     return undefined;
   }
 
@@ -133,7 +146,8 @@ export async function matchPayment(
   }
   if (
     receiptOrder &&
-    !hasSameQuantities(receiptOrder.items, payment.items, 'storeProductId')
+    (receiptOrder.isGranted ||
+      !hasSameQuantities(receiptOrder.items, payment.items, 'storeProductId'))
   ) {
     return { unmatchedReason: 'items_mismatch' };
   }

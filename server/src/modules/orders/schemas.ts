@@ -3,7 +3,7 @@ import { failureReasonEnum, orderStatusEnum } from '../../db/schema/orders.js';
 import { createTextSchema, instantSchema } from '../../http/schemas.js';
 import { productTypeSchema } from '../products/schemas.js';
 
-const MAX_QUANTITY = 10;
+export const MAX_QUANTITY = 10;
 const MAX_ITEM_COUNT = 10;
 // An App Store transaction with its certificate chain has about 6,000 characters.
 const MAX_RECEIPT_LENGTH = 16_000;
@@ -83,6 +83,14 @@ export const orderSchema = z
         description:
           "What the provider reports having charged, in the currency of the payer's account.",
       }),
+    refundedCents: z.int().optional().meta({
+      description:
+        'Of totalCents. Above 0 in a paid order when only its unused tickets are refunded.',
+    }),
+    isGranted: z
+      .boolean()
+      .optional()
+      .meta({ description: 'Given free by the operator, without a payment.' }),
     status: z.enum(orderStatusEnum.enumValues),
     failureReason: failureReasonSchema.nullable(),
     paymentRef: z.string().nullable(),

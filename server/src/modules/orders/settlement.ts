@@ -11,11 +11,12 @@ import {
   issueTickets,
   type TicketDependencies,
 } from '../tickets/ticketService.js';
-import { selectOrders, type OrderRecord } from './orderQueries.js';
+import { lockOrder, selectOrders, type OrderRecord } from './orderQueries.js';
 import {
   getOwnerId,
   matchPayment,
   type MatchContext,
+  type Recipient,
 } from './paymentMatching.js';
 import { lockPayment, recordPayment } from './paymentRecords.js';
 import type { ReceiptVerifier, VerifiedPayment } from './receiptVerifier.js';
@@ -25,7 +26,7 @@ interface SettlementDependencies extends TicketDependencies {
   receiptVerifier: ReceiptVerifier;
 }
 
-async function findSettledOrder(
+export async function findSettledOrder(
   database: Database | Transaction,
   paymentRef: string,
 ): Promise<OrderRecord | undefined> {
@@ -36,7 +37,7 @@ async function findSettledOrder(
   return order;
 }
 
-async function findReceiptOrder(
+export async function findReceiptOrder(
   transaction: Transaction,
   orderId: string | null,
 ): Promise<OrderRecord | undefined> {
@@ -60,17 +61,44 @@ async function lockSettlementRows(
   }
   const payment = await lockPayment(transaction, paymentRef);
   if (orderId) {
-    await transaction
-      .select({ id: orders.id })
-      .from(orders)
-      .where(eq(orders.id, orderId))
-      .for('update');
+    await lockOrder(transaction, orderId);
   }
 
   return {
     payment,
     receiptOrder: await findReceiptOrder(transaction, orderId),
   };
+}
+
+interface Settlement {
+  order: OrderRecord;
+  recipient: Recipient;
+  paymentRef: string;
+  /** Of the receipt mail. */
+  language: Language;
+}
+
+/** Marks the order paid, issues its tickets and queues its receipt mail. */
+export async function settleOrder(
+  transaction: Transaction,
+  ticketSigner: TicketSigner,
+  { order, recipient, paymentRef, language }: Settlement,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .update(orders)
+    .set({ status: 'paid', failureReason: null, paymentRef, paidAt: now })
+    .where(eq(orders.id, order.id));
+  await transaction
+    .update(payments)
+    .set({ unmatchedReason: null })
+    .where(eq(payments.paymentRef, paymentRef));
+  await issueTickets(transaction, ticketSigner, recipient, order.items);
+  await enqueueReceiptMail(
+    transaction,
+    { orderId: order.id, userId: recipient.userId, language },
+    now,
+  );
 }
 
 async function applyPayment(
@@ -84,32 +112,26 @@ async function applyPayment(
   const match = await matchPayment(transaction, context);
 
   if ('order' in match) {
-    const { order, recipient } = match;
-    await transaction
-      .update(orders)
-      .set({ status: 'paid', failureReason: null, paymentRef, paidAt: now })
-      .where(eq(orders.id, order.id));
-    await issueTickets(transaction, ticketSigner, recipient, order.items);
-    await enqueueReceiptMail(
+    const language = receiptOrder?.language ?? requestLanguage;
+    await settleOrder(
       transaction,
-      {
-        orderId: order.id,
-        userId: recipient.userId,
-        language: receiptOrder?.language ?? requestLanguage,
-      },
+      ticketSigner,
+      { ...match, paymentRef, language },
       now,
     );
-  } else if (receiptOrder) {
+    return;
+  }
+
+  if (receiptOrder) {
     // No other payment will arrive for this order.
     await transaction
       .update(orders)
       .set({ status: 'failed', failureReason: 'refused' })
       .where(and(eq(orders.id, receiptOrder.id), eq(orders.status, 'pending')));
   }
-
   await transaction
     .update(payments)
-    .set({ unmatchedReason: 'order' in match ? null : match.unmatchedReason })
+    .set({ unmatchedReason: match.unmatchedReason })
     .where(eq(payments.paymentRef, paymentRef));
 }
 

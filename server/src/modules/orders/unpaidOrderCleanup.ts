@@ -15,7 +15,7 @@ export async function deleteStaleUnpaidOrders(
   userId: string,
   now: Date,
 ): Promise<void> {
-  const isUnpaid = isNull(orders.paymentRef);
+  const isUnpaid = and(isNull(orders.paymentRef), eq(orders.isGranted, false));
   const retentionStart = new Date(now.getTime() - UNPAID_ORDER_RETENTION_MS);
 
   const excessOrderIds = transaction

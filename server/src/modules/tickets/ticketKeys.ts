@@ -1,7 +1,11 @@
 import type { KeyObject } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { issuedTickets, orders } from '../../db/schema/orders.js';
+import {
+  issuedTickets,
+  orders,
+  ticketRefunds,
+} from '../../db/schema/orders.js';
 import { revokedDeviceKeys, ticketKeys } from '../../db/schema/tickets.js';
 import { createTicketSigner, type TicketSigner } from './code/ticketSigner.js';
 import type { TicketKeyList } from './schemas.js';
@@ -29,7 +33,8 @@ export async function listTicketKeys(
     .select({ id: issuedTickets.ticketId })
     .from(issuedTickets)
     .innerJoin(orders, eq(orders.id, issuedTickets.orderId))
-    .where(eq(orders.status, 'refunded'));
+    .where(eq(orders.status, 'refunded'))
+    .union(database.select({ id: ticketRefunds.ticketId }).from(ticketRefunds));
 
   return {
     keys,

@@ -1,6 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
-import { orderItems, orders } from '../../db/schema/orders.js';
+import { orderItems, orders, ticketRefunds } from '../../db/schema/orders.js';
 import { ticketActivations, tickets } from '../../db/schema/tickets.js';
 import type { OrderItemRecord } from '../orders/orderQueries.js';
 
@@ -23,6 +23,7 @@ export async function selectTickets(
       item: orderItems,
       paidAt: orders.paidAt,
       orderStatus: orders.status,
+      refundedTicketId: ticketRefunds.ticketId,
       activation: ticketActivations,
     })
     .from(tickets)
@@ -34,17 +35,25 @@ export async function selectTickets(
         eq(orderItems.productId, tickets.productId),
       ),
     )
+    .leftJoin(ticketRefunds, eq(ticketRefunds.ticketId, tickets.id))
     .leftJoin(ticketActivations, eq(ticketActivations.ticketId, tickets.id))
     .where(condition)
     .orderBy(orders.paidAt, tickets.id, ticketActivations.activatedAt);
 
   const recordsById = new Map<string, TicketRecord>();
-  for (const { ticket, item, paidAt, orderStatus, activation } of rows) {
+  for (const {
+    ticket,
+    item,
+    paidAt,
+    orderStatus,
+    refundedTicketId,
+    activation,
+  } of rows) {
     const record: TicketRecord = recordsById.get(ticket.id) ?? {
       ...ticket,
       item,
       paidAt,
-      isRefunded: orderStatus === 'refunded',
+      isRefunded: orderStatus === 'refunded' || refundedTicketId !== null,
       activations: [],
     };
     if (activation) {

@@ -4,6 +4,7 @@ import { formatZodError } from '../../../utils/formatZodError.js';
 import { getErrorMessage } from '../../../InputError.js';
 import {
   InvalidReceiptError,
+  SANDBOX_PROVIDER_SUFFIX,
   type ReceiptVerifier,
   type VerifiedPayment,
 } from '../receiptVerifier.js';
@@ -52,7 +53,9 @@ async function verifySignedTransaction(
   }
 
   // A transactionId is unique within one environment only.
-  const prefix = isOwnEnvironment ? 'app-store' : 'app-store-sandbox';
+  const prefix = isOwnEnvironment
+    ? 'app-store'
+    : `app-store${SANDBOX_PROVIDER_SUFFIX}`;
   return {
     paymentRef: `${prefix}:${transaction.transactionId}`,
     orderId: transaction.appAccountToken?.toLowerCase() ?? null,
