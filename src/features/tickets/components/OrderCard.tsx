@@ -16,7 +16,15 @@ const STATUS_TONES = {
   failed: 'error',
   cancelled: 'neutral',
   refunded: 'accent',
+  granted: 'success',
 } satisfies Record<string, Tone>;
+
+function getStatus(order: Schemas['Order']): keyof typeof STATUS_TONES {
+  if (order.failureReason === 'cancelled') {
+    return 'cancelled';
+  }
+  return order.isGranted && order.status === 'paid' ? 'granted' : order.status;
+}
 
 interface OrderCardProps {
   order: Schemas['Order'];
@@ -26,12 +34,17 @@ interface OrderCardProps {
 export function OrderCard({ order, onPress }: OrderCardProps): ReactElement {
   const { t } = useTranslation('tickets');
   const isStacked = useIsLargeText();
-  const status =
-    order.failureReason === 'cancelled' ? 'cancelled' : order.status;
+  const status = getStatus(order);
   const statusLabel = t(`history.status.${status}`);
   const items = formatItems(order.items);
   const { totalCents, currency } = order.charge ?? order;
   const price = formatPrice(totalCents, currency);
+  const partialRefund =
+    status === 'paid' && order.refundedCents
+      ? t('history.partialRefund', {
+          amount: formatPrice(order.refundedCents, order.currency),
+        })
+      : null;
   const createdAt = moment(order.createdAt);
 
   const payment = (
@@ -57,11 +70,15 @@ export function OrderCard({ order, onPress }: OrderCardProps): ReactElement {
           items,
           price,
           statusLabel,
+          partialRefund,
           createdAt.format('D MMMM YYYY, HH:mm'),
-        ].join(', ')}
+        ]
+          .filter(Boolean)
+          .join(', ')}
         trailing={isStacked ? null : payment}
         onPress={onPress}
       >
+        {partialRefund && <Text variant="secondary">{partialRefund}</Text>}
         {isStacked && payment}
       </ListRow>
     </Card>

@@ -61,6 +61,20 @@ type Story = StoryObj<typeof meta>;
 
 export const Default: Story = {};
 
+export const GrantedAndPartlyRefunded: Story = {
+  args: {
+    orders: [
+      buildOrder({ id: '1', qty: 1, totalCents: 0, isGranted: true }),
+      buildOrder({
+        id: '2',
+        qty: 4,
+        refundedCents: 450,
+        createdAt: '2027-01-08T16:40:00Z',
+      }),
+    ],
+  },
+};
+
 export const OrderDetails: Story = {
   render: args => (
     <>

@@ -46,6 +46,25 @@ it('loads the next page at the end of the list', async () => {
   ).toBeOnTheScreen();
 });
 
+it.each([
+  [
+    { refundedCents: 150 },
+    /€3.00, Paid, €1.50 refunded for unused tickets, 11/,
+  ],
+  [{ refundedCents: 300, status: 'refunded' }, /€3.00, Refunded, 11/],
+  [{ totalCents: 0, isGranted: true }, /€0.00, Free, 11/],
+] as const)('describes an order with %j', async (fields, expectedName) => {
+  privateApiMock
+    .onGet('/orders')
+    .reply(200, { orders: [buildOrder(fields)], nextCursor: null });
+
+  await openPurchaseHistory();
+
+  expect(
+    await screen.findByRole('button', { name: expectedName }),
+  ).toBeOnTheScreen();
+});
+
 it("shares an order's reference", async () => {
   await openOrderSheet();
 
