@@ -13,7 +13,7 @@ export function allowPreviewOrigin(
   );
 
   return express().use(
-    cors({ origin, exposedHeaders: ['Date', 'Retry-After'] }),
+    cors({ origin, exposedHeaders: ['Date', 'ETag', 'Retry-After'] }),
     app,
   );
 }

@@ -8,6 +8,7 @@ import { SECOND_MS } from '../constants/time';
 import { getLanguage } from '../i18n';
 import { endSession, expireSession, useSessionStore } from '../store/session';
 import { measureClockOffset, recordSendTime } from './clockMeasurement';
+import { enableConditionalRequests } from './conditionalRequests';
 import { toApiError } from './errors';
 import { createTypedClient } from './typedClient';
 
@@ -34,6 +35,8 @@ function createClient(): AxiosInstance {
   const client = axios.create({
     timeout: REQUEST_TIMEOUT_MS,
     withCredentials: false,
+    // An array repeats its parameter, without brackets.
+    paramsSerializer: { indexes: null },
   });
 
   // Synchronous, so that a request carries the token of the user who started it.
@@ -42,6 +45,7 @@ function createClient(): AxiosInstance {
   });
   client.interceptors.request.use(recordSendTime, null, { synchronous: true });
   client.interceptors.response.use(measureClockOffset, handleRequestError);
+  enableConditionalRequests(client);
   return client;
 }
 

@@ -15,12 +15,11 @@ export async function fetchNearbyStops(
 
 export async function fetchDepartures(
   stopId: string,
-  limit: number,
-  dateTime?: string,
+  query: QueryParameters<'listDepartures'>,
 ): Promise<Schemas['DepartureList']> {
   const response = await publicApi.get('/stops/{id}/departures', {
     path: { id: stopId },
-    query: { limit, dateTime },
+    query,
   });
   return response.data;
 }

@@ -50,6 +50,38 @@ it.each([
   expect(vehicles).toContainEqual(expect.objectContaining({ isEstimated }));
 });
 
+describe('GET /itineraries/:id', async () => {
+  const { itineraries } = await getBody('/plan', {
+    fromLat: 45.69,
+    fromLon: 5.912,
+    toLat: 45.65,
+    toLon: 5.865,
+    modes: 'bus',
+  });
+  const path = `/itineraries/${itineraries[0].id}`;
+  const itinerary = await getBody(path);
+
+  it('omits only the paths while pathVersion is current', async () => {
+    const body = await getBody(path, { pathVersion: itinerary.pathVersion });
+
+    expect(body).toEqual({
+      ...itinerary,
+      legs: itinerary.legs.map(leg => ({
+        ...leg,
+        geometry: '',
+        steps: [],
+        elevationProfile: null,
+      })),
+    });
+  });
+
+  it('sends the paths when pathVersion is outdated', async () => {
+    const { legs } = await getBody(path, { pathVersion: 'outdated' });
+
+    expect(legs[0].geometry).toBe(itineraries[0].legs[0].geometry);
+  });
+});
+
 describe('GET /stops/nearby', () => {
   it('lists the nearest stop first, with its departures', async () => {
     const { stops } = await getBody('/stops/nearby', DEFAULT_POSITION);

@@ -47,8 +47,14 @@ export interface DepartureList {
   isRealtimeUnavailable: boolean;
 }
 
+export interface NearbyStop extends Stop, Omit<DepartureList, 'stop'> {
+  distanceMeters: number;
+  /** `departures` has only the first one. */
+  isTruncated: boolean;
+}
+
 export interface NearbyStopList {
-  stops: (Stop & Omit<DepartureList, 'stop'> & { distanceMeters: number })[];
+  stops: NearbyStop[];
   isRealtimeUnavailable: boolean;
 }
 

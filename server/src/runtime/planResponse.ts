@@ -6,6 +6,7 @@ import type {
   RefreshResult,
 } from '../routing/itinerary/types.js';
 import type { AlertService } from './alertService.js';
+import { omitKnownPaths } from './itineraryPaths.js';
 import type { Leg } from '../model/leg.js';
 import {
   MAX_LEG_ALERT_COUNT,
@@ -16,6 +17,8 @@ import {
 export interface ResponseFormat {
   language: Language;
   isGzipped: boolean;
+  /** For a refresh: the version of the paths that the client holds. */
+  pathVersion?: string;
 }
 
 export type PlanResponse = JsonBody | PlannerFailure;
@@ -65,7 +68,7 @@ function attachAlerts(leg: Leg, alerts: AlertSummary[]): void {
 export function encodePlanResponse(
   result: PlanResult | RefreshResult,
   alerts: AlertService,
-  { language, isGzipped }: ResponseFormat,
+  { language, isGzipped, pathVersion }: ResponseFormat,
 ): PlanResponse {
   if ('failure' in result) {
     return result;
@@ -75,5 +78,8 @@ export function encodePlanResponse(
   for (const leg of itineraries.flatMap(({ legs }) => legs)) {
     attachAlerts(leg, listAlerts(alerts, leg, language));
   }
-  return encodeJsonBody(result, isGzipped);
+  return encodeJsonBody(
+    'itineraries' in result ? result : omitKnownPaths(result, pathVersion),
+    isGzipped,
+  );
 }

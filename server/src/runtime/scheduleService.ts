@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { HttpProblem } from '../http/problem.js';
 import type {
   CompactSchedule,
@@ -14,9 +13,8 @@ import {
 } from '../routing/transit/departures/stopCalls.js';
 import type { Timetable } from '../routing/transit/timetable/types.js';
 import { groupBy } from '../utils/collections.js';
+import { computeVersion } from '../utils/contentVersion.js';
 import type { StopService } from './stopService.js';
-
-const VERSION_LENGTH = 16;
 
 interface ScheduleQuery {
   /** YYYY-MM-DD; today in the region when omitted. */
@@ -29,10 +27,6 @@ export interface ScheduleService {
   getStopDirectory(heldVersion?: string): StopDirectory;
   getStopSchedule(id: string, query: ScheduleQuery): CompactSchedule;
   getLineSchedule(id: string, query: ScheduleQuery): CompactSchedule;
-}
-
-function computeVersion(content: object): string {
-  return hash('sha256', JSON.stringify(content)).slice(0, VERSION_LENGTH);
 }
 
 function toVersioned<Content extends object>(

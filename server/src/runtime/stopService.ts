@@ -27,14 +27,33 @@ import type {
   StopTimetable,
 } from '../model/transit.js';
 
+/** Once a Nearby response has this many departures, each farther stop lists only its first. */
+const NEARBY_DEPARTURE_LIMIT = 180;
+/** The nearest stops fill the first screen, so they are never truncated. */
+const MIN_UNTRUNCATED_STOP_COUNT = 6;
+/** About 10 cm. A group's position is a mean, whose further digits only lengthen responses. */
+const COORDINATE_DECIMAL_COUNT = 6;
+
+interface NearbyStopsQuery extends Circle {
+  dateTime?: Date;
+  /** Selects stops, and lifts NEARBY_DEPARTURE_LIMIT. */
+  stopIds?: string[];
+}
+
+interface DeparturesQuery {
+  limit: number;
+  dateTime?: Date;
+  lineId?: string;
+}
+
 export interface StopService {
   /** Accepts the id of a stop, or of one of its platforms. */
   findStop(id: string): Stop | undefined;
   getStop(id: string): Stop;
   /** The stops in the service area. */
   listLocalStops(): Stop[];
-  listNearbyStops(query: Circle, dateTime?: Date): NearbyStopList;
-  listStopDepartures(id: string, limit: number, dateTime?: Date): DepartureList;
+  listNearbyStops(query: NearbyStopsQuery): NearbyStopList;
+  listStopDepartures(id: string, query: DeparturesQuery): DepartureList;
   /** @param date YYYY-MM-DD; today in the region when omitted. */
   getStopTimetable(id: string, date?: string): StopTimetable;
   /** @param date As for getStopTimetable. */
@@ -60,8 +79,8 @@ export function createStopService(
     ({ id, name, lat, lon, kind, wheelchairBoarding }, groupIndex): Stop => ({
       id,
       name,
-      lat,
-      lon,
+      lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)),
+      lon: Number(lon.toFixed(COORDINATE_DECIMAL_COUNT)),
       kind,
       wheelchairBoarding,
       locality: territory.findMunicipalityName({ lat, lon }),
@@ -126,35 +145,63 @@ export function createStopService(
     return getEpochSeconds(new Date(date)) / SECONDS_PER_DAY;
   }
 
+  function listNearbyStops({
+    dateTime = clock.getCurrentTime(),
+    stopIds,
+    ...circle
+  }: NearbyStopsQuery): NearbyStopList {
+    const fromSeconds = getEpochSeconds(dateTime);
+    const listedStops = stopIndex
+      .listWithinRadius(circle, circle.radiusMeters)
+      .filter(({ id }) => stopIds?.includes(id) ?? true);
+    // One departure is reserved for each stop.
+    let spareCount = stopIds
+      ? Infinity
+      : NEARBY_DEPARTURE_LIMIT - listedStops.length;
+
+    const stops = listedStops.map((stop, index) => {
+      const isFull = index < MIN_UNTRUNCATED_STOP_COUNT || spareCount > 0;
+      const departures = queryTimetable(stop.id, (data, groupIndex) =>
+        isFull
+          ? listNearbyDepartures(data, groupIndex, fromSeconds)
+          : listDepartures(data, groupIndex, fromSeconds, 1),
+      );
+      spareCount -= Math.max(departures.length - 1, 0);
+
+      // Each stop is already a copy.
+      return Object.assign(stop, {
+        departures,
+        isTruncated: !isFull && departures.length > 0,
+        isRealtimeUnavailable: isRealtimeUnavailableAt(stop.id),
+      });
+    });
+    return {
+      stops,
+      isRealtimeUnavailable: stops.some(stop => stop.isRealtimeUnavailable),
+    };
+  }
+
   return {
     findStop,
     getStop,
     resolveServiceDay,
     listLocalStops: () => localStops,
 
-    listNearbyStops(query, dateTime = clock.getCurrentTime()) {
-      const fromSeconds = getEpochSeconds(dateTime);
-      const stops = stopIndex
-        .listWithinRadius(query, query.radiusMeters)
-        // Each stop is already a copy.
-        .map(stop =>
-          Object.assign(stop, {
-            departures: queryTimetable(stop.id, (data, groupIndex) =>
-              listNearbyDepartures(data, groupIndex, fromSeconds),
-            ),
-            isRealtimeUnavailable: isRealtimeUnavailableAt(stop.id),
-          }),
-        );
-      return {
-        stops,
-        isRealtimeUnavailable: stops.some(stop => stop.isRealtimeUnavailable),
-      };
-    },
+    listNearbyStops,
 
-    listStopDepartures: (id, limit, dateTime = clock.getCurrentTime()) => ({
+    listStopDepartures: (
+      id,
+      { limit, lineId, dateTime = clock.getCurrentTime() },
+    ) => ({
       stop: getStop(id),
       departures: queryTimetable(id, (data, groupIndex) =>
-        listDepartures(data, groupIndex, getEpochSeconds(dateTime), limit),
+        listDepartures(
+          data,
+          groupIndex,
+          getEpochSeconds(dateTime),
+          limit,
+          lineId,
+        ),
       ),
       isRealtimeUnavailable: isRealtimeUnavailableAt(id),
     }),

@@ -24,4 +24,8 @@ export {
 } from './utils/departureRules';
 export { formatLineName } from './utils/lineNames';
 export { buildStopLabel } from './utils/stopLabels';
-export { createNearbyBoard, readStoredBoard } from './utils/storedBoards';
+export {
+  createNearbyBoard,
+  readStoredBoard,
+  type NearbyStopList,
+} from './utils/storedBoards';

@@ -5,6 +5,7 @@ import {
 } from '../../http/openApiHelpers.js';
 import {
   itineraryPathSchema,
+  itineraryQuerySchema,
   itinerarySchema,
   planQuerySchema,
   tripPlanSchema,
@@ -30,7 +31,7 @@ export const planPaths: ZodOpenApiPathsObject = {
   '/itineraries/{id}': {
     get: {
       operationId: 'getItinerary',
-      requestParams: { path: itineraryPathSchema },
+      requestParams: { path: itineraryPathSchema, query: itineraryQuerySchema },
       responses: {
         200: describeJsonResponse(
           'The same legs with current realtime data',

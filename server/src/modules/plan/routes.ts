@@ -8,7 +8,11 @@ import type {
   ResponseFormat,
 } from '../../runtime/planResponse.js';
 import type { PlannerPool } from '../../runtime/plannerPool.js';
-import { itineraryPathSchema, planQuerySchema } from './schemas.js';
+import {
+  itineraryPathSchema,
+  itineraryQuerySchema,
+  planQuerySchema,
+} from './schemas.js';
 
 const PROBLEMS: Record<
   PlannerFailure['failure'],
@@ -67,7 +71,8 @@ export function createPlanRouter(getPlanner: () => PlannerPool): Router {
 
   router.get('/itineraries/:id', async (request, response) => {
     const { id } = itineraryPathSchema.parse(request.params);
-    const format = getResponseFormat(request);
+    const { pathVersion } = itineraryQuerySchema.parse(request.query);
+    const format = { ...getResponseFormat(request), pathVersion };
     sendResult(response, await getPlanner().refreshItinerary(id, format));
   });
 

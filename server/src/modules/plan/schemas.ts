@@ -19,6 +19,7 @@ import { legModeSchema, legSchema } from './legSchema.js';
 
 const MAX_WALK_MIN = 120;
 const MAX_ITINERARY_ID_LENGTH = 4000;
+const MAX_PATH_VERSION_LENGTH = 64;
 
 const ticketRequirementSchema = z
   .object({
@@ -71,6 +72,10 @@ export const itinerarySchema = z
         'Up to 3 runs of the same lines from the same stop, in time order: later ones or, with arriveBy, earlier ones. Empty after a refresh.',
     }),
     legs: z.array(legSchema),
+    pathVersion: z.string().optional().meta({
+      description:
+        "Set by a refresh: a hash of the legs' geometry, steps and elevationProfile.",
+    }),
   })
   .meta({ id: 'Itinerary' });
 
@@ -152,4 +157,11 @@ export const planQuerySchema = z.object({
 
 export const itineraryPathSchema = z.object({
   id: z.string().max(MAX_ITINERARY_ID_LENGTH),
+});
+
+export const itineraryQuerySchema = z.object({
+  pathVersion: z.string().max(MAX_PATH_VERSION_LENGTH).optional().meta({
+    description:
+      "That of an earlier refresh. While the response has the same one, each leg's geometry, steps and elevationProfile are empty.",
+  }),
 });

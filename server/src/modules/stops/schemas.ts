@@ -13,6 +13,8 @@ import type {
   StopTimetable,
 } from '../../model/transit.js';
 
+const MAX_STOP_ID_COUNT = 50;
+
 export const accessibilitySchema = z
   .enum(['unknown', 'yes', 'no'])
   .meta({ id: 'Accessibility' });
@@ -90,6 +92,10 @@ const nearbyStopSchema = z
       description:
         'The next 2 of each line and headsign within 24 hours, up to 12 in all, then the next of every other line and headsign that leaves within 2 hours.',
     }),
+    isTruncated: z.boolean().meta({
+      description:
+        'departures has only the first one, as at the farther stops of a long list. Request the rest with stopIds.',
+    }),
     isRealtimeUnavailable: z
       .boolean()
       .meta({ description: "This stop's trip-update feed is failing." }),
@@ -157,11 +163,25 @@ export const nearbyQuerySchema = z.object({
 
 export const nearbyStopsQuerySchema = nearbyQuerySchema.extend({
   dateTime: instantParameter.optional(),
+  // Repeated and not comma-separated, because a GTFS id can contain a comma.
+  stopIds: z
+    .preprocess(
+      value => [value].flat(),
+      z.array(feedScopedIdSchema).max(MAX_STOP_ID_COUNT),
+    )
+    .optional()
+    .meta({
+      description:
+        'Lists only these stops, none of them truncated. An id that is not within radiusMeters is ignored.',
+    }),
 });
 
 export const departuresQuerySchema = z.object({
   dateTime: instantParameter.optional(),
   limit: createNumberParameter(z.int().min(1).max(50)).default(5),
+  lineId: feedScopedIdSchema
+    .optional()
+    .meta({ description: 'Lists only the departures of this line.' }),
 });
 
 export const timetableQuerySchema = z.object({ date: z.iso.date().optional() });

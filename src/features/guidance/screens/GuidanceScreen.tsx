@@ -30,7 +30,7 @@ import {
   useStoredGuidanceStore,
 } from '../store/guidanceStore';
 import type { GuidanceSnapshot, Itinerary } from '../types';
-import { findNextVehicleLegIndex } from '../utils/legProgress';
+import { findNextVehicleLegIndex, listAwaitedLegs } from '../utils/legProgress';
 import { buildStatusSpeech } from '../utils/statusText';
 import { applyEstimatedEnds } from '../utils/timing';
 import { buildAlternativeSearch, buildSwitchedTrip } from '../utils/tripSwitch';
@@ -90,9 +90,7 @@ function ActiveGuidance({
       findNextVehicleLegIndex(snapshot) ?? snapshot.legs.length - 1
     ],
   );
-  const vehicleMarkers = useLegVehicleMarkers(
-    snapshot.trip.itinerary.legs.slice(snapshot.status.legIndex),
-  );
+  const vehicleMarkers = useLegVehicleMarkers(listAwaitedLegs(snapshot));
   const alertActions = useLegAlerts(snapshot.legs);
   const ticketOffer = useTicketOffer(applyEstimatedEnds(snapshot));
   const ticketExpiryMs = useTicketExpiryMs(ticketOffer.heldTicket?.ticketId);

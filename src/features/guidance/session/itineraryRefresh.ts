@@ -1,5 +1,5 @@
 import { fetchItinerary } from '../../../api/plan';
-import { SECOND_MS } from '../../../constants/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { getCurrentTimeMs } from '../../../store/clock';
 import {
   setGuidedTrip,
@@ -10,6 +10,8 @@ import type { Itinerary } from '../types';
 import { appendItinerary, updateRetainedLegs } from '../utils/tripSwitch';
 
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+/** Applies while the departure is more than an hour away. */
+const EARLY_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface ItineraryRefresher {
   refreshIfDue(trip: GuidedTrip, nowMs: number): void;
@@ -63,8 +65,13 @@ export function createItineraryRefresher(): ItineraryRefresher {
 
   return {
     refreshIfDue(trip, nowMs) {
+      const intervalMs =
+        Date.parse(trip.itinerary.departAt) - nowMs > HOUR_MS
+          ? EARLY_REFRESH_INTERVAL_MS
+          : REFRESH_INTERVAL_MS;
+
       // The absolute value also covers a clock that was corrected backwards.
-      if (Math.abs(nowMs - attemptedAtMs) >= REFRESH_INTERVAL_MS) {
+      if (Math.abs(nowMs - attemptedAtMs) >= intervalMs) {
         attemptedAtMs = nowMs;
         refreshTrip(trip);
       }

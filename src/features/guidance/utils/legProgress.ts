@@ -1,4 +1,4 @@
-import type { GuidanceSnapshot, OnBoardPhase } from '../types';
+import type { GuidanceSnapshot, Leg, OnBoardPhase } from '../types';
 
 export interface StopEntry {
   name: string;
@@ -19,6 +19,15 @@ export function findNextVehicleLegIndex({
   );
 
   return nextIndex === -1 ? null : nextIndex;
+}
+
+/** The leg whose vehicle the user walks to or waits for. None on board, where the user's marker is the vehicle. */
+export function listAwaitedLegs(snapshot: GuidanceSnapshot): Leg[] {
+  const legIndex = findNextVehicleLegIndex(snapshot);
+
+  return legIndex === null || snapshot.status.phase.type === 'onBoard'
+    ? []
+    : [snapshot.legs[legIndex]];
 }
 
 /** From the stop just left to the alighting stop, across the legs that the vehicle continues as. */

@@ -8,6 +8,7 @@ import { isVehicleCurrent, VEHICLE_POLL_INTERVAL_MS } from '../utils/vehicles';
 interface VehicleFilter {
   lineId: string;
   tripId?: string;
+  pollIntervalMs?: number;
 }
 
 /** The current vehicles for each filter, polled while the screen is visible. */
@@ -15,10 +16,10 @@ export function useVehicles(filters: VehicleFilter[]): Vehicle[][] {
   const now = useCurrentTime(VEHICLE_POLL_INTERVAL_MS);
   const results = useQueries({
     subscribed: useIsScreenVisible(),
-    queries: filters.map(({ lineId, tripId }) => ({
+    queries: filters.map(({ lineId, tripId, pollIntervalMs }) => ({
       queryKey: ['vehicles', lineId, tripId],
       queryFn: () => fetchVehicles(lineId, tripId),
-      refetchInterval: VEHICLE_POLL_INTERVAL_MS,
+      refetchInterval: pollIntervalMs ?? VEHICLE_POLL_INTERVAL_MS,
       staleTime: 0,
     })),
   });

@@ -1,7 +1,9 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { fetchNearbyPois, POI_QUERY_KEY } from '../../../api/pois';
 import { fetchNearbyStops, NEARBY_STOPS_QUERY_KEY } from '../../../api/stops';
 import { getCurrentTimeMs } from '../../../store/clock';
+import type { NearbyStopList } from '../../stops';
+import { fetchPoiUpdate, fetchStopUpdate } from '../utils/areaUpdates';
 import {
   listNearbyItems,
   rankTransportFirst,
@@ -9,6 +11,11 @@ import {
 } from '../utils/nearbyItems';
 import { isStopType, type NearbyType } from '../utils/nearbyTypes';
 import { getPartialRadiusMeters, type SearchArea } from '../utils/searchArea';
+import {
+  isPrefetchDue,
+  listDueStopIds,
+  type VisibleRange,
+} from '../utils/stopPrefetch';
 import { useAreaQuery, type AreaQuery } from './useAreaQuery';
 import { useStoredStops } from './useStoredStops';
 
@@ -27,29 +34,43 @@ export interface NearbyResults {
   partialRadiusMeters: number | null;
   isRealtimeUnavailable: boolean;
   refetch: () => Promise<unknown>;
+  /** Tells which of `items` are on screen. Of a long list, only the stops around them are kept current. */
+  setVisibleRange: (range: VisibleRange) => void;
 }
 
 /** Stops and points of interest are separate requests, so that either renders without the other. */
 export function useNearbyResults(
   area: SearchArea | null,
   types: NearbyType[],
+  isListCovered: boolean,
 ): NearbyResults {
-  const stopsQuery = useAreaQuery(
-    [NEARBY_STOPS_QUERY_KEY],
+  // Not state: scrolling must not render the screen and its map again.
+  const visibleRangeRef = useRef<VisibleRange>({ firstIndex: 0, lastIndex: 0 });
+  const stopsQuery = useAreaQuery<NearbyStopList>({
+    keyPrefix: [NEARBY_STOPS_QUERY_KEY],
     area,
-    fetchNearbyStops,
-  );
-  const poisQuery = useAreaQuery(
-    [POI_QUERY_KEY, 'nearby'],
+    isShown: !isListCovered && types.some(isStopType),
+    fetchAll: fetchNearbyStops,
+    fetchUpdate: (parameters, snapshot) =>
+      fetchStopUpdate(
+        parameters,
+        snapshot,
+        listDueStopIds(items, visibleRangeRef.current, getCurrentTimeMs()),
+      ),
+  });
+  const poisQuery = useAreaQuery({
+    keyPrefix: [POI_QUERY_KEY, 'nearby'],
     area,
-    fetchNearbyPois,
-  );
+    isShown: !isListCovered && !types.every(isStopType),
+    fetchAll: fetchNearbyPois,
+    fetchUpdate: fetchPoiUpdate,
+  });
   const stops = stopsQuery.snapshot;
   const pois = poisQuery.snapshot;
   const storedStops = useStoredStops(stopsQuery.error && !stops ? area : null);
   const listedStopsQuery = { ...stopsQuery, snapshot: stops ?? storedStops };
 
-  const items = useMemo(
+  const items: NearbyItem[] = useMemo(
     () =>
       area
         ? rankTransportFirst(
@@ -58,6 +79,16 @@ export function useNearbyResults(
         : [],
     [area, pois, stops, storedStops, types],
   );
+
+  function prefetchStops(): void {
+    if (isPrefetchDue(items, visibleRangeRef.current, getCurrentTimeMs())) {
+      stopsQuery.advancePoll();
+    }
+  }
+
+  // The user may have scrolled on during a request.
+  const handleItemsChange = useEffectEvent(prefetchStops);
+  useEffect(() => handleItemsChange(), [items]);
 
   function getQuery(type: NearbyType): AreaQuery<unknown> {
     return isStopType(type) ? listedStopsQuery : poisQuery;
@@ -99,5 +130,9 @@ export function useNearbyResults(
     isRealtimeUnavailable:
       types.includes('stop') && stops?.data.isRealtimeUnavailable === true,
     refetch: () => Promise.all([stopsQuery.refetch(), poisQuery.refetch()]),
+    setVisibleRange(range) {
+      visibleRangeRef.current = range;
+      prefetchStops();
+    },
   };
 }

@@ -24,7 +24,13 @@ export function NearbyScreen({
   const search = useAreaSearch();
   const pan = usePannedCenter(search);
   const filter = useTypeFilter();
-  const results = useNearbyResults(search.area, filter.selectedTypes);
+  // The sheet of a point of interest is not counted, because it shows the list's data.
+  const isListCovered = isSearchOpen || route.params?.stopId !== undefined;
+  const results = useNearbyResults(
+    search.area,
+    filter.selectedTypes,
+    isListCovered,
+  );
   const { selection, selectItem } = useSelection(
     { route, navigation },
     search.area,

@@ -4,6 +4,7 @@ import {
   createNearbyBoard,
   readStoredBoard,
   type DepartureBoard,
+  type NearbyStopList,
 } from '../../stops';
 import { getStopType, type NearbyType } from './nearbyTypes';
 import type { AreaSnapshot, SearchArea } from './searchArea';
@@ -19,9 +20,11 @@ interface LocatedItem {
   distanceMeters: number;
 }
 
-interface StopItem extends LocatedItem {
+export interface StopItem extends LocatedItem {
   point: Schemas['Stop'];
   board: DepartureBoard;
+  /** `board` has only the stop's first departure. */
+  isTruncated: boolean;
 }
 
 export interface PoiItem extends LocatedItem {
@@ -34,7 +37,7 @@ export interface PoiItem extends LocatedItem {
 export type NearbyItem = StopItem | PoiItem;
 
 interface NearbySnapshots {
-  stops: AreaSnapshot<Schemas['NearbyStopList']> | undefined;
+  stops: AreaSnapshot<NearbyStopList> | undefined;
   /** Listed when there are no `stops`. */
   storedStops?: AreaSnapshot<DepartureBoard[]>;
   pois: AreaSnapshot<Schemas['PoiList']> | undefined;
@@ -49,12 +52,13 @@ export function listNearbyItems(
   const boards =
     stops?.data.stops.map(stop => createNearbyBoard(stop, stops.updatedAtMs)) ??
     storedStops?.data;
-  const stopItems = boards?.map(board => ({
+  const stopItems = boards?.map((board, index) => ({
     key: `stop ${board.stop.id}`,
     type: getStopType(board.stop.kind),
     distanceMeters: getDistanceMeters(area.center, board.stop),
     point: board.stop,
     board,
+    isTruncated: stops?.data.stops[index].isTruncated ?? false,
   }));
   const poiItems = groupPois(pois?.data.pois ?? []).map(([key, group]) => {
     const [point] = group;

@@ -21,7 +21,7 @@ type Poi = Schemas['Poi'];
 
 /** In a straight line: 1.35 m/s along streets that are about 30 % longer. */
 const WALK_METERS_PER_MINUTE = 62;
-const SPOKEN_ITEM_COUNT = 6;
+export const SPOKEN_ITEM_COUNT = 6;
 const SPOKEN_DEPARTURE_COUNT = 2;
 
 /** "2 min walk" */

@@ -6,6 +6,8 @@ const MAX_RADIUS_METERS = 2000;
 /** A covered radius is rounded to this, so that the drift of a position does not count as missing results. */
 const COVERED_RADIUS_STEP_METERS = 100;
 
+export type AreaParameters = Coordinate & { radiusMeters: number };
+
 export interface SearchArea {
   center: Coordinate;
   radiusMeters: number;
@@ -16,6 +18,8 @@ export interface AreaSnapshot<Data> {
   area: SearchArea;
   data: Data;
   updatedAtMs: number;
+  /** When all of `data` was last requested, as opposed to its changing part. */
+  listedAtMs?: number;
 }
 
 /** 500 m widens to 1 km, then to 2 km. Null at the widest. */

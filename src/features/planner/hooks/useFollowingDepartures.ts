@@ -8,8 +8,8 @@ import type { Leg } from '../types';
 import { listFollowingDepartureTimes } from '../utils/followingDepartures';
 import { isTimetabledLeg } from '../utils/legs';
 
-/** The API's maximum, because the list has every line of the stop. */
-const DEPARTURE_LIMIT = 50;
+/** The list has every direction and branch of the line. */
+const DEPARTURE_LIMIT = 16;
 
 /** Up to two times, in epoch milliseconds, at which the line of `leg` leaves its boarding stop after it. */
 export function useFollowingDepartures(leg: Leg): number[] {
@@ -19,15 +19,20 @@ export function useFollowingDepartures(leg: Leg): number[] {
 
   const { data, dataUpdatedAt } = useQuery({
     ...usePollingOptions(MINUTE_MS),
-    queryKey: ['followingDepartures', stopId, leg.trip?.scheduledStartAt],
+    queryKey: [
+      'followingDepartures',
+      stopId,
+      leg.lineId,
+      leg.trip?.scheduledStartAt,
+    ],
     queryFn: stopId
       ? () => {
           const startMs = Math.max(Date.parse(leg.startAt), now.getTime());
-          return fetchDepartures(
-            stopId,
-            DEPARTURE_LIMIT,
-            new Date(startMs).toISOString(),
-          );
+          return fetchDepartures(stopId, {
+            lineId: leg.lineId ?? undefined,
+            limit: DEPARTURE_LIMIT,
+            dateTime: new Date(startMs).toISOString(),
+          });
         }
       : skipToken,
     // Keeps the times for a trip that continues without a connection.

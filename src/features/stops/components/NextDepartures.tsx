@@ -1,15 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner, Divider, SkeletonBlock } from '../../../components/ui';
-import { useDepartureClock } from '../hooks/useDepartureClock';
-import { describeEmptyBoard, describeGap } from '../utils/boardLabels';
-import type { DepartureBoard } from '../utils/departureBoard';
 import {
-  toSelectedTrip,
-  type UpcomingDeparture,
-} from '../utils/departureRules';
-import { listNextDepartures } from '../utils/nextDepartures';
+  Banner,
+  Divider,
+  ListSkeleton,
+  SkeletonBlock,
+} from '../../../components/ui';
+import { useDepartureClock } from '../hooks/useDepartureClock';
+import { useTripNavigation } from '../hooks/useTripNavigation';
+import { describeEmptyBoard, describeGap } from '../utils/boardLabels';
+import { hasLapsed, type DepartureBoard } from '../utils/departureBoard';
+import type { UpcomingDeparture } from '../utils/departureRules';
+import {
+  listNextDepartures,
+  NEXT_DEPARTURE_COUNT,
+} from '../utils/nextDepartures';
 import { DepartureRow } from './DepartureRow';
 
 const GAP_PLACEHOLDER_HEIGHT = 44;
@@ -29,7 +34,11 @@ export function NextDepartures({
   const { departures, gap } = listNextDepartures(board, now);
 
   if (departures.length === 0) {
-    return <Banner variant="info" message={describeEmptyBoard(board, now)} />;
+    return isFetching && hasLapsed(board, now) ? (
+      <ListSkeleton rowCount={NEXT_DEPARTURE_COUNT} />
+    ) : (
+      <Banner variant="info" message={describeEmptyBoard(board, now)} />
+    );
   }
   if (!gap) {
     return <DepartureRows stop={board.stop} departures={departures} />;
@@ -60,7 +69,7 @@ function DepartureRows({
   stop: DepartureBoard['stop'];
   departures: UpcomingDeparture[];
 }): ReactElement {
-  const navigation = useNavigation();
+  const openTrip = useTripNavigation(stop);
 
   return (
     <View>
@@ -69,12 +78,7 @@ function DepartureRows({
           {index > 0 && <Divider />}
           <DepartureRow
             departure={departure}
-            onPress={() =>
-              navigation.navigate('Line', {
-                lineId: departure.lineId,
-                trip: toSelectedTrip(departure, stop),
-              })
-            }
+            onPress={() => openTrip(departure)}
           />
         </Fragment>
       ))}

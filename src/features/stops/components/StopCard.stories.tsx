@@ -49,6 +49,29 @@ export const PartlyKnown: StopCardStory = {
   },
 };
 
+const truncatedStop = {
+  ...busStopFixture,
+  departures: busStopFixture.departures.slice(0, 1),
+  isTruncated: true,
+};
+
+export const Truncated: StopCardStory = {
+  args: { board: createNearbyBoard(truncatedStop, FIXTURE_NOW.getTime()) },
+};
+
+export const Updating: StopCardStory = {
+  args: {
+    board: createNearbyBoard(
+      {
+        ...truncatedStop,
+        departures: outdatedStopFixture.departures.slice(0, 1),
+      },
+      OUTDATED_STOP_TIME_MS,
+    ),
+    isUpdating: true,
+  },
+};
+
 export const NoService: StopCardStory = {
   args: { board: buildBoard({ departures: [] }) },
 };

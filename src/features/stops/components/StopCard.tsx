@@ -4,38 +4,60 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { LineBadge } from '../../../components/transit';
 import { Text } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { formatAge } from '../../../utils/dateFormat';
 import { joinSentences } from '../../../utils/textJoin';
 import { useDepartureClock } from '../hooks/useDepartureClock';
+import { useTripNavigation } from '../hooks/useTripNavigation';
 import { describeEmptyBoard } from '../utils/boardLabels';
-import type { DepartureBoard } from '../utils/departureBoard';
+import { hasLapsed, type DepartureBoard } from '../utils/departureBoard';
 import { formatSpokenAge } from '../utils/departureLabels';
-import { summarizeDepartures } from '../utils/departureSummary';
+import {
+  summarizeDepartures,
+  type Destination,
+} from '../utils/departureSummary';
 import { buildSummaryLabel } from '../utils/stopLabels';
 import { DestinationRow } from './DestinationRow';
 import { StopCardFrame, type StopCardHeaderProps } from './StopCardFrame';
+import { TouchArea } from './TouchArea';
 
 interface StopCardProps extends StopCardHeaderProps {
   board: DepartureBoard;
   /** States the age of `board`, for a screen that does not. */
   hasAgeCaption?: boolean;
+  /** Newer departures are on their way, so a board that has run out is not reported as unknown. */
+  isUpdating?: boolean;
 }
 
-/** A stop with its next departures by line and headsign. */
+/** A stop with its next departures by line and headsign. A row opens its next trip. */
 export function StopCard({
   board,
   hasAgeCaption,
+  isUpdating,
   ...headerProps
 }: StopCardProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'stops']);
+  const openTrip = useTripNavigation(board.stop);
   const now = useDepartureClock();
   const summary = summarizeDepartures(board, now);
   const { destinations, otherLines } = summary;
+  const hasDestinations = destinations.length > 0;
+  const loadingText =
+    isUpdating && !hasDestinations && hasLapsed(board, now)
+      ? t('stops:empty.loading')
+      : null;
   const contentLabel = joinSentences([
-    buildSummaryLabel(board, summary, now),
+    loadingText ?? buildSummaryLabel(board, summary, now),
     hasAgeCaption && formatSpokenAge(board.updatedAtMs, now),
   ]);
+
+  function openDestination({ next }: Destination): void {
+    if (next) {
+      openTrip(next);
+    } else {
+      headerProps.onPress();
+    }
+  }
 
   return (
     <StopCardFrame
@@ -43,19 +65,25 @@ export function StopCard({
       stop={board.stop}
       contentLabel={contentLabel}
     >
-      {destinations.map(destination => (
-        <DestinationRow
-          key={`${destination.line.id} ${destination.headsign}`}
-          {...destination}
-        />
-      ))}
-      {destinations.length === 0 && (
+      {hasDestinations ? (
+        <View>
+          {destinations.map(destination => (
+            <TouchArea
+              key={`${destination.line.id} ${destination.headsign}`}
+              onPress={() => openDestination(destination)}
+              style={styles.row}
+            >
+              <DestinationRow {...destination} />
+            </TouchArea>
+          ))}
+        </View>
+      ) : (
         <Text variant="secondary" color="foregroundMuted">
-          {describeEmptyBoard(board, now)}
+          {loadingText ?? describeEmptyBoard(board, now)}
         </Text>
       )}
-      {destinations.length > 0 && otherLines.length > 0 && (
-        <OtherLines lines={otherLines} />
+      {(hasDestinations || loadingText) && otherLines.length > 0 && (
+        <LineList lines={otherLines} hasTitle={hasDestinations} />
       )}
       {hasAgeCaption && (
         <Text variant="caption" color="foregroundMuted">
@@ -66,18 +94,25 @@ export function StopCard({
   );
 }
 
-function OtherLines({ lines }: { lines: Schemas['Line'][] }): ReactElement {
+interface LineListProps {
+  lines: Schemas['Line'][];
+  hasTitle: boolean;
+}
+
+function LineList({ lines, hasTitle }: LineListProps): ReactElement {
   const { t } = useTranslation('stops');
 
   return (
     <View style={styles.otherLines}>
-      <Text
-        variant="secondary"
-        color="foregroundMuted"
-        style={styles.otherLinesTitle}
-      >
-        {t('otherLines')}
-      </Text>
+      {hasTitle && (
+        <Text
+          variant="secondary"
+          color="foregroundMuted"
+          style={styles.otherLinesTitle}
+        >
+          {t('otherLines')}
+        </Text>
+      )}
       {lines.map(line => (
         <LineBadge key={line.id} line={line} />
       ))}
@@ -86,6 +121,7 @@ function OtherLines({ lines }: { lines: Schemas['Line'][] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   otherLines: {
     flexDirection: 'row',
     flexWrap: 'wrap',

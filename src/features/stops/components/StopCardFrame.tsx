@@ -1,14 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { ModeIcon } from '../../../components/transit';
-import { Card, Icon, RowContent } from '../../../components/ui';
+import { Card, Icon, RowContent, ScalePressable } from '../../../components/ui';
+import { useIsScreenReaderEnabled } from '../../../hooks/useIsScreenReaderEnabled';
 import { spacing } from '../../../theme';
 import { joinPhrases, joinSentences } from '../../../utils/textJoin';
 import { buildStopLabel } from '../utils/stopLabels';
 import { StopSubtitle } from './StopSubtitle';
+import { TouchArea } from './TouchArea';
 
 export interface StopCardHeaderProps {
   ref?: Ref<View>;
@@ -27,6 +29,7 @@ interface StopCardFrameProps extends StopCardHeaderProps {
   children: ReactNode;
 }
 
+/** One labelled button, which opens the stop. */
 export function StopCardFrame({
   ref,
   stop,
@@ -38,6 +41,7 @@ export function StopCardFrame({
   children,
 }: StopCardFrameProps): ReactElement {
   const { t } = useTranslation('stops');
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const { kind, wheelchairBoarding } = stop;
   const headerLabel = joinPhrases([
     buildStopLabel({ name: title, kind }),
@@ -45,16 +49,30 @@ export function StopCardFrame({
     wheelchairBoarding !== 'unknown' &&
       t(`wheelchairBoarding.${wheelchairBoarding}`),
   ]);
+  const buttonProps = {
+    ref,
+    accessibilityLabel: joinSentences([headerLabel, contentLabel]),
+    onPress: () => onPress(),
+  };
+  const header = (
+    <StopCardHeader stop={stop} title={title} subtitle={subtitle} />
+  );
+  const content = (
+    <TouchArea onPress={onPress} style={styles.content}>
+      {children}
+    </TouchArea>
+  );
 
-  return (
-    <Card
-      ref={ref}
-      hasPadding={false}
-      accessibilityLabel={joinSentences([headerLabel, contentLabel])}
-      onPress={onPress}
-    >
-      <StopCardHeader stop={stop} title={title} subtitle={subtitle} />
-      <View style={styles.content}>{children}</View>
+  // A screen reader must find the button wherever the card is touched.
+  return isScreenReaderEnabled ? (
+    <Card {...buttonProps} hasPadding={false}>
+      {header}
+      {content}
+    </Card>
+  ) : (
+    <Card hasPadding={false}>
+      <ScalePressable {...buttonProps}>{header}</ScalePressable>
+      {content}
     </Card>
   );
 }

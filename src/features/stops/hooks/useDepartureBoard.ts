@@ -25,7 +25,9 @@ export interface DepartureBoardQuery {
 }
 
 async function fetchSnapshot(stopId: string): Promise<DepartureSnapshot> {
-  const departureList = await fetchDepartures(stopId, STOP_LIMITS.maxCount);
+  const departureList = await fetchDepartures(stopId, {
+    limit: STOP_LIMITS.maxCount,
+  });
 
   evictOldestQueries([DEPARTURES_QUERY_KEY], MAX_CACHED_STOP_COUNT);
   return { ...departureList, updatedAtMs: getCurrentTimeMs() };

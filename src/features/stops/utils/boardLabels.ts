@@ -1,6 +1,7 @@
 import type { Schemas } from '../../../api/types';
 import { i18n } from '../../../i18n';
 import { joinPhrases } from '../../../utils/textJoin';
+import { getCompleteUntilMs } from './coverage';
 import { FULL_COVERAGE_MS, type DepartureBoard } from './departureBoard';
 import {
   buildDepartureSentence,
@@ -45,10 +46,7 @@ export function describeEmptyBoard(
     return i18n.t('stops:empty.meetingPoint');
   }
 
-  const completeUntilMs = Math.min(
-    coverage.untilMs,
-    ...coverage.destinations.map(({ untilMs }) => untilMs),
-  );
+  const completeUntilMs = getCompleteUntilMs(coverage);
   const remainingMs = completeUntilMs - now.getTime();
 
   if (remainingMs <= 0) {

@@ -30,6 +30,17 @@ export function getCoverageEndMs(
   );
 }
 
+/** Up to when every line and headsign is complete. */
+export function getCompleteUntilMs({
+  untilMs,
+  destinations,
+}: Coverage): number {
+  return Math.min(
+    untilMs,
+    ...destinations.map(destination => destination.untilMs),
+  );
+}
+
 /** Each destination is complete for as long as either coverage says so. */
 export function mergeCoverages(first: Coverage, second: Coverage): Coverage {
   const destinations = [

@@ -1,6 +1,7 @@
 import type { Schemas } from '../../../api/types';
 import { DAY_MS, HOUR_MS } from '../../../constants/time';
 import {
+  getCompleteUntilMs,
   getCoverageEndMs,
   isSameDestination,
   mergeCoverages,
@@ -24,6 +25,12 @@ export interface DepartureLimits {
 export const NEARBY_LIMITS: DepartureLimits = {
   maxCount: 12,
   maxCountPerDestination: 2,
+};
+
+/** What it lists for a stop with `isTruncated`. */
+export const TRUNCATED_LIMITS: DepartureLimits = {
+  ...NEARBY_LIMITS,
+  maxCount: 1,
 };
 
 /** More than any screen shows, so that a stored board outlasts its first departures. */
@@ -91,6 +98,11 @@ export function mergeBoards(
   const newestFirst = [...boards].sort((a, b) => b.updatedAtMs - a.updatedAtMs);
 
   return newestFirst.length > 0 ? newestFirst.reduce(extendBoard) : undefined;
+}
+
+/** True when a departure may be leaving that `board` does not list. */
+export function hasLapsed({ coverage }: DepartureBoard, now: Date): boolean {
+  return getCompleteUntilMs(coverage) <= now.getTime();
 }
 
 export function getHeadwayExpiryMs({

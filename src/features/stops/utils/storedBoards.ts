@@ -15,13 +15,24 @@ import {
   mergeBoards,
   NEARBY_LIMITS,
   STOP_LIMITS,
+  TRUNCATED_LIMITS,
   type DepartureBoard,
   type DepartureSnapshot,
 } from './departureBoard';
 import { REALTIME_MAX_AGE_MS } from './departureRules';
 
+export type NearbyStop = Schemas['NearbyStop'] & {
+  /** Set when the stop is older than its list, of which a poll renews only a part. */
+  updatedAtMs?: number;
+};
+
+export interface NearbyStopList {
+  stops: NearbyStop[];
+  isRealtimeUnavailable: boolean;
+}
+
 interface NearbySnapshot {
-  data: Schemas['NearbyStopList'];
+  data: NearbyStopList;
   updatedAtMs: number;
 }
 
@@ -47,14 +58,18 @@ export function readStoredBoard(stopId: string): DepartureBoard | undefined {
 }
 
 export function createNearbyBoard(
-  stop: Schemas['NearbyStop'],
-  updatedAtMs: number,
+  stop: NearbyStop,
+  listUpdatedAtMs: number,
 ): DepartureBoard {
-  const { departures, isRealtimeUnavailable } = stop;
+  const {
+    departures,
+    isRealtimeUnavailable,
+    updatedAtMs = listUpdatedAtMs,
+  } = stop;
 
   return createBoard(
     { stop, departures, isRealtimeUnavailable, updatedAtMs },
-    NEARBY_LIMITS,
+    stop.isTruncated ? TRUNCATED_LIMITS : NEARBY_LIMITS,
   );
 }
 

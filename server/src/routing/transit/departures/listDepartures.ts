@@ -52,12 +52,14 @@ export function listDepartures(
   groupIndex: number,
   fromSeconds: number,
   limit: number,
+  lineId?: string,
 ): Departure[] {
   return listNextDepartures(data, groupIndex, {
     fromSeconds,
     toSeconds: fromSeconds + SECONDS_PER_DAY,
     limit,
     limitPerDestination: limit,
+    lineId,
   });
 }
 

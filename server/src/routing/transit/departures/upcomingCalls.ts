@@ -19,6 +19,8 @@ export interface CallQuery {
   toSeconds: number;
   limit: number;
   limitPerDestination: number;
+  /** Every line when omitted. */
+  lineId?: string;
 }
 
 /**
@@ -70,6 +72,7 @@ class CallScanner {
   }
 
   private scanDay(serviceDay: number, dayStartSeconds: number): void {
+    const { lineId } = this.query;
     const { minDelaySeconds, maxDelaySeconds } = this.data.overlay;
     const {
       offsetSeconds,
@@ -95,8 +98,9 @@ class CallScanner {
         return;
       }
       if (
+        (lineId === undefined || calls[index].lineId === lineId) &&
         earliestSeconds <
-        this.endSecondsByDestination[destinationIndexes[index]]
+          this.endSecondsByDestination[destinationIndexes[index]]
       ) {
         const run = new Run(this.data, tripIndexes[index], serviceDay);
         for (const slice of splitAtClosures(run)) {

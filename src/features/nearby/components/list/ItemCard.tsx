@@ -7,7 +7,7 @@ import {
 import type { View } from 'react-native';
 import { Card, ListRow, Quantity } from '../../../../components/ui';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
-import { getCurrentTime } from '../../../../store/clock';
+import { getCurrentTime, getCurrentTimeMs } from '../../../../store/clock';
 import { joinDetails } from '../../../../utils/textJoin';
 import { StopCard, useStopSchedules } from '../../../stops';
 import { getAppearance } from '../../utils/appearances';
@@ -25,14 +25,24 @@ import {
   getPoiTitle,
   getVehicleCount,
 } from '../../utils/nearbyLabels';
+import { isOutdated } from '../../utils/stopPrefetch';
 
 interface ItemCardProps {
   ref?: Ref<View>;
   item: NearbyItem;
+  hasListError: boolean;
+  /** The time whose age the list states. A stop that is older states its own. */
+  listUpdatedAtMs: number;
   onPress: () => void;
 }
 
-export function ItemCard({ ref, item, onPress }: ItemCardProps): ReactElement {
+export function ItemCard({
+  ref,
+  item,
+  hasListError,
+  listUpdatedAtMs,
+  onPress,
+}: ItemCardProps): ReactElement {
   const isLargeText = useIsLargeText();
   const { distanceMeters } = item;
   const cardRef = useRef<View>(null);
@@ -45,6 +55,8 @@ export function ItemCard({ ref, item, onPress }: ItemCardProps): ReactElement {
     <StopCard
       ref={cardRef}
       board={readMergedBoard(item.board)}
+      isUpdating={!hasListError && isOutdated(item, getCurrentTimeMs())}
+      hasAgeCaption={hasListError && item.board.updatedAtMs < listUpdatedAtMs}
       subtitle={
         isLargeText
           ? formatWalkDuration(distanceMeters)

@@ -1,3 +1,4 @@
+import type { ViewToken } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactElement } from 'react';
@@ -20,6 +21,9 @@ import { collapseRacks, type NearbyItem } from '../../utils/nearbyItems';
 import { EmptyResults, type EmptyResultsProps } from './EmptyResults';
 import { ItemCard } from './ItemCard';
 import { ListNotices } from './ListNotices';
+
+/** By default an item is reported after 250 ms on screen, and so never during a fast scroll. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface ItemListProps {
   results: NearbyResults;
@@ -106,6 +110,17 @@ function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
       : null,
   );
 
+  function reportVisibleItems(tokens: ViewToken<NearbyItem>[]): void {
+    const indexes = tokens.flatMap(({ index }) => index ?? []);
+
+    if (indexes.length > 0) {
+      results.setVisibleRange({
+        firstIndex: Math.min(...indexes),
+        lastIndex: Math.max(...indexes),
+      });
+    }
+  }
+
   function pressItem(item: NearbyItem): void {
     setPressedKey(item.key);
     onSelectItem(item);
@@ -115,6 +130,10 @@ function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
     <SheetList
       data={listedItems}
       onRefresh={results.refetch}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems }) =>
+        reportVisibleItems(viewableItems)
+      }
       keyExtractor={({ key }) => key}
       getItemType={({ board }) => (board ? 'stop' : 'poi')}
       // A nearer item or a notice must push the list down, not appear above the viewport.
@@ -139,6 +158,8 @@ function ItemList({ results, onSelectItem }: ItemListProps): ReactElement {
           <ItemCard
             ref={item.key === pressedKey ? pressedCardRef : undefined}
             item={item}
+            hasListError={results.error !== null}
+            listUpdatedAtMs={results.updatedAtMs}
             onPress={() => pressItem(item)}
           />
           {hiddenRackCount > 0 && item === lastListedRack && (
