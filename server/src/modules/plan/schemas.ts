@@ -18,8 +18,8 @@ import {
 import { legModeSchema, legSchema } from './legSchema.js';
 
 const MAX_WALK_MIN = 120;
-const MAX_ITINERARY_ID_LENGTH = 4000;
 const MAX_PATH_VERSION_LENGTH = 64;
+const MAX_ITINERARY_ID_LENGTH = 7000;
 
 const ticketRequirementSchema = z
   .object({

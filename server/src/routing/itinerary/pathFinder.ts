@@ -63,7 +63,8 @@ export class PathFinder {
     const path = this.findPath(ends, profile, maxDurationSeconds);
     return (
       path && {
-        ...ends,
+        from: ends.from,
+        to: ends.to,
         durationSeconds: path.durationSeconds,
         distanceMeters: path.distanceMeters,
         slopePenaltySeconds: path.slopePenaltySeconds,

@@ -71,15 +71,24 @@ function findTargets(
 
   return reachedTargets
     .slice(0, maxTargetCount)
-    .map(({ targetIndex, ...cost }) => {
-      const target = targets[targetIndex];
-      const [from, to] = isAccess ? [root, target] : [target, root];
-      return {
+    .map(
+      ({
         targetIndex,
-        target,
-        span: { from, to, ...cost },
-      };
-    });
+        durationSeconds,
+        distanceMeters,
+        slopePenaltySeconds,
+      }) => {
+        const target = targets[targetIndex];
+        const span = {
+          from: isAccess ? root : target,
+          to: isAccess ? target : root,
+          durationSeconds,
+          distanceMeters,
+          slopePenaltySeconds,
+        };
+        return { targetIndex, target, span };
+      },
+    );
 }
 
 /**

@@ -1,4 +1,4 @@
-import { deflateRawSync, inflateRawSync } from 'node:zlib';
+import { deflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createGridPlanner } from '../../../../test/gridPlanner.js';
@@ -9,19 +9,94 @@ const { planTrip, refreshItinerary } = createGridPlanner(
   { flexFeeds: [buildZoneFeed()] },
 );
 const [{ id: validId }] = planTrip({ to: 10_400 }).itineraries;
-const validJson = inflateRawSync(Buffer.from(validId, 'base64url')).toString();
+/** The content of the id that version 0.1 gave the same itinerary. */
+const DEFLATED_ID_JSON = JSON.stringify({
+  isStepFree: false,
+  legs: [
+    {
+      kind: 'flex',
+      startSeconds: 1803888720,
+      span: {
+        from: {
+          name: '',
+          lat: 45.7,
+          lon: 5.9,
+          stopId: null,
+          platformCode: null,
+          wheelchairBoarding: null,
+          poiId: null,
+          poiType: null,
+        },
+        to: {
+          name: 'B',
+          lat: 45.7,
+          lon: 5.964383012849135,
+          stopId: 't:B',
+          platformCode: null,
+          wheelchairBoarding: 'unknown',
+          poiId: null,
+          poiType: null,
+        },
+        durationSeconds: 900,
+        distanceMeters: 5000,
+      },
+      tripId: 't:Z-1',
+      serviceDay: 20878,
+      pickupSequence: 1,
+      dropOffSequence: 2,
+    },
+    {
+      kind: 'transit',
+      startSeconds: 1803889800,
+      tripId: 't:L1-1',
+      serviceDay: 20878,
+      fromStopId: 't:B',
+      toStopId: 't:C',
+      boardPosition: 0,
+      alightPosition: 1,
+      staysAboard: false,
+    },
+    {
+      kind: 'walk',
+      startSeconds: 1803890400,
+      span: {
+        from: {
+          name: 'C',
+          lat: 45.7,
+          lon: 6.028766025698269,
+          stopId: 't:C',
+          platformCode: null,
+          wheelchairBoarding: 'unknown',
+          poiId: null,
+          poiType: null,
+        },
+        to: {
+          name: '',
+          lat: 45.7,
+          lon: 6.033916666726201,
+          stopId: null,
+          platformCode: null,
+          wheelchairBoarding: null,
+          poiId: null,
+          poiType: null,
+        },
+        durationSeconds: 300,
+        distanceMeters: 400,
+      },
+    },
+  ],
+});
+const validJson = Buffer.from(validId.slice(2), 'base64url').toString();
 
 function encodeJson(json) {
-  return deflateRawSync(json).toString('base64url');
+  return `2~${Buffer.from(json).toString('base64url')}`;
 }
 
 function repeatLeg(legIndex, count) {
-  const record = JSON.parse(validJson);
+  const [isStepFree, walkSpeed, slack, ...legs] = JSON.parse(validJson);
+  const repeatedLegs = Array(count).fill(legs[legIndex]);
   return encodeJson(
-    JSON.stringify({
-      ...record,
-      legs: Array(count).fill(record.legs[legIndex]),
-    }),
+    JSON.stringify([isStepFree, walkSpeed, slack, ...repeatedLegs]),
   );
 }
 
@@ -31,10 +106,15 @@ describe('an itinerary id', () => {
   });
 
   it.each([
-    ['is not deflated', 'hello'],
+    ['is not encoded', 'hello'],
     ['is truncated', validId.slice(0, 60)],
     ['holds other JSON', encodeJson('[1, 2]')],
-    ['inflates to a megabyte', encodeJson(validJson + ' '.repeat(1_000_000))],
+    [
+      'inflates to a megabyte',
+      deflateRawSync(DEFLATED_ID_JSON + ' '.repeat(1_000_000)).toString(
+        'base64url',
+      ),
+    ],
     ['has no legs', repeatLeg(0, 0)],
     ['has too many legs', repeatLeg(1, 25)],
     ['has too many vehicle routes to compute', repeatLeg(0, 3)],
@@ -42,8 +122,28 @@ describe('an itinerary id', () => {
     expect(refreshItinerary(id)).toEqual({ failure: 'invalid_itinerary_id' });
   });
 
+  it('of version 0.1 gives the same itinerary', () => {
+    const deflatedId = deflateRawSync(DEFLATED_ID_JSON).toString('base64url');
+
+    expect(refreshItinerary(deflatedId)).toEqual(refreshItinerary(validId));
+  });
+
+  it('is not found when the stop that a leg leads to was removed', () => {
+    const [isStepFree, walkSpeed, slack, firstLeg] = JSON.parse(validJson);
+    const json = JSON.stringify([
+      isStepFree,
+      walkSpeed,
+      slack,
+      firstLeg.with(3, 'removed'),
+    ]);
+
+    expect(refreshItinerary(encodeJson(json))).toEqual({
+      failure: 'itinerary_not_found',
+    });
+  });
+
   it('never throws when one of its numbers is replaced', () => {
-    const numberMatches = [...validJson.matchAll(/(?<=":)[\d.]+/g)];
+    const numberMatches = [...validJson.matchAll(/(?<=[[,:])[\d.]+/g)];
     const numbers = fc.oneof(
       fc.integer({ min: -5, max: 200_000 }),
       fc.maxSafeInteger(),

@@ -15,7 +15,7 @@ const MAX_SERVICE_DAY = 120_000;
 const MAX_LEG_SECONDS = 30 * SECONDS_PER_DAY;
 const MAX_LEG_METERS = 2_000_000;
 
-const waypointSchema = z.object({
+const fullWaypointSchema = z.object({
   name: z.string(),
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
@@ -25,6 +25,9 @@ const waypointSchema = z.object({
   poiId: z.string().nullable(),
   poiType: z.enum(POI_TYPES).nullable(),
 });
+
+/** A string is the id of a stop of the timetable. */
+const waypointSchema = z.union([z.string(), fullWaypointSchema]);
 
 const spanSchema = z.object({
   from: waypointSchema,
@@ -99,4 +102,6 @@ export const itineraryRecordSchema = z.object({
 export type FlexRecord = z.infer<typeof flexRecordSchema>;
 export type ItineraryRecord = z.infer<typeof itineraryRecordSchema>;
 export type LegRecord = z.infer<typeof legRecordSchema>;
+export type SpanRecord = z.infer<typeof spanSchema>;
+export type WaypointRecord = z.infer<typeof waypointSchema>;
 export type TransitRecord = z.infer<typeof transitRecordSchema>;

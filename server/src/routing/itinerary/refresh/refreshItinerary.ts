@@ -1,6 +1,6 @@
 import { listFlexSegments } from '../../../feeds/gtfs-flex/flexSegments.js';
 import { isServiceActive } from '../../../model/serviceDay.js';
-import type { TimedLeg } from '../legs.js';
+import type { LegSpan, TimedLeg } from '../legs.js';
 import { createCarshareLeg } from '../modes/carshare.js';
 import { createSharedBikeLeg } from '../modes/sharedBike.js';
 import type { Network } from '../network.js';
@@ -8,14 +8,42 @@ import { PathFinder } from '../pathFinder.js';
 import { describeItinerary } from '../response/describeItinerary.js';
 import { MAX_FEEDER_WALK_SECONDS } from '../search/feeders.js';
 import type { LiveState, RefreshResult } from '../types.js';
+import type { Waypoint } from '../waypoints.js';
 import { applyDelays, postponeFlexibleLegs } from './delays.js';
 import { decodeItineraryId } from './itineraryId.js';
-import type { FlexRecord, LegRecord } from './itineraryRecord.js';
+import type {
+  FlexRecord,
+  LegRecord,
+  SpanRecord,
+  WaypointRecord,
+} from './itineraryRecord.js';
 import { reconnectLegs } from './reconnectLegs.js';
 import { restoreTransitLeg } from './restoreTransitLeg.js';
 
-function restoreFlexLeg(network: Network, record: FlexRecord): TimedLeg | null {
-  const { span, serviceDay, startSeconds } = record;
+function restoreWaypoint(
+  { timetable, stopWaypoints }: Network,
+  record: WaypointRecord,
+): Waypoint | null {
+  if (typeof record !== 'string') {
+    return record;
+  }
+
+  const stopIndex = timetable.stopIndexById.get(record);
+  return stopIndex === undefined ? null : stopWaypoints[stopIndex];
+}
+
+function restoreSpan(network: Network, record: SpanRecord): LegSpan | null {
+  const from = restoreWaypoint(network, record.from);
+  const to = restoreWaypoint(network, record.to);
+  return from && to && { ...record, from, to };
+}
+
+function restoreFlexLeg(
+  network: Network,
+  record: FlexRecord,
+  span: LegSpan,
+): TimedLeg | null {
+  const { serviceDay, startSeconds } = record;
   const segment = network.flexFeeds
     .flatMap(feed => feed.trips)
     .filter(
@@ -40,23 +68,26 @@ function restoreLeg(
   live: LiveState,
   record: LegRecord,
 ): TimedLeg | null {
+  if (record.kind === 'transit') {
+    return restoreTransitLeg(network, live.overlay, record);
+  }
+
+  const span = restoreSpan(network, record.span);
+  if (!span) {
+    return null;
+  }
+
   const { startSeconds } = record;
   const { bikeStations, cars } = live.rentals;
-
   switch (record.kind) {
-    case 'transit':
-      return restoreTransitLeg(network, live.overlay, record);
     case 'flex':
-      return restoreFlexLeg(network, record);
+      return restoreFlexLeg(network, record, span);
     case 'sharedBike':
-      return {
-        startSeconds,
-        ...createSharedBikeLeg(bikeStations, record.span),
-      };
+      return { startSeconds, ...createSharedBikeLeg(bikeStations, span) };
     case 'carshare':
-      return { startSeconds, ...createCarshareLeg(cars, record.span) };
+      return { startSeconds, ...createCarshareLeg(cars, span) };
     default:
-      return { startSeconds, kind: record.kind, ...record.span };
+      return { startSeconds, kind: record.kind, ...span };
   }
 }
 

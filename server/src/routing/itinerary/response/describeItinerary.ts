@@ -68,11 +68,12 @@ function isLegStepFree(leg: Leg): boolean {
 }
 
 export function describeRun(
+  network: Network,
   mobility: Mobility,
   legs: TimedLeg[],
 ): ItineraryRun {
   return {
-    id: encodeItineraryId(legs, mobility),
+    id: encodeItineraryId(network, legs, mobility),
     departAt: formatInstant(getDepartureSeconds(legs)),
     arriveAt: formatInstant(getArrivalSeconds(legs)),
   };
@@ -90,9 +91,16 @@ export function describeItinerary(
   const legs = fares.map((fare, legIndex) =>
     describeLeg(network, live, paths, timedLegs, legIndex, fare),
   );
+  const { id, departAt, arriveAt } = describeRun(
+    network,
+    paths.mobility,
+    timedLegs,
+  );
 
   return {
-    ...describeRun(paths.mobility, timedLegs),
+    id,
+    departAt,
+    arriveAt,
     durationMin: countClockMinutes(departureSeconds, arrivalSeconds),
     transfers: Math.max(0, timedLegs.filter(isBoarding).length - 1),
     walkMin: sumBy(legs, leg => (leg.mode === 'walk' ? leg.durationMin : 0)),

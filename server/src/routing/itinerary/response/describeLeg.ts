@@ -51,12 +51,19 @@ function getLegPath(
 ): LegPath {
   const obstacles = listOffPathObstacles(network, leg);
   if (leg.kind === 'transit') {
-    const legGeometry = network.legGeometries.getLegGeometry(
-      leg.run.pattern,
-      leg.boardPosition,
-      leg.alightPosition,
-    );
-    return { ...legGeometry, steps: [], obstacles };
+    const { geometry, distanceMeters, stopOffsetsMeters } =
+      network.legGeometries.getLegGeometry(
+        leg.run.pattern,
+        leg.boardPosition,
+        leg.alightPosition,
+      );
+    return {
+      geometry,
+      distanceMeters,
+      stopOffsetsMeters,
+      steps: [],
+      obstacles,
+    };
   }
 
   const profile = paths.getProfile(leg);
@@ -84,10 +91,19 @@ function getLegPath(
 }
 
 function describeEndpoint(
-  { name, ...endpoint }: Waypoint,
+  waypoint: Waypoint,
   isPlatformChanged: boolean,
 ): LegEndpoint {
-  return { ...endpoint, isPlatformChanged };
+  return {
+    lat: waypoint.lat,
+    lon: waypoint.lon,
+    stopId: waypoint.stopId,
+    platformCode: waypoint.platformCode,
+    wheelchairBoarding: waypoint.wheelchairBoarding,
+    poiId: waypoint.poiId,
+    poiType: waypoint.poiType,
+    isPlatformChanged,
+  };
 }
 
 /** Null unless `leg` leaves at a fixed time and follows another vehicle. */
@@ -130,11 +146,14 @@ export function describeLeg(
   fare: LegFare,
 ): Leg {
   const leg = legs[legIndex];
-  const {
-    stopOffsetsMeters = [],
-    elevation,
-    ...path
-  } = getLegPath(network, paths, leg);
+  const path = getLegPath(network, paths, leg);
+  const { stopOffsetsMeters = [], elevation } = path;
+  const { lineId, line, delayMin, trip } = describeTrip(
+    live.overlay,
+    leg,
+    legs.at(legIndex + 1),
+    stopOffsetsMeters,
+  );
 
   return {
     mode: getLegMode(leg),
@@ -168,12 +187,13 @@ export function describeLeg(
     descentMeters: elevation?.descentMeters ?? null,
     elevationProfile:
       elevation && getLegMode(leg) === 'bike' ? elevation.profile : null,
-    ...path,
-    ...describeTrip(
-      live.overlay,
-      leg,
-      legs.at(legIndex + 1),
-      stopOffsetsMeters,
-    ),
+    geometry: path.geometry,
+    distanceMeters: path.distanceMeters,
+    steps: path.steps,
+    obstacles: path.obstacles,
+    lineId,
+    line,
+    delayMin,
+    trip,
   };
 }

@@ -44,8 +44,12 @@ export function listJourneyLegs(
     if (legIndex > 0) {
       legs.push(...listTransferLegs(network, journeyLegs[legIndex - 1], leg));
     }
-    const staysAboard = leg.transfer?.kind === 'inSeat';
-    const section = { ...leg, run: getRun(leg), staysAboard };
+    const section = {
+      run: getRun(leg),
+      boardPosition: leg.boardPosition,
+      alightPosition: leg.alightPosition,
+      staysAboard: leg.transfer?.kind === 'inSeat',
+    };
     legs.push(createTransitLeg(network, section, leg.departureSeconds));
   }
 

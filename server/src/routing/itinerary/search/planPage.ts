@@ -1,6 +1,6 @@
 import { SECONDS_PER_DAY } from '../../../model/serviceDay.js';
 import type { LegMode } from '../../../model/leg.js';
-import type { TripPlan } from '../../../model/itinerary.js';
+import type { Itinerary, TripPlan } from '../../../model/itinerary.js';
 import type { Network } from '../network.js';
 import { PathFinder } from '../pathFinder.js';
 import type { TripSearch } from '../tripSearch.js';
@@ -13,6 +13,7 @@ import {
 } from '../ranking/candidate.js';
 import { removeDominated } from '../ranking/dominance.js';
 import { createCandidateFilter } from '../ranking/filters.js';
+import type { RunGroup } from '../ranking/runGroups.js';
 import { selectPage } from '../ranking/selectPage.js';
 import { listTags } from '../ranking/tags.js';
 import {
@@ -134,12 +135,17 @@ export function planPage(
     ...(isFirstPage(search.cursor) ? listOfferedDirects(directs, transit) : []),
   ]);
 
+  function describeGroup(group: RunGroup): Itinerary {
+    const itinerary = describeItinerary(network, live, paths, group.legs);
+    itinerary.tags = listTags(search, page.groups, group);
+    itinerary.otherRuns = group.otherRuns.map(run =>
+      describeRun(network, search, run.legs),
+    );
+    return itinerary;
+  }
+
   return {
-    itineraries: page.groups.map(group => ({
-      ...describeItinerary(network, live, paths, group.legs),
-      tags: listTags(search, page.groups, group),
-      otherRuns: group.otherRuns.map(run => describeRun(search, run.legs)),
-    })),
+    itineraries: page.groups.map(describeGroup),
     ...createPageCursors(search, page, transit),
     earliestArriveAt: null,
     unavailableModes: listUnavailableModes(search.modes, live),

@@ -54,7 +54,10 @@ interface Terminal {
 function createWalkLeg(mobility: Mobility, span: LegSpan): RouteLeg {
   return {
     kind: 'walk',
-    ...span,
+    from: span.from,
+    to: span.to,
+    distanceMeters: span.distanceMeters,
+    slopePenaltySeconds: span.slopePenaltySeconds,
     durationSeconds:
       Math.ceil(scaleWalkSeconds(mobility, span.durationSeconds) / 60) * 60,
   };

@@ -110,19 +110,14 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
     }
   }
 
+  /** The cost, duration and distance of `node` must be set. */
   function queueNode(
     search: Search,
     node: number,
     parentNode: number,
     parentArc: number,
-    cost: number,
-    seconds: number,
-    meters: number,
   ): void {
     stamps[node] = generation;
-    costs[node] = cost;
-    durations[node] = seconds;
-    distances[node] = meters;
     parentNodes[node] = parentNode;
     parentArcs[node] = parentArc;
 
@@ -131,8 +126,8 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
     queueEntry(
       search,
       node,
-      cost + remainingMeters * minCostPerMeter,
-      seconds + remainingMeters / maxSpeedMps,
+      costs[node] + remainingMeters * minCostPerMeter,
+      durations[node] + remainingMeters / maxSpeedMps,
     );
   }
 
@@ -162,7 +157,10 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
       const isPassable = countNodeArcs(search.adjacency, node) > 0;
 
       if (isPassable && isImprovement(node, cost)) {
-        queueNode(search, node, NO_NODE, arc, cost, seconds, meters);
+        costs[node] = cost;
+        durations[node] = seconds;
+        distances[node] = meters;
+        queueNode(search, node, NO_NODE, arc);
       }
     }
   }
@@ -183,9 +181,10 @@ export function createGraphSearch(graph: StreetGraph): GraphSearch {
       const cost = costs[node] + arcCosts[entry];
       if (isImprovement(endNode, cost) && !isDeadEnd(search, endNode, node)) {
         const arc = arcs[entry];
-        const seconds = durations[node] + arcDurations[entry];
-        const meters = distances[node] + edgeLengths[getArcEdge(arc)];
-        queueNode(search, endNode, node, arc, cost, seconds, meters);
+        costs[endNode] = cost;
+        durations[endNode] = durations[node] + arcDurations[entry];
+        distances[endNode] = distances[node] + edgeLengths[getArcEdge(arc)];
+        queueNode(search, endNode, node, arc);
       }
     }
 

@@ -54,9 +54,17 @@ function listEntryCalls(
   node: number,
 ): number[] {
   const { entryCalls, nodeOffsets, flags } = network.calls;
-  return [
-    ...entryCalls.subarray(nodeOffsets[node], nodeOffsets[node + 1]),
-  ].filter(call => (flags[call] & blockingFlags) === 0);
+  const calls: number[] = [];
+  for (
+    let offset = nodeOffsets[node];
+    offset < nodeOffsets[node + 1];
+    offset++
+  ) {
+    if ((flags[entryCalls[offset]] & blockingFlags) === 0) {
+      calls.push(entryCalls[offset]);
+    }
+  }
+  return calls;
 }
 
 /** The start events in [windowStart, windowEnd). */
