@@ -2,6 +2,7 @@ export const DEVELOPMENT_ENVIRONMENT = {
   MAIL_FROM: 'Rivelac <no-reply@example.org>',
   AUTH_SECRET: 'development-only-secret-never-deploy',
   PLANNER_THREAD_COUNT: '1',
+  PLANNER_WARM_UP_MS: '0',
 };
 
 /** For tests, whose requests all come from one IP address. */

@@ -31,6 +31,7 @@ export interface ServerConfig {
   requestLimits: RequestLimits;
   codeLimits: CodeLimits;
   plannerThreadCount: number;
+  plannerWarmUpMs: number;
   metrics: { host: string; port: number } | null;
   appStore: AppStoreSettings | null;
 }
@@ -64,6 +65,7 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   PLANNER_THREAD_COUNT: limitSchema.default(
     Math.min(availableParallelism(), MAX_DEFAULT_THREAD_COUNT),
   ),
+  PLANNER_WARM_UP_MS: createNumberParameter(z.int().min(0)).default(1500),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
 });
@@ -165,6 +167,7 @@ export function parseServerConfig(environment: Environment): ServerConfig {
       perIpPerHour: variables.CODE_LIMIT_PER_IP_PER_HOUR,
     },
     plannerThreadCount: variables.PLANNER_THREAD_COUNT,
+    plannerWarmUpMs: variables.PLANNER_WARM_UP_MS,
     metrics:
       variables.METRICS_PORT === undefined
         ? null

@@ -69,6 +69,7 @@ export async function createServer(
   const plannerPool = {
     workerUrl: dependencies.plannerWorkerUrl,
     threadCount: config.plannerThreadCount,
+    warmUpMs: config.plannerWarmUpMs,
   };
   const activeRegion = createActiveRegion(backgroundDatabase, {
     clock,

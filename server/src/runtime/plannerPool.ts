@@ -20,10 +20,13 @@ const RETRY_AFTER_SECONDS = 1;
 const WORKER_NICE_INCREMENT = 10;
 /** A search allocates little, so V8's default of 48 MB per thread gains no speed. */
 const WORKER_YOUNG_GENERATION_MB = 12;
+const WARM_UP_FORMAT: ResponseFormat = { language: 'en', isGzipped: true };
 
 export interface PlannerPoolOptions {
   workerUrl: URL;
   threadCount: number;
+  /** How long each new thread searches before it serves. */
+  warmUpMs: number;
 }
 
 /** Each object must stay identical until its content changes. */
@@ -51,11 +54,11 @@ function createSharedValueWriter(): (value: object) => SharedValue {
 
 export function spawnPlannerThreads(
   encodedDataset: EncodedDataset,
-  { workerUrl, threadCount }: PlannerPoolOptions,
+  { workerUrl, threadCount }: Omit<PlannerPoolOptions, 'warmUpMs'>,
 ): Piscina {
   return new Piscina({
     filename: workerUrl.href,
-    name: 'confirmStartup',
+    name: 'warmUpPlanner',
     workerData: encodedDataset,
     resourceLimits: { maxYoungGenerationSizeMb: WORKER_YOUNG_GENERATION_MB },
     recordTiming: false,
@@ -69,6 +72,7 @@ export function spawnPlannerThreads(
 export async function startPlannerPool(
   pool: Piscina,
   getLiveState: () => PoolLiveState,
+  warmUpMs: number,
 ): Promise<PlannerPool> {
   const threadCount = pool.maxThreads;
   const shareOverlay = createSharedValueWriter();
@@ -125,7 +129,14 @@ export async function startPlannerPool(
     }
   }
 
-  await pool.run(null);
+  const warmUpTask: PlannerTask<number> = {
+    input: warmUpMs,
+    format: WARM_UP_FORMAT,
+    ...shareLiveState(),
+  };
+  await Promise.all(
+    Array.from({ length: threadCount }, () => pool.run(warmUpTask)),
+  );
 
   return {
     planTrip: (query, format) => runTask('planTrip', query, format),

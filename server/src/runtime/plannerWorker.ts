@@ -12,6 +12,7 @@ import {
 import type { PlanQuery } from '../model/itinerary.js';
 import { createPlanner } from '../routing/itinerary/planner.js';
 import type { LiveState, PlannerData } from '../routing/itinerary/types.js';
+import { listWarmUpQueries } from './warmUpQueries.js';
 
 /** A serialized value on shared memory. `version` changes whenever the value does. */
 export interface SharedValue {
@@ -96,5 +97,15 @@ export function prepareSearches(state: SharedLiveState): void {
   planner.prepareSearches(readLiveState(state));
 }
 
-/** A task that completes once this module, and so the planner, has loaded. */
-export function confirmStartup(): void {}
+/** Searches for `input` milliseconds, so that V8 has compiled the planner before a user's search. */
+export function warmUpPlanner(task: PlannerTask<number>): void {
+  const endTimeMs = performance.now() + task.input;
+
+  for (const input of listWarmUpQueries(data.timetable, task.nowSeconds)) {
+    if (performance.now() >= endTimeMs) {
+      return;
+    }
+    // At the epoch no arrive-by deadline has passed.
+    planTrip({ ...task, input, nowSeconds: 0 });
+  }
+}

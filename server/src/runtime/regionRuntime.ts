@@ -111,7 +111,11 @@ async function createRuntime(
     rentals: getUnheldRentals(),
     alerts: listResolvedAlerts(),
   });
-  const planner = await startPlannerPool(threads, getLiveState);
+  const planner = await startPlannerPool(
+    threads,
+    getLiveState,
+    dependencies.plannerPool.warmUpMs,
+  );
   const stops = createStopService({
     timetable,
     carpoolStops,

@@ -5,7 +5,7 @@ import { spawnPlannerThreads, startPlannerPool } from '../plannerPool.js';
 
 const ECHO_WORKER_SOURCE = `
   let preparationCount = 0;
-  export function confirmStartup() {}
+  export function warmUpPlanner() {}
   export function prepareSearches() { preparationCount += 1; }
   export const planTrip = task => task.input;
   export const refreshItinerary = () => preparationCount;
