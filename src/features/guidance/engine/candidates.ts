@@ -3,8 +3,10 @@ import type { PositionFix } from '../../../services';
 import { listProjections } from './path';
 import {
   hasFixedStart,
+  isContinuationLeg,
   isStreetLeg,
   type Route,
+  type RouteLeg,
   type RouteLocation,
 } from './route';
 
@@ -12,6 +14,8 @@ const IMPLAUSIBLE_COST = 4;
 const EARLY_BOARDING_MS = 2 * MINUTE_MS;
 /** The map itself is no better. */
 const MIN_ERROR_METERS = 10;
+/** This far along a leg, a user who has not reached its start may still be on foot nearby. */
+const APPROACH_ZONE_METERS = 500;
 
 /** A projection of the fix, with the cost that does not depend on earlier fixes. */
 export interface Candidate extends RouteLocation {
@@ -32,6 +36,13 @@ export function getErrorMeters(fix: PositionFix): number {
   return Math.max(MIN_ERROR_METERS, fix.accuracyMeters);
 }
 
+function isBeforeDeparture(
+  { leg, startMs }: RouteLeg,
+  fix: PositionFix,
+): boolean {
+  return hasFixedStart(leg) && fix.timeMs < startMs - EARLY_BOARDING_MS;
+}
+
 /** On a vehicle well before its departure, or on one that the user has left. */
 function isImplausible(
   { routeLeg, offsetMeters }: RouteLocation,
@@ -46,10 +57,23 @@ function isImplausible(
       offsetMeters < routeLeg.path.lengthMeters - marginMeters / 2
     );
   }
+  return isBeforeDeparture(routeLeg, fix) && offsetMeters > marginMeters;
+}
+
+/**
+ * A path's tolerance describes where its vehicle may run, and not where the user boards it. Until
+ * the user has reached the leg, it applies neither near the start nor before the departure.
+ */
+function isToleranceApplicable(
+  { routeLeg, offsetMeters }: RouteLocation,
+  fix: PositionFix,
+  currentLegKey: number,
+): boolean {
+  if (routeLeg.key <= currentLegKey || isContinuationLeg(routeLeg.leg)) {
+    return true;
+  }
   return (
-    hasFixedStart(routeLeg.leg) &&
-    fix.timeMs < routeLeg.startMs - EARLY_BOARDING_MS &&
-    offsetMeters > marginMeters
+    offsetMeters > APPROACH_ZONE_METERS && !isBeforeDeparture(routeLeg, fix)
   );
 }
 
@@ -59,23 +83,30 @@ export function listCandidates(
   currentLegKey: number,
 ): Candidate[] {
   const errorMeters = getErrorMeters(fix);
+  const radiusMeters = getMatchRadiusMeters(fix.accuracyMeters);
 
   return route.flatMap(routeLeg =>
-    listProjections(
-      routeLeg.path,
-      fix,
-      getMatchRadiusMeters(fix.accuracyMeters),
-    ).map(({ offsetMeters, distanceMeters, toleranceMeters }) => {
-      const spreadMeters = Math.hypot(errorMeters, toleranceMeters / 3);
-      const location = { routeLeg, offsetMeters };
+    listProjections(routeLeg.path, fix, radiusMeters).flatMap(
+      ({ offsetMeters, distanceMeters, toleranceMeters }) => {
+        const location = { routeLeg, offsetMeters };
+        if (
+          distanceMeters > radiusMeters &&
+          !isToleranceApplicable(location, fix, currentLegKey)
+        ) {
+          return [];
+        }
 
-      return {
-        ...location,
-        cost:
-          (distanceMeters / spreadMeters) ** 2 +
-          2 * Math.log(spreadMeters / errorMeters) +
-          (isImplausible(location, fix, currentLegKey) ? IMPLAUSIBLE_COST : 0),
-      };
-    }),
+        const spreadMeters = Math.hypot(errorMeters, toleranceMeters / 3);
+        return {
+          ...location,
+          cost:
+            (distanceMeters / spreadMeters) ** 2 +
+            2 * Math.log(spreadMeters / errorMeters) +
+            (isImplausible(location, fix, currentLegKey)
+              ? IMPLAUSIBLE_COST
+              : 0),
+        };
+      },
+    ),
   );
 }

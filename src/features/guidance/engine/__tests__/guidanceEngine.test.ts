@@ -103,6 +103,62 @@ describe('on foot', () => {
   });
 });
 
+describe('before a line without a shape', () => {
+  const straightBus = buildBusLeg([
+    ['08:08', [0, 0]],
+    ['08:14', [3000, 0]],
+  ]);
+  const legs = [ACCESS_WALK, straightBus];
+
+  it('does not take a first fix 250 m from the stop for waiting', () => {
+    const driver = createEngineDriver(legs, [0, -250], '08:01');
+
+    driver.waitUntil('08:02');
+
+    expect(driver.getStatus().legIndex).toBe(0);
+  });
+
+  it('warns a user who leaves the walk 250 m from the stop', () => {
+    const driver = startAtOrigin(legs);
+
+    driver.moveTo([0, -250], '08:03');
+
+    expect(driver.getStatus().problem).toEqual({
+      type: 'offRoute',
+      legIndex: 0,
+    });
+  });
+
+  it('does not take a late walker beside the line for a passenger', () => {
+    const driver = createEngineDriver(legs, [150, -200], '08:08');
+
+    driver.waitUntil('08:09');
+
+    expect(driver.getStatus().legIndex).toBe(0);
+  });
+
+  it('follows a bus that leaves the stop away from the straight line', () => {
+    const driver = startAtStop(legs);
+
+    driver.moveTo([300, -300], '08:09');
+
+    expect(driver.getStatus()).toMatchObject({
+      phase: { type: 'onBoard' },
+      problem: null,
+    });
+  });
+
+  it('finds a user who boarded during an outage, 250 m from the straight line', () => {
+    const driver = startAtOrigin(legs);
+    driver.moveTo([-200, 0], '08:03');
+    driver.skipTo([1500, -250], '08:11');
+
+    driver.moveTo([1600, -250], '08:11:12');
+
+    expect(driver.getStatus().phase.type).toBe('onBoard');
+  });
+});
+
 describe('on board', () => {
   it('counts the remaining stops', () => {
     const driver = startAtStop();
@@ -300,6 +356,18 @@ describe('other modes', () => {
       phase: { type: 'onBoard' },
       problem: null,
     });
+  });
+
+  it('does not take a walker 250 m from the pickup for waiting', () => {
+    const taxi = buildStreetLeg('taxi', '08:08', '08:18', [
+      [0, 0],
+      [4000, 0],
+    ]);
+    const driver = createEngineDriver([ACCESS_WALK, taxi], [0, -250], '08:01');
+
+    driver.waitUntil('08:02');
+
+    expect(driver.getStatus().legIndex).toBe(0);
   });
 
   it('never misses a line without fixed times', () => {
