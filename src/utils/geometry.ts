@@ -28,10 +28,17 @@ export function getMapDistancePoints(
   to: Coordinate,
   zoom: number,
 ): number {
-  const metersPerPoint =
-    (360 * getMetersPerLongitudeDegree(from)) / (TILE_SIZE * 2 ** zoom);
+  return getDistanceMeters(from, to) / getMetersPerPoint(from, zoom);
+}
 
-  return getDistanceMeters(from, to) / metersPerPoint;
+/** The scale of a Web Mercator map at `zoom`, near `coordinate`. */
+export function getMetersPerPoint(
+  coordinate: Coordinate,
+  zoom: number,
+): number {
+  return (
+    (360 * getMetersPerLongitudeDegree(coordinate)) / (TILE_SIZE * 2 ** zoom)
+  );
 }
 
 export function offsetCoordinate(

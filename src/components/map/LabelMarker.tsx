@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius } from '../../theme';
 import { Text } from '../ui';
-
-const MAX_LABEL_WIDTH = 120;
-/** Left free for the marker that is labelled. */
-const MARKER_HEIGHT = 32;
-/** Larger labels would hide the route, and the list gives the same names. */
-const MAX_FONT_SCALE = 1.3;
+import {
+  LABEL_BORDER_WIDTH,
+  LABEL_PADDING,
+  LABELLED_MARKER_HEIGHT,
+  MAX_LABEL_FONT_SCALE,
+  MAX_LABEL_WIDTH,
+  type LabelSide,
+} from './labelLayout';
 
 interface LabelMarkerProps {
   label: string;
-  side: 'above' | 'below';
+  side: LabelSide;
 }
 
 /** Names the marker at the same coordinate. Markers are centred, so a transparent copy balances the label. */
@@ -29,7 +31,7 @@ export function LabelMarker({ label, side }: LabelMarkerProps): ReactElement {
             variant="caption"
             weight="bold"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           >
             {label}
           </Text>
@@ -40,11 +42,11 @@ export function LabelMarker({ label, side }: LabelMarkerProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  marker: { gap: MARKER_HEIGHT },
+  marker: { gap: LABELLED_MARKER_HEIGHT },
   label: {
     maxWidth: MAX_LABEL_WIDTH,
-    paddingHorizontal: 6,
-    borderWidth: 1,
+    paddingHorizontal: LABEL_PADDING,
+    borderWidth: LABEL_BORDER_WIDTH,
     borderColor: colors.controlBorder,
     borderRadius: radius.badge,
     backgroundColor: colors.cardBackground,

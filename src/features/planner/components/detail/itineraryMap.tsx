@@ -1,9 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
-import {
-  IconMarker,
-  LabelMarker,
-  RingMarker,
-} from '../../../../components/map';
+import { IconMarker, RingMarker } from '../../../../components/map';
 import { LineBadge } from '../../../../components/transit';
 import type { MapMarker, MapPolyline } from '../../../../services';
 import type { Theme } from '../../../../theme';
@@ -49,7 +45,6 @@ export function buildItineraryMap(legs: Leg[], theme: Theme): ItineraryMap {
         coordinate: legs[legs.length - 1].to,
         content: <IconMarker icon={Flag} fill="destinationFill" />,
       },
-      ...vehicleLegs.flatMap(buildLabelMarkers),
     ],
   };
 }
@@ -75,8 +70,13 @@ function buildPolylines(leg: Leg, index: number, theme: Theme): MapPolyline[] {
   ];
 }
 
-function buildBadgeMarker({ line, geometry }: Leg, index: number): MapMarker[] {
-  const coordinate = findMidpoint(decodePolyline(geometry));
+export function findBadgeCoordinate({ geometry }: Leg): Coordinate | undefined {
+  return findMidpoint(decodePolyline(geometry));
+}
+
+function buildBadgeMarker(leg: Leg, index: number): MapMarker[] {
+  const { line } = leg;
+  const coordinate = findBadgeCoordinate(leg);
 
   return line && coordinate
     ? [
@@ -96,28 +96,4 @@ function buildStopMarkers(leg: Leg, index: number, theme: Theme): MapMarker[] {
     { id: `boarding-${index}`, coordinate: leg.from, content },
     { id: `alighting-${index}`, coordinate: leg.to, content },
   ];
-}
-
-/** Each label points away from its leg. A transfer within one stop has one label. */
-function buildLabelMarkers(
-  { from, fromName, to, toName }: Leg,
-  index: number,
-  vehicleLegs: Leg[],
-): MapMarker[] {
-  const isSouthbound = to.lat < from.lat;
-  const isTransferStop = toName === vehicleLegs[index + 1]?.fromName;
-  const labels = [
-    { coordinate: from, name: fromName, isAbove: isSouthbound },
-    ...(isTransferStop
-      ? []
-      : [{ coordinate: to, name: toName, isAbove: !isSouthbound }]),
-  ];
-
-  return labels
-    .filter(({ name }) => name !== '')
-    .map(({ coordinate, name, isAbove }) => ({
-      id: `label-${index} ${name} ${isAbove}`,
-      coordinate,
-      content: <LabelMarker label={name} side={isAbove ? 'above' : 'below'} />,
-    }));
 }
