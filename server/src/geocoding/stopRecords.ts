@@ -1,5 +1,6 @@
 import { isMetroRouteType, isTramRouteType } from '../feeds/gtfs/routeTypes.js';
 import type { PlaceCategory } from '../model/place.js';
+import type { RailCategory } from '../model/transit.js';
 import type {
   StopGroup,
   Timetable,
@@ -7,14 +8,11 @@ import type {
 } from '../routing/transit/timetable/types.js';
 import type { GeocodingStop, LocalityFinder, PlaceRecord } from './types.js';
 
-function getStopCategory(
-  { kind, routeIndexes }: StopGroup,
+/** For a group of the kind `train`: its heaviest type of rail service decides. */
+export function getRailCategory(
+  { routeIndexes }: StopGroup,
   routes: TransitRoute[],
-): PlaceCategory {
-  if (kind !== 'train') {
-    return kind === 'bus' ? 'busStop' : 'carpoolStop';
-  }
-
+): RailCategory {
   const routeTypes = routeIndexes
     .map(routeIndex => routes[routeIndex])
     .filter(({ line }) => line.mode === 'train')
@@ -24,6 +22,16 @@ function getStopCategory(
     return 'tramStop';
   }
   return routeTypes.every(isMetroRouteType) ? 'metroStation' : 'trainStation';
+}
+
+function getStopCategory(
+  group: StopGroup,
+  routes: TransitRoute[],
+): PlaceCategory {
+  if (group.kind === 'train') {
+    return getRailCategory(group, routes);
+  }
+  return group.kind === 'bus' ? 'busStop' : 'carpoolStop';
 }
 
 export function listGeocodingStops({

@@ -1,6 +1,7 @@
 import type { Coordinate } from '../geometry/coordinate.js';
 
 export type Accessibility = 'unknown' | 'yes' | 'no';
+export type RailCategory = 'trainStation' | 'metroStation' | 'tramStop';
 export type LineMode = 'bus' | 'train' | 'ondemand' | 'carpool';
 
 export interface Line {
@@ -19,6 +20,7 @@ export interface Stop extends Coordinate {
   locality: string | null;
   wheelchairBoarding: Accessibility;
   kind: 'bus' | 'train' | 'carpool';
+  railCategory?: RailCategory;
   lines: Line[];
 }
 

@@ -1,4 +1,5 @@
 import { getEpochSeconds, type Clock } from '../clock.js';
+import { getRailCategory } from '../geocoding/stopRecords.js';
 import type { Circle } from '../geometry/coordinate.js';
 import {
   formatLocalDate,
@@ -75,18 +76,22 @@ export function createStopService(
 ): StopService {
   const { timetable, territory, clock } = dependencies;
 
-  const groupStops = timetable.stopGroups.map(
-    ({ id, name, lat, lon, kind, wheelchairBoarding }, groupIndex): Stop => ({
+  const groupStops = timetable.stopGroups.map((group, groupIndex): Stop => {
+    const { id, name, lat, lon, kind, wheelchairBoarding } = group;
+    return {
       id,
       name,
       lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)),
       lon: Number(lon.toFixed(COORDINATE_DECIMAL_COUNT)),
       kind,
+      ...(kind === 'train' && {
+        railCategory: getRailCategory(group, timetable.routes),
+      }),
       wheelchairBoarding,
       locality: territory.findMunicipalityName({ lat, lon }),
       lines: listGroupLines(timetable, groupIndex),
-    }),
-  );
+    };
+  });
   const carpoolStops = dependencies.carpoolStops.map((stop): Stop => ({
     ...stop,
     kind: 'carpool',

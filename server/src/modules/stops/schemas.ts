@@ -41,6 +41,12 @@ export const stopSchema = z
     locality: z.string().nullable(),
     wheelchairBoarding: accessibilitySchema,
     kind: z.enum(['bus', 'train', 'carpool']),
+    railCategory: z
+      .enum(['trainStation', 'metroStation', 'tramStop'])
+      .optional()
+      .meta({
+        description: 'Only for the kind train, which covers every rail mode.',
+      }),
     lines: z.array(lineSchema),
   })
   .meta({

@@ -19,3 +19,16 @@ it('lists first the stop whose name starts with the query', () => {
     'Grand Port',
   ]);
 });
+
+it.each([
+  ['tramStop', 'tramStop'],
+  ['trainStation', 'trainStation'],
+  [undefined, 'other'],
+])(
+  'gives a rail stop with the railCategory %s the category %s',
+  (railCategory, category) => {
+    const stop = { ...busStopFixture, kind: 'train', railCategory };
+
+    expect(searchStops([stop], stop.name, null)).toMatchObject([{ category }]);
+  },
+);

@@ -7,7 +7,8 @@ const MAX_MATCH_COUNT = 10;
 
 const STOP_CATEGORIES = {
   bus: 'busStop',
-  train: 'trainStation',
+  // A directory stored without railCategory does not say which rail mode calls.
+  train: 'other',
   carpool: 'carpoolStop',
 } satisfies Record<Schemas['Stop']['kind'], Schemas['PlaceCategory']>;
 
@@ -47,6 +48,7 @@ function joinWords(text: string): string {
 function toPlace({
   id,
   kind,
+  railCategory,
   name,
   locality,
   lat,
@@ -55,7 +57,7 @@ function toPlace({
   return {
     id,
     kind: 'stop',
-    category: STOP_CATEGORIES[kind],
+    category: railCategory ?? STOP_CATEGORIES[kind],
     name,
     address: null,
     locality,

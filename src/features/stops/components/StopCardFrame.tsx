@@ -42,9 +42,9 @@ export function StopCardFrame({
 }: StopCardFrameProps): ReactElement {
   const { t } = useTranslation('stops');
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const { kind, wheelchairBoarding } = stop;
+  const { wheelchairBoarding } = stop;
   const headerLabel = joinPhrases([
-    buildStopLabel({ name: title, kind }),
+    buildStopLabel({ ...stop, name: title }),
     spokenSubtitle,
     wheelchairBoarding !== 'unknown' &&
       t(`wheelchairBoarding.${wheelchairBoarding}`),

@@ -11,8 +11,9 @@ import { formatLineName } from './lineNames';
 export function buildStopLabel({
   name,
   kind,
-}: Pick<Schemas['Stop'], 'name' | 'kind'>): string {
-  return joinPhrases([name, i18n.t(`stops:kinds.${kind}`)]);
+  railCategory,
+}: Pick<Schemas['Stop'], 'name' | 'kind' | 'railCategory'>): string {
+  return joinPhrases([name, i18n.t(`stops:kinds.${railCategory ?? kind}`)]);
 }
 
 export function buildSummaryLabel(

@@ -17,9 +17,16 @@ const TWO_LINES = `
   L2  B 09:00  D 09:10
 `;
 
-async function fetchBody(path, text = TWO_LINES, options = {}) {
-  const timeZone = 'Europe/Paris';
-  const timetable = parseTimetable(text, { timeZone, ...options });
+const timeZone = 'Europe/Paris';
+
+function fetchBody(path, text = TWO_LINES, options = {}) {
+  return fetchTimetableBody(
+    path,
+    parseTimetable(text, { timeZone, ...options }),
+  );
+}
+
+async function fetchTimetableBody(path, timetable) {
   const stopService = createStopService({
     timetable,
     carpoolStops: [],
@@ -124,4 +131,15 @@ it('lists every stop with the ids of its lines', async () => {
   expect(content.stops).toContainEqual(
     expect.objectContaining({ name: 'B', lineIds: ['t:L1', 't:L2'] }),
   );
+});
+
+it('tells a tram stop from a train station in the directory', async () => {
+  const timetable = parseTimetable('T1  A 08:00  B 08:10', { timeZone });
+  timetable.routes[0].routeType = 0;
+  timetable.routes[0].line.mode = 'train';
+  timetable.stopGroups[0].kind = 'train';
+
+  const { content } = await fetchTimetableBody('/directory', timetable);
+
+  expect(content.stops[0].railCategory).toBe('tramStop');
 });
