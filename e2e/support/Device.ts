@@ -35,6 +35,10 @@ export class Device {
     return this.getLogItems('Notifications');
   }
 
+  get openedLinks() {
+    return this.getLogItems('Opened and shared');
+  }
+
   /** The server's time in the region, once the phone has it too. */
   get clock() {
     return this.getControl('region', 'Clock').getByRole('timer');
