@@ -23,3 +23,7 @@ Object.defineProperty(globalThis, 'navigator', {
   configurable: true,
   value: { product: 'ReactNative', userAgent: '' },
 });
+
+// React Native defines these at startup too. Jest's fake timers replace them.
+globalThis.requestIdleCallback = callback => Number(setTimeout(callback));
+globalThis.cancelIdleCallback = callbackId => clearTimeout(callbackId);

@@ -8,7 +8,7 @@ import { useAlertNotifications } from '../features/alerts';
 import { useGuidanceReset } from '../features/guidance';
 import { usePlannerResets, useReminderSync } from '../features/planner';
 import { useScheduleSync } from '../features/stops';
-import { useAutomaticWalletSync } from '../features/tickets';
+import { useAutomaticWalletSync, useSigningTable } from '../features/tickets';
 import { useDeepLinks } from './useDeepLinks';
 
 /** Runs the effects that outlive any screen. As a component, it re-renders without the navigator. */
@@ -22,6 +22,7 @@ export function FeatureEffects({
   useGuidanceReset();
   useReminderSync();
   useAutomaticWalletSync();
+  useSigningTable();
   useScheduleSync();
   useSessionSync();
   useSettingsSync();

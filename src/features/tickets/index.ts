@@ -1,6 +1,8 @@
 export { ActiveTicketBanner } from './components/ActiveTicketBanner';
 export { useOrders } from './hooks/useOrders';
+export { useSigningTable } from './hooks/useSigningTable';
 export { useTicketOffer } from './hooks/useTicketOffer';
+export { useTicketOpener } from './hooks/useTicketOpener';
 export { useTicketExpiryMs, useUsableTicketCount } from './hooks/useWallet';
 export { useAutomaticWalletSync } from './hooks/useWalletSync';
 export { createPaymentGateway } from './payment/paymentGateway';

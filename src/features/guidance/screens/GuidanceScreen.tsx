@@ -20,7 +20,11 @@ import {
   restartSearch,
   useFollowingDepartures,
 } from '../../planner';
-import { useTicketExpiryMs, useTicketOffer } from '../../tickets';
+import {
+  useTicketExpiryMs,
+  useTicketOffer,
+  useTicketOpener,
+} from '../../tickets';
 import { useAlternatives } from '../hooks/useAlternatives';
 import { useGuidancePermissions } from '../hooks/useGuidancePermissions';
 import { useProblemDismissal } from '../hooks/useProblemDismissal';
@@ -93,6 +97,7 @@ function ActiveGuidance({
   const vehicleMarkers = useLegVehicleMarkers(listAwaitedLegs(snapshot));
   const alertActions = useLegAlerts(snapshot.legs);
   const ticketOffer = useTicketOffer(applyEstimatedEnds(snapshot));
+  const { openTicket, validationSheet } = useTicketOpener();
   const ticketExpiryMs = useTicketExpiryMs(ticketOffer.heldTicket?.ticketId);
   const speechChoice = useStoredGuidanceStore(state => state.isSpeechEnabled);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
@@ -152,9 +157,7 @@ function ActiveGuidance({
           navigation.navigate('BuyTickets', { productId, quantity: qty })
         }
         {...alertActions}
-        onOpenTicket={ticketId =>
-          navigation.navigate('TicketValidation', { ticketId })
-        }
+        onOpenTicket={openTicket}
         onDone={onFinish}
         onEnd={() => setIsConfirmingEnd(true)}
         onKeepTrip={dismissProblem}
@@ -166,6 +169,7 @@ function ActiveGuidance({
         onSwitch={switchTrip}
         onWhereAmI={speakStatus}
       />
+      {validationSheet}
       {isConfirmingEnd && (
         <ConfirmDialog
           isDestructive

@@ -11,7 +11,7 @@ import {
   useFavourites,
 } from '../../favourites';
 import { useLegVehicleMarkers } from '../../lines';
-import { useTicketOffer } from '../../tickets';
+import { useTicketOffer, useTicketOpener } from '../../tickets';
 import { LiveFollowingDepartures } from '../components/detail/FollowingDepartures';
 import { ItineraryPlaceholder } from '../components/detail/ItineraryPlaceholder';
 import { ReminderPermissionBanner } from '../components/ReminderPermissionBanner';
@@ -82,6 +82,7 @@ function LoadedDetail({ trip, ...viewProps }: LoadedDetailProps): ReactElement {
   const vehicleMarkers = useLegVehicleMarkers(itinerary.legs);
   const alertActions = useLegAlerts(itinerary.legs);
   const ticketOffer = useTicketOffer(itinerary);
+  const { openTicket, validationSheet } = useTicketOpener();
   const { reminderAtMs, setReminder } = useTripReminder(trip);
   const { startGuidance } = useTripNavigation();
   const isGuided = useGuidedTripStore(
@@ -89,39 +90,41 @@ function LoadedDetail({ trip, ...viewProps }: LoadedDetailProps): ReactElement {
   );
 
   return (
-    <ItineraryDetailView
-      vehicleMarkers={vehicleMarkers}
-      {...viewProps}
-      {...alertActions}
-      itinerary={itinerary}
-      journey={search}
-      time={search.time}
-      isStepFreeRequested={search.options.stepFree}
-      isGuided={isGuided}
-      updatedAt={updatedAtMs}
-      ticketOffer={ticketOffer}
-      reminderAtMs={reminderAtMs}
-      reminderBanner={<ReminderPermissionBanner />}
-      favouriteButton={
-        <JourneyStar
-          draft={buildJourneyDraft(journeyQuery)}
-          searchTime={search.time}
-        />
-      }
-      FollowingDepartures={LiveFollowingDepartures}
-      onBack={navigation.goBack}
-      onGo={() => startGuidance(trip)}
-      onReminderChange={setReminder}
-      onBuyTickets={({ productId, qty }) =>
-        navigation.navigate('BuyTickets', { productId, quantity: qty })
-      }
-      onOpenTicket={ticketId =>
-        navigation.navigate('TicketValidation', { ticketId })
-      }
-      onShare={() => shareText(buildShareText(itinerary, search))}
-      onBookBike={stationId =>
-        navigation.navigate('BikeBooking', { stationId })
-      }
-    />
+    <>
+      {' '}
+      <ItineraryDetailView
+        vehicleMarkers={vehicleMarkers}
+        {...viewProps}
+        {...alertActions}
+        itinerary={itinerary}
+        journey={search}
+        time={search.time}
+        isStepFreeRequested={search.options.stepFree}
+        isGuided={isGuided}
+        updatedAt={updatedAtMs}
+        ticketOffer={ticketOffer}
+        reminderAtMs={reminderAtMs}
+        reminderBanner={<ReminderPermissionBanner />}
+        favouriteButton={
+          <JourneyStar
+            draft={buildJourneyDraft(journeyQuery)}
+            searchTime={search.time}
+          />
+        }
+        FollowingDepartures={LiveFollowingDepartures}
+        onBack={navigation.goBack}
+        onGo={() => startGuidance(trip)}
+        onReminderChange={setReminder}
+        onBuyTickets={({ productId, qty }) =>
+          navigation.navigate('BuyTickets', { productId, quantity: qty })
+        }
+        onOpenTicket={openTicket}
+        onShare={() => shareText(buildShareText(itinerary, search))}
+        onBookBike={stationId =>
+          navigation.navigate('BikeBooking', { stationId })
+        }
+      />
+      {validationSheet}
+    </>
   );
 }

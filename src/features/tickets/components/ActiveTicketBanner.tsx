@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWalletTickets } from '../hooks/useWallet';
-import { summarizeWallet } from '../utils/walletSummary';
+import { listActiveTickets } from '../utils/walletSummary';
 import { ActiveTicketCard } from './ActiveTicketCard';
 
 interface ActiveTicketBannerProps {
@@ -12,7 +12,7 @@ export function ActiveTicketBanner({
   onPress,
 }: ActiveTicketBannerProps): ReactElement | null {
   const { tickets, nowMs } = useWalletTickets();
-  const [activation] = summarizeWallet(tickets, nowMs).active;
+  const [activation] = listActiveTickets(tickets, nowMs);
 
   return activation ? (
     <ActiveTicketCard activation={activation} isCompact onPress={onPress} />

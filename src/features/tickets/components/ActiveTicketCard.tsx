@@ -7,13 +7,14 @@ import { Icon, ScalePressable, Text } from '../../../components/ui';
 import { getCurrentTimeMs } from '../../../store/clock';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { formatLongDate } from '../../../utils/dateFormat';
-import type { ActivationDetails } from '../utils/ticketState';
-import { formatUntil } from '../utils/ticketText';
+import { joinPhrases } from '../../../utils/textJoin';
+import { formatActiveTitle, formatUntil } from '../utils/ticketText';
+import type { ActiveTicket } from '../utils/walletSummary';
 import { CountdownBar, CountdownText } from './Countdown';
 import { Wave } from './Wave';
 
 interface ActiveTicketCardProps {
-  activation: ActivationDetails;
+  activation: ActiveTicket;
   /** Shows only the product and the countdown. */
   isCompact?: boolean;
   onPress: (ticketId: string) => void;
@@ -31,7 +32,7 @@ export function ActiveTicketCard({
   return (
     <ScalePressable
       accessibilityLabel={t('active.cardLabel', {
-        name: ticket.productName,
+        name: formatActiveTitle(activation, joinPhrases),
         until: formatUntil(expiresAtMs, getCurrentTimeMs(), formatLongDate),
       })}
       onPress={() => onPress(ticket.id)}
@@ -55,7 +56,7 @@ export function ActiveTicketCard({
       <View style={styles.mainRow}>
         <View style={styles.texts}>
           <Text variant={isCompact ? 'secondary' : 'rowTitle'} color="onFill">
-            {ticket.productName}
+            {formatActiveTitle(activation)}
           </Text>
           <CountdownText
             activation={activation}

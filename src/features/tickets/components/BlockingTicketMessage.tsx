@@ -13,7 +13,7 @@ interface BlockingTicketMessageProps {
 }
 
 export function BlockingTicketMessage({
-  ticket: { id, productName: name, isOnThisDevice },
+  ticket: { id, productName: name, trips, isOnThisDevice },
   onOpenTicket,
   onOpenWallet,
 }: BlockingTicketMessageProps): ReactElement {
@@ -21,9 +21,15 @@ export function BlockingTicketMessage({
 
   return isOnThisDevice ? (
     <StateMessage
+      isCompact
       icon={TicketCheck}
       title={t('validation.blockedTitle')}
-      message={t('validation.blockedMessage', { name })}
+      message={t(
+        trips === 1
+          ? 'validation.blockedMessage'
+          : 'validation.blockedGroupMessage',
+        { name },
+      )}
       action={{
         label: t('validation.showActive'),
         onPress: () => onOpenTicket(id),
@@ -31,6 +37,7 @@ export function BlockingTicketMessage({
     />
   ) : (
     <StateMessage
+      isCompact
       icon={Smartphone}
       title={t('validation.otherPhoneTitle')}
       message={t('validation.otherPhoneMessage', { name })}

@@ -63,7 +63,7 @@ export function ProductOption({
 const useStyles = createThemedStyles(({ colors }) => ({
   // Border and padding add up to 2 in both states, so that selecting moves nothing.
   option: {
-    minHeight: 74,
+    minHeight: 66,
     justifyContent: 'center',
     padding: 1,
     borderWidth: 1,

@@ -4,7 +4,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Store from 'lucide-react-native/icons/store';
-import TicketCheck from 'lucide-react-native/icons/ticket-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/ui';
@@ -13,15 +13,9 @@ import type { DiscTone } from '../../../theme';
 import type { PaymentErrorReason } from '../payment/paymentError';
 
 export type OutcomeStatus =
-  | 'paid'
-  | 'failed'
-  | 'pending'
-  | 'notDownloaded'
-  | 'unsupported'
-  | PaymentErrorReason;
+  'failed' | 'pending' | 'notDownloaded' | 'unsupported' | PaymentErrorReason;
 
 const OUTCOME_TONES: Partial<Record<OutcomeStatus, DiscTone>> = {
-  paid: 'success',
   failed: 'error',
   pending: 'warning',
   stillPending: 'warning',
@@ -33,8 +27,6 @@ const OUTCOME_TONES: Partial<Record<OutcomeStatus, DiscTone>> = {
 
 interface PurchaseOutcomeProps {
   status: OutcomeStatus;
-  /** For example "2 × Single ticket". */
-  items?: string;
   orderId?: string;
   onClose: () => void;
   onFindOutlet: () => void;
@@ -46,7 +38,6 @@ interface PurchaseOutcomeProps {
 
 export function PurchaseOutcome({
   status,
-  items,
   orderId,
   onClose,
   onFindOutlet,
@@ -66,7 +57,6 @@ export function PurchaseOutcome({
   });
 
   const propsByStatus = {
-    paid: { icon: TicketCheck, action: doneAction },
     failed: {
       icon: CreditCard,
       action: retryAction,
@@ -98,6 +88,7 @@ export function PurchaseOutcome({
       action: helpAction,
       secondaryAction: historyAction,
     },
+    refunded: { icon: Undo2, action: doneAction, secondaryAction: helpAction },
     unavailable: {
       icon: Store,
       action: outletAction,
@@ -111,7 +102,7 @@ export function PurchaseOutcome({
       key={status}
       tone={OUTCOME_TONES[status]}
       title={t(`buy.${status}.title`)}
-      message={t(`buy.${status}.message`, { items })}
+      message={t(`buy.${status}.message`)}
       {...propsByStatus[status]}
     />
   );

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -53,6 +53,8 @@ export function TicketQrCode({
       ),
     [signature, activationIndex, activatedAtMs, generatedAtMs, deviceKey],
   );
+  // Signing and laying out a code each take tens of milliseconds on Hermes, so they get a render each.
+  const drawnCode = useDeferredValue(code, '');
 
   const renewalAnimation = {
     animationName: RENEWAL_KEYFRAMES,
@@ -65,8 +67,15 @@ export function TicketQrCode({
 
   return (
     <View style={styles.container}>
-      <View accessible role="img" accessibilityLabel={t('active.code')}>
-        <QRCode value={code} size={size} quietZone={quietZone} />
+      <View
+        accessible
+        role="img"
+        accessibilityLabel={t('active.code')}
+        style={{ width: size, height: size }}
+      >
+        {drawnCode !== '' && (
+          <QRCode value={drawnCode} size={size} quietZone={quietZone} />
+        )}
       </View>
       <View style={[styles.track, { marginHorizontal: quietZone }]}>
         <Animated.View
@@ -81,7 +90,6 @@ export function TicketQrCode({
 const styles = StyleSheet.create({
   container: {
     alignSelf: 'center',
-    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
   track: {

@@ -51,6 +51,7 @@ export function TicketSummaryCard({
         )}
         startMs={startMs}
         endMs={startMs + ticket.validityMin * MINUTE_MS}
+        ticketId={ticket.id}
         colors={colors}
       />
     </Card>

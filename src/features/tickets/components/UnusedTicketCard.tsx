@@ -26,14 +26,11 @@ const MAX_METER_TRIP_COUNT = 20;
 
 interface UnusedTicketCardProps {
   group: TicketGroup;
-  /** True for a multi-trip ticket during one of its trips. */
-  isActive: boolean;
   onPress: (ticketId: string) => void;
 }
 
 export function UnusedTicketCard({
   group,
-  isActive,
   onPress,
 }: UnusedTicketCardProps): ReactElement {
   const { t } = useTranslation('tickets');
@@ -41,7 +38,7 @@ export function UnusedTicketCard({
   const styles = useStyles();
   const isStacked = useIsLargeText();
   const { ticket } = group;
-  const actionLabel = t(isActive ? 'wallet.show' : 'wallet.validate');
+  const actionLabel = t(group.active ? 'wallet.show' : 'wallet.validate');
 
   return (
     <Card

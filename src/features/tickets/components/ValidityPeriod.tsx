@@ -11,12 +11,22 @@ import {
   formatShortDate,
   getDayOffset,
 } from '../../../utils/dateFormat';
+import { getTicketNumber } from '../utils/ticketText';
 import { Perforation } from './Perforation';
+
+interface Column {
+  label: string;
+  value: string;
+  spokenValue: string;
+  date?: string;
+}
 
 interface ValidityPeriodProps {
   startLabel: string;
   startMs: number;
   endMs: number;
+  /** Adds a column with the ticket's number. */
+  ticketId?: string;
   /** A prop, because the card that holds the QR code is light in both themes. */
   colors: Theme['colors'];
 }
@@ -26,26 +36,42 @@ export function ValidityPeriod({
   startLabel,
   startMs,
   endMs,
+  ticketId,
   colors,
 }: ValidityPeriodProps): ReactElement {
   const { t } = useTranslation('tickets');
   const nowMs = getCurrentTimeMs();
-  const columns = [
+  const times = [
     { label: startLabel, timeMs: startMs },
     { label: t('active.expiresAt'), timeMs: endMs },
   ];
-  const hasDates = columns.some(
+  const hasDates = times.some(
     ({ timeMs }) => getDayOffset(timeMs, nowMs) !== 0,
   );
+
+  const columns: Column[] = times.map(({ label, timeMs }) => ({
+    label,
+    value: formatClockTime(timeMs),
+    spokenValue: formatDayAndTime(timeMs, nowMs, formatLongDate),
+    date: hasDates ? formatShortDate(timeMs) : undefined,
+  }));
+  if (ticketId) {
+    const value = getTicketNumber(ticketId);
+    columns.push({
+      label: t('active.ticket'),
+      value,
+      spokenValue: [...value].join(' '),
+    });
+  }
 
   return (
     <>
       <Perforation color={colors.divider} />
       <View style={styles.row}>
-        {columns.map(({ label, timeMs }) => (
+        {columns.map(({ label, value, spokenValue, date }) => (
           <LabelledGroup
             key={label}
-            accessibilityLabel={`${label} ${formatDayAndTime(timeMs, nowMs, formatLongDate)}`}
+            accessibilityLabel={`${label} ${spokenValue}`}
             style={styles.column}
           >
             <Text variant="caption" style={{ color: colors.foregroundMuted }}>
@@ -56,14 +82,14 @@ export function ValidityPeriod({
               isTabular
               style={{ color: colors.foreground }}
             >
-              {formatClockTime(timeMs)}
+              {value}
             </Text>
-            {hasDates && (
+            {date && (
               <Text
                 variant="secondary"
                 style={{ color: colors.foregroundSecondary }}
               >
-                {formatShortDate(timeMs)}
+                {date}
               </Text>
             )}
           </LabelledGroup>
@@ -79,7 +105,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-around',
     gap: spacing.md,
-    padding: 14,
+    padding: spacing.md,
   },
   column: { alignItems: 'center' },
 });

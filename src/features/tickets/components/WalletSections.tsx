@@ -34,7 +34,7 @@ export function WalletSections({
   return (
     <>
       {active.map(activation => (
-        <Entrance key={getActivationKey(activation)}>
+        <Entrance key={activation.ticketId}>
           <ActiveTicketCard activation={activation} onPress={onOpenTicket} />
         </Entrance>
       ))}
@@ -42,13 +42,7 @@ export function WalletSections({
       {unused.length > 0 && <SectionHeader title={t('wallet.unused')} />}
       {unused.map((group, groupIndex) => (
         <Entrance key={group.ticket.id} index={groupIndex}>
-          <UnusedTicketCard
-            group={group}
-            isActive={active.some(
-              ({ ticket }) => ticket.id === group.ticket.id,
-            )}
-            onPress={onOpenTicket}
-          />
+          <UnusedTicketCard group={group} onPress={onOpenTicket} />
         </Entrance>
       ))}
 

@@ -2,7 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import { USER_QUERY_KEY } from '../../../api/queryClient';
 
 export const ticketQueryKeys = {
-  products: (language: string): QueryKey => ['products', language],
+  products: (language: string): QueryKey => ['productList', language],
   orders: [USER_QUERY_KEY, 'orders'],
   sync: (language: string): QueryKey => [
     USER_QUERY_KEY,

@@ -3,21 +3,11 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useServices, type Services } from '../../../services';
+import { useServices } from '../../../services';
 import { useSessionStore } from '../../../store/session';
 import { getOrCreateDeviceKey } from '../wallet/deviceKey';
-import { precomputeSigningTables } from '../wallet/ticketCode';
 import type { DeviceKey } from '../wallet/types';
 import { ticketQueryKeys } from './queryKeys';
-
-async function prepareDeviceKey(
-  services: Services,
-  userId: string,
-): Promise<DeviceKey> {
-  const deviceKey = await getOrCreateDeviceKey(services, userId);
-  precomputeSigningTables(deviceKey);
-  return deviceKey;
-}
 
 /** The key that signs the QR codes. It stays in memory only while a component uses it. */
 export function useDeviceKey(): UseQueryResult<DeviceKey> {
@@ -27,7 +17,9 @@ export function useDeviceKey(): UseQueryResult<DeviceKey> {
   return useQuery({
     queryKey: ticketQueryKeys.deviceKey(userId),
     queryFn:
-      userId === null ? skipToken : () => prepareDeviceKey(services, userId),
+      userId === null
+        ? skipToken
+        : () => getOrCreateDeviceKey(services, userId),
     staleTime: Infinity,
     gcTime: 0,
   });

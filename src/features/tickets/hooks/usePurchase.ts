@@ -5,17 +5,21 @@ import { useServices } from '../../../services';
 import { useIsSignedIn, useSessionStore } from '../../../store/session';
 import { PaymentError } from '../payment/paymentError';
 import {
-  countNewTickets,
+  listNewTickets,
   resolvePurchaseState,
   type PurchaseBaseline,
   type PurchaseState,
 } from '../utils/purchaseState';
+import { buildSigningTable } from '../wallet/signing';
 import { syncWallet } from '../wallet/syncWallet';
+import type { WalletTicket } from '../wallet/types';
 import { useWallet } from './useWallet';
 import { useWalletSync } from './useWalletSync';
 
 interface Purchase {
   state: PurchaseState;
+  /** One of the bought tickets, once the status is `paid`. */
+  ticket: WalletTicket | undefined;
   buyProduct: (productId: string, quantity: number) => Promise<void>;
   refreshWallet: () => void;
   resetState: () => void;
@@ -50,6 +54,8 @@ export function usePurchase(): Purchase {
         quantity,
         tickets: (await rereadWallet()).data?.tickets ?? [],
       });
+      // The user waits for the store's sheet now, and may validate as soon as it closes.
+      buildSigningTable();
       const status = await services.paymentGateway.buy(
         productId,
         quantity,
@@ -80,12 +86,16 @@ export function usePurchase(): Purchase {
     },
   );
 
-  const hasTickets =
-    baseline?.userId === userId &&
-    countNewTickets(wallet?.tickets ?? [], baseline) >= baseline.quantity;
+  const newTickets =
+    baseline?.userId === userId
+      ? listNewTickets(wallet?.tickets ?? [], baseline)
+      : [];
+  const hasTickets = newTickets.length >= (baseline?.quantity ?? Infinity);
+  const resolvedState = resolvePurchaseState(state, { hasTickets, isSignedIn });
 
   return {
-    state: resolvePurchaseState(state, { hasTickets, isSignedIn }),
+    state: resolvedState,
+    ticket: resolvedState.status === 'paid' ? newTickets[0] : undefined,
     buyProduct,
     refreshWallet: () => refreshWallet(),
     resetState: () => setState({ status: 'idle' }),

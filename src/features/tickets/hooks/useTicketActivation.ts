@@ -1,34 +1,41 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui';
-import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { useServices } from '../../../services';
 import { useSessionStore } from '../../../store/session';
-import { activateTicket } from '../wallet/activateTicket';
+import {
+  activateTicket,
+  type ActivationRequest,
+} from '../wallet/activateTicket';
 import { ticketQueryKeys } from './queryKeys';
 import { useWalletSync } from './useWalletSync';
 
-/** Activates the ticket on this device, then starts a sync without waiting for it. */
-export function useTicketActivation(ticketId: string): {
-  runTask: () => Promise<void>;
-  isRunning: boolean;
-} {
+/**
+ * Returns a function that activates a ticket on this device, then starts a sync without waiting
+ * for it. It resolves to false, after a toast, if no trip was used.
+ */
+export function useTicketActivation(): (
+  ticketId: string,
+  request: ActivationRequest,
+) => Promise<boolean> {
   const { t } = useTranslation('tickets');
   const { database, haptics } = useServices();
   const queryClient = useQueryClient();
   const userId = useSessionStore(session => session.userId);
   const { refetch: startSync } = useWalletSync();
 
-  return useSingleFlight(async () => {
+  return async (ticketId, request) => {
     if (userId === null) {
-      return;
+      return false;
     }
 
-    try {
-      await activateTicket(database, userId, ticketId);
-      haptics.playEffect('success');
-    } catch {
-      haptics.playEffect('error');
+    const [{ status }] = await Promise.allSettled([
+      activateTicket(database, userId, ticketId, request),
+    ]);
+    const isActivated = status === 'fulfilled';
+
+    haptics.playEffect(isActivated ? 'success' : 'error');
+    if (!isActivated) {
       showToast({ message: t('validation.failed'), isError: true });
     }
 
@@ -37,5 +44,6 @@ export function useTicketActivation(ticketId: string): {
       exact: true,
     });
     startSync();
-  });
+    return isActivated;
+  };
 }

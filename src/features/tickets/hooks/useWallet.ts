@@ -12,6 +12,7 @@ import {
   isTicketUsable,
   listActiveActivations,
 } from '../utils/ticketState';
+import { listActiveTickets } from '../utils/walletSummary';
 import type { Wallet, WalletTicket } from '../wallet/types';
 import { readWallet } from '../wallet/walletStore';
 import { ticketQueryKeys } from './queryKeys';
@@ -25,6 +26,8 @@ export function useWallet(): UseQueryResult<Wallet> {
     queryKey: ticketQueryKeys.wallet(userId),
     queryFn: userId === null ? skipToken : () => readWallet(database, userId),
     staleTime: Infinity,
+    // Comparing a large wallet with the previous one takes longer than the render that it saves.
+    structuralSharing: false,
   });
 }
 
@@ -41,13 +44,13 @@ export function useWalletTickets(): { tickets: WalletTicket[]; nowMs: number } {
   return { tickets, nowMs: getCurrentTimeMs() };
 }
 
-/** When the ticket's current activation expires. Undefined unless it is active. */
+/** When the ticket's first traveller's activation expires. Undefined unless it is active. */
 export function useTicketExpiryMs(
   ticketId: string | undefined,
 ): number | undefined {
   const { tickets, nowMs } = useWalletTickets();
 
-  return listActiveActivations(tickets, nowMs).find(
+  return listActiveTickets(tickets, nowMs).find(
     ({ ticket }) => ticket.id === ticketId,
   )?.expiresAtMs;
 }

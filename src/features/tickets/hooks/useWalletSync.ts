@@ -8,7 +8,6 @@ import { SECOND_MS } from '../../../constants/time';
 import { useLanguage } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useSessionStore } from '../../../store/session';
-import { listActivations } from '../utils/ticketState';
 import { syncWallet } from '../wallet/syncWallet';
 import { ticketQueryKeys } from './queryKeys';
 import { useWallet } from './useWallet';
@@ -45,8 +44,8 @@ export function useWalletSync(
 export function useAutomaticWalletSync(): void {
   const { paymentGateway } = useServices();
   const tickets = useWallet().data?.tickets ?? [];
-  const isOutboxEmpty = listActivations(tickets).every(
-    ({ isSynced }) => isSynced,
+  const isOutboxEmpty = tickets.every(ticket =>
+    ticket.activations.every(({ isSynced }) => isSynced),
   );
 
   const { refetch } = useWalletSync({

@@ -14,7 +14,7 @@ import { cancelUnpaidOrder } from './unpaidOrders';
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const POLL_TIMEOUT_MS = 2 * MINUTE_MS;
 
-type SettlementStatus = SubmissionResult | 'failed';
+type SettlementStatus = SubmissionResult | 'failed' | 'refunded';
 
 /** The user may have been charged, so an error never counts as failed. */
 async function checkOrderStatus(
@@ -23,8 +23,8 @@ async function checkOrderStatus(
 ): Promise<SettlementStatus> {
   try {
     await submitter.submitUnfinishedTransactions();
-    const { status } = await fetchOrder(orderId);
-    return status === 'refunded' ? 'failed' : status;
+    const { status, unmatchedPaymentRef } = await fetchOrder(orderId);
+    return status === 'failed' && unmatchedPaymentRef ? 'unmatched' : status;
   } catch (error) {
     return isSessionError(error) ? 'sessionEnded' : 'pending';
   }

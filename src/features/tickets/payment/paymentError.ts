@@ -4,13 +4,15 @@
  * `stillPending`: polling timed out, and the order may be paid later.
  * `sessionEnded`: the user may have been charged, and must sign in for the order to be settled.
  * `unmatched`: the server has stored the payment, but issued no tickets for it.
+ * `refunded`: the order was paid, and refunded before the app learned of the payment.
  */
 export type PaymentErrorReason =
   | 'unavailable'
   | 'earlierPayment'
   | 'stillPending'
   | 'sessionEnded'
-  | 'unmatched';
+  | 'unmatched'
+  | 'refunded';
 
 export class PaymentError extends Error {
   readonly reason: PaymentErrorReason;

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { lightTheme, radius, spacing } from '../../../theme';
+import { darkTheme, lightTheme, radius, spacing } from '../../../theme';
 
 // Inspectors see the same screen in both themes.
 const { colors } = lightTheme;
@@ -7,9 +7,8 @@ const { colors } = lightTheme;
 export const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.brand },
   content: {
-    gap: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.xl + spacing.xs,
+    gap: spacing.md,
+    paddingTop: 0,
   },
   card: {
     overflow: 'hidden',
@@ -24,5 +23,11 @@ export const styles = StyleSheet.create({
     padding: spacing.md,
     backgroundColor: colors.successFill,
   },
-  notes: { alignItems: 'center', gap: 6, marginTop: spacing.xs },
+  // Opaque, because a translucent fill over the waves would leave the label too little contrast.
+  addButton: {
+    borderWidth: 1,
+    borderColor: colors.onFillMuted,
+    backgroundColor: darkTheme.colors.accentFill,
+  },
+  note: { alignItems: 'center' },
 });

@@ -6,6 +6,8 @@ import {
   productListFixture,
 } from '../../../../dev/fixtures/tickets';
 import { ApiError } from '../../../api/errors';
+import { CoverageSheet } from '../components/CoverageSheet';
+import { getCoverage } from '../utils/coverage';
 import { BuyTicketsScreenView } from './BuyTicketsScreen.view';
 
 const meta = {
@@ -20,6 +22,7 @@ const meta = {
     purchase: { status: 'idle' },
     pendingOrders: [],
     onChangeQuantity: action('onChangeQuantity'),
+    onChooseGroupProduct: action('onChooseGroupProduct'),
     onClose: action('onClose'),
     onFindOutlet: action('onFindOutlet'),
     onOpenHistory: action('onOpenHistory'),
@@ -34,7 +37,35 @@ const meta = {
 export default meta;
 type Story = StoryObj<typeof meta>;
 
-export const Default: Story = {};
+export const Default: Story = { args: { quantity: 1 } };
+
+export const SeveralSingles: Story = { args: { quantity: 4 } };
+
+export const MultiTrip: Story = {
+  args: { selectedProduct: productFixtures.multi, quantity: 1 },
+};
+
+export const NoMultiTripProduct: Story = {
+  args: {
+    productList: {
+      ...productListFixture,
+      products: [productFixtures.single, productFixtures.day],
+    },
+  },
+};
+
+export const CoveredLines: Story = {
+  render: args => (
+    <>
+      <BuyTicketsScreenView {...args} />
+      <CoverageSheet
+        productName={productFixtures.single.name}
+        coverage={getCoverage(productListFixture.networks, 'single')}
+        onClose={action('onClose')}
+      />
+    </>
+  ),
+};
 
 export const Loading: Story = {
   args: { productList: undefined, selectedProduct: undefined },
@@ -50,7 +81,7 @@ export const EarlierOrderPending: Story = {
 
 export const Paying: Story = { args: { purchase: { status: 'paying' } } };
 
-export const Paid: Story = { args: { purchase: { status: 'paid' } } };
+export const Refunded: Story = { args: { purchase: { status: 'refunded' } } };
 
 export const Refused: Story = { args: { purchase: { status: 'failed' } } };
 

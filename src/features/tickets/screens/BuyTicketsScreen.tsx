@@ -5,7 +5,9 @@ import type { RootScreenProps } from '../../../types/navigation';
 import { useRecentPendingOrders } from '../hooks/useOrders';
 import { useProducts } from '../hooks/useProducts';
 import { usePurchase } from '../hooks/usePurchase';
+import { formatItems } from '../utils/ticketText';
 import { BuyTicketsScreenView, MAX_QUANTITY } from './BuyTicketsScreen.view';
+import { ValidationSheet } from './ValidationSheet';
 
 interface Selection {
   productId: string | undefined;
@@ -44,25 +46,45 @@ export function BuyTicketsScreen({
   }
 
   return (
-    <BuyTicketsScreenView
-      isPaymentSupported={paymentGateway.isSupported}
-      productList={productsQuery.data}
-      productsError={productsQuery.error}
-      selectedProduct={selectedProduct}
-      quantity={selection.quantity}
-      purchase={purchase.state}
-      pendingOrders={purchase.state.status === 'idle' ? pendingOrders : []}
-      onChangeQuantity={quantity => updateSelection({ quantity })}
-      onClose={navigation.goBack}
-      onFindOutlet={() => navigation.popTo('Home', { screen: 'Nearby' })}
-      onOpenHistory={() => navigation.navigate('PurchaseHistory')}
-      onPay={productId =>
-        runSignedIn(() => purchase.buyProduct(productId, selection.quantity))
-      }
-      onRefreshWallet={purchase.refreshWallet}
-      onSelectProduct={productId => updateSelection({ productId })}
-      onSignIn={() => navigation.navigate('SignIn', { reason: 'tickets' })}
-      onTryAgain={returnToForm}
-    />
+    <>
+      <BuyTicketsScreenView
+        isPaymentSupported={paymentGateway.isSupported}
+        productList={productsQuery.data}
+        productsError={productsQuery.error}
+        selectedProduct={selectedProduct}
+        quantity={selection.quantity}
+        purchase={purchase.state}
+        pendingOrders={purchase.state.status === 'idle' ? pendingOrders : []}
+        onChangeQuantity={quantity => updateSelection({ quantity })}
+        onChooseGroupProduct={productId =>
+          updateSelection({ productId, quantity: 1 })
+        }
+        onClose={navigation.goBack}
+        onFindOutlet={() => navigation.popTo('Home', { screen: 'Nearby' })}
+        onOpenHistory={() => navigation.navigate('PurchaseHistory')}
+        onPay={productId =>
+          runSignedIn(() => purchase.buyProduct(productId, selection.quantity))
+        }
+        onRefreshWallet={purchase.refreshWallet}
+        onSelectProduct={productId => updateSelection({ productId })}
+        onSignIn={() => navigation.navigate('SignIn', { reason: 'tickets' })}
+        onTryAgain={returnToForm}
+      />
+      {purchase.ticket && (
+        <ValidationSheet
+          ticketId={purchase.ticket.id}
+          purchasedItems={formatItems([
+            {
+              productName: purchase.ticket.productName,
+              qty: selection.quantity,
+            },
+          ])}
+          onClose={navigation.goBack}
+          onShowCode={ticketId =>
+            navigation.replace('TicketValidation', { ticketId })
+          }
+        />
+      )}
+    </>
   );
 }

@@ -9,19 +9,20 @@ import {
   ErrorState,
   IconText,
   ListSkeleton,
-  Stepper,
   Text,
 } from '../../../components/ui';
 import { useTheme } from '../../../theme';
 import { CheckoutFooter } from '../components/CheckoutFooter';
+import { GroupTravelHint } from '../components/GroupTravelHint';
+import { NetworkCoverage } from '../components/NetworkCoverage';
 import { PendingOrderBanner } from '../components/PendingOrderBanner';
 import { ProductOption } from '../components/ProductOption';
 import {
   PurchaseOutcome,
   type OutcomeStatus,
 } from '../components/PurchaseOutcome';
+import { StepperRow } from '../components/StepperRow';
 import type { PurchaseState } from '../utils/purchaseState';
-import { formatItems } from '../utils/ticketText';
 import { styles } from './BuyTicketsScreen.styles';
 
 export const MAX_QUANTITY = 10;
@@ -35,6 +36,7 @@ interface BuyTicketsScreenViewProps {
   purchase: PurchaseState;
   pendingOrders: Schemas['Order'][];
   onChangeQuantity: (quantity: number) => void;
+  onChooseGroupProduct: (productId: string) => void;
   onClose: () => void;
   onFindOutlet: () => void;
   onOpenHistory: () => void;
@@ -63,6 +65,7 @@ function getOutcomeStatus({
       return isSaleClosed ? 'unavailable' : null;
     }
     case 'paying':
+    case 'paid':
     case 'cancelled':
     case 'error':
       return null;
@@ -88,10 +91,6 @@ export function BuyTicketsScreenView(
         <PurchaseOutcome
           status={outcomeStatus}
           orderId={props.purchase.orderId}
-          items={
-            selectedProduct &&
-            formatItems([{ productName: selectedProduct.name, qty: quantity }])
-          }
           onClose={props.onClose}
           onFindOutlet={props.onFindOutlet}
           onOpenHistory={props.onOpenHistory}
@@ -145,21 +144,25 @@ export function BuyTicketsScreenView(
           />
         ))}
       </View>
-      <Card style={styles.quantity}>
-        <View>
-          <Text variant="rowTitle">{t('buy.quantity')}</Text>
-          <Text variant="secondary" color="foregroundMuted">
-            {t('buy.maxQuantity', { max: MAX_QUANTITY })}
-          </Text>
-        </View>
-        <Stepper
+      <Card hasPadding={false}>
+        <StepperRow
           label={t('buy.quantity')}
+          hint={t('buy.maxQuantity', { max: MAX_QUANTITY })}
           value={quantity}
-          min={1}
           max={MAX_QUANTITY}
           onChange={props.onChangeQuantity}
         />
       </Card>
+      <GroupTravelHint
+        product={selectedProduct}
+        products={productList.products}
+        quantity={quantity}
+        onChooseGroupProduct={props.onChooseGroupProduct}
+      />
+      <NetworkCoverage
+        product={selectedProduct}
+        networks={productList.networks}
+      />
       <View style={styles.hint}>
         <IconText icon={WifiOff} text={t('buy.offlineHint')} />
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { RootScreenProps } from '../../../types/navigation';
 import { useWalletTickets } from '../hooks/useWallet';
-import { summarizeWallet } from '../utils/walletSummary';
+import { listExpiredActivations } from '../utils/walletSummary';
 import { ExpiredTicketsScreenView } from './ExpiredTicketsScreen.view';
 
 export function ExpiredTicketsScreen({
@@ -11,7 +11,7 @@ export function ExpiredTicketsScreen({
 
   return (
     <ExpiredTicketsScreenView
-      activations={summarizeWallet(tickets, nowMs).expired}
+      activations={listExpiredActivations(tickets, nowMs)}
       onBack={navigation.goBack}
     />
   );

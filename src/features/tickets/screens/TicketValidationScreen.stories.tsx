@@ -1,95 +1,70 @@
 import type { Meta, StoryObj } from '@storybook/react';
 import { action } from 'storybook/actions';
+import { productFixtures } from '../../../../dev/fixtures/tickets';
 import {
-  deviceKeyFixture,
-  productFixtures,
-} from '../../../../dev/fixtures/tickets';
-import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
-import {
+  buildGroupTicket,
+  buildTicketState,
   buildWalletTicket,
   walletTicketFixtures,
 } from '../../../../dev/fixtures/walletTickets';
-import { getValidationState } from '../utils/ticketState';
-import type { WalletTicket } from '../wallet/types';
-import {
-  TicketValidationScreenView,
-  type ValidationScreenState,
-} from './TicketValidationScreen.view';
+import { TicketValidationScreenView } from './TicketValidationScreen.view';
 
-const {
-  activeSingle,
-  startedMulti,
-  unusedSingle,
-  unusedDayPass,
-  expiredSingle,
-} = walletTicketFixtures;
+const { activeSingle, unusedSingle, expiredSingle } = walletTicketFixtures;
 
-/** The state of the first ticket, in a wallet that holds all of `tickets`. */
-function buildState(...tickets: WalletTicket[]): ValidationScreenState {
-  const state = getValidationState(
-    tickets,
-    tickets[0].id,
-    FIXTURE_NOW.getTime(),
-  );
-  return { ...state, deviceKey: deviceKeyFixture };
-}
+const TICKET_ID = '9c41d7e2-6b08-4f3a-8d15-2e7a90b3c6f4';
 
 const meta = {
   title: 'Tickets/Validation',
   component: TicketValidationScreenView,
   args: {
-    ticketId: '3f2b8c1e-7d4a-4b69-9e05-c81a6f2d47b3',
-    state: buildState(unusedSingle),
-    isActivating: false,
+    ticketId: TICKET_ID,
+    state: buildTicketState({ ...activeSingle, id: TICKET_ID }),
     hasSyncFailed: false,
     isClockWrong: false,
-    onActivate: action('onActivate'),
     onBuy: action('onBuy'),
     onClose: action('onClose'),
-    onOpenTicket: action('onOpenTicket'),
-    onOpenWallet: action('onOpenWallet'),
     onRetry: action('onRetry'),
+    onValidate: action('onValidate'),
   },
 } satisfies Meta<typeof TicketValidationScreenView>;
 
 export default meta;
 type Story = StoryObj<typeof meta>;
 
-export const Confirm: Story = {};
+export const Active: Story = {};
 
-export const ConfirmTrip: Story = { args: { state: buildState(startedMulti) } };
+export const ActiveOffline: Story = { args: { hasSyncFailed: true } };
 
-export const ConfirmPass: Story = {
-  args: { state: buildState(unusedDayPass) },
-};
-
-export const ConfirmWrongClock: Story = { args: { isClockWrong: true } };
-
-export const Active: Story = { args: { state: buildState(activeSingle) } };
-
-export const ActiveOffline: Story = {
-  args: { ...Active.args, hasSyncFailed: true },
-};
-
-export const ActiveWrongClock: Story = {
-  args: { ...Active.args, isClockWrong: true },
-};
+export const ActiveWrongClock: Story = { args: { isClockWrong: true } };
 
 export const ActiveTrip: Story = {
+  args: { state: buildTicketState(buildGroupTicket('07:20')) },
+};
+
+export const ActiveGroup: Story = {
   args: {
-    state: buildState(
-      buildWalletTicket({
-        product: productFixtures.multi,
-        activationTimes: ['2027-01-11T07:20:00+01:00'],
-      }),
-    ),
+    state: buildTicketState(buildGroupTicket('08:11', '08:11', '08:11')),
+  },
+};
+
+export const ActiveGroupOnLastTrips: Story = {
+  args: {
+    state: buildTicketState(buildGroupTicket(...Array(8).fill('08:11'))),
+    hasSyncFailed: true,
+  },
+};
+
+export const GroupPartlyExpired: Story = {
+  args: {
+    state: buildTicketState(buildGroupTicket('07:10', '07:10', '07:40')),
   },
 };
 
 export const ActivePass: Story = {
   args: {
-    state: buildState(
+    state: buildTicketState(
       buildWalletTicket({
+        id: TICKET_ID,
         product: productFixtures.month,
         activationTimes: ['2027-01-04T07:45:00+01:00'],
       }),
@@ -97,17 +72,21 @@ export const ActivePass: Story = {
   },
 };
 
-export const AnotherTicketActive: Story = {
-  args: { state: buildState(unusedSingle, activeSingle) },
+export const Expired: Story = {
+  args: { state: buildTicketState({ ...expiredSingle, id: TICKET_ID }) },
 };
 
-export const ActiveOnAnotherPhone: Story = {
-  args: {
-    state: buildState(unusedSingle, { ...activeSingle, isOnThisDevice: false }),
-  },
+export const ExpiredWithAnotherTicket: Story = {
+  args: { ...Expired.args, nextTicket: unusedSingle },
 };
 
-export const Expired: Story = { args: { state: buildState(expiredSingle) } };
+export const TripExpired: Story = {
+  args: { state: buildTicketState(buildGroupTicket('07:11')) },
+};
+
+export const Unused: Story = {
+  args: { state: buildTicketState({ ...unusedSingle, id: TICKET_ID }) },
+};
 
 export const NotOnThisPhone: Story = {
   args: { state: { status: 'notOnThisDevice' } },

@@ -1,139 +1,116 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout';
-import {
-  Banner,
-  Button,
-  Skeleton,
-  SkeletonBlock,
-} from '../../../components/ui';
-import { radius } from '../../../theme';
+import { Button, type Action } from '../../../components/ui';
+import { getCurrentTimeMs } from '../../../store/clock';
 import { AnnouncedBanner } from '../components/AnnouncedBanner';
-import { BlockingTicketMessage } from '../components/BlockingTicketMessage';
-import { MissingTicketMessage } from '../components/MissingTicketMessage';
-import { StorageErrorState } from '../components/StorageErrorState';
 import { TicketSummaryCard } from '../components/TicketSummaryCard';
-import { WrongClockBanner } from '../components/WrongClockBanner';
-import type { ValidationState } from '../utils/ticketState';
-import type { DeviceKey } from '../wallet/types';
+import { UnavailableTicket } from '../components/UnavailableTicket';
+import type { TicketState } from '../hooks/useTicketState';
+import { getTripsLeft } from '../utils/ticketState';
+import { listExpiredActivations } from '../utils/walletSummary';
+import type { WalletTicket } from '../wallet/types';
 import { ActiveTicketView } from './ActiveTicket.view';
-
-export type ValidationScreenState =
-  | { status: 'loading' | 'storageError' | 'notOnThisDevice' }
-  | (ValidationState & { deviceKey: DeviceKey });
 
 interface TicketValidationScreenViewProps {
   ticketId: string;
-  state: ValidationScreenState;
-  isActivating: boolean;
+  state: TicketState;
+  /** Another ticket of the product, to validate when this one is used up. */
+  nextTicket?: WalletTicket;
   hasSyncFailed: boolean;
   isClockWrong: boolean;
-  onActivate: () => void;
   onBuy: (productId: string) => void;
   onClose: () => void;
-  onOpenTicket: (ticketId: string) => void;
-  onOpenWallet: () => void;
   onRetry: () => void;
+  /** Opens the confirmation. For an active ticket, that adds a traveller. */
+  onValidate: (ticketId: string) => void;
 }
 
-export function TicketValidationScreenView({
-  ticketId,
-  state,
-  isActivating,
-  hasSyncFailed,
-  isClockWrong,
-  onActivate,
+export function TicketValidationScreenView(
+  props: TicketValidationScreenViewProps,
+): ReactElement {
+  const { t } = useTranslation('tickets');
+  const { ticketId, state, onClose } = props;
+
+  if (!('ticket' in state)) {
+    return (
+      <Screen title={t('active.ticket')} onClose={onClose}>
+        <UnavailableTicket
+          ticketId={ticketId}
+          status={state.status}
+          onClose={onClose}
+          onRetry={props.onRetry}
+        />
+      </Screen>
+    );
+  }
+  if (state.status !== 'active') {
+    return <InactiveTicket {...props} ticket={state.ticket} />;
+  }
+  return (
+    <ActiveTicketView
+      travellers={state.travellers}
+      deviceKey={state.deviceKey}
+      hasSyncFailed={props.hasSyncFailed}
+      isClockWrong={props.isClockWrong}
+      onAddTraveller={() => props.onValidate(ticketId)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** A ticket whose last trip has expired, or an unused one that a link has opened. */
+function InactiveTicket({
+  ticket,
+  nextTicket,
   onBuy,
   onClose,
-  onOpenTicket,
-  onOpenWallet,
-  onRetry,
-}: TicketValidationScreenViewProps): ReactElement {
+  onValidate,
+}: TicketValidationScreenViewProps & { ticket: WalletTicket }): ReactElement {
   const { t } = useTranslation('tickets');
-  const screenProps = { title: t('validation.title'), onClose };
+  const lastActivation = listExpiredActivations(
+    [ticket],
+    getCurrentTimeMs(),
+  ).at(0);
+  const hasTripsLeft = getTripsLeft(ticket) > 0;
 
-  switch (state.status) {
-    case 'ready':
-      return (
-        <Screen
-          {...screenProps}
-          footer={
-            <Button
-              icon={Check}
-              label={t('validation.confirm')}
-              isDisabled={isClockWrong}
-              isLoading={isActivating}
-              onPress={onActivate}
-            />
-          }
-        >
-          {isClockWrong && <WrongClockBanner />}
-          <TicketSummaryCard ticket={state.ticket} />
-          <Banner
-            variant="info"
-            message={t('validation.hint')}
-            detail={t('validation.hintDetail')}
-          />
-        </Screen>
-      );
-    case 'active':
-      return (
-        <ActiveTicketView
-          activation={state.activation}
-          deviceKey={state.deviceKey}
-          isSyncDelayed={hasSyncFailed && !state.activation.isSynced}
-          isClockWrong={isClockWrong}
-          onClose={onClose}
-        />
-      );
-    case 'expired': {
-      const { ticket, activatedAtMs } = state.activation;
-      return (
-        <Screen
-          title={t('validation.expiredTitle')}
-          onClose={onClose}
-          footer={
-            <Button
-              label={t('validation.buyAgain')}
-              onPress={() => onBuy(ticket.productId)}
-            />
-          }
-        >
-          <AnnouncedBanner variant="error" message={t('validation.expired')} />
-          <TicketSummaryCard ticket={ticket} activatedAtMs={activatedAtMs} />
-        </Screen>
-      );
+  function getAction(): Action {
+    if (hasTripsLeft) {
+      return {
+        label: t(lastActivation ? 'validation.anotherTrip' : 'wallet.validate'),
+        onPress: () => onValidate(ticket.id),
+      };
     }
-    case 'blocked':
-      return (
-        <Screen {...screenProps}>
-          <BlockingTicketMessage
-            ticket={state.activation.ticket}
-            onOpenTicket={onOpenTicket}
-            onOpenWallet={onOpenWallet}
-          />
-        </Screen>
-      );
-    case 'notOnThisDevice':
-      return (
-        <Screen {...screenProps}>
-          <MissingTicketMessage ticketId={ticketId} onClose={onClose} />
-        </Screen>
-      );
-    case 'storageError':
-      return (
-        <Screen {...screenProps}>
-          <StorageErrorState onRetry={onRetry} />
-        </Screen>
-      );
-    case 'loading':
-      return (
-        <Screen {...screenProps}>
-          <Skeleton>
-            <SkeletonBlock height={360} borderRadius={radius.hero} />
-          </Skeleton>
-        </Screen>
-      );
+    return nextTicket
+      ? {
+          label: t('validation.anotherTicket'),
+          onPress: () => onValidate(nextTicket.id),
+        }
+      : {
+          label: t('validation.buyAgain'),
+          onPress: () => onBuy(ticket.productId),
+        };
   }
+
+  return (
+    <Screen
+      title={ticket.networkName ?? t('active.ticket')}
+      onClose={onClose}
+      footer={<Button {...getAction()} />}
+    >
+      {lastActivation && (
+        <AnnouncedBanner
+          variant="error"
+          message={t(
+            hasTripsLeft ? 'validation.tripExpired' : 'validation.expired',
+          )}
+          detail={t('validation.expiredDetail')}
+        />
+      )}
+      <TicketSummaryCard
+        ticket={ticket}
+        activatedAtMs={lastActivation?.activatedAtMs}
+      />
+    </Screen>
+  );
 }

@@ -3,6 +3,7 @@ import { action } from 'storybook/actions';
 import { buildOrder, productFixtures } from '../../../../dev/fixtures/tickets';
 import { FIXTURE_NOW } from '../../../../dev/fixtures/time';
 import {
+  buildGroupTicket,
   buildWalletTicket,
   walletTicketFixtures,
 } from '../../../../dev/fixtures/walletTickets';
@@ -12,8 +13,13 @@ import { summarizeWallet, type WalletSummary } from '../utils/walletSummary';
 import type { WalletTicket } from '../wallet/types';
 import { TicketsScreenView } from './TicketsScreen.view';
 
-const { startedMulti, unusedSingle, secondUnusedSingle, expiredSingle } =
-  walletTicketFixtures;
+const {
+  activeSingle,
+  startedMulti,
+  unusedSingle,
+  secondUnusedSingle,
+  expiredSingle,
+} = walletTicketFixtures;
 
 function buildSummary(tickets: WalletTicket[]): WalletSummary {
   return summarizeWallet(tickets, FIXTURE_NOW.getTime());
@@ -59,6 +65,12 @@ export const ActivePassAndTrip: Story = {
   },
 };
 
+export const ActiveGroup: Story = {
+  args: {
+    summary: buildSummary([buildGroupTicket('08:06', '08:06', '08:06')]),
+  },
+};
+
 export const Guest: Story = { args: { status: 'guest' } };
 
 export const Loading: Story = { args: { status: 'loading' } };
@@ -94,6 +106,18 @@ export const OnAnotherPhone: Story = {
         ...ticket,
         isOnThisDevice: false,
       })),
+    ),
+  },
+};
+
+export const ActiveOnAnotherPhone: Story = {
+  args: {
+    summary: buildSummary(
+      [
+        buildGroupTicket('08:06', '08:06', '08:06'),
+        activeSingle,
+        unusedSingle,
+      ].map(ticket => ({ ...ticket, isOnThisDevice: false })),
     ),
   },
 };

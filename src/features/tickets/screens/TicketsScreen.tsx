@@ -6,6 +6,7 @@ import { useIsSignedIn } from '../../../store/session';
 import type { HomeTabScreenProps } from '../../../types/navigation';
 import { TransferDialog } from '../components/TransferDialog';
 import { useRecentPendingOrders } from '../hooks/useOrders';
+import { useTicketOpener } from '../hooks/useTicketOpener';
 import { useWallet, useWalletTickets } from '../hooks/useWallet';
 import { useWalletSync } from '../hooks/useWalletSync';
 import { summarizeWallet } from '../utils/walletSummary';
@@ -41,6 +42,7 @@ export function TicketsScreen({
   const { tickets, nowMs } = useWalletTickets();
   const sync = useWalletSync({ subscribed: useIsScreenVisible() });
   const pendingOrders = useRecentPendingOrders();
+  const { openTicket, validationSheet } = useTicketOpener();
   const [isTransferOpen, setIsTransferOpen] = useState(false);
 
   return (
@@ -55,13 +57,12 @@ export function TicketsScreen({
         onBuy={() => navigation.navigate('BuyTickets')}
         onOpenExpired={() => navigation.navigate('ExpiredTickets')}
         onOpenHistory={() => navigation.navigate('PurchaseHistory')}
-        onOpenTicket={ticketId =>
-          navigation.navigate('TicketValidation', { ticketId })
-        }
+        onOpenTicket={openTicket}
         onRefresh={() => Promise.all([wallet.refetch(), sync.refetch()])}
         onSignIn={() => navigation.navigate('SignIn', { reason: 'tickets' })}
         onTransfer={() => runSignedIn(() => setIsTransferOpen(true))}
       />
+      {validationSheet}
       {isTransferOpen && (
         <TransferDialog onClose={() => setIsTransferOpen(false)} />
       )}

@@ -26,16 +26,18 @@ export interface PurchaseBaseline {
   tickets: WalletTicket[];
 }
 
-export function countNewTickets(
+export function listNewTickets(
   tickets: WalletTicket[],
   baseline: PurchaseBaseline,
-): number {
+): WalletTicket[] {
+  const previousIds = new Set(baseline.tickets.map(ticket => ticket.id));
+
   return tickets.filter(
     ({ id, productId, isOnThisDevice }) =>
       isOnThisDevice &&
       productId === baseline.productId &&
-      !baseline.tickets.some(ticket => ticket.id === id),
-  ).length;
+      !previousIds.has(id),
+  );
 }
 
 /** Updates the gateway's result with what has happened since: it is `paid` only once the wallet has the tickets. */

@@ -1,14 +1,26 @@
 import type { Schemas } from '../../../api/types';
 import { MINUTE_MS } from '../../../constants/time';
 import type { WalletTicket } from '../wallet/types';
-import { getTripsLeft, getValidationState } from './ticketState';
-import { summarizeWallet, type WalletSummary } from './walletSummary';
+import {
+  getTripsLeft,
+  getValidationState,
+  isActivationExpired,
+  listActivations,
+} from './ticketState';
+import {
+  listActiveTickets,
+  listUnusedGroups,
+  type WalletSummary,
+} from './walletSummary';
 
 /** Validation cannot be undone, so it is offered only this close to the boarding. */
 const VALIDATION_LEAD_TIME_MS = 30 * MINUTE_MS;
 
 type Leg = Schemas['Leg'];
 type TicketRequirement = Schemas['TicketRequirement'];
+
+/** `expired` holds only the activations that ended after the itinerary's start. */
+type OfferSummary = Pick<WalletSummary, 'active' | 'unused' | 'expired'>;
 
 interface HeldTicket {
   /** `validateLater`: the ticket fits, but validating it now would waste it or is blocked. */
@@ -40,18 +52,34 @@ function isPass({ productType }: WalletTicket): boolean {
 }
 
 /** One entry for each trip left on this device, shortest validity first. */
-function listUnusedTrips({ unused }: WalletSummary): WalletTicket[] {
-  return unused
+function listUnusedTrips({ unused }: OfferSummary): WalletTicket[] {
+  return [...unused]
+    .sort((a, b) => a.ticket.validityMin - b.ticket.validityMin)
     .flatMap(({ ticket, count }) =>
       Array<WalletTicket>(count * getTripsLeft(ticket)).fill(ticket),
-    )
-    .sort((a, b) => a.validityMin - b.validityMin);
+    );
+}
+
+function summarizeForLegs(
+  tickets: WalletTicket[],
+  legs: Leg[],
+  nowMs: number,
+): OfferSummary {
+  const startMs = Math.min(...legs.map(getStartMs));
+
+  return {
+    active: listActiveTickets(tickets, nowMs),
+    unused: listUnusedGroups(tickets, nowMs),
+    expired: listActivations(tickets, startMs).filter(activation =>
+      isActivationExpired(activation, nowMs),
+    ),
+  };
 }
 
 /** A ticket that was valid at a boarding covers that leg to its end. */
 function needsValidation(
   leg: Leg,
-  { active, expired }: WalletSummary,
+  { active, expired }: OfferSummary,
   nowMs: number,
 ): boolean {
   const activations =
@@ -105,10 +133,10 @@ function isValidationDue(
 
 function findHeldTicket(
   tickets: WalletTicket[],
+  summary: OfferSummary,
   legs: Leg[],
   nowMs: number,
 ): HeldTicket | null {
-  const summary = summarizeWallet(tickets, nowMs);
   const activeTicket = summary.active.find(
     ({ expiresAtMs }) => legs.length > 0 && getStartMs(legs[0]) < expiresAtMs,
   )?.ticket;
@@ -143,7 +171,7 @@ export function getTicketOffer(
   itinerary: Pick<Schemas['Itinerary'], 'legs' | 'tickets'>,
   nowMs: number,
 ): TicketOffer {
-  const summary = summarizeWallet(tickets, nowMs);
+  const summary = summarizeForLegs(tickets, itinerary.legs, nowMs);
   const spareTrips = listUnusedTrips(summary).filter(trip => !isPass(trip));
   const listRemainingLegs = (legIndexes: number[]): Leg[] =>
     itinerary.legs.filter(
@@ -178,5 +206,8 @@ export function getTicketOffer(
   const coveredLegs = listRemainingLegs(
     itinerary.tickets.flatMap(({ legIndexes }) => legIndexes),
   );
-  return { heldTicket: findHeldTicket(tickets, coveredLegs, nowMs), purchases };
+  return {
+    heldTicket: findHeldTicket(tickets, summary, coveredLegs, nowMs),
+    purchases,
+  };
 }

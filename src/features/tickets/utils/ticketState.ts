@@ -13,8 +13,11 @@ export interface ActivationDetails extends StoredActivation {
 export type ValidationState =
   | { status: 'notOnThisDevice' }
   | { status: 'ready'; ticket: WalletTicket }
-  /** For `blocked`, `activation` is the active one of another ticket of the same product, on any device. */
-  | { status: 'active' | 'blocked' | 'expired'; activation: ActivationDetails };
+  | { status: 'active'; ticket: WalletTicket; travellers: ActivationDetails[] }
+  /** `blockingTicket` is an active ticket of the same product, on any device. */
+  | { status: 'blocked'; ticket: WalletTicket; blockingTicket: WalletTicket }
+  /** No trip is left, and none is active. */
+  | { status: 'expired'; ticket: WalletTicket };
 
 export function getTripsLeft(ticket: WalletTicket): number {
   return ticket.trips - ticket.activations.length;
@@ -24,17 +27,28 @@ export function getActivationKey(activation: StoredActivation): string {
   return `${activation.ticketId}:${activation.activationIndex}`;
 }
 
-/** Newest first. */
-export function listActivations(tickets: WalletTicket[]): ActivationDetails[] {
-  return tickets
-    .flatMap(ticket =>
-      ticket.activations.map(activation => ({
-        ...activation,
-        ticket,
-        expiresAtMs: activation.activatedAtMs + ticket.validityMin * MINUTE_MS,
-      })),
-    )
-    .sort((a, b) => b.activatedAtMs - a.activatedAtMs);
+/** Newest first. Leaves out those whose period ends at or before `minExpiryMs`. */
+export function listActivations(
+  tickets: WalletTicket[],
+  minExpiryMs = -Infinity,
+): ActivationDetails[] {
+  const details: ActivationDetails[] = [];
+
+  for (const ticket of tickets) {
+    for (const activation of ticket.activations) {
+      const expiresAtMs =
+        activation.activatedAtMs + ticket.validityMin * MINUTE_MS;
+
+      if (expiresAtMs > minExpiryMs) {
+        details.push({ ...activation, ticket, expiresAtMs });
+      }
+    }
+  }
+  return details.sort(
+    (a, b) =>
+      b.activatedAtMs - a.activatedAtMs ||
+      b.activationIndex - a.activationIndex,
+  );
 }
 
 /**
@@ -73,7 +87,7 @@ export function listActiveActivations(
   tickets: WalletTicket[],
   nowMs: number,
 ): ActivationDetails[] {
-  return listActivations(tickets).filter(
+  return listActivations(tickets, nowMs).filter(
     activation => !isActivationExpired(activation, nowMs),
   );
 }
@@ -86,27 +100,53 @@ export function isTicketUsable(ticket: WalletTicket, nowMs: number): boolean {
   );
 }
 
-/** The lowest unused index. Another device may have used any of them. */
-export function getNextActivationIndex(ticket: WalletTicket): number {
+/** Lowest first. Another device may have used any index. */
+export function listUnusedIndexes(ticket: WalletTicket): number[] {
   const usedIndexes = new Set(
     ticket.activations.map(({ activationIndex }) => activationIndex),
   );
 
-  let nextIndex = 0;
-  while (usedIndexes.has(nextIndex)) {
-    nextIndex++;
-  }
-  return nextIndex;
+  return Array.from({ length: ticket.trips }, (_, index) => index).filter(
+    index => !usedIndexes.has(index),
+  );
 }
 
-/** Skips an activation made with a clock that was ahead: readers reject it, so it must block no other. */
-function findStartedActivation(
-  tickets: WalletTicket[],
+/** False for an activation made with a clock that was ahead: readers reject it, so it must block no other. */
+function hasStarted(
+  { activatedAtMs }: StoredActivation,
   nowMs: number,
-): ActivationDetails | undefined {
-  return listActiveActivations(tickets, nowMs).find(
-    ({ activatedAtMs }) => activatedAtMs <= nowMs + CLOCK_TOLERANCE_MS,
+): boolean {
+  return activatedAtMs <= nowMs + CLOCK_TOLERANCE_MS;
+}
+
+/**
+ * One active activation for each traveller, oldest first. Those that have not started are listed
+ * only when the ticket has no other.
+ */
+export function listTravellers(
+  ticket: WalletTicket,
+  nowMs: number,
+): ActivationDetails[] {
+  const activations = listActiveActivations([ticket], nowMs).reverse();
+  const started = activations.filter(activation =>
+    hasStarted(activation, nowMs),
   );
+
+  return started.length > 0 ? started : activations;
+}
+
+/** The travellers whose trips overlapped that of `traveller`, and have expired since. Newest first. */
+export function listExpiredCompanions(
+  traveller: ActivationDetails,
+  nowMs: number,
+): ActivationDetails[] {
+  return listActivations([traveller.ticket], traveller.activatedAtMs).filter(
+    activation => isActivationExpired(activation, nowMs),
+  );
+}
+
+export function countActiveTravellers(state: ValidationState): number {
+  return state.status === 'active' ? state.travellers.length : 0;
 }
 
 export function getValidationState(
@@ -119,22 +159,38 @@ export function getValidationState(
     return { status: 'notOnThisDevice' };
   }
 
-  const ownActivation = findStartedActivation([ticket], nowMs);
-  if (ownActivation) {
-    return { status: 'active', activation: ownActivation };
+  const travellers = listTravellers(ticket, nowMs);
+  const isUsedUp = getTripsLeft(ticket) === 0;
+  if (travellers.some(traveller => isUsedUp || hasStarted(traveller, nowMs))) {
+    return { status: 'active', ticket, travellers };
   }
-  if (getTripsLeft(ticket) === 0) {
-    const [activation] = listActivations([ticket]);
-    const isExpired = isActivationExpired(activation, nowMs);
-    return { status: isExpired ? 'expired' : 'active', activation };
+  if (isUsedUp) {
+    return { status: 'expired', ticket };
   }
 
-  const productTickets = tickets.filter(
-    ({ productId }) => productId === ticket.productId,
-  );
-  const blockingActivation = findStartedActivation(productTickets, nowMs);
+  const blockingTicket = listActiveActivations(tickets, nowMs).find(
+    activation =>
+      activation.ticket.productId === ticket.productId &&
+      hasStarted(activation, nowMs),
+  )?.ticket;
 
-  return blockingActivation
-    ? { status: 'blocked', activation: blockingActivation }
+  return blockingTicket
+    ? { status: 'blocked', ticket, blockingTicket }
     : { status: 'ready', ticket };
+}
+
+/** The ticket of the same product on this device that has the most trips left, if it has more than `ticket`. */
+export function findFullerTicket(
+  tickets: WalletTicket[],
+  ticket: WalletTicket,
+): WalletTicket | undefined {
+  return tickets
+    .filter(
+      other =>
+        other.isOnThisDevice &&
+        other.productId === ticket.productId &&
+        getTripsLeft(other) > getTripsLeft(ticket),
+    )
+    .sort((a, b) => getTripsLeft(b) - getTripsLeft(a))
+    .at(0);
 }

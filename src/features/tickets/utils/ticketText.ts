@@ -11,12 +11,14 @@ import {
   formatPrice,
   formatSpokenDuration,
 } from '../../../utils/quantityFormat';
+import { joinDetails } from '../../../utils/textJoin';
 import type { WalletTicket } from '../wallet/types';
 import { getTripsLeft, type ActivationDetails } from './ticketState';
-import type { TicketGroup } from './walletSummary';
+import type { ActiveTicket, TicketGroup } from './walletSummary';
 
 /** A day pass reads "24 hours", which cannot be mistaken for a calendar day. */
 const MIN_DAY_COUNT = 2;
+const TICKET_NUMBER_LENGTH = 6;
 
 function formatDaysOrMinutes(
   durationMs: number,
@@ -79,9 +81,46 @@ export function describeProduct(product: Schemas['Product']): string {
 
 /** "7 trips left" for a multi-trip ticket, else its validity. */
 export function describeTicket(ticket: WalletTicket): string {
-  return ticket.trips === 1
-    ? describeValidity(ticket.productType, ticket.validityMin)
-    : i18n.t('tickets:product.tripsLeft', { count: getTripsLeft(ticket) });
+  if (ticket.trips === 1) {
+    return describeValidity(ticket.productType, ticket.validityMin);
+  }
+
+  const count = getTripsLeft(ticket);
+  return count === 0
+    ? i18n.t('tickets:product.noTripsLeft')
+    : i18n.t('tickets:product.tripsLeft', { count });
+}
+
+/** "3F2B8C", as docs/ticket-format.md defines it. */
+export function getTicketNumber(ticketId: string): string {
+  return ticketId.slice(0, TICKET_NUMBER_LENGTH).toUpperCase();
+}
+
+/** "3 travellers". */
+export function formatTravellerCount(count: number): string {
+  return i18n.t('tickets:travellers.count', { count });
+}
+
+/** "Traveller 1 of 3". */
+export function formatTravellerNumber(
+  travellerIndex: number,
+  total: number,
+): string {
+  return i18n.t('tickets:travellers.number', {
+    number: travellerIndex + 1,
+    total,
+  });
+}
+
+/** "Single ticket", or "10-trip ticket · 3 travellers" for a group. */
+export function formatActiveTitle(
+  { ticket, travellerCount }: Pick<ActiveTicket, 'ticket' | 'travellerCount'>,
+  joinTexts = joinDetails,
+): string {
+  return joinTexts([
+    ticket.productName,
+    travellerCount > 1 && formatTravellerCount(travellerCount),
+  ]);
 }
 
 /** "Trip 3 of 10", or null for a ticket with one trip. */

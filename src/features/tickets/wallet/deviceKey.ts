@@ -1,6 +1,6 @@
-import { ed25519 } from '@noble/curves/ed25519.js';
 import { base64urlnopad } from '@scure/base';
 import type { SecureStorage, Services, SqlConnection } from '../../../services';
+import { getPublicKey } from './signing';
 import type { DeviceKey } from './types';
 import { runWalletTransaction } from './walletSchema';
 
@@ -46,7 +46,7 @@ async function createDeviceKey(
   const secretKey = services.getRandomBytes(SECRET_KEY_BYTE_COUNT);
   const deviceKey = {
     secretKey: base64urlnopad.encode(secretKey),
-    publicKey: base64urlnopad.encode(ed25519.getPublicKey(secretKey)),
+    publicKey: base64urlnopad.encode(getPublicKey(secretKey)),
   };
 
   await services.secureStorage.setItem(

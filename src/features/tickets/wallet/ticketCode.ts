@@ -1,6 +1,5 @@
 // The device's half of docs/ticket-format.md.
 import { encode as encodeBase45 } from '@digitalbazaar/base45';
-import { ed25519 } from '@noble/curves/ed25519.js';
 import {
   asciiToBytes,
   concatBytes,
@@ -8,6 +7,7 @@ import {
 } from '@noble/curves/utils.js';
 import { base64urlnopad } from '@scure/base';
 import { SECOND_MS } from '../../../constants/time';
+import { signMessage } from './signing';
 import type { DeviceKey } from './types';
 
 const PROOF_CONTEXT = asciiToBytes('rivelac/ticket-proof/v1\0');
@@ -25,15 +25,6 @@ function encodeTime(timeMs: number): Uint8Array {
   return numberToBytesBE(Math.floor(timeMs / SECOND_MS), TIME_BYTE_COUNT);
 }
 
-function signMessage(message: Uint8Array, deviceKey: DeviceKey): Uint8Array {
-  return ed25519.sign(message, base64urlnopad.decode(deviceKey.secretKey));
-}
-
-/** The first signature of a process builds the curve's tables, which would delay the first code. */
-export function precomputeSigningTables(deviceKey: DeviceKey): void {
-  signMessage(PROOF_CONTEXT, deviceKey);
-}
-
 export function createTicketCode(
   input: TicketCodeInput,
   deviceKey: DeviceKey,
@@ -46,7 +37,7 @@ export function createTicketCode(
   );
   const deviceSignature = signMessage(
     concatBytes(PROOF_CONTEXT, body),
-    deviceKey,
+    base64urlnopad.decode(deviceKey.secretKey),
   );
 
   return encodeBase45(concatBytes(body, deviceSignature));

@@ -13,7 +13,7 @@ export interface StoredActivation extends TicketActivation {
   isSynced: boolean;
 }
 
-export type TicketFields = Pick<
+type TicketFields = Pick<
   Schemas['Ticket'],
   | 'id'
   | 'productId'
@@ -25,6 +25,8 @@ export type TicketFields = Pick<
 >;
 
 export interface WalletTicket extends TicketFields {
+  /** Null for a ticket that an older version of the app stored, until the next sync. */
+  networkName: string | null;
   /** False when the ticket is bound to another device's key. */
   isOnThisDevice: boolean;
   activations: StoredActivation[];

@@ -41,6 +41,7 @@ const MIGRATIONS = [
   UPDATE outbox SET devicePublicKey =
     (SELECT devicePublicKey FROM wallets WHERE wallets.userId = outbox.userId);
   `,
+  'ALTER TABLE tickets ADD COLUMN networkName TEXT',
 ];
 
 export const WALLET_TABLES = ['wallets', 'tickets', 'activations', 'outbox'];

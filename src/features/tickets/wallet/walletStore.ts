@@ -2,12 +2,30 @@ import type { Schemas } from '../../../api/types';
 import type { SqlConnection, SqlDatabase } from '../../../services';
 import { getCurrentTimeMs } from '../../../store/clock';
 import { CLOCK_TOLERANCE_MS } from '../utils/ticketState';
-import type { StoredActivation, TicketFields, Wallet } from './types';
+import type { StoredActivation, Wallet, WalletTicket } from './types';
 import { runWalletTransaction, WALLET_TABLES } from './walletSchema';
 
+/** Tickets per statement. Serializing this many keeps the JavaScript thread for a few milliseconds. */
+const BATCH_SIZE = 200;
+
 type WalletRow = Omit<Wallet, 'tickets'> & { devicePublicKey: string };
-type TicketRow = TicketFields & { devicePublicKey: string };
+type TicketRow = Omit<WalletTicket, 'isOnThisDevice' | 'activations'> & {
+  devicePublicKey: string;
+};
 type ActivationRow = Omit<StoredActivation, 'isSynced'> & { isSynced: 0 | 1 };
+
+function groupByTicketId(
+  rows: ActivationRow[],
+): Map<string, StoredActivation[]> {
+  const activationsByTicketId = new Map<string, StoredActivation[]>();
+
+  for (const row of rows) {
+    const activations = activationsByTicketId.get(row.ticketId) ?? [];
+    activations.push({ ...row, isSynced: row.isSynced === 1 });
+    activationsByTicketId.set(row.ticketId, activations);
+  }
+  return activationsByTicketId;
+}
 
 export async function selectWallet(
   connection: SqlConnection,
@@ -21,12 +39,13 @@ export async function selectWallet(
     'SELECT * FROM tickets WHERE userId = ? ORDER BY rowid',
     [userId],
   );
-  const activations = await connection.execute<ActivationRow>(
+  const activationRows = await connection.execute<ActivationRow>(
     `SELECT ticketId, activationIndex, activatedAtMs, clockOffsetMs, outbox.userId IS NULL AS isSynced
      FROM activations LEFT JOIN outbox USING (userId, ticketId, activationIndex)
      WHERE userId = ?`,
     [userId],
   );
+  const activationsByTicketId = groupByTicketId(activationRows);
 
   return {
     syncedAtMs: wallet?.syncedAtMs ?? null,
@@ -34,12 +53,7 @@ export async function selectWallet(
     tickets: tickets.map(ticket => ({
       ...ticket,
       isOnThisDevice: ticket.devicePublicKey === wallet?.devicePublicKey,
-      activations: activations
-        .filter(activation => activation.ticketId === ticket.id)
-        .map(activation => ({
-          ...activation,
-          isSynced: activation.isSynced === 1,
-        })),
+      activations: activationsByTicketId.get(ticket.id) ?? [],
     })),
   };
 }
@@ -57,64 +71,64 @@ export function readWallet(
  * The server's time replaces that of a synced activation which it has corrected. A small
  * correction is ignored, because readers compare activatedAt between scans.
  */
-async function mergeServerActivation(
+async function mergeServerActivations(
   connection: SqlConnection,
   userId: string,
-  ticketId: string,
-  { activationIndex, activatedAt }: Schemas['TicketActivation'],
+  tickets: Schemas['Ticket'][],
 ): Promise<void> {
+  const rows = tickets.flatMap(ticket =>
+    ticket.activations.map(({ activationIndex, activatedAt }) => ({
+      ticketId: ticket.id,
+      activationIndex,
+      activatedAtMs: Date.parse(activatedAt),
+    })),
+  );
+
+  // SQLite's parser needs a WHERE clause between a SELECT and ON CONFLICT.
   await connection.execute(
-    `INSERT INTO activations (userId, ticketId, activationIndex, activatedAtMs) VALUES (?, ?, ?, ?)
+    `INSERT INTO activations (userId, ticketId, activationIndex, activatedAtMs)
+     SELECT ?, value ->> 'ticketId', value ->> 'activationIndex', value ->> 'activatedAtMs'
+     FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET activatedAtMs = excluded.activatedAtMs, clockOffsetMs = NULL
      WHERE abs(activatedAtMs - excluded.activatedAtMs) > ?
        AND (userId, ticketId, activationIndex) NOT IN (SELECT userId, ticketId, activationIndex FROM outbox)`,
-    [
-      userId,
-      ticketId,
-      activationIndex,
-      Date.parse(activatedAt),
-      CLOCK_TOLERANCE_MS,
-    ],
+    [userId, JSON.stringify(rows), CLOCK_TOLERANCE_MS],
   );
 }
 
-async function insertTicket(
+async function insertTickets(
   connection: SqlConnection,
   userId: string,
-  ticket: Schemas['Ticket'],
+  tickets: Schemas['Ticket'][],
 ): Promise<void> {
   await connection.execute(
     `INSERT INTO tickets (userId, id, productId, productName, productType, trips, validityMin, signature, devicePublicKey)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      userId,
-      ticket.id,
-      ticket.productId,
-      ticket.productName,
-      ticket.productType,
-      ticket.trips,
-      ticket.validityMin,
-      ticket.signature,
-      ticket.devicePublicKey,
-    ],
+     SELECT ?, value ->> 'id', value ->> 'productId', value ->> 'productName', value ->> 'productType',
+       value ->> 'trips', value ->> 'validityMin', value ->> 'signature', value ->> 'devicePublicKey'
+     FROM json_each(?) ORDER BY key`,
+    [userId, JSON.stringify(tickets)],
   );
-
-  for (const activation of ticket.activations) {
-    await mergeServerActivation(connection, userId, ticket.id, activation);
-  }
 }
 
 /** Replaces the tickets but merges the activations, because the server may not know the latest ones. */
 export function storeServerWallet(
   database: SqlDatabase,
   userId: string,
-  { tickets, transferBlockedUntil }: Schemas['Wallet'],
+  { tickets, networkNames, transferBlockedUntil }: Schemas['Wallet'],
 ): Promise<void> {
   return runWalletTransaction(database, async connection => {
     await connection.execute('DELETE FROM tickets WHERE userId = ?', [userId]);
-    for (const ticket of tickets.filter(({ state }) => state !== 'refunded')) {
-      await insertTicket(connection, userId, ticket);
+    for (let start = 0; start < tickets.length; start += BATCH_SIZE) {
+      const batch = tickets
+        .slice(start, start + BATCH_SIZE)
+        .filter(({ state }) => state !== 'refunded');
+      await insertTickets(connection, userId, batch);
+      await mergeServerActivations(connection, userId, batch);
     }
+    await connection.execute(
+      'UPDATE tickets SET networkName = (SELECT value FROM json_each(?) WHERE key = productId) WHERE userId = ?',
+      [JSON.stringify(networkNames), userId],
+    );
 
     await connection.execute(
       'DELETE FROM activations WHERE ticketId NOT IN (SELECT id FROM tickets UNION SELECT ticketId FROM outbox)',

@@ -108,6 +108,28 @@ describe('buy', () => {
     expect(await billingClient.listUnfinishedTransactions()).toEqual([]);
   });
 
+  it.each([
+    [
+      'unmatched',
+      { status: 'failed', failureReason: 'refused', unmatchedPaymentRef: 't1' },
+    ],
+    ['refunded', { status: 'refunded' }],
+  ])(
+    'does not report as refused a payment that polling finds %s',
+    async (expectedReason, order) => {
+      const { gateway, server } = createGateway();
+      server.paymentHttpStatus = 503;
+      privateApiMock
+        .onGet('/orders/o1')
+        .reply(200, { ...pendingOrder, ...order });
+
+      const outcome = gateway.buy('single', 2).catch(error => error);
+      await jest.advanceTimersByTimeAsync(2000);
+
+      expect(await outcome).toMatchObject({ reason: expectedReason });
+    },
+  );
+
   it('submits an unfinished transaction before it creates the order', async () => {
     const { gateway, billingClient } = createGateway();
     const [product] = productListFixture.products;

@@ -11,8 +11,8 @@ import {
 } from '../../../../../dev/fixtures/tickets';
 import { advanceTime, privateApiMock } from '../../../../../dev/testing';
 import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
-import { Banner } from '../../../../components/ui';
 import type { Services } from '../../../../services';
+import { AnnouncedBanner } from '../../components/AnnouncedBanner';
 import { createPaymentGateway } from '../../payment/paymentGateway';
 import { pressButton, renderTicketsTab } from './renderTicketsTab';
 
@@ -50,6 +50,37 @@ it('orders the selected product and quantity', async () => {
   );
 });
 
+it('validates the bought ticket from the payment confirmation', async () => {
+  await openBuyScreen();
+  mockSettlement();
+  await pressButton('Pay €1.50');
+
+  await pressButton('Validate now');
+
+  expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
+});
+
+it('leads from several single tickets to one multi-trip ticket', async () => {
+  await openBuyScreen();
+  await pressButton('Increase quantity');
+
+  await pressButton(/^Only one “Single ticket” runs at a time/);
+
+  expect(screen.getByRole('button', { name: 'Pay €12.00' })).toBeOnTheScreen();
+});
+
+it('names the networks that a ticket covers and those that it does not', async () => {
+  await openBuyScreen();
+
+  await pressButton(
+    'Valid on 6 lines, Bus du Lac, Lac à la Demande. Not on Trains des Alpes.',
+  );
+
+  expect(
+    screen.getByLabelText('Bus du Lac: lines 1, 2, 3, 4, 10'),
+  ).toBeOnTheScreen();
+});
+
 it('announces a cancelled payment and keeps the form', async () => {
   await openBuyScreen();
   setFakePaymentOutcome('cancel');
@@ -77,7 +108,9 @@ it('shows a missing connection in the offline banner', async () => {
 
   await pressButton('Pay €1.50');
 
-  expect(screen.UNSAFE_getByType(Banner).props.variant).toBe('offline');
+  expect(screen.UNSAFE_getByType(AnnouncedBanner).props.variant).toBe(
+    'offline',
+  );
 });
 
 it('cancels the order when the app restarts with the payment sheet open', async () => {

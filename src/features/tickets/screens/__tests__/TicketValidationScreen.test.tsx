@@ -1,8 +1,12 @@
 import { focusManager } from '@tanstack/react-query';
+import { decode } from '@digitalbazaar/base45';
 import { act, screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { listDeviceEvents, updateFakeDevice } from '../../../../../dev/fakes';
-import { buildTicket } from '../../../../../dev/fixtures/tickets';
+import {
+  buildTicket,
+  productFixtures,
+} from '../../../../../dev/fixtures/tickets';
 import { advanceTime, privateApiMock } from '../../../../../dev/testing';
 import {
   ACTIVATION_URL_PATTERN,
@@ -175,6 +179,16 @@ describe('after a validation at 08:12', () => {
     expect(screen.queryByLabelText('Ticket QR code')).toBeNull();
   });
 
+  it('offers the next ticket, not a purchase, once it has expired', async () => {
+    jest.setSystemTime(new Date('2027-01-11T09:13:00+01:00'));
+    await advanceTime(1000);
+
+    await pressButton('Validate another ticket');
+    await confirmValidation();
+
+    expect(screen.getByLabelText(/^Expires.*10:13$/)).toBeOnTheScreen();
+  });
+
   it('removes the code within 30 s of a transfer', async () => {
     mockEndedSession({ isKeyRevoked: true });
 
@@ -192,5 +206,120 @@ describe('after a validation at 08:12', () => {
     await pressButton('Show the active ticket');
 
     expect(screen.getByLabelText('Ticket QR code')).toBeOnTheScreen();
+  });
+});
+
+describe('a multi-trip ticket', () => {
+  /** The activationIndex follows the credential, and precedes two times and a signature. */
+  const ACTIVATION_INDEX_OFFSET = -73;
+
+  function buildMultiTicket(id: string, usedTripCount: number) {
+    const activations = Array.from(
+      { length: usedTripCount },
+      (_, activationIndex) => ({
+        activationIndex,
+        activatedAt: '2027-01-05T08:00:00Z',
+      }),
+    );
+    return buildTicket({ id, product: productFixtures.multi, activations });
+  }
+
+  function getShownActivationIndex() {
+    return decode(getCodeProps().value).at(ACTIVATION_INDEX_OFFSET);
+  }
+
+  async function setTime(clockTime: string) {
+    jest.setSystemTime(new Date(`2027-01-11T${clockTime}:00+01:00`));
+    await advanceTime(1000);
+  }
+
+  describe('validated for 3 travellers at 08:12', () => {
+    beforeEach(async () => {
+      mockTicketApi([buildMultiTicket('3f2b8c1e-5a47', 2)]);
+      await renderTicketsTab();
+      await pressButton(/^Validate: 10-trip ticket/);
+      await pressButton('Increase travellers');
+      await pressButton('Increase travellers');
+      await pressButton('Validate for 3 travellers');
+      await screen.findByLabelText('Ticket QR code');
+    });
+
+    async function addTravellerAt(clockTime: string) {
+      await setTime(clockTime);
+      await pressButton('Add a traveller');
+      await pressButton('Add 1 traveller');
+    }
+
+    it('shows the network, the travellers, the product and the number', () => {
+      expect(
+        screen.getByRole('heading', { name: 'Bus du Lac' }),
+      ).toBeOnTheScreen();
+      expect(
+        screen.getByLabelText('3 travellers, 10-trip ticket, 5 trips left'),
+      ).toBeOnTheScreen();
+      expect(screen.getByText('3F2B8C')).toBeOnTheScreen();
+    });
+
+    it('shows and announces the code of the next traveller', async () => {
+      expect(getShownActivationIndex()).toBe(2);
+
+      await pressButton('Next traveller');
+
+      expect(getShownActivationIndex()).toBe(3);
+      expect(listDeviceEvents('announcement')).toContain(
+        'Traveller 2 of 3. Until 09:12',
+      );
+    });
+
+    it('shows the code and the expiry of an added traveller', async () => {
+      await addTravellerAt('08:30');
+
+      expect(await screen.findByText('Traveller 4 of 4')).toBeOnTheScreen();
+      expect(getShownActivationIndex()).toBe(5);
+      expect(screen.getByLabelText(/^Expires.*09:30$/)).toBeOnTheScreen();
+    });
+
+    it('says when only the added traveller is still valid', async () => {
+      await addTravellerAt('08:30');
+
+      await setTime('09:13');
+
+      expect(screen.getByText('1 traveller')).toBeOnTheScreen();
+      expect(
+        screen.getByText(
+          '3 other travellers’ trips have expired, the last at 09:12',
+        ),
+      ).toBeOnTheScreen();
+    });
+
+    it('announces the expiry, and validates nothing with one tap', async () => {
+      await setTime('09:13');
+
+      expect(listDeviceEvents('announcement')).toContain(
+        'This trip has expired',
+      );
+      expect(screen.queryByLabelText('Ticket QR code')).toBeNull();
+      expect(screen.queryByRole('button', { name: 'Validate now' })).toBeNull();
+    });
+  });
+
+  it('leads a group from its last trips to a fuller ticket', async () => {
+    mockTicketApi([buildMultiTicket('a', 8), buildMultiTicket('b', 0)]);
+    await renderTicketsTab();
+    await pressButton(/^Validate: 10-trip ticket.*2 trips left/);
+    await pressButton('Increase travellers');
+    expect(
+      screen.getByRole('button', { name: 'Increase travellers' }),
+    ).toBeDisabled();
+
+    await pressButton('Use my ticket with 10 trips');
+    await pressButton('Increase travellers');
+    await pressButton('Validate for 3 travellers');
+
+    expect(
+      await screen.findByLabelText(
+        '3 travellers, 10-trip ticket, 7 trips left',
+      ),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 import { productFixtures } from '../../../../../dev/fixtures/tickets';
 import {
+  buildGroupTicket,
   buildWalletTicket,
   walletTicketFixtures,
 } from '../../../../../dev/fixtures/walletTickets';
@@ -43,6 +44,36 @@ describe('summarizeWallet', () => {
     expect(
       listSections({ ...activeSingle, isOnThisDevice: false }, '08:12'),
     ).toEqual(['onOtherDevices']);
+  });
+
+  it('lists a group once, until its first expiry', () => {
+    const ticket = buildGroupTicket('07:50', '07:50', '08:05');
+
+    expect(summarizeWallet([ticket], parseTime('08:12')).active).toMatchObject([
+      { travellerCount: 3, expiresAtMs: parseTime('08:50') },
+    ]);
+  });
+
+  it('counts only the travellers whose trip has not expired', () => {
+    const ticket = buildGroupTicket('07:50', '07:50', '08:05');
+
+    expect(summarizeWallet([ticket], parseTime('08:50')).active).toMatchObject([
+      { travellerCount: 1, expiresAtMs: parseTime('09:05') },
+    ]);
+  });
+
+  it("sets another device's active ticket apart from a ticket with as many trips left", () => {
+    const tickets = [startedMulti, buildGroupTicket('08:05')].map(ticket => ({
+      ...ticket,
+      isOnThisDevice: false,
+    }));
+
+    const { onOtherDevices } = summarizeWallet(tickets, parseTime('08:12'));
+
+    expect(onOtherDevices.map(({ active }) => active?.expiresAtMs)).toEqual([
+      parseTime('09:05'),
+      undefined,
+    ]);
   });
 
   it('groups only the tickets that are interchangeable', () => {

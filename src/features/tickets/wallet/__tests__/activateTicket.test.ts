@@ -7,7 +7,7 @@ import { signInTestUser, TEST_SESSION } from '../../../../../dev/testing';
 import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
 import type { Schemas } from '../../../../api/types';
 import { useClockStore } from '../../../../store/clock';
-import { activateTicket } from '../activateTicket';
+import { activateTicket, type ActivationRequest } from '../activateTicket';
 import { syncWallet } from '../syncWallet';
 import { readWallet } from '../walletStore';
 
@@ -22,8 +22,8 @@ async function createWallet(tickets: Schemas['Ticket'][]) {
 
   return {
     database,
-    activateTicket: (ticketId: string) =>
-      activateTicket(database, userId, ticketId),
+    activateTicket: (ticketId: string, request?: ActivationRequest) =>
+      activateTicket(database, userId, ticketId, request),
     listActivations: async () =>
       (await readWallet(database, userId)).tickets.flatMap(
         ticket => ticket.activations,
@@ -168,4 +168,89 @@ it('uses no trip when the outbox row cannot be written', async () => {
   await expect(wallet.activateTicket('a')).rejects.toThrow('disk full');
 
   expect(await wallet.listActivations()).toEqual([]);
+});
+
+describe('a group on a 10-trip ticket', () => {
+  const THREE_TRAVELLERS = { travellerCount: 3, activeTravellerCount: 0 };
+
+  function createGroupWallet() {
+    return createWallet(
+      ['a', 'b'].map(id => buildTicket({ id, product: productFixtures.multi })),
+    );
+  }
+
+  it('gets one unsynced activation for each traveller', async () => {
+    const wallet = await createGroupWallet();
+
+    await wallet.activateTicket('a', THREE_TRAVELLERS);
+
+    expect(await wallet.listActivations()).toMatchObject([
+      { activationIndex: 0, isSynced: false },
+      { activationIndex: 1, isSynced: false },
+      { activationIndex: 2, isSynced: false },
+    ]);
+  });
+
+  it.each([11, 0])('uses no trip for %i travellers', async travellerCount => {
+    const wallet = await createGroupWallet();
+
+    await expect(
+      wallet.activateTicket('a', { travellerCount, activeTravellerCount: 0 }),
+    ).rejects.toThrow(
+      `travellerCount must be between 1 and 10, got ${travellerCount}`,
+    );
+
+    expect(await wallet.listActivations()).toEqual([]);
+  });
+
+  it('times an added traveller from their own validation', async () => {
+    const wallet = await createGroupWallet();
+    await wallet.activateTicket('a');
+    jest.setSystemTime(new Date('2027-01-11T07:30:00Z'));
+
+    await wallet.activateTicket('a', {
+      travellerCount: 1,
+      activeTravellerCount: 1,
+    });
+
+    expect(await wallet.listActivations()).toMatchObject([
+      { activatedAtMs: Date.parse('2027-01-11T07:12:00Z') },
+      { activatedAtMs: Date.parse('2027-01-11T07:30:00Z') },
+    ]);
+  });
+
+  it('adds one traveller for a repeated request', async () => {
+    const wallet = await createGroupWallet();
+    await wallet.activateTicket('a', THREE_TRAVELLERS);
+    const request = { travellerCount: 1, activeTravellerCount: 3 };
+
+    await Promise.allSettled([
+      wallet.activateTicket('a', request),
+      wallet.activateTicket('a', request),
+    ]);
+
+    expect(await wallet.listActivations()).toHaveLength(4);
+  });
+
+  it('cannot spread over a second ticket of the product', async () => {
+    const wallet = await createGroupWallet();
+    await wallet.activateTicket('a', THREE_TRAVELLERS);
+
+    await expect(wallet.activateTicket('b')).rejects.toThrow('got blocked');
+  });
+
+  it("uses no trip when the last traveller's row cannot be written", async () => {
+    const wallet = await createGroupWallet();
+    await wallet.database.runTransaction(connection =>
+      connection.executeScript(
+        "CREATE TRIGGER failInsert BEFORE INSERT ON outbox WHEN new.activationIndex = 2 BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+      ),
+    );
+
+    await expect(wallet.activateTicket('a', THREE_TRAVELLERS)).rejects.toThrow(
+      'disk full',
+    );
+
+    expect(await wallet.listActivations()).toEqual([]);
+  });
 });

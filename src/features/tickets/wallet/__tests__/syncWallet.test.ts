@@ -236,3 +236,23 @@ it("leaves no trace of a cleared user's id in the database file", async () => {
   const [databaseFile] = mockOnCommit.mock.lastCall;
   expect(Buffer.from(databaseFile).includes(userId)).toBe(false);
 });
+
+it('takes the new signature of an active ticket, and keeps its activation', async () => {
+  await activateTicket(services.database, userId, 'a');
+  mockTicketApi([{ ...ticket, signature: 'renewed' }]);
+
+  await syncWallet(services);
+
+  expect(await listTickets()).toMatchObject([
+    { signature: 'renewed', activations: [{ activationIndex: 0 }] },
+  ]);
+});
+
+it("stores 450 tickets in the server's order", async () => {
+  const ids = Array.from({ length: 450 }, (_, index) => `t${450 - index}`);
+  mockTicketApi(ids.map(id => buildTicket({ id })));
+
+  await syncWallet(services);
+
+  expect((await listTickets()).map(({ id }) => id)).toEqual(ids);
+});
