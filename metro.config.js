@@ -13,6 +13,11 @@ config.resolver.blockList.push(
   matchDirectory('.output'),
 );
 
+// A module is evaluated when it is first used, which leaves most screens and their libraries out of the launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Babel inlines these values, so cached modules must not outlive them. Expo has loaded .env by now.
 config.cacheVersion = `${process.env.API_BASE_URL} ${process.env.ANDROID_MAPS_API_KEY}`;
 

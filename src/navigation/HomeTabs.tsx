@@ -20,11 +20,11 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function HomeTabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
-      <Tab.Screen name="PlanTab" component={PlanStack} />
-      <Tab.Screen name="Nearby" component={NearbyScreen} />
-      <Tab.Screen name="Tickets" component={TicketsScreen} />
-      <Tab.Screen name="Favourites" component={FavouritesScreen} />
-      <Tab.Screen name="Account" component={AccountScreen} />
+      <Tab.Screen name="PlanTab" getComponent={() => PlanStack} />
+      <Tab.Screen name="Nearby" getComponent={() => NearbyScreen} />
+      <Tab.Screen name="Tickets" getComponent={() => TicketsScreen} />
+      <Tab.Screen name="Favourites" getComponent={() => FavouritesScreen} />
+      <Tab.Screen name="Account" getComponent={() => AccountScreen} />
     </Tab.Navigator>
   );
 }

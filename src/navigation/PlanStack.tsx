@@ -11,8 +11,8 @@ export function PlanStack(): ReactElement {
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
-      <Stack.Screen name="Plan" component={PlanScreen} />
-      <Stack.Screen name="PlanResults" component={PlanResultsScreen} />
+      <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+      <Stack.Screen name="PlanResults" getComponent={() => PlanResultsScreen} />
     </Stack.Navigator>
   );
 }

@@ -59,53 +59,53 @@ export function RootNavigator({
       <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
         {hasCompletedOnboarding ? (
           <>
-            <Stack.Screen name="Home" component={HomeTabs} />
+            <Stack.Screen name="Home" getComponent={() => HomeTabs} />
             <Stack.Screen
               name="ItineraryDetail"
-              component={ItineraryDetailScreen}
+              getComponent={() => ItineraryDetailScreen}
             />
             <Stack.Screen
               name="StopTimetable"
-              component={StopTimetableScreen}
+              getComponent={() => StopTimetableScreen}
             />
-            <Stack.Screen name="Line" component={LineScreen} />
-            <Stack.Screen name="BikeBooking" component={BikeBookingScreen} />
+            <Stack.Screen name="Line" getComponent={() => LineScreen} />
+            <Stack.Screen name="BikeBooking" getComponent={() => BikeBookingScreen} />
             <Stack.Screen
               name="ExpiredTickets"
-              component={ExpiredTicketsScreen}
+              getComponent={() => ExpiredTicketsScreen}
             />
             <Stack.Screen
               name="PurchaseHistory"
-              component={PurchaseHistoryScreen}
+              getComponent={() => PurchaseHistoryScreen}
             />
-            <Stack.Screen name="Alerts" component={AlertsScreen} />
-            <Stack.Screen name="LineAlerts" component={LineAlertsScreen} />
-            <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+            <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+            <Stack.Screen name="LineAlerts" getComponent={() => LineAlertsScreen} />
+            <Stack.Screen name="AlertDetail" getComponent={() => AlertDetailScreen} />
             <Stack.Screen
               name="ContactDetails"
-              component={ContactDetailsScreen}
+              getComponent={() => ContactDetailsScreen}
             />
-            <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-            <Stack.Screen name="Help" component={HelpScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
-            <Stack.Screen name="Attributions" component={AttributionsScreen} />
+            <Stack.Screen name="ChangeEmail" getComponent={() => ChangeEmailScreen} />
+            <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+            <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+            <Stack.Screen name="Attributions" getComponent={() => AttributionsScreen} />
             {/* Cards and not native modals, which would cover the toasts on iOS. */}
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-              <Stack.Screen name="Guidance" component={GuidanceScreen} />
-              <Stack.Screen name="SignIn" component={SignInScreen} />
-              <Stack.Screen name="BuyTickets" component={BuyTicketsScreen} />
+              <Stack.Screen name="Guidance" getComponent={() => GuidanceScreen} />
+              <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+              <Stack.Screen name="BuyTickets" getComponent={() => BuyTicketsScreen} />
               <Stack.Screen
                 name="TicketValidation"
-                component={TicketValidationScreen}
+                getComponent={() => TicketValidationScreen}
               />
               <Stack.Screen
                 name="AddFavouritePlace"
-                component={AddFavouritePlaceScreen}
+                getComponent={() => AddFavouritePlaceScreen}
               />
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>
