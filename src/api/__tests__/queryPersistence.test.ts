@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryClient } from '../queryClient';
 import { PERSISTED_QUERY_OPTIONS, persistQueries } from '../queryPersistence';
 
@@ -11,7 +12,7 @@ afterEach(() => stopPersistence());
 
 async function loadPersistedQuery(
   name: string,
-  queryFn: () => Promise<string>,
+  queryFn: () => Promise<unknown>,
 ) {
   await queryClient.prefetchQuery({
     ...PERSISTED_QUERY_OPTIONS,
@@ -79,4 +80,49 @@ it('drops the oldest query when the size limit is exceeded', async () => {
 
   expect(queryClient.getQueryData(['older'])).toBeUndefined();
   expect(queryClient.getQueryData(['newer'])).toHaveLength(500_000);
+});
+
+it('restores the newer data of a query that was stored twice', async () => {
+  await loadPersistedQuery('departures', async () => '08:20');
+  await jest.advanceTimersByTimeAsync(2000);
+  await loadPersistedQuery('departures', async () => '08:35');
+
+  await reloadCache();
+
+  expect(queryClient.getQueryData(['departures'])).toBe('08:35');
+});
+
+it('stores the time of a refetch that returned the same data', async () => {
+  await loadPersistedQuery('departures', async () => '08:20');
+  await jest.advanceTimersByTimeAsync(2000);
+  const refetchTimeMs = Date.now();
+  await loadPersistedQuery('departures', async () => '08:20');
+
+  await reloadCache();
+
+  expect(queryClient.getQueryState(['departures'])?.dataUpdatedAt).toBe(
+    refetchTimeMs,
+  );
+});
+
+it('writes nothing when only a query that is not stored changes', async () => {
+  await loadPersistedQuery('departures', async () => '08:20');
+  await jest.advanceTimersByTimeAsync(2000);
+  jest.mocked(AsyncStorage.setItem).mockClear();
+
+  queryClient.setQueryData(['position'], { lat: 45.69, lon: 5.912 });
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+});
+
+it('serializes an unchanged query only once', async () => {
+  const toJSON = jest.fn(() => 'none');
+  await loadPersistedQuery('alerts', async () => ({ toJSON }));
+  await jest.advanceTimersByTimeAsync(2000);
+
+  await loadPersistedQuery('departures', async () => '08:20');
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(toJSON).toHaveBeenCalledTimes(1);
 });
