@@ -1,3 +1,4 @@
+import type { Moment } from 'moment';
 import type { Schemas } from '../../../api/types';
 import { HOUR_MS } from '../../../constants/time';
 import { moment } from '../../../i18n/moment';
@@ -62,12 +63,14 @@ export function listOccurrences(
   favourites: Favourite[],
   nowMs: number,
 ): CommuteOccurrence[] {
+  const days = listDays(nowMs);
+
   return favourites
     .filter(favourite => favourite.kind === 'journey')
     .flatMap(journey => {
       const { schedule } = journey;
       return schedule
-        ? listScheduleTimes(schedule, nowMs).map(timeMs => ({
+        ? listScheduleTimes(schedule, days, nowMs).map(timeMs => ({
             journey,
             schedule,
             timeMs,
@@ -168,23 +171,32 @@ function isNearScheduledTime(
   return Math.abs(itineraryTimeMs - timeMs) <= MAX_SCHEDULE_DEVIATION_MS;
 }
 
-/** Calendar days in the region's time zone, so that the clock time holds across a daylight saving change. */
+/** The start of each calendar day in the region's time zone that can have a current occurrence, up to a week from today. */
+function listDays(nowMs: number): Moment[] {
+  const day = moment(nowMs - LATE_DEPARTURE_WINDOW_MS).startOf('day');
+  const lastDay = moment(nowMs).add(DAYS_PER_WEEK, 'days');
+  const days: Moment[] = [];
+
+  while (day.isSameOrBefore(lastDay)) {
+    days.push(day.clone());
+    day.add(1, 'day');
+  }
+  return days;
+}
+
+/** Sets the clock time on each of `days`, so that it holds across a daylight saving change. */
 function listScheduleTimes(
   { weekdays, kind, time }: Schemas['JourneySchedule'],
+  days: Moment[],
   nowMs: number,
 ): number[] {
   const [hour, minute] = time.split(':').map(Number);
   const minTimeMs =
     kind === 'departAt' ? nowMs - LATE_DEPARTURE_WINDOW_MS : nowMs;
 
-  return Array.from({ length: DAYS_PER_WEEK + 1 }, (_, dayOffset) =>
-    moment(minTimeMs)
-      .startOf('day')
-      .add(dayOffset, 'days')
-      .set({ hour, minute }),
-  )
-    .filter(date => weekdays.includes(date.isoWeekday()))
-    .map(date => date.valueOf())
+  return days
+    .filter(day => weekdays.includes(day.isoWeekday()))
+    .map(day => day.clone().hour(hour).minute(minute).valueOf())
     .filter(timeMs => timeMs > minTimeMs);
 }
 
