@@ -1,8 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '../api/queryClient';
 import { ToastHost } from '../components/ui/Toast';
+import { i18n } from '../i18n';
 import { ServicesContext, type Services } from '../services';
 
 interface AppProvidersProps {
@@ -17,10 +19,12 @@ export function AppProviders({
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <GestureHandlerRootView>
-          {children}
-          <ToastHost />
-        </GestureHandlerRootView>
+        <I18nextProvider i18n={i18n}>
+          <GestureHandlerRootView>
+            {children}
+            <ToastHost />
+          </GestureHandlerRootView>
+        </I18nextProvider>
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -11,14 +11,13 @@ import { watchReminders } from '../features/planner';
 import { i18n, selectLanguage } from '../i18n';
 import { setTimeZone } from '../i18n/moment';
 import type { Services, Unsubscribe } from '../services';
-import { useClockStore } from '../store/clock';
-import { useReminderStore } from '../store/reminders';
 import {
   clearSession,
   persistSession,
   useSessionStore,
 } from '../store/session';
 import { useSettingsStore } from '../store/settings';
+import { restoreStores } from './restoreStores';
 
 /**
  * Restores the stored state and connects it to `services`. Never waits for the
@@ -31,9 +30,7 @@ export async function initializeApp(services: Services): Promise<Unsubscribe> {
   const [stopSessionPersistence, stopQueryPersistence] = await Promise.all([
     persistSession(services.secureStorage),
     persistQueries(),
-    useSettingsStore.persist.rehydrate(),
-    useClockStore.persist.rehydrate(),
-    useReminderStore.persist.rehydrate(),
+    restoreStores(),
   ]);
 
   // The iOS keychain outlives a reinstall, but a new installation starts as a guest.

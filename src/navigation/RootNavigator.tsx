@@ -69,7 +69,10 @@ export function RootNavigator({
               getComponent={() => StopTimetableScreen}
             />
             <Stack.Screen name="Line" getComponent={() => LineScreen} />
-            <Stack.Screen name="BikeBooking" getComponent={() => BikeBookingScreen} />
+            <Stack.Screen
+              name="BikeBooking"
+              getComponent={() => BikeBookingScreen}
+            />
             <Stack.Screen
               name="ExpiredTickets"
               getComponent={() => ExpiredTicketsScreen}
@@ -79,21 +82,39 @@ export function RootNavigator({
               getComponent={() => PurchaseHistoryScreen}
             />
             <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
-            <Stack.Screen name="LineAlerts" getComponent={() => LineAlertsScreen} />
-            <Stack.Screen name="AlertDetail" getComponent={() => AlertDetailScreen} />
+            <Stack.Screen
+              name="LineAlerts"
+              getComponent={() => LineAlertsScreen}
+            />
+            <Stack.Screen
+              name="AlertDetail"
+              getComponent={() => AlertDetailScreen}
+            />
             <Stack.Screen
               name="ContactDetails"
               getComponent={() => ContactDetailsScreen}
             />
-            <Stack.Screen name="ChangeEmail" getComponent={() => ChangeEmailScreen} />
+            <Stack.Screen
+              name="ChangeEmail"
+              getComponent={() => ChangeEmailScreen}
+            />
             <Stack.Screen name="Help" getComponent={() => HelpScreen} />
             <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
-            <Stack.Screen name="Attributions" getComponent={() => AttributionsScreen} />
+            <Stack.Screen
+              name="Attributions"
+              getComponent={() => AttributionsScreen}
+            />
             {/* Cards and not native modals, which would cover the toasts on iOS. */}
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-              <Stack.Screen name="Guidance" getComponent={() => GuidanceScreen} />
+              <Stack.Screen
+                name="Guidance"
+                getComponent={() => GuidanceScreen}
+              />
               <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
-              <Stack.Screen name="BuyTickets" getComponent={() => BuyTicketsScreen} />
+              <Stack.Screen
+                name="BuyTickets"
+                getComponent={() => BuyTicketsScreen}
+              />
               <Stack.Screen
                 name="TicketValidation"
                 getComponent={() => TicketValidationScreen}
@@ -105,7 +126,10 @@ export function RootNavigator({
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+          <Stack.Screen
+            name="Onboarding"
+            getComponent={() => OnboardingScreen}
+          />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -8,5 +8,7 @@ export { DeletionNotice } from './screens/DeletionNotice';
 export { HelpScreen } from './screens/HelpScreen';
 export { PrivacyScreen } from './screens/PrivacyScreen';
 export { SignInScreen } from './screens/SignInScreen';
+export { useDeletionNoticeStore } from './store/deletionNotice';
 export { sendPendingSignOuts } from './store/pendingSignOuts';
+export { useSyncStore } from './store/settingsSync';
 export { detectAccountDeletion } from './utils/accountDeletion';

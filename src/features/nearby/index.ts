@@ -1,1 +1,2 @@
 export { NearbyScreen } from './screens/NearbyScreen';
+export { useFilterStore } from './store/filters';

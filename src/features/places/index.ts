@@ -1,3 +1,3 @@
-export { clearRecentPlaces } from './store/recentPlaces';
+export { clearRecentPlaces, useRecentPlacesStore } from './store/recentPlaces';
 export { PlaceSearchModal } from './screens/PlaceSearchModal';
 export { AddFavouritePlaceScreen } from './screens/AddFavouritePlaceScreen';

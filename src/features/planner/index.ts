@@ -11,6 +11,8 @@ export { LegAction } from './components/detail/LegAction';
 export { SegmentBar } from './components/SegmentBar';
 export { removeCachedPlans } from './hooks/queries';
 export { restartSearch } from './store/planForm';
+export { useRememberedOptionsStore } from './store/rememberedOptions';
+export { useSearchHistoryStore } from './store/searchHistory';
 export { getLegColor, isTimetabledLeg, listNamedLegs } from './utils/legs';
 export {
   describeHeadsign,

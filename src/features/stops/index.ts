@@ -7,6 +7,7 @@ export {
   useDepartureBoard,
   type DepartureBoardQuery,
 } from './hooks/useDepartureBoard';
+export { useScheduleIndex } from './offline/scheduleIndex';
 export { useStopSchedules } from './offline/stopSchedules';
 export { syncSchedules } from './offline/syncSchedules';
 export { useRecentStop, useScheduleSync } from './offline/useScheduleSync';

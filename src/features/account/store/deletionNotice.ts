@@ -7,6 +7,7 @@ export const useDeletionNoticeStore = create<{ isVisible: boolean }>()(
   persist((): { isVisible: boolean } => ({ isVisible: false }), {
     name: 'deletionNotice',
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
 

@@ -34,6 +34,7 @@ export const useSyncStore = create<SyncState>()(
   persist(() => GUEST_STATE, {
     name: 'settingsBaseline',
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
 

@@ -11,6 +11,7 @@ export const useFilterStore = create<Filters>()(
   persist((): Filters => ({ hiddenTypes: [] }), {
     name: 'nearbyFilters',
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
 

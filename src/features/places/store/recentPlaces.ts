@@ -15,6 +15,7 @@ export const useRecentPlacesStore = create<RecentPlaces>()(
   persist((): RecentPlaces => ({ places: [] }), {
     name: 'recentPlaces',
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
     version: 1,
     // Version 0 has no address or isInServiceArea, so its places stay unmarked.
     migrate: stored => ({

@@ -21,6 +21,7 @@ export const useRememberedOptionsStore = create<RememberedOptions>()(
     {
       name: 'tripOptions',
       storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
       partialize: ({ modeChoices, hasOwnBike, preferences }) => ({
         modeChoices,
         hasOwnBike,

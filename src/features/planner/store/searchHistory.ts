@@ -20,6 +20,7 @@ export const useSearchHistoryStore = create<SearchHistory>()(
   persist(() => EMPTY_HISTORY, {
     name: 'searchHistory',
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
 

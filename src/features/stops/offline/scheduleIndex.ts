@@ -36,7 +36,11 @@ export const useScheduleIndex = create<ScheduleIndex>()(
       schedules: [],
       recentStopIds: [],
     }),
-    { name: 'scheduleIndex', storage: createJSONStorage(() => AsyncStorage) },
+    {
+      name: 'scheduleIndex',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
   ),
 );
 

@@ -37,10 +37,6 @@ export function syncSchedules(): Promise<void> {
 }
 
 async function runSync(): Promise<void> {
-  if (!useScheduleIndex.persist.hasHydrated()) {
-    await useScheduleIndex.persist.rehydrate();
-  }
-
   const targets = listTargets();
   keepSchedules(entry => targets.some(target => isSameTarget(target, entry)));
 
