@@ -3,5 +3,5 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { confirmStartup, planTrip, prepareSearches, refreshItinerary } =
+export const { planTrip, prepareSearches, refreshItinerary, warmUpPlanner } =
   await import('../src/runtime/plannerWorker.ts');
