@@ -250,6 +250,24 @@ it("export-sales writes its file in the operator's directory and prints the tota
   ).toContain('"31/05/2020";"23:30:00";"Vente"');
 });
 
+it('export-sales names an output file that it cannot write', async () => {
+  await createRider();
+
+  expect(
+    await runScript('export-sales', [
+      '--from',
+      '2020-05-01',
+      '--to',
+      '2020-05-31',
+      '--output',
+      'missing/sales.csv',
+    ]),
+  ).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(/^Cannot write --output \(ENOENT.*\n$/),
+  });
+});
+
 it('activate-dataset describes the dataset that it returns to', async () => {
   const { datasetId: previousId } = await createRider();
   const { datasetId: latestId } = await createRider();

@@ -2,7 +2,8 @@ import { open } from 'node:fs/promises';
 import { InvalidArgumentError } from 'commander';
 import { DateTime } from 'luxon';
 import { loadActiveDataset } from '../dataset/datasetStorage.js';
-import { getErrorMessage, InputError } from '../InputError.js';
+import { isDatabaseUnavailable } from '../db/errors.js';
+import { InputError } from '../InputError.js';
 import { exportSales } from '../modules/orders/salesExport.js';
 import { createCommand } from './commandLine.js';
 import { formatAmount, formatCount } from './outputFormat.js';
@@ -21,6 +22,16 @@ function parseDate(text: string): string {
     );
   }
   return date.toFormat('yyyy-MM-dd');
+}
+
+function rethrowOutputError(error: unknown): never {
+  const isFileError =
+    error instanceof Error &&
+    'syscall' in error &&
+    !isDatabaseUnavailable(error);
+  throw isFileError
+    ? new InputError(`Cannot write --output (${error.message}).`)
+    : error;
 }
 
 const command = createCommand(
@@ -52,15 +63,13 @@ await runMigratedDatabaseCommand(async database => {
   const { timeZone } = (await loadActiveDataset(database)).region;
   // Not standard output, where npm's banner would precede the byte order mark.
   const outputPath = resolveUserPath(output);
-  const file = await open(outputPath, 'w').catch((error: unknown) => {
-    throw new InputError(`Cannot write --output (${getErrorMessage(error)}).`);
-  });
+  const file = await open(outputPath, 'w').catch(rethrowOutputError);
 
   const { rowCount, totalsByCurrency } = await exportSales(
     database,
     { firstDate, lastDate, timeZone },
     file.createWriteStream(),
-  );
+  ).catch(rethrowOutputError);
 
   console.log(
     `Wrote ${formatCount(rowCount, 'row')} for ${firstDate} to ${lastDate} (${timeZone}) to ${outputPath}`,

@@ -6,6 +6,7 @@ import {
   readListeningPort,
   spawnCompiledModule,
 } from '../../dev/compiledServer.js';
+import { activateDataset } from '../../src/dataset/datasetStorage.js';
 import { datasets } from '../../src/db/schema/datasets.js';
 import {
   createProductionDeployment,
@@ -16,6 +17,7 @@ import {
 
 const {
   database,
+  dataset,
   environment,
   regionFilePath,
   startServer,
@@ -49,6 +51,22 @@ it('switches to a new dataset under load without a failed request', async () => 
   ]);
 
   expect(statuses).toEqual(new Set([200]));
+});
+
+it('returns to the previous dataset without a restart', async () => {
+  const previousId = await activateDataset(database, dataset, new Date());
+  await activateDataset(database, dataset, new Date());
+  const { client } = await startServer();
+
+  await once(
+    spawnCompiledModule('cli/activateDataset.js', [], environment),
+    'exit',
+  );
+
+  await expect
+    .poll(async () => (await client.get('/health')).body.dataset.id)
+    .toBe(previousId);
+  await client.get(PLAN_PATH).expect(200);
 });
 
 it('changes nothing when an import is killed while it stores its dataset', async () => {
