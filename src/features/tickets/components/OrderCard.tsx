@@ -17,9 +17,13 @@ const STATUS_TONES = {
   cancelled: 'neutral',
   refunded: 'accent',
   granted: 'success',
+  unmatched: 'warning',
 } satisfies Record<string, Tone>;
 
 function getStatus(order: Schemas['Order']): keyof typeof STATUS_TONES {
+  if (order.status === 'failed' && order.unmatchedPaymentRef) {
+    return 'unmatched';
+  }
   if (order.failureReason === 'cancelled') {
     return 'cancelled';
   }

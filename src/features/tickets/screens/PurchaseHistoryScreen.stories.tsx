@@ -38,6 +38,13 @@ const orders = [
     failureReason: 'cancelled',
     createdAt: '2026-12-02T11:05:00Z',
   }),
+  buildOrder({
+    id: 'unmatched',
+    status: 'failed',
+    failureReason: 'refused',
+    unmatchedPaymentRef: '2000000871',
+    createdAt: '2026-11-20T09:12:00Z',
+  }),
 ];
 
 const meta = {

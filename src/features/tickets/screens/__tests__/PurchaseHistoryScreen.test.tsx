@@ -53,6 +53,10 @@ it.each([
   ],
   [{ refundedCents: 300, status: 'refunded' }, /€3.00, Refunded, 11/],
   [{ totalCents: 0, isGranted: true }, /€0.00, Free, 11/],
+  [
+    { status: 'failed', failureReason: 'refused', unmatchedPaymentRef: 't1' },
+    /€3.00, Paid, no tickets, 11/,
+  ],
 ] as const)('describes an order with %j', async (fields, expectedName) => {
   privateApiMock
     .onGet('/orders')
