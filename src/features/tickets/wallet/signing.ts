@@ -1,5 +1,5 @@
-// On Hermes, the library's default table (window size 6) takes over 200 ms to build, inside the
-// first signature. Window size 1 needs no table, and 2 is the only one built in under 50 ms.
+// By default the library builds a table of window size 6 inside the first signature, which takes
+// over 200 ms on Hermes. Window size 1 needs no table, and 2 has the smallest one.
 import { ed25519 } from '@noble/curves/ed25519.js';
 
 const NO_TABLE_WINDOW_SIZE = 1;
@@ -10,11 +10,11 @@ let hasSigningTable = false;
 
 export const { getPublicKey, sign: signMessage } = ed25519;
 
-/** Halves the time of later signatures. Call it only while the user waits for no frame. */
+/** Halves the time of later signatures. It takes as long as one signature without the table. */
 export function buildSigningTable(): void {
   if (!hasSigningTable) {
-    // The first multiplication builds the table. This one has a small public scalar, so it is quick.
-    basePoint.precompute(TABLE_WINDOW_SIZE).multiplyUnsafe(BigInt(2));
+    const isLazy = false;
+    basePoint.precompute(TABLE_WINDOW_SIZE, isLazy);
     hasSigningTable = true;
   }
 }
