@@ -2,6 +2,7 @@ import { expect, test } from './support/fixtures';
 import {
   fetchOrders,
   fetchTickets,
+  getQrCode,
   openPaymentSheet,
   openWallet,
   payForSingleTickets,
@@ -28,6 +29,38 @@ test('acceptance check 6: a paid order adds 2 unused tickets', async ({
   expect(await fetchOrders(user)).toMatchObject([
     { status: 'paid', totalCents: 300 },
   ]);
+});
+
+test("an empty wallet is 3 taps from a shown code, besides the store's sheet", async ({
+  app,
+  user,
+}) => {
+  await expect(
+    app.getByRole('heading', { name: 'No tickets yet' }),
+  ).toBeVisible();
+  const body = app.locator('body');
+  await body.evaluate(element =>
+    element.addEventListener(
+      'pointerdown',
+      () =>
+        (element.dataset.tapCount = `${Number(element.dataset.tapCount ?? 0) + 1}`),
+      { capture: true },
+    ),
+  );
+  const storeTapCount = 1;
+
+  await app.getByRole('button', { name: 'Buy', exact: true }).click();
+  await app.getByRole('button', { name: 'Pay €1.50' }).click();
+  await app.getByRole('button', { name: 'Confirm payment' }).click();
+  await app.getByRole('button', { name: 'Validate now' }).click();
+
+  await expect(getQrCode(app)).toBeVisible();
+  expect(
+    Number(await body.getAttribute('data-tap-count')) - storeTapCount,
+  ).toBe(3);
+  await expect
+    .poll(() => fetchTickets(user))
+    .toMatchObject([{ state: 'active' }]);
 });
 
 test('acceptance check 7: a refused payment adds no ticket', async ({

@@ -77,8 +77,7 @@ export function signWithAnotherKey(code: string) {
   return encode(Uint8Array.from([...body, ...sign(null, message, privateKey)]));
 }
 
-/** The first line that the verify-ticket command prints. */
-export function runVerifyTicket(code: string, timeMs: number) {
+export function getVerifyTicketOutput(code: string, timeMs: number) {
   const options = [
     '--keys',
     `${API_URL}/ticket-keys`,
@@ -90,7 +89,12 @@ export function runVerifyTicket(code: string, timeMs: number) {
     ['--import', 'tsx', 'src/cli/verifyTicket.ts', code, ...options],
     { cwd: 'server', encoding: 'utf8' },
   );
-  return (stdout || stderr).split('\n')[0];
+  return stdout || stderr;
+}
+
+/** The first line that the verify-ticket command prints. */
+export function runVerifyTicket(code: string, timeMs: number) {
+  return getVerifyTicketOutput(code, timeMs).split('\n')[0];
 }
 
 export async function fetchTickets(user: TestUser) {
