@@ -15,6 +15,8 @@ async function panEast(page: Page, app: FrameLocator) {
   await page.mouse.up();
 }
 
+test.beforeEach(({ device }) => device.setBaseMap(true));
+
 test('lists the results of the area that the map was panned to', async ({
   page,
   device,

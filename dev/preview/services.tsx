@@ -1,4 +1,10 @@
-import type { SecureStorage, Services, SqlDatabase } from '../../src/services';
+import type { ReactElement } from 'react';
+import type {
+  MapViewProps,
+  SecureStorage,
+  Services,
+  SqlDatabase,
+} from '../../src/services';
 import { createPaymentGateway } from '../../src/features/tickets/payment/paymentGateway';
 import { createPushGateway } from '../../src/services/pushGateway';
 import { createFakeServices } from '../fakes';
@@ -8,6 +14,7 @@ import { deliverDueNotifications } from '../fakes/notifications';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserMapView } from './map/BrowserMapView';
 import { apiBaseUrl, controlApiUrl } from './serverUrls';
+import { usePreviewStore } from './sharedState';
 
 const DATABASE_STORAGE_KEY = 'preview.database';
 
@@ -34,15 +41,20 @@ function createStoredDatabase(): SqlDatabase {
   });
 }
 
+function PreviewMapView(props: MapViewProps): ReactElement {
+  const hasBaseMap = usePreviewStore(settings => settings.hasBaseMap);
+  const baseMapUrl = hasBaseMap ? `${controlApiUrl}/map` : undefined;
+
+  return <BrowserMapView {...props} baseMapUrl={baseMapUrl} />;
+}
+
 export function createPreviewServices(): Services {
   // Resumes the notifications that were scheduled before a reload.
   setTimeout(deliverDueNotifications);
 
   return createFakeServices({
     apiBaseUrl,
-    MapView: props => (
-      <BrowserMapView {...props} baseMapUrl={`${controlApiUrl}/map`} />
-    ),
+    MapView: PreviewMapView,
     DateTimePicker: BrowserDateTimePicker,
     database: createStoredDatabase(),
     paymentGateway: createPaymentGateway(createDevBillingClient(controlApiUrl)),

@@ -7,6 +7,7 @@ import { useFakeScheduleStore } from '../fakes/notifications';
 interface PreviewSettings {
   /** The phone's time minus the server's. */
   clockOffsetMin: number;
+  hasBaseMap: boolean;
   paymentOutcome: FakePaymentOutcome;
   /** Incremented to resume the app without changing another setting. */
   resumeCount: number;
@@ -14,6 +15,7 @@ interface PreviewSettings {
 
 export const usePreviewStore = create<PreviewSettings>(() => ({
   clockOffsetMin: 0,
+  hasBaseMap: true,
   paymentOutcome: 'succeed',
   resumeCount: 0,
 }));

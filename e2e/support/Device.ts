@@ -103,6 +103,10 @@ export class Device {
     await this.getControl('checkbox', 'Screen reader layout').check();
   }
 
+  async setBaseMap(isEnabled: boolean) {
+    await this.getControl('checkbox', 'Base map').setChecked(isEnabled);
+  }
+
   async setAirplaneMode(isEnabled: boolean) {
     await this.getControl('checkbox', 'Airplane mode').setChecked(isEnabled);
   }

@@ -9,7 +9,7 @@ import { createUser, type TestUser } from './users';
 interface Fixtures {
   /** Runs before every test: working feeds, no injected alert or delay, and the clock at START_TIME. */
   serverReset: void;
-  /** A new device with both permissions granted, on which the app is not yet running. */
+  /** A new device with both permissions granted and no base map, on which the app is not yet running. */
   device: Device;
   app: FrameLocator;
   user: TestUser;
@@ -29,6 +29,7 @@ export const test = baseTest.extend<Fixtures>({
 
     // Unconnected sockets keep a saved file from reloading the page.
     await page.routeWebSocket(/./, () => {});
+    await page.addInitScript(disableReactProfiling);
     await provide(page);
 
     expect(consoleProblems).toEqual([]);
@@ -41,6 +42,7 @@ export const test = baseTest.extend<Fixtures>({
     );
     await device.setPermission('location', 'granted');
     await device.setPermission('notifications', 'granted');
+    await device.setBaseMap(false);
 
     await provide(device);
   },
@@ -51,6 +53,15 @@ export const test = baseTest.extend<Fixtures>({
 });
 
 export { expect };
+
+/**
+ * Where these functions exist, development React records every element and render for DevTools,
+ * which takes a fifth of a test's CPU time. Its warnings do not depend on them.
+ */
+function disableReactProfiling() {
+  Reflect.deleteProperty(console, 'createTask');
+  Reflect.deleteProperty(console, 'timeStamp');
+}
 
 async function resetServer() {
   await restoreFeeds();

@@ -37,7 +37,8 @@ const CONTAINER_STYLE: CSSProperties = {
 setWorkerUrl('/vendor/maplibre/maplibre-gl-worker.mjs');
 
 interface BrowserMapViewProps extends MapViewProps {
-  baseMapUrl: string;
+  /** Without it, markers and overlays are drawn on a plain background. */
+  baseMapUrl?: string;
 }
 
 export function BrowserMapView(props: BrowserMapViewProps): ReactElement {
@@ -143,7 +144,10 @@ function buildStyle(
   return {
     version: 8,
     sources: {
-      [BASE_SOURCE_ID]: { type: 'geojson', data: baseMapUrl },
+      [BASE_SOURCE_ID]: {
+        type: 'geojson',
+        data: baseMapUrl ?? { type: 'FeatureCollection', features: [] },
+      },
       [OVERLAY_SOURCE_ID]: {
         type: 'geojson',
         data: buildOverlayData(polylines, circle),

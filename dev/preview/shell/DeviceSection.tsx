@@ -32,6 +32,11 @@ export function DeviceSection(): ReactElement {
           updateFakeDevice({ isScreenReaderEnabled })
         }
       />
+      <CheckboxField
+        label="Base map"
+        value={settings.hasBaseMap}
+        onChange={hasBaseMap => usePreviewStore.setState({ hasBaseMap })}
+      />
       <SelectField
         label="Location permission"
         options={PERMISSION_STATUSES}
