@@ -103,6 +103,104 @@ export namespace transit_realtime {
     }
 
     /**
+     * Properties of a FeedEnvelope.
+     * @deprecated Use transit_realtime.FeedEnvelope.$Properties instead.
+     */
+    interface IFeedEnvelope extends transit_realtime.FeedEnvelope.$Properties {
+    }
+
+    /** Represents a FeedEnvelope. */
+    class FeedEnvelope {
+
+        /** Reflection-backed declarations are not constructable. Use FeedEnvelope.create(...) instead. */
+        private constructor();
+
+        /** Unknown fields preserved while decoding when enabled */
+        $unknowns?: Uint8Array[];
+
+        /** FeedEnvelope header. */
+        header: transit_realtime.FeedHeader.$Properties;
+
+        /** FeedEnvelope entity. */
+        entity: Uint8Array[];
+
+        /**
+         * Encodes the specified FeedEnvelope message. Does not implicitly {@link transit_realtime.FeedEnvelope.verify|verify} messages.
+         * @param message FeedEnvelope message or plain object to encode
+         * @param [writer] Writer to encode to
+         * @returns Writer
+         */
+        static encode(message: transit_realtime.FeedEnvelope.$Properties, writer?: $protobuf.Writer): $protobuf.Writer;
+
+        /**
+         * Encodes the specified FeedEnvelope message, length delimited. Does not implicitly {@link transit_realtime.FeedEnvelope.verify|verify} messages.
+         * @param message FeedEnvelope message or plain object to encode
+         * @param [writer] Writer to encode to
+         * @returns Writer
+         */
+        static encodeDelimited(message: transit_realtime.FeedEnvelope.$Properties, writer?: $protobuf.Writer): $protobuf.Writer;
+
+        /**
+         * Decodes a FeedEnvelope message from the specified reader or buffer.
+         * @param reader Reader or buffer to decode from
+         * @param [length] Message length if known beforehand
+         * @returns {transit_realtime.FeedEnvelope & transit_realtime.FeedEnvelope.$Shape} FeedEnvelope
+         * @throws {Error} If the payload is not a reader or valid buffer
+         * @throws {$protobuf.util.ProtocolError} If required fields are missing
+         */
+        static decode(reader: ($protobuf.Reader|Uint8Array), length?: number): transit_realtime.FeedEnvelope & transit_realtime.FeedEnvelope.$Shape;
+
+        /**
+         * Decodes a FeedEnvelope message from the specified reader or buffer, length delimited.
+         * @param reader Reader or buffer to decode from
+         * @returns {transit_realtime.FeedEnvelope & transit_realtime.FeedEnvelope.$Shape} FeedEnvelope
+         * @throws {Error} If the payload is not a reader or valid buffer
+         * @throws {$protobuf.util.ProtocolError} If required fields are missing
+         */
+        static decodeDelimited(reader: ($protobuf.Reader|Uint8Array)): transit_realtime.FeedEnvelope & transit_realtime.FeedEnvelope.$Shape;
+
+        /**
+         * Creates a FeedEnvelope message from a plain object. Also converts values to their respective internal types.
+         * @param object Plain object
+         * @returns FeedEnvelope
+         */
+        static fromObject(object: { [k: string]: any }): transit_realtime.FeedEnvelope;
+
+        /**
+         * Creates a plain object from a FeedEnvelope message. Also converts values to other types if specified.
+         * @param message FeedEnvelope
+         * @param [options] Conversion options
+         * @returns Plain object
+         */
+        static toObject(message: transit_realtime.FeedEnvelope, options?: $protobuf.IConversionOptions): { [k: string]: any };
+
+        /**
+         * Converts this FeedEnvelope to JSON.
+         * @returns JSON object
+         */
+        toJSON(): { [k: string]: any };
+    }
+
+    namespace FeedEnvelope {
+
+        /** Properties of a FeedEnvelope. */
+        interface $Properties {
+
+            /** FeedEnvelope header */
+            header: transit_realtime.FeedHeader.$Properties;
+
+            /** FeedEnvelope entity */
+            entity?: (Uint8Array[]|null);
+
+            /** Unknown fields preserved while decoding when enabled */
+            $unknowns?: Uint8Array[];
+        }
+
+        /** Shape of a FeedEnvelope. */
+        type $Shape = transit_realtime.FeedEnvelope.$Properties;
+    }
+
+    /**
      * Properties of a FeedHeader.
      * @deprecated Use transit_realtime.FeedHeader.$Properties instead.
      */

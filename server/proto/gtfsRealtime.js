@@ -20,6 +20,21 @@ const $root = ($protobuf.roots["default"] || ($protobuf.roots["default"] = new $
           }
         }
       },
+      "FeedEnvelope": {
+        "edition": "proto2",
+        "fields": {
+          "header": {
+            "rule": "required",
+            "type": "FeedHeader",
+            "id": 1
+          },
+          "entity": {
+            "rule": "repeated",
+            "type": "bytes",
+            "id": 2
+          }
+        }
+      },
       "FeedHeader": {
         "edition": "proto2",
         "fields": {

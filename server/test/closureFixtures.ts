@@ -2,6 +2,7 @@ import { transit_realtime } from '#gtfs-realtime';
 import { parseAlerts } from '../src/feeds/gtfs-realtime/alerts.js';
 import { applyClosures } from '../src/routing/transit/alerts/applyClosures.js';
 import { resolveAlerts } from '../src/routing/transit/alerts/resolveAlerts.js';
+import { listItems } from './feedMessages.js';
 import { parseClockTime, TEST_FEED_ID } from './textTimetable.js';
 
 const { FeedMessage } = transit_realtime;
@@ -23,7 +24,7 @@ export function applyAlerts(data, messages, flexFeeds = []) {
   const alerts = resolveAlerts(
     { timetable: data.timetable, flexFeeds },
     TEST_FEED_ID,
-    parseAlerts(FeedMessage.encode(feedMessage).finish()).alerts,
+    listItems(parseAlerts(FeedMessage.encode(feedMessage).finish())),
   );
 
   return { overlay: applyClosures(data, alerts), alerts };

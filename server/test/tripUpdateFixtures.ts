@@ -1,7 +1,6 @@
 import { transit_realtime } from '#gtfs-realtime';
-import { parseTripUpdates } from '../src/feeds/gtfs-realtime/tripUpdates.js';
-import { buildRealtimeOverlay } from '../src/routing/transit/realtime/buildOverlay.js';
-import { parseClockTime, TEST_FEED_ID } from './textTimetable.js';
+import { applyEncodedUpdates } from './feedMessages.js';
+import { parseClockTime } from './textTimetable.js';
 
 const { FeedMessage } = transit_realtime;
 
@@ -24,12 +23,9 @@ export function applyTripUpdates(
   { now = '08:00', ageSeconds = 0 } = {},
 ) {
   const nowSeconds = parseClockTime(now);
-  const feed = parseTripUpdates(
-    encodeTripUpdates(tripUpdates, { timestamp: nowSeconds - ageSeconds }),
-  );
-  const { overlay, reports } = buildRealtimeOverlay(
+  const { overlay, reports } = applyEncodedUpdates(
     timetable,
-    new Map([[TEST_FEED_ID, feed]]),
+    [encodeTripUpdates(tripUpdates, { timestamp: nowSeconds - ageSeconds })],
     nowSeconds,
   );
 

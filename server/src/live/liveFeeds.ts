@@ -118,6 +118,7 @@ export function createLiveFeeds(
           poller.inheritState(previousPoller);
         }
       }
+      await transit.matchInheritedMessages();
       await Promise.all(feeds.map(({ poller }) => poller.startPolling()));
     },
 

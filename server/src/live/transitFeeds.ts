@@ -1,26 +1,32 @@
 import { getEpochSeconds } from '../clock.js';
-import { parseAlerts, type FeedAlert } from '../feeds/gtfs-realtime/alerts.js';
+import { parseAlerts } from '../feeds/gtfs-realtime/alerts.js';
+import { decodeTimestamp } from '../feeds/gtfs-realtime/feedMessage.js';
 import {
   isFeedStale,
   MAX_FEED_AGE_SECONDS,
   parseTripUpdates,
-  type TripUpdateFeed,
 } from '../feeds/gtfs-realtime/tripUpdates.js';
-import { memoizeLastCall } from '../utils/memoizeLastCall.js';
+import type { TransitFeedConfig } from '../region/regionSchema.js';
 import {
   resolveAlerts,
   type ResolvedAlert,
 } from '../routing/transit/alerts/resolveAlerts.js';
 import type { AlertNetwork } from '../routing/transit/alerts/resolveSelector.js';
-import type { TransitFeedConfig } from '../region/regionSchema.js';
+import {
+  applyMessage,
+  type AppliedMessage,
+} from '../routing/transit/realtime/applyMessage.js';
 import { buildRealtimeOverlay } from '../routing/transit/realtime/buildOverlay.js';
 import type { RealtimeState } from '../routing/transit/realtime/types.js';
+import { memoizeLastCall } from '../utils/memoizeLastCall.js';
+import { flatMapInSteps } from '../utils/steps.js';
 import { createFeedDownloader } from './feedDownload.js';
+import type { FeedPoller, PollerDependencies } from './feedPoller.js';
 import {
-  FeedPoller,
-  type PollerDependencies,
-  type PollResult,
-} from './feedPoller.js';
+  createMessagePoller,
+  type MessagePoller,
+  type ReceivedMessage,
+} from './messagePoller.js';
 
 const TRIP_UPDATES_TIMING = {
   pollIntervalMs: 15_000,
@@ -30,12 +36,54 @@ const TRIP_UPDATES_TIMING = {
 const ALERTS_TIMING = { pollIntervalMs: 30_000, maxAgeMs: Infinity };
 
 export interface TransitFeeds {
-  tripUpdatePollersByFeedId: Map<string, FeedPoller<TripUpdateFeed>>;
-  alertPollersByFeedId: Map<string, FeedPoller<FeedAlert[]>>;
+  tripUpdatePollersByFeedId: Map<string, FeedPoller<ReceivedMessage>>;
+  alertPollersByFeedId: Map<string, FeedPoller<ReceivedMessage>>;
+  /** Must follow FeedPoller.inheritState. */
+  matchInheritedMessages(): Promise<void>;
   /** Returns the same object until a feed delivers new data or becomes stale. */
   getRealtimeState(): RealtimeState;
   /** Returns the same array until a feed delivers new data. */
   listResolvedAlerts(): ResolvedAlert[];
+}
+
+/** Returns `previous` if the feed repeats it. */
+function receiveMessage(
+  bytes: Buffer,
+  previous: ReceivedMessage | null,
+  nowSeconds: number,
+): ReceivedMessage {
+  const timestampSeconds = decodeTimestamp(bytes) ?? nowSeconds;
+  return previous?.timestampSeconds === timestampSeconds &&
+    previous.bytes.equals(bytes)
+    ? previous
+    : { bytes, timestampSeconds };
+}
+
+/** A stale message that is no newer than the last one must not undo its cancellations. */
+function selectTripUpdates(
+  received: ReceivedMessage,
+  previous: ReceivedMessage | null,
+  nowSeconds: number,
+): ReceivedMessage {
+  const isSuperseded =
+    previous !== null &&
+    isFeedStale(received, nowSeconds) &&
+    received.timestampSeconds <= previous.timestampSeconds;
+  return isSuperseded ? previous : received;
+}
+
+function indexPollers(
+  sourcesByFeedId: Map<string, MessagePoller<unknown>>,
+): Map<string, FeedPoller<ReceivedMessage>> {
+  return new Map([...sourcesByFeedId].map(([id, { poller }]) => [id, poller]));
+}
+
+function listResults<Result>(
+  sourcesByFeedId: Map<string, MessagePoller<Result>>,
+): Result[] {
+  return [...sourcesByFeedId.values()]
+    .map(source => source.getResult())
+    .filter(result => result !== null);
 }
 
 export function createTransitFeeds(
@@ -43,119 +91,85 @@ export function createTransitFeeds(
   network: AlertNetwork,
   { clock, logger }: PollerDependencies,
 ): TransitFeeds {
-  const tripUpdatePollersByFeedId = new Map<
-    string,
-    FeedPoller<TripUpdateFeed>
-  >();
-  const alertPollersByFeedId = new Map<string, FeedPoller<FeedAlert[]>>();
-
-  function getUpdatedAtMs(timestampSeconds: number | null): number {
-    return timestampSeconds === null
-      ? clock.getCurrentTime().getTime()
-      : timestampSeconds * 1000;
-  }
-
-  function readTripUpdates(
-    bytes: Buffer,
-    previous: TripUpdateFeed | null,
-  ): PollResult<TripUpdateFeed> {
-    const nowSeconds = getEpochSeconds(clock.getCurrentTime());
-    const received = parseTripUpdates(bytes);
-    received.timestampSeconds ??= nowSeconds;
-    // A stale message that is no newer than the last one must not undo its cancellations.
-    const isSuperseded =
-      previous !== null &&
-      isFeedStale(received, nowSeconds) &&
-      received.timestampSeconds <= (previous.timestampSeconds ?? 0);
-    const feed = isSuperseded ? previous : received;
-
-    return {
-      value: feed,
-      updatedAtMs: getUpdatedAtMs(feed.timestampSeconds),
-      ...TRIP_UPDATES_TIMING,
-    };
-  }
-
-  function readAlerts(bytes: Buffer): PollResult<FeedAlert[]> {
-    const { alerts, timestampSeconds } = parseAlerts(bytes);
-    return {
-      value: alerts,
-      updatedAtMs: getUpdatedAtMs(timestampSeconds),
-      ...ALERTS_TIMING,
-    };
-  }
+  const { timetable } = network;
+  const tripUpdateSources = new Map<string, MessagePoller<AppliedMessage>>();
+  const alertSources = new Map<string, MessagePoller<ResolvedAlert[]>>();
+  const getNowSeconds = (): number => getEpochSeconds(clock.getCurrentTime());
 
   for (const { id, tripUpdatesUrl, alertsUrl, requestHeaders } of feeds) {
     const downloadFeed = createFeedDownloader(requestHeaders);
-    if (tripUpdatesUrl) {
-      const poller: FeedPoller<TripUpdateFeed> = new FeedPoller(
-        async () =>
-          readTripUpdates(
-            await downloadFeed(tripUpdatesUrl),
-            poller.getLastValue(),
-          ),
+    const downloadMessage = async (
+      url: string,
+      previous: ReceivedMessage | null,
+    ): Promise<ReceivedMessage> =>
+      receiveMessage(await downloadFeed(url), previous, getNowSeconds());
+    const feed = timetable.feeds.find(candidate => candidate.id === id);
+
+    if (tripUpdatesUrl && feed) {
+      const source = createMessagePoller(
+        {
+          ...TRIP_UPDATES_TIMING,
+          loadMessage: async previous =>
+            selectTripUpdates(
+              await downloadMessage(tripUpdatesUrl, previous),
+              previous,
+              getNowSeconds(),
+            ),
+          matchMessage: ({ bytes, timestampSeconds }) =>
+            applyMessage(
+              timetable,
+              feed,
+              { ...parseTripUpdates(bytes), timestampSeconds },
+              getNowSeconds(),
+            ),
+        },
         { clock, logger: logger.child({ feedId: id, kind: 'tripUpdates' }) },
       );
-      tripUpdatePollersByFeedId.set(id, poller);
+      tripUpdateSources.set(id, source);
     }
     if (alertsUrl) {
-      const poller = new FeedPoller(
-        () => downloadFeed(alertsUrl).then(readAlerts),
+      const source = createMessagePoller(
+        {
+          ...ALERTS_TIMING,
+          loadMessage: previous => downloadMessage(alertsUrl, previous),
+          matchMessage: ({ bytes }) =>
+            flatMapInSteps(parseAlerts(bytes).batches, alerts =>
+              resolveAlerts(network, id, alerts),
+            ),
+        },
         { clock, logger: logger.child({ feedId: id, kind: 'alerts' }) },
       );
-      alertPollersByFeedId.set(id, poller);
+      alertSources.set(id, source);
     }
   }
 
-  const feedIds = [...tripUpdatePollersByFeedId.keys()];
   const buildRealtimeState = memoizeLastCall(
-    (
-      _staleCount: number,
-      ...messages: (TripUpdateFeed | null)[]
-    ): RealtimeState => {
-      const messagesByFeedId = new Map(
-        messages.flatMap((message, index) =>
-          message ? [[feedIds[index], message] as const] : [],
-        ),
-      );
-      return buildRealtimeOverlay(
-        network.timetable,
-        messagesByFeedId,
-        getEpochSeconds(clock.getCurrentTime()),
-      );
-    },
+    (_staleCount: number, ...messages: AppliedMessage[]) =>
+      buildRealtimeOverlay(timetable, messages, getNowSeconds()),
   );
-
-  function getRealtimeState(): RealtimeState {
-    const nowSeconds = getEpochSeconds(clock.getCurrentTime());
-    const messages = [...tripUpdatePollersByFeedId.values()].map(poller =>
-      poller.getLastValue(),
-    );
-    const staleMessages = messages.filter(
-      message => message && isFeedStale(message, nowSeconds),
-    );
-
-    // The count is an argument so that the state is rebuilt when a message becomes stale.
-    return buildRealtimeState(staleMessages.length, ...messages);
-  }
-
-  const alertFeedIds = [...alertPollersByFeedId.keys()];
-  const mergeAlerts = memoizeLastCall(
-    (...alertsByFeed: (FeedAlert[] | null)[]) =>
-      alertsByFeed.flatMap((alerts, index) =>
-        resolveAlerts(network, alertFeedIds[index], alerts ?? []),
-      ),
+  const mergeAlerts = memoizeLastCall((...alertsByFeed: ResolvedAlert[][]) =>
+    alertsByFeed.flat(),
   );
 
   return {
-    tripUpdatePollersByFeedId,
-    alertPollersByFeedId,
-    getRealtimeState,
-    listResolvedAlerts: () =>
-      mergeAlerts(
-        ...[...alertPollersByFeedId.values()].map(poller =>
-          poller.getLastValue(),
-        ),
-      ),
+    tripUpdatePollersByFeedId: indexPollers(tripUpdateSources),
+    alertPollersByFeedId: indexPollers(alertSources),
+    listResolvedAlerts: () => mergeAlerts(...listResults(alertSources)),
+
+    async matchInheritedMessages() {
+      const sources = [...tripUpdateSources.values(), ...alertSources.values()];
+      await Promise.all(sources.map(source => source.matchInheritedMessage()));
+    },
+
+    getRealtimeState() {
+      const nowSeconds = getNowSeconds();
+      const messages = listResults(tripUpdateSources);
+      const staleMessages = messages.filter(message =>
+        isFeedStale(message, nowSeconds),
+      );
+
+      // The count is an argument so that the state is rebuilt when a message becomes stale.
+      return buildRealtimeState(staleMessages.length, ...messages);
+    },
   };
 }

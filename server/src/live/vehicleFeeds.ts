@@ -5,6 +5,7 @@ import {
   type VehiclePositionFeed,
 } from '../feeds/gtfs-realtime/vehiclePositions.js';
 import type { TransitFeedConfig } from '../region/regionSchema.js';
+import { runSteps } from '../utils/steps.js';
 import { createFeedDownloader } from './feedDownload.js';
 import { FeedPoller, type PollerDependencies } from './feedPoller.js';
 
@@ -22,9 +23,11 @@ export function createVehiclePollers(
       const downloadFeed = createFeedDownloader(requestHeaders);
       const poller = new FeedPoller(
         async () => {
-          const feed = parseVehiclePositions(
-            await downloadFeed(vehiclePositionsUrl),
-            getEpochSeconds(clock.getCurrentTime()),
+          const feed = await runSteps(
+            parseVehiclePositions(
+              await downloadFeed(vehiclePositionsUrl),
+              getEpochSeconds(clock.getCurrentTime()),
+            ),
           );
           return {
             value: feed,

@@ -8,7 +8,11 @@ import {
 } from '../../model/serviceDay.js';
 import { readAlertPeriods } from './alertPeriods.js';
 import { readLocalizedText } from './alertText.js';
-import { decodeFeedMessage, getOptionalNumber } from './feedMessage.js';
+import {
+  decodeFeedMessage,
+  getOptionalNumber,
+  type DecodedFeedMessage,
+} from './feedMessage.js';
 
 const { Effect, SeverityLevel } = transit_realtime.Alert;
 
@@ -54,11 +58,6 @@ export interface FeedAlert {
   url: LocalizedText;
   effect: Alert['effect'];
   severity: Alert['severity'];
-}
-
-export interface AlertFeed {
-  timestampSeconds: number | null;
-  alerts: FeedAlert[];
 }
 
 function deriveSeverity(effect: Alert['effect']): Alert['severity'] {
@@ -118,9 +117,8 @@ function readAlert(
   };
 }
 
-export function parseAlerts(bytes: Uint8Array): AlertFeed {
-  const { timestampSeconds, items } = decodeFeedMessage(bytes, entity =>
+export function parseAlerts(bytes: Uint8Array): DecodedFeedMessage<FeedAlert> {
+  return decodeFeedMessage(bytes, entity =>
     entity.alert ? readAlert(entity.id, entity.alert) : null,
   );
-  return { timestampSeconds, alerts: items };
 }

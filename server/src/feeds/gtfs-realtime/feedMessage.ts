@@ -1,12 +1,15 @@
 import { transit_realtime } from '#gtfs-realtime';
 import { getErrorMessage, InputError } from '../../InputError.js';
 
-const { FeedHeader, FeedMessage } = transit_realtime;
+const { FeedEntity, FeedEnvelope, FeedHeader } = transit_realtime;
+
+const BATCH_ENTITY_COUNT = 20;
 
 export interface DecodedFeedMessage<Item> {
   /** Epoch seconds. */
   timestampSeconds: number | null;
-  items: Item[];
+  /** Iterable once. Decodes each batch on demand, so that a large message is never held whole, and throws at an invalid entity. */
+  batches: Iterable<Item[]>;
 }
 
 /** Null if the field is absent, which the bindings decode as an inherited 0. */
@@ -24,9 +27,12 @@ export function parseEpochSeconds(
   return (typeof time === 'number' ? time : time?.toNumber()) || null;
 }
 
-function decodeBytes(bytes: Uint8Array): transit_realtime.FeedMessage {
+function decodeBytes<Message>(
+  type: { decode(bytes: Uint8Array): Message },
+  bytes: Uint8Array,
+): Message {
   try {
-    return FeedMessage.decode(bytes);
+    return type.decode(bytes);
   } catch (error) {
     throw new InputError(
       `the body is not a GTFS-Realtime FeedMessage: ${getErrorMessage(error)}`,
@@ -35,12 +41,30 @@ function decodeBytes(bytes: Uint8Array): transit_realtime.FeedMessage {
   }
 }
 
+function* decodeBatches<Item>(
+  encodedEntities: Uint8Array[],
+  parseEntity: (entity: transit_realtime.IFeedEntity) => Item | null,
+): Generator<Item[]> {
+  for (
+    let index = 0;
+    index < encodedEntities.length;
+    index += BATCH_ENTITY_COUNT
+  ) {
+    yield encodedEntities
+      .slice(index, index + BATCH_ENTITY_COUNT)
+      .map(bytes => decodeBytes(FeedEntity, bytes))
+      .filter(entity => !entity.isDeleted)
+      .map(parseEntity)
+      .filter(item => item !== null);
+  }
+}
+
 /** Leaves out deleted entities, and those for which `parseEntity` returns null. */
 export function decodeFeedMessage<Item>(
   bytes: Uint8Array,
   parseEntity: (entity: transit_realtime.IFeedEntity) => Item | null,
 ): DecodedFeedMessage<Item> {
-  const { header, entity: entities } = decodeBytes(bytes);
+  const { header, entity: encodedEntities } = decodeBytes(FeedEnvelope, bytes);
   if (header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
     throw new InputError(
       'incrementality must be FULL_DATASET, got DIFFERENTIAL',
@@ -49,9 +73,11 @@ export function decodeFeedMessage<Item>(
 
   return {
     timestampSeconds: parseEpochSeconds(header.timestamp),
-    items: entities
-      .filter(entity => !entity.isDeleted)
-      .map(parseEntity)
-      .filter(item => item !== null),
+    batches: decodeBatches(encodedEntities, parseEntity),
   };
+}
+
+/** The header's timestamp, without decoding any entity. */
+export function decodeTimestamp(bytes: Uint8Array): number | null {
+  return decodeFeedMessage(bytes, () => null).timestampSeconds;
 }

@@ -6,6 +6,7 @@ import {
   decodeFeedMessage,
   getOptionalNumber,
   parseEpochSeconds,
+  type DecodedFeedMessage,
 } from './feedMessage.js';
 
 const TripRelationship = transit_realtime.TripDescriptor.ScheduleRelationship;
@@ -61,10 +62,7 @@ export interface TripUpdate extends TripReference {
   stopTimeUpdates: StopTimeUpdate[];
 }
 
-export interface TripUpdateFeed {
-  timestampSeconds: number | null;
-  tripUpdates: TripUpdate[];
-}
+export type TripUpdateFeed = DecodedFeedMessage<TripUpdate>;
 
 const TRIP_RELATIONSHIPS = new Map<unknown, TripUpdate['relationship']>([
   [TripRelationship.SCHEDULED, 'scheduled'],
@@ -150,14 +148,13 @@ function parseTripUpdate(update: transit_realtime.ITripUpdate): TripUpdate {
 }
 
 export function parseTripUpdates(bytes: Uint8Array): TripUpdateFeed {
-  const { timestampSeconds, items } = decodeFeedMessage(bytes, entity =>
+  return decodeFeedMessage(bytes, entity =>
     entity.tripUpdate ? parseTripUpdate(entity.tripUpdate) : null,
   );
-  return { timestampSeconds, tripUpdates: items };
 }
 
 export function isFeedStale(
-  { timestampSeconds }: TripUpdateFeed,
+  { timestampSeconds }: Pick<TripUpdateFeed, 'timestampSeconds'>,
   nowSeconds: number,
 ): boolean {
   return nowSeconds - (timestampSeconds ?? nowSeconds) > MAX_FEED_AGE_SECONDS;

@@ -2,6 +2,7 @@
 import { transit_realtime } from '#gtfs-realtime';
 import type { Coordinate } from '../../geometry/coordinate.js';
 import type { Occupancy } from '../../model/line.js';
+import { flatMapInSteps, type Steps } from '../../utils/steps.js';
 import {
   decodeFeedMessage,
   getOptionalNumber,
@@ -46,30 +47,39 @@ function parseCoordinate({
   return isInRange && (lat !== 0 || lon !== 0) ? { lat, lon } : null;
 }
 
-/** Leaves out vehicles without a trip or a fix. A missing timestamp is the header's, else `nowSeconds`. */
-export function parseVehiclePositions(
+/** Null for a vehicle without a trip or a fix. */
+function parsePosition(
+  { id, vehicle }: transit_realtime.IFeedEntity,
+  defaultTimestampSeconds: number,
+): VehiclePosition | null {
+  const coordinate = vehicle?.position && parseCoordinate(vehicle.position);
+  if (!coordinate || !vehicle.trip) {
+    return null;
+  }
+
+  return {
+    ...coordinate,
+    vehicleId: vehicle.vehicle?.id || id,
+    trip: parseTripReference(vehicle.trip),
+    stopSequence: getOptionalNumber(vehicle, 'currentStopSequence'),
+    isStopped: vehicle.currentStatus === VehicleStopStatus.STOPPED_AT,
+    occupancy:
+      OCCUPANCIES.get(getOptionalNumber(vehicle, 'occupancyStatus')) ?? null,
+    timestampSeconds:
+      parseEpochSeconds(vehicle.timestamp) ?? defaultTimestampSeconds,
+  };
+}
+
+/** A missing timestamp is the header's, else `nowSeconds`. */
+export function* parseVehiclePositions(
   bytes: Uint8Array,
   nowSeconds: number,
-): VehiclePositionFeed {
+): Steps<VehiclePositionFeed> {
   const message = decodeFeedMessage(bytes, entity => entity);
   const timestampSeconds = message.timestampSeconds ?? nowSeconds;
 
-  const positions = message.items.flatMap(({ id, vehicle }) => {
-    const coordinate = vehicle?.position && parseCoordinate(vehicle.position);
-    if (!coordinate || !vehicle.trip) {
-      return [];
-    }
-    return {
-      ...coordinate,
-      vehicleId: vehicle.vehicle?.id || id,
-      trip: parseTripReference(vehicle.trip),
-      stopSequence: getOptionalNumber(vehicle, 'currentStopSequence'),
-      isStopped: vehicle.currentStatus === VehicleStopStatus.STOPPED_AT,
-      occupancy:
-        OCCUPANCIES.get(getOptionalNumber(vehicle, 'occupancyStatus')) ?? null,
-      timestampSeconds:
-        parseEpochSeconds(vehicle.timestamp) ?? timestampSeconds,
-    };
-  });
+  const positions = yield* flatMapInSteps(message.batches, entities =>
+    entities.flatMap(entity => parsePosition(entity, timestampSeconds) ?? []),
+  );
   return { timestampSeconds, positions };
 }

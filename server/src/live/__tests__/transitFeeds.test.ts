@@ -84,6 +84,38 @@ async function startOutage(update, outageMinutes = 4, headerTime = '08:00') {
   return { clock, ...started };
 }
 
+describe('a new message', () => {
+  const FILLER = Array(100).fill({ trip: { tripId: 'unknown' } });
+
+  function startWithUpdates(tripUpdates) {
+    publishUpdates(tripUpdates, '08:00');
+    return startFeeds(createFakeClock('2027-03-01T08:00:00Z'));
+  }
+
+  it('keeps the overlay if it repeats the last one', async () => {
+    const { feeds } = await startWithUpdates([CANCELLATION]);
+    const overlay = feeds.getOverlay();
+
+    await feeds.pollFeeds();
+
+    expect(feeds.getOverlay()).toBe(overlay);
+  });
+
+  it('changes nothing if its last entity is invalid', async () => {
+    const { feeds, formatCurrentRun } = await startWithUpdates([]);
+    publishUpdates([CANCELLATION, ...FILLER], '08:01');
+    // Field 2, length-delimited, with no content: an entity without its required id.
+    feedBytes = Buffer.concat([feedBytes, Buffer.from([0x12, 0x00])]);
+
+    await feeds.pollFeeds();
+
+    expect(formatCurrentRun()).toBe(SCHEDULED_RUN);
+    expect(feeds.listFeedHealth()[0].lastError).toContain(
+      'not a GTFS-Realtime FeedMessage',
+    );
+  });
+});
+
 describe('a trip-update feed that has failed for more than 180 s', () => {
   it('keeps a cancellation', async () => {
     const { formatCurrentRun } = await startOutage(CANCELLATION);

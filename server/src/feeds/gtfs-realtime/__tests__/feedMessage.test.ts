@@ -1,5 +1,6 @@
 import { transit_realtime } from '#gtfs-realtime';
 import { describe, expect, it } from 'vitest';
+import { listItems } from '../../../../test/feedMessages.js';
 import { decodeFeedMessage } from '../feedMessage.js';
 
 function encodeEntities(entity, header = {}) {
@@ -17,7 +18,15 @@ describe('decodeFeedMessage', () => {
   it('leaves out a deleted entity', () => {
     const bytes = encodeEntities([{ id: 'a', isDeleted: true }, { id: 'b' }]);
 
-    expect(decodeIds(bytes).items).toEqual(['b']);
+    expect(listItems(decodeIds(bytes))).toEqual(['b']);
+  });
+
+  it('keeps every entity of a message with several batches, in order', () => {
+    const ids = Array.from({ length: 45 }, (_, index) => String(index));
+
+    const message = decodeIds(encodeEntities(ids.map(id => ({ id }))));
+
+    expect(listItems(message)).toEqual(ids);
   });
 
   it('skips an extension field', () => {
@@ -25,7 +34,7 @@ describe('decodeFeedMessage', () => {
     const extension = Buffer.from([0xc2, 0x3e, 0x02, 0x12, 0x00]);
     const bytes = Buffer.concat([extension, encodeEntities([{ id: 'a' }])]);
 
-    expect(decodeIds(bytes).items).toEqual(['a']);
+    expect(listItems(decodeIds(bytes))).toEqual(['a']);
   });
 
   it('reads a timestamp above 32 bits', () => {

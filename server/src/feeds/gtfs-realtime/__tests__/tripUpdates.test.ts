@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { listItems } from '../../../../test/feedMessages.js';
 import { encodeTripUpdates } from '../../../../test/tripUpdateFixtures.js';
 import { parseTripUpdates } from '../tripUpdates.js';
 
@@ -11,7 +12,7 @@ describe('parseTripUpdates', () => {
       },
     ]);
 
-    expect(parseTripUpdates(bytes).tripUpdates[0]).toMatchObject({
+    expect(listItems(parseTripUpdates(bytes))[0]).toMatchObject({
       directionId: null,
       stopTimeUpdates: [
         {

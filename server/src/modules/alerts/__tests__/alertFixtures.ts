@@ -1,5 +1,6 @@
 import { transit_realtime } from '#gtfs-realtime';
 import { createFakeClock } from '../../../../test/fakeClock.js';
+import { listItems } from '../../../../test/feedMessages.js';
 import {
   parseTimetable,
   TEST_FEED_ID,
@@ -54,7 +55,7 @@ export function createServiceWithAlerts(overridesByAlert, flexFeeds = []) {
   const alerts = resolveAlerts(
     { timetable, flexFeeds },
     TEST_FEED_ID,
-    parseAlerts(FeedMessage.encode(message).finish()).alerts,
+    listItems(parseAlerts(FeedMessage.encode(message).finish())),
   );
 
   return createAlertService(

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
+import { listItems } from '../../../../test/feedMessages.js';
 import { createFakeClock } from '../../../../test/fakeClock.js';
 import { parseAlerts } from '../../../feeds/gtfs-realtime/alerts.js';
 import { readGtfsFeed } from '../../../feeds/gtfs/readGtfsFeed.js';
@@ -12,7 +13,7 @@ import { resolveAlerts } from '../../../routing/transit/alerts/resolveAlerts.js'
 const AIX_LES_BAINS_STATION = { lat: 45.688, lon: 5.909 };
 
 async function readCapture(path: string) {
-  return parseAlerts(await readFile(getFeedDataPath(path))).alerts;
+  return listItems(parseAlerts(await readFile(getFeedDataPath(path))));
 }
 
 it("reads Brest's 12 alerts", async () => {

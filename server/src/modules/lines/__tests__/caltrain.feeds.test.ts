@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
+import {
+  applyEncodedUpdates,
+  readVehiclePositions,
+} from '../../../../test/feedMessages.js';
 import { readGtfsFeed } from '../../../feeds/gtfs/readGtfsFeed.js';
-import { parseTripUpdates } from '../../../feeds/gtfs-realtime/tripUpdates.js';
-import { parseVehiclePositions } from '../../../feeds/gtfs-realtime/vehiclePositions.js';
-import { buildRealtimeOverlay } from '../../../routing/transit/realtime/buildOverlay.js';
 import { compileTimetable } from '../../../routing/transit/timetable/compileTimetable.js';
 import { createServiceAt } from './lineFixtures.js';
 
@@ -14,13 +15,10 @@ const gtfs = await readGtfsFeed(getFeedDataPath('caltrain/gtfs.zip'));
 const timetable = compileTimetable([{ id: 'feed', gtfs }], {
   isInServiceArea: () => true,
 });
-const capture = parseVehiclePositions(
-  await readCapture('vehicle-positions'),
-  0,
-);
-const { overlay } = buildRealtimeOverlay(
+const capture = readVehiclePositions(await readCapture('vehicle-positions'), 0);
+const { overlay } = applyEncodedUpdates(
   timetable,
-  new Map([['feed', parseTripUpdates(await readCapture('trip-updates'))]]),
+  [await readCapture('trip-updates')],
   capture.timestampSeconds,
 );
 

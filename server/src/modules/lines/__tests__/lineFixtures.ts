@@ -5,7 +5,7 @@ import {
   parseTimetable,
 } from '../../../../test/textTimetable.js';
 import { applyTripUpdates } from '../../../../test/tripUpdateFixtures.js';
-import { parseVehiclePositions } from '../../../feeds/gtfs-realtime/vehiclePositions.js';
+import { readVehiclePositions } from '../../../../test/feedMessages.js';
 import { createLineService } from '../../../runtime/lineService.js';
 
 const { FeedMessage } = transit_realtime;
@@ -48,7 +48,7 @@ export function createTestService(
   return createServiceAt(
     nowSeconds,
     applyTripUpdates(timetable, tripUpdates, { now }),
-    parseVehiclePositions(FeedMessage.encode(message).finish(), nowSeconds),
+    readVehiclePositions(FeedMessage.encode(message).finish(), nowSeconds),
   );
 }
 

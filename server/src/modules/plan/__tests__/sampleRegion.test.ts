@@ -8,6 +8,7 @@ import { drawTripQuery } from '../../../../dev/randomQueries.js';
 import { createTestServer } from '../../../../test/testServer.js';
 import { formatModes } from '../../../../test/validatedPlanner.js';
 import { readRentalSystem } from '../../../feeds/gbfs/readRentalSystem.js';
+import { listItems } from '../../../../test/feedMessages.js';
 import { parseAlerts } from '../../../feeds/gtfs-realtime/alerts.js';
 import { resolveAlerts } from '../../../routing/transit/alerts/resolveAlerts.js';
 
@@ -51,7 +52,7 @@ const alerts = (
       .map(async ({ id, alertsUrl }) => {
         const response = await fetch(alertsUrl);
         const feed = parseAlerts(new Uint8Array(await response.arrayBuffer()));
-        return resolveAlerts(dataset, id, feed.alerts);
+        return resolveAlerts(dataset, id, listItems(feed));
       }),
   )
 ).flat();

@@ -1,20 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
+import { applyEncodedUpdates } from '../../../../test/feedMessages.js';
 import { readBoundaryFile } from '../../../feeds/boundary/readBoundaryFile.js';
 import { readGtfsFeed } from '../../../feeds/gtfs/readGtfsFeed.js';
 import { parseServiceDay } from '../../../model/serviceDay.js';
-import { parseTripUpdates } from '../../../feeds/gtfs-realtime/tripUpdates.js';
+import { decodeTimestamp } from '../../../feeds/gtfs-realtime/feedMessage.js';
 import {
   buildTerritoryData,
   createTerritory,
 } from '../../territory/territory.js';
 import { listDepartures } from '../departures/listDepartures.js';
 import { listLineTimetables } from '../departures/listLineTimetables.js';
-import {
-  buildRealtimeOverlay,
-  EMPTY_OVERLAY,
-} from '../realtime/buildOverlay.js';
+import { EMPTY_OVERLAY } from '../realtime/buildOverlay.js';
 import { compileTimetable } from '../timetable/compileTimetable.js';
 
 async function loadTimetable(gtfsPath, isInServiceArea = () => true) {
@@ -25,13 +23,11 @@ async function loadTimetable(gtfsPath, isInServiceArea = () => true) {
 }
 
 async function applyCapture(timetable, capturePath) {
-  const capture = parseTripUpdates(
-    await readFile(getFeedDataPath(capturePath)),
-  );
-  const { overlay, reports } = buildRealtimeOverlay(
+  const bytes = await readFile(getFeedDataPath(capturePath));
+  const { overlay, reports } = applyEncodedUpdates(
     timetable,
-    new Map([['feed', capture]]),
-    capture.timestampSeconds,
+    [bytes],
+    decodeTimestamp(bytes),
   );
   return { timetable, overlay, report: reports[0] };
 }

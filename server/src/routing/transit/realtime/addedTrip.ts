@@ -31,6 +31,8 @@ export interface AddedTrip {
   pattern: PatternDefinition;
   /** Its times are epoch seconds. */
   trip: Omit<TripDefinition, 'patternIndex'>;
+  /** Set unless the trip replaces or copies a scheduled one. All its times are then predictions. */
+  isNew?: true;
 }
 
 /** One for each position of the trip that `update` lists in full. */

@@ -60,12 +60,29 @@ export function defineDuplicatedTrip(
   };
 }
 
-/** Producers may repeat a DUPLICATED trip as ADDED for older consumers, under either of its ids. */
-export function dropRepeatedCopies(updates: TripUpdate[]): TripUpdate[] {
-  const tripIds = new Set(
-    updates.flatMap(({ tripId, copy }) => (copy ? [tripId, copy.tripId] : [])),
-  );
-  return updates.filter(
-    update => update.relationship !== 'added' || !tripIds.has(update.tripId),
-  );
+/**
+ * Producers may repeat a DUPLICATED trip as ADDED for older consumers, under either of its ids and
+ * in either order. So the added trips come last, once every copy is known.
+ */
+export function* dropRepeatedCopies(
+  batches: Iterable<TripUpdate[]>,
+): Generator<TripUpdate[]> {
+  const copiedTripIds = new Set<string>();
+  const addedBatches: TripUpdate[][] = [];
+
+  for (const updates of batches) {
+    for (const { tripId, copy } of updates) {
+      if (copy) {
+        copiedTripIds.add(tripId).add(copy.tripId);
+      }
+    }
+    addedBatches.push(
+      updates.filter(update => update.relationship === 'added'),
+    );
+    yield updates.filter(update => update.relationship !== 'added');
+  }
+
+  for (const updates of addedBatches.filter(batch => batch.length > 0)) {
+    yield updates.filter(update => !copiedTripIds.has(update.tripId));
+  }
 }

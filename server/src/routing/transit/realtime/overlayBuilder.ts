@@ -14,6 +14,14 @@ interface RunIdentity {
   pattern: PatternDefinition;
 }
 
+/** The runs of one message. */
+export interface OverlayPart {
+  updates: RealtimeOverlay['updates'];
+  calls: CallPredictions;
+  /** By the trip index that `updates` gives them. */
+  addedTrips: Map<number, AddedTrip>;
+}
+
 function createCallPredictions(callCount: number): CallPredictions {
   return {
     callStates: new Uint8Array(callCount),
@@ -22,8 +30,15 @@ function createCallPredictions(callCount: number): CallPredictions {
   };
 }
 
+function writeCalls(source: CallPredictions, target: CallPredictions): void {
+  target.callStates.set(source.callStates);
+  target.arrivalDelays.set(source.arrivalDelays);
+  target.departureDelays.set(source.departureDelays);
+}
+
 export class OverlayBuilder {
   private readonly updates: RealtimeOverlay['updates'] = new Map();
+  private readonly addedTrips: OverlayPart['addedTrips'] = new Map();
   private readonly addedSchedule = new ScheduleBuilder();
   /** Only the first callCount entries are in use. */
   private calls = createCallPredictions(0);
@@ -46,16 +61,44 @@ export class OverlayBuilder {
   }
 
   /** Returns the calls of the trip's one run, as updateRun does. */
-  addTrip(
-    { serviceDay, pattern, trip }: AddedTrip,
-    stops: RunUpdate['stops'],
-  ): CallPredictions {
-    this.addedSchedule.addTrip({
-      ...trip,
-      patternIndex: this.addedSchedule.addPattern(pattern),
-    });
-    const tripIndex = this.nextTripIndex++;
+  addTrip(addedTrip: AddedTrip, stops: RunUpdate['stops']): CallPredictions {
+    const { serviceDay, pattern } = addedTrip;
+    const tripIndex = this.scheduleTrip(addedTrip);
     return this.updateRun({ tripIndex, serviceDay, pattern }, stops);
+  }
+
+  /** A stale part still says which scheduled trips run and where they call, but not when. */
+  addPart({ updates, calls, addedTrips }: OverlayPart, isStale: boolean): void {
+    const callOffset = this.callCount;
+    const copy = this.appendCalls(calls.callStates.length);
+    if (isStale) {
+      copy.callStates.set(
+        calls.callStates.map(state =>
+          state === CallState.predicted ? CallState.scheduled : state,
+        ),
+      );
+    } else {
+      writeCalls(calls, copy);
+    }
+
+    for (const [serviceDay, updatesByTrip] of updates) {
+      for (const [tripIndex, update] of updatesByTrip) {
+        const addedTrip = addedTrips.get(tripIndex);
+        if (isStale && addedTrip?.isNew) {
+          continue;
+        }
+        this.setUpdate(
+          serviceDay,
+          addedTrip ? this.scheduleTrip(addedTrip) : tripIndex,
+          { ...update, callIndex: callOffset + update.callIndex },
+        );
+      }
+    }
+  }
+
+  buildPart(): OverlayPart {
+    const { updates, addedTrips, callCount } = this;
+    return { updates, addedTrips, calls: this.copyCalls(callCount) };
   }
 
   buildOverlay(): RealtimeOverlay {
@@ -90,18 +133,41 @@ export class OverlayBuilder {
     status: RunUpdate['status'],
     stops: RunUpdate['stops'],
   ): CallPredictions {
-    const callIndex = this.callCount;
-    const stopCount = pattern.stops.length;
-    getOrCreate(this.updates, serviceDay, () => new Map()).set(tripIndex, {
+    this.setUpdate(serviceDay, tripIndex, {
       status,
-      callIndex,
+      callIndex: this.callCount,
       stops,
     });
+    return this.appendCalls(pattern.stops.length);
+  }
 
-    if (callIndex + stopCount > this.calls.callStates.length) {
-      this.calls = this.copyCalls(2 * (callIndex + stopCount));
+  private setUpdate(
+    serviceDay: number,
+    tripIndex: number,
+    update: RunUpdate,
+  ): void {
+    getOrCreate(this.updates, serviceDay, () => new Map()).set(
+      tripIndex,
+      update,
+    );
+  }
+
+  /** Returns the trip's index. */
+  private scheduleTrip(addedTrip: AddedTrip): number {
+    this.addedSchedule.addTrip({
+      ...addedTrip.trip,
+      patternIndex: this.addedSchedule.addPattern(addedTrip.pattern),
+    });
+    this.addedTrips.set(this.nextTripIndex, addedTrip);
+    return this.nextTripIndex++;
+  }
+
+  private appendCalls(count: number): CallPredictions {
+    const callIndex = this.callCount;
+    if (callIndex + count > this.calls.callStates.length) {
+      this.calls = this.copyCalls(2 * callIndex + count);
     }
-    this.callCount += stopCount;
+    this.callCount += count;
     return this.viewCallsFrom(callIndex);
   }
 
@@ -115,11 +181,8 @@ export class OverlayBuilder {
   }
 
   private copyCalls(capacity: number): CallPredictions {
-    const source = this.viewCallsFrom(0);
     const copy = createCallPredictions(capacity);
-    copy.callStates.set(source.callStates);
-    copy.arrivalDelays.set(source.arrivalDelays);
-    copy.departureDelays.set(source.departureDelays);
+    writeCalls(this.viewCallsFrom(0), copy);
     return copy;
   }
 }

@@ -26,8 +26,6 @@ export interface MessageContext {
   feed: TimetableFeed;
   /** The instant near which the message's undated trips run. */
   referenceSeconds: number;
-  /** A stale message still says which trips run and where they call, but not when. */
-  isStale: boolean;
 }
 
 /** Writes the updates of one message to an overlay. */
@@ -47,7 +45,7 @@ export class UpdateApplier {
 
   /** False if the update matches no run and defines no new one. */
   applyUpdate(update: TripUpdate): boolean {
-    const { timetable, feed, referenceSeconds, isStale } = this.context;
+    const { timetable, feed, referenceSeconds } = this.context;
     const { relationship, tripId } = update;
 
     if (relationship === 'duplicated') {
@@ -57,12 +55,9 @@ export class UpdateApplier {
       relationship === 'added' &&
       !timetable.tripIndexById.has(toScopedId(feed.id, tripId))
     ) {
-      // All the times of a new trip are predictions, so nothing of it outlasts them.
-      const trip = isStale
-        ? null
-        : defineNewTrip(timetable, feed, update, referenceSeconds);
+      const trip = defineNewTrip(timetable, feed, update, referenceSeconds);
       if (trip) {
-        this.addStatedTrip(trip, update);
+        this.addStatedTrip({ ...trip, isNew: true }, update);
       }
       return trip !== null;
     }
@@ -103,7 +98,7 @@ export class UpdateApplier {
 
   /** Adds a trip whose stops and times `update` lists in full. */
   private addStatedTrip(trip: AddedTrip, update: TripUpdate): void {
-    const { timetable, feed, isStale } = this.context;
+    const { timetable, feed } = this.context;
     const calls = this.builder.addTrip(
       trip,
       changePlatforms(
@@ -113,7 +108,7 @@ export class UpdateApplier {
         listServedUpdates(update),
       ),
     );
-    calls.callStates.fill(isStale ? CallState.scheduled : CallState.predicted);
+    calls.callStates.fill(CallState.predicted);
   }
 
   private addDuplicatedTrip(update: TripUpdate): boolean {
@@ -141,7 +136,7 @@ export class UpdateApplier {
     { delaySeconds, stopTimeUpdates }: TripUpdate,
     addRun: (stops: RunUpdate['stops']) => CallPredictions,
   ): void {
-    const { timetable, feed, isStale } = this.context;
+    const { timetable, feed } = this.context;
     const updateByPosition = matchStopTimeUpdates(
       timetable,
       feed.id,
@@ -152,9 +147,7 @@ export class UpdateApplier {
       changePlatforms(timetable, feed.id, pattern, updateByPosition),
     );
 
-    if (!isStale) {
-      predictCalls(times, delaySeconds, updateByPosition, calls);
-    }
+    predictCalls(times, delaySeconds, updateByPosition, calls);
     updateByPosition.forEach((update, position) => {
       if (update?.relationship === 'skipped') {
         calls.callStates[position] = CallState.skipped;
