@@ -1,5 +1,5 @@
 import { ALERT_SEVERITIES } from '../../../model/alert.js';
-import { getOrCreate } from '../../../utils/collections.js';
+import { findLowerBound, getOrCreate } from '../../../utils/collections.js';
 import { memoizeLastCall } from '../../../utils/memoizeLastCall.js';
 import type { Timetable } from '../timetable/types.js';
 import type { ResolvedAlert } from './resolveAlerts.js';
@@ -42,6 +42,17 @@ const indexScopesByLine = memoizeLastCall((alerts: ResolvedAlert[]) => {
   return scopesByLineId;
 });
 
+function hasPattern(
+  { patternIndexes }: AlertScope,
+  patternIndex: number,
+): boolean {
+  const index = findLowerBound(
+    patternIndexes.length,
+    candidate => patternIndexes[candidate] >= patternIndex,
+  );
+  return patternIndexes[index] === patternIndex;
+}
+
 /** The alerts with a selector that matches `leg`, whatever their periods, most relevant first. */
 export function matchLegAlerts(
   timetable: Timetable,
@@ -55,7 +66,7 @@ export function matchLegAlerts(
     (scope.serviceDate === null || scope.serviceDate === leg.serviceDate) &&
     (scope.tripIds?.has(leg.tripId) ?? true) &&
     (tripIndex === undefined ||
-      scope.patternIndexes.includes(timetable.trips[tripIndex].patternIndex)) &&
+      hasPattern(scope, timetable.trips[tripIndex].patternIndex)) &&
     (scope.stopIndexes?.some(stopIndex =>
       leg.stopIds.includes(timetable.stops[stopIndex].id),
     ) ??

@@ -16,6 +16,7 @@ export interface AlertNetwork {
 
 /** A selector applied to the network. A null field places no restriction. */
 export interface AlertScope {
+  /** In ascending order. */
   patternIndexes: number[];
   flexTrips: FlexTrip[];
   /** The lines of `patternIndexes` and `flexTrips`. */
