@@ -8,6 +8,7 @@ import {
 } from './db/database.js';
 import { createDatabaseMonitor } from './db/databaseMonitor.js';
 import { createRateLimiter } from './http/rateLimiter.js';
+import { createHeldMessageStore } from './live/heldMessages.js';
 import { createHoldCounts } from './live/holdCounts.js';
 import {
   createOperatorAlertCache,
@@ -71,7 +72,8 @@ export async function createServer(
     threadCount: config.plannerThreadCount,
     warmUpMs: config.plannerWarmUpMs,
   };
-  const activeRegion = createActiveRegion(backgroundDatabase, {
+  const heldMessages = createHeldMessageStore(backgroundDatabase);
+  const activeRegion = createActiveRegion(backgroundDatabase, heldMessages, {
     clock,
     logger,
     holdCounts,
@@ -148,6 +150,16 @@ export async function createServer(
       name: 'refreshOperatorAlerts',
       intervalMs: OPERATOR_ALERT_REFRESH_INTERVAL_MS,
       runTask: operatorAlerts.refreshAlerts,
+    },
+    {
+      name: 'saveHeldMessages',
+      intervalMs: 1000,
+      async runTask() {
+        const runtime = activeRegion.findRuntime();
+        if (runtime) {
+          await heldMessages.saveMessages(runtime.liveFeeds);
+        }
+      },
     },
     {
       name: 'deleteExpiredRows',

@@ -73,14 +73,16 @@ export async function createTestServer({
   const deployment = await createTestDeployment(clock, options);
   const logLines: string[] = [];
 
-  const server = await createServer({
-    config: parseServerConfig(deployment.environment),
-    database: deployment.database,
-    clock,
-    logger: pino({}, { write: line => logLines.push(line) }),
-    receiptVerifier: fakeReceiptVerifier,
-    plannerWorkerUrl: DEVELOPMENT_PLANNER_WORKER_URL,
-  });
+  const startServer = () =>
+    createServer({
+      config: parseServerConfig(deployment.environment),
+      database: deployment.database,
+      clock,
+      logger: pino({}, { write: line => logLines.push(line) }),
+      receiptVerifier: fakeReceiptVerifier,
+      plannerWorkerUrl: DEVELOPMENT_PLANNER_WORKER_URL,
+    });
+  const server = await startServer();
   afterAll(() => server.close());
   await server.pollFeeds();
 
@@ -89,6 +91,8 @@ export async function createTestServer({
     ...server,
     clock,
     logLines,
+    /** Starts another server on the same database, which the caller closes. */
+    startServer,
     client: supertest(server.app),
   };
 }

@@ -73,6 +73,12 @@ export class FeedPoller<Value> {
     this.retryAtMs = previous.retryAtMs;
   }
 
+  /** Continues from the result that an earlier process held. The feed is failing until a poll succeeds. */
+  restoreResult(result: PollResult<Value>): void {
+    this.lastResult = result;
+    this.consecutiveFailureCount = FAILURE_THRESHOLD;
+  }
+
   stopPolling(): void {
     this.isStopped = true;
     clearTimeout(this.timer);

@@ -8,6 +8,7 @@ import type {
   FeedPoller,
   PollerDependencies,
 } from './feedPoller.js';
+import type { MessagePoller } from './messagePoller.js';
 import { createRentalFeeds } from './rentalFeeds.js';
 import { createTransitFeeds } from './transitFeeds.js';
 import { createVehiclePollers } from './vehicleFeeds.js';
@@ -19,6 +20,8 @@ export interface LiveFeedHealth extends FeedHealth {
 }
 
 export interface LiveFeeds {
+  /** The trip-update and alert feeds, by `<kind>:<feed id>`. */
+  messagePollersByFeedKey: Map<string, MessagePoller<unknown>>;
   getOverlay(): RealtimeOverlay;
   isRealtimeUnavailable(feedId: string): boolean;
   findVehiclePositions(feedId: string): VehiclePositionFeed | null;
@@ -51,6 +54,13 @@ function listPolledFeeds(
   return [...pollersByFeedId].map(([id, poller]) => ({ id, kind, poller }));
 }
 
+function listMessageFeeds(
+  kind: PolledFeed['kind'],
+  sourcesByFeedId: Map<string, MessagePoller<unknown>>,
+): (PolledFeed & MessagePoller<unknown>)[] {
+  return [...sourcesByFeedId].map(([id, source]) => ({ id, kind, ...source }));
+}
+
 export function createLiveFeeds(
   { region, timetable, flexFeeds }: Dataset,
   dependencies: PollerDependencies,
@@ -65,10 +75,16 @@ export function createLiveFeeds(
     dependencies,
   );
   const rentals = createRentalFeeds(region, dependencies);
-  const feeds = [
-    ...listPolledFeeds('tripUpdates', transit.tripUpdatePollersByFeedId),
+  const tripUpdateFeeds = listMessageFeeds(
+    'tripUpdates',
+    transit.tripUpdateSources,
+  );
+  const alertFeeds = listMessageFeeds('alerts', transit.alertSources);
+  const messageFeeds = [...tripUpdateFeeds, ...alertFeeds];
+  const feeds: PolledFeed[] = [
+    ...tripUpdateFeeds,
     ...listPolledFeeds('vehiclePositions', vehiclePollers),
-    ...listPolledFeeds('alerts', transit.alertPollersByFeedId),
+    ...alertFeeds,
     ...listPolledFeeds('gbfs', rentals.pollersByFeedId),
   ];
 
@@ -83,12 +99,15 @@ export function createLiveFeeds(
   }
 
   return {
+    messagePollersByFeedKey: new Map(
+      messageFeeds.map(feed => [`${feed.kind}:${feed.id}`, feed]),
+    ),
     getOverlay: () => transit.getRealtimeState().overlay,
     listResolvedAlerts: transit.listResolvedAlerts,
     getRentalSnapshot: rentals.getSnapshot,
 
     isRealtimeUnavailable(feedId) {
-      const poller = transit.tripUpdatePollersByFeedId.get(feedId);
+      const poller = transit.tripUpdateSources.get(feedId)?.poller;
       return poller !== undefined && poller.getState() !== 'ok';
     },
 
@@ -96,9 +115,7 @@ export function createLiveFeeds(
       vehiclePollers.get(feedId)?.getLastValue() ?? null,
 
     isAlertFeedUnavailable: () =>
-      [...transit.alertPollersByFeedId.values()].some(
-        poller => poller.getState() !== 'ok',
-      ),
+      alertFeeds.some(({ poller }) => poller.getState() !== 'ok'),
 
     listFeedHealth: () =>
       feeds.map(({ id, kind, poller }) => ({
@@ -118,7 +135,7 @@ export function createLiveFeeds(
           poller.inheritState(previousPoller);
         }
       }
-      await transit.matchInheritedMessages();
+      await Promise.all(messageFeeds.map(feed => feed.matchLastMessage()));
       await Promise.all(feeds.map(({ poller }) => poller.startPolling()));
     },
 

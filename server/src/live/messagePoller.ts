@@ -26,8 +26,9 @@ export interface MessagePoller<Result> {
   poller: FeedPoller<ReceivedMessage>;
   /** Returns the same object until the feed delivers another message. */
   getResult(): Result | null;
-  /** Matches the message that `poller` inherited from another dataset's poller. */
-  matchInheritedMessage(): Promise<void>;
+  restoreMessage(message: ReceivedMessage): void;
+  /** Matches a message that was restored, or inherited from another dataset's poller. */
+  matchLastMessage(): Promise<void>;
 }
 
 export function createMessagePoller<Result>(
@@ -42,19 +43,20 @@ export function createMessagePoller<Result>(
     }
   }
 
+  function toPollResult(value: ReceivedMessage): PollResult<ReceivedMessage> {
+    return { value, updatedAtMs: value.timestampSeconds * 1000, ...timing };
+  }
+
   const poller: FeedPoller<ReceivedMessage> = new FeedPoller(async () => {
     const message = await loadMessage(poller.getLastValue());
     await matchOnce(message);
-    return {
-      value: message,
-      updatedAtMs: message.timestampSeconds * 1000,
-      ...timing,
-    };
+    return toPollResult(message);
   }, dependencies);
 
   return {
     poller,
-    matchInheritedMessage: () => matchOnce(poller.getLastValue()),
+    restoreMessage: message => poller.restoreResult(toPollResult(message)),
+    matchLastMessage: () => matchOnce(poller.getLastValue()),
 
     getResult() {
       const message = poller.getLastValue();

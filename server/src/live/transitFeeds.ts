@@ -21,7 +21,7 @@ import type { RealtimeState } from '../routing/transit/realtime/types.js';
 import { memoizeLastCall } from '../utils/memoizeLastCall.js';
 import { flatMapInSteps } from '../utils/steps.js';
 import { createFeedDownloader } from './feedDownload.js';
-import type { FeedPoller, PollerDependencies } from './feedPoller.js';
+import type { PollerDependencies } from './feedPoller.js';
 import {
   createMessagePoller,
   type MessagePoller,
@@ -36,10 +36,9 @@ const TRIP_UPDATES_TIMING = {
 const ALERTS_TIMING = { pollIntervalMs: 30_000, maxAgeMs: Infinity };
 
 export interface TransitFeeds {
-  tripUpdatePollersByFeedId: Map<string, FeedPoller<ReceivedMessage>>;
-  alertPollersByFeedId: Map<string, FeedPoller<ReceivedMessage>>;
-  /** Must follow FeedPoller.inheritState. */
-  matchInheritedMessages(): Promise<void>;
+  /** By feed id, like alertSources. */
+  tripUpdateSources: Map<string, MessagePoller<unknown>>;
+  alertSources: Map<string, MessagePoller<unknown>>;
   /** Returns the same object until a feed delivers new data or becomes stale. */
   getRealtimeState(): RealtimeState;
   /** Returns the same array until a feed delivers new data. */
@@ -70,12 +69,6 @@ function selectTripUpdates(
     isFeedStale(received, nowSeconds) &&
     received.timestampSeconds <= previous.timestampSeconds;
   return isSuperseded ? previous : received;
-}
-
-function indexPollers(
-  sourcesByFeedId: Map<string, MessagePoller<unknown>>,
-): Map<string, FeedPoller<ReceivedMessage>> {
-  return new Map([...sourcesByFeedId].map(([id, { poller }]) => [id, poller]));
 }
 
 function listResults<Result>(
@@ -152,14 +145,9 @@ export function createTransitFeeds(
   );
 
   return {
-    tripUpdatePollersByFeedId: indexPollers(tripUpdateSources),
-    alertPollersByFeedId: indexPollers(alertSources),
+    tripUpdateSources,
+    alertSources,
     listResolvedAlerts: () => mergeAlerts(...listResults(alertSources)),
-
-    async matchInheritedMessages() {
-      const sources = [...tripUpdateSources.values(), ...alertSources.values()];
-      await Promise.all(sources.map(source => source.matchInheritedMessage()));
-    },
 
     getRealtimeState() {
       const nowSeconds = getNowSeconds();

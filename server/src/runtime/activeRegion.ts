@@ -1,6 +1,7 @@
 import { loadNewDataset } from '../dataset/datasetStorage.js';
 import type { Database } from '../db/database.js';
 import { HttpProblem } from '../http/problem.js';
+import type { HeldMessageStore } from '../live/heldMessages.js';
 import {
   startRegionRuntime,
   type RegionRuntime,
@@ -20,6 +21,7 @@ export interface ActiveRegion {
 
 export function createActiveRegion(
   database: Database,
+  heldMessages: HeldMessageStore,
   dependencies: RuntimeDependencies,
 ): ActiveRegion {
   let runtime: RegionRuntime | undefined;
@@ -43,7 +45,14 @@ export function createActiveRegion(
       return;
     }
 
+    const messages = previous ? [] : await heldMessages.loadMessages();
     const next = await startRegionRuntime(stored, dependencies);
+    for (const [feedKey, message] of messages) {
+      next.liveFeeds.messagePollersByFeedKey
+        .get(feedKey)
+        ?.restoreMessage(message);
+    }
+
     const firstPoll = next.liveFeeds.startPolling(previous?.liveFeeds);
     if (previous) {
       // The previous runtime serves until the next one has live data. At startup nothing waits for a feed.
