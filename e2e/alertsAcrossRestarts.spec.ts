@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
 import axios from 'axios';
-import type { Device } from './support/Device';
 import { saveBusLine } from './support/favourites';
 import { expect, test } from './support/fixtures';
 import { startRestartableServer } from './support/restartableServer';
-import { openSignIn, requestCode } from './support/signIn';
-
-const EMAIL = 'rider@example.org';
 
 let server: Awaited<ReturnType<typeof startRestartableServer>>;
 
@@ -15,22 +10,6 @@ test.beforeAll(async () => {
 });
 
 test.afterAll(() => server.stop());
-
-/** Signs in on the device. Returns an API client that shares its session. */
-async function signIn(page: Page, device: Device) {
-  const verification = page.waitForResponse(`${server.apiUrl}/auth/verify`);
-  await openSignIn(device);
-  await requestCode(device, EMAIL);
-  await device.app
-    .getByRole('textbox', { name: '6-digit code' })
-    .fill(await device.readSignInCode(EMAIL));
-
-  const { token } = await (await verification).json();
-  return axios.create({
-    baseURL: server.apiUrl,
-    headers: { Authorization: `Bearer ${token}` },
-  });
-}
 
 async function injectAlert(id: string) {
   await axios.post(`${server.controlUrl}/alerts`, {
@@ -46,7 +25,7 @@ test('acceptance check 3: notifies once when the app and the server restart betw
 }) => {
   await page.goto(server.previewPath);
   await device.launch();
-  const api = await signIn(page, device);
+  const api = await server.signIn(page, device);
   await saveBusLine({ api }, '1', { alertOn: true });
   const fetchPendingAlerts = async () =>
     (await api.get('/notifications')).data.notifications;

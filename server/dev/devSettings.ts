@@ -13,6 +13,7 @@ const devSettingsSchema = z
     DEV_CONTROL_PORT: portSchema.default(4001),
     PREVIEW_PORT: portSchema.default(8081),
     DEV_START_TIME: z.iso.datetime({ offset: true }).optional(),
+    DEV_ALERT_FEEDS: z.stringbool().default(true),
     REGION_FILE: z.string().optional(),
   })
   .transform(variables => ({
@@ -24,6 +25,7 @@ const devSettingsSchema = z
     startTime: variables.DEV_START_TIME
       ? new Date(variables.DEV_START_TIME)
       : null,
+    hasAlertFeeds: variables.DEV_ALERT_FEEDS,
     regionFilePath: variables.REGION_FILE
       ? resolveUserPath(variables.REGION_FILE)
       : undefined,

@@ -108,6 +108,7 @@ export async function startDevStack({
       ),
       today: clock.getCurrentTime(),
       feedBaseUrl: simulator.baseUrl,
+      hasAlertFeeds: settings.hasAlertFeeds,
     }));
   await importWithProgress(database, clock, regionFilePath);
 

@@ -19,6 +19,7 @@ interface SampleRegionOptions {
   today: Date;
   /** The feed simulator's URL, without a trailing slash. */
   feedBaseUrl: string;
+  hasAlertFeeds?: boolean;
 }
 
 async function writeFileSet(directory: string, files: FileSet): Promise<void> {
@@ -35,6 +36,7 @@ export async function generateSampleRegion({
   outputDirectory,
   today,
   feedBaseUrl,
+  hasAlertFeeds = true,
 }: SampleRegionOptions): Promise<string> {
   const patterns = buildPatterns();
   const gtfsFeeds = {
@@ -48,7 +50,11 @@ export async function generateSampleRegion({
   }
 
   await writeFileSet(outputDirectory, {
-    [REGION_FILE_NAME]: JSON.stringify(buildRegion(feedBaseUrl), null, 2),
+    [REGION_FILE_NAME]: JSON.stringify(
+      buildRegion(feedBaseUrl, hasAlertFeeds),
+      null,
+      2,
+    ),
     'municipalities.geojson': JSON.stringify(buildBoundary()),
     'streets.osm.json': formatOverpassJson(buildTown()),
     'carpool-stops.csv': formatCarpoolStopsCsv(),

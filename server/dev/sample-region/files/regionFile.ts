@@ -49,7 +49,13 @@ const PRODUCTS: ProductConfig[] = [
   },
 ];
 
-export function buildRegion(feedBaseUrl: string): Region {
+export function buildRegion(
+  feedBaseUrl: string,
+  hasAlertFeeds: boolean,
+): Region {
+  const getAlertsUrl = (feedId: string): string | undefined =>
+    hasAlertFeeds ? `${feedBaseUrl}/${feedId}/alerts` : undefined;
+
   return {
     name: 'Grand Lac',
     timeZone: TIME_ZONE,
@@ -63,14 +69,14 @@ export function buildRegion(feedBaseUrl: string): Region {
         gtfsSource: 'bus',
         tripUpdatesUrl: `${feedBaseUrl}/bus/trip-updates`,
         vehiclePositionsUrl: `${feedBaseUrl}/bus/vehicle-positions`,
-        alertsUrl: `${feedBaseUrl}/bus/alerts`,
+        alertsUrl: getAlertsUrl('bus'),
         fare: { productId: 'single' },
       },
       {
         id: 'train',
         gtfsSource: 'train',
         tripUpdatesUrl: `${feedBaseUrl}/train/trip-updates`,
-        alertsUrl: `${feedBaseUrl}/train/alerts`,
+        alertsUrl: getAlertsUrl('train'),
         fare: { baseCents: 120, centsPerKm: 18 },
       },
       {
