@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 import { focusManager } from '@tanstack/react-query';
 import {
   getCurrentTime,
@@ -8,15 +9,21 @@ import {
 import { useIsForeground } from './useIsForeground';
 
 /**
- * The app's time, updated every `intervalMs` in the foreground, and at once on resume
- * and when the clock offset changes. Call it in the smallest component that shows the time.
+ * The app's time, updated every `intervalMs` while the calling screen is visible, and at once when it is
+ * visible again and when the clock offset changes. Call it in the smallest component that shows the time.
  */
 export function useCurrentTime(intervalMs: number): Date {
   const [now, setNow] = useState(getCurrentTime);
   const isForeground = useIsForeground();
+  // Not useIsFocused, which would render every countdown again during the transition that hides it.
+  const navigation = useContext(NavigationContext);
 
   useEffect(() => focusManager.subscribe(() => setNow(getCurrentTime())), []);
   useEffect(() => useClockStore.subscribe(() => setNow(getCurrentTime())), []);
+  useEffect(
+    () => navigation?.addListener('focus', () => setNow(getCurrentTime())),
+    [navigation],
+  );
 
   useEffect(() => {
     if (!isForeground) {
@@ -29,7 +36,9 @@ export function useCurrentTime(intervalMs: number): Date {
     function scheduleTick(): void {
       timeoutId = setTimeout(
         () => {
-          setNow(getCurrentTime());
+          if (navigation?.isFocused() ?? true) {
+            setNow(getCurrentTime());
+          }
           scheduleTick();
         },
         intervalMs - (getCurrentTimeMs() % intervalMs),
@@ -38,7 +47,7 @@ export function useCurrentTime(intervalMs: number): Date {
 
     scheduleTick();
     return () => clearTimeout(timeoutId);
-  }, [intervalMs, isForeground]);
+  }, [intervalMs, isForeground, navigation]);
 
   return now;
 }

@@ -36,6 +36,7 @@ import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** With `getComponent`, a screen's modules are evaluated when it first opens. */
 export function RootNavigator({
   shouldOpenInitialUrl,
 }: {

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { sizes, useTheme, type ColorName } from '../../theme';
 
@@ -10,22 +10,24 @@ interface IconProps {
   size?: number;
 }
 
-/** A decorative icon in a theme colour. */
-export function Icon({
-  icon: Glyph,
-  color = 'foregroundSecondary',
-  fill,
-  size = sizes.icon,
-}: IconProps): ReactElement {
-  const { colors } = useTheme();
+/** A decorative icon in a theme colour. Memoised, because each is several SVG components. */
+export const Icon = memo(
+  ({
+    icon: Glyph,
+    color = 'foregroundSecondary',
+    fill,
+    size = sizes.icon,
+  }: IconProps): ReactElement => {
+    const { colors } = useTheme();
 
-  return (
-    <View aria-hidden>
-      <Glyph
-        size={size}
-        color={colors[color]}
-        fill={fill ? colors[fill] : 'none'}
-      />
-    </View>
-  );
-}
+    return (
+      <View aria-hidden>
+        <Glyph
+          size={size}
+          color={colors[color]}
+          fill={fill ? colors[fill] : 'none'}
+        />
+      </View>
+    );
+  },
+);

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import { Circle, Marker, Polyline, type LatLng } from 'react-native-maps';
 import { useTheme } from '../../theme';
 import type { Coordinate } from '../../types/geometry';
-import type { MapMarker, MapViewProps } from '../interfaces';
+import type { MapMarker, MapPolyline, MapViewProps } from '../interfaces';
 import { useMarkerCoordinate } from '../useMarkerCoordinate';
 
 // Alpha bytes appended to a #RRGGBB colour.
@@ -31,16 +31,8 @@ export function NativeMapOverlays({
           strokeColor={colors.accentFill + CIRCLE_STROKE_ALPHA}
         />
       )}
-      {polylines?.map(({ id, coordinates, color, width, isDotted }, index) => (
-        <Polyline
-          key={id}
-          coordinates={coordinates.map(toLatLng)}
-          lineCap="round"
-          lineDashPattern={isDotted ? getDotPattern(width) : undefined}
-          strokeColor={color}
-          strokeWidth={width}
-          zIndex={index}
-        />
+      {polylines?.map((polyline, index) => (
+        <NativePolyline key={polyline.id} {...polyline} zIndex={index} />
       ))}
       {markers?.map((marker, index) => (
         <NativeMarker key={marker.id} {...marker} zIndex={index} />
@@ -49,30 +41,52 @@ export function NativeMapOverlays({
   );
 }
 
-function NativeMarker({
-  content,
-  onPress,
-  zIndex,
-  ...marker
-}: MapMarker & { zIndex: number }): ReactElement {
-  const { isDark } = useTheme();
-  const coordinate = useMarkerCoordinate(marker);
-
-  return (
-    <Marker
-      stopPropagation
-      anchor={{ x: 0.5, y: 0.5 }}
-      coordinate={toLatLng(coordinate)}
-      onPress={() => onPress?.()}
+// Both are memoised, because guidance renders the map at every fix and changes few of its overlays.
+const NativePolyline = memo(
+  ({
+    coordinates,
+    color,
+    width,
+    isDotted,
+    zIndex,
+  }: MapPolyline & { zIndex: number }): ReactElement => (
+    <Polyline
+      coordinates={coordinates.map(toLatLng)}
+      lineCap="round"
+      lineDashPattern={isDotted ? getDotPattern(width) : undefined}
+      strokeColor={color}
+      strokeWidth={width}
       zIndex={zIndex}
-    >
-      {/* Android redraws a marker when its view is replaced or resized, not when its colours change. */}
-      <View key={isDark ? 'dark' : 'light'} collapsable={false}>
-        {content}
-      </View>
-    </Marker>
-  );
-}
+    />
+  ),
+);
+
+const NativeMarker = memo(
+  ({
+    content,
+    onPress,
+    zIndex,
+    ...marker
+  }: MapMarker & { zIndex: number }): ReactElement => {
+    const { isDark } = useTheme();
+    const coordinate = useMarkerCoordinate(marker);
+
+    return (
+      <Marker
+        stopPropagation
+        anchor={{ x: 0.5, y: 0.5 }}
+        coordinate={toLatLng(coordinate)}
+        onPress={() => onPress?.()}
+        zIndex={zIndex}
+      >
+        {/* Android redraws a marker when its view is replaced or resized, not when its colours change. */}
+        <View key={isDark ? 'dark' : 'light'} collapsable={false}>
+          {content}
+        </View>
+      </Marker>
+    );
+  },
+);
 
 /** A dash and a gap. iOS measures the gap in points between dot centres, Android in pixels between dot edges. */
 function getDotPattern(lineWidth: number): number[] {

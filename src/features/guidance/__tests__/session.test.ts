@@ -94,6 +94,18 @@ function getSnapshot() {
   return useSnapshotStore.getState().snapshot!;
 }
 
+it('publishes one snapshot a second while fixes arrive', async () => {
+  await startTrip();
+  await jest.advanceTimersByTimeAsync(STEP_MS);
+  const listener = jest.fn();
+  const unsubscribe = useSnapshotStore.subscribe(listener);
+
+  await jest.advanceTimersByTimeAsync(10_000);
+  unsubscribe();
+
+  expect(listener).toHaveBeenCalledTimes(10);
+});
+
 describe('cues', () => {
   it('notifies and vibrates once two stops before and once at the last stop before', async () => {
     await startTrip();

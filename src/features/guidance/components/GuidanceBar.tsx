@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useSnapshotStore } from '../store/guidanceStore';
+import { useVisibleSnapshot } from '../hooks/useVisibleSnapshot';
 import { GuidanceBarView } from './GuidanceBar.view';
 
 /** Leads back to guidance. Renders nothing without a trip in progress. */
@@ -8,7 +8,7 @@ export function GuidanceBar({
 }: {
   onPress: () => void;
 }): ReactElement | null {
-  const snapshot = useSnapshotStore(state => state.snapshot);
+  const snapshot = useVisibleSnapshot();
 
   return snapshot && !snapshot.status.isEnded ? (
     <GuidanceBarView snapshot={snapshot} onPress={onPress} />

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, LabelledGroup, Text } from '../../../components/ui';
@@ -66,35 +66,38 @@ interface StepRowProps {
   isLast?: boolean;
 }
 
-function StepRow({
-  icon,
-  text,
-  value,
-  spokenValue = value,
-  isLast,
-}: StepRowProps): ReactElement {
-  const weight = isLast ? 'bold' : 'regular';
+/** Memoised, because the list renders at every fix. */
+const StepRow = memo(
+  ({
+    icon,
+    text,
+    value,
+    spokenValue = value,
+    isLast,
+  }: StepRowProps): ReactElement => {
+    const weight = isLast ? 'bold' : 'regular';
 
-  return (
-    <LabelledGroup
-      accessibilityLabel={joinPhrases([text, spokenValue])}
-      style={styles.row}
-    >
-      <Icon icon={icon} />
-      <Text weight={weight} style={styles.text}>
-        {text}
-      </Text>
-      <Text
-        variant="label"
-        weight={weight}
-        color={isLast ? 'foreground' : 'foregroundMuted'}
-        isTabular
+    return (
+      <LabelledGroup
+        accessibilityLabel={joinPhrases([text, spokenValue])}
+        style={styles.row}
       >
-        {value}
-      </Text>
-    </LabelledGroup>
-  );
-}
+        <Icon icon={icon} />
+        <Text weight={weight} style={styles.text}>
+          {text}
+        </Text>
+        <Text
+          variant="label"
+          weight={weight}
+          color={isLast ? 'foreground' : 'foregroundMuted'}
+          isTabular
+        >
+          {value}
+        </Text>
+      </LabelledGroup>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: {

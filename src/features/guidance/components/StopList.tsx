@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LabelledGroup, Text } from '../../../components/ui';
 import { createThemedStyles, radius, spacing, useTheme } from '../../../theme';
 import { formatClockTime } from '../../../utils/dateFormat';
+import { areDeeplyEqual } from '../../../utils/deepEquality';
 import { joinPhrases } from '../../../utils/textJoin';
 import { getLegColor, getLegName } from '../../planner';
 import type { GuidanceSnapshot, Leg, OnBoardPhase } from '../types';
@@ -16,6 +17,9 @@ interface StopListProps {
   phase: OnBoardPhase;
 }
 
+// The list renders at every fix, which seldom changes a row.
+const MemoizedStopRow = memo(StopRow, areDeeplyEqual);
+
 export function StopList({ snapshot, phase }: StopListProps): ReactElement {
   const { legs } = snapshot;
   const stops = listRemainingStops(snapshot, phase);
@@ -26,7 +30,7 @@ export function StopList({ snapshot, phase }: StopListProps): ReactElement {
         const nextStop = stops.at(index + 1);
 
         return (
-          <StopRow
+          <MemoizedStopRow
             key={index}
             stop={stop}
             incomingLeg={index > 0 ? legs[stop.legIndex] : undefined}

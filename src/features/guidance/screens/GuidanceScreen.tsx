@@ -28,9 +28,9 @@ import {
 import { useAlternatives } from '../hooks/useAlternatives';
 import { useGuidancePermissions } from '../hooks/useGuidancePermissions';
 import { useProblemDismissal } from '../hooks/useProblemDismissal';
+import { useVisibleSnapshot } from '../hooks/useVisibleSnapshot';
 import {
   setSpeechEnabled,
-  useSnapshotStore,
   useStoredGuidanceStore,
 } from '../store/guidanceStore';
 import type { GuidanceSnapshot, Itinerary } from '../types';
@@ -43,7 +43,7 @@ import { GuidanceView, NoTripView } from './GuidanceScreen.view';
 export function GuidanceScreen({
   navigation,
 }: RootScreenProps<'Guidance'>): ReactElement | null {
-  const snapshot = useSnapshotStore(state => state.snapshot);
+  const snapshot = useVisibleSnapshot();
   const hasTrip = useGuidedTripStore(({ trip }) => trip !== null);
   // Stays on the screen while it closes after End.
   const [finalSnapshot, setFinalSnapshot] = useState<GuidanceSnapshot | null>(

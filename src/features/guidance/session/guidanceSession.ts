@@ -47,13 +47,27 @@ export type StopSession = () => Promise<void>;
 /** Feeds the engine with the guided trip, the fixes and the time, and acts on its output. */
 export function startSession(services: Services): StopSession {
   const { location, notifications } = services;
-  const watch = createPositionWatch(location, enqueueUpdate);
+  const watch = createPositionWatch(location, handleFix);
   const refresher = createItineraryRefresher();
   const writeCheckpoint = createCheckpointWriter();
   let { checkpoint } = useStoredGuidanceStore.getState();
   let ongoingText: string | null = null;
   let lastUpdate = Promise.resolve();
+  let hasFixSinceTick = false;
   let isStopped = false;
+
+  function handleFix(fix: PositionFix): void {
+    hasFixSinceTick = true;
+    enqueueUpdate(fix);
+  }
+
+  /** A fix also brings the time, so a tick is needed only without one. */
+  function handleTick(): void {
+    if (!hasFixSinceTick) {
+      enqueueUpdate();
+    }
+    hasFixSinceTick = false;
+  }
 
   /** Updates run one after another, so that no two of them see the same cue as due. */
   function enqueueUpdate(fix: PositionFix | null = null): void {
@@ -165,7 +179,7 @@ export function startSession(services: Services): StopSession {
     enqueueUpdate();
   }
 
-  const intervalId = setInterval(() => enqueueUpdate(), TICK_INTERVAL_MS);
+  const intervalId = setInterval(handleTick, TICK_INTERVAL_MS);
   const subscriptions = [
     useGuidedTripStore.subscribe(() => enqueueUpdate()),
     focusManager.subscribe(handleFocusChange),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RealtimeMark } from '../../../components/transit';
@@ -121,7 +121,7 @@ function Headway({
   );
 }
 
-function Caption({ text }: { text: string }): ReactElement | null {
+const Caption = memo(({ text }: { text: string }): ReactElement | null => {
   return text ? (
     <Text
       variant="caption"
@@ -132,7 +132,7 @@ function Caption({ text }: { text: string }): ReactElement | null {
       {text}
     </Text>
   ) : null;
-}
+});
 
 function formatOtherDay({ departAtMs, now }: UpcomingDeparture): string | null {
   return getDayOffset(departAtMs, now) === 0
