@@ -1,5 +1,5 @@
 import { type Request, type Response, Router } from 'express';
-import { sendJsonBody } from '../../http/jsonBody.js';
+import { isGzipAccepted, sendJsonBody } from '../../http/jsonBody.js';
 import { HttpProblem } from '../../http/problem.js';
 import { getRequestLanguage } from '../../http/requestLanguage.js';
 import type { PlannerFailure } from '../../routing/itinerary/types.js';
@@ -41,7 +41,7 @@ const PROBLEMS: Record<
 function getResponseFormat(request: Request): ResponseFormat {
   return {
     language: getRequestLanguage(request),
-    isGzipped: request.acceptsEncodings('gzip') === 'gzip',
+    isGzipped: isGzipAccepted(request),
   };
 }
 

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { sendCompressedJson } from '../../http/jsonBody.js';
 import type { ActiveRegion } from '../../runtime/activeRegion.js';
 import { poiPathSchema, poisQuerySchema } from './schemas.js';
 
@@ -12,7 +13,7 @@ export function createPoisRouter(
     const query = poisQuerySchema.parse(request.query);
     await refreshHoldCounts();
     const { pois, getUnheldRentals } = getRuntime();
-    response.json(pois.listPois(query, getUnheldRentals()));
+    sendCompressedJson(response, pois.listPois(query, getUnheldRentals()));
   });
 
   router.get('/pois/:id', async (request, response) => {

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import type { Clock } from '../../clock.js';
+import { sendCompressedJson } from '../../http/jsonBody.js';
 import type { ActiveRegion } from '../../runtime/activeRegion.js';
 import { buildRegionSettings } from './regionSettings.js';
 
@@ -10,7 +11,8 @@ export function createRegionRouter(
   return Router().get('/region', (_request, response) => {
     const runtime = getRuntime();
     const { linesById, liveFeeds } = runtime;
-    response.json(
+    sendCompressedJson(
+      response,
       buildRegionSettings(
         runtime,
         [...linesById.values()],

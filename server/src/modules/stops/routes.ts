@@ -1,5 +1,5 @@
-import compression from 'compression';
 import { Router } from 'express';
+import { sendCompressedJson } from '../../http/jsonBody.js';
 import {
   departuresQuerySchema,
   nearbyStopsQuerySchema,
@@ -11,10 +11,9 @@ import type { StopService } from '../../runtime/stopService.js';
 export function createStopsRouter(getStopService: () => StopService): Router {
   const router = Router();
 
-  // Devices poll this route, and zlib's default level makes it 30 % smaller than the app-wide level.
-  router.get('/stops/nearby', compression(), (request, response) => {
+  router.get('/stops/nearby', (request, response) => {
     const query = nearbyStopsQuerySchema.parse(request.query);
-    response.json(getStopService().listNearbyStops(query));
+    sendCompressedJson(response, getStopService().listNearbyStops(query));
   });
 
   router.get('/stops/:id', (request, response) => {
@@ -25,13 +24,16 @@ export function createStopsRouter(getStopService: () => StopService): Router {
   router.get('/stops/:id/departures', (request, response) => {
     const { id } = stopPathSchema.parse(request.params);
     const query = departuresQuerySchema.parse(request.query);
-    response.json(getStopService().listStopDepartures(id, query));
+    sendCompressedJson(
+      response,
+      getStopService().listStopDepartures(id, query),
+    );
   });
 
   router.get('/stops/:id/timetable', (request, response) => {
     const { id } = stopPathSchema.parse(request.params);
     const { date } = timetableQuerySchema.parse(request.query);
-    response.json(getStopService().getStopTimetable(id, date));
+    sendCompressedJson(response, getStopService().getStopTimetable(id, date));
   });
 
   return router;

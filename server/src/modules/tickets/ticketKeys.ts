@@ -27,14 +27,18 @@ export async function registerSigningKey(
 export async function listTicketKeys(
   database: Database,
 ): Promise<TicketKeyList> {
-  const keys = await database.select().from(ticketKeys);
-  const revokedKeys = await database.select().from(revokedDeviceKeys);
-  const refundedTickets = await database
-    .select({ id: issuedTickets.ticketId })
-    .from(issuedTickets)
-    .innerJoin(orders, eq(orders.id, issuedTickets.orderId))
-    .where(eq(orders.status, 'refunded'))
-    .union(database.select({ id: ticketRefunds.ticketId }).from(ticketRefunds));
+  const [keys, revokedKeys, refundedTickets] = await Promise.all([
+    database.select().from(ticketKeys),
+    database.select().from(revokedDeviceKeys),
+    database
+      .select({ id: issuedTickets.ticketId })
+      .from(issuedTickets)
+      .innerJoin(orders, eq(orders.id, issuedTickets.orderId))
+      .where(eq(orders.status, 'refunded'))
+      .union(
+        database.select({ id: ticketRefunds.ticketId }).from(ticketRefunds),
+      ),
+  ]);
 
   return {
     keys,

@@ -261,6 +261,19 @@ it('leaves location off until an hour before the departure', async () => {
   expect(countPositionWatchers()).toBe(1);
 });
 
+it('refreshes the itinerary every 5 minutes while its departure is over an hour away', async () => {
+  jest.setSystemTime(toFixtureTimeMs('06:00'));
+  await startTrip();
+
+  await travelUntil('06:05:05');
+
+  expect(
+    publicApiMock.history.get.filter(({ url }) =>
+      url?.startsWith('/itineraries'),
+    ),
+  ).toHaveLength(2);
+});
+
 it('refreshes the itinerary every 30 s without a token', async () => {
   signInTestUser();
   await startTrip();

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { listDeviceEvents } from '../../../../dev/fakes';
+import { listDeviceEvents, updateFakeDevice } from '../../../../dev/fakes';
 import {
   buildTripDetail,
   buildVehicle,
@@ -40,6 +40,37 @@ beforeEach(() => {
   publicApiMock
     .onGet(VEHICLES_URL)
     .reply(200, { vehicles: [buildVehicle('Liberté')] });
+});
+
+describe("a row of a stop's card", () => {
+  it('opens its next trip', async () => {
+    await openNearby();
+
+    await userEvent.press(screen.getByText('Plage du Bourget'));
+
+    expect(
+      await screen.findByLabelText(/^3 stops before Cornin/),
+    ).toBeOnTheScreen();
+  });
+
+  it('is no accessibility element of its own', async () => {
+    await openNearby();
+
+    expect(screen.getAllByRole('button', { name: /Plage du Bourget/ })).toEqual(
+      [screen.getByRole('button', { name: /^Thermes,/ })],
+    );
+  });
+
+  it('opens the stop with a screen reader', async () => {
+    updateFakeDevice({ isScreenReaderEnabled: true });
+    await openNearby();
+
+    await userEvent.press(screen.getByText('Plage du Bourget'));
+
+    expect(
+      await screen.findByRole('heading', { name: /^Thermes/ }),
+    ).toBeOnTheScreen();
+  });
 });
 
 it('opens the trip of a departure, with its vehicle', async () => {

@@ -1,3 +1,4 @@
+import { updateFakeDevice } from '../../../../dev/fakes';
 import { buildTransitLeg } from '../../../../dev/fixtures/legs';
 import { buildVehicle } from '../../../../dev/fixtures/lines';
 import { lineFixtures } from '../../../../dev/fixtures/stops';
@@ -23,6 +24,11 @@ async function renderMarkers(startTime: string, endTime: string) {
 
   await advanceTime(100);
   return result;
+}
+
+function countRequests() {
+  return publicApiMock.history.get.filter(({ url }) => url === VEHICLES_URL)
+    .length;
 }
 
 beforeEach(() => {
@@ -53,4 +59,27 @@ it.each([
   expect(publicApiMock.history.get.map(({ url }) => url)).not.toContain(
     VEHICLES_URL,
   );
+});
+
+it.each([
+  ['about to be boarded', '08:18', 7],
+  ['more than 10 minutes away', '08:35', 3],
+  ['under way', '08:05', 3],
+])(
+  'polls the vehicle of a leg that is %s (%s) %i times in a minute',
+  async (_state, startTime, expectedCount) => {
+    await renderMarkers(startTime, '08:40');
+
+    await advanceTime(60_000);
+
+    expect(countRequests()).toBe(expectedCount);
+  },
+);
+
+it('requests nothing with a screen reader, which has no map', async () => {
+  updateFakeDevice({ isScreenReaderEnabled: true });
+
+  await renderMarkers('08:18', '08:40');
+
+  expect(countRequests()).toBe(0);
 });

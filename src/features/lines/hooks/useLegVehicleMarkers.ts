@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../api/types';
+import { useIsMapHidden } from '../../../components/layout';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { MapMarker } from '../../../services';
@@ -18,17 +19,20 @@ function getPollIntervalMs(timeToBoardingMs: number): number {
     : SLOW_POLL_INTERVAL_MS;
 }
 
-/** A moving marker for the vehicle of each transit leg that is under way or starts soon. */
+/** A moving marker for the vehicle of each transit leg that is under way or starts soon. Idle without a map. */
 export function useLegVehicleMarkers(legs: Schemas['Leg'][]): MapMarker[] {
   const nowMs = useCurrentTime(MINUTE_MS).getTime();
-  const trackedLegs = legs.flatMap(({ line, trip, startAt, endAt }) => {
-    const isCurrent =
-      nowMs >= Date.parse(startAt) - MAX_TIME_BEFORE_BOARDING_MS &&
-      nowMs <= Date.parse(endAt) + MAX_TIME_AFTER_ALIGHTING_MS;
-    return isCurrent && line && trip?.headwayMin === null
-      ? { line, trip, startAt }
-      : [];
-  });
+  const isMapHidden = useIsMapHidden();
+  const trackedLegs = (isMapHidden ? [] : legs).flatMap(
+    ({ line, trip, startAt, endAt }) => {
+      const isCurrent =
+        nowMs >= Date.parse(startAt) - MAX_TIME_BEFORE_BOARDING_MS &&
+        nowMs <= Date.parse(endAt) + MAX_TIME_AFTER_ALIGHTING_MS;
+      return isCurrent && line && trip?.headwayMin === null
+        ? { line, trip, startAt }
+        : [];
+    },
+  );
   const vehiclesByLeg = useVehicles(
     trackedLegs.map(({ line, trip, startAt }) => ({
       lineId: line.id,

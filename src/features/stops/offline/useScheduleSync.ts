@@ -33,8 +33,8 @@ export function useScheduleSync(): void {
 
     requestSync();
     const subscriptions = [
-      focusManager.subscribe(requestSync),
-      onlineManager.subscribe(requestSync),
+      focusManager.subscribe(isFocused => isFocused && requestSync()),
+      onlineManager.subscribe(isOnline => isOnline && requestSync()),
     ];
     return () => {
       clearTimeout(timer);

@@ -115,3 +115,29 @@ it('counts only the departures of lineId towards the limit of a stop', async () 
     't:L3-2',
   ]);
 });
+
+it.each([
+  ['gzip', 'gzip'],
+  ['identity', undefined],
+])(
+  'answers Accept-Encoding %s with the encoding %s',
+  async (accepted, expectedEncoding) => {
+    const { headers, body } = await requestStops().set(
+      'Accept-Encoding',
+      accepted,
+    );
+
+    expect([headers['content-encoding'], body.stops.length]).toEqual([
+      expectedEncoding,
+      100,
+    ]);
+  },
+);
+
+it('answers 304 without a body while the departures are unchanged', async () => {
+  const { headers } = await requestStops();
+
+  const response = await requestStops().set('If-None-Match', headers.etag);
+
+  expect(response).toMatchObject({ status: 304, text: '' });
+});

@@ -49,7 +49,7 @@ it('stops speaking when a detail opens', async () => {
 
 it('announces no result count under a detail', async () => {
   await openNearby();
-  await pressControl(STOP_CARD.name);
+  await pressControl(/^Hôtel de Ville,/);
   const expectedAnnouncements = listDeviceEvents('announcement');
 
   publicApiMock
