@@ -11,8 +11,9 @@ import type { Leg } from '../../types';
 import { isVehicleLeg } from '../../utils/legs';
 import { findBadgeCoordinate } from './itineraryMap';
 
-/** Of an `IconMarker`, and the least width of a `LineBadge`. */
-const MARKER_SIZE = 30;
+/** A label may touch the rim of the destination's disc, which is often beside the last stop. */
+const FLAG_SIZE = 12;
+const MIN_BADGE_WIDTH = 30;
 const BADGE_PADDING = { horizontal: 12, vertical: 4 };
 
 /** Each label points away from its leg. A transfer within one stop has one label. */
@@ -55,7 +56,7 @@ function listBadgeBoxes(vehicleLegs: Leg[], fontScale: number): MapBox[] {
     );
     return {
       coordinate,
-      width: Math.max(MARKER_SIZE, textWidth + BADGE_PADDING.horizontal),
+      width: Math.max(MIN_BADGE_WIDTH, textWidth + BADGE_PADDING.horizontal),
       height: lineHeight * fontScale + BADGE_PADDING.vertical,
     };
   });
@@ -70,8 +71,8 @@ export function buildLabelMarkers(
   const vehicleLegs = legs.filter(isVehicleLeg);
   const flagBox = {
     coordinate: legs[legs.length - 1].to,
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
+    width: FLAG_SIZE,
+    height: FLAG_SIZE,
   };
 
   return layOutLabels(
