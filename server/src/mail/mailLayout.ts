@@ -26,7 +26,7 @@ function renderRowHtml({ label, value, isEmphasized }: MailRow): string {
 
   return `<tr style="vertical-align:top${isEmphasized ? ';font-size:18px;font-weight:700' : ''}">
           <th scope="row" style="padding:4px 12px 4px 0;text-align:left;${labelStyle}">${escapeHtml(label)}</th>
-          <td style="padding:4px 0;text-align:right;word-break:break-word">${escapeHtml(value)}</td>
+          <td style="padding:4px 0;text-align:right">${escapeHtml(value)}</td>
         </tr>`;
 }
 

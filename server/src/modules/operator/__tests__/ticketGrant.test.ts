@@ -37,6 +37,14 @@ async function settle(api, userId = api.user.userId, requestedItem?) {
 }
 
 describe('grantTickets', () => {
+  it('queues no receipt mail', async () => {
+    const { id } = await grant(await createAppStoreApi(database));
+
+    expect(
+      await database.$count(receiptMails, eq(receiptMails.orderId, id)),
+    ).toBe(0);
+  });
+
   it("puts the tickets in the wallet, bound to the rider's device", async () => {
     const api = await createAppStoreApi(database);
 
