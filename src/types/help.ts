@@ -1,6 +1,6 @@
 /** An identifier that the operator's `find-user` command accepts. */
 export interface SupportReference {
-  type: 'order' | 'ticket' | 'email';
+  type: 'order' | 'payment' | 'ticket' | 'email';
   value: string;
 }
 

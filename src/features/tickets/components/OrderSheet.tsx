@@ -19,10 +19,17 @@ interface OrderSheetProps {
 export function OrderSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { shareText } = useLinks();
-  const helpAction = useHelpAction({
-    topic: 'order',
-    reference: { type: 'order', value: order.id },
-  });
+  const helpAction = useHelpAction(
+    order.unmatchedPaymentRef
+      ? {
+          topic: 'payment',
+          reference: { type: 'payment', value: order.unmatchedPaymentRef },
+        }
+      : {
+          topic: 'order',
+          reference: { type: 'order', value: order.id },
+        },
+  );
 
   return (
     <ModalSheet title={t('history.order')} onClose={onClose}>

@@ -16,10 +16,13 @@ async function openPurchaseHistory() {
   return app;
 }
 
-async function openOrderSheet() {
+async function openOrderSheet(fields = {}) {
   privateApiMock
     .onGet('/orders')
-    .reply(200, { orders: [buildOrder({ id: 'o1' })], nextCursor: null });
+    .reply(200, {
+      orders: [buildOrder({ id: 'o1', ...fields })],
+      nextCursor: null,
+    });
   const app = await openPurchaseHistory();
 
   await pressButton(/Single ticket, €3.00/);
@@ -88,4 +91,12 @@ it('reports a failed share above the order sheet', async () => {
   expect(
     within(screen.UNSAFE_getByType(Modal)).getByRole('alert'),
   ).toHaveTextContent('Sharing didn’t work. Try again.');
+});
+
+it('opens Help with the store transaction of an unmatched payment', async () => {
+  await openOrderSheet({ status: 'failed', unmatchedPaymentRef: 't1' });
+
+  await pressButton('Get help');
+
+  expect(screen.getByText('t1')).toBeOnTheScreen();
 });
