@@ -44,6 +44,7 @@ test('three travellers validate offline, restart and reconnect', async ({
   await validateGroup(app, 3);
   await device.restart();
   await app.getByRole('button', ACTIVE_GROUP).click();
+  await expect(app.getByRole('heading', { name: 'Bus du Lac' })).toBeVisible();
   expect(await fetchTickets(user)).toMatchObject([{ tripsLeft: 10 }]);
 
   await device.setAirplaneMode(false);

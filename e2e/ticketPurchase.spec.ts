@@ -63,6 +63,18 @@ test("an empty wallet is 3 taps from a shown code, besides the store's sheet", a
     .toMatchObject([{ state: 'active' }]);
 });
 
+test("Buy names the sample region's covered and excluded networks", async ({
+  app,
+}) => {
+  await app.getByRole('button', { name: 'Buy', exact: true }).click();
+
+  await expect(
+    app.getByText(
+      'Bus du Lac, Lac à la Demande. Not on Trains des Alpes, Covoit’Lac.',
+    ),
+  ).toBeVisible();
+});
+
 test('acceptance check 7: a refused payment adds no ticket', async ({
   app,
   device,

@@ -147,7 +147,12 @@ export function BuyTicketsScreenView(
       <Card hasPadding={false}>
         <StepperRow
           label={t('buy.quantity')}
-          hint={t('buy.maxQuantity', { max: MAX_QUANTITY })}
+          hint={
+            // On a small screen the footer covers the longer hint below.
+            selectedProduct.trips === 1 && quantity > 1
+              ? t('buy.group.quantityHint')
+              : t('buy.maxQuantity', { max: MAX_QUANTITY })
+          }
           value={quantity}
           max={MAX_QUANTITY}
           onChange={props.onChangeQuantity}

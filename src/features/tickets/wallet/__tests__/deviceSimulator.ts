@@ -10,8 +10,9 @@ import { privateApiMock, publicApiMock } from '../../../../../dev/testing';
 import type { RealServer } from '../../../../../dev/testing/realServer';
 import type { Schemas } from '../../../../api/types';
 import { createPaymentGateway } from '../../payment/paymentGateway';
+import { getCurrentTimeMs } from '../../../../store/clock';
 import { startSession } from '../../../../store/session';
-import { getTripsLeft } from '../../utils/ticketState';
+import { getTripsLeft, listTravellers } from '../../utils/ticketState';
 import { activateTicket } from '../activateTicket';
 import { syncWallet } from '../syncWallet';
 import { readWallet } from '../walletStore';
@@ -106,11 +107,19 @@ export async function createDeviceSimulator(server: RealServer) {
           .then(resolve, resolve),
       ),
 
-    async tryActivateTicket(ticketIndex: number) {
+    /** Adds the travellers to those that the ticket has, if it is active. */
+    async tryActivateTicket(ticketIndex: number, travellerCount: number) {
       const { tickets } = await readWallet(services.database, session.userId);
       const ticket = tickets[ticketIndex % tickets.length];
+      const activeTravellerCount = ticket
+        ? listTravellers(ticket, getCurrentTimeMs()).length
+        : 0;
+
       return isFulfilled(
-        activateTicket(services.database, session.userId, ticket?.id),
+        activateTicket(services.database, session.userId, ticket?.id, {
+          travellerCount,
+          activeTravellerCount,
+        }),
       );
     },
 

@@ -48,6 +48,7 @@ const stepArbitrary = fc.record({
   productId: fc.constantFrom('single', 'multi'),
   qty: fc.integer({ min: 1, max: 3 }),
   ticketIndex: fc.nat(20),
+  travellerCount: fc.constantFrom(1, 1, 1, 4),
 });
 
 type Step =
@@ -73,8 +74,8 @@ beforeEach(() => jest.setSystemTime(jest.getRealSystemTime()));
 
 async function runStep(device: Device, step: Step, expected: ExpectedTrips) {
   async function activateTicket() {
-    if (await device.tryActivateTicket(step.ticketIndex)) {
-      expected.used++;
+    if (await device.tryActivateTicket(step.ticketIndex, step.travellerCount)) {
+      expected.used += step.travellerCount;
     }
   }
 
