@@ -4,6 +4,8 @@ import { SPOKEN_ITEM_COUNT } from './nearbyLabels';
 
 /** With the polling interval, this stays under the age at which a departure loses its realtime mark. */
 const MAX_BOARD_AGE_MS = 100 * SECOND_MS;
+/** Shorter than the polling interval, so that every poll renews them, but not every request of a scroll. */
+const MAX_SPOKEN_BOARD_AGE_MS = 20 * SECOND_MS;
 /** The limit of GET /stops/nearby. */
 const MAX_STOP_ID_COUNT = 50;
 
@@ -22,15 +24,16 @@ interface Margin {
 /** Requested at every poll. */
 const POLL_MARGIN: Margin = { beforeCount: 1, afterCount: 1 };
 /** An outdated stop this close starts a request at once. */
-const TRIGGER_MARGIN: Margin = { beforeCount: 4, afterCount: 10 };
+const TRIGGER_MARGIN: Margin = { beforeCount: 3, afterCount: 10 };
 /** A request includes the outdated stops this close. */
-const PREFETCH_MARGIN: Margin = { beforeCount: 12, afterCount: 22 };
+const PREFETCH_MARGIN: Margin = { beforeCount: 8, afterCount: 22 };
 
 export function isOutdated(
   { isTruncated, board }: StopItem,
   nowMs: number,
+  maxAgeMs = MAX_BOARD_AGE_MS,
 ): boolean {
-  return isTruncated || nowMs - board.updatedAtMs > MAX_BOARD_AGE_MS;
+  return isTruncated || nowMs - board.updatedAtMs > maxAgeMs;
 }
 
 export function isPrefetchDue(
@@ -51,7 +54,9 @@ export function listDueStopIds(
 ): string[] {
   const dueStops = new Set([
     ...listStopsAround(items, range, POLL_MARGIN),
-    ...listStops(items).slice(0, SPOKEN_ITEM_COUNT),
+    ...listStops(items)
+      .slice(0, SPOKEN_ITEM_COUNT)
+      .filter(stop => isOutdated(stop, nowMs, MAX_SPOKEN_BOARD_AGE_MS)),
     ...listStopsAround(items, range, PREFETCH_MARGIN).filter(stop =>
       isOutdated(stop, nowMs),
     ),

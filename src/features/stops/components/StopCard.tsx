@@ -121,7 +121,11 @@ function LineList({ lines, hasTitle }: LineListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  row: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   otherLines: {
     flexDirection: 'row',
     flexWrap: 'wrap',
