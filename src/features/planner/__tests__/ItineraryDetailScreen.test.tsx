@@ -19,9 +19,11 @@ import {
   taxiItineraryFixture,
 } from '../../../../dev/fixtures/multimodalItineraries';
 import { lineFixtures } from '../../../../dev/fixtures/stops';
+import { buildTicket } from '../../../../dev/fixtures/tickets';
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { mockTicketApi } from '../../../../dev/testing/ticketApiMock';
 import { listRequests, openItinerary, resetPlanner } from './plannerDriver';
 
 const REFRESH_INTERVAL_MS = 30_000;
@@ -242,6 +244,17 @@ it('opens Buy for a user who holds no ticket', async () => {
   expect(
     screen.getByRole('heading', { name: 'Buy tickets' }),
   ).toBeOnTheScreen();
+});
+
+it('validates a held ticket in a sheet, then shows its code', async () => {
+  mockTicketApi([buildTicket()]);
+  await renderApp({ isSignedIn: true });
+  await openItinerary();
+
+  await pressControl(/^Use my ticket/);
+  await pressControl('Validate now');
+
+  expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
 });
 
 it("opens the booking of a bike leg's station", async () => {

@@ -29,7 +29,7 @@ export function TicketHeadline({
   return (
     <LabelledGroup
       accessibilityLabel={joinPhrases([title, ...details])}
-      style={styles.headline}
+      style={isLargeText ? styles.headlineUnderCode : styles.headline}
     >
       <View style={styles.titleRow}>
         {!isLargeText && (
@@ -62,6 +62,10 @@ const { colors } = lightTheme;
 
 const styles = StyleSheet.create({
   headline: { paddingTop: spacing.md, paddingHorizontal: spacing.md },
+  headlineUnderCode: {
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { getCurrentTimeMs } from '../../../store/clock';
 import { lightTheme } from '../../../theme';
 import { formatClockTime, formatLongDate } from '../../../utils/dateFormat';
@@ -127,6 +128,11 @@ function CodeCard({
   const traveller = travellers[travellerIndex];
   const { ticket } = traveller;
   const travellerCount = travellers.length;
+  // With large text the headline goes under the code, which must fit without scrolling.
+  const isLargeText = useIsLargeText();
+  const headline = (
+    <TicketHeadline ticket={ticket} travellerCount={travellerCount} />
+  );
 
   function buildSpokenState({ expiresAtMs }: ActivationDetails): string {
     return t('active.spokenState', {
@@ -151,7 +157,7 @@ function CodeCard({
           variant="section"
         />
       </LabelledGroup>
-      <TicketHeadline ticket={ticket} travellerCount={travellerCount} />
+      {!isLargeText && headline}
       <TicketQrCode activation={traveller} deviceKey={deviceKey} />
       {travellerCount > 1 && (
         <TravellerPager
@@ -160,6 +166,7 @@ function CodeCard({
           onSelect={selectTraveller}
         />
       )}
+      {isLargeText && headline}
       <ValidityPeriod
         startLabel={t('active.validatedAt')}
         startMs={traveller.activatedAtMs}
