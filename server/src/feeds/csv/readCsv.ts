@@ -1,10 +1,10 @@
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
-import { CsvError, parse } from 'csv-parse';
+import { CsvError } from 'csv-parse';
 import { getErrorMessage, InputError } from '../../InputError.js';
 import { recordSkippedRow, type SkippedRows } from '../skippedRows.js';
 import { decodeText } from './decodeText.js';
 import { type CsvHeader, findHeader } from './findHeader.js';
+import { parseRecords } from './parseRecords.js';
 
 /** With relax_quotes, a quoted field that has bare quotes inside keeps its enclosing ones. */
 const ENCLOSED_QUOTATION_PATTERN = /^"((?:[^"]*\s)?"\S.*)"$/;
@@ -84,14 +84,9 @@ async function parseRows(
     header.columns.map((column, index) => [column, index]),
   );
   const report: CsvReport = { rowCount: 0, skipped: [] };
-  const parser = parse({
-    delimiter: header.delimiter,
-    record_delimiter: ['\r\n', header.newline],
-    relax_column_count: true,
-    relax_quotes: true,
-  });
+  let lineNumber = header.lineNumber;
 
-  function handleRow(fields: string[], lineNumber: number): void {
+  function handleRow(fields: string[]): void {
     if (hasMergedRows(fields)) {
       throw createQuoteError(fileName, lineNumber);
     }
@@ -107,18 +102,15 @@ async function parseRows(
   }
 
   try {
-    await pipeline(body, parser, async (records: AsyncIterable<string[]>) => {
-      let lineNumber = header.lineNumber;
-      for await (const fields of records) {
-        lineNumber += 1;
-        if (fields.some(field => field.trim() !== '')) {
-          handleRow(fields, lineNumber);
-        }
+    await parseRecords(body, header, fields => {
+      lineNumber += 1;
+      if (fields.some(field => field.trim() !== '')) {
+        handleRow(fields);
       }
     });
   } catch (error) {
     throw error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED'
-      ? createQuoteError(fileName, header.lineNumber + parser.info.records + 1)
+      ? createQuoteError(fileName, lineNumber + 1)
       : error;
   }
   return report;

@@ -90,6 +90,31 @@ describe('readCsv', () => {
     expect(rows.map(row => row.get('name'))).toEqual([name, 'Plage']);
   });
 
+  it('reads bare quotes in a later chunk, and numbers the rows after them', async () => {
+    const rows = await readRows(
+      `name,lat\n${'Gare,45.5\n'.repeat(10_000)}Pla`,
+      'ge,45.6\n"Lycée "Marlioz"",45.7\nPort,45.8\n',
+    );
+
+    expect(
+      rows.slice(-3).map(row => [row.lineNumber, row.get('name')]),
+    ).toEqual([
+      [10_002, 'Plage'],
+      [10_003, 'Lycée "Marlioz"'],
+      [10_004, 'Port'],
+    ]);
+  });
+
+  it('reads a quoted line break that ends a chunk', async () => {
+    const rows = await readRows(
+      `name,lat\n${'Gare,45.5\n'.repeat(10_000)}"Plage\n`,
+      'nord",45.6\n',
+    );
+
+    expect(rows).toHaveLength(10_001);
+    expect(rows.at(-1).get('name')).toBe('Plage\nnord');
+  });
+
   it('keeps escaped quotes at both ends of a value', async () => {
     const [row] = await readRows('name,lat\n"""A"" et ""B""",45.5');
 
