@@ -44,10 +44,20 @@ function isInside({ x, y }: Point, outline: Segment[]): boolean {
   return crossedSegments.length % 2 === 1;
 }
 
+/** Positive if `point` is to the left of the line from `start` to `end`, negative if to the right. */
+function getOrientation(start: Point, end: Point, point: Point): number {
+  return (
+    (end.x - start.x) * (point.y - start.y) -
+    (end.y - start.y) * (point.x - start.x)
+  );
+}
+
 function isStraddling([start, end]: Segment, [from, to]: Segment): boolean {
-  const getSide = ({ x, y }: Point): number =>
-    (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
-  return getSide(from) * getSide(to) < 0;
+  return getOrientation(start, end, from) * getOrientation(start, end, to) < 0;
+}
+
+function hasEndpoint(segment: Segment, { x, y }: Point): boolean {
+  return segment.some(end => end.x === x && end.y === y);
 }
 
 function isWithinArea(line: Segment, outline: Segment[]): boolean {
@@ -91,8 +101,8 @@ function listCrossings(
       continue;
     }
     const line: [AreaNode, AreaNode] = [waypoints[from], waypoints[to]];
-    const isSide = outline.some(side =>
-      line.every(end => side.some(point => getPointDistance(point, end) === 0)),
+    const isSide = outline.some(
+      side => hasEndpoint(side, line[0]) && hasEndpoint(side, line[1]),
     );
     if (!isSide && !isWithinArea(line, outline)) {
       continue;
@@ -102,6 +112,10 @@ function listCrossings(
       crossings.push(line);
     }
     for (const row of distances) {
+      // The line shortens no way from a waypoint unless it shortens the way to one of its own ends.
+      if (Math.abs(row[from] - row[to]) <= meters) {
+        continue;
+      }
       for (let column = 0; column < row.length; column++) {
         row[column] = Math.min(
           row[column],
@@ -155,7 +169,10 @@ export function addAreaWays({
   function crossArea({ tags, outlines }: OsmArea): RoutableWay[] {
     const projection = createProjection(outlines[0][0]);
     const runs = outlines.map(nodes =>
-      nodes.map(node => ({ ...node, ...projectCoordinate(projection, node) })),
+      nodes.map(({ id, lat, lon }) => {
+        const { x, y } = projectCoordinate(projection, { lat, lon });
+        return { id, lat, lon, x, y };
+      }),
     );
     const outline = runs.flatMap(listSegments);
     const nodes = runs.flat();

@@ -27,7 +27,13 @@ function getEdgeKey({ nodes }: RoutableWay): string {
 function removeEdgesUnderSteps(edges: RoutableWay[]): RoutableWay[] {
   const stepsEdges = edges.filter(({ tags }) => tags.highway === 'steps');
   const stepsKeys = new Set(stepsEdges.map(getEdgeKey));
-  const otherEdges = edges.filter(edge => !stepsKeys.has(getEdgeKey(edge)));
+  const stepsNodeIds = new Set(
+    stepsEdges.flatMap(({ nodes }) => nodes.map(({ id }) => id)),
+  );
+  const otherEdges = edges.filter(
+    edge =>
+      !(stepsNodeIds.has(edge.nodes[0].id) && stepsKeys.has(getEdgeKey(edge))),
+  );
   return [...stepsEdges, ...otherEdges];
 }
 
