@@ -27,3 +27,9 @@ Object.defineProperty(globalThis, 'navigator', {
 // React Native defines these at startup too. Jest's fake timers replace them.
 globalThis.requestIdleCallback = callback => Number(setTimeout(callback));
 globalThis.cancelIdleCallback = callbackId => clearTimeout(callbackId);
+
+// The preset makes this a jest.fn, which would record the calls that React makes for every component.
+Object.assign(Reflect.get(globalThis, 'performance'), { now: Date.now });
+
+// Development React captures a stack for every element. Jest raises the limit from Node's 10 frames to 100.
+Error.stackTraceLimit = 10;
