@@ -1,6 +1,6 @@
 // Checks the contents and the size of the release JavaScript.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { buildBundle } from './releaseBundle';
 import { runScript } from './runScript';
 
@@ -38,7 +38,7 @@ function compileBytecode(bundlePath: string): number {
 
 function checkPlatform(platform: string): void {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
-  buildBundle(platform, bundlePath);
+  buildBundle(platform, bundlePath, { hasSourceMap: true });
 
   const modules = listModules(bundlePath);
   const developmentModules = modules.filter(modulePath =>
@@ -63,7 +63,6 @@ function checkPlatform(platform: string): void {
 }
 
 runScript(async () => {
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   checkPlatform('ios');
   checkPlatform('android');
 });

@@ -1,18 +1,24 @@
 import { execFileSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { EXPO_OFFLINE_ENVIRONMENT } from './metro';
 
-/** Builds the release JavaScript as the native builds do, with a source map beside it. */
-export function buildBundle(platform: string, bundlePath: string): void {
+/** Builds production JavaScript as the native release builds do. */
+export function buildBundle(
+  platform: string,
+  bundlePath: string,
+  { entryPath = 'index.js', hasSourceMap = false } = {},
+): void {
+  mkdirSync(path.dirname(bundlePath), { recursive: true });
   execFileSync(
     'npx',
     [
       'expo',
       'export:embed',
       `--platform=${platform}`,
-      `--entry-file=${path.resolve('index.js')}`,
+      `--entry-file=${path.resolve(entryPath)}`,
       `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${bundlePath}.map`,
+      ...(hasSourceMap ? [`--sourcemap-output=${bundlePath}.map`] : []),
       '--dev=false',
       '--minify=false',
     ],
