@@ -3,7 +3,7 @@ import type { NearbyItem, StopItem } from './nearbyItems';
 import { SPOKEN_ITEM_COUNT } from './nearbyLabels';
 
 /** With the polling interval, this stays under the age at which a departure loses its realtime mark. */
-const MAX_BOARD_AGE_MS = 100 * SECOND_MS;
+const MAX_BOARD_AGE_MS = 140 * SECOND_MS;
 /** Shorter than the polling interval, so that every poll renews them, but not every request of a scroll. */
 const MAX_SPOKEN_BOARD_AGE_MS = 20 * SECOND_MS;
 /** The limit of GET /stops/nearby. */
@@ -24,9 +24,9 @@ interface Margin {
 /** Requested at every poll. */
 const POLL_MARGIN: Margin = { beforeCount: 1, afterCount: 1 };
 /** An outdated stop this close starts a request at once. */
-const TRIGGER_MARGIN: Margin = { beforeCount: 3, afterCount: 10 };
+const TRIGGER_MARGIN: Margin = { beforeCount: 2, afterCount: 7 };
 /** A request includes the outdated stops this close. */
-const PREFETCH_MARGIN: Margin = { beforeCount: 8, afterCount: 22 };
+const PREFETCH_MARGIN: Margin = { beforeCount: 4, afterCount: 14 };
 
 export function isOutdated(
   { isTruncated, board }: StopItem,
