@@ -105,6 +105,14 @@ describe('endAlert', () => {
     ]);
   });
 
+  it('accepts an id in capitals', async () => {
+    const { alert } = await publishSnow();
+
+    await endAlert(database, alert.id.toUpperCase(), NOW);
+
+    expect(await listOperatorAlerts(database, NOW)).toEqual([]);
+  });
+
   it('lists the current alerts for an unknown id', async () => {
     const { alert } = await publishSnow();
 

@@ -9,6 +9,7 @@ import {
 } from '../../../../test/signedInUser.js';
 import { createTestDatabase } from '../../../../test/testDatabase.js';
 import { createGrantContext } from '../../../../test/grantContext.js';
+import { devices } from '../../../db/schema/devices.js';
 import { receiptMails } from '../../../db/schema/receiptMails.js';
 import { refundOrder } from '../../orders/refund.js';
 import { resetTransferLimit, revokeSessions } from '../accountActions.js';
@@ -177,9 +178,18 @@ describe('settleUnmatchedPayment', () => {
 
   it("pays the receipt's own order when it has the paid items", async () => {
     const api = await createAppStoreApi(database);
-    await api.submitTransaction({ environment: 'Sandbox' });
+    await database.delete(devices).where(eq(devices.userId, api.user.userId));
+    await api.sendNotification('ONE_TIME_CHARGE');
+    await createSignedInDevice(api, api.user.userId);
 
     expect((await settle(api)).id).toBe(api.order.id);
+  });
+
+  it('refuses a test purchase on a production server', async () => {
+    const api = await createAppStoreApi(database);
+    await api.submitTransaction({ environment: 'Sandbox' });
+
+    await expect(settle(api)).rejects.toThrow('is a test purchase');
   });
 
   it("gives a deleted account's payment to a new account", async () => {

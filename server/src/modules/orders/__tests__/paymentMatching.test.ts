@@ -42,6 +42,20 @@ it('names on its order a payment that is kept for support', async () => {
   });
 });
 
+it('no longer names an unmatched payment once the store has refunded it', async () => {
+  const api = await createAppStoreApi(database);
+  await api.submitTransaction({ quantity: 2 });
+
+  await api.sendNotification('REFUND', {
+    quantity: 2,
+    revocationDate: Date.parse('2021-05-01'),
+  });
+
+  expect((await api.get(`/orders/${api.order.id}`)).body).not.toHaveProperty(
+    'unmatchedPaymentRef',
+  );
+});
+
 describe('a receipt whose order is missing after a restore', () => {
   it('recreates the order under the same id', async () => {
     const api = await createAppStoreApi(database);
