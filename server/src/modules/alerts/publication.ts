@@ -31,10 +31,11 @@ async function lockAlerts(
   return listOperatorAlerts(transaction, now);
 }
 
-/** `id` may lack its scope. */
+/** `id` may lack its scope, and be in any letter case. */
 function getAlert(alerts: OperatorAlert[], id: string): OperatorAlert {
+  const lowerCaseId = id.toLowerCase();
   const alert = alerts.find(candidate =>
-    [id, toScopedId(ID_SCOPE, id)].includes(candidate.id),
+    [lowerCaseId, toScopedId(ID_SCOPE, lowerCaseId)].includes(candidate.id),
   );
   if (alert) {
     return alert;

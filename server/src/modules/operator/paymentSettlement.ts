@@ -14,6 +14,7 @@ import {
   lockPayment,
   type PaymentRecord,
 } from '../orders/paymentRecords.js';
+import { SANDBOX_PROVIDER_SUFFIX } from '../orders/receiptVerifier.js';
 import type { RequestedItem } from '../orders/schemas.js';
 import {
   findReceiptOrder,
@@ -42,6 +43,11 @@ async function assertPaymentIsSettleable(
   }
   if (isPaymentRefunded(payment)) {
     throw new InputError(`The store has refunded the payment ${paymentRef}.`);
+  }
+  if (paymentRef.includes(`${SANDBOX_PROVIDER_SUFFIX}:`)) {
+    throw new InputError(
+      `The payment ${paymentRef} is a test purchase, which charged nothing. To give free tickets, pass --product without --payment.`,
+    );
   }
 
   const ownerId = receiptOrder?.userId ?? payment.userId;

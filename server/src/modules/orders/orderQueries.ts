@@ -9,7 +9,7 @@ import {
 import { HttpProblem } from '../../http/problem.js';
 import type { Language } from '../../model/language.js';
 import { sumBy } from '../../utils/aggregates.js';
-import type { PaymentRecord } from './paymentRecords.js';
+import { isPaymentRefunded, type PaymentRecord } from './paymentRecords.js';
 import type { Order } from './schemas.js';
 
 const PAGE_SIZE = 50;
@@ -19,7 +19,7 @@ export type OrderRecord = typeof orders.$inferSelect & {
   items: OrderItemRecord[];
   payment: PaymentRecord | null;
   ticketRefunds: (typeof ticketRefunds.$inferSelect)[];
-  /** Of a payment that names this order and has issued no tickets. */
+  /** Of a payment that names this order, has issued no tickets and is not refunded. */
   unmatchedPaymentRef?: string;
 };
 
@@ -60,7 +60,8 @@ export async function selectOrders(
     ...order,
     payment,
     unmatchedPaymentRef: unmatchedPayments.find(
-      ({ receiptOrderId }) => receiptOrderId === order.id,
+      unmatched =>
+        unmatched.receiptOrderId === order.id && !isPaymentRefunded(unmatched),
     )?.paymentRef,
     items: itemRows.filter(item => item.orderId === order.id),
     ticketRefunds: refundRows.filter(refund => refund.orderId === order.id),

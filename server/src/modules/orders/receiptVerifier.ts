@@ -1,9 +1,9 @@
 import { HttpProblem } from '../../http/problem.js';
 
-/** What a payment provider attests. Settlement compares it with the order. */
 /** Ends the provider's name in the paymentRef of a test purchase on a production server, which is not a sale. */
 export const SANDBOX_PROVIDER_SUFFIX = '-sandbox';
 
+/** What a payment provider attests. Settlement compares it with the order. */
 export interface VerifiedPayment {
   /** The provider's id of the payment. It can settle one order only. */
   paymentRef: string;
