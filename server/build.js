@@ -22,6 +22,7 @@ await build({
     'src/cli/resetTransferLimit.ts',
     'src/cli/revokeSessions.ts',
     'src/cli/verifyTicket.ts',
+    'src/cli/withdrawKey.ts',
   ],
   outdir: OUTPUT_DIRECTORY,
   bundle: true,

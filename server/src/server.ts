@@ -18,7 +18,11 @@ import { createSmtpMailer } from './mail/smtpMailer.js';
 import { createMetrics } from './metrics.js';
 import { findSession } from './modules/auth/sessions.js';
 import { sendDueReceiptMails } from './modules/receipt-mails/receiptOutbox.js';
-import { registerSigningKey } from './modules/tickets/ticketKeys.js';
+import type { TicketSigner } from './modules/tickets/code/ticketSigner.js';
+import {
+  KEY_REGISTRATION_INTERVAL_MS,
+  registerSigningKey,
+} from './modules/tickets/signingKeys.js';
 import { createActiveRegion } from './runtime/activeRegion.js';
 import { deleteExpiredRows } from './modules/expiredRows.js';
 import { runPeriodically } from './runtime/periodicTask.js';
@@ -45,10 +49,13 @@ export async function createServer(
   dependencies: ServerDependencies,
 ): Promise<Server> {
   const { config, database, clock, logger } = dependencies;
-  const ticketSigner = await registerSigningKey(
-    database,
-    config.ticketSigningKey,
-  );
+  const registerOwnKey = (): Promise<TicketSigner> =>
+    registerSigningKey(
+      database,
+      config.ticketSigningKey,
+      clock.getCurrentTime(),
+    );
+  const ticketSigner = await registerOwnKey();
   const operatorAlerts = createOperatorAlertCache(database, clock);
   await operatorAlerts.refreshAlerts();
   const bestEffortDatabase = createBestEffortDatabase(
@@ -160,6 +167,11 @@ export async function createServer(
           await heldMessages.saveMessages(runtime.liveFeeds);
         }
       },
+    },
+    {
+      name: 'registerSigningKey',
+      intervalMs: KEY_REGISTRATION_INTERVAL_MS,
+      runTask: registerOwnKey,
     },
     {
       name: 'deleteExpiredRows',

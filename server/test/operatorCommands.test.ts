@@ -66,6 +66,7 @@ it.each([
   'reset-transfer-limit',
   'revoke-sessions',
   'verify-ticket',
+  'withdraw-key',
 ])('%s prints its help without any setting', async name => {
   expect(await runScript(name, ['--help'], {})).toEqual({
     exitCode: 0,
@@ -93,8 +94,14 @@ it.each([
     ['a@example.org', '--product', 'single', '--quantity', '11'],
     'from 1 to 10',
   ],
+  [
+    'grant-ticket',
+    ['a@example.org', '--product', 'single', '--payment', ''],
+    'Expected a store transaction',
+  ],
   ['migrate', ['--force'], "unknown option '--force'"],
   ['refund-order', [], "missing required argument 'order'"],
+  ['withdraw-key', ['ABCDEF12'], 'No signing key has the id abcdef12'],
 ])('%s explains the arguments %j', async (name, args, expectedMessage) => {
   const { exitCode, stderr } = await runScript(name, args);
 

@@ -9,7 +9,7 @@ import { createOrdersRouter } from '../src/modules/orders/routes.js';
 import type { Network } from '../src/modules/products/networks.js';
 import { createProductsRouter } from '../src/modules/products/routes.js';
 import { createTicketsRouter } from '../src/modules/tickets/routes.js';
-import { registerSigningKey } from '../src/modules/tickets/ticketKeys.js';
+import { registerSigningKey } from '../src/modules/tickets/signingKeys.js';
 import type { ProductConfig } from '../src/region/regionSchema.js';
 import { createFakeClock } from './fakeClock.js';
 import { createSignedInUser } from './signedInUser.js';
@@ -72,7 +72,11 @@ export async function createTicketingApi(
     receiptVerifier,
     getRegion: () => region,
     getNetworks: () => NETWORKS,
-    ticketSigner: await registerSigningKey(database, privateKey),
+    ticketSigner: await registerSigningKey(
+      database,
+      privateKey,
+      clock.getCurrentTime(),
+    ),
   };
   const client = createTestClient(
     createProductsRouter(dependencies),

@@ -9,12 +9,10 @@ import {
   resolvePaymentRef,
   resolveUser,
 } from '../modules/operator/referenceResolution.js';
-import {
-  getPublishedSigner,
-  grantTickets,
-} from '../modules/operator/ticketGrant.js';
+import { grantTickets } from '../modules/operator/ticketGrant.js';
 import type { OrderRecord } from '../modules/orders/orderQueries.js';
 import { MAX_QUANTITY } from '../modules/orders/schemas.js';
+import { getPublishedSigner } from '../modules/tickets/signingKeys.js';
 import { createCommand, createValueParser } from './commandLine.js';
 import { formatItems } from './outputFormat.js';
 import { runMigratedDatabaseCommand } from './runDatabaseCommand.js';
@@ -36,6 +34,7 @@ const command = createCommand(
   .option(
     '--payment <transaction>',
     'settle this unmatched payment as a sale; without --product, issue what it paid for',
+    createValueParser(z.string().min(1), 'a store transaction'),
   )
   .parse();
 

@@ -76,4 +76,8 @@ export const revokedDeviceKeys = pgTable('revoked_device_keys', {
 export const ticketKeys = pgTable('ticket_keys', {
   id: text().primaryKey(),
   publicKey: text().notNull(),
+  /** Renewed by each process that signs with the key. Null in a row that predates this column. */
+  lastRegisteredAt: timestamp({ withTimezone: true }),
+  /** Set by withdraw-key. The key is then no longer published. */
+  withdrawnAt: timestamp({ withTimezone: true }),
 });

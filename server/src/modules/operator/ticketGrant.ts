@@ -1,8 +1,5 @@
-import type { KeyObject } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { recordAuditEvent } from '../../db/auditLog.js';
 import type { Database, Transaction } from '../../db/database.js';
-import { ticketKeys } from '../../db/schema/tickets.js';
 import { InputError } from '../../InputError.js';
 import { lockUser } from '../auth/authentication.js';
 import { listCurrentSessions, type Session } from '../auth/sessions.js';
@@ -10,10 +7,7 @@ import type { OrderRecord } from '../orders/orderQueries.js';
 import { insertOrder, type PricedItem } from '../orders/orderService.js';
 import type { RequestedItem } from '../orders/schemas.js';
 import type { Catalogue } from '../products/routes.js';
-import {
-  createTicketSigner,
-  type TicketSigner,
-} from '../tickets/code/ticketSigner.js';
+import type { TicketSigner } from '../tickets/code/ticketSigner.js';
 import { findDeviceKey } from '../tickets/deviceKeys.js';
 import { issueTickets } from '../tickets/ticketService.js';
 
@@ -22,24 +16,6 @@ export interface GrantContext {
   ticketSigner: TicketSigner;
   catalogue: Catalogue;
   now: Date;
-}
-
-/** Unlike a server, a command never publishes its key, which may be another deployment's or a withdrawn one. */
-export async function getPublishedSigner(
-  database: Database,
-  privateKey: KeyObject,
-): Promise<TicketSigner> {
-  const ticketSigner = createTicketSigner(privateKey);
-  const keyCount = await database.$count(
-    ticketKeys,
-    eq(ticketKeys.id, ticketSigner.keyId),
-  );
-  if (keyCount === 0) {
-    throw new InputError(
-      'TICKET_SIGNING_KEY is not among the published keys, so readers would reject the ticket. Use the value that the server runs with.',
-    );
-  }
-  return ticketSigner;
 }
 
 export function priceRequestedItem(

@@ -1,14 +1,15 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { ticketKeys, tickets } from '../../db/schema/tickets.js';
+import { tickets } from '../../db/schema/tickets.js';
 import { readKeyId } from './code/format.js';
 import type { TicketSigner } from './code/ticketSigner.js';
+import { listPublishedKeys } from './signingKeys.js';
 import type { TicketRecord } from './ticketQueries.js';
 import { isTicketUsable } from './ticketState.js';
 
 /**
- * Signs again, for the same device, the unused and active tickets whose key is no longer in
- * `ticket_keys`. A process whose own key is withdrawn signs nothing.
+ * Signs again, for the same device, the unused and active tickets whose key is no longer
+ * published. A process whose own key is withdrawn signs nothing.
  *
  * @returns `records` with their current signatures.
  */
@@ -18,7 +19,7 @@ export async function renewWithdrawnSignatures(
   records: TicketRecord[],
   now: Date,
 ): Promise<TicketRecord[]> {
-  const publishedKeys = await database.select().from(ticketKeys);
+  const publishedKeys = await listPublishedKeys(database);
   const publishedKeyIds = new Set(publishedKeys.map(key => key.id));
   if (!publishedKeyIds.has(ticketSigner.keyId)) {
     return records;

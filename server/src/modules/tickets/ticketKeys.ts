@@ -1,4 +1,3 @@
-import type { KeyObject } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import {
@@ -6,29 +5,15 @@ import {
   orders,
   ticketRefunds,
 } from '../../db/schema/orders.js';
-import { revokedDeviceKeys, ticketKeys } from '../../db/schema/tickets.js';
-import { createTicketSigner, type TicketSigner } from './code/ticketSigner.js';
+import { revokedDeviceKeys } from '../../db/schema/tickets.js';
 import type { TicketKeyList } from './schemas.js';
-
-/** Publishes the public key and returns its signer. Earlier keys stay published, so their tickets stay valid. */
-export async function registerSigningKey(
-  database: Database,
-  privateKey: KeyObject,
-): Promise<TicketSigner> {
-  const ticketSigner = createTicketSigner(privateKey);
-  await database
-    .insert(ticketKeys)
-    .values({ id: ticketSigner.keyId, publicKey: ticketSigner.publicKey })
-    .onConflictDoNothing();
-
-  return ticketSigner;
-}
+import { listPublishedKeys } from './signingKeys.js';
 
 export async function listTicketKeys(
   database: Database,
 ): Promise<TicketKeyList> {
   const [keys, revokedKeys, refundedTickets] = await Promise.all([
-    database.select().from(ticketKeys),
+    listPublishedKeys(database),
     database.select().from(revokedDeviceKeys),
     database
       .select({ id: issuedTickets.ticketId })

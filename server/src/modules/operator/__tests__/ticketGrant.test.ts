@@ -12,9 +12,10 @@ import { createGrantContext } from '../../../../test/grantContext.js';
 import { devices } from '../../../db/schema/devices.js';
 import { receiptMails } from '../../../db/schema/receiptMails.js';
 import { refundOrder } from '../../orders/refund.js';
+import { getPublishedSigner } from '../../tickets/signingKeys.js';
 import { resetTransferLimit, revokeSessions } from '../accountActions.js';
 import { settleUnmatchedPayment } from '../paymentSettlement.js';
-import { getPublishedSigner, grantTickets } from '../ticketGrant.js';
+import { grantTickets } from '../ticketGrant.js';
 
 const { database } = await createTestDatabase();
 const DAY_MS = 24 * 60 * 60_000;

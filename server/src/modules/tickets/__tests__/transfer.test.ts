@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import {
   createSignedInDevice,
@@ -10,7 +9,7 @@ import { createTestDatabase } from '../../../../test/testDatabase.js';
 import { createTicketCode } from '../../../../test/ticketCodes.js';
 import { createTicketingApi } from '../../../../test/ticketingApi.js';
 import { createDevicesRouter } from '../../devices/routes.js';
-import { ticketKeys } from '../../../db/schema/tickets.js';
+import { withdrawSigningKey } from '../../operator/keyWithdrawal.js';
 import { readKeyId } from '../code/format.js';
 import { verifyTicketCode } from '../code/verifyTicketCode.js';
 
@@ -165,9 +164,8 @@ describe('signing key rotation', () => {
 
 describe('a withdrawn signing key', () => {
   function withdrawKey({ signature }) {
-    return database
-      .delete(ticketKeys)
-      .where(eq(ticketKeys.id, readKeyId(signature)));
+    const nextDay = new Date('2027-01-12T07:00:00Z');
+    return withdrawSigningKey(database, readKeyId(signature), nextDay);
   }
 
   /** The first ticket of `previousApi`'s user, as a process with a new key lists it. */
