@@ -95,6 +95,13 @@ const DEVICE_CLOCK_READS = [
   message: "The device's clock can be wrong. Use src/store/clock.",
 }));
 
+// Prettier writes this for a space that an edit has left between two tags.
+const SPACE_OUTSIDE_TEXT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+  message: 'A string outside <Text> is an error on a phone, but not in Jest.',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -150,7 +157,13 @@ module.exports = {
     {
       files: ['App.tsx', 'src/**/*.{ts,tsx}'],
       excludedFiles: [...TESTS_AND_STORIES, 'src/store/clock.ts'],
-      rules: { 'no-restricted-syntax': ['error', ...DEVICE_CLOCK_READS] },
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          ...DEVICE_CLOCK_READS,
+          SPACE_OUTSIDE_TEXT,
+        ],
+      },
     },
   ],
 };

@@ -91,7 +91,6 @@ function LoadedDetail({ trip, ...viewProps }: LoadedDetailProps): ReactElement {
 
   return (
     <>
-      {' '}
       <ItineraryDetailView
         vehicleMarkers={vehicleMarkers}
         {...viewProps}
