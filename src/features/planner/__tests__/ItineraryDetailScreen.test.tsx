@@ -75,6 +75,19 @@ describe('with more alerts than a leg carries', () => {
     expect(screen.getByText(/^Casino and Liberté/)).toBeOnTheScreen();
   });
 
+  it('stores their texts at the next connection when the first request fails', async () => {
+    publicApiMock.onGet('/alerts').networkError();
+    await openItineraryThenDisconnect();
+    publicApiMock.onGet('/alerts').reply(200, { alerts });
+    act(() => updateFakeDevice({ isAirplaneMode: false }));
+    await advanceTime(1);
+    act(() => updateFakeDevice({ isAirplaneMode: true }));
+
+    await pressControl('Line 2 diverted until Friday');
+
+    expect(screen.getByText(/^Casino and Liberté/)).toBeOnTheScreen();
+  });
+
   it('lists the others offline', async () => {
     publicApiMock.onGet('/alerts').reply(200, { alerts });
     await openItineraryThenDisconnect();
