@@ -20,8 +20,10 @@ import {
   buildTransitLeg,
   toFixtureInstant,
 } from '../../../../dev/fixtures/legs';
+import { buildTicket } from '../../../../dev/fixtures/tickets';
 import { advanceTime, publicApiMock } from '../../../../dev/testing';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { mockTicketApi } from '../../../../dev/testing/ticketApiMock';
 import { clearSession } from '../../../store/session';
 import { setGuidedTrip, useGuidedTripStore } from '../../../store/guidedTrip';
 import type { TripSearch } from '../../../types/trip';
@@ -116,6 +118,43 @@ it('ends at sign-out', async () => {
   await act(async () => clearSession());
 
   expect(screen.getByText('No trip in progress')).toBeOnTheScreen();
+});
+
+describe('with an unused ticket', () => {
+  beforeEach(async () => {
+    mockTicketApi([buildTicket()]);
+    await openGuidance(buildBusItinerary(), searchFixture, true);
+    await pressButton('Validate ticket');
+    await screen.findByRole('button', { name: 'Validate now' });
+  });
+
+  it('uses no trip until the user confirms', async () => {
+    await pressButton('Close');
+
+    expect(
+      screen.getByRole('button', { name: 'Validate ticket' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the code after the confirmation, offline too', async () => {
+    act(() => updateFakeDevice({ isAirplaneMode: true }));
+
+    await pressButton('Validate now');
+
+    expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
+  });
+
+  it('returns from the code to guidance, which offers to show it', async () => {
+    await pressButton('Validate now');
+    await screen.findByLabelText('Ticket QR code');
+
+    await pressButton('Close');
+
+    expect(
+      screen.getByRole('button', { name: /^Show ticket/ }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Validate a ticket')).toBeNull();
+  });
 });
 
 describe('alternatives', () => {
