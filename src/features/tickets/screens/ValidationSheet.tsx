@@ -35,7 +35,7 @@ export function ValidationSheet({
     null,
   );
 
-  const { runTask: confirmValidation } = useSingleFlight(
+  const { runTask: confirmValidation, isRunning } = useSingleFlight(
     async (request: ActivationRequest) => {
       setConfirmedState(state);
 
@@ -46,6 +46,13 @@ export function ValidationSheet({
       }
     },
   );
+
+  /** An activation cannot be cancelled, and `onShowCode` needs the calling screen. */
+  function closeSheet(): void {
+    if (!isRunning) {
+      onClose();
+    }
+  }
 
   function openWallet(): void {
     onClose();
@@ -68,7 +75,7 @@ export function ValidationSheet({
       isClockWrong={isClockWrong}
       onActivate={confirmValidation}
       onChooseTicket={setTicketId}
-      onClose={onClose}
+      onClose={closeSheet}
       onOpenWallet={openWallet}
       onRetry={reloadState}
       onShowCode={onShowCode}

@@ -33,6 +33,18 @@ function mockSettlement(tickets = [buildTicket()]) {
   });
 }
 
+/** Delays every transaction until the returned function is called. */
+function lockDatabase({ database }: Services) {
+  let releaseLock: () => void;
+  const lock = new Promise<void>(resolve => (releaseLock = resolve));
+  database.runTransaction(() => lock);
+
+  return async () => {
+    releaseLock();
+    await advanceTime(1);
+  };
+}
+
 it('orders the selected product and quantity', async () => {
   await openBuyScreen();
   const dayPass = buildTicket({ product: productFixtures.day });
@@ -58,6 +70,24 @@ it('validates the bought ticket from the payment confirmation', async () => {
   await pressButton('Validate now');
 
   expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
+});
+
+it('returns to the wallet from the code, although Done was pressed during the validation', async () => {
+  const { services } = await openBuyScreen();
+  mockSettlement();
+  await pressButton('Pay €1.50');
+  await screen.findByText('Payment confirmed');
+  const unlockDatabase = lockDatabase(services);
+
+  await pressButton('Validate now');
+  await pressButton('Done');
+  await unlockDatabase();
+  await screen.findByLabelText('Ticket QR code');
+  await pressButton('Close');
+
+  expect(
+    screen.getByRole('button', { name: /^Single ticket, active/ }),
+  ).toBeOnTheScreen();
 });
 
 it('leads from several single tickets to one multi-trip ticket', async () => {
