@@ -1,3 +1,4 @@
+export { AnnouncedBanner } from './AnnouncedBanner';
 export { Badge } from './Badge';
 export { Banner, getErrorVariant } from './Banner';
 export { Button, type Action } from './Button';

@@ -2,14 +2,13 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConnectionError } from '../../../api/errors';
-import { getErrorVariant } from '../../../components/ui';
+import { AnnouncedBanner, getErrorVariant } from '../../../components/ui';
 import type { SubmissionStatus } from '../hooks/useSubmission';
 import {
   describeCodeError,
   describeRequestError,
   type ErrorText,
 } from '../utils/requestErrors';
-import { AnnouncedBanner } from './AnnouncedBanner';
 
 interface SubmissionBannerProps {
   status: SubmissionStatus;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import {
+  AnnouncedBanner,
   Button,
   categorizeError,
   getErrorVariant,
@@ -15,7 +16,6 @@ import { spacing } from '../../../theme';
 import { formatPrice } from '../../../utils/quantityFormat';
 import type { PurchaseState } from '../utils/purchaseState';
 import { formatItems } from '../utils/ticketText';
-import { AnnouncedBanner } from './AnnouncedBanner';
 
 interface CheckoutFooterProps {
   product: Schemas['Product'];

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { getProblemCode } from '../../../api/errors';
 import { ConfirmDialog } from '../../../components/modals';
 import {
+  AnnouncedBanner,
   categorizeError,
   getErrorVariant,
   showToast,
 } from '../../../components/ui';
 import { useHelpAction } from '../../../hooks/useHelpAction';
 import { useTicketTransfer } from '../hooks/useTicketTransfer';
-import { AnnouncedBanner } from './AnnouncedBanner';
 
 export function TransferDialog({
   onClose,

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  AnnouncedBanner,
   Button,
   Card,
   Divider,
@@ -17,7 +18,6 @@ import { getTripsLeft } from '../utils/ticketState';
 import { describeTicket } from '../utils/ticketText';
 import type { ActivationRequest } from '../wallet/activateTicket';
 import type { WalletTicket } from '../wallet/types';
-import { AnnouncedBanner } from './AnnouncedBanner';
 import { PRODUCT_ICONS } from './productIcons';
 import { StepperRow } from './StepperRow';
 import { ValidityPeriod } from './ValidityPeriod';

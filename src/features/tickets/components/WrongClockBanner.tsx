@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnnouncedBanner } from './AnnouncedBanner';
+import { AnnouncedBanner } from '../../../components/ui';
 
 export function WrongClockBanner(): ReactElement {
   const { t } = useTranslation('tickets');

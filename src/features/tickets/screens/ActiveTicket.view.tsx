@@ -10,6 +10,7 @@ import {
   ScreenScrollView,
 } from '../../../components/layout';
 import {
+  AnnouncedBanner,
   Button,
   Entrance,
   Icon,
@@ -23,7 +24,6 @@ import { getCurrentTimeMs } from '../../../store/clock';
 import { lightTheme } from '../../../theme';
 import { formatClockTime, formatLongDate } from '../../../utils/dateFormat';
 import { joinPhrases } from '../../../utils/textJoin';
-import { AnnouncedBanner } from '../components/AnnouncedBanner';
 import { CountdownText } from '../components/Countdown';
 import { RunningClock } from '../components/RunningClock';
 import { TicketHeadline } from '../components/TicketHeadline';

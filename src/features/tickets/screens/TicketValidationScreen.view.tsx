@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout';
-import { Button, type Action } from '../../../components/ui';
+import { AnnouncedBanner, Button, type Action } from '../../../components/ui';
 import { getCurrentTimeMs } from '../../../store/clock';
-import { AnnouncedBanner } from '../components/AnnouncedBanner';
 import { TicketSummaryCard } from '../components/TicketSummaryCard';
 import { UnavailableTicket } from '../components/UnavailableTicket';
 import type { TicketState } from '../hooks/useTicketState';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ModalSheet } from '../../../components/modals';
-import { Banner, Button } from '../../../components/ui';
-import { AnnouncedBanner } from '../components/AnnouncedBanner';
+import { AnnouncedBanner, Banner, Button } from '../../../components/ui';
 import { BlockingTicketMessage } from '../components/BlockingTicketMessage';
 import { UnavailableTicket } from '../components/UnavailableTicket';
 import {

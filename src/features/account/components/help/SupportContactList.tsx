@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../../api/types';
 import {
+  AnnouncedBanner,
   Banner,
   ErrorState,
   Icon,
@@ -18,7 +19,6 @@ import {
   listSupportContacts,
   type SupportContact,
 } from '../../utils/supportContacts';
-import { AnnouncedBanner } from '../AnnouncedBanner';
 
 const CONTACT_ICONS = { phone: Phone, email: Mail, url: Globe };
 

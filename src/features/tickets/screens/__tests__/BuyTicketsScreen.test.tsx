@@ -11,8 +11,8 @@ import {
 } from '../../../../../dev/fixtures/tickets';
 import { advanceTime, privateApiMock } from '../../../../../dev/testing';
 import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
+import { AnnouncedBanner } from '../../../../components/ui';
 import type { Services } from '../../../../services';
-import { AnnouncedBanner } from '../../components/AnnouncedBanner';
 import { createPaymentGateway } from '../../payment/paymentGateway';
 import { pressButton, renderTicketsTab } from './renderTicketsTab';
 
@@ -117,7 +117,9 @@ it('announces a cancelled payment and keeps the form', async () => {
 
   await pressButton('Pay €1.50');
 
-  expect(listDeviceEvents('announcement')).toContain('Payment cancelled');
+  expect(listDeviceEvents('announcement')).toContain(
+    'Payment cancelled. You have not been charged.',
+  );
   expect(screen.getByRole('button', { name: 'Pay €1.50' })).toBeEnabled();
 });
 

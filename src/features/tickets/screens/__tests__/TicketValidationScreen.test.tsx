@@ -296,7 +296,7 @@ describe('a multi-trip ticket', () => {
       await setTime('09:13');
 
       expect(listDeviceEvents('announcement')).toContain(
-        'This trip has expired',
+        'This trip has expired. It is no longer valid for boarding.',
       );
       expect(screen.queryByLabelText('Ticket QR code')).toBeNull();
       expect(screen.queryByRole('button', { name: 'Validate now' })).toBeNull();

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Banner } from '../../../components/ui';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { joinSentences } from '../../../utils/textJoin';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { joinSentences } from '../../utils/textJoin';
+import { Banner } from './Banner';
 
 /** The screen reader speaks its message and its detail when it appears. */
 export function AnnouncedBanner(
