@@ -7,9 +7,12 @@ import {
   SkeletonBlock,
 } from '../../../components/ui';
 import { useDepartureClock } from '../hooks/useDepartureClock';
-import { useTripNavigation } from '../hooks/useTripNavigation';
+import { useTripOpener } from '../hooks/useTripOpener';
 import { describeEmptyBoard, describeGap } from '../utils/boardLabels';
-import { hasLapsed, type DepartureBoard } from '../utils/departureBoard';
+import {
+  isCoverageExpired,
+  type DepartureBoard,
+} from '../utils/departureBoard';
 import type { UpcomingDeparture } from '../utils/departureRules';
 import {
   listNextDepartures,
@@ -34,7 +37,7 @@ export function NextDepartures({
   const { departures, gap } = listNextDepartures(board, now);
 
   if (departures.length === 0) {
-    return isFetching && hasLapsed(board, now) ? (
+    return isFetching && isCoverageExpired(board, now) ? (
       <ListSkeleton rowCount={NEXT_DEPARTURE_COUNT} />
     ) : (
       <Banner variant="info" message={describeEmptyBoard(board, now)} />
@@ -69,7 +72,7 @@ function DepartureRows({
   stop: DepartureBoard['stop'];
   departures: UpcomingDeparture[];
 }): ReactElement {
-  const openTrip = useTripNavigation(stop);
+  const openTrip = useTripOpener(stop);
 
   return (
     <View>

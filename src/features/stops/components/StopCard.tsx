@@ -8,9 +8,12 @@ import { sizes, spacing } from '../../../theme';
 import { formatAge } from '../../../utils/dateFormat';
 import { joinSentences } from '../../../utils/textJoin';
 import { useDepartureClock } from '../hooks/useDepartureClock';
-import { useTripNavigation } from '../hooks/useTripNavigation';
+import { useTripOpener } from '../hooks/useTripOpener';
 import { describeEmptyBoard } from '../utils/boardLabels';
-import { hasLapsed, type DepartureBoard } from '../utils/departureBoard';
+import {
+  isCoverageExpired,
+  type DepartureBoard,
+} from '../utils/departureBoard';
 import { formatSpokenAge } from '../utils/departureLabels';
 import {
   summarizeDepartures,
@@ -37,13 +40,13 @@ export function StopCard({
   ...headerProps
 }: StopCardProps): ReactElement {
   const { t } = useTranslation(['common', 'stops']);
-  const openTrip = useTripNavigation(board.stop);
+  const openTrip = useTripOpener(board.stop);
   const now = useDepartureClock();
   const summary = summarizeDepartures(board, now);
   const { destinations, otherLines } = summary;
   const hasDestinations = destinations.length > 0;
   const loadingText =
-    isUpdating && !hasDestinations && hasLapsed(board, now)
+    isUpdating && !hasDestinations && isCoverageExpired(board, now)
       ? t('stops:empty.loading')
       : null;
   const contentLabel = joinSentences([

@@ -101,7 +101,10 @@ export function mergeBoards(
 }
 
 /** True when a departure may be leaving that `board` does not list. */
-export function hasLapsed({ coverage }: DepartureBoard, now: Date): boolean {
+export function isCoverageExpired(
+  { coverage }: DepartureBoard,
+  now: Date,
+): boolean {
   return getCompleteUntilMs(coverage) <= now.getTime();
 }
 

@@ -28,7 +28,7 @@ export interface ValidationFormProps {
   ticket: WalletTicket;
   activeTravellerCount: number;
   /** Offered to a group that needs more trips than `ticket` has. */
-  fullerTicket?: WalletTicket;
+  ticketWithMoreTrips?: WalletTicket;
   isActivating: boolean;
   isClockWrong: boolean;
   onActivate: (request: ActivationRequest) => void;
@@ -39,7 +39,7 @@ export interface ValidationFormProps {
 export function ValidationForm({
   ticket,
   activeTravellerCount,
-  fullerTicket,
+  ticketWithMoreTrips,
   isActivating,
   isClockWrong,
   onActivate,
@@ -102,11 +102,11 @@ export function ValidationForm({
           message={t('travellers.lastTrips', { count: tripsLeft })}
           detail={t('travellers.lastTripsDetail')}
           action={
-            fullerTicket && {
-              label: t('travellers.useFullerTicket', {
-                count: getTripsLeft(fullerTicket),
+            ticketWithMoreTrips && {
+              label: t('travellers.useOtherTicket', {
+                count: getTripsLeft(ticketWithMoreTrips),
               }),
-              onPress: () => onChooseTicket(fullerTicket.id),
+              onPress: () => onChooseTicket(ticketWithMoreTrips.id),
             }
           }
         />

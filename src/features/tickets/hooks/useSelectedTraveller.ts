@@ -19,14 +19,17 @@ export function useSelectedTraveller(
     knownIndexes: activationIndexes,
   });
 
-  const selectedIndex =
+  const selectedActivationIndex =
     activationIndexes.find(index => !selection.knownIndexes.includes(index)) ??
     selection.activationIndex;
-  const travellerIndex = Math.max(0, activationIndexes.indexOf(selectedIndex));
+  const travellerIndex = Math.max(
+    0,
+    activationIndexes.indexOf(selectedActivationIndex),
+  );
 
-  if (selectedIndex !== selection.activationIndex) {
+  if (selectedActivationIndex !== selection.activationIndex) {
     setSelection({
-      activationIndex: selectedIndex,
+      activationIndex: selectedActivationIndex,
       knownIndexes: activationIndexes,
     });
   }

@@ -35,7 +35,7 @@ import { WrongClockBanner } from '../components/WrongClockBanner';
 import { useSelectedTraveller } from '../hooks/useSelectedTraveller';
 import {
   getTripsLeft,
-  listExpiredCompanions,
+  listExpiredTravellers,
   type ActivationDetails,
 } from '../utils/ticketState';
 import { formatActiveTitle, formatUntil } from '../utils/ticketText';
@@ -63,7 +63,7 @@ export function ActiveTicketView({
 }: ActiveTicketViewProps): ReactElement {
   const { t } = useTranslation('tickets');
   const { ticket } = travellers[0];
-  const expiredCompanions = listExpiredCompanions(
+  const expiredTravellers = listExpiredTravellers(
     travellers[0],
     getCurrentTimeMs(),
   );
@@ -82,12 +82,12 @@ export function ActiveTicketView({
       />
       <ScreenScrollView contentStyle={styles.content}>
         <RunningClock />
-        {expiredCompanions.length > 0 && (
+        {expiredTravellers.length > 0 && (
           <AnnouncedBanner
             variant="warning"
             message={t('travellers.expired', {
-              count: expiredCompanions.length,
-              time: formatClockTime(expiredCompanions[0].expiresAtMs),
+              count: expiredTravellers.length,
+              time: formatClockTime(expiredTravellers[0].expiresAtMs),
             })}
           />
         )}

@@ -7,7 +7,7 @@ import { useTicketOpener } from '../hooks/useTicketOpener';
 import { useTicketState } from '../hooks/useTicketState';
 import { useIsClockSetBack, useWallet } from '../hooks/useWallet';
 import { useWalletSync } from '../hooks/useWalletSync';
-import { findFullerTicket } from '../utils/ticketState';
+import { findTicketWithMoreTrips } from '../utils/ticketState';
 import { TicketValidationScreenView } from './TicketValidationScreen.view';
 
 /** A transfer or a refund must take the ticket off the screen, and a new signature must reach it. */
@@ -34,7 +34,7 @@ export function TicketValidationScreen({
         state={state}
         nextTicket={
           state.status === 'expired'
-            ? findFullerTicket(tickets, state.ticket)
+            ? findTicketWithMoreTrips(tickets, state.ticket)
             : undefined
         }
         hasSyncFailed={sync.isError}

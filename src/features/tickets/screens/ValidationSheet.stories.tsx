@@ -51,7 +51,7 @@ export const MultiTrip: Story = {
 export const LastTrip: Story = {
   args: {
     state: buildTicketState(buildGroupTicket(...Array(7).fill('06:00'))),
-    fullerTicket: newMulti,
+    ticketWithMoreTrips: newMulti,
   },
 };
 

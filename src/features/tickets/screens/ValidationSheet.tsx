@@ -4,7 +4,7 @@ import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { useTicketActivation } from '../hooks/useTicketActivation';
 import { useTicketState, type TicketState } from '../hooks/useTicketState';
 import { useIsClockSetBack, useWallet } from '../hooks/useWallet';
-import { findFullerTicket } from '../utils/ticketState';
+import { findTicketWithMoreTrips } from '../utils/ticketState';
 import type { ActivationRequest } from '../wallet/activateTicket';
 import { ValidationSheetView } from './ValidationSheet.view';
 
@@ -66,9 +66,9 @@ export function ValidationSheet({
       ticketId={ticketId}
       state={shownState}
       purchasedItems={purchasedItems}
-      fullerTicket={
+      ticketWithMoreTrips={
         shownState.status === 'ready' && !confirmedState
-          ? findFullerTicket(tickets, shownState.ticket)
+          ? findTicketWithMoreTrips(tickets, shownState.ticket)
           : undefined
       }
       isActivating={confirmedState !== null}

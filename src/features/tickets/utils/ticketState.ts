@@ -136,7 +136,7 @@ export function listTravellers(
 }
 
 /** The travellers whose trips overlapped that of `traveller`, and have expired since. Newest first. */
-export function listExpiredCompanions(
+export function listExpiredTravellers(
   traveller: ActivationDetails,
   nowMs: number,
 ): ActivationDetails[] {
@@ -160,11 +160,13 @@ export function getValidationState(
   }
 
   const travellers = listTravellers(ticket, nowMs);
-  const isUsedUp = getTripsLeft(ticket) === 0;
-  if (travellers.some(traveller => isUsedUp || hasStarted(traveller, nowMs))) {
+  const isExhausted = getTripsLeft(ticket) === 0;
+  if (
+    travellers.some(traveller => isExhausted || hasStarted(traveller, nowMs))
+  ) {
     return { status: 'active', ticket, travellers };
   }
-  if (isUsedUp) {
+  if (isExhausted) {
     return { status: 'expired', ticket };
   }
 
@@ -180,7 +182,7 @@ export function getValidationState(
 }
 
 /** The ticket of the same product on this device that has the most trips left, if it has more than `ticket`. */
-export function findFullerTicket(
+export function findTicketWithMoreTrips(
   tickets: WalletTicket[],
   ticket: WalletTicket,
 ): WalletTicket | undefined {

@@ -18,8 +18,6 @@ export interface ActivationRequest {
   activeTravellerCount: number;
 }
 
-const ONE_TRAVELLER = { travellerCount: 1, activeTravellerCount: 0 };
-
 /** One activationIndex for each traveller. Throws unless the whole request can be met. */
 function allocateIndexes(
   tickets: WalletTicket[],
@@ -56,7 +54,7 @@ export function activateTicket(
   database: SqlDatabase,
   userId: string,
   ticketId: string,
-  request: ActivationRequest = ONE_TRAVELLER,
+  request: ActivationRequest,
 ): Promise<void> {
   return runWalletTransaction(database, async connection => {
     const { tickets } = await selectWallet(connection, userId);

@@ -303,7 +303,7 @@ describe('a multi-trip ticket', () => {
     });
   });
 
-  it('leads a group from its last trips to a fuller ticket', async () => {
+  it('leads a group from its last trips to a ticket with more', async () => {
     mockTicketApi([buildMultiTicket('a', 8), buildMultiTicket('b', 0)]);
     await renderTicketsTab();
     await pressButton(/^Validate: 10-trip ticket.*2 trips left/);

@@ -7,11 +7,12 @@ import { signInTestUser, TEST_SESSION } from '../../../../../dev/testing';
 import { mockTicketApi } from '../../../../../dev/testing/ticketApiMock';
 import type { Schemas } from '../../../../api/types';
 import { useClockStore } from '../../../../store/clock';
-import { activateTicket, type ActivationRequest } from '../activateTicket';
+import { activateTicket } from '../activateTicket';
 import { syncWallet } from '../syncWallet';
 import { readWallet } from '../walletStore';
 
 const { userId } = TEST_SESSION;
+const ONE_TRAVELLER = { travellerCount: 1, activeTravellerCount: 0 };
 
 async function createWallet(tickets: Schemas['Ticket'][]) {
   const services = createFakeServices();
@@ -22,7 +23,7 @@ async function createWallet(tickets: Schemas['Ticket'][]) {
 
   return {
     database,
-    activateTicket: (ticketId: string, request?: ActivationRequest) =>
+    activateTicket: (ticketId: string, request = ONE_TRAVELLER) =>
       activateTicket(database, userId, ticketId, request),
     listActivations: async () =>
       (await readWallet(database, userId)).tickets.flatMap(

@@ -18,6 +18,7 @@ import { activateTicket } from '../activateTicket';
 import { clearWallet, syncWallet } from '../syncWallet';
 import { readWallet } from '../walletStore';
 
+const ONE_TRAVELLER = { travellerCount: 1, activeTravellerCount: 0 };
 const { userId } = TEST_SESSION;
 const OTHER_SESSION = { token: 'other-token', userId: 'other-user' };
 const ticket = buildTicket({ id: 'a' });
@@ -36,7 +37,9 @@ beforeEach(async () => {
 });
 
 describe('with an unsynced activation', () => {
-  beforeEach(() => activateTicket(services.database, userId, 'a'));
+  beforeEach(() =>
+    activateTicket(services.database, userId, 'a', ONE_TRAVELLER),
+  );
 
   it('sends it once', async () => {
     await Promise.all([syncWallet(services), syncWallet(services)]);
@@ -238,7 +241,7 @@ it("leaves no trace of a cleared user's id in the database file", async () => {
 });
 
 it('takes the new signature of an active ticket, and keeps its activation', async () => {
-  await activateTicket(services.database, userId, 'a');
+  await activateTicket(services.database, userId, 'a', ONE_TRAVELLER);
   mockTicketApi([{ ...ticket, signature: 'renewed' }]);
 
   await syncWallet(services);

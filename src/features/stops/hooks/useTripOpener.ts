@@ -6,7 +6,7 @@ import {
 } from '../utils/departureRules';
 
 /** Returns a function that opens the trip of a departure from `stop`. */
-export function useTripNavigation(
+export function useTripOpener(
   stop: Schemas['Stop'],
 ): (departure: UpcomingDeparture) => void {
   const navigation = useNavigation();
