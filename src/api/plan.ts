@@ -21,7 +21,7 @@ export async function fetchItinerary(
   const previous = itinerariesById.get(itineraryId);
   const { data } = await publicApi.get('/itineraries/{id}', {
     path: { id: itineraryId },
-    query: { pathVersion: previous?.pathVersion },
+    query: { pathVersion: previous?.pathVersion ?? '' },
   });
   const itinerary =
     previous?.pathVersion && previous.pathVersion === data.pathVersion

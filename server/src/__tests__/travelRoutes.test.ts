@@ -59,7 +59,7 @@ describe('GET /itineraries/:id', async () => {
     modes: 'bus',
   });
   const path = `/itineraries/${itineraries[0].id}`;
-  const itinerary = await getBody(path);
+  const itinerary = await getBody(path, { pathVersion: '' });
 
   it('omits only the paths while pathVersion is current', async () => {
     const body = await getBody(path, { pathVersion: itinerary.pathVersion });

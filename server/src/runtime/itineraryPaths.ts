@@ -9,7 +9,7 @@ const EMPTY_PATH = { geometry: '', steps: [], elevationProfile: null };
  */
 export function omitKnownPaths(
   itinerary: Itinerary,
-  knownVersion: string | undefined,
+  knownVersion: string,
 ): Itinerary & { pathVersion: string } {
   const paths = itinerary.legs.map(({ geometry, steps, elevationProfile }) => [
     geometry,

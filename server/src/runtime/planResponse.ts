@@ -79,7 +79,9 @@ export function encodePlanResponse(
     attachAlerts(leg, listAlerts(alerts, leg, language));
   }
   return encodeJsonBody(
-    'itineraries' in result ? result : omitKnownPaths(result, pathVersion),
+    'itineraries' in result || pathVersion === undefined
+      ? result
+      : omitKnownPaths(result, pathVersion),
     isGzipped,
   );
 }

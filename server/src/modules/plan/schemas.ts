@@ -74,7 +74,7 @@ export const itinerarySchema = z
     legs: z.array(legSchema),
     pathVersion: z.string().optional().meta({
       description:
-        "Set by a refresh: a hash of the legs' geometry, steps and elevationProfile.",
+        "Set by a refresh whose request has pathVersion: a hash of the legs' geometry, steps and elevationProfile.",
     }),
   })
   .meta({ id: 'Itinerary' });
@@ -162,6 +162,6 @@ export const itineraryPathSchema = z.object({
 export const itineraryQuerySchema = z.object({
   pathVersion: z.string().max(MAX_PATH_VERSION_LENGTH).optional().meta({
     description:
-      "That of an earlier refresh. While the response has the same one, each leg's geometry, steps and elevationProfile are empty.",
+      "That of an earlier refresh, or empty for the first. While the response has the same one, each leg's geometry, steps and elevationProfile are empty.",
   }),
 });

@@ -1,10 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createFakeClock } from '../../../../test/fakeClock.js';
-import { createTestClient } from '../../../../test/testClient.js';
 import { parseTimetable } from '../../../../test/textTimetable.js';
-import { EMPTY_OVERLAY } from '../../../routing/transit/realtime/buildOverlay.js';
-import { createStopService } from '../../../runtime/stopService.js';
-import { createStopsRouter } from '../routes.js';
+import { createStopsClient } from './stopsClient.js';
 
 // Stops S0 to S99 lie 15 m apart, northwards. Five lines leave each of them twice, but for the terminus S99.
 const stopNames = Array.from({ length: 100 }, (_, index) => `S${index}`);
@@ -13,8 +9,8 @@ const trips = ['L1', 'L2', 'L3', 'L4', 'L5'].flatMap((line, index) =>
     time => `${line} ${stopNames.map(name => `${name} ${time}`).join(' ')}`,
   ),
 );
-const stopService = createStopService({
-  timetable: parseTimetable(trips.join('\n'), {
+const client = createStopsClient(
+  parseTimetable(trips.join('\n'), {
     stops: Object.fromEntries(
       stopNames.map((name, index) => [
         name,
@@ -22,14 +18,7 @@ const stopService = createStopService({
       ]),
     ),
   }),
-  carpoolStops: [],
-  timeZone: 'UTC',
-  territory: { findMunicipalityName: () => null },
-  clock: createFakeClock('2027-03-01T07:00:00Z'),
-  getOverlay: () => EMPTY_OVERLAY,
-  isRealtimeUnavailable: () => false,
-});
-const client = createTestClient(createStopsRouter(() => stopService));
+);
 
 function requestStops(query = {}) {
   return client
