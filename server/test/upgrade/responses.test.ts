@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { resolveOrderId } from '../../src/modules/operator/referenceResolution.js';
 import { verifyTicketCode } from '../../src/modules/tickets/code/verifyTicketCode.js';
 import { createFakeClock } from '../fakeClock.js';
 import { createTestServer } from '../testServer.js';
@@ -12,7 +13,7 @@ const headers = { Authorization: `Bearer ${release1.token}` };
 
 const clock = createFakeClock();
 clock.setTime(release1.time);
-const { client } = await createTestServer({
+const { client, database } = await createTestServer({
   clock,
   prepareDatabase: restoreRelease1Database,
 });
@@ -52,4 +53,10 @@ it('uses no second trip for an activation that release 1 has recorded', async ()
     .send(ticket.activations[0]);
 
   expect(body.tripsLeft).toBe(9);
+});
+
+it('finds an order of release 1 by its store transaction', async () => {
+  expect(
+    await resolveOrderId(database, '3f14bfe0-af1c-493f-8c64-63d0c84197b0'),
+  ).toBe('9b08b065-18fa-43c0-a795-dba8b00aec24');
 });

@@ -37,7 +37,7 @@ function normalizeReference(reference: string): string {
     .replace(/^(#|mailto:)/, '');
 }
 
-/** A range and not LIKE, so that the column's index applies. */
+/** A range, because LIKE does not apply to a uuid column. */
 function hasUuidPrefix(column: Column, text: string): SQL {
   const prefix = text.replaceAll('-', '');
   return UUID_PREFIX_PATTERN.test(prefix)
@@ -47,6 +47,14 @@ function hasUuidPrefix(column: Column, text: string): SQL {
         prefix.padEnd(UUID_DIGIT_COUNT, 'f'),
       )
     : sql`false`;
+}
+
+/** With or without its provider. */
+function hasPaymentRef(column: Column, text: string): SQL | undefined {
+  return or(
+    eq(sql`lower(${column})`, text),
+    eq(sql`lower(split_part(${column}, ':', 2))`, text),
+  );
 }
 
 async function findAccounts(
@@ -65,6 +73,7 @@ async function findAccounts(
   }));
 }
 
+/** By id, or by paymentRef if the order was paid before the payments table existed. */
 async function findOrders(
   database: Database,
   text: string,
@@ -73,7 +82,16 @@ async function findOrders(
     .select({ id: orders.id, user: USER_COLUMNS })
     .from(orders)
     .leftJoin(users, eq(users.id, orders.userId))
-    .where(hasUuidPrefix(orders.id, text));
+    .leftJoin(payments, eq(payments.paymentRef, orders.paymentRef))
+    .where(
+      or(
+        hasUuidPrefix(orders.id, text),
+        and(
+          hasPaymentRef(orders.paymentRef, text),
+          isNull(payments.paymentRef),
+        ),
+      ),
+    );
   return rows.map(row => ({ ...row, kind: 'order', orderId: row.id }));
 }
 
@@ -94,7 +112,7 @@ async function findTickets(
   return rows.map(row => ({ ...row, kind: 'ticket' }));
 }
 
-/** By paymentRef, with or without its provider, or by the receipt's order id if that order does not exist. */
+/** By paymentRef, or by the receipt's order id if that order does not exist. */
 async function findPayments(
   database: Database,
   text: string,
@@ -116,8 +134,7 @@ async function findPayments(
     .leftJoin(users, eq(users.id, ownerId))
     .where(
       or(
-        eq(sql`lower(${payments.paymentRef})`, text),
-        eq(sql`lower(split_part(${payments.paymentRef}, ':', 2))`, text),
+        hasPaymentRef(payments.paymentRef, text),
         and(
           hasUuidPrefix(payments.receiptOrderId, text),
           isNull(receiptOrders.id),
