@@ -38,7 +38,8 @@ interface RowPage {
 export class StopTimeTable {
   private readonly pages: RowPage[] = [];
   private readonly stops = new Interner<GtfsStop>();
-  private readonly texts = new Interner<string>();
+  /** Copied, because a field is a slice that keeps its whole chunk of the file in memory. */
+  private readonly texts = new Interner<string>(text => structuredClone(text));
   private readonly lastRowIndexByTrip = new Map<GtfsTrip, number>();
   private rowCount = 0;
 
