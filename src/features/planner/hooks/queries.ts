@@ -3,6 +3,7 @@ import {
   skipToken,
   useQueries,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getErrorKind } from '../../../api/errors';
@@ -37,15 +38,13 @@ queryClient.setQueryDefaults([ITINERARY_KEY], PERSISTED_QUERY_OPTIONS);
 /** Carries its own timestamp, because a query's `dataUpdatedAt` is 0 for placeholder data. */
 type TimestampedPlan = Schemas['TripPlan'] & { deviceUpdatedAt: number };
 
-/** Idle while `parameters` is null. A new position for the same search keeps the previous results meanwhile. */
-export function useTripPlan(
+function getPlanQueryOptions(
   search: TripSearch,
   parameters: PlanParameters | null,
-): UseQueryResult<TimestampedPlan> {
+): UseQueryOptions<TimestampedPlan> {
   const pageKey = hashKey([search, parameters?.cursor]);
 
-  return useQuery({
-    ...usePollingOptions(PLAN_REFRESH_INTERVAL_MS),
+  return {
     queryKey: [PLAN_KEY, pageKey, parameters],
     queryFn: parameters
       ? async ({ signal }) => ({
@@ -55,7 +54,25 @@ export function useTripPlan(
       : skipToken,
     placeholderData: (previousPlan, previousQuery) =>
       previousQuery?.queryKey[1] === pageKey ? previousPlan : undefined,
+  };
+}
+
+/** Idle while `parameters` is null. A new position for the same search keeps the previous results meanwhile. */
+export function useTripPlan(
+  search: TripSearch,
+  parameters: PlanParameters | null,
+): UseQueryResult<TimestampedPlan> {
+  return useQuery({
+    ...usePollingOptions(PLAN_REFRESH_INTERVAL_MS),
+    ...getPlanQueryOptions(search, parameters),
   });
+}
+
+export function prefetchTripPlan(
+  search: TripSearch,
+  parameters: PlanParameters,
+): void {
+  queryClient.prefetchQuery(getPlanQueryOptions(search, parameters));
 }
 
 function getItineraryQueryOptions(itineraryId: string): {

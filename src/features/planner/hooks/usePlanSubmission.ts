@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { Endpoint } from '../../../types/geometry';
+import type { Coordinate, Endpoint } from '../../../types/geometry';
 import type { PlanStackScreenProps } from '../../../types/navigation';
 import {
   updatePlanForm,
@@ -8,6 +8,8 @@ import {
   type PlanForm,
 } from '../store/planForm';
 import type { EndpointField } from '../types';
+import { getTripOptions } from './useTripOptions';
+import { prefetchTripResults } from './useTripResults';
 
 const FIELD_ORDER: EndpointField[] = ['destination', 'origin'];
 
@@ -27,7 +29,10 @@ export function getUsableEndpoint(
   return endpoint?.kind === 'currentPosition' && !hasLocation ? null : endpoint;
 }
 
-export function usePlanSubmission(hasLocation: boolean): PlanSubmission {
+export function usePlanSubmission(
+  hasLocation: boolean,
+  position: Coordinate | null,
+): PlanSubmission {
   const navigation =
     useNavigation<PlanStackScreenProps<'Plan'>['navigation']>();
   const [editedField, setEditedField] = useState<EndpointField | null>(null);
@@ -37,16 +42,21 @@ export function usePlanSubmission(hasLocation: boolean): PlanSubmission {
       updatePlanForm(changes);
 
       const form = usePlanFormStore.getState();
+      const { origin, destination, time } = form;
       const missingField = FIELD_ORDER.find(
         field => !getUsableEndpoint(form[field], hasLocation),
       );
 
-      setEditedField(form.destination && missingField ? missingField : null);
-      if (!missingField) {
+      setEditedField(destination && missingField ? missingField : null);
+      if (origin && destination && !missingField) {
+        prefetchTripResults(
+          { origin, destination, time, options: getTripOptions() },
+          position,
+        );
         navigation.navigate('PlanResults');
       }
     },
-    [hasLocation, navigation],
+    [hasLocation, navigation, position],
   );
 
   return { editedField, setEditedField, submitForm };

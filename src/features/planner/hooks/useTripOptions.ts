@@ -1,6 +1,9 @@
 import { useSettingsStore } from '../../../store/settings';
 import { updatePlanForm, usePlanFormStore } from '../store/planForm';
-import { useRememberedOptionsStore } from '../store/rememberedOptions';
+import {
+  useRememberedOptionsStore,
+  type RememberedOptions,
+} from '../store/rememberedOptions';
 import type { JourneyOptions, TripOptions, TripPreferences } from '../types';
 
 export function useStepFreeDefault(): boolean {
@@ -16,17 +19,33 @@ export function setTripPreferences(preferences: TripPreferences): void {
   useRememberedOptionsStore.setState({ preferences });
 }
 
-export function useTripOptions(): TripOptions {
-  const journeyOptions = usePlanFormStore(form => form.journeyOptions);
-  const rememberedOptions = useRememberedOptionsStore();
-  const stepFreeDefault = useStepFreeDefault();
-
+function mergeOptions(
+  journeyOptions: JourneyOptions | null,
+  rememberedOptions: RememberedOptions,
+  stepFreeDefault: boolean,
+): TripOptions {
   return {
     ...rememberedOptions,
     stepFree: rememberedOptions.stepFree ?? stepFreeDefault,
     ...journeyOptions,
     preferences: rememberedOptions.preferences,
   };
+}
+
+export function useTripOptions(): TripOptions {
+  return mergeOptions(
+    usePlanFormStore(form => form.journeyOptions),
+    useRememberedOptionsStore(),
+    useStepFreeDefault(),
+  );
+}
+
+export function getTripOptions(): TripOptions {
+  return mergeOptions(
+    usePlanFormStore.getState().journeyOptions,
+    useRememberedOptionsStore.getState(),
+    useSettingsStore.getState().stepFreeDefault,
+  );
 }
 
 export function updateTripOptions(changes: Partial<JourneyOptions>): void {

@@ -4,11 +4,12 @@ import { ApiError } from '../../../api/errors';
 import type { PlanParameters } from '../../../api/plan';
 import { useFreshPosition } from '../../../hooks/useFreshPosition';
 import { correctDeviceTimeMs } from '../../../store/clock';
+import type { Coordinate } from '../../../types/geometry';
 import { getDistanceMeters } from '../../../utils/geometry';
 import type { Itinerary, ResultsState, TripSearch } from '../types';
 import { buildPlanParameters } from '../utils/planParameters';
 import { expireOnTimeStatus } from '../utils/staleRealtime';
-import { cacheItinerary, useTripPlan } from './queries';
+import { cacheItinerary, prefetchTripPlan, useTripPlan } from './queries';
 
 /** Endpoints closer than this are the same place, given the accuracy of a position. */
 const SAME_PLACE_DISTANCE_METERS = 25;
@@ -27,6 +28,18 @@ interface Page {
   parameters: PlanParameters;
 }
 
+/** Sends the first request of `useTripResults`, so that it travels while the results screen mounts. */
+export function prefetchTripResults(
+  search: TripSearch,
+  position: Coordinate | null,
+): void {
+  const parameters = buildPlanParameters(search, position);
+
+  if (parameters && !hasSameEndpoints(parameters)) {
+    prefetchTripPlan(search, parameters);
+  }
+}
+
 export function useTripResults(search: TripSearch): TripResults {
   const position = useFreshPosition();
   const [page, setPage] = useState<Page | null>(null);
@@ -38,9 +51,7 @@ export function useTripResults(search: TripSearch): TripResults {
 
   const parameters =
     page?.parameters ?? buildPlanParameters(search, position.coordinate);
-  const isSamePlace =
-    parameters !== null &&
-    getDirectDistanceMeters(parameters) < SAME_PLACE_DISTANCE_METERS;
+  const isSamePlace = parameters !== null && hasSameEndpoints(parameters);
   const query = useTripPlan(search, isSamePlace ? null : parameters);
 
   function getState(): ResultsState {
@@ -103,14 +114,16 @@ export function useTripResults(search: TripSearch): TripResults {
   };
 }
 
-function getDirectDistanceMeters({
+function hasSameEndpoints({
   fromLat,
   fromLon,
   toLat,
   toLon,
-}: PlanParameters): number {
-  return getDistanceMeters(
-    { lat: fromLat, lon: fromLon },
-    { lat: toLat, lon: toLon },
+}: PlanParameters): boolean {
+  return (
+    getDistanceMeters(
+      { lat: fromLat, lon: fromLon },
+      { lat: toLat, lon: toLon },
+    ) < SAME_PLACE_DISTANCE_METERS
   );
 }

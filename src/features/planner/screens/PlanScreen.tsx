@@ -37,8 +37,10 @@ export function PlanScreen({
   const history = useSearchHistoryStore();
   const position = useCurrentPosition();
   const hasLocation = position.status !== 'unavailable';
-  const { editedField, setEditedField, submitForm } =
-    usePlanSubmission(hasLocation);
+  const { editedField, setEditedField, submitForm } = usePlanSubmission(
+    hasLocation,
+    position.coordinate,
+  );
   const [sheetName, setSheetName] = useState<FormSheetName | null>(null);
 
   usePlanRouteParams({ navigation, route }, submitForm);

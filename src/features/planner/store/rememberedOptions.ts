@@ -5,7 +5,7 @@ import type { TripOptions } from '../types';
 
 type StoredOptions = Omit<TripOptions, 'stepFree'>;
 
-interface RememberedOptions extends StoredOptions {
+export interface RememberedOptions extends StoredOptions {
   /** Null follows the `stepFreeDefault` setting. It is not stored, so that the setting decides every launch. */
   stepFree: boolean | null;
 }
