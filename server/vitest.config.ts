@@ -22,6 +22,7 @@ export default defineConfig({
         test: {
           name: 'faults',
           include: [FAULT_TEST_PATTERN],
+          isolate: false,
           testTimeout: 300_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 60_000, interval: 100 } },
@@ -31,6 +32,9 @@ export default defineConfig({
         test: {
           name: 'feeds',
           include: [`{src,test}/${FEED_TEST_PATTERN}`],
+          // One worker runs every file, so it imports a region once.
+          isolate: false,
+          fileParallelism: false,
           testTimeout: 600_000,
           hookTimeout: 600_000,
         },

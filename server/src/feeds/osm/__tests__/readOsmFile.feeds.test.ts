@@ -4,19 +4,21 @@ import { getFeedDataPath } from '../../../../dev/feedData.js';
 import { writeTemporaryFile } from '../../../../test/temporaryFile.js';
 import { readOsmFile } from '../readOsmFile.js';
 
-const filePath = getFeedDataPath('bydgoszcz/streets.osm.pbf');
-
 it('reports progress up to the end of a PBF file', async () => {
   const onProgress = vi.fn();
 
-  await readOsmFile(filePath, { onProgress });
+  await readOsmFile(getFeedDataPath('bydgoszcz/streets.osm.pbf'), {
+    onProgress,
+  });
 
   expect(onProgress.mock.calls.length).toBeGreaterThan(100);
   expect(onProgress).toHaveBeenLastCalledWith(1);
 });
 
 it('rejects a PBF file that lacks its last bytes', async () => {
-  const content = await readFile(filePath);
+  const content = await readFile(
+    getFeedDataPath('porto-alegre/streets.osm.pbf'),
+  );
   const truncatedPath = await writeTemporaryFile(
     'streets.osm.pbf',
     content.subarray(0, -100),

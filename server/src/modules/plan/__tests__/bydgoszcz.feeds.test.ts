@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
 import {
   measureAccuracy,
@@ -7,16 +7,14 @@ import {
 } from '../../../../dev/placeQueries.js';
 import { createTestClient } from '../../../../test/testClient.js';
 import { createValidatedPlanner } from '../../../../test/validatedPlanner.js';
-import { compileDataset } from '../../../dataset/compileDataset.js';
+import { loadBydgoszczDataset } from '../../../../test/realDatasets.js';
 import { createGeocoder } from '../../../geocoding/geocoder.js';
 import { getDistanceMeters } from '../../../geometry/coordinate.js';
 import { createTerritory } from '../../../routing/territory/territory.js';
 import { encodePlanResponse } from '../../../runtime/planResponse.js';
 import { createPlanRouter } from '../routes.js';
 
-const { dataset } = await compileDataset(
-  getFeedDataPath('bydgoszcz/region.json'),
-);
+const dataset = await loadBydgoszczDataset();
 const references = JSON.parse(
   await readFile(getFeedDataPath('bydgoszcz/plan-queries.json'), 'utf8'),
 );
@@ -61,10 +59,18 @@ function getTravelTimeRatio({ itineraries, dateTime, peerTravelSeconds }) {
 }
 
 describe("GET /plan on Bydgoszcz's 300 queries", () => {
+  let departAtResults;
+
+  beforeAll(async () => {
+    departAtResults = await planAllQueries();
+  });
+
   it.each([false, true])(
     'answers at least 97 percent with arriveBy=%s',
     async arriveBy => {
-      const results = await planAllQueries({ arriveBy });
+      const results = arriveBy
+        ? await planAllQueries({ arriveBy })
+        : departAtResults;
 
       expect(
         getShare(results, ({ itineraries }) => itineraries.length > 0),
@@ -72,8 +78,8 @@ describe("GET /plan on Bydgoszcz's 300 queries", () => {
     },
   );
 
-  it("takes at most 1.05 times Valhalla's time to the earliest arrival, at the median", async () => {
-    const ratios = (await planAllQueries())
+  it("takes at most 1.05 times Valhalla's time to the earliest arrival, at the median", () => {
+    const ratios = departAtResults
       .map(getTravelTimeRatio)
       .sort((first, second) => first - second);
 
@@ -98,7 +104,7 @@ describe("GET /plan on Bydgoszcz's 300 queries", () => {
       laterCursor,
       unavailableModes,
       ...reference
-    } of await planAllQueries()) {
+    } of departAtResults) {
       const cursors = [earlierCursor, laterCursor].filter(
         cursor => cursor !== null,
       );

@@ -1,17 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { getFeedDataPath } from '../../../../dev/feedData.js';
+import { loadBydgoszczDataset } from '../../../../test/realDatasets.js';
 import { readOsmFile } from '../../../feeds/osm/readOsmFile.js';
 import { getOrCreate } from '../../../utils/collections.js';
 import { isBarrierPassable } from '../build/barrierRules.js';
 import { buildStreetGraph } from '../build/buildStreetGraph.js';
 import { createStreetRouter } from '../streetRouter.js';
 import { getWaySpeeds } from '../build/wayRules.js';
-
-async function loadStreets(city) {
-  const osmData = await readOsmFile(getFeedDataPath(`${city}/streets.osm.pbf`));
-  return { osmData, router: createStreetRouter(buildStreetGraph(osmData)) };
-}
 
 function findPath(router, { from, to }, profile) {
   return router.findPath(
@@ -25,7 +21,7 @@ describe('Bydgoszcz', () => {
   let queries;
 
   beforeAll(async () => {
-    ({ router } = await loadStreets('bydgoszcz'));
+    router = createStreetRouter((await loadBydgoszczDataset()).streetGraph);
     const text = await readFile(
       getFeedDataPath('bydgoszcz/plan-queries.json'),
       'utf8',
@@ -143,7 +139,10 @@ describe('Helsinki', () => {
   }
 
   beforeAll(async () => {
-    const { osmData, router } = await loadStreets('helsinki');
+    const osmData = await readOsmFile(
+      getFeedDataPath('helsinki/streets.osm.pbf'),
+    );
+    const router = createStreetRouter(buildStreetGraph(osmData));
     stepsSegmentKeys = new Set(
       osmData.ways
         .filter(({ tags }) => tags.highway === 'steps')
