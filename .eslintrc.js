@@ -110,7 +110,7 @@ module.exports = {
   settings: {
     'import/extensions': ['.ts', '.tsx'],
     'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
-    'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
+    'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
   },
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],

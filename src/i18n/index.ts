@@ -1,5 +1,5 @@
 import 'intl-pluralrules';
-import { createInstance } from 'i18next';
+import { createInstance, type i18n as I18n } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import {
   DEFAULT_LANGUAGE,
@@ -17,7 +17,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+export const i18n: I18n = createInstance();
 
 // Registered first, so that moment's locale is set before any component re-renders.
 i18n.on('languageChanged', language => moment.locale(language));
