@@ -18,7 +18,7 @@ const ES_MODULE_PACKAGES = [
   'supercluster',
 ].join('|');
 
-// Name prefixes of the packages that ship Flow, TypeScript or worklets, which need Babel.
+// Name prefixes of the packages that ship Flow, TypeScript or worklets. Babel compiles all but React Native.
 const UNCOMPILED_PACKAGES = [
   '@gorhom',
   '@notifee',
@@ -31,6 +31,23 @@ const swcOptions = {
   jsc: {
     parser: { syntax: 'ecmascript', jsx: true },
     transform: { react: { runtime: 'automatic' } },
+  },
+};
+
+// For React Native's own sources, which SWC compiles much faster than Babel.
+const swcFlowOptions = {
+  jsc: {
+    parser: {
+      syntax: 'flow',
+      jsx: true,
+      all: true,
+      components: true,
+      enums: true,
+    },
+    transform: {
+      react: { runtime: 'automatic' },
+      useDefineForClassFields: false,
+    },
   },
 };
 
@@ -55,6 +72,10 @@ const sharedConfig = {
     [`node_modules/(${ES_MODULE_PACKAGES}).+\\.m?js$`]: [
       '@swc/jest',
       swcOptions,
+    ],
+    'node_modules/(@react-native|react-native)/.+\\.js$': [
+      '@swc/jest',
+      swcFlowOptions,
     ],
     '^.+\\.(js|ts|tsx)$': ['babel-jest', babelOptions],
   },
