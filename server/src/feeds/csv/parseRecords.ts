@@ -59,7 +59,7 @@ function parseWithRelaxedQuotes(
  * Calls `onRecord` for each record, blank ones included. An unquoted last field may end with "\r".
  * Rejects with csv-parse's CSV_QUOTE_NOT_CLOSED if the text ends inside a quoted field.
  *
- * Papa Parse is several times faster than csv-parse, but merges rows after a field such as
+ * Papa Parse shortens an import by a quarter or more, but merges rows after a field such as
  * "Lycée "Marlioz"". So csv-parse reads on from the first chunk in which Papa Parse reports a quote error.
  */
 export async function parseRecords(
