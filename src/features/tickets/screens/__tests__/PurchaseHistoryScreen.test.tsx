@@ -17,12 +17,10 @@ async function openPurchaseHistory() {
 }
 
 async function openOrderSheet(fields = {}) {
-  privateApiMock
-    .onGet('/orders')
-    .reply(200, {
-      orders: [buildOrder({ id: 'o1', ...fields })],
-      nextCursor: null,
-    });
+  privateApiMock.onGet('/orders').reply(200, {
+    orders: [buildOrder({ id: 'o1', ...fields })],
+    nextCursor: null,
+  });
   const app = await openPurchaseHistory();
 
   await pressButton(/Single ticket, €3.00/);
