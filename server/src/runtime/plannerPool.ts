@@ -62,6 +62,8 @@ export function spawnPlannerThreads(
     workerData: encodedDataset,
     resourceLimits: { maxYoungGenerationSizeMb: WORKER_YOUNG_GENERATION_MB },
     recordTiming: false,
+    // By default Piscina moves every other waiting task to the back of the queue.
+    stricterFIFO: true,
     minThreads: threadCount,
     maxThreads: threadCount,
     niceIncrement: process.platform === 'linux' ? WORKER_NICE_INCREMENT : 0,

@@ -29,6 +29,19 @@ function submitSearches(pool, count: number) {
   );
 }
 
+it('runs waiting searches in the order of their arrival', async () => {
+  const pool = await startEchoPool();
+  const finishedIndexes = [];
+
+  await Promise.all(
+    [0, 1, 2, 3, 4].map(async index =>
+      finishedIndexes.push(await pool.planTrip(index)),
+    ),
+  );
+
+  expect(finishedIndexes).toEqual([0, 1, 2, 3, 4]);
+});
+
 it('refuses the 65th pending search of a thread with 503 and a retry delay', async () => {
   const results = await submitSearches(await startEchoPool(), 65);
 
