@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createDatabase } from '../../src/db/database.js';
 import {
   createProductionDeployment,
@@ -11,6 +11,7 @@ import { startTemporaryCluster } from './temporaryCluster.js';
 
 const cluster = await startTemporaryCluster();
 vi.stubEnv('DATABASE_URL', cluster.url);
+afterAll(() => vi.unstubAllEnvs());
 const { startServer, createUser, holdLocks } =
   await createProductionDeployment();
 
