@@ -49,7 +49,10 @@ const ID_SEGMENT = /^\/(itineraries|lines|pois|stops|trips)\/(?!nearby)[^/]+/;
 const itinerary = buildBusItinerary();
 const ticket = buildTicket();
 
-async function navigate(name: keyof RootStackParamList, params?: object) {
+async function navigateToRoute(
+  name: keyof RootStackParamList,
+  params?: object,
+) {
   const [home] = screen.UNSAFE_root.findAll(
     ({ props }) => props.route?.name === 'Home' && props.navigation,
   );
@@ -75,7 +78,7 @@ function setForeground(isForeground: boolean) {
 }
 
 function openTab(name: string, params?: object) {
-  return navigate('Home', { screen: name, params });
+  return navigateToRoute('Home', { screen: name, params });
 }
 
 async function openGuidance(clockTime: string) {
@@ -88,7 +91,7 @@ async function openGuidance(clockTime: string) {
       updatedAtMs: Date.now(),
     });
   });
-  await navigate('Guidance');
+  await navigateToRoute('Guidance');
 }
 
 beforeEach(async () => {
@@ -140,7 +143,7 @@ const SCREENS: PollingScreen[] = [
   {
     name: 'an itinerary',
     openScreen: () =>
-      navigate('ItineraryDetail', {
+      navigateToRoute('ItineraryDetail', {
         ...searchFixture,
         itineraryId: itinerary.id,
       }),
@@ -162,25 +165,27 @@ const SCREENS: PollingScreen[] = [
   },
   {
     name: 'a timetable',
-    openScreen: () => navigate('StopTimetable', { stopId: 'bus:thermes' }),
+    openScreen: () =>
+      navigateToRoute('StopTimetable', { stopId: 'bus:thermes' }),
     expectedPaths: ['/stops/:id/timetable'],
   },
   {
     name: 'a trip',
     openScreen: () =>
-      navigate('Line', { lineId: 'bus:1', trip: buildSelectedTrip() }),
+      navigateToRoute('Line', { lineId: 'bus:1', trip: buildSelectedTrip() }),
     expectedPaths: ['/alerts', '/lines/:id/vehicles', '/trips/:id'],
   },
   {
     name: 'a bike booking',
     openScreen: () =>
-      navigate('BikeBooking', { stationId: poiFixtures.bikeStation.id }),
+      navigateToRoute('BikeBooking', { stationId: poiFixtures.bikeStation.id }),
     expectedPaths: ['/bookings/current', '/pois/:id'],
   },
   { name: 'Tickets', openScreen: () => openTab('Tickets'), expectedPaths: [] },
   {
     name: 'a ticket',
-    openScreen: () => navigate('TicketValidation', { ticketId: ticket.id }),
+    openScreen: () =>
+      navigateToRoute('TicketValidation', { ticketId: ticket.id }),
     expectedPaths: ['/device', '/tickets'],
   },
   {
@@ -190,7 +195,7 @@ const SCREENS: PollingScreen[] = [
   },
   {
     name: 'Alerts',
-    openScreen: () => navigate('Alerts'),
+    openScreen: () => navigateToRoute('Alerts'),
     expectedPaths: ['/alerts'],
   },
 ];
@@ -203,7 +208,7 @@ describe.each(SCREENS)('$name', ({ openScreen, expectedPaths }) => {
     setForeground(false);
     const backgroundPaths = await listPolledPaths();
     setForeground(true);
-    await navigate('Privacy');
+    await navigateToRoute('Privacy');
 
     expect({
       visiblePaths,

@@ -21,14 +21,18 @@ const { database } = await createTestDatabase();
 const DAY_MS = 24 * 60 * 60_000;
 const REVOCATION = { revocationDate: Date.parse('2021-05-01T00:00:00Z') };
 
-function grant(api, productId = 'single', qty = 1) {
+function grantProduct(api, productId = 'single', qty = 1) {
   return grantTickets(createGrantContext(api), api.user.userId, {
     productId,
     qty,
   });
 }
 
-async function settle(api, userId = api.user.userId, requestedItem?) {
+async function settleTestPayment(
+  api,
+  userId = api.user.userId,
+  requestedItem?,
+) {
   const { paymentRef } = await api.findPayment();
   return settleUnmatchedPayment(
     createGrantContext(api),
@@ -40,7 +44,7 @@ async function settle(api, userId = api.user.userId, requestedItem?) {
 
 describe('grantTickets', () => {
   it('queues no receipt mail', async () => {
-    const { id } = await grant(await createAppStoreApi(database));
+    const { id } = await grantProduct(await createAppStoreApi(database));
 
     expect(
       await database.$count(receiptMails, eq(receiptMails.orderId, id)),
@@ -50,7 +54,7 @@ describe('grantTickets', () => {
   it("puts the tickets in the wallet, bound to the rider's device", async () => {
     const api = await createAppStoreApi(database);
 
-    await grant(api, 'MULTI', 2);
+    await grantProduct(api, 'MULTI', 2);
 
     const expectedTicket = {
       productId: 'multi',
@@ -67,7 +71,7 @@ describe('grantTickets', () => {
   it('shows a free order in the purchase history', async () => {
     const api = await createAppStoreApi(database);
 
-    const { id } = await grant(api);
+    const { id } = await grantProduct(api);
 
     expect((await api.get(`/orders/${id}`)).body).toMatchObject({
       status: 'paid',
@@ -81,7 +85,7 @@ describe('grantTickets', () => {
     api.clock.advanceTime(DAY_MS);
     const newDevice = await createSignedInDevice(api, api.user.userId);
 
-    await grant(api);
+    await grantProduct(api);
 
     expect(await api.listTickets()).toMatchObject([
       { devicePublicKey: newDevice.publicKey },
@@ -92,20 +96,20 @@ describe('grantTickets', () => {
     const api = await createAppStoreApi(database);
     await revokeSessions(database, api.user.userId, api.clock.getCurrentTime());
 
-    await expect(grant(api)).rejects.toThrow('has no signed-in phone');
+    await expect(grantProduct(api)).rejects.toThrow('has no signed-in phone');
   });
 
   it('lists the products for an unknown id', async () => {
     const api = await createAppStoreApi(database);
 
-    await expect(grant(api, 'week')).rejects.toThrow(
+    await expect(grantProduct(api, 'week')).rejects.toThrow(
       'No product has the id "week". Products: single, multi.',
     );
   });
 
   it('outlives the cleanup of unpaid orders', async () => {
     const api = await createAppStoreApi(database);
-    await grant(api);
+    await grantProduct(api);
     api.clock.advanceTime(31 * DAY_MS);
 
     await api.createOrder();
@@ -115,7 +119,7 @@ describe('grantTickets', () => {
 
   it('makes an order that no receipt can settle', async () => {
     const api = await createAppStoreApi(database);
-    const { id } = await grant(api);
+    const { id } = await grantProduct(api);
 
     await api
       .submitReceipt(id, await api.signTransaction({ appAccountToken: id }))
@@ -129,7 +133,7 @@ describe('grantTickets', () => {
 
   it('is undone by a refund of nothing', async () => {
     const api = await createAppStoreApi(database);
-    const { id } = await grant(api);
+    const { id } = await grantProduct(api);
 
     const refund = await refundOrder(database, id, api.clock.getCurrentTime());
 
@@ -158,7 +162,7 @@ describe('settleUnmatchedPayment', () => {
   it('issues what was paid for, as a sale', async () => {
     const api = await createApiWithMismatchedPayment();
 
-    const { id } = await settle(api);
+    const { id } = await settleTestPayment(api);
 
     expect(await api.listTickets()).toHaveLength(2);
     expect((await api.get(`/orders/${id}`)).body).toMatchObject({
@@ -170,7 +174,9 @@ describe('settleUnmatchedPayment', () => {
   });
 
   it('queues a receipt mail', async () => {
-    const { id } = await settle(await createApiWithMismatchedPayment());
+    const { id } = await settleTestPayment(
+      await createApiWithMismatchedPayment(),
+    );
 
     expect(
       await database.$count(receiptMails, eq(receiptMails.orderId, id)),
@@ -183,14 +189,14 @@ describe('settleUnmatchedPayment', () => {
     await api.sendNotification('ONE_TIME_CHARGE');
     await createSignedInDevice(api, api.user.userId);
 
-    expect((await settle(api)).id).toBe(api.order.id);
+    expect((await settleTestPayment(api)).id).toBe(api.order.id);
   });
 
   it('refuses a test purchase on a production server', async () => {
     const api = await createAppStoreApi(database);
     await api.submitTransaction({ environment: 'Sandbox' });
 
-    await expect(settle(api)).rejects.toThrow('is a test purchase');
+    await expect(settleTestPayment(api)).rejects.toThrow('is a test purchase');
   });
 
   it("gives a deleted account's payment to a new account", async () => {
@@ -199,7 +205,7 @@ describe('settleUnmatchedPayment', () => {
     await api.sendNotification('ONE_TIME_CHARGE');
     const newUser = await createSignedInUser(api);
 
-    await settle(api, newUser.userId);
+    await settleTestPayment(api, newUser.userId);
 
     expect(await api.createSessionClient(newUser).listTickets()).toHaveLength(
       1,
@@ -208,7 +214,7 @@ describe('settleUnmatchedPayment', () => {
 
   it('issues nothing more when the receipt arrives again', async () => {
     const api = await createApiWithMismatchedPayment();
-    await settle(api);
+    await settleTestPayment(api);
 
     await api.submitTransaction({ quantity: 2 });
 
@@ -218,7 +224,10 @@ describe('settleUnmatchedPayment', () => {
   it('settles once when two operators run it together', async () => {
     const api = await createApiWithMismatchedPayment();
 
-    const results = await Promise.allSettled([settle(api), settle(api)]);
+    const results = await Promise.allSettled([
+      settleTestPayment(api),
+      settleTestPayment(api),
+    ]);
 
     expect(results.map(result => result.status).sort()).toEqual([
       'fulfilled',
@@ -229,7 +238,7 @@ describe('settleUnmatchedPayment', () => {
 
   it('lets a later store refund void the tickets', async () => {
     const api = await createApiWithMismatchedPayment();
-    await settle(api);
+    await settleTestPayment(api);
 
     await api.sendNotification('REFUND', { quantity: 2, ...REVOCATION });
 
@@ -243,14 +252,16 @@ describe('settleUnmatchedPayment', () => {
     const api = await createAppStoreApi(database);
     await api.sendNotification('REFUND', REVOCATION);
 
-    await expect(settle(api)).rejects.toThrow('The store has refunded');
+    await expect(settleTestPayment(api)).rejects.toThrow(
+      'The store has refunded',
+    );
   });
 
   it("refuses another account's payment", async () => {
     const api = await createApiWithMismatchedPayment();
     const otherUser = await createSignedInUser(api);
 
-    await expect(settle(api, otherUser.userId)).rejects.toThrow(
+    await expect(settleTestPayment(api, otherUser.userId)).rejects.toThrow(
       'belongs to another account',
     );
   });
@@ -259,14 +270,19 @@ describe('settleUnmatchedPayment', () => {
     const api = await createAppStoreApi(database);
     await api.submitTransaction({ productId: 'app.rivelac.week' });
 
-    await expect(settle(api)).rejects.toThrow('does not sell app.rivelac.week');
+    await expect(settleTestPayment(api)).rejects.toThrow(
+      'does not sell app.rivelac.week',
+    );
   });
 
   it('issues the requested product in place of the paid one', async () => {
     const api = await createAppStoreApi(database);
     await api.submitTransaction({ productId: 'app.rivelac.week' });
 
-    await settle(api, api.user.userId, { productId: 'multi', qty: 1 });
+    await settleTestPayment(api, api.user.userId, {
+      productId: 'multi',
+      qty: 1,
+    });
 
     expect(await api.listTickets()).toMatchObject([{ productId: 'multi' }]);
   });
@@ -277,8 +293,8 @@ it('keeps the audit events of a deleted account without its data', async () => {
   const { userId, email, publicKey } = api.user;
   const now = api.clock.getCurrentTime();
   await api.submitTransaction({ quantity: 2 });
-  await settle(api);
-  const { id: orderId } = await grant(api);
+  await settleTestPayment(api);
+  const { id: orderId } = await grantProduct(api);
   await refundOrder(database, orderId, now);
   await resetTransferLimit(database, userId, now);
   await revokeSessions(database, userId, now);
